@@ -1,0 +1,22 @@
+const KB = 1024;
+const MB = 1024 * KB;
+
+/** Lengths of text are in Unicode code points. */
+export const LIMITS = {
+  narrativeLength: 4000,
+  commentLength: 2000,
+  absenceReasonLength: 500,
+  messageTitleLength: 120,
+  messageBodyLength: 4000,
+  photosPerEntry: 3,
+  photoPixels: 1600,
+  photoBytes: 5 * MB,
+  signatureBytes: 100 * KB,
+  uploadFiles: 50,
+  uploadBytes: 25 * MB,
+  pushItems: 500,
+  pushBytes: 10 * MB,
+  pullRecords: 2000,
+  fileLookups: 1000,
+  pinFailuresPerDay: 5,
+};

@@ -1,0 +1,48 @@
+import { formatDate, writtenDate } from "./time.js";
+
+/** @typedef {{ id: string, siteName: string, startDate: string, endDate: string }} Placement */
+
+/**
+ * Says why a time can't be logged at a placement, if its written date is outside the placement's dates.
+ * @param {string} stamp
+ * @param {Placement} placement
+ * @returns {string | null}
+ */
+export function placementDateProblem(stamp, { siteName, startDate, endDate }) {
+  const date = writtenDate(stamp);
+  if (startDate <= date && date <= endDate) return null;
+  return (
+    `This date is outside your placement at ${siteName} (${formatDate(startDate)} to ${formatDate(endDate)}). ` +
+    "If the date is right, keep the draft and ask your coordinator to change the placement."
+  );
+}
+
+/**
+ * The placement that a student is most likely at: one running today, else the last to end, else the next.
+ * Among several that run today, the one used last wins, then the one that began last.
+ * @param {Placement[]} placements
+ * @param {string} today `YYYY-MM-DD`
+ * @param {string | null} [lastUsedId]
+ * @returns {Placement | null}
+ */
+export function currentPlacement(placements, today, lastUsedId = null) {
+  const byStart = [...placements].sort((a, b) => a.startDate.localeCompare(b.startDate));
+  const begun = byStart.filter(({ startDate }) => startDate <= today);
+  const running = begun.filter(({ endDate }) => today <= endDate);
+  const lastToEnd = begun.sort((a, b) => a.endDate.localeCompare(b.endDate)).at(-1);
+  return running.find(({ id }) => id === lastUsedId) ?? running.at(-1) ?? lastToEnd ?? byStart[0] ?? null;
+}
+
+/**
+ * What stops a time at a placement from being submitted, for entries and shifts alike.
+ * @param {string} field the name of the record's time field
+ * @param {string | null} stamp
+ * @param {Placement | null | undefined} placement
+ * @returns {Record<string, string>}
+ */
+export function placementProblems(field, stamp, placement) {
+  if (!stamp) return { [field]: "Choose the date and time." };
+  if (!placement) return { placementId: "Choose a placement." };
+  const problem = placementDateProblem(stamp, placement);
+  return problem ? { [field]: problem } : {};
+}

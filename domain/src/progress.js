@@ -1,0 +1,44 @@
+/** Only entries with these values count towards a skill. Queries take them from here. */
+export const COUNTED_ENTRY = { status: "verified", role: "performed" };
+
+/** @typedef {{ requiredCount: number, verifiedCount: number, retired?: boolean }} CountedSkill */
+
+/**
+ * How far along one skill is.
+ * @param {CountedSkill} skill
+ * @returns {{ complete: boolean, fraction: number, label: string }} `fraction` stops at 1; `label` is "7/5"
+ */
+export function skillProgress({ verifiedCount, requiredCount }) {
+  return {
+    complete: verifiedCount >= requiredCount,
+    fraction: Math.min(1, verifiedCount / requiredCount),
+    label: `${verifiedCount}/${requiredCount}`,
+  };
+}
+
+/**
+ * Completed skills out of all that are not retired, rounded down to a whole percent.
+ * @param {CountedSkill[]} skills
+ * @returns {{ completed: number, total: number, percent: number }}
+ */
+export function overallProgress(skills) {
+  const current = skills.filter((skill) => !skill.retired);
+  const total = current.length;
+  const completed = current.filter((skill) => skillProgress(skill).complete).length;
+  return { completed, total, percent: total === 0 ? 0 : Math.floor((completed * 100) / total) };
+}
+
+/**
+ * Groups skills by category, in the order that the categories first appear.
+ * @template {{ category: string }} Skill
+ * @param {Skill[]} skills
+ * @returns {{ category: string, skills: Skill[] }[]}
+ */
+export function groupByCategory(skills) {
+  const groups = new Map();
+  for (const skill of skills) {
+    if (!groups.has(skill.category)) groups.set(skill.category, { category: skill.category, skills: [] });
+    groups.get(skill.category).skills.push(skill);
+  }
+  return [...groups.values()];
+}

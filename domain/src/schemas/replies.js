@@ -1,0 +1,155 @@
+import { z } from "zod";
+import { DECISIONS, ENTRY_TYPES, STATUSES } from "../vocabulary.js";
+import { hashSchema, oneOf, orNull, revisionSchema, scoreSchema, serverIdSchema } from "./fields.js";
+
+// What a client accepts from the server. Content was checked on its way in, so only its shape is here.
+
+const text = z.string();
+const optionalText = orNull(text);
+
+export const failureSchema = z.object({
+  success: z.literal(false),
+  error: z.object({ code: text, message: text }),
+});
+
+const serverFields = {
+  id: text,
+  placementId: optionalText,
+  status: oneOf(STATUSES),
+  revision: revisionSchema,
+  updatedAt: text,
+  signOffs: z.array(
+    z.object({
+      id: text,
+      preceptorId: text,
+      preceptorName: text,
+      decision: oneOf(DECISIONS),
+      comment: text,
+      signedAt: text,
+      signatureId: orNull(hashSchema),
+      channel: z.enum(["device", "online"]),
+      verified: z.boolean(),
+      disownedAt: optionalText,
+    }),
+  ),
+  // `signOffId` marks the change that a sign-off's decision caused.
+  history: z.array(
+    z.object({ status: oneOf(STATUSES), at: text, actorName: text, signOffId: text.nullish() }),
+  ),
+};
+
+export const entryCopySchema = z.object({
+  ...serverFields,
+  type: oneOf(ENTRY_TYPES),
+  skillId: optionalText,
+  occurredAt: optionalText,
+  role: optionalText,
+  patientAgeBand: optionalText,
+  patientSex: optionalText,
+  narrative: text,
+  photoIds: z.array(hashSchema),
+  score: orNull(scoreSchema),
+});
+
+export const shiftCopySchema = z.object({
+  ...serverFields,
+  start: text,
+  end: optionalText,
+  absenceReason: optionalText,
+});
+
+const messageSchema = z.object({
+  id: text,
+  kind: z.enum(["broadcast", "feedback"]),
+  title: text,
+  body: text,
+  entryId: optionalText,
+  shiftId: optionalText,
+  // Set when the message carries a sign-off's comment.
+  signOffId: optionalText,
+  sentAt: text,
+  readAt: optionalText,
+});
+
+export const referenceSchema = z.object({
+  profile: z.object({
+    id: serverIdSchema,
+    name: text,
+    email: text,
+    programId: text,
+    cohortId: optionalText,
+    cohortName: optionalText,
+    program: z.object({ id: text, name: text, disciplineName: text }),
+  }),
+  placements: z.array(
+    z.object({
+      id: text,
+      siteName: text,
+      siteType: text,
+      startDate: text,
+      endDate: text,
+      preceptorIds: z.array(text),
+    }),
+  ),
+  preceptors: z.array(
+    z.object({
+      id: text,
+      name: text,
+      role: text,
+      placementIds: z.array(text),
+      hasPin: z.boolean(),
+      lockedUntil: optionalText,
+    }),
+  ),
+  skills: z.array(
+    z.object({
+      id: text,
+      code: text,
+      title: text,
+      category: text,
+      requiredCount: z.int().min(1),
+      version: z.int(),
+      retired: z.boolean(),
+    }),
+  ),
+  skillListVersion: z.int(),
+  pinKey: z.object({ id: text, publicKey: hashSchema }),
+});
+
+export const tokensSchema = z.object({ sessionToken: text, refreshToken: text });
+
+/** A student's reply also holds the fields of `referenceSchema`. */
+export const signInReplySchema = tokensSchema
+  .extend({ user: z.object({ id: serverIdSchema, name: text, email: text, role: text }) })
+  .loose();
+
+const resultSchema = z.object({
+  id: text,
+  result: z.enum(["accepted", "conflict", "pin_failed", "refused"]),
+  revision: revisionSchema.nullish(),
+  record: z.union([entryCopySchema, shiftCopySchema]).nullish(),
+  // Always with `refused`; with `pin_failed` it says why the sign-off was discarded.
+  error: z.object({ code: text, message: text }).nullish(),
+});
+
+const orReset = (shape) =>
+  z.union([z.object({ reset: z.literal(true) }), z.object({ ...shape, head: text })]);
+
+export const pushReplySchema = orReset({ results: z.array(resultSchema) });
+export const deleteReplySchema = orReset(resultSchema.shape);
+export const uploadReplySchema = orReset({ files: z.array(z.object({ id: hashSchema })) });
+export const missingFilesReplySchema = z.object({ missing: z.array(hashSchema) });
+
+export const pullReplySchema = z.object({
+  cursor: text,
+  head: text,
+  more: z.boolean(),
+  reset: z.boolean(),
+  serverTime: text,
+  skillListVersion: z.int(),
+  entries: z.array(entryCopySchema),
+  shifts: z.array(shiftCopySchema),
+  messages: z.array(messageSchema),
+  deleted: z.array(z.object({ recordType: z.enum(["entry", "shift"]), recordId: text })),
+  reference: referenceSchema.nullable(),
+});

@@ -1,0 +1,46 @@
+import { z } from "zod";
+import { clientIdSchema, recordTypeSchema, revisionSchema, serverIdSchema, stampSchema } from "./fields.js";
+import { entryContentSchema, shiftContentSchema, signOffSchema } from "./records.js";
+
+const change = { id: clientIdSchema, at: stampSchema };
+const status = z.enum(["draft", "submitted"], "A device may send only a draft or a submission.");
+
+const recordChange = (recordType, contentSchema) =>
+  z.object({
+    ...change,
+    recordType: z.literal(recordType),
+    action: z.enum(["create", "edit", "submit"]),
+    revision: revisionSchema,
+    record: contentSchema.safeExtend({ status }),
+  });
+
+const action = z.enum(["create", "edit", "submit", "sign"]);
+
+const writeSchema = z.discriminatedUnion("recordType", [
+  recordChange("entry", entryContentSchema),
+  recordChange("shift", shiftContentSchema),
+  z.object({ ...change, recordType: z.literal("signOff"), action, record: signOffSchema }),
+  z.object({
+    ...change,
+    recordType: z.literal("message"),
+    action,
+    record: z.object({ id: serverIdSchema, readAt: stampSchema }),
+  }),
+]);
+
+const deletionSchema = z.object({
+  ...change,
+  recordType: recordTypeSchema,
+  action: z.literal("delete"),
+  revision: revisionSchema.optional(),
+  record: z.object({ id: clientIdSchema }),
+});
+
+/**
+ * The schema for one item of a push. Items are parsed one by one, so that a bad one fails alone.
+ * @param {unknown} item
+ * @returns {z.ZodType}
+ */
+export function pushItemSchemaFor(item) {
+  return item?.action === "delete" ? deletionSchema : writeSchema;
+}

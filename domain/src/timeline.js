@@ -1,0 +1,72 @@
+import { readerStamp } from "./time.js";
+import { DECISIONS, STATUSES } from "./vocabulary.js";
+
+/**
+ * @typedef {object} TimelineEvent
+ * @property {"status" | "signOff" | "feedback"} kind
+ * @property {string} title
+ * @property {string} at a stamp that is ready to show
+ * @property {string | null} status the status that it led to, if any
+ * @property {string} comment
+ * @property {object} [signOff]
+ */
+
+function signOffEvent(signOff) {
+  const title = `${DECISIONS[signOff.decision]} by ${signOff.preceptorName}`;
+  return {
+    kind: "signOff",
+    title: signOff.disownedAt ? `${title} (disowned)` : title,
+    at: signOff.signedAt,
+    status: signOff.decision === "reject" ? "rejected" : "signed_pending",
+    comment: signOff.comment,
+    signOff,
+  };
+}
+
+const statusEvent = ({ status, at }) => ({
+  kind: "status",
+  title: STATUSES[status],
+  at,
+  status,
+  comment: "",
+});
+
+const feedbackEvent = ({ title, body, sentAt }) => ({
+  kind: "feedback",
+  title,
+  at: sentAt,
+  status: null,
+  comment: body,
+});
+
+/**
+ * One story of a record, newest first: its status changes, sign-offs and feedback.
+ * Status changes keep the order in which they were stored, since a phone's clock may be wrong.
+ * @param {{ history: object[], signOffs: object[] }} record
+ * @param {object[]} [messages] the feedback about it; those that repeat a sign-off's comment are left out
+ * @returns {TimelineEvent[]}
+ */
+export function timelineOf({ history, signOffs }, messages = []) {
+  const events = history.flatMap((change) => {
+    const signOff = signOffs.find(({ id }) => id === change.signOffId);
+    if (!signOff) return [statusEvent(change)];
+    return change.status === "verified"
+      ? [signOffEvent(signOff), statusEvent(change)]
+      : [signOffEvent(signOff)];
+  });
+  for (const message of messages.filter(({ signOffId }) => !signOffId)) {
+    const later = events.findIndex(({ at }) => Date.parse(at) > Date.parse(message.sentAt));
+    events.splice(later === -1 ? events.length : later, 0, feedbackEvent(message));
+  }
+  return events.map((event) => ({ ...event, at: readerStamp(event.at) })).reverse();
+}
+
+/**
+ * The rejection that the student has yet to answer by submitting again.
+ * @param {{ history: object[], signOffs: object[] }} record
+ * @returns {object | null} a sign-off
+ */
+export function openRejection({ history, signOffs }) {
+  const latest = history.filter(({ status }) => status !== "draft").at(-1);
+  return signOffs.find(({ id, decision }) => id === latest?.signOffId && decision === "reject") ?? null;
+}

@@ -1,0 +1,43 @@
+// Each map goes from the value on the wire to the words that people see.
+
+export const ENTRY_TYPES = {
+  skill_demonstration: "Skill demonstration",
+  patient_contact: "Patient contact",
+  journal: "Journal",
+};
+
+export const ENTRY_ROLES = { observed: "Observed", assisted: "Assisted", performed: "Performed" };
+
+export const AGE_BANDS = {
+  neonate: "Under 1 month",
+  infant: "1 to 11 months",
+  child: "1 to 12 years",
+  adolescent: "13 to 17",
+  adult: "18 to 64",
+  older_adult: "65 and over",
+};
+
+export const SEXES = { female: "Female", male: "Male", other: "Other", unknown: "Unknown" };
+
+export const STATUSES = {
+  draft: "Draft",
+  submitted: "Submitted",
+  signed_pending: "Signed, awaiting verification",
+  verified: "Verified",
+  rejected: "Rejected",
+};
+
+export const DECISIONS = { approve: "Approved", reject: "Rejected" };
+
+export const SITE_TYPES = {
+  hospital: "Hospital",
+  pharmacy: "Pharmacy",
+  ambulance: "Ambulance",
+  clinic: "Clinic",
+  lab: "Lab",
+  other: "Other",
+};
+
+export const STAFF_ROLES = { preceptor: "Preceptor", instructor: "Instructor", coordinator: "Coordinator" };
+
+export const UNKNOWN_ACCOUNT_MESSAGE = "Your program has not created this login";
