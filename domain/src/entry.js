@@ -70,6 +70,8 @@ export function mayHoldIdentifier(text) {
 }
 
 const TITLE_LENGTH = 80;
+// The stop in "Dr. Okafor" or "1. What went well" ends no sentence.
+const END_OF_OPENING = /\n|(?<=[.?!])(?<!\b(?:Dr|Mrs?|Ms|Prof|St|e\.g|i\.e)\.|^\d\d?\.)\s/;
 
 /**
  * What an entry is called in a list: a journal's first line, else its skill, else its type.
@@ -79,12 +81,7 @@ const TITLE_LENGTH = 80;
  */
 export function entryTitle({ type, narrative }, skillTitle) {
   if (type !== "journal") return skillTitle ?? ENTRY_TYPES[type];
-  const characters = [
-    ...narrative
-      .trim()
-      .split(/\n|(?<=[.?!])\s/, 1)[0]
-      .trim(),
-  ];
+  const characters = [...narrative.trim().split(END_OF_OPENING, 1)[0].trim()];
   const title = characters.slice(0, TITLE_LENGTH).join("");
   return characters.length > TITLE_LENGTH ? `${title}…` : title || ENTRY_TYPES.journal;
 }
