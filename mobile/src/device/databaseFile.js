@@ -1,0 +1,10 @@
+import { File, Paths } from "expo-file-system";
+import { removeIfThere } from "./files";
+
+/**
+ * Removes one file from expo-sqlite's folder, if it is there.
+ * @param {string} name
+ */
+export async function removeDatabaseFile(name) {
+  removeIfThere(new File(Paths.document, "SQLite", name));
+}

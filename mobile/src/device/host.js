@@ -1,0 +1,22 @@
+import { CryptoDigestAlgorithm, digest, getRandomValues } from "expo-crypto";
+import { Platform } from "react-native";
+import { openFiles } from "./files";
+import { secrets } from "./secrets";
+import { settings } from "./settings";
+import { sqlite } from "./sqlite";
+
+/** All that the services know of the device. Tests and benchmarks give them another, built on Node. */
+export const host = {
+  serverUrl: settings.serverUrl,
+  pinKeys: settings.pinKeys,
+  platform: Platform.OS,
+  clock: { now: () => Date.now() },
+  crypto: {
+    sha256: async (bytes) => new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes)),
+    // Not `getRandomBytes`, which uses Math.random under a debugger.
+    randomBytes: (length) => getRandomValues(new Uint8Array(length)),
+  },
+  secrets,
+  sqlite,
+  openFiles,
+};
