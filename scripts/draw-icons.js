@@ -3,13 +3,13 @@ import { fileURLToPath } from "node:url";
 import { launchChromium } from "../e2e/support/chromium.js";
 import { colors } from "../mobile/src/theme.js";
 
-// A bound logbook whose pulse line ends in a tick, in a box of 100 by 100.
+// A bound logbook with a tick on its cover, in a box of 100 by 100.
 const MARK = `
   <mask id="cut">
     <rect x="16" y="6" width="68" height="88" rx="11" fill="white"/>
     <g fill="none" stroke="black" stroke-linecap="round" stroke-linejoin="round">
       <path d="M28 0V100" stroke-width="3"/>
-      <path d="M37 55H44L53 66L74 36" stroke-width="7"/>
+      <path d="M42 52L52 63L71 38" stroke-width="7"/>
     </g>
   </mask>
   <rect width="100" height="100" fill="white" mask="url(#cut)"/>`;
