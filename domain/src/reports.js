@@ -1,0 +1,88 @@
+const STUDENT = { student: "Student", email: "E-mail", cohort: "Cohort" };
+const PLACEMENT = { site: "Site", siteType: "Site type" };
+const DECISION = {
+  status: "Status",
+  signedBy: "Signed by",
+  signedAt: "Signed at",
+  channel: "Signed where",
+  comment: "Comment",
+};
+
+const BY_STUDENT = ["cohortId", "studentId"];
+const BY_PLACEMENT = ["placementId", "siteName"];
+const BY_DATE = ["from", "to"];
+
+/** Each report's filters, and its columns: a map from the name in `?columns=` to the heading in the file. */
+export const REPORTS = {
+  entries: {
+    title: "Entries",
+    filters: [...BY_STUDENT, ...BY_PLACEMENT, ...BY_DATE, "status"],
+    columns: {
+      ...STUDENT,
+      ...PLACEMENT,
+      date: "Date",
+      time: "Time",
+      type: "Type",
+      skillCode: "Skill code",
+      skill: "Skill",
+      role: "Role",
+      patientAge: "Patient age",
+      patientSex: "Patient sex",
+      narrative: "Narrative",
+      photos: "Photos",
+      score: "Score",
+      ...DECISION,
+      recordId: "Record id",
+    },
+  },
+  progress: {
+    title: "Progress",
+    filters: [...BY_STUDENT, ...BY_PLACEMENT, ...BY_DATE],
+    columns: {
+      ...STUDENT,
+      category: "Category",
+      skillCode: "Skill code",
+      skill: "Skill",
+      required: "Required",
+      verified: "Verified",
+      complete: "Complete",
+      retired: "Retired",
+      overallPercent: "Overall percent",
+      skillListVersion: "Skill list version",
+    },
+  },
+  attendance: {
+    title: "Attendance",
+    filters: [...BY_STUDENT, ...BY_PLACEMENT, ...BY_DATE, "status"],
+    columns: {
+      ...STUDENT,
+      ...PLACEMENT,
+      date: "Date",
+      start: "Start",
+      end: "End",
+      hours: "Hours",
+      absenceReason: "Absence reason",
+      ...DECISION,
+      recordId: "Record id",
+    },
+  },
+  audit: {
+    title: "Audit trail",
+    filters: [...BY_STUDENT, ...BY_DATE],
+    columns: {
+      ...STUDENT,
+      number: "Number",
+      serverTime: "Server time",
+      deviceTime: "Device time",
+      actor: "By",
+      deviceId: "Device",
+      action: "Action",
+      recordType: "Record type",
+      recordId: "Record id",
+      hash: "Hash",
+    },
+  },
+};
+
+/** The statuses of the records that staff can see. */
+export const STAFF_STATUSES = ["submitted", "verified", "rejected"];
