@@ -1,0 +1,72 @@
+import path from "node:path";
+import { fileURLToPath } from "node:url";
+import { RuleError } from "@practicum-logbook/domain";
+import { z } from "zod";
+
+const MB = 1024 * 1024;
+const inPackage = (folder) => fileURLToPath(new URL(`../../../${folder}`, import.meta.url));
+
+const text = z.string().optional();
+const count = z.coerce.number().int().min(0);
+const commaList = (item) =>
+  z
+    .string()
+    .transform((list) => list.split(",").map((value) => value.trim()))
+    .pipe(z.array(item))
+    .default([]);
+
+const environmentSchema = z.object({
+  HOST: z.string().default("127.0.0.1"),
+  PORT: count.max(65535).default(3000),
+  DATA_DIR: z.string().default(".data"),
+  SECRETS_FILE: text,
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: "must start with postgres://" }).optional(),
+  PUBLIC_URL: z.url({ protocol: /^https?$/, error: "must start with https://" }).optional(),
+  APP_DIR: z.string().default(inPackage("mobile/dist")),
+  SITE_DIR: z.string().default(inPackage("web/dist")),
+  TRUSTED_PROXIES: count.default(0),
+  SIGN_IN_CALLS_PER_ADDRESS: count.min(1).default(3000),
+  STUDENT_STORAGE_MB: count.min(1).default(2048),
+  IOS_APP_IDS: commaList(z.string().regex(/^\w{10}\.[\w.-]+$/, "must look like TEAMID1234.org.example.app")),
+  ANDROID_PACKAGE: text,
+  ANDROID_CERT_SHA256: commaList(
+    z.string().regex(/^([0-9a-f]{2}:){31}[0-9a-f]{2}$/i, "must be 32 bytes in hex, joined by colons"),
+  ),
+  LOG_LEVEL: z.enum(["info", "error", "silent"]).default("info"),
+});
+
+/** @typedef {ReturnType<typeof readSettings>} Settings */
+
+/**
+ * Reads the server's settings. An empty variable counts as unset.
+ * @param {Record<string, string | number | undefined>} environment
+ * @throws {RuleError} naming each variable that is wrong
+ */
+export function readSettings(environment) {
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ""));
+  const { data: env, error } = environmentSchema.safeParse(given);
+  if (error) {
+    const faults = error.issues.map(({ path: [name], message }) => `${name}: ${message}`);
+    throw new RuleError("bad_settings", `Check these settings. ${faults.join("; ")}.`);
+  }
+  const dataDir = path.resolve(env.DATA_DIR);
+  return {
+    host: env.HOST,
+    port: env.PORT,
+    dataDir,
+    secretsFile: path.resolve(env.SECRETS_FILE ?? path.join(dataDir, "secrets.json")),
+    databaseUrl: env.DATABASE_URL,
+    databaseFile: path.join(dataDir, "logbook.sqlite"),
+    // Left unset, it becomes the local address once the port is known.
+    publicUrl: env.PUBLIC_URL?.replace(/\/+$/, ""),
+    appDir: path.resolve(env.APP_DIR),
+    siteDir: path.resolve(env.SITE_DIR),
+    trustedProxies: env.TRUSTED_PROXIES,
+    signInCallsPerAddress: env.SIGN_IN_CALLS_PER_ADDRESS,
+    studentStorageBytes: env.STUDENT_STORAGE_MB * MB,
+    iosAppIds: env.IOS_APP_IDS,
+    androidPackage: env.ANDROID_PACKAGE,
+    androidCertificates: env.ANDROID_CERT_SHA256.map((fingerprint) => fingerprint.toUpperCase()),
+    logLevel: env.LOG_LEVEL,
+  };
+}

@@ -1,0 +1,116 @@
+import fs from "node:fs";
+import path from "node:path";
+import { setTimeout as sleep } from "node:timers/promises";
+import { fileURLToPath } from "node:url";
+import knex from "knex";
+import pg from "pg";
+
+const MIGRATIONS = fileURLToPath(new URL("migrations", import.meta.url));
+const MIGRATION_LOCK = 7_201_027;
+const BUSY_TIMEOUT_MS = 20_000;
+const ATTEMPTS = 4;
+// A deadlock, or a row that a parallel transaction inserted first: the next attempt sees its outcome.
+const WORTH_RETRYING = new Set(["40P01", "23505"]);
+
+/** @typedef {import("knex").Knex} Database a connection pool or a transaction */
+
+/**
+ * Tells which of the two databases this is.
+ * @param {Database} db
+ * @returns {boolean}
+ */
+export const isPostgres = (db) => db.client.dialect === "postgresql";
+
+async function retrying(shouldRetry, work) {
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await work();
+    } catch (error) {
+      if (attempt === ATTEMPTS || !shouldRetry(error)) throw error;
+      await sleep(Math.random() * 50 * attempt);
+    }
+  }
+}
+
+function sqliteConfig(filename) {
+  fs.mkdirSync(path.dirname(filename), { recursive: true, mode: 0o700 });
+  const prepare = (connection) => {
+    connection.pragma(`busy_timeout = ${BUSY_TIMEOUT_MS}`);
+    connection.pragma("journal_mode = WAL");
+    connection.pragma("synchronous = FULL");
+    connection.pragma("foreign_keys = ON");
+    connection.pragma("secure_delete = ON");
+    connection.exec("create table if not exists write_lock (id integer)");
+  };
+  // Switching a new file to WAL ignores the busy timeout, so two first starts can collide.
+  const afterCreate = (connection, done) =>
+    retrying(
+      ({ code }) => code === "SQLITE_BUSY",
+      () => prepare(connection),
+    ).then(() => done(), done);
+  return {
+    client: "better-sqlite3",
+    connection: { filename },
+    useNullAsDefault: true,
+    pool: { afterCreate },
+  };
+}
+
+function postgresConfig(connectionString) {
+  // Counts, sums and millisecond times come back as numbers, as they do from SQLite.
+  pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+  pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+  return { client: "pg", connection: { connectionString }, pool: { min: 0, max: 10 } };
+}
+
+/**
+ * Runs work that writes, all or nothing. It may be run again, so it must change nothing but the database.
+ * On PostgreSQL, lock students (through the log) before any other row.
+ * @template T
+ * @param {Database} db
+ * @param {(trx: Database) => Promise<T>} work
+ * @returns {Promise<T>}
+ */
+export function writeTransaction(db, work) {
+  return retrying(
+    ({ code }) => WORTH_RETRYING.has(code),
+    () =>
+      db.transaction(async (trx) => {
+        // Knex can't BEGIN IMMEDIATE, and SQLite waits for another process only if the first statement writes.
+        if (!isPostgres(db)) await trx.raw("delete from write_lock where false");
+        return work(trx);
+      }),
+  );
+}
+
+/**
+ * Runs several reads on one snapshot.
+ * @template T
+ * @param {Database} db
+ * @param {(trx: Database) => Promise<T>} work
+ * @returns {Promise<T>}
+ */
+export function readTransaction(db, work) {
+  return db.transaction(work, isPostgres(db) ? { isolationLevel: "repeatable read", readOnly: true } : {});
+}
+
+/**
+ * Connects to PostgreSQL if there is a URL for it, else to the SQLite file, and migrates.
+ * @param {{ databaseUrl?: string, databaseFile: string }} settings
+ * @returns {Promise<Database>}
+ */
+export async function openDatabase({ databaseUrl, databaseFile }) {
+  const config = databaseUrl ? postgresConfig(databaseUrl) : sqliteConfig(databaseFile);
+  // Without compileSqlOnError, a failed query's message holds no narrative or token.
+  const db = knex({ ...config, compileSqlOnError: false });
+  try {
+    await writeTransaction(db, async (trx) => {
+      if (isPostgres(db)) await trx.raw("select pg_advisory_xact_lock(?)", [MIGRATION_LOCK]);
+      await trx.migrate.latest({ directory: MIGRATIONS, disableTransactions: true });
+    });
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+  return db;
+}

@@ -1,0 +1,77 @@
+/** @typedef {import("./database.js").Database} Database */
+
+const TOKENS_PER_SESSION = 50;
+
+/**
+ * The user of a session, unless it has ended or their login is switched off.
+ * @param {Database} db
+ * @param {string} sessionId
+ * @returns {Promise<object | undefined>}
+ */
+export function findSessionUser(db, sessionId) {
+  return db("sessions")
+    .join("users", "users.id", "userId")
+    .join("programs", "programs.id", "programId")
+    .where("sessions.id", sessionId)
+    .whereNull("disabledAt")
+    .first(
+      ...["users.id", "users.name", "email", "role", "programId", "timeZone", "skillListVersion"],
+      ...["sessions.id as sessionId", "deviceId", "lastSyncAt", "logSeq", "logHash"],
+    );
+}
+
+/**
+ * Stores a new session, and forgets that user's expired ones.
+ * @param {Database} trx
+ * @param {{ id: string, userId: string, deviceId: string, expiresAt: number }} session
+ * @param {number} now
+ */
+export async function insertSession(trx, session, now) {
+  await trx("sessions").where({ userId: session.userId }).where("expiresAt", "<=", now).delete();
+  await trx("sessions").insert(session);
+}
+
+/**
+ * Stores a refresh token's hash.
+ * @param {Database} trx
+ * @param {{ hash: string, sessionId: string, parentHash: string | null, expiresAt: number }} token
+ */
+export async function insertRefreshToken(trx, token) {
+  await trx("refreshTokens").insert(token);
+}
+
+/**
+ * Finds a refresh token that has not expired.
+ * @param {Database} db
+ * @param {string} hash
+ * @param {number} now
+ * @returns {Promise<{ hash: string, sessionId: string, parentHash: string | null } | undefined>}
+ */
+export function findRefreshToken(db, hash, now) {
+  return db("refreshTokens").where({ hash }).where("expiresAt", ">", now).first();
+}
+
+/**
+ * Notes a refresh token's use: it and its session last longer, and the token that it came from ends.
+ * @param {Database} trx
+ * @param {{ hash: string, sessionId: string, parentHash: string | null }} token
+ * @param {number} expiresAt
+ */
+export async function renewRefreshToken(trx, { hash, sessionId, parentHash }, expiresAt) {
+  await trx("sessions").where({ id: sessionId }).update({ expiresAt });
+  await trx("refreshTokens").where({ hash }).update({ expiresAt });
+  const others = () => trx("refreshTokens").where({ sessionId }).whereNot({ hash });
+  const newest = others().orderBy("expiresAt", "desc").limit(TOKENS_PER_SESSION).select("hash");
+  await others()
+    .where((ended) => ended.where({ hash: parentHash }).orWhereNotIn("hash", newest))
+    .delete();
+}
+
+/**
+ * Ends sessions, with their tokens.
+ * @param {Database} trx
+ * @param {{ id: string } | { userId: string }} which one session, or all of a user's
+ */
+export async function deleteSessions(trx, which) {
+  await trx("sessions").where(which).delete();
+}

@@ -1,0 +1,27 @@
+import { STAFF_ROLES } from "@practicum-logbook/domain";
+import { Refusal } from "../services/refusal.js";
+import { authenticate } from "../services/session.service.js";
+
+export const STUDENTS = ["student"];
+export const STAFF = Object.keys(STAFF_ROLES);
+export const FACULTY = ["instructor", "coordinator"];
+export const COORDINATORS = ["coordinator"];
+export const EVERYONE = [...STUDENTS, ...STAFF];
+
+/**
+ * Lets through signed-in users in some roles, as `request.user`.
+ * @param {import("../context.js").Context} context
+ * @param {string[]} roles
+ * @returns {import("express").RequestHandler}
+ */
+export function allow(context, roles) {
+  return async (request, response, next) => {
+    const [, sessionToken] = /^Bearer (\S+)$/i.exec(request.get("Authorization") ?? "") ?? [];
+    request.user = await authenticate(context, sessionToken);
+    if (!roles.includes(request.user.role)) {
+      throw new Refusal("forbidden", "forbidden", "Your role in the program does not allow this.");
+    }
+    response.set("Cache-Control", "no-store");
+    next();
+  };
+}
