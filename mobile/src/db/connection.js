@@ -1,0 +1,93 @@
+import { migrate } from "./migrate.js";
+import { explainFullStorage } from "./storageError.js";
+
+/**
+ * @typedef {object} Sql
+ * @property {(sql: string, params?: unknown[]) => Promise<unknown>} run
+ * @property {(sql: string, params?: unknown[]) => Promise<object[]>} all
+ * @property {(sql: string, params?: unknown[]) => Promise<object | undefined>} get
+ */
+
+/**
+ * @typedef {object} Database
+ * @property {<T>(work: (tx: Sql) => Promise<T>) => Promise<T>} read runs queries with no write between them
+ * @property {<T>(work: (tx: Sql) => Promise<T>, topic?: string | null) => Promise<T>} transaction
+ *   tells subscribers the topic once it has committed, unless that is `null`
+ * @property {(listener: (topic: string) => void) => () => void} subscribe
+ * @property {() => Promise<void>} close
+ */
+
+// FULL, because the phone tells the student "saved" and its battery may die the next moment.
+const PRAGMAS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA busy_timeout = 5000;
+  PRAGMA cache_size = -16000;
+`;
+
+async function rollBack(driver) {
+  try {
+    await driver.exec("ROLLBACK");
+  } catch (error) {
+    // SQLite rolls back by itself when the disk is full.
+    if (!/no transaction is active/.test(error.message)) throw error;
+  }
+}
+
+/**
+ * Opens a student's database and brings it up to date. All work takes turns on one connection,
+ * because expo-sqlite lets overlapping transactions roll each other back.
+ * @param {{ open: (name: string) => Promise<object> }} sqlite
+ * @param {string} name
+ * @returns {Promise<Database>}
+ */
+export async function openDatabase(sqlite, name) {
+  const driver = await sqlite.open(name);
+  const listeners = new Set();
+  const sql = {
+    run: (text, params = []) => driver.run(text, params),
+    all: (text, params = []) => driver.all(text, params),
+    get: async (text, params = []) => (await driver.all(text, params))[0],
+  };
+
+  let lastTurn = Promise.resolve();
+  function takeTurn(work) {
+    const result = lastTurn.then(work);
+    lastTurn = Promise.allSettled([result]).then(() => undefined);
+    return result;
+  }
+
+  async function commit(work) {
+    try {
+      await driver.exec("BEGIN IMMEDIATE");
+      const result = await work(sql);
+      await driver.exec("COMMIT");
+      return result;
+    } catch (error) {
+      await rollBack(driver);
+      throw explainFullStorage(error);
+    }
+  }
+
+  try {
+    await driver.exec(PRAGMAS);
+    await migrate(driver, commit);
+  } catch (error) {
+    await driver.close();
+    throw error;
+  }
+
+  return {
+    read: (work) => takeTurn(() => work(sql)),
+    async transaction(work, topic = "logbook") {
+      const result = await takeTurn(() => commit(work));
+      if (topic) listeners.forEach((listener) => listener(topic));
+      return result;
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    close: () => takeTurn(() => driver.close()),
+  };
+}

@@ -1,0 +1,35 @@
+import { upsertRows } from "./sql.js";
+
+/**
+ * @typedef {object} Meta
+ * @property {object} [reference] profile, placements, preceptors, skill list version and PIN key
+ * @property {string} [cursor]
+ * @property {string | null} [head]
+ * @property {boolean} [restoring] the server was restored, and the phone has yet to pull all that it holds
+ * @property {boolean} [downloaded] the first download has finished
+ * @property {number} [pullLimit]
+ * @property {string} [lastSyncAt]
+ * @property {number} [clockError] how far ahead of the server this phone's clock was, in milliseconds
+ * @property {string} [lastPlacementId]
+ * @property {{ preceptorId: string, at: number }} [lastSigner]
+ */
+
+/**
+ * Reads the logbook's single values.
+ * @param {import("./connection.js").Sql} tx
+ * @returns {Promise<Meta>}
+ */
+export async function readMeta(tx) {
+  const rows = await tx.all("SELECT key, value FROM meta");
+  return Object.fromEntries(rows.map(({ key, value }) => [key, JSON.parse(value)]));
+}
+
+/**
+ * Sets some of the logbook's single values.
+ * @param {import("./connection.js").Sql} tx
+ * @param {Meta} values
+ */
+export function writeMeta(tx, values) {
+  const rows = Object.entries(values).map(([key, value]) => ({ key, value: JSON.stringify(value) }));
+  return upsertRows(tx, "meta", ["key", "value"], rows);
+}

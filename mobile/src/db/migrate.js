@@ -1,0 +1,24 @@
+import { RuleError } from "@practicum-logbook/domain";
+import logbook from "./migrations/001-logbook.js";
+
+// A released migration never changes. A new format is a new file at the end of this list.
+const MIGRATIONS = [logbook];
+
+/**
+ * Runs the migrations that a database has not had, each in a transaction of its own.
+ * @param {object} driver
+ * @param {(work: () => Promise<void>) => Promise<void>} inTransaction
+ * @throws {RuleError} if a later release of the app wrote the database
+ */
+export async function migrate(driver, inTransaction) {
+  const [{ user_version: version }] = await driver.all("PRAGMA user_version", []);
+  if (version > MIGRATIONS.length) {
+    throw new RuleError(
+      "app_too_old",
+      "A newer version of the app saved this logbook. Update the app to open it.",
+    );
+  }
+  for (let next = version; next < MIGRATIONS.length; next += 1) {
+    await inTransaction(() => driver.exec(`${MIGRATIONS[next]}; PRAGMA user_version = ${next + 1}`));
+  }
+}

@@ -1,0 +1,106 @@
+import { LIST } from "./sql.js";
+
+/** @typedef {import("./connection.js").Sql} Sql */
+
+/**
+ * @typedef {object} QueueItem
+ * @property {number} seq its place in line; a counter, since clocks jump
+ * @property {string} id names the change and its audit event
+ * @property {"entry" | "shift" | "signOff" | "message"} itemType what the snapshot is
+ * @property {"entry" | "shift" | "message"} recordType what it is about: for a sign-off, the signed record
+ * @property {string} recordId
+ * @property {string} action
+ * @property {string} at
+ * @property {number} revision the server revision that the change was made on
+ * @property {string} snapshot JSON
+ * @property {number} attempts
+ * @property {string | null} lastError
+ * @property {number | null} failedAt
+ * @property {number | null} retryAt
+ * @property {0 | 1} refused its latest send stands refused, so the server is known not to hold it
+ * @property {number | null} batchLimit the largest batch that it may travel in
+ */
+
+/**
+ * Puts a change at the end of the queue.
+ * @param {Sql} tx
+ * @param {object} change
+ */
+export function enqueue(tx, { id, itemType, recordType, recordId, action, at, revision, snapshot }) {
+  return tx.run(
+    `INSERT INTO queue (id, itemType, recordType, recordId, action, at, revision, snapshot)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
+    [id, itemType, recordType, recordId, action, at, revision, JSON.stringify(snapshot)],
+  );
+}
+
+/**
+ * The next items in line, leaving out the records that are in conflict.
+ * @param {Sql} tx
+ * @param {number} afterSeq
+ * @param {number} limit
+ * @returns {Promise<QueueItem[]>}
+ */
+export function itemsAfter(tx, afterSeq, limit) {
+  return tx.all(
+    `SELECT * FROM queue WHERE seq > ? AND recordId NOT IN (SELECT recordId FROM server_copies WHERE inConflict)
+     ORDER BY seq LIMIT ?`,
+    [afterSeq, limit],
+  );
+}
+
+/**
+ * A record's items, in order.
+ * @param {Sql} tx
+ * @param {string} recordId
+ * @returns {Promise<QueueItem[]>}
+ */
+export function itemsFor(tx, recordId) {
+  return tx.all("SELECT * FROM queue WHERE recordId = ? ORDER BY seq", [recordId]);
+}
+
+/**
+ * Removes items.
+ * @param {Sql} tx
+ * @param {{ seq: number }[]} items
+ */
+export async function removeItems(tx, items) {
+  if (items.length === 0) return;
+  await tx.run(`DELETE FROM queue WHERE seq IN ${LIST}`, [JSON.stringify(items.map(({ seq }) => seq))]);
+}
+
+/**
+ * Stores how some items' latest send went.
+ * @param {Sql} tx
+ * @param {Partial<QueueItem>[]} failures
+ */
+export async function storeItemFailures(tx, failures) {
+  if (failures.length === 0) return;
+  await tx.run(
+    `UPDATE queue SET attempts = value ->> 'attempts', lastError = value ->> 'lastError',
+       failedAt = value ->> 'failedAt', retryAt = value ->> 'retryAt', refused = coalesce(value ->> 'refused', 0),
+       batchLimit = coalesce(value ->> 'batchLimit', batchLimit)
+     FROM json_each(?) WHERE seq = value ->> 'seq'`,
+    [JSON.stringify(failures)],
+  );
+}
+
+/**
+ * Notes that refused items are being sent again, so the server may now come to hold them.
+ * @param {Sql} tx
+ * @param {{ seq: number }[]} items
+ */
+export function clearRefusals(tx, items) {
+  return tx.run(`UPDATE queue SET refused = 0 WHERE seq IN ${LIST}`, [
+    JSON.stringify(items.map(({ seq }) => seq)),
+  ]);
+}
+
+/**
+ * The number of the newest item, or 0.
+ * @param {Sql} tx
+ * @returns {Promise<number>}
+ */
+export async function newestSeq(tx) {
+  return (await tx.get("SELECT coalesce(max(seq), 0) AS seq FROM queue")).seq;
+}

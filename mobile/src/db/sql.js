@@ -1,0 +1,53 @@
+/** Follows `IN`, and takes one parameter: a list as JSON. */
+export const LIST = "(SELECT value FROM json_each(?))";
+
+/**
+ * Inserts or updates many rows in one statement, since each call into expo-sqlite is a round trip.
+ * The first column is the key.
+ * @param {import("./connection.js").Sql} tx
+ * @param {string} table
+ * @param {string[]} columns
+ * @param {object[]} rows a list or object in a column is stored as JSON
+ * @param {object} [options]
+ * @param {Record<string, (row: object) => unknown>} [options.derived] more columns, worked out from each row
+ * @param {Record<string, string>} [options.onUpdate] SQL for the columns that an update doesn't just replace
+ */
+export async function upsertRows(tx, table, columns, rows, { derived = {}, onUpdate = {} } = {}) {
+  if (rows.length === 0) return;
+  const names = [...columns, ...Object.keys(derived)];
+  const readers = [...columns.map((column) => (row) => row[column]), ...Object.values(derived)];
+  const updates = names.slice(1).map((name) => `"${name}" = ${onUpdate[name] ?? `excluded."${name}"`}`);
+  await tx.run(
+    `INSERT INTO ${table} (${names.map((name) => `"${name}"`)})
+     SELECT ${names.map((_, at) => `value ->> ${at}`)} FROM json_each(?)
+     WHERE true ON CONFLICT (${names[0]}) DO UPDATE SET ${updates}`,
+    [JSON.stringify(rows.map((row) => readers.map((read) => read(row))))],
+  );
+}
+
+/**
+ * Reads one page of a query.
+ * @param {import("./connection.js").Sql} tx
+ * @param {string} query with its `ORDER BY`
+ * @param {unknown[]} params
+ * @param {number} page from 0
+ * @returns {Promise<{ items: object[], more: boolean }>}
+ */
+export async function readPage(tx, query, params, page) {
+  const size = 40;
+  const rows = await tx.all(`${query} LIMIT ? OFFSET ?`, [...params, size + 1, page * size]);
+  return { items: rows.slice(0, size), more: rows.length > size };
+}
+
+/**
+ * A column that gives a record's `syncState`. It is derived, so that it can't drift from the queue.
+ * @param {string} id SQL for the record's id
+ * @returns {string}
+ */
+export function syncStateOf(id) {
+  return `CASE
+    WHEN EXISTS (SELECT 1 FROM server_copies WHERE recordId = ${id} AND inConflict) THEN 'conflict'
+    WHEN EXISTS (SELECT 1 FROM queue WHERE recordId = ${id})
+      OR EXISTS (SELECT 1 FROM uploads WHERE recordId = ${id} AND NOT mayBeSent) THEN 'queued'
+    ELSE 'synced' END AS syncState`;
+}

@@ -1,0 +1,53 @@
+import { readPage } from "./sql.js";
+
+// Questions about all that has yet to reach the server: queued changes, photos and conflicts.
+
+/** @typedef {import("./connection.js").Sql} Sql */
+
+// A read mark is queued too, but it is no work that the student could lose.
+const UNSENT = `
+  SELECT recordId, recordType, attempts, seq AS place FROM queue WHERE recordType != 'message'
+  UNION ALL SELECT recordId, 'entry', attempts, NULL FROM uploads WHERE NOT mayBeSent
+  UNION ALL SELECT recordId, recordType, 0, 0 FROM server_copies WHERE inConflict`;
+
+/**
+ * Counts the records that have something unsent.
+ * @param {Sql} tx
+ * @returns {Promise<{ count: number, mostAttempts: number }>}
+ */
+export function summariseUnsent(tx) {
+  return tx.get(
+    `SELECT count(DISTINCT recordId) AS count, coalesce(max(attempts), 0) AS mostAttempts FROM (${UNSENT})`,
+  );
+}
+
+/**
+ * One page of the records that have something unsent, the most troubled first.
+ * @param {Sql} tx
+ * @param {number} page
+ * @returns {Promise<{ items: { recordId: string, recordType: string }[], more: boolean }>}
+ */
+export function unsentPage(tx, page) {
+  return readPage(
+    tx,
+    `SELECT recordId, recordType FROM (${UNSENT}) GROUP BY recordId
+     ORDER BY min(place) IS 0 DESC, max(attempts) DESC, min(place) NULLS LAST`,
+    [],
+    page,
+  );
+}
+
+/**
+ * When the first of the items and photos that are waiting out a failure may be tried again.
+ * @param {Sql} tx
+ * @param {number} now
+ * @returns {Promise<number | null>}
+ */
+export async function nextRetryAt(tx, now) {
+  const { at } = await tx.get(
+    `SELECT min(retryAt) AS at FROM (SELECT retryAt FROM queue UNION ALL SELECT retryAt FROM uploads)
+     WHERE retryAt > ?`,
+    [now],
+  );
+  return at;
+}

@@ -1,0 +1,89 @@
+import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useMemo, useRef, useState } from "react";
+import { useSessionStore } from "@/store/session.store";
+
+// The three ways in which a feature's hooks reach the services.
+
+const PAGES_IN_MEMORY = 5;
+
+/**
+ * The open logbook. It is `null` for a moment while signing out.
+ * @returns {import("@/services/phone").Phone | null}
+ */
+export function usePhone() {
+  return useSessionStore((session) => session.phone);
+}
+
+/**
+ * Reads from the logbook, and again after each commit.
+ * @param {unknown[]} queryKey
+ * @param {(phone: object) => Promise<unknown>} read
+ * @param {object} [options] react-query's, and `readOnce` for what commits must not replace, such as
+ *   a form's starting values or a photo
+ * @returns {import("@tanstack/react-query").UseQueryResult}
+ */
+export function useLogbookQuery(queryKey, read, { readOnce = false, enabled = true, ...options } = {}) {
+  const phone = usePhone();
+  return useQuery({
+    queryKey,
+    queryFn: () => read(phone),
+    enabled: enabled && Boolean(phone),
+    ...(readOnce && { gcTime: 0, meta: { readOnce } }),
+    ...options,
+  });
+}
+
+/**
+ * Reads a long list a page at a time, keeping only a few pages. Call `fetchNextPage` near the end of the list
+ * and `fetchPreviousPage` near its start.
+ * @param {unknown[]} queryKey
+ * @param {(phone: object, page: number) => Promise<{ items: object[], more: boolean }>} readPage
+ * @returns {import("@tanstack/react-query").UseInfiniteQueryResult & { items: object[] }}
+ */
+export function useLogbookPages(queryKey, readPage) {
+  const phone = usePhone();
+  const query = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => readPage(phone, pageParam),
+    enabled: Boolean(phone),
+    initialPageParam: 0,
+    getNextPageParam: ({ more }, _pages, page) => (more ? page + 1 : null),
+    getPreviousPageParam: (_first, _pages, page) => (page > 0 ? page - 1 : null),
+    maxPages: PAGES_IN_MEMORY,
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+  return { ...query, items };
+}
+
+/**
+ * Runs a service for a button. A second tap while it runs does nothing, and its arguments, which may hold
+ * a PIN, are kept nowhere.
+ * @param {(phone: object, ...args: any[]) => Promise<unknown>} action
+ * @returns {{ run: (...args: any[]) => Promise<{ ok: boolean, value?: any, error?: Error }>, pending: boolean,
+ *   error: Error | null, clearError: () => void }} `run` never throws: show `error`
+ */
+export function useLogbookAction(action) {
+  const phone = usePhone();
+  const busy = useRef(false);
+  const [state, setState] = useState({ pending: false, error: null });
+
+  async function run(...args) {
+    if (busy.current) return { ok: false };
+    busy.current = true;
+    setState({ pending: true, error: null });
+    try {
+      const value = await action(phone, ...args);
+      setState({ pending: false, error: null });
+      return { ok: true, value };
+    } catch (error) {
+      setState({ pending: false, error });
+      return { ok: false, error };
+    } finally {
+      busy.current = false;
+    }
+  }
+
+  return { ...state, run, clearError: () => setState((current) => ({ ...current, error: null })) };
+}

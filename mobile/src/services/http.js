@@ -1,0 +1,83 @@
+import { failureSchema } from "@practicum-logbook/domain";
+
+const TIMEOUT_MS = 30_000;
+
+const MESSAGES = {
+  offline: "Can't reach your program's server. Check your connection and try again.",
+  timeout: "Your program's server took too long to answer.",
+  stranger:
+    "Something other than your program's server answered. If this Wi-Fi has a login page, sign in there.",
+  unavailable: "Your program's server is not available right now.",
+  signed_out: "Sign in again to sync. Your logbook is safe on this phone.",
+};
+
+/** A call that brought no usable answer. Its message is fit to show. */
+export class ApiError extends Error {
+  /**
+   * @param {"offline" | "timeout" | "stranger" | "unavailable" | "signed_out" | "refused"} kind
+   *   only `refused` is known to come from our server
+   * @param {{ status?: number, code?: string, message?: string, retryAfter?: number }} [details]
+   */
+  constructor(kind, { status, code = kind, message = MESSAGES[kind], retryAfter = 0 } = {}) {
+    super(message);
+    Object.assign(this, { name: "ApiError", kind, status, code, retryAfter });
+  }
+}
+
+function readJson(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    // Not ours: the caller reports it as a stranger's answer.
+    return null;
+  }
+}
+
+// Hospital Wi-Fi may answer anything, a 401 or 404 included. Only our own envelope is believed.
+function failureOf({ status, headers }, body) {
+  const failure = failureSchema.safeParse(body);
+  if (!failure.success) return new ApiError(status >= 500 ? "unavailable" : "stranger", { status });
+  const retryAfter = (Number(headers["retry-after"]) || 0) * 1000;
+  return new ApiError("refused", { status, retryAfter, ...failure.data.error });
+}
+
+async function send({ http, serverUrl }, { token, signal, timeout = TIMEOUT_MS, ...request }) {
+  // Our own timer, because on Android axios reports its timeout as a lost connection.
+  const controller = new AbortController();
+  const abort = () => controller.abort();
+  const timer = setTimeout(abort, timeout);
+  signal?.addEventListener("abort", abort);
+  try {
+    return await http.request({
+      ...request,
+      baseURL: serverUrl,
+      headers: token ? { Authorization: `Bearer ${token}` } : {},
+      signal: controller.signal,
+      validateStatus: null,
+    });
+  } catch (error) {
+    if (!error.isAxiosError) throw error;
+    throw new ApiError(controller.signal.aborted && !signal?.aborted ? "timeout" : "offline");
+  } finally {
+    clearTimeout(timer);
+    signal?.removeEventListener("abort", abort);
+  }
+}
+
+/**
+ * Makes one call to the server.
+ * @param {import("./phone.js").Host} host
+ * @param {object} request axios's `method`, `url`, `params` and `data`, with `token`, `signal` and `timeout`
+ * @param {import("zod").ZodType} [request.reply] the shape of the reply's data; left out to fetch a file's bytes
+ * @returns {Promise<any>}
+ * @throws {ApiError}
+ */
+export async function callServer(host, { reply, ...request }) {
+  const response = await send(host, { ...request, responseType: reply ? "text" : "arraybuffer" });
+  if (!reply && response.status === 200) return new Uint8Array(response.data);
+  const body = readJson(reply ? response.data : new TextDecoder().decode(response.data));
+  if (response.status !== 200 || body?.success !== true) throw failureOf(response, body);
+  const parsed = reply.safeParse(body.data);
+  if (!parsed.success) throw new ApiError("stranger");
+  return parsed.data;
+}

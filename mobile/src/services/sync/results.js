@@ -1,0 +1,94 @@
+import { newId, toStamp } from "@practicum-logbook/domain";
+import { appendAuditEvent } from "../../db/auditEvents.js";
+import { leaveNotice } from "../../db/notices.js";
+import { removeItems, storeItemFailures } from "../../db/queue.js";
+import { advanceRevisions } from "../../db/records.js";
+import { keepServerCopies } from "../../db/serverCopies.js";
+import { markSignatures } from "../../db/signatures.js";
+import { forgetSignOffs } from "../../db/signOffs.js";
+import { reconcile } from "./reconcile.js";
+import { afterFailure } from "./retry.js";
+import { applyFreedCopies, forgetSpentSignOffs } from "./serverCopy.js";
+
+const PIN_FAILED = "The PIN was not accepted, so this is not signed. Have it signed again, here or online.";
+const REFUSED = { message: "Your program's server did not take this." };
+
+function outcomeOf({ itemType }, { result, error, record }) {
+  if (result !== "refused") return result;
+  if (error?.code === "waiting") return "waiting";
+  // A restored server may not have the message, and then there is nothing to mark.
+  if (itemType === "message" && error?.code === "not_found") return "accepted";
+  return record && itemType !== "signOff" ? "conflict" : "refused";
+}
+
+const copyFrom = ({ item: { recordType, recordId }, record }) => ({
+  recordType,
+  recordId,
+  copy: record ?? null,
+});
+
+async function settleDone(tx, done) {
+  const revisions = done
+    .filter(({ item, revision }) => item.itemType !== "message" && Number.isInteger(revision))
+    .map(({ item, revision }) => [item.recordId, revision]);
+  await removeItems(
+    tx,
+    done.map(({ item }) => item),
+  );
+  await advanceRevisions(tx, Object.fromEntries(revisions));
+  await keepServerCopies(tx, done.filter(({ record }) => record).map(copyFrom), { inConflict: false });
+}
+
+async function discardFailedSignOffs(tx, failed) {
+  await forgetSignOffs(
+    tx,
+    failed.map(({ item }) => item),
+  );
+  for (const { item, error } of failed) {
+    await leaveNotice(tx, { ...item, kind: "pin_failed", message: error?.message ?? PIN_FAILED });
+  }
+}
+
+async function holdRefused(tx, refused, now) {
+  const failures = refused.map(({ item, error }) => ({
+    seq: item.seq,
+    refused: 1,
+    ...afterFailure(item, error ?? REFUSED, now),
+  }));
+  await storeItemFailures(tx, failures);
+  const unsigned = refused.filter(({ error }) => error?.code === "signature_missing");
+  if (unsigned.length > 0) {
+    await markSignatures(
+      tx,
+      unsigned.map(({ item }) => JSON.parse(item.snapshot).signatureId),
+      false,
+    );
+  }
+}
+
+/**
+ * Acts on each item's own result.
+ * @param {import("../../db/connection.js").Sql} tx
+ * @param {import("../phone.js").Phone} phone
+ * @param {import("../../db/queue.js").QueueItem[]} batch
+ * @param {object[]} results one for each item, in order
+ * @returns {Promise<string[]>} the ids of the records whose later items must wait
+ */
+export async function applyResults(tx, phone, batch, results) {
+  const { clock, crypto, studentId, deviceId } = phone;
+  const answers = batch.map((item, at) => ({ ...results[at], item, outcome: outcomeOf(item, results[at]) }));
+  const having = (...outcomes) => answers.filter(({ outcome }) => outcomes.includes(outcome));
+
+  await settleDone(tx, having("accepted", "pin_failed"));
+  await discardFailedSignOffs(tx, having("pin_failed"));
+  await forgetSpentSignOffs(tx, answers.filter(({ record }) => record).map(copyFrom));
+  await holdRefused(tx, having("refused"), clock.now());
+  for (const answer of having("conflict")) {
+    await reconcile(tx, phone, copyFrom(answer), { signOffOnly: answer.item.itemType === "signOff" });
+  }
+  await applyFreedCopies(tx);
+
+  const event = { id: newId(crypto), action: "sync", at: toStamp(clock.now()), deviceId };
+  await appendAuditEvent(tx, { ...event, recordType: "student", recordId: studentId, actorId: studentId });
+  return having("refused").map(({ item }) => item.recordId);
+}

@@ -1,0 +1,43 @@
+import { retryDelay } from "@practicum-logbook/domain";
+import { ApiError } from "../http.js";
+
+/**
+ * Tells whether a queue item or upload has waited out its last failure.
+ * @param {{ failedAt: number | null, retryAt: number | null }} work
+ * @param {number} now
+ * @returns {boolean}
+ */
+export function isDue({ failedAt, retryAt }, now) {
+  // A failure in the future means that the clock has jumped back.
+  return retryAt === null || retryAt <= now || now < failedAt;
+}
+
+/**
+ * The retry fields of a queue item or upload after one more failed attempt.
+ * @param {{ attempts: number }} work
+ * @param {{ message: string, retryAfter?: number }} error
+ * @param {number} now
+ * @returns {{ attempts: number, lastError: string, failedAt: number, retryAt: number }}
+ */
+export function afterFailure({ attempts }, { message, retryAfter = 0 }, now) {
+  const wait = Math.min(Math.max(retryDelay(attempts + 1), retryAfter), retryDelay(Infinity));
+  return { attempts: attempts + 1, lastError: message, failedAt: now, retryAt: now + wait };
+}
+
+/**
+ * Tells whether an error counts as a failed attempt. No connection and no session don't: they end the run.
+ * @param {Error} error
+ * @returns {boolean}
+ */
+export function countsAsAttempt(error) {
+  return error instanceof ApiError && error.kind !== "offline" && error.kind !== "signed_out";
+}
+
+/**
+ * Tells whether a failure may come from what was sent, so that the run should go on to other things.
+ * @param {ApiError} error
+ * @returns {boolean}
+ */
+export function othersMayGetThrough({ status }) {
+  return [400, 413, 500].includes(status);
+}

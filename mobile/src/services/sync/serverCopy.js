@@ -1,0 +1,55 @@
+import { findRecords, putRecords, RECORD_TYPES, removeRecords } from "../../db/records.js";
+import { takeFreedCopies } from "../../db/serverCopies.js";
+import { forgetSignOffs } from "../../db/signOffs.js";
+import { pruneUploads } from "../../db/uploads.js";
+
+/** @typedef {import("../../db/connection.js").Sql} Sql */
+/** @typedef {import("../../db/serverCopies.js").ServerCopy} ServerCopy */
+
+/**
+ * Makes the server's copies the phone's. The records must have no queued changes.
+ * @param {Sql} tx
+ * @param {ServerCopy[]} copies
+ */
+export async function applyCopies(tx, copies) {
+  if (copies.length === 0) return;
+  for (const recordType of RECORD_TYPES) {
+    const ofType = copies.filter((copy) => copy.recordType === recordType);
+    await putRecords(tx, recordType, ofType.map(({ copy }) => copy).filter(Boolean));
+    await removeRecords(
+      tx,
+      recordType,
+      ofType.filter(({ copy }) => !copy).map(({ recordId }) => recordId),
+    );
+  }
+  await pruneUploads(tx);
+}
+
+/**
+ * Applies the copies that waited for queued changes which are now gone, if they are still the newer ones.
+ * @param {Sql} tx
+ */
+export async function applyFreedCopies(tx) {
+  const freed = await takeFreedCopies(tx);
+  const records = await findRecords(
+    tx,
+    freed.map(({ recordId }) => recordId),
+  );
+  const revisions = new Map(records.map(({ id, revision }) => [id, revision]));
+  // With no record here, this phone's own delete was the last word.
+  const newer = freed.filter(({ recordId, copy }) => !copy || copy.revision >= revisions.get(recordId));
+  await applyCopies(tx, newer);
+}
+
+/**
+ * Lets go of the kept sign-offs that must never be sent again: disowned ones, and rejections that arrived.
+ * @param {Sql} tx
+ * @param {ServerCopy[]} copies
+ */
+export function forgetSpentSignOffs(tx, copies) {
+  const signOffs = copies.flatMap(({ copy }) => copy?.signOffs ?? []);
+  return forgetSignOffs(
+    tx,
+    signOffs.filter(({ disownedAt, decision }) => disownedAt || decision === "reject"),
+  );
+}

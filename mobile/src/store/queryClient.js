@@ -1,0 +1,18 @@
+import { QueryClient } from "@tanstack/react-query";
+
+/** Caches what screens read from SQLite. A query is fresh until a commit says otherwise, signal or not. */
+export const queryClient = new QueryClient({
+  defaultOptions: { queries: { networkMode: "always", staleTime: Infinity, gcTime: 60_000, retry: false } },
+});
+
+/**
+ * Refreshes what a commit may have changed: everything, or the queries whose key starts with its topic.
+ * @param {string} topic
+ */
+export async function refreshQueries(topic) {
+  const filter =
+    topic === "logbook" ? { predicate: (query) => !query.meta?.readOnce } : { queryKey: [topic] };
+  // A first read that is under way began before the commit, and invalidating alone would let it stand.
+  await queryClient.cancelQueries(filter);
+  await queryClient.invalidateQueries(filter);
+}
