@@ -1,0 +1,93 @@
+import { among } from "./bulk.js";
+
+/** @typedef {import("./database.js").Database} Database */
+
+/**
+ * @typedef {object} Person
+ * @property {string} id
+ * @property {string} programId
+ * @property {string} role
+ * @property {string} name
+ * @property {string} email
+ * @property {string | null} cohortId
+ * @property {string | null} cohortName
+ * @property {string | null} disabledAt
+ * @property {string | null} lastSyncAt
+ */
+
+// Sorted here, since the two databases disagree about case and accents.
+const collator = new Intl.Collator("en", { numeric: true });
+const byName = (a, b) => collator.compare(a.name, b.name) || collator.compare(a.id, b.id);
+
+const people = (db) =>
+  db("users")
+    .leftJoin("cohorts", "cohorts.id", "cohortId")
+    .select("users.id", "users.programId", "role", "users.name", "email", "cohortId")
+    .select("cohorts.name as cohortName", "disabledAt", "lastSyncAt");
+
+/**
+ * A program's people, by name.
+ * @param {Database} db
+ * @param {string} programId
+ * @param {{ id?: string, role?: string, cohortId?: string }} [which]
+ * @returns {Promise<Person[]>}
+ */
+export async function listPeople(db, programId, { id, role, cohortId } = {}) {
+  const query = people(db).where("users.programId", programId);
+  if (id) query.where("users.id", id);
+  if (role) query.where({ role });
+  if (cohortId) query.where({ cohortId });
+  return (await query).sort(byName);
+}
+
+/**
+ * Whoever has some addresses, in any program.
+ * @param {Database} db
+ * @param {Iterable<string>} emails
+ * @returns {Promise<Map<string, Person>>} by address
+ */
+export async function findPeopleByEmail(db, emails) {
+  const found = await people(db).where(among(db, "email", emails));
+  return new Map(found.map((person) => [person.email, person]));
+}
+
+/**
+ * A program's cohorts, by name.
+ * @param {Database} db
+ * @param {string} programId
+ * @returns {Promise<{ id: string, name: string }[]>}
+ */
+export async function listCohorts(db, programId) {
+  return (await db("cohorts").where({ programId }).select("id", "name")).sort(byName);
+}
+
+/**
+ * The members of a program's staff who have set a PIN.
+ * @param {Database} db
+ * @param {string} programId
+ * @returns {Promise<string[]>}
+ */
+export function listPinHolders(db, programId) {
+  return db("pins").join("users", "users.id", "preceptorId").where({ programId }).pluck("preceptorId");
+}
+
+/**
+ * Changes a person's address, or switches their login.
+ * @param {Database} trx
+ * @param {string} id
+ * @param {{ email: string, disabledAt: string | null }} login
+ */
+export async function updateLogin(trx, id, login) {
+  await trx("users").where({ id }).update(login);
+}
+
+/**
+ * Removes a person's ways in, and the devices that are notified for them.
+ * @param {Database} trx
+ * @param {string} userId
+ */
+export async function revokeAccess(trx, userId) {
+  for (const table of ["sessions", "signInCodes", "passkeys", "devices"]) {
+    await trx(table).where({ userId }).delete();
+  }
+}

@@ -1,0 +1,108 @@
+import { among } from "./bulk.js";
+
+/** @typedef {import("./database.js").Database} Database */
+
+/**
+ * A program.
+ * @param {Database} db
+ * @param {string} id
+ * @param {{ lock?: boolean }} [options] `lock` makes changes to its set-up take turns
+ * @returns {Promise<{ id: string, name: string, disciplineName: string, skillListVersion: number }>}
+ */
+export function findProgram(db, id, { lock } = {}) {
+  const query = db("programs").where({ id }).first();
+  return lock ? query.forNoKeyUpdate() : query;
+}
+
+/**
+ * A program's skills in the order of its list, retired ones too.
+ * @param {Database} db
+ * @param {string} programId
+ * @returns {Promise<object[]>}
+ */
+export function listProgramSkills(db, programId) {
+  return db("skills").where({ programId }).orderBy(["position", "code"]);
+}
+
+/**
+ * Keeps a version of the skill list, and makes it the program's current one.
+ * @param {Database} trx
+ * @param {{ programId: string, version: number, createdAt: string, createdBy: string, skills: object[] }} list
+ */
+export async function insertSkillList(trx, list) {
+  await trx("skillListVersions").insert({ ...list, skills: JSON.stringify(list.skills) });
+  await trx("programs").where({ id: list.programId }).update({ skillListVersion: list.version });
+}
+
+/**
+ * The versions of a program's skill list, newest first.
+ * @param {Database} db
+ * @param {string} programId
+ * @returns {Promise<{ version: number, createdAt: string }[]>}
+ */
+export function listSkillLists(db, programId) {
+  return db("skillListVersions")
+    .where({ programId })
+    .orderBy("version", "desc")
+    .select("version", "createdAt");
+}
+
+/**
+ * One version of a program's skill list, as it stood.
+ * @param {Database} db
+ * @param {string} programId
+ * @param {number} version
+ * @returns {Promise<{ version: number, createdAt: string, skills: object[] } | undefined>}
+ */
+export async function findSkillList(db, programId, version) {
+  const list = await db("skillListVersions")
+    .where({ programId, version })
+    .first("version", "createdAt", "skills");
+  return list && { ...list, skills: JSON.parse(list.skills) };
+}
+
+/**
+ * Some students' placements, earliest first, each with its `preceptors`.
+ * @param {Database} db
+ * @param {Iterable<string>} studentIds
+ * @returns {Promise<object[]>}
+ */
+export async function listPlacementsOf(db, studentIds) {
+  const rows = await db("placements")
+    .leftJoin("placementPreceptors", "placementId", "placements.id")
+    .leftJoin("users", "users.id", "preceptorId")
+    .where(among(db, "studentId", studentIds))
+    .orderBy(["startDate", "placements.id", "name"])
+    .select("placements.*", "preceptorId", "name");
+  const placements = new Map();
+  for (const { preceptorId, name, ...placement } of rows) {
+    if (!placements.has(placement.id)) placements.set(placement.id, { ...placement, preceptors: [] });
+    if (preceptorId) placements.get(placement.id).preceptors.push({ id: preceptorId, name });
+  }
+  return [...placements.values()];
+}
+
+/**
+ * Takes every preceptor off some placements.
+ * @param {Database} trx
+ * @param {string[]} placementIds
+ */
+export async function clearPreceptors(trx, placementIds) {
+  await trx("placementPreceptors")
+    .where(among(trx, "placementId", placementIds))
+    .delete();
+}
+
+/**
+ * The students whose placements list any of some preceptors.
+ * @param {Database} db
+ * @param {string[]} preceptorIds
+ * @returns {Promise<string[]>}
+ */
+export function listStudentsOfPreceptors(db, preceptorIds) {
+  return db("placementPreceptors")
+    .join("placements", "placements.id", "placementId")
+    .where(among(db, "preceptorId", preceptorIds))
+    .distinct()
+    .pluck("studentId");
+}

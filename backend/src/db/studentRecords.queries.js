@@ -1,0 +1,69 @@
+import { COUNTED_ENTRY } from "@practicum-logbook/domain";
+import { among } from "./bulk.js";
+
+/** @typedef {import("./database.js").Database} Database */
+
+/**
+ * @typedef {object} Selection
+ * @property {string} studentId
+ * @property {"entry" | "shift"} recordType
+ * @property {string} [status]
+ * @property {string[]} [placementIds]
+ * @property {string} [from] the first date, as written in the record
+ * @property {string} [to] the last
+ */
+
+function selected(db, { studentId, recordType, status, placementIds, from, to }) {
+  // Spelled out, so that the partial index `records_by_time` applies.
+  const query = db("records").whereRaw("status <> 'draft'").where({ studentId, recordType });
+  if (status) query.where({ status });
+  if (placementIds) query.where(among(db, "placementId", placementIds));
+  if (from) query.where("date", ">=", from);
+  if (to) query.where("date", "<=", to);
+  return query;
+}
+
+/**
+ * A page of one student's entries or shifts in the order that they happened. Never drafts.
+ * @param {Database} db
+ * @param {Selection} selection
+ * @param {{ after?: { startMs: number, id: string }, limit: number, newestFirst?: boolean }} page
+ * @returns {Promise<{ id: string, startMs: number, copy: string }[]>}
+ */
+export function pageStudentRecords(db, selection, { after, limit, newestFirst }) {
+  const [order, beyond] = newestFirst ? ["desc", "<"] : ["asc", ">"];
+  const query = selected(db, selection);
+  if (after) query.whereRaw(`("startMs", id) ${beyond} (?, ?)`, [after.startMs, after.id]);
+  return query.orderBy("startMs", order).orderBy("id", order).limit(limit).select("id", "startMs", "copy");
+}
+
+/**
+ * How many of a selection's entries count towards each skill.
+ * @param {Database} db
+ * @param {Selection} selection
+ * @returns {Promise<{ skillId: string, total: number }[]>}
+ */
+export function tallySelection(db, selection) {
+  return selected(db, selection)
+    .where(COUNTED_ENTRY)
+    .groupBy("skillId")
+    .select("skillId")
+    .count("* as total");
+}
+
+/**
+ * A page of a student's log, with who made each event.
+ * @param {Database} db
+ * @param {string} studentId
+ * @param {{ after?: { seq: number }, limit: number, newestFirst?: boolean }} page
+ * @returns {Promise<object[]>}
+ */
+export function pageStudentEvents(db, studentId, { after, limit, newestFirst }) {
+  const query = db("events").leftJoin("users", "users.id", "actorId").where({ studentId });
+  if (after) query.where("seq", newestFirst ? "<" : ">", after.seq);
+  return query
+    .orderBy("seq", newestFirst ? "desc" : "asc")
+    .limit(limit)
+    .select("seq", "action", "recordType", "recordId", "revision", "detail", "name as actorName")
+    .select("deviceId", "at", "serverAt", "contentHash", "hash");
+}

@@ -1,0 +1,31 @@
+import { DATE_ORDERS, IMPORT_LIMITS, oneOf, parseOrRefuse, RuleError } from "@practicum-logbook/domain";
+import express, { Router } from "express";
+import { z } from "zod";
+import { allow, COORDINATORS } from "../middleware/auth.js";
+import { reply } from "../middleware/envelope.js";
+import { importSheet } from "../services/import.service.js";
+
+// Strict, or a mistyped `dryRun` would import for real.
+const optionsSchema = z.strictObject({
+  dryRun: z.stringbool().optional(),
+  dateOrder: oneOf(DATE_ORDERS).optional(),
+});
+
+/**
+ * Imports of spreadsheets. The body is the file, whatever type it claims to be.
+ * @param {import("../context.js").Context} context
+ * @returns {Router}
+ */
+export function importRoutes(context) {
+  return Router().post(
+    "/staff/imports/:kind",
+    allow(context, COORDINATORS),
+    express.raw({ type: () => true, limit: IMPORT_LIMITS.bytes }),
+    reply((request) => {
+      if (request.is("multipart"))
+        throw new RuleError("invalid", "Send the CSV file itself as the body, not a form.");
+      const { user, params, query, body = Buffer.alloc(0) } = request;
+      return importSheet(context, user, params.kind, body, parseOrRefuse(optionsSchema, query));
+    }),
+  );
+}

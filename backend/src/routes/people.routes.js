@@ -1,0 +1,35 @@
+import { emailSchema, parseOrRefuse, serverIdSchema } from "@practicum-logbook/domain";
+import { Router } from "express";
+import { z } from "zod";
+import { allow, COORDINATORS } from "../middleware/auth.js";
+import { reply } from "../middleware/envelope.js";
+import { changeLogin, readPeople } from "../services/people.service.js";
+
+const changeSchema = z.strictObject({ email: emailSchema.optional(), active: z.boolean().optional() });
+
+/**
+ * The coordinator's list of logins.
+ * @param {import("../context.js").Context} context
+ * @returns {Router}
+ */
+export function peopleRoutes(context) {
+  const coordinators = allow(context, COORDINATORS);
+  return Router()
+    .get(
+      "/staff/people",
+      coordinators,
+      reply(({ user }) => readPeople(context, user)),
+    )
+    .patch(
+      "/staff/people/:id",
+      coordinators,
+      reply(({ user, params, body }) =>
+        changeLogin(
+          context,
+          user,
+          parseOrRefuse(serverIdSchema, params.id),
+          parseOrRefuse(changeSchema, body),
+        ),
+      ),
+    );
+}

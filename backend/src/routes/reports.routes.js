@@ -1,0 +1,54 @@
+import { pipeline } from "node:stream/promises";
+import {
+  dateSchema,
+  parseOrRefuse,
+  REPORTS,
+  serverIdSchema,
+  STAFF_STATUSES,
+  textSchema,
+} from "@practicum-logbook/domain";
+import { Router } from "express";
+import { z } from "zod";
+import { allow, FACULTY } from "../middleware/auth.js";
+import { notFound } from "../services/refusal.js";
+import { writeReport } from "../services/report.service.js";
+
+const FILTERS = {
+  cohortId: serverIdSchema,
+  studentId: serverIdSchema,
+  placementId: serverIdSchema,
+  siteName: textSchema("The site's name", 200),
+  from: dateSchema,
+  to: dateSchema,
+  status: z.enum(STAFF_STATUSES),
+};
+
+// Strict, or a mistyped filter would hand over more than was meant.
+function querySchemaOf({ filters, columns }) {
+  const chosen = z.string().transform((list) => [...new Set(list.split(","))]);
+  const shape = Object.fromEntries(filters.map((filter) => [filter, FILTERS[filter]]));
+  return z
+    .strictObject({ ...shape, columns: chosen.pipe(z.array(z.enum(Object.keys(columns)))) })
+    .partial()
+    .refine(({ from, to }) => !(to < from), { path: ["to"], error: "The last date is before the first." });
+}
+
+/**
+ * Reports as CSV.
+ * @param {import("../context.js").Context} context
+ * @returns {Router}
+ */
+export function reportRoutes(context) {
+  return Router().get("/staff/reports/:name", allow(context, FACULTY), async (request, response) => {
+    const { name } = request.params;
+    if (!Object.hasOwn(REPORTS, name)) throw notFound("report");
+    const given = Object.entries(request.query).filter(([, value]) => value !== "");
+    const query = parseOrRefuse(querySchemaOf(REPORTS[name]), Object.fromEntries(given));
+    try {
+      await pipeline(writeReport(context, request.user, name, query), response.attachment(`${name}.csv`));
+    } catch (error) {
+      // Cancelling a download is no fault.
+      if (error.code !== "ERR_STREAM_PREMATURE_CLOSE") throw error;
+    }
+  });
+}

@@ -1,0 +1,64 @@
+import { expect, test } from "vitest";
+import { dateReader } from "./dates.js";
+
+const readAlone = (text, order) => dateReader([text], order)(text);
+
+test.each([
+  "2027-03-31",
+  "2027/3/31",
+  "2027.03.31",
+  "20270331",
+  "2027-03-31T23:30:00-08:00",
+  "2027-03-31 00:00:00",
+  "31 March 2027",
+  "31-Mar-27",
+  "31MAR2027",
+  "Wednesday, March 31, 2027",
+  "Mar. 31st, 2027",
+  "31st of March 2027",
+  "31/03/2027",
+  "31.3.2027",
+  "3/31/2027",
+  "3/31/27",
+  "3/31/2027 12:00:00 AM",
+])("%s is 31 March 2027", (text) => {
+  expect(readAlone(text)).toEqual({ value: "2027-03-31" });
+});
+
+test("September may have four letters, and a day may equal its month", () => {
+  expect(readAlone("9 Sept 2027")).toEqual({ value: "2027-09-09" });
+  expect(readAlone("09/09/2027")).toEqual({ value: "2027-09-09" });
+});
+
+test.each([
+  "2027-02-29",
+  "31/04/2027",
+  "March 2027",
+  "46477",
+  "soon",
+  "1 J 2027",
+  "0207-03-01",
+  "13/13/2027",
+])("%s is not a date", (text) => {
+  expect(readAlone(text).problem).toMatch(/not a date/);
+});
+
+test("a date that reads two ways is not guessed, and both readings are named", () => {
+  expect(readAlone("03/04/2027")).toEqual({
+    ambiguous: true,
+    problem: expect.stringContaining("3 April 2027 or 4 March 2027"),
+  });
+});
+
+test("the coordinator's choice settles the order", () => {
+  expect(readAlone("03/04/2027", "dmy")).toEqual({ value: "2027-04-03" });
+  expect(readAlone("03/04/2027", "mdy")).toEqual({ value: "2027-03-04" });
+  expect(readAlone("31/03/2027", "mdy").problem).toMatch(/not a date/);
+});
+
+test("the file's other dates settle the order, unless they disagree", () => {
+  expect(dateReader(["03/04/2027", "30/06/2027"])("03/04/2027")).toEqual({ value: "2027-04-03" });
+  expect(dateReader(["03/04/2027", "06/30/2027"])("03/04/2027")).toEqual({ value: "2027-03-04" });
+  expect(dateReader(["03/04/2027", "06/30/2027", "30/06/2027"])("03/04/2027").ambiguous).toBe(true);
+  expect(dateReader(["03/04/2027", "2027-06-30"])("03/04/2027").ambiguous).toBe(true);
+});

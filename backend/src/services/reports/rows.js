@@ -1,0 +1,144 @@
+import { TZDate, tzOffset } from "@date-fns/tz";
+import {
+  AGE_BANDS,
+  ENTRY_ROLES,
+  ENTRY_TYPES,
+  MINUTE,
+  overallProgress,
+  SEXES,
+  shiftHours,
+  SITE_TYPES,
+  skillProgress,
+  STATUSES,
+  writtenDate,
+  writtenTime,
+} from "@practicum-logbook/domain";
+import { pageStudentEvents, pageStudentRecords, tallySelection } from "../../db/studentRecords.queries.js";
+import { countedSkills } from "../progress.service.js";
+
+/**
+ * @typedef {object} Source one student's part of a report
+ * @property {import("../../db/database.js").Database} db
+ * @property {{ timeZone: string, skillListVersion: number }} program
+ * @property {Map<string, object>} skills by id
+ * @property {Map<string, object>} placements by id
+ * @property {Omit<import("../../db/studentRecords.queries.js").Selection, "recordType">} selection
+ */
+
+const PAGE_SIZE = 500;
+const CHANNELS = { device: "Student's phone", online: "Online" };
+
+const yesOrNo = (isSo) => (isSo ? "Yes" : "No");
+const asWritten = (stamp) => `${writtenDate(stamp)} ${writtenTime(stamp)}`;
+
+/** A phone's time stays as it was written. The server's, which is in UTC, moves to the program's zone. */
+function wallClock(stamp, timeZone) {
+  if (!stamp.endsWith("Z")) return asWritten(stamp);
+  const moment = Date.parse(stamp);
+  return asWritten(new Date(moment + tzOffset(timeZone, new Date(moment)) * MINUTE).toISOString());
+}
+
+/** Each page is a query of its own, so that a slow download holds no connection or snapshot. */
+async function* pagesOf(readPage) {
+  let rows = [];
+  do {
+    rows = await readPage({ after: rows.at(-1), limit: PAGE_SIZE });
+    yield rows;
+  } while (rows.length === PAGE_SIZE);
+}
+
+function recordCells(record, { placements, program }) {
+  const placement = placements.get(record.placementId);
+  const signOff = record.signOffs.find(
+    ({ id }) => id === record.history.at(-1).signOffId && record.status !== "submitted",
+  );
+  return {
+    site: placement?.siteName,
+    siteType: SITE_TYPES[placement?.siteType],
+    status: STATUSES[record.status],
+    signedBy: signOff?.preceptorName,
+    signedAt: signOff && wallClock(signOff.signedAt, program.timeZone),
+    channel: CHANNELS[signOff?.channel],
+    comment: signOff?.comment,
+    recordId: record.id,
+  };
+}
+
+const entryCells = (entry, { skills }) => ({
+  date: writtenDate(entry.occurredAt),
+  time: writtenTime(entry.occurredAt),
+  type: ENTRY_TYPES[entry.type],
+  skillCode: skills.get(entry.skillId)?.code,
+  skill: skills.get(entry.skillId)?.title,
+  role: ENTRY_ROLES[entry.role],
+  patientAge: AGE_BANDS[entry.patientAgeBand],
+  patientSex: SEXES[entry.patientSex],
+  narrative: entry.narrative,
+  photos: entry.photoIds.length,
+  score: entry.score,
+});
+
+const shiftCells = (shift) => ({
+  date: writtenDate(shift.start),
+  start: asWritten(shift.start),
+  end: asWritten(shift.end),
+  hours: shiftHours(shift),
+  absenceReason: shift.absenceReason,
+});
+
+async function* recordRows(source, recordType, ownCells) {
+  const selection = { ...source.selection, recordType };
+  for await (const rows of pagesOf((page) => pageStudentRecords(source.db, selection, page))) {
+    yield rows.map(({ copy }) => {
+      const record = JSON.parse(copy);
+      return Object.assign(ownCells(record, source), recordCells(record, source));
+    });
+  }
+}
+
+async function* progressRows({ db, program, skills, selection }) {
+  const counted = countedSkills(
+    [...skills.values()],
+    await tallySelection(db, { ...selection, recordType: "entry" }),
+  );
+  const { percent } = overallProgress(counted);
+  yield counted
+    .filter(({ retired, verifiedCount }) => !retired || verifiedCount > 0)
+    .map((skill) => ({
+      category: skill.category,
+      skillCode: skill.code,
+      skill: skill.title,
+      required: skill.requiredCount,
+      verified: skill.verifiedCount,
+      complete: yesOrNo(skillProgress(skill).complete),
+      retired: yesOrNo(skill.retired),
+      overallPercent: percent,
+      skillListVersion: program.skillListVersion,
+    }));
+}
+
+/** The moment at which a date, or one some days later, begins in the program's zone. */
+function dayStart(date, timeZone, daysLater = 0) {
+  const [year, month, day] = date.split("-").map(Number);
+  return new TZDate(year, month - 1, day + daysLater, timeZone).getTime();
+}
+
+async function* auditRows({ db, program, selection: { studentId, from, to } }) {
+  const first = from ? dayStart(from, program.timeZone) : -Infinity;
+  const end = to ? dayStart(to, program.timeZone, 1) : Infinity;
+  const isInRange = ({ serverAt }) => first <= Date.parse(serverAt) && Date.parse(serverAt) < end;
+  for await (const events of pagesOf((page) => pageStudentEvents(db, studentId, page))) {
+    yield events.filter(isInRange);
+  }
+}
+
+/**
+ * For each report, one student's rows, a page at a time.
+ * @type {Record<string, (source: Source) => AsyncIterable<object[]>>}
+ */
+export const ROWS_OF = {
+  entries: (source) => recordRows(source, "entry", entryCells),
+  attendance: (source) => recordRows(source, "shift", shiftCells),
+  progress: progressRows,
+  audit: auditRows,
+};
