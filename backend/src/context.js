@@ -1,3 +1,4 @@
+import { EventEmitter } from "node:events";
 import { RuleError } from "@practicum-logbook/domain";
 import { createLogger } from "./config/logger.js";
 import { openSecrets } from "./config/secrets.js";
@@ -11,6 +12,7 @@ import { pairWithSecrets } from "./db/installation.queries.js";
  * @property {import("./config/secrets.js").Secrets} secrets
  * @property {import("./config/settings.js").Settings} settings
  * @property {import("./config/logger.js").Logger} logger
+ * @property {EventEmitter} outbox emits "queued" when mail or notifications have been committed
  */
 
 /**
@@ -32,5 +34,5 @@ export async function openContext(settings, { clock = Date, logger = createLogge
         "Put the original file there, or point SECRETS_FILE at it.",
     );
   }
-  return { db, clock, secrets, settings: { ...settings }, logger };
+  return { db, clock, secrets, settings: { ...settings }, logger, outbox: new EventEmitter() };
 }

@@ -8,3 +8,17 @@ export async function pairWithSecrets(db, secretsFingerprint) {
   await db("installation").insert({ id: 1, secretsFingerprint }).onConflict("id").ignore();
   return (await db("installation").first()).secretsFingerprint;
 }
+
+/** Marks the programs that the demo made. Anyone can sign in to those, so they never mix with real ones. */
+export const DEMO_PROGRAM_PREFIX = "demo-";
+
+/**
+ * Says whose data a database holds.
+ * @param {import("./database.js").Database} db
+ * @returns {Promise<"demo" | "real" | "none">}
+ */
+export async function findDataKind(db) {
+  const programIds = await db("programs").pluck("id");
+  if (programIds.length === 0) return "none";
+  return programIds.some((id) => id.startsWith(DEMO_PROGRAM_PREFIX)) ? "demo" : "real";
+}

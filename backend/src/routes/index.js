@@ -1,13 +1,33 @@
+import { appLinkRoutes } from "./appLinks.routes.js";
+import { authRoutes } from "./auth.routes.js";
 import { classRoutes } from "./class.routes.js";
+import { deviceRoutes } from "./devices.routes.js";
+import { fileRoutes } from "./files.routes.js";
 import { healthRoutes } from "./health.routes.js";
 import { importRoutes } from "./imports.routes.js";
+import { messageRoutes } from "./messages.routes.js";
+import { pagesRoutes } from "./pages.routes.js";
 import { peopleRoutes } from "./people.routes.js";
 import { reportRoutes } from "./reports.routes.js";
+import { reviewRoutes } from "./review.routes.js";
+import { syncRoutes } from "./sync.routes.js";
 
 // Each makes a router from the context. Routers spell out whole paths, and guard each route with `allow`.
 
 /** Routes that read large bodies themselves, once they know who is calling. */
-export const BULK_ROUTES = [importRoutes];
+export const BULK_ROUTES = [syncRoutes, importRoutes];
 
 /** Routes whose bodies are small JSON. */
-export const ROUTES = [classRoutes, peopleRoutes, reportRoutes, healthRoutes];
+export const ROUTES = [
+  authRoutes,
+  fileRoutes,
+  reviewRoutes,
+  appLinkRoutes,
+  classRoutes,
+  peopleRoutes,
+  reportRoutes,
+  healthRoutes,
+  messageRoutes,
+  deviceRoutes,
+  pagesRoutes,
+];

@@ -1,0 +1,52 @@
+import {
+  clientIdSchema,
+  LIMITS,
+  oneOf,
+  orNull,
+  parseOrRefuse,
+  serverIdSchema,
+  SITE_TYPES,
+  textSchema,
+} from "@practicum-logbook/domain";
+import { Router } from "express";
+import { z } from "zod";
+import { allow, FACULTY, STAFF } from "../middleware/auth.js";
+import { reply } from "../middleware/envelope.js";
+import { readBroadcasts, sendMessage } from "../services/message.service.js";
+
+const requiredText = (name, limit) =>
+  textSchema(name, limit).refine((text) => text.trim(), `${name} is empty.`);
+
+const messageSchema = z
+  .object({
+    title: requiredText("The title", LIMITS.messageTitleLength),
+    body: requiredText("The message", LIMITS.messageBodyLength),
+    cohortId: orNull(serverIdSchema),
+    siteType: orNull(oneOf(SITE_TYPES)),
+    entryId: orNull(clientIdSchema),
+    shiftId: orNull(clientIdSchema),
+  })
+  .refine(
+    ({ cohortId, siteType, entryId, shiftId }) =>
+      [cohortId ?? siteType, entryId, shiftId].filter(Boolean).length <= 1,
+    "A message is feedback on one entry or shift, or a broadcast, and can't be both.",
+  );
+
+/**
+ * Broadcasts and feedback from staff.
+ * @param {import("../context.js").Context} context
+ * @returns {Router}
+ */
+export function messageRoutes(context) {
+  return Router()
+    .post(
+      "/staff/messages",
+      allow(context, STAFF),
+      reply(({ user, body }) => sendMessage(context, user, parseOrRefuse(messageSchema, body))),
+    )
+    .get(
+      "/staff/messages",
+      allow(context, FACULTY),
+      reply(({ user }) => readBroadcasts(context, user)),
+    );
+}
