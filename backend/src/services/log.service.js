@@ -18,6 +18,7 @@ import { utcStamp } from "./time.js";
  * @property {number} [revision]
  * @property {string} [contentHash]
  * @property {string} [detail] never a record's text
+ * @property {string} [actorId] a preceptor who acted on the student's device
  * @property {string} [at] the device's time, if it isn't now
  */
 
@@ -83,12 +84,15 @@ export async function openLog({ clock, secrets }, trx, studentIds, actor) {
   const now = clock.now();
   const serverAt = utcStamp(now);
   const events = [];
+  const byChange = new Map();
 
   return {
     /** The one moment at which everything in this transaction happens. */
     now,
     serverAt,
     headOf: (studentId) => heads.get(studentId),
+    /** The event that a change has made since the log was opened. */
+    eventOfChange: (changeId) => byChange.get(changeId),
 
     /**
      * @param {NewEvent} fields
@@ -106,13 +110,14 @@ export async function openLog({ clock, secrets }, trx, studentIds, actor) {
         revision: fields.revision ?? null,
         contentHash: fields.contentHash ?? null,
         detail: fields.detail ?? null,
-        actorId: actor?.id ?? null,
+        actorId: fields.actorId ?? actor?.id ?? null,
         deviceId: actor?.deviceId ?? null,
         at: fields.at ?? serverAt,
         serverAt,
       };
       event.hash = head.logHash = hashEvent(secrets, head.logHash, event);
       if (event.recordType === "reference") head.referenceSeq = event.seq;
+      if (event.changeId) byChange.set(event.changeId, event);
       events.push(event);
       return event;
     },

@@ -83,11 +83,10 @@ export async function up(db) {
     .createTable("signOffs", signOffs)
     .createTable("events", events)
     .createTable("deletions", (table) => {
-      table.text("studentId").notNullable().references("users.id");
-      table.text("recordId").notNullable();
+      table.text("recordId").primary();
       table.text("recordType").notNullable();
+      table.text("studentId").notNullable().references("users.id");
       table.integer("seq").notNullable();
-      table.primary(["studentId", "recordId"]);
       table.index(["studentId", "seq"]);
     })
     .createTable("files", (table) => {

@@ -1,0 +1,105 @@
+import { among, insertRows } from "./bulk.js";
+import { isVisible } from "./records.queries.js";
+
+/** @typedef {import("./database.js").Database} Database */
+
+export const PHOTO = "image/jpeg";
+export const SIGNATURE = "image/svg+xml";
+
+const filesAmong = (db, studentId, ids) =>
+  db("files")
+    .where({ studentId })
+    .where(among(db, "id", ids));
+
+/**
+ * Which of some files a student has stored.
+ * @param {Database} db
+ * @param {string} studentId
+ * @param {string[]} ids
+ * @param {string} [mimeType] to count only photos or only signatures
+ * @returns {Promise<Set<string>>}
+ */
+export async function findStoredFileIds(db, studentId, ids, mimeType) {
+  const query = filesAmong(db, studentId, ids);
+  if (mimeType) query.where({ mimeType });
+  return new Set(await query.pluck("id"));
+}
+
+/**
+ * How many bytes a student's files take.
+ * @param {Database} db
+ * @param {string} studentId
+ * @returns {Promise<number>}
+ */
+export async function sumFileSizes(db, studentId) {
+  return (await db("files").where({ studentId }).sum({ bytes: "size" }).first()).bytes ?? 0;
+}
+
+/**
+ * Stores a student's files.
+ * @param {Database} trx
+ * @param {string} studentId
+ * @param {{ id: string, mimeType: string, bytes: Buffer }[]} files
+ */
+export async function insertFiles(trx, studentId, files) {
+  await trx("files").insert(files.map((file) => ({ ...file, studentId, size: file.bytes.length })));
+}
+
+/**
+ * One of a student's files.
+ * @param {Database} db
+ * @param {string} studentId
+ * @param {string} id
+ * @returns {Promise<{ mimeType: string, bytes: Buffer } | undefined>}
+ */
+export function findOwnFile(db, studentId, id) {
+  return db("files").where({ studentId, id }).first("mimeType", "bytes");
+}
+
+/**
+ * A photo or signature on a record that a member of staff may see, or a signature made in their name.
+ * @param {Database} db
+ * @param {{ id: string, role: string, programId: string }} staff
+ * @param {string} id
+ * @returns {Promise<{ mimeType: string, bytes: Buffer } | undefined>}
+ */
+export function findVisibleFile(db, staff, id) {
+  const owners = db("recordPhotos")
+    .where({ fileId: id })
+    .whereExists(isVisible(db, staff, "recordPhotos.recordId"))
+    .select("studentId")
+    .unionAll(
+      db("signOffs")
+        .where({ signatureId: id })
+        .where((seen) =>
+          seen
+            .where("signOffs.preceptorId", staff.id)
+            .orWhereExists(isVisible(db, staff, "signOffs.recordId")),
+        )
+        .select("studentId"),
+    );
+  return db("files").where({ id }).whereIn("studentId", owners).first("mimeType", "bytes");
+}
+
+/**
+ * Stores which photos some of a student's entries now use, and removes the photos that none uses any more.
+ * @param {Database} trx
+ * @param {string} studentId
+ * @param {{ recordId: string, before: string[], after: string[] }[]} changes
+ */
+export async function relinkPhotos(trx, studentId, changes) {
+  const recordIds = changes.map(({ recordId }) => recordId);
+  await trx("recordPhotos")
+    .where(among(trx, "recordId", recordIds))
+    .delete();
+  const links = changes.flatMap(({ recordId, after }) =>
+    [...new Set(after)].map((fileId) => ({ recordId, fileId, studentId })),
+  );
+  await insertRows(trx, "recordPhotos", links);
+
+  const usedBefore = changes.flatMap(({ before }) => before);
+  await filesAmong(trx, studentId, usedBefore)
+    .where({ mimeType: PHOTO })
+    .whereNotExists(trx("recordPhotos").where({ fileId: trx.ref("files.id"), studentId }))
+    .delete();
+}

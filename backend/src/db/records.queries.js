@@ -1,0 +1,182 @@
+import { shiftHours, writtenDate } from "@practicum-logbook/domain";
+import { among, insertRows, updateRows } from "./bulk.js";
+
+/** @typedef {import("./database.js").Database} Database */
+
+/**
+ * @typedef {object} StoredRecord an entry or shift
+ * @property {"entry" | "shift"} recordType
+ * @property {string} programId
+ * @property {number} seq
+ * @property {string | null} submittedAt
+ * @property {string | null} scoredBy
+ * @property {object} copy the server copy
+ */
+
+const STORED = ["recordType", "programId", "seq", "submittedAt", "scoredBy", "copy"];
+
+const fromRow = (row) => ({ ...row, copy: JSON.parse(row.copy) });
+
+function toRow({ recordType, programId, seq, submittedAt, scoredBy, copy }) {
+  const when = copy.occurredAt ?? copy.start;
+  return {
+    id: copy.id,
+    recordType,
+    studentId: copy.studentId,
+    programId,
+    seq,
+    status: copy.status,
+    placementId: copy.placementId,
+    type: copy.type ?? null,
+    skillId: copy.skillId ?? null,
+    role: copy.role ?? null,
+    date: when ? writtenDate(when) : null,
+    startMs: when ? Date.parse(when) : null,
+    endMs: copy.end ? Date.parse(copy.end) : null,
+    hours: recordType === "shift" ? shiftHours(copy) : null,
+    submittedAt,
+    scoredBy,
+    copy: JSON.stringify(copy),
+  };
+}
+
+/**
+ * The start of every staff query over `records`: never a draft, only the caller's program, and for a
+ * preceptor only their own placements.
+ * @param {Database} db
+ * @param {{ id: string, role: string, programId: string }} staff
+ * @returns {import("knex").Knex.QueryBuilder}
+ */
+export function visibleRecords(db, { id, role, programId }) {
+  const query = db("records").where("records.programId", programId).whereNot("records.status", "draft");
+  if (role !== "preceptor") return query;
+  const ownPlacements = db("placementPreceptors").where({ preceptorId: id }).select("placementId");
+  return query.whereIn("records.placementId", ownPlacements);
+}
+
+/**
+ * A condition for `whereExists` that a column names a record which a member of staff may see.
+ * @param {Database} db
+ * @param {{ id: string, role: string, programId: string }} staff
+ * @param {string} column
+ * @returns {import("knex").Knex.QueryBuilder}
+ */
+export function isVisible(db, staff, column) {
+  return visibleRecords(db, staff).where("records.id", db.ref(column)).select("records.id");
+}
+
+/**
+ * Records by id, whoever's they are.
+ * @param {Database} db
+ * @param {Iterable<string>} ids
+ * @returns {Promise<StoredRecord[]>}
+ */
+export async function findRecords(db, ids) {
+  const rows = await db("records")
+    .where(among(db, "id", ids))
+    .select(STORED);
+  return rows.map(fromRow);
+}
+
+/**
+ * Those of some records that a member of staff may see.
+ * @param {Database} db
+ * @param {{ id: string, role: string, programId: string }} staff
+ * @param {Iterable<string>} ids
+ * @returns {Promise<StoredRecord[]>}
+ */
+export async function findVisibleRecords(db, staff, ids) {
+  // Asked this way round, SQLite looks up the ids instead of walking the program's records.
+  const rows = await db("records as wanted")
+    .where(among(db, "wanted.id", ids))
+    .whereExists(isVisible(db, staff, "wanted.id"))
+    .select(STORED);
+  return rows.map(fromRow);
+}
+
+/**
+ * A student's submitted and verified shifts that reach into a span of time.
+ * @param {Database} db
+ * @param {string} studentId
+ * @param {{ start: number, end: number }} span
+ * @returns {Promise<object[]>} server copies
+ */
+export async function listStandingShifts(db, studentId, { start, end }) {
+  const copies = await db("records")
+    .where({ studentId })
+    .where("endMs", ">", start)
+    .where("startMs", "<", end)
+    .whereIn("status", ["submitted", "verified"])
+    .pluck("copy");
+  return copies.map((copy) => JSON.parse(copy));
+}
+
+/**
+ * A student's records that changed after a point in the log, in that order, with `copy` still as JSON.
+ * @param {Database} db
+ * @param {string} studentId
+ * @param {number} afterSeq
+ * @param {number} limit
+ * @returns {Promise<{ seq: number, recordType: string, copy: string }[]>}
+ */
+export function listRecordsSince(db, studentId, afterSeq, limit) {
+  return db("records")
+    .where({ studentId })
+    .where("seq", ">", afterSeq)
+    .orderBy("seq")
+    .limit(limit)
+    .select("seq", "recordType", "copy");
+}
+
+/**
+ * Stores new and changed records. A new one is never an upsert, which could overwrite another student's.
+ * @param {Database} trx
+ * @param {{ added: StoredRecord[], changed: StoredRecord[] }} records
+ */
+export async function saveRecords(trx, { added, changed }) {
+  await insertRows(trx, "records", added.map(toRow));
+  await updateRows(trx, "records", ["id"], changed.map(toRow));
+}
+
+/**
+ * Removes records, and remembers that they were deleted.
+ * @param {Database} trx
+ * @param {{ recordId: string, recordType: string, studentId: string, seq: number }[]} deletions
+ */
+export async function deleteRecords(trx, deletions) {
+  if (deletions.length === 0) return;
+  const ids = deletions.map(({ recordId }) => recordId);
+  await trx("records")
+    .where(among(trx, "id", ids))
+    .delete();
+  await insertRows(trx, "deletions", deletions);
+}
+
+/**
+ * Which of some ids were deleted, and whose they were.
+ * @param {Database} db
+ * @param {Iterable<string>} ids
+ * @returns {Promise<{ recordId: string, studentId: string }[]>}
+ */
+export function findDeletions(db, ids) {
+  return db("deletions")
+    .where(among(db, "recordId", ids))
+    .select("recordId", "studentId");
+}
+
+/**
+ * A student's deletions after a point in the log, in that order.
+ * @param {Database} db
+ * @param {string} studentId
+ * @param {number} afterSeq
+ * @param {number} limit
+ * @returns {Promise<{ seq: number, recordType: string, recordId: string }[]>}
+ */
+export function listDeletionsSince(db, studentId, afterSeq, limit) {
+  return db("deletions")
+    .where({ studentId })
+    .where("seq", ">", afterSeq)
+    .orderBy("seq")
+    .limit(limit)
+    .select("seq", "recordType", "recordId");
+}

@@ -1,0 +1,88 @@
+import { among } from "./bulk.js";
+
+/** @typedef {import("./database.js").Database} Database */
+
+/**
+ * A user with their cohort and program.
+ * @param {Database} db
+ * @param {string} userId
+ * @returns {Promise<object>}
+ */
+export function findProfile(db, userId) {
+  return db("users")
+    .join("programs", "programs.id", "users.programId")
+    .leftJoin("cohorts", "cohorts.id", "cohortId")
+    .where("users.id", userId)
+    .first(
+      ...["users.id", "users.name", "email", "users.programId", "cohortId", "cohorts.name as cohortName"],
+      ...["programs.name as programName", "disciplineName", "skillListVersion"],
+    );
+}
+
+/**
+ * A student's placements, by start date.
+ * @param {Database} db
+ * @param {string} studentId
+ * @returns {Promise<object[]>}
+ */
+export function listPlacements(db, studentId) {
+  return db("placements")
+    .where({ studentId })
+    .orderBy(["startDate", "siteName"])
+    .select("id", "siteName", "siteType", "startDate", "endDate");
+}
+
+/**
+ * Who may sign at each of a student's placements: a row for each placement and preceptor.
+ * @param {Database} db
+ * @param {string} studentId
+ * @returns {Promise<object[]>} the PIN's fields are null if there is none
+ */
+export function listPreceptorAssignments(db, studentId) {
+  return db("placements")
+    .join("placementPreceptors as assigned", "placementId", "placements.id")
+    .join("users", "users.id", "assigned.preceptorId")
+    .leftJoin("pins", "pins.preceptorId", "users.id")
+    .where({ studentId })
+    .whereNull("disabledAt")
+    .orderBy(["name", "users.id", "startDate"])
+    .select("users.id", "name", "role", "placementId", "failures", "failuresExpireAt");
+}
+
+/**
+ * The students who have any of these preceptors on a placement.
+ * @param {Database} db
+ * @param {string[]} preceptorIds
+ * @returns {Promise<string[]>}
+ */
+export function listStudentsOfPreceptors(db, preceptorIds) {
+  return db("placementPreceptors")
+    .join("placements", "placements.id", "placementId")
+    .where(among(db, "preceptorId", preceptorIds))
+    .distinct()
+    .pluck("studentId");
+}
+
+/**
+ * A program's skills in list order, retired ones too.
+ * @param {Database} db
+ * @param {string} programId
+ * @returns {Promise<object[]>}
+ */
+export async function listSkills(db, programId) {
+  const rows = await db("skills")
+    .where({ programId })
+    .orderBy(["position", "code"])
+    .select("id", "code", "title", "category", "requiredCount", "version", "retiredAt");
+  return rows.map(({ retiredAt, ...skill }) => ({ ...skill, retired: retiredAt !== null }));
+}
+
+/**
+ * The ids of a program's skills, retired ones too.
+ * @param {Database} db
+ * @param {string} programId
+ * @returns {Promise<string[]>}
+ */
+export function listSkillIds(db, programId) {
+  return db("skills").where({ programId }).pluck("id");
+}

@@ -1,0 +1,43 @@
+import { MINUTE } from "@practicum-logbook/domain";
+import { rateLimit } from "express-rate-limit";
+import { writeTransaction } from "../db/database.js";
+import { countHit } from "../db/signIn.queries.js";
+import { tooOften } from "../services/refusal.js";
+
+const WINDOW = 15 * MINUTE;
+
+// The counts are in the database, so that they hold across processes.
+function sharedStore({ db, clock }) {
+  const unused = () => {
+    throw new Error("Sign-in calls are never uncounted.");
+  };
+  return {
+    async increment(address) {
+      const { hits, expiresAt } = await writeTransaction(db, (trx) =>
+        countHit(trx, address, clock.now(), WINDOW),
+      );
+      return { totalHits: hits, resetTime: new Date(expiresAt) };
+    },
+    decrement: unused,
+    resetKey: unused,
+  };
+}
+
+/**
+ * Limits the sign-in calls from one network address.
+ * @param {import("../context.js").Context} context
+ * @returns {import("express").RequestHandler}
+ */
+export function addressLimit(context) {
+  return rateLimit({
+    windowMs: WINDOW,
+    limit: context.settings.signInCallsPerAddress,
+    store: sharedStore(context),
+    legacyHeaders: false,
+    standardHeaders: false,
+    handler(request, _response, next) {
+      const wait = request.rateLimit.resetTime - context.clock.now();
+      next(tooOften("too_many_requests", "Too many sign-ins came from this network. Wait a little.", wait));
+    },
+  });
+}

@@ -1,0 +1,77 @@
+import { codeSchema, emailSchema, textSchema } from "@practicum-logbook/domain";
+import { Router } from "express";
+import { z } from "zod";
+import { addressLimit } from "../middleware/addressLimit.js";
+import { allow, EVERYONE } from "../middleware/auth.js";
+import { reply } from "../middleware/envelope.js";
+import { enrolPasskey, passkeyEnrolOptions, removePasskeys } from "../services/passkey.service.js";
+import { refreshSession, signOut } from "../services/session.service.js";
+import { offerPasskey, sendCode, signIn } from "../services/signIn.service.js";
+import { bodyOf } from "./input.js";
+
+const passkeySchema = z.looseObject({
+  id: z.string(),
+  response: z.looseObject({ transports: z.array(z.string().max(20)).max(10).nullish() }),
+});
+const addressSchema = z.object({ email: emailSchema });
+const proofSchema = addressSchema
+  .extend({
+    deviceId: textSchema("The device id", 128).min(1),
+    code: codeSchema.nullish(),
+    passkey: passkeySchema.nullish(),
+  })
+  .refine(({ code, passkey }) => !code !== !passkey, "Send either a code or a passkey.");
+const refreshSchema = z.object({ refreshToken: z.string() });
+
+/**
+ * Signing in and out, by code and by passkey.
+ * @param {import("../context.js").Context} context
+ * @returns {Router}
+ */
+export function authRoutes(context) {
+  const limited = addressLimit(context);
+  const signedIn = allow(context, EVERYONE);
+  return Router()
+    .post(
+      "/auth/code",
+      limited,
+      reply((request) => sendCode(context, bodyOf(addressSchema, request).email)),
+    )
+    .post(
+      "/auth/passkey/options",
+      limited,
+      reply((request) => offerPasskey(context, bodyOf(addressSchema, request).email)),
+    )
+    .post(
+      "/auth/verify",
+      limited,
+      reply((request) => signIn(context, bodyOf(proofSchema, request))),
+    )
+    .post(
+      "/auth/refresh",
+      reply((request) => refreshSession(context, bodyOf(refreshSchema, request).refreshToken)),
+    )
+    .post(
+      "/auth/sign-out",
+      signedIn,
+      reply(({ user }) => signOut(context, user)),
+    )
+    .post(
+      "/auth/passkey/register/options",
+      signedIn,
+      reply(({ user }) => passkeyEnrolOptions(context, user)),
+    )
+    .post(
+      "/auth/passkey/register",
+      signedIn,
+      reply((request) => {
+        const { passkey } = bodyOf(z.object({ passkey: passkeySchema }), request);
+        return enrolPasskey(context, request.user, passkey);
+      }),
+    )
+    .delete(
+      "/auth/passkeys",
+      signedIn,
+      reply(({ user }) => removePasskeys(context, user)),
+    );
+}

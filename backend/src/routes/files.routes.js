@@ -1,0 +1,42 @@
+import { hashSchema, LIMITS } from "@practicum-logbook/domain";
+import { Router } from "express";
+import { z } from "zod";
+import { allow, EVERYONE, STUDENTS } from "../middleware/auth.js";
+import { reply } from "../middleware/envelope.js";
+import { upload } from "../middleware/upload.js";
+import { findMissingFiles, readFile, storeFiles } from "../services/files.service.js";
+import { assertAtMost, bodyOf, idOf, markSchema, queryOf } from "./input.js";
+
+const headSchema = z.object({ head: markSchema });
+const lookupSchema = z.object({ ids: z.array(hashSchema) });
+
+/**
+ * Photos and signatures.
+ * @param {import("../context.js").Context} context
+ * @returns {Router}
+ */
+export function fileRoutes(context) {
+  const student = allow(context, STUDENTS);
+  return Router()
+    .post(
+      "/files",
+      student,
+      upload,
+      reply((request) => {
+        const uploads = (request.files ?? []).map(({ buffer }) => buffer);
+        return storeFiles(context, request.user, uploads, queryOf(headSchema, request).head);
+      }),
+    )
+    .post(
+      "/files/missing",
+      student,
+      reply((request) => {
+        assertAtMost(request.body?.ids, LIMITS.fileLookups);
+        return findMissingFiles(context, request.user, bodyOf(lookupSchema, request).ids);
+      }),
+    )
+    .get("/files/:id", allow(context, EVERYONE), async (request, response) => {
+      const { mimeType, bytes } = await readFile(context, request.user, idOf("file", request));
+      response.set("Content-Security-Policy", "default-src 'none'; sandbox").type(mimeType).send(bytes);
+    });
+}

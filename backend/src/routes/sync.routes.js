@@ -1,0 +1,52 @@
+import { clientIdSchema, LIMITS, revisionSchema, stampSchema } from "@practicum-logbook/domain";
+import express, { Router } from "express";
+import { z } from "zod";
+import { allow, STUDENTS } from "../middleware/auth.js";
+import { reply, replyWithJson } from "../middleware/envelope.js";
+import { pullChanges } from "../services/pull.service.js";
+import { deleteDraft, pushChanges } from "../services/push/push.service.js";
+import { assertAtMost, bodyOf, limitSchema, markSchema, queryOf } from "./input.js";
+
+const headSchema = z.object({ head: markSchema });
+const pushSchema = z.object({ items: z.array(z.unknown()) });
+const pullSchema = headSchema.extend({ since: markSchema, limit: limitSchema(LIMITS.pullRecords) });
+const deleteSchema = headSchema.extend({
+  changeId: clientIdSchema.optional(),
+  revision: z.coerce.number().pipe(revisionSchema).optional(),
+  at: stampSchema.optional(),
+});
+
+/**
+ * A student's push, pull and delete.
+ * @param {import("../context.js").Context} context
+ * @returns {Router}
+ */
+export function syncRoutes(context) {
+  const student = allow(context, STUDENTS);
+  const deleting = (recordType) =>
+    reply((request) =>
+      deleteDraft(context, request.user, {
+        ...queryOf(deleteSchema, request),
+        recordType,
+        id: request.params.id,
+      }),
+    );
+  return Router()
+    .post(
+      "/sync/push",
+      student,
+      express.json({ limit: LIMITS.pushBytes }),
+      reply((request) => {
+        assertAtMost(request.body?.items, LIMITS.pushItems);
+        const { items } = bodyOf(pushSchema, request);
+        return pushChanges(context, request.user, items, queryOf(headSchema, request).head);
+      }),
+    )
+    .get(
+      "/sync/pull",
+      student,
+      replyWithJson((request) => pullChanges(context, request.user, queryOf(pullSchema, request))),
+    )
+    .delete("/entries/:id", student, deleting("entry"))
+    .delete("/shifts/:id", student, deleting("shift"));
+}

@@ -1,0 +1,38 @@
+import { assertSubmittable, RuleError } from "@practicum-logbook/domain";
+import { listPlacements, listSkillIds } from "../db/reference.queries.js";
+
+/** @typedef {{ placements: Map<string, object>, skillIds: Set<string> }} Assignments */
+
+/**
+ * The placements and skills that a student's records may name.
+ * @param {import("../db/database.js").Database} db
+ * @param {string} studentId
+ * @param {string} programId
+ * @returns {Promise<Assignments>}
+ */
+export async function loadAssignments(db, studentId, programId) {
+  const placements = await listPlacements(db, studentId);
+  return {
+    placements: new Map(placements.map((placement) => [placement.id, placement])),
+    skillIds: new Set(await listSkillIds(db, programId)),
+  };
+}
+
+/**
+ * Checks that a record names only what is its student's and, unless it is a draft, passes every rule.
+ * @param {Assignments} assignments
+ * @param {"entry" | "shift"} recordType
+ * @param {object} record
+ * @param {number} now
+ * @throws {RuleError}
+ */
+export function assertAcceptable({ placements, skillIds }, recordType, record, now) {
+  const { placementId, skillId, status } = record;
+  if (placementId && !placements.has(placementId)) {
+    throw new RuleError("unknown_placement", "That placement is not one of this student's. Choose another.");
+  }
+  if (skillId && !skillIds.has(skillId)) {
+    throw new RuleError("unknown_skill", "That skill is not on the program's list. Choose another.");
+  }
+  if (status !== "draft") assertSubmittable(recordType, record, placements.get(placementId), now);
+}

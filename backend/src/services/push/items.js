@@ -1,0 +1,37 @@
+import { parseOrRefuse, pushItemSchemaFor, RuleError, subjectOf } from "@practicum-logbook/domain";
+
+/**
+ * @typedef {object} PushItem
+ * @property {string} id as the client gave it, for its result
+ * @property {string | null} recordId the entry or shift that it is about, as far as can be told
+ * @property {object} [change] the parsed item
+ * @property {RuleError} [fault] why it could not be parsed
+ */
+
+const ID = /^[\w-]{1,64}$/;
+// Enough to be over the limit. The schema would otherwise report on each of a million bad photo ids.
+const PHOTO_IDS_READ = 10;
+
+const idOrNull = (value) => (typeof value === "string" && ID.test(value) ? value : null);
+
+function recordIdOf(item) {
+  const record = item?.record ?? {};
+  if (item?.recordType === "message") return null;
+  return idOrNull(item?.recordType === "signOff" ? subjectOf(record)?.recordId : record.id);
+}
+
+/**
+ * Parses one item of a push. A malformed one fails alone, and still holds back its record's later items.
+ * @param {any} item
+ * @returns {PushItem}
+ */
+export function readItem(item) {
+  const ids = { id: idOrNull(item?.id) ?? "", recordId: recordIdOf(item) };
+  if (Array.isArray(item?.record?.photoIds)) item.record.photoIds.splice(PHOTO_IDS_READ);
+  try {
+    return { ...ids, change: parseOrRefuse(pushItemSchemaFor(item), item) };
+  } catch (fault) {
+    if (!(fault instanceof RuleError)) throw fault;
+    return { ...ids, fault };
+  }
+}
