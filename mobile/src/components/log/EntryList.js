@@ -1,0 +1,58 @@
+import { ENTRY_ROLES, formatDay, writtenDate, writtenTime } from "@practicum-logbook/domain";
+import { router } from "expo-router";
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { SHORT_TYPES, TYPE_ICONS } from "@/components/entry/entryLooks";
+import { detailRoute } from "@/components/record";
+import { Badge, ListRow, PagedList, SectionLabel, StatusChip } from "@/components/ui";
+import { useEntries } from "@/hooks/useEntries";
+import { useToday } from "@/hooks/useToday";
+import { space } from "@/theme";
+
+/** An entry in a line: "Skill · Performed · 09:40". */
+export function entrySummary({ type, role, occurredAt }) {
+  return [SHORT_TYPES[type], ENTRY_ROLES[role], occurredAt && writtenTime(occurredAt)]
+    .filter(Boolean)
+    .join(" · ");
+}
+
+const EntryRow = memo(function EntryRow({ entry, day }) {
+  return (
+    <>
+      {day && <SectionLabel style={styles.day}>{day}</SectionLabel>}
+      <ListRow
+        icon={TYPE_ICONS[entry.type]}
+        title={entry.title}
+        subtitle={entrySummary(entry)}
+        onPress={() => router.push(detailRoute({ ...entry, recordType: "entry" }))}
+      >
+        <View style={styles.badges}>
+          <StatusChip status={entry.status} />
+          {entry.syncState === "conflict" && <Badge label="Conflict" tone="danger" />}
+        </View>
+      </ListRow>
+    </>
+  );
+});
+
+/**
+ * Entries, newest first and grouped by day. It scrolls by itself, so put what goes above it in `header`.
+ * @param {{ filter: { status?: string, type?: string, skillId?: string, search?: string },
+ *   header?: React.ReactNode, empty: React.ReactNode }} props
+ */
+export function EntryList({ filter, header, empty }) {
+  const pages = useEntries(filter);
+  const today = useToday();
+
+  function renderRow(entry, before) {
+    const startsDay = !before || writtenDate(before.listedAt) !== writtenDate(entry.listedAt);
+    return <EntryRow entry={entry} day={startsDay ? formatDay(entry.listedAt, today) : null} />;
+  }
+
+  return <PagedList pages={pages} renderRow={renderRow} header={header} empty={empty} />;
+}
+
+const styles = StyleSheet.create({
+  day: { paddingTop: space.xs, paddingBottom: space.sm },
+  badges: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
+});

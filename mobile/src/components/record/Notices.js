@@ -1,0 +1,64 @@
+import { countOf } from "@practicum-logbook/domain";
+import { router } from "expo-router";
+import { Banner, Button, ButtonRow, ErrorBanner, grow } from "@/components/ui";
+import { useDismissNotices } from "@/hooks/useRecord";
+import { signOffRoute } from "./routes";
+
+const NAMED_AT_MOST = 3;
+
+function namesOf(notices) {
+  const titles = notices.map(({ record }) => record?.title ?? "A deleted item");
+  const rest = titles.length - NAMED_AT_MOST;
+  return titles.slice(0, NAMED_AT_MOST).join(", ") + (rest > 0 ? ` and ${countOf(rest, "other")}` : "");
+}
+
+/**
+ * Tells the student one thing that happened to some records, until it is dismissed.
+ * @param {{ notices: object[] }} props notices with the same message, each with its titled `record`
+ */
+export function NoticeBanner({ notices }) {
+  const dismiss = useDismissNotices();
+  const { kind, message } = notices[0];
+  const failed = kind === "pin_failed";
+  const signable = notices.filter(({ record }) => failed && record?.status === "submitted");
+  const idsOf = (some) => some.map(({ recordId }) => recordId);
+  return (
+    <Banner
+      tone={failed ? "danger" : "warning"}
+      title={failed ? `Not signed: ${namesOf(notices)}` : namesOf(notices)}
+      message={message}
+    >
+      <ButtonRow>
+        <Button
+          compact
+          variant="secondary"
+          title="Dismiss"
+          onPress={() => dismiss.run(idsOf(notices))}
+          style={grow}
+        />
+        {signable.length > 0 && (
+          <Button
+            compact
+            title="Sign again"
+            onPress={() => router.push(signOffRoute(idsOf(signable)))}
+            style={grow}
+          />
+        )}
+      </ButtonRow>
+      <ErrorBanner error={dismiss.error} />
+    </Banner>
+  );
+}
+
+/** What a preceptor said in rejecting a record. It shows nothing without a `rejection`. */
+export function RejectionBanner({ rejection }) {
+  if (!rejection) return null;
+  return (
+    <Banner
+      tone="danger"
+      icon="chatbubble-ellipses-outline"
+      title={`Feedback from ${rejection.preceptorName}`}
+      message={rejection.comment}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import { StyleSheet, View } from "react-native";
+import { Card, EmptyState, QueryState, Screen, SectionLabel, StatusChip, Text } from "@/components/ui";
+import { useRecord } from "@/hooks/useRecord";
+import { space } from "@/theme";
+import { NoticeBanner, RejectionBanner } from "./Notices";
+import { hasActions, RecordActions } from "./RecordActions";
+import { SyncProblem } from "./SyncProblem";
+import { Timeline } from "./Timeline";
+
+function Score({ score }) {
+  if (typeof score !== "number") return null;
+  return (
+    <View accessible style={styles.row}>
+      <Text variant="caption">Score</Text>
+      <Text variant="title">{score}</Text>
+    </View>
+  );
+}
+
+function Body({ record, fields, extras }) {
+  return (
+    <>
+      <SyncProblem id={record.id} waiting={record.waiting} />
+      {record.notice && <NoticeBanner notices={[{ ...record.notice, record }]} />}
+      <RejectionBanner rejection={record.rejection} />
+      <Card>
+        <View style={[styles.row, styles.apart]}>
+          <View style={styles.status}>
+            <StatusChip status={record.status} />
+          </View>
+          <Score score={record.score} />
+        </View>
+        {fields}
+      </Card>
+      {extras}
+      <SectionLabel>History</SectionLabel>
+      <Timeline events={record.timeline} />
+    </>
+  );
+}
+
+/**
+ * The screen of one entry or shift: what needs attention, its fields, its history and its next step.
+ * @param {object} props
+ * @param {string} props.id
+ * @param {(record: object) => React.ReactNode} props.renderFields what goes on its card, under the status
+ * @param {(record: object) => React.ReactNode} [props.renderExtras] further buttons, which take the footer
+ *   when the status leaves it free
+ */
+export function RecordScreen({ id, renderFields, renderExtras }) {
+  const query = useRecord(id);
+  const record = query.data;
+  const extras = record && renderExtras?.(record);
+  const actions = record && hasActions(record) && <RecordActions record={record} />;
+  return (
+    <Screen title={record?.title ?? "Logbook"} footer={actions || extras}>
+      <QueryState query={query}>
+        {() =>
+          record ? (
+            <Body record={record} fields={renderFields(record)} extras={actions && extras} />
+          ) : (
+            <EmptyState
+              icon="document-outline"
+              message="This is not in your logbook. It was deleted, or has not synced to this phone yet."
+            />
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  apart: { justifyContent: "space-between" },
+  status: { flexShrink: 1 },
+});

@@ -1,0 +1,92 @@
+import { useEffect, useState } from "react";
+import { onForegroundChange } from "@/device/appState";
+import { autosaveForm, discardForm } from "@/services/form.service";
+import { useLogbookAction, usePhone } from "./useLogbook";
+
+// The most typing, in milliseconds, that a sudden end of the app can cost.
+const INTERVAL = 250;
+
+function createKeeper(phone, form, isBlank, report) {
+  let latest = null;
+  let timer = null;
+  let finished = false;
+
+  function cancel() {
+    clearTimeout(timer);
+    timer = null;
+  }
+
+  async function attempt(write) {
+    cancel();
+    if (finished) return;
+    try {
+      await write();
+      report({ kept: true, error: null });
+    } catch (error) {
+      report({ kept: false, error });
+    }
+  }
+
+  const keepNow = (values = latest) =>
+    attempt(() => autosaveForm(phone, { ...form, values: (latest = values) }));
+
+  return {
+    keepNow,
+    keep(values) {
+      latest = values;
+      timer ??= setTimeout(keepNow, INTERVAL);
+    },
+    flush: () => latest && keepNow(),
+    leave() {
+      if (latest && !form.base && isBlank(latest)) attempt(() => discardForm(phone, latest.id));
+      else if (latest) keepNow();
+    },
+    async finish(work) {
+      cancel();
+      const outcome = await work();
+      if (outcome.ok) finished = true;
+      else if (latest) await keepNow();
+      return outcome;
+    },
+  };
+}
+
+/**
+ * Keeps what is typed in a form, without holding up the typing: soon after each change, and at once when the
+ * app goes to the background or the screen closes.
+ * @param {import("@/services/form.service").Form} form as it was opened
+ * @param {(values: object) => boolean} [isBlank] tells a new form that is not worth coming back to
+ * @returns {{ keep: (values: object) => void, keepNow: (values: object) => Promise<void>,
+ *   finish: (save: () => Promise<{ ok: boolean }>) => Promise<object>, discard: object, kept: boolean,
+ *   error: Error | null }} call `keep` on each change, and save through `finish`, which ends the autosaving if
+ *   the save works; `discard` is an action that throws the text away
+ */
+export function useAutosave(form, isBlank = () => false) {
+  const phone = usePhone();
+  const [kept, setKept] = useState(Boolean(form.recovered));
+  const [error, setError] = useState(null);
+  const [keeper] = useState(() =>
+    createKeeper(phone, form, isBlank, (outcome) => {
+      setKept(outcome.kept);
+      setError(outcome.error);
+    }),
+  );
+  const discard = useLogbookAction(discardForm);
+
+  useEffect(() => {
+    const stopListening = onForegroundChange(keeper.flush);
+    return () => {
+      stopListening();
+      keeper.leave();
+    };
+  }, [keeper]);
+
+  return {
+    keep: keeper.keep,
+    keepNow: keeper.keepNow,
+    finish: keeper.finish,
+    discard: { ...discard, run: () => keeper.finish(() => discard.run(form.values.id)) },
+    kept,
+    error,
+  };
+}

@@ -1,0 +1,51 @@
+import { dismissNotices, getRecord, listWithStatus } from "@/services/detail.service";
+import { getSignaturePath } from "@/services/file.service";
+import { photoUri } from "@/services/photo.service";
+import {
+  deleteRecord,
+  submitRecord,
+  submitRecords,
+  takeBackSubmission,
+  withdrawSignOff,
+} from "@/services/record.service";
+import { skipFailedPhotos } from "@/services/sync/status.service";
+import { useLogbookAction, useLogbookQuery } from "./useLogbook";
+
+// What entries and shifts share. Each service's own comment describes its data.
+
+/** Everything about one entry or shift; `null` if it is gone. Without an id it reads nothing. */
+export const useRecord = (id) =>
+  useLogbookQuery(["record", id], (phone) => getRecord(phone, id), { enabled: Boolean(id) });
+
+/** The latest entries and shifts in a status, to pick from. */
+export const useRecordsWithStatus = (status) =>
+  useLogbookQuery(["withStatus", status], (phone) => listWithStatus(phone, status));
+
+/** Where to show a photo from. It is fetched if it was taken on another phone. */
+export const usePhotoUri = (id) =>
+  useLogbookQuery(["photo", id], (phone) => photoUri(phone, id), { readOnce: true });
+
+/** A signature's SVG path. It is fetched if it was drawn on another phone. */
+export const useSignaturePath = (id) =>
+  useLogbookQuery(["signature", id], (phone) => getSignaturePath(phone, id), { readOnce: true });
+
+/** `run(id)` submits a saved draft. */
+export const useSubmitRecord = () => useLogbookAction(submitRecord);
+
+/** `run(ids)` submits the drafts that are ready, and gives the problems of the rest. */
+export const useSubmitRecords = () => useLogbookAction(submitRecords);
+
+/** `run(id)` deletes a draft. */
+export const useDeleteRecord = () => useLogbookAction(deleteRecord);
+
+/** `run(ids)` clears the notices about some records. */
+export const useDismissNotices = () => useLogbookAction(dismissNotices);
+
+const REMEDIES = {
+  canTakeBack: takeBackSubmission,
+  canWithdraw: withdrawSignOff,
+  canSkipPhotos: skipFailedPhotos,
+};
+
+/** `run(flag, id)` takes the way out that a flag of a record's `waiting` offers. */
+export const useSyncRemedy = () => useLogbookAction((phone, flag, id) => REMEDIES[flag](phone, id));
