@@ -92,17 +92,3 @@ export async function clearPreceptors(trx, placementIds) {
     .where(among(trx, "placementId", placementIds))
     .delete();
 }
-
-/**
- * The students whose placements list any of some preceptors.
- * @param {Database} db
- * @param {string[]} preceptorIds
- * @returns {Promise<string[]>}
- */
-export function listStudentsOfPreceptors(db, preceptorIds) {
-  return db("placementPreceptors")
-    .join("placements", "placements.id", "placementId")
-    .where(among(db, "preceptorId", preceptorIds))
-    .distinct()
-    .pluck("studentId");
-}

@@ -6,6 +6,7 @@ import { reply } from "../middleware/envelope.js";
 import { readProgram, readSkillList } from "../services/program.service.js";
 import { readClassProgress } from "../services/progress.service.js";
 import { readStudent, readStudentEvents, readStudentRecords } from "../services/student.service.js";
+import { idOf, queryOf } from "./input.js";
 
 const BAD_CURSOR = "Pass the last page's `next` as `after`.";
 
@@ -40,22 +41,26 @@ const recordsSchema = z.object({
 export function classRoutes(context) {
   const router = Router();
   const get = (path, produce) => router.get(path, allow(context, FACULTY), reply(produce));
-  const studentIn = (params) => parseOrRefuse(serverIdSchema, params.id);
 
   get("/staff/program", ({ user }) => readProgram(context, user));
   get("/staff/skill-lists/:version", ({ user, params }) =>
     readSkillList(context, user, parseOrRefuse(numberSchema("A version is a whole number."), params.version)),
   );
-  get("/staff/progress", ({ user, query }) =>
-    readClassProgress(context, user, parseOrRefuse(progressSchema, query)),
+  get("/staff/progress", (request) =>
+    readClassProgress(context, request.user, queryOf(progressSchema, request)),
   );
-  get("/staff/students/:id", ({ user, params }) => readStudent(context, user, studentIn(params)));
-  get("/staff/students/:id/records", ({ user, params, query }) => {
-    const { after, ...filters } = parseOrRefuse(recordsSchema, query);
-    return readStudentRecords(context, user, { ...filters, studentId: studentIn(params) }, after);
+  get("/staff/students/:id", (request) => readStudent(context, request.user, idOf("student", request)));
+  get("/staff/students/:id/records", (request) => {
+    const { after, ...filters } = queryOf(recordsSchema, request);
+    return readStudentRecords(
+      context,
+      request.user,
+      { ...filters, studentId: idOf("student", request) },
+      after,
+    );
   });
-  get("/staff/students/:id/events", ({ user, params, query }) =>
-    readStudentEvents(context, user, studentIn(params), parseOrRefuse(eventsSchema, query).after),
+  get("/staff/students/:id/events", (request) =>
+    readStudentEvents(context, request.user, idOf("student", request), queryOf(eventsSchema, request).after),
   );
   return router;
 }

@@ -1,9 +1,10 @@
-import { emailSchema, parseOrRefuse, serverIdSchema } from "@practicum-logbook/domain";
+import { emailSchema } from "@practicum-logbook/domain";
 import { Router } from "express";
 import { z } from "zod";
 import { allow, COORDINATORS } from "../middleware/auth.js";
 import { reply } from "../middleware/envelope.js";
 import { changeLogin, readPeople } from "../services/people.service.js";
+import { bodyOf, idOf } from "./input.js";
 
 const changeSchema = z.strictObject({ email: emailSchema.optional(), active: z.boolean().optional() });
 
@@ -23,13 +24,8 @@ export function peopleRoutes(context) {
     .patch(
       "/staff/people/:id",
       coordinators,
-      reply(({ user, params, body }) =>
-        changeLogin(
-          context,
-          user,
-          parseOrRefuse(serverIdSchema, params.id),
-          parseOrRefuse(changeSchema, body),
-        ),
+      reply((request) =>
+        changeLogin(context, request.user, idOf("person", request), bodyOf(changeSchema, request)),
       ),
     );
 }

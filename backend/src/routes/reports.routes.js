@@ -1,17 +1,11 @@
 import { pipeline } from "node:stream/promises";
-import {
-  dateSchema,
-  parseOrRefuse,
-  REPORTS,
-  serverIdSchema,
-  STAFF_STATUSES,
-  textSchema,
-} from "@practicum-logbook/domain";
+import { dateSchema, REPORTS, serverIdSchema, STAFF_STATUSES, textSchema } from "@practicum-logbook/domain";
 import { Router } from "express";
 import { z } from "zod";
 import { allow, FACULTY } from "../middleware/auth.js";
 import { notFound } from "../services/refusal.js";
 import { writeReport } from "../services/report.service.js";
+import { queryOf } from "./input.js";
 
 const FILTERS = {
   cohortId: serverIdSchema,
@@ -42,8 +36,7 @@ export function reportRoutes(context) {
   return Router().get("/staff/reports/:name", allow(context, FACULTY), async (request, response) => {
     const { name } = request.params;
     if (!Object.hasOwn(REPORTS, name)) throw notFound("report");
-    const given = Object.entries(request.query).filter(([, value]) => value !== "");
-    const query = parseOrRefuse(querySchemaOf(REPORTS[name]), Object.fromEntries(given));
+    const query = queryOf(querySchemaOf(REPORTS[name]), request);
     try {
       await pipeline(writeReport(context, request.user, name, query), response.attachment(`${name}.csv`));
     } catch (error) {

@@ -7,7 +7,8 @@ import {
   revokeAccess,
   updateLogin,
 } from "../db/people.queries.js";
-import { findProgram, listStudentsOfPreceptors } from "../db/program.queries.js";
+import { findProgram } from "../db/program.queries.js";
+import { listStudentsOfPreceptors } from "../db/reference.queries.js";
 import { invitationMail, movedLoginMail } from "./invitations.js";
 import { logReferenceChange } from "./log.service.js";
 import { queueMail } from "./outbox.service.js";

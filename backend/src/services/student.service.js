@@ -1,8 +1,11 @@
+import { subjectOf } from "@practicum-logbook/domain";
+import { listFeedback } from "../db/messages.queries.js";
 import { listPeople } from "../db/people.queries.js";
 import { listPlacementsOf, listProgramSkills } from "../db/program.queries.js";
 import { pageStudentEvents, pageStudentRecords } from "../db/studentRecords.queries.js";
 import { readStandings } from "./progress.service.js";
 import { notFound } from "./refusal.js";
+import { withNames } from "./review.service.js";
 
 /** @typedef {import("../context.js").Context} Context */
 /** @typedef {import("./session.service.js").User} User */
@@ -38,7 +41,7 @@ export async function readStudent({ db }, user, studentId) {
 }
 
 /**
- * A page of a student's entries or shifts, latest first, as server copies.
+ * A page of a student's entries or shifts, latest first: server copies, with names and feedback.
  * @param {Context} context
  * @param {User} user
  * @param {import("../db/studentRecords.queries.js").Selection} selection
@@ -48,8 +51,20 @@ export async function readStudent({ db }, user, studentId) {
 export async function readStudentRecords({ db }, user, selection, after) {
   await findStudent(db, user, selection.studentId);
   const rows = await pageStudentRecords(db, selection, { ...NEWEST_PAGE, after });
+  const { recordType } = selection;
+  const records = await withNames(
+    db,
+    rows.slice(0, PAGE_SIZE).map(({ copy }) => ({ recordType, copy: JSON.parse(copy) })),
+  );
+  const feedback = await listFeedback(
+    db,
+    records.map(({ id }) => id),
+  );
   return {
-    records: rows.slice(0, PAGE_SIZE).map(({ copy }) => JSON.parse(copy)),
+    records: records.map((record) => ({
+      ...record,
+      feedback: feedback.filter((message) => subjectOf(message).recordId === record.id),
+    })),
     next: nextAfter(rows, ({ startMs, id }) => `${startMs}.${id}`),
   };
 }

@@ -1,7 +1,7 @@
 import { STAFF_ROLES } from "@practicum-logbook/domain";
 import { insertRows } from "../../db/bulk.js";
 import { findPeopleByEmail, listCohorts } from "../../db/people.queries.js";
-import { listStudentsOfPreceptors } from "../../db/program.queries.js";
+import { listStudentsOfPreceptors } from "../../db/reference.queries.js";
 import { newServerId } from "../crypto.js";
 import { invitationMail } from "../invitations.js";
 import { logReferenceChange } from "../log.service.js";

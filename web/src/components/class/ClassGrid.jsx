@@ -1,0 +1,79 @@
+import { countOf, formatHours } from "@practicum-logbook/domain";
+import { Link } from "react-router";
+import { Badge, Card, Table, TONES } from "@/components/ui";
+import { when } from "@/utils/format";
+
+const STAGES = [
+  { words: "Not started", tone: "neutral", holds: ({ verified }) => verified === 0 },
+  { words: "Under half", tone: "warning", holds: ({ percent }) => percent < 50 },
+  { words: "Half or more", tone: "info", holds: ({ percent }) => percent < 100 },
+  { words: "Complete", tone: "success", holds: () => true },
+];
+
+/** Students against skill categories. */
+export function ClassGrid({ categories, students }) {
+  const head = (
+    <>
+      <th className="sticky left-0 align-bottom">Student</th>
+      <th className="align-bottom">Overall</th>
+      {categories.map(({ name }) => (
+        <th key={name} className="px-1! text-center align-bottom">
+          {name}
+        </th>
+      ))}
+      <th className="text-right align-bottom">Verified hours</th>
+      <th className="text-center align-bottom">Waiting</th>
+      <th className="align-bottom">Last sync</th>
+    </>
+  );
+  return (
+    <Card flush>
+      <Table label="Progress by student" head={head} className="max-h-[75dvh]">
+        {students.map((student) => (
+          <StudentRow key={student.id} student={student} />
+        ))}
+      </Table>
+      <div className="flex flex-wrap items-center gap-2 border-t border-line px-4 py-3 sm:px-5">
+        <span className="mr-auto text-sm text-muted">{countOf(students.length, "student")}</span>
+        {STAGES.map(({ words, tone }) => (
+          <Badge key={words} tone={tone}>
+            {words}
+          </Badge>
+        ))}
+      </div>
+    </Card>
+  );
+}
+
+function StudentRow({ student }) {
+  const { id, name, cohortName, active, percent, categories, hours, waiting, lastSyncAt } = student;
+  return (
+    <tr className="group relative bg-white tabular-nums hover:bg-page">
+      <th scope="row" className="sticky left-0 z-1 max-w-48 min-w-32 bg-inherit font-normal">
+        <Link
+          to={id}
+          className="font-semibold text-primary-ink group-hover:underline after:absolute after:inset-0"
+        >
+          {name}
+        </Link>
+        <span className="block text-xs text-muted">{active ? cohortName : "Login switched off"}</span>
+      </th>
+      <td className="font-bold">
+        {percent}%
+        <Link to={id} aria-hidden tabIndex={-1} className="absolute inset-0" />
+      </td>
+      {categories.map((category, at) => (
+        <td key={at} className="px-1!">
+          <span
+            className={`block min-w-14 rounded-badge py-2 text-center font-semibold ${TONES[STAGES.find(({ holds }) => holds(category)).tone]}`}
+          >
+            {category.completed}/{category.total}
+          </span>
+        </td>
+      ))}
+      <td className="text-right whitespace-nowrap">{formatHours(hours)}</td>
+      <td className={`text-center ${waiting ? "font-bold" : "text-muted"}`}>{waiting}</td>
+      <td className="min-w-28 text-xs text-muted">{lastSyncAt ? when(lastSyncAt) : "Never"}</td>
+    </tr>
+  );
+}

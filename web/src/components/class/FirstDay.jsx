@@ -1,0 +1,49 @@
+import { IMPORT_COLUMNS } from "@practicum-logbook/domain";
+import { Check, Hourglass } from "lucide-react";
+import { Button, Card, EmptyState, TONES } from "@/components/ui";
+import { useUser } from "@/store/session.store";
+
+const STEPS = {
+  skills: "The mandated list, with how often each skill must be performed.",
+  staff: "Preceptors and instructors. Their invitation leads to setting a PIN.",
+  students: "Each one is invited to sign in to the app.",
+  placements: "Where each student works, when, and who may sign for them.",
+};
+
+/** What is left to do before students can use the app. */
+export function FirstDay({ counts }) {
+  if (useUser().role !== "coordinator") {
+    return (
+      <EmptyState icon={Hourglass} title="The program is still being set up">
+        Progress shows here once your coordinator has imported the skills, students and placements.
+      </EmptyState>
+    );
+  }
+  const kinds = Object.keys(IMPORT_COLUMNS);
+  const next = kinds.find((kind) => counts[kind] === 0);
+  return (
+    <Card
+      flush
+      className="max-w-3xl"
+      title="Set up your program"
+      hint="Four spreadsheets, in this order. Each has a template."
+    >
+      <ol className="divide-y divide-line">
+        {kinds.map((kind, at) => (
+          <li key={kind} className="flex flex-wrap items-center gap-3 p-4 sm:px-5">
+            <span
+              className={`grid size-8 shrink-0 place-items-center rounded-full font-bold ${counts[kind] ? TONES.success : TONES.info}`}
+            >
+              {counts[kind] ? <Check className="size-4" role="img" aria-label="Done" /> : at + 1}
+            </span>
+            <p className="flex-1 basis-48">
+              <b className="block capitalize">{kind}</b>
+              <span className="text-sm text-muted">{STEPS[kind]}</span>
+            </p>
+            {kind === next && <Button to={`/imports?kind=${kind}`}>Import {kind}</Button>}
+          </li>
+        ))}
+      </ol>
+    </Card>
+  );
+}

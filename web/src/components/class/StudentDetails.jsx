@@ -1,0 +1,47 @@
+import { formatDate, groupByCategory, SITE_TYPES, skillProgress } from "@practicum-logbook/domain";
+import { MapPin } from "lucide-react";
+import { Badge, Card, EmptyState } from "@/components/ui";
+
+/** A student's count for each skill. A retired skill shows only if they have entries for it. */
+export function StudentSkills({ student }) {
+  const shown = student.skills.filter(({ retired, verifiedCount }) => !retired || verifiedCount > 0);
+  return groupByCategory(shown).map(({ category, skills }) => (
+    <Card key={category} flush title={category}>
+      <ul className="divide-y divide-line">
+        {skills.map((skill) => {
+          const { complete, label } = skillProgress(skill);
+          return (
+            <li key={skill.id} className="flex items-center gap-3 px-4 py-2.5 sm:px-5">
+              <span className="min-w-0 flex-1">
+                <span className="text-muted">{skill.code}</span> {skill.title}
+              </span>
+              {skill.retired && <Badge>Retired</Badge>}
+              {complete && <Badge tone="success">Complete</Badge>}
+              <b className="tabular-nums">{label}</b>
+            </li>
+          );
+        })}
+      </ul>
+    </Card>
+  ));
+}
+
+/** Where a student works, when, and under whom. */
+export function StudentPlacements({ student }) {
+  if (student.placements.length === 0) {
+    return (
+      <EmptyState icon={MapPin} title="No placement yet">
+        {student.name} can't submit anything until a coordinator imports one.
+      </EmptyState>
+    );
+  }
+  return student.placements.map(({ id, siteName, siteType, startDate, endDate, preceptors }) => (
+    <Card
+      key={id}
+      title={siteName}
+      hint={`${SITE_TYPES[siteType]} · ${formatDate(startDate)} to ${formatDate(endDate)}`}
+    >
+      <p>Preceptors: {preceptors.map(({ name }) => name).join(", ") || "none yet"}</p>
+    </Card>
+  ));
+}

@@ -1,0 +1,131 @@
+import {
+  countOf,
+  DATE_ORDERS,
+  IMPORT_LIMITS,
+  IMPORT_TOO_BIG_MESSAGE,
+  RuleError,
+} from "@practicum-logbook/domain";
+import { useMutation } from "@tanstack/react-query";
+import { FileUp } from "lucide-react";
+import { Button, Card, ErrorNotice, Notice, Select } from "@/components/ui";
+import { useApiChange } from "@/hooks/useApi";
+import { call } from "@/services/api";
+import { BadRows, Changes, summaryOf } from "./ImportTables";
+
+const upload = ({ kind, bytes, dateOrder }, dryRun) =>
+  call("post", `/staff/imports/${kind}`, {
+    data: bytes,
+    params: { dryRun, dateOrder: dateOrder || undefined },
+    headers: { "Content-Type": "text/csv" },
+  });
+
+// The bytes are kept, so that what is imported is what was previewed even if the file is saved again.
+async function previewOf({ kind, file, dateOrder }) {
+  if (file.size > IMPORT_LIMITS.bytes) throw new RuleError("too_big", IMPORT_TOO_BIG_MESSAGE);
+  const request = { kind, bytes: await file.arrayBuffer(), dateOrder };
+  return { request, plan: await upload(request, true) };
+}
+
+/** Takes a file, shows what it would change or what is wrong with it, and imports it. */
+export function ImportForm({ kind, nextKind }) {
+  const preview = useMutation({ mutationFn: previewOf });
+  const apply = useApiChange((request) => upload(request, false), preview.reset);
+  const { file, dateOrder = "" } = preview.variables ?? {};
+  const error = apply.error ?? preview.error;
+  const badRows = error?.details?.rows;
+
+  const check = (input) => {
+    apply.reset();
+    preview.mutate({ kind, ...input });
+  };
+  const choose = ({ target }) => {
+    if (target.files[0]) check({ file: target.files[0] });
+    // Or choosing the same file again, once mended, would do nothing.
+    target.value = "";
+  };
+
+  return (
+    <>
+      <label className="flex cursor-pointer flex-col items-center gap-1 rounded-card border-2 border-dashed border-primary-line bg-white p-6 text-center outline-offset-2 outline-primary hover:bg-primary-tint has-focus-visible:outline-2 relative">
+        <FileUp className="size-7 text-primary" aria-hidden />
+        <span className="font-semibold text-primary-ink">Choose a CSV file, or drop it here</span>
+        {file && (
+          <span className="text-sm wrap-anywhere text-label">
+            {preview.isPending ? `Checking ${file.name}…` : file.name}
+          </span>
+        )}
+        <input
+          type="file"
+          accept=".csv,.tsv,.txt,text/csv"
+          className="absolute inset-0 size-full cursor-pointer opacity-0"
+          onChange={choose}
+        />
+      </label>
+      <ErrorNotice
+        error={
+          error && badRows
+            ? {
+                message: `${countOf(badRows.length, "line needs", "lines need")} mending, so nothing was imported. Mend the file and choose it again.`,
+              }
+            : error
+        }
+      />
+      {(dateOrder || error?.details?.ambiguousDates) && (
+        <Select
+          label="How are the dates in this file written?"
+          blank="Choose one"
+          options={DATE_ORDERS}
+          value={dateOrder}
+          onChange={(order) => check({ file, dateOrder: order })}
+        />
+      )}
+      {badRows && <BadRows rows={badRows} />}
+      {preview.data && (
+        <Preview
+          plan={preview.data.plan}
+          busy={apply.isPending}
+          onApply={() => apply.mutate(preview.data.request)}
+        />
+      )}
+      {apply.data && (
+        <Notice
+          tone="success"
+          action={
+            <Button variant="secondary" to={nextKind ? `/imports?kind=${nextKind}` : "/class"}>
+              {nextKind ? `Next: ${nextKind}` : "See the class"}
+            </Button>
+          }
+        >
+          Imported: {summaryOf(apply.data)}.
+        </Notice>
+      )}
+    </>
+  );
+}
+
+function Preview({ plan, busy, onApply }) {
+  if (plan.changes.length === 0)
+    return <Notice>The program already matches this file. There is nothing to import.</Notice>;
+  return (
+    <>
+      {plan.retired > 0 && (
+        <Notice tone="warning">
+          This file leaves out {countOf(plan.retired, "skill")}, which will be retired and stop counting
+          towards progress.
+        </Notice>
+      )}
+      <Card
+        flush
+        title="What will change"
+        hint={summaryOf(plan)}
+        action={
+          <Button busy={busy} onClick={onApply}>
+            Import
+          </Button>
+        }
+      >
+        <Changes changes={plan.changes} />
+      </Card>
+    </>
+  );
+}

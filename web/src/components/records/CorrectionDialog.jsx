@@ -1,0 +1,71 @@
+import {
+  AGE_BANDS,
+  differingFields,
+  ENTRY_ROLES,
+  SEXES,
+  writtenDate,
+  writtenTime,
+} from "@practicum-logbook/domain";
+import { useState } from "react";
+import { ErrorNotice, Field, FormDialog, Select } from "@/components/ui";
+import { useApiQuery, useDialogChange } from "@/hooks/useApi";
+import { call } from "@/services/api";
+
+const FIELDS = ["skillId", "occurredAt", "role", "patientAgeBand", "patientSex", "narrative"];
+
+const localPart = (stamp) => `${writtenDate(stamp)}T${writtenTime(stamp)}`;
+const offsetOf = (stamp) => /Z$|[+-]\d\d:\d\d$/.exec(stamp)[0];
+
+function saveCorrection(record, form) {
+  // The time stays at the offset where the student wrote it, wherever the instructor is.
+  const isSameTime = form.occurredAt === localPart(record.occurredAt);
+  const occurredAt = isSameTime ? record.occurredAt : `${form.occurredAt}:00${offsetOf(record.occurredAt)}`;
+  const corrected = { ...form, occurredAt };
+  const changes = differingFields("entry", record, corrected).map((field) => [field, corrected[field]]);
+  return call("patch", `/staff/entries/${record.id}`, {
+    data: { revision: record.revision, ...Object.fromEntries(changes) },
+  });
+}
+
+/** Mends a waiting entry, such as one logged under the wrong skill or naming a patient. */
+export function CorrectionDialog({ record, onClose }) {
+  const student = useApiQuery(`/staff/students/${record.studentId}`);
+  const [form, setForm] = useState({ ...record, occurredAt: localPart(record.occurredAt) });
+  const save = useDialogChange(() => saveCorrection(record, form), "Correction saved.", onClose);
+  const bind = (name, whenBlank = null) => ({
+    value: form[name] ?? "",
+    onChange: (value) => setForm({ ...form, [name]: value || whenBlank }),
+    error: save.error?.fields?.[name],
+  });
+  const skills = (student.data?.skills ?? []).filter(({ id, retired }) => !retired || id === record.skillId);
+  return (
+    <FormDialog
+      title={`Correct an entry of ${record.studentName}`}
+      action="Save correction"
+      fields={FIELDS}
+      mutation={save}
+      onClose={onClose}
+    >
+      <ErrorNotice error={student.error} />
+      <Select
+        label="Skill"
+        blank="None"
+        options={Object.fromEntries(skills.map(({ id, code, title }) => [id, `${code} ${title}`]))}
+        {...bind("skillId")}
+      />
+      <div className="grid gap-3 sm:grid-cols-2">
+        <Field label="Date and time" type="datetime-local" {...bind("occurredAt", "")} />
+        <Select label="Role" blank="None" options={ENTRY_ROLES} {...bind("role")} />
+        <Select label="Patient's age" blank="None" options={AGE_BANDS} {...bind("patientAgeBand")} />
+        <Select label="Patient's sex" blank="None" options={SEXES} {...bind("patientSex")} />
+      </div>
+      <Field
+        as="textarea"
+        rows={5}
+        label="Narrative"
+        hint="The audit trail shows that you corrected this entry."
+        {...bind("narrative", "")}
+      />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,34 @@
+import { timelineOf } from "@practicum-logbook/domain";
+import { when } from "@/utils/format";
+import { Signature } from "./Files";
+import { Prose } from "./RecordContent";
+
+const CHANNELS = { device: "on the student's phone", online: "online" };
+
+/** When and where a sign-off was made, with its comment and signature. */
+export function SignOffDetails({ signOff: { signedAt, channel, comment, signatureId } }) {
+  return (
+    <>
+      <p className="text-muted">
+        Signed {CHANNELS[channel]}: {when(signedAt)}
+      </p>
+      {comment && <Prose>{comment}</Prose>}
+      {signatureId && <Signature id={signatureId} />}
+    </>
+  );
+}
+
+/** A record's status changes, sign-offs and feedback, newest first. */
+export function History({ record }) {
+  return (
+    <ol aria-label="History" className="space-y-3 border-l-2 border-primary-line pl-4 text-sm">
+      {timelineOf(record, record.feedback).map(({ title, at, comment, signOff }, place) => (
+        <li key={place}>
+          <b className="font-semibold">{title}</b>
+          {signOff ? <SignOffDetails signOff={signOff} /> : <p className="text-muted">{when(at)}</p>}
+          {!signOff && comment && <Prose>{comment}</Prose>}
+        </li>
+      ))}
+    </ol>
+  );
+}

@@ -1,0 +1,64 @@
+import { assertNoProblems, linkTo, scoreSchema } from "@practicum-logbook/domain";
+import { useState } from "react";
+import { Field, FormDialog } from "@/components/ui";
+import { useDialogChange } from "@/hooks/useApi";
+import { call } from "@/services/api";
+import { useUser } from "@/store/session.store";
+import { recordTitle, recordTypeOf } from "@/utils/records";
+
+/** Sends the student a note about a record, without deciding it. */
+export function FeedbackDialog({ record, onClose }) {
+  const [body, setBody] = useState("");
+  const title = `Feedback from ${useUser().name}`;
+  const data = { title, body, ...linkTo(recordTypeOf(record), record.id) };
+  const send = useDialogChange(() => call("post", "/staff/messages", { data }), "Feedback sent.", onClose);
+  return (
+    <FormDialog
+      title={`Feedback for ${record.studentName}`}
+      action="Send feedback"
+      fields={["body"]}
+      mutation={send}
+      onClose={onClose}
+    >
+      <Field
+        as="textarea"
+        rows={5}
+        label="Your feedback"
+        hint={`About: ${recordTitle(record)}`}
+        value={body}
+        onChange={setBody}
+        error={send.error?.fields?.body}
+      />
+    </FormDialog>
+  );
+}
+
+function saveScore({ id, revision }, text) {
+  const { data: score, error } = scoreSchema.safeParse(/^\s*\d+\s*$/.test(text) ? Number(text) : null);
+  if (error) assertNoProblems("invalid", { score: "Enter a whole number from 0 to 100." });
+  return call("patch", `/staff/entries/${id}`, { data: { revision, score } });
+}
+
+/** Replaces the automatic score with an instructor's own. */
+export function ScoreDialog({ record, onClose }) {
+  const [score, setScore] = useState(String(record.score ?? record.suggestedScore ?? ""));
+  const save = useDialogChange(() => saveScore(record, score), "Score saved.", onClose);
+  return (
+    <FormDialog
+      title={recordTitle(record)}
+      action="Save score"
+      fields={["score"]}
+      mutation={save}
+      onClose={onClose}
+    >
+      <Field
+        label="Score, from 0 to 100"
+        inputMode="numeric"
+        hint="It replaces the automatic score, which rates only how well the entry was kept."
+        value={score}
+        onChange={setScore}
+        error={save.error?.fields?.score}
+      />
+    </FormDialog>
+  );
+}

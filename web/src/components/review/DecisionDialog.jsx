@@ -1,0 +1,65 @@
+import { countOf, parseOrRefuse, verdictSchema } from "@practicum-logbook/domain";
+import { useState } from "react";
+import { Field, FormDialog } from "@/components/ui";
+import { useApiChange } from "@/hooks/useApi";
+import { call } from "@/services/api";
+import { useUser } from "@/store/session.store";
+import { recordTitle, recordTypeOf } from "@/utils/records";
+
+const WORDS = {
+  approve: { verb: "Approve", label: "Comment (optional)", variant: "primary" },
+  reject: { verb: "Reject", label: "What should the student fix?", variant: "danger" },
+};
+
+function decide(records, verdict) {
+  const items = records.map((record) => ({
+    recordType: recordTypeOf(record),
+    recordId: record.id,
+    revision: record.revision,
+  }));
+  return call("post", "/staff/sign-offs", { data: { items, ...parseOrRefuse(verdictSchema, verdict) } });
+}
+
+/** Confirms one decision on some records, as they stood when they were read. */
+export function DecisionDialog({ records, decision, onDecided, onClose }) {
+  const { name } = useUser();
+  const [comment, setComment] = useState("");
+  const sign = useApiChange(
+    () => decide(records, { decision, comment }),
+    ({ results }) => onDecided(results),
+  );
+  const { verb, label, variant } = WORDS[decision];
+  return (
+    <FormDialog
+      title={`${verb} ${countOf(records.length, "item")} as ${name}`}
+      action={verb}
+      fields={["comment"]}
+      variant={variant}
+      mutation={sign}
+      onClose={onClose}
+    >
+      <ul
+        tabIndex={0}
+        aria-label="Items"
+        className="max-h-36 overflow-y-auto rounded-input bg-page p-3 text-sm"
+      >
+        {records.map((record) => (
+          <li key={record.id}>
+            <b className="font-semibold">{record.studentName}</b>: {recordTitle(record)}
+          </li>
+        ))}
+      </ul>
+      <Field
+        as="textarea"
+        rows={3}
+        label={label}
+        hint={
+          records.length > 1 ? "It is sent with each of these items." : "The student gets it as feedback."
+        }
+        value={comment}
+        onChange={setComment}
+        error={sign.error?.fields?.comment}
+      />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,42 @@
+import { Check, X } from "lucide-react";
+import { History } from "@/components/records/History";
+import { RecordContent, RecordPlace } from "@/components/records/RecordContent";
+import { RecordTools } from "@/components/records/RecordTools";
+import { Button, Checkbox } from "@/components/ui";
+import { recordTitle } from "@/utils/records";
+
+/** One record that waits for a decision. */
+export function ReviewCard({ record, isChosen, onChoose, onDecide }) {
+  const hasPast = record.signOffs.length > 0 || record.feedback.length > 0;
+  return (
+    <li
+      className={`space-y-3 rounded-card border bg-white p-4 pt-3 sm:px-5 ${isChosen ? "border-primary ring-1 ring-primary" : "border-line"}`}
+    >
+      <Checkbox checked={isChosen} onChange={onChoose}>
+        <span className="min-w-0">
+          <span className="block text-sm font-semibold text-primary-ink">{record.studentName}</span>
+          <span className="block text-base font-bold">{recordTitle(record)}</span>
+          <RecordPlace record={record} />
+        </span>
+      </Checkbox>
+      <RecordContent record={record} />
+      {hasPast && <History record={record} />}
+      <div className="flex flex-wrap items-center justify-between gap-x-3 gap-y-1">
+        <RecordTools record={record} />
+        <div className="flex grow justify-end gap-2">
+          <Button variant="secondary" icon={X} className="max-sm:grow" onClick={() => onDecide("reject")}>
+            Reject
+          </Button>
+          <Button
+            variant="secondary"
+            icon={Check}
+            className="max-sm:grow"
+            onClick={() => onDecide("approve")}
+          >
+            Approve
+          </Button>
+        </div>
+      </div>
+    </li>
+  );
+}

@@ -1,0 +1,20 @@
+import { STATUSES } from "@practicum-logbook/domain";
+import { TONES } from "./tones";
+
+const STATUS_TONES = { submitted: "info", verified: "success", rejected: "danger" };
+
+/** A word or two on a coloured ground. */
+export function Badge({ tone = "neutral", children }) {
+  return (
+    <span
+      className={`inline-block rounded-badge px-2 py-1 text-xs font-bold whitespace-nowrap ${TONES[tone]}`}
+    >
+      {children}
+    </span>
+  );
+}
+
+/** The status of an entry or shift. */
+export function StatusBadge({ status }) {
+  return <Badge tone={STATUS_TONES[status]}>{STATUSES[status]}</Badge>;
+}

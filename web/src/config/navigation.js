@@ -1,0 +1,36 @@
+import {
+  ClipboardCheck,
+  FileDown,
+  FileUp,
+  Grid3x3,
+  KeyRound,
+  Megaphone,
+  ShieldCheck,
+  Signature,
+  Users,
+} from "lucide-react";
+
+export const SIGNERS = ["preceptor", "instructor", "coordinator"];
+export const FACULTY = ["instructor", "coordinator"];
+const COORDINATORS = ["coordinator"];
+
+/** The site's pages, in the sidebar's order. A role's first page is its home. */
+export const PAGES = [
+  { path: "/class", label: "Class", icon: Grid3x3, roles: FACULTY },
+  { path: "/review", label: "Review", icon: ClipboardCheck, roles: SIGNERS },
+  { path: "/reports", label: "Reports", icon: FileDown, roles: FACULTY },
+  { path: "/audit", label: "Audit trail", icon: ShieldCheck, roles: FACULTY },
+  { path: "/broadcast", label: "Broadcast", icon: Megaphone, roles: FACULTY },
+  { path: "/people", label: "People", icon: Users, roles: COORDINATORS },
+  { path: "/imports", label: "Imports", icon: FileUp, roles: COORDINATORS },
+  { path: "/signed", label: "Signed in my name", icon: Signature, roles: SIGNERS },
+  { path: "/pin", label: "Sign-off PIN", icon: KeyRound, roles: SIGNERS },
+];
+
+/**
+ * The pages that a role may open.
+ * @param {string} role
+ */
+export function pagesFor(role) {
+  return PAGES.filter(({ roles }) => roles.includes(role));
+}

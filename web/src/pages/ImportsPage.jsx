@@ -1,0 +1,65 @@
+import { formatCount, IMPORT_COLUMNS } from "@practicum-logbook/domain";
+import { Download } from "lucide-react";
+import { ImportForm } from "@/components/imports/ImportForm";
+import { SkillLists } from "@/components/imports/SkillLists";
+import { Page } from "@/components/layout/Page";
+import { Button, Card, Loaded, Table, Tabs } from "@/components/ui";
+import { IMPORTS } from "@/config/imports";
+import { useApiQuery } from "@/hooks/useApi";
+import { useFilters } from "@/hooks/useFilters";
+import { saveFile } from "@/utils/saveFile";
+
+const KINDS = Object.keys(IMPORT_COLUMNS);
+
+// The byte-order mark makes Excel save the filled-in template as UTF-8.
+const saveTemplate = (kind) =>
+  saveFile(new Blob([`\uFEFF${IMPORT_COLUMNS[kind].join()}\r\n`], { type: "text/csv" }), `${kind}.csv`);
+
+/** Sets up or updates the program from spreadsheets. */
+export function ImportsPage() {
+  const program = useApiQuery("/staff/program");
+  const [filters, setFilters] = useFilters(["kind"]);
+  const kind = KINDS.includes(filters.kind) ? filters.kind : KINDS[0];
+  const { title, about, example } = IMPORTS[kind];
+  return (
+    <Page
+      title="Imports"
+      lead="Save a spreadsheet as CSV and choose it here. You see what will change before anything does."
+    >
+      <Loaded query={program}>
+        {({ counts, skillLists }) => (
+          <>
+            <Tabs
+              label="What to import"
+              options={Object.fromEntries(
+                KINDS.map((name) => [name, `${IMPORTS[name].title} (${formatCount(counts[name])})`]),
+              )}
+              value={kind}
+              onChange={(name) => setFilters({ kind: name })}
+            />
+            <Card
+              flush
+              title={`${title}: the columns`}
+              action={
+                <Button variant="secondary" icon={Download} onClick={() => saveTemplate(kind)}>
+                  Template
+                </Button>
+              }
+            >
+              <Table label="An example row" headings={IMPORT_COLUMNS[kind]}>
+                <tr className="whitespace-nowrap">
+                  {example.map((cell) => (
+                    <td key={cell}>{cell}</td>
+                  ))}
+                </tr>
+              </Table>
+              <p className="border-t border-line p-4 text-sm text-muted sm:px-5">{about}</p>
+            </Card>
+            <ImportForm key={kind} kind={kind} nextKind={KINDS[KINDS.indexOf(kind) + 1]} />
+            {kind === "skills" && skillLists.length > 0 && <SkillLists versions={skillLists} />}
+          </>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

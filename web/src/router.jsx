@@ -1,0 +1,41 @@
+import { createBrowserRouter } from "react-router";
+import { Gate, Home, PageFailure, PageNotFound } from "./components/layout/guards";
+import { SiteLayout } from "./components/layout/SiteLayout";
+import { AuditPage } from "./pages/AuditPage";
+import { BroadcastPage } from "./pages/BroadcastPage";
+import { ClassPage } from "./pages/ClassPage";
+import { ImportsPage } from "./pages/ImportsPage";
+import { PeoplePage } from "./pages/PeoplePage";
+import { PinPage } from "./pages/PinPage";
+import { ReportsPage } from "./pages/ReportsPage";
+import { ReviewPage } from "./pages/ReviewPage";
+import { SignedPage } from "./pages/SignedPage";
+import { StudentPage } from "./pages/StudentPage";
+
+const pages = [
+  { path: "class", Component: ClassPage },
+  { path: "class/:studentId", Component: StudentPage },
+  { path: "review", Component: ReviewPage },
+  { path: "reports", Component: ReportsPage },
+  { path: "audit", Component: AuditPage },
+  { path: "broadcast", Component: BroadcastPage },
+  { path: "people", Component: PeoplePage },
+  { path: "imports", Component: ImportsPage },
+  { path: "signed", Component: SignedPage },
+  { path: "pin", Component: PinPage },
+];
+
+export const router = createBrowserRouter(
+  [
+    {
+      Component: SiteLayout,
+      ErrorBoundary: PageFailure,
+      children: [
+        { index: true, Component: Home },
+        { Component: Gate, children: pages },
+        { path: "*", Component: PageNotFound },
+      ],
+    },
+  ],
+  { basename: "/site" },
+);

@@ -1,0 +1,83 @@
+import axios from "axios";
+import { setSession, useSessionStore } from "@/store/session.store";
+
+const http = axios.create({ timeout: 60_000 });
+
+const UNREACHABLE = {
+  code: "unreachable",
+  message: "The server can't be reached. Check your connection, then try again.",
+};
+
+/** A failed call. Its message is fit to show, and `details` is the whole of the server's `error`. */
+class ApiError extends Error {
+  constructor(status, details) {
+    super(details.message);
+    this.status = status;
+    this.fields = details.fields;
+    this.details = details;
+  }
+}
+
+async function send(request, token) {
+  const headers = { ...request.headers, ...(token && { Authorization: `Bearer ${token}` }) };
+  try {
+    return (await http({ ...request, headers })).data;
+  } catch (error) {
+    if (!axios.isAxiosError(error)) throw error;
+    const { status, data } = error.response ?? {};
+    const isJsonFile = data instanceof Blob && data.type.startsWith("application/json");
+    const body = isJsonFile ? JSON.parse(await data.text()) : data;
+    throw body?.error?.code ? new ApiError(status, body.error) : new ApiError(null, UNREACHABLE);
+  }
+}
+
+const currentSession = () => useSessionStore.getState().session;
+let refreshing = null;
+
+async function refresh({ refreshToken }) {
+  const isStillCurrent = () => currentSession()?.refreshToken === refreshToken;
+  try {
+    const { data } = await send({ method: "post", url: "/auth/refresh", data: { refreshToken } });
+    if (isStillCurrent()) setSession({ ...currentSession(), ...data });
+  } catch (error) {
+    if (error.status === 401 && isStillCurrent()) setSession(null);
+    throw error;
+  } finally {
+    refreshing = null;
+  }
+}
+
+async function sendSignedIn(request) {
+  const session = currentSession();
+  try {
+    return await send(request, session?.sessionToken);
+  } catch (error) {
+    if (error.status !== 401 || !session) throw error;
+    if (currentSession() === session) await (refreshing ??= refresh(session));
+    return send(request, currentSession()?.sessionToken);
+  }
+}
+
+/**
+ * Calls the API as whoever is signed in, refreshing the session once if it has lapsed.
+ * @param {"get" | "post" | "put" | "patch"} method
+ * @param {string} url
+ * @param {import("axios").AxiosRequestConfig} [options]
+ * @returns {Promise<any>} the reply's `data`
+ */
+export async function call(method, url, options) {
+  const reply = await sendSignedIn({ method, url, ...options });
+  // A guest Wi-Fi's login page is a 200 too.
+  if (!reply?.success) throw new ApiError(null, UNREACHABLE);
+  return reply.data;
+}
+
+/**
+ * Fetches a photo, signature or report.
+ * @param {string} url
+ * @param {object} [params]
+ * @returns {Promise<Blob>}
+ */
+export function fetchFile(url, params) {
+  return sendSignedIn({ url, params, responseType: "blob", timeout: 0 });
+}

@@ -1,0 +1,32 @@
+import { emailSchema, codeSchema, newId, parseOrRefuse, RuleError } from "@practicum-logbook/domain";
+import { setSession } from "@/store/session.store";
+import { call } from "./api";
+
+const randomBytes = (count) => crypto.getRandomValues(new Uint8Array(count));
+
+/**
+ * Mails a sign-in code.
+ * @param {string} email
+ */
+export function requestCode(email) {
+  return call("post", "/auth/code", { data: { email: parseOrRefuse(emailSchema, email) } });
+}
+
+/**
+ * Signs a member of staff in with a mailed code.
+ * @param {{ email: string, code: string, remember: boolean }} form
+ */
+export async function signIn({ email, code, remember }) {
+  const data = { email, code: parseOrRefuse(codeSchema, code), deviceId: newId({ randomBytes }) };
+  const { user, sessionToken, refreshToken } = await call("post", "/auth/verify", { data });
+  if (user.role === "student") {
+    await call("post", "/auth/sign-out", { headers: { Authorization: `Bearer ${sessionToken}` } });
+    throw new RuleError("student", "This site is for staff. Students sign in to the Practicum Logbook app.");
+  }
+  setSession({ user, sessionToken, refreshToken, remember });
+}
+
+/** Ends the session on the server, and in this browser even if the server can't be reached. */
+export function signOut() {
+  return call("post", "/auth/sign-out").finally(() => setSession(null));
+}
