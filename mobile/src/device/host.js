@@ -1,3 +1,4 @@
+import axios from "axios";
 import { CryptoDigestAlgorithm, digest, getRandomValues } from "expo-crypto";
 import { Platform } from "react-native";
 import { openFiles } from "./files";
@@ -10,6 +11,7 @@ export const host = {
   serverUrl: settings.serverUrl,
   pinKeys: settings.pinKeys,
   platform: Platform.OS,
+  http: axios.create(),
   clock: { now: () => Date.now() },
   crypto: {
     sha256: async (bytes) => new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes)),

@@ -1,0 +1,22 @@
+import { Stack } from "expo-router";
+import { STACK_OPTIONS } from "@/components/app/stackOptions";
+import { usePhone } from "@/hooks/useLogbook";
+import { useNotifications } from "@/hooks/useNotifications";
+import { useSignInPrompt } from "@/hooks/useSession";
+import { useAutomaticSync } from "@/hooks/useSync";
+
+// A screen opened by a link or a notification has the tabs behind it.
+export const unstable_settings = { anchor: "(tabs)" };
+
+function Logbook({ phone }) {
+  useAutomaticSync(phone);
+  useNotifications(phone);
+  useSignInPrompt();
+  return <Stack screenOptions={STACK_OPTIONS} />;
+}
+
+/** The signed-in part of the app. Nothing on its screens carries over to another student. */
+export default function StudentLayout() {
+  const phone = usePhone();
+  return phone && <Logbook key={phone.studentId} phone={phone} />;
+}

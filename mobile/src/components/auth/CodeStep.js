@@ -1,0 +1,76 @@
+import { codeSchema } from "@practicum-logbook/domain";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { Banner, Button, ButtonRow, ErrorBanner, Text, TextField, grow } from "@/components/ui";
+import { colors } from "@/theme";
+
+const isAboutTheCode = (error) => error?.status === 401 || Boolean(error?.fields?.code);
+
+/** Takes the mailed code, and signs in as soon as its last digit is there. */
+export function CodeStep({ signIn, email, onChangeAddress }) {
+  const [code, setCode] = useState("");
+  const [sentAgain, setSentAgain] = useState(false);
+  const wrongCode = isAboutTheCode(signIn.error);
+
+  function submit(digits) {
+    setSentAgain(false);
+    signIn.run("code", { email, code: digits });
+  }
+
+  function type(text) {
+    // A pasted code may come with spaces around it or inside it.
+    const digits = text.replace(/\D/g, "").slice(0, 6);
+    if (digits === code) return;
+    signIn.clearError();
+    setCode(digits);
+    if (codeSchema.safeParse(digits).success) submit(digits);
+  }
+
+  async function sendAgain() {
+    const { ok } = await signIn.run("sendCode", { email });
+    setSentAgain(ok);
+    if (ok) setCode("");
+  }
+
+  return (
+    <>
+      <Text color={colors.label}>
+        We sent a code to <Text variant="strong">{email}</Text>. It lasts 10 minutes.
+      </Text>
+      <TextField
+        label="6-digit code"
+        value={code}
+        error={wrongCode ? signIn.error.message : undefined}
+        onChangeText={type}
+        onSubmitEditing={() => submit(code)}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        style={styles.digits}
+      />
+      <ErrorBanner error={wrongCode ? null : signIn.error} />
+      {sentAgain && <Banner tone="success" role="alert" message="A new code is on its way. Use that one." />}
+      <Button title="Sign in" busy={signIn.running === "code"} onPress={() => submit(code)} />
+      <ButtonRow>
+        <Button
+          variant="link"
+          title="Send a new code"
+          busy={signIn.running === "sendCode"}
+          onPress={sendAgain}
+          style={grow}
+        />
+        <Button variant="link" title="Change address" onPress={onChangeAddress} style={grow} />
+      </ButtonRow>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  digits: {
+    fontSize: 24,
+    fontWeight: "700",
+    letterSpacing: 8,
+    textAlign: "center",
+    fontVariant: ["tabular-nums"],
+  },
+});
