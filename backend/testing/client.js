@@ -1,0 +1,79 @@
+/** @typedef {{ url: string }} Server */
+/** @typedef {{ status: number, headers: Headers, bytes: Buffer, data?: any, error?: object }} Reply */
+
+/**
+ * Makes one HTTP call. A plain object goes as JSON.
+ * @param {Server} server
+ * @param {string} route such as "GET /health"
+ * @param {{ body?: unknown, token?: string, headers?: object }} [request]
+ * @returns {Promise<Reply>}
+ */
+export async function call({ url }, route, { body, token, headers } = {}) {
+  const [method, path] = route.split(" ");
+  const isJson = body?.constructor === Object;
+  const response = await fetch(url + path, {
+    method,
+    body: isJson ? JSON.stringify(body) : body,
+    redirect: "manual",
+    headers: {
+      ...(isJson && { "Content-Type": "application/json" }),
+      ...(token && { Authorization: `Bearer ${token}` }),
+      ...headers,
+    },
+  });
+  const bytes = Buffer.from(await response.arrayBuffer());
+  const { data, error } = response.headers.get("Content-Type")?.includes("json") ? JSON.parse(bytes) : {};
+  return { status: response.status, headers: response.headers, bytes, data, error };
+}
+
+function dataOf(route, { status, data, error }) {
+  if (status !== 200) throw new Error(`${route} answered ${status}: ${error?.message}`);
+  return data;
+}
+
+const post = async (server, path, body) => dataOf(path, await call(server, `POST ${path}`, { body }));
+
+/**
+ * Makes a program for one test.
+ * @param {Server} server
+ * @param {number} [students]
+ * @returns {Promise<{ coordinator: object, preceptors: object[], students: object[] }>}
+ */
+export const createProgram = (server, students = 1) => post(server, "/demo/programs", { students });
+
+/**
+ * Asks for a sign-in code and reads it from the inbox.
+ * @param {Server} server
+ * @param {string} email
+ * @returns {Promise<string>}
+ */
+export async function mailedCode(server, email) {
+  await post(server, "/auth/code", { email });
+  const { data } = await call(server, `GET /demo/mail?to=${encodeURIComponent(email)}`);
+  return data.mails[0].code;
+}
+
+/**
+ * Signs in by code. The result has the fields of the sign-in reply, and two ways to call as that user:
+ * `call(route, body)` gives the whole reply; `ask(route, body)` gives its data, refreshes an expired
+ * session, and throws on failure.
+ * @param {Server} server
+ * @param {string} email
+ * @param {string} [deviceId]
+ * @returns {Promise<object>}
+ */
+export async function signIn(server, email, deviceId = "test-device") {
+  return {
+    ...(await post(server, "/auth/verify", { email, deviceId, code: await mailedCode(server, email) })),
+    server,
+    call(route, body, headers) {
+      return call(this.server, route, { body, headers, token: this.sessionToken });
+    },
+    async ask(route, body) {
+      const reply = await this.call(route, body);
+      if (reply.status !== 401) return dataOf(route, reply);
+      Object.assign(this, await post(this.server, "/auth/refresh", { refreshToken: this.refreshToken }));
+      return dataOf(route, await this.call(route, body));
+    },
+  };
+}
