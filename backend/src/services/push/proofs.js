@@ -2,8 +2,14 @@ import { createPublicKey, diffieHellman } from "node:crypto";
 import { deriveSittingKey, RuleError, signOffMac } from "@practicum-logbook/domain";
 import { nodeCrypto, sameHash } from "../crypto.js";
 
-function agree(privateKey, sittingPublic) {
-  const x = Buffer.from(sittingPublic, "hex").toString("base64url");
+/**
+ * The X25519 agreement between one side's private key and the other's public key.
+ * @param {import("node:crypto").KeyObject} privateKey
+ * @param {string} otherPublic hex
+ * @returns {Buffer}
+ */
+export function agree(privateKey, otherPublic) {
+  const x = Buffer.from(otherPublic, "hex").toString("base64url");
   try {
     const publicKey = createPublicKey({ format: "jwk", key: { kty: "OKP", crv: "X25519", x } });
     return diffieHellman({ privateKey, publicKey });

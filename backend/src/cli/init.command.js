@@ -1,0 +1,42 @@
+import { emailSchema, parseOrRefuse, textSchema } from "@practicum-logbook/domain";
+import { z } from "zod";
+import { createProgram } from "../services/setUp.service.js";
+import { assertNoDemoData, loadSettings, withContext } from "./installation.js";
+
+const nameSchema = (option) => z.string().trim().min(1, `${option} is empty.`).pipe(textSchema(option, 200));
+
+function isTimeZone(timeZone) {
+  try {
+    return Boolean(new Intl.DateTimeFormat("en", { timeZone }));
+  } catch {
+    return false;
+  }
+}
+
+const optionsSchema = z.object({
+  program: nameSchema("--program"),
+  discipline: nameSchema("--discipline"),
+  timeZone: z.string().refine(isTimeZone, "--time-zone takes a name such as Europe/London."),
+  name: nameSchema("--name"),
+  email: emailSchema,
+});
+
+/**
+ * Makes the secrets and the database if they are missing, then a program and its first coordinator.
+ * @param {object} options
+ */
+export async function init(options) {
+  const { program, discipline, timeZone, name, email } = parseOrRefuse(optionsSchema, options);
+  const settings = loadSettings();
+  await withContext(settings, async (context) => {
+    await assertNoDemoData(context);
+    await createProgram(context, { name: program, disciplineName: discipline, timeZone }, { name, email });
+  });
+  console.log(
+    [
+      `Made "${program}", in the time zone ${timeZone}, with ${email} as its coordinator.`,
+      `Keep a copy of ${settings.secretsFile} apart from your backups: none can be restored without it.`,
+      `Next, run "practicum-logbook serve", and sign in at ${settings.publicUrl ?? ""}/site/`,
+    ].join("\n"),
+  );
+}

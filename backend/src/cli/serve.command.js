@@ -1,0 +1,46 @@
+import { MINUTE, RuleError } from "@practicum-logbook/domain";
+import { findDataKind } from "../db/installation.queries.js";
+import { startServer } from "../server.js";
+import { queueDailyMail } from "../services/dailyMail.service.js";
+import { startMailDelivery, startPushDelivery } from "../services/delivery/index.js";
+import { startLoop } from "../services/delivery/loop.js";
+import { assertNoDemoData, loadSettings, withContext } from "./installation.js";
+import { stopRequested } from "./lifecycle.js";
+
+function assertReadyForProduction({ publicUrl = "", smtpUrl, mailFrom }) {
+  const missing = [
+    !/^https:\/\/[^/?#]+$/.test(publicUrl) &&
+      "PUBLIC_URL, the server's HTTPS address with no path, such as https://logbook.example.org",
+    !smtpUrl && "SMTP_URL, the mail server, such as smtps://user:password@mail.example.org",
+    !mailFrom && "MAIL_FROM, the sender's address, such as logbook@example.org",
+  ].filter(Boolean);
+  if (missing.length === 0) return;
+  throw new RuleError("bad_settings", ["The server can't start until you set:", ...missing].join("\n  "));
+}
+
+/**
+ * Serves real programs until it is stopped, then finishes the requests and the sending in progress.
+ * @param {Record<string, string>} overrides settings given as options
+ */
+export async function serve(overrides) {
+  const stopping = stopRequested();
+  const settings = loadSettings(overrides);
+  assertReadyForProduction(settings);
+
+  await withContext(settings, async (context) => {
+    await assertNoDemoData(context);
+    const isEmpty = (await findDataKind(context.db)) === "none";
+    const server = await startServer(context);
+    const workers = [
+      startMailDelivery(context),
+      startPushDelivery(context, settings.pushService),
+      startLoop(context, queueDailyMail, MINUTE),
+    ];
+    console.log(`Listening on ${server.url}, for ${settings.publicUrl}`);
+    if (isEmpty) console.log('There is no program yet. Make one with "practicum-logbook init".');
+
+    await stopping;
+    await server.close();
+    await Promise.all(workers.map((worker) => worker.stop()));
+  });
+}

@@ -1,0 +1,103 @@
+import { execFile } from "node:child_process";
+import fs from "node:fs";
+import path from "node:path";
+import { promisify } from "node:util";
+import { RuleError } from "@practicum-logbook/domain";
+import Sqlite from "better-sqlite3";
+import pg from "pg";
+
+// These open the database by themselves, so that a backup taken before an upgrade migrates nothing.
+
+/** @typedef {{ databaseUrl?: string, databaseFile: string }} Location */
+
+const refusal = (message) => new RuleError("backup", message);
+
+// A file with the final name is always whole, and readable only by its owner.
+async function writeNewFile(file, write) {
+  const partial = `${file}.${process.pid}.partial`;
+  fs.mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
+  const handle = fs.openSync(partial, "wx", 0o600);
+  try {
+    await write(partial);
+    fs.fsyncSync(handle);
+    fs.renameSync(partial, file);
+  } finally {
+    fs.closeSync(handle);
+    fs.rmSync(partial, { force: true });
+  }
+}
+
+// VACUUM INTO reads one snapshot, holds up no writer, and fails on a damaged page.
+function copySqlite(from, to) {
+  const source = new Sqlite(from, { fileMustExist: true });
+  try {
+    source.prepare("select secretsFingerprint from installation").get();
+    source.prepare("vacuum into ?").run(to);
+  } catch (error) {
+    throw refusal(`${from} could not be copied as a logbook's SQLite database: ${error.message}.`);
+  } finally {
+    source.close();
+  }
+}
+
+async function runPostgresTool(tool, databaseUrl, options) {
+  // Other users of the machine can read a command's arguments, but not its environment.
+  const url = new URL(databaseUrl);
+  const password = url.password ? { PGPASSWORD: decodeURIComponent(url.password) } : {};
+  url.password = "";
+  try {
+    await promisify(execFile)(tool, ["--no-password", `--dbname=${url}`, ...options], {
+      env: { ...process.env, ...password },
+    });
+  } catch (error) {
+    if (error.code === "ENOENT")
+      throw refusal(`${tool} is not on the PATH. Install PostgreSQL's client tools.`);
+    throw refusal(error.stderr.trim());
+  }
+}
+
+async function holdsTables({ databaseUrl, databaseFile }) {
+  if (!databaseUrl) return [databaseFile, `${databaseFile}-wal`].some((file) => fs.existsSync(file));
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  try {
+    return (await client.query("select to_regclass('installation') as found")).rows[0].found !== null;
+  } finally {
+    await client.end();
+  }
+}
+
+/**
+ * Writes the database as it stands at one moment, photos and signatures included, to a new file.
+ * @param {Location} location
+ * @param {string} file
+ * @throws {RuleError} if the file exists, or there is no logbook to copy
+ */
+export async function backUpDatabase(location, file) {
+  if (fs.existsSync(file)) throw refusal(`${file} exists already. Choose another name.`);
+  if (!(await holdsTables(location)))
+    throw refusal("There is no logbook here. Check DATA_DIR and DATABASE_URL.");
+  await writeNewFile(file, (partial) =>
+    location.databaseUrl
+      ? runPostgresTool("pg_dump", location.databaseUrl, ["--format=custom", `--file=${partial}`])
+      : copySqlite(location.databaseFile, partial),
+  );
+}
+
+/**
+ * Fills an empty database from a backup, wholly or not at all. It never overwrites.
+ * @param {Location} location
+ * @param {string} file
+ * @throws {RuleError} if the database is not empty, or the file is no backup of this kind of database
+ */
+export async function restoreDatabase(location, file) {
+  const { databaseUrl, databaseFile } = location;
+  if (!fs.existsSync(file)) throw refusal(`${file} does not exist.`);
+  if (await holdsTables(location)) {
+    const cure = databaseUrl ? "point DATABASE_URL at an empty database" : `move ${databaseFile}* elsewhere`;
+    throw refusal(`A restore never overwrites a logbook. Stop the server, and ${cure}.`);
+  }
+  const options = ["--single-transaction", "--no-owner", "--no-privileges", path.resolve(file)];
+  if (databaseUrl) await runPostgresTool("pg_restore", databaseUrl, options);
+  else await writeNewFile(databaseFile, (partial) => copySqlite(file, partial));
+}
