@@ -1,6 +1,7 @@
 export * from "./backoff.js";
 export * from "./content.js";
 export * from "./entry.js";
+export * from "./entryForm.js";
 export * from "./ids.js";
 export * from "./imports.js";
 export * from "./limits.js";
