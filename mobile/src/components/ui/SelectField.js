@@ -107,7 +107,7 @@ const row = { flexDirection: "row", alignItems: "center", gap: space.sm };
 const styles = StyleSheet.create({
   box: { ...inputBox, ...row, paddingVertical: space.xs },
   invalid: { borderColor: colors.danger },
-  words: { flex: 1 },
+  words: { flexGrow: 1, flexShrink: 1 },
   option: { ...row, minHeight: 48, paddingHorizontal: space.md, paddingVertical: space.sm },
   selected: { borderRadius: radius.input, backgroundColor: colors.primaryTint },
 });

@@ -1,0 +1,1 @@
+export { EntryDetailScreen as default } from "@/components/entry/EntryDetailScreen";

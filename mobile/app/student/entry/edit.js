@@ -1,0 +1,1 @@
+export { EntryFormScreen as default } from "@/components/entry/EntryFormScreen";

@@ -1,0 +1,92 @@
+import {
+  formatDate,
+  formatWhen,
+  placementDateProblem,
+  stampAt,
+  toStamp,
+  writtenDate,
+  writtenTime,
+} from "@practicum-logbook/domain";
+import { useState } from "react";
+import { useController } from "react-hook-form";
+import {
+  Button,
+  ButtonRow,
+  DateField,
+  Field,
+  FieldRow,
+  grow,
+  half,
+  PickerBox,
+  SelectField,
+  Sheet,
+  TimeField,
+} from "@/components/ui";
+import { useReference } from "@/hooks/useOverview";
+
+function WhenSheet({ stamp, onChange, onClose }) {
+  const date = writtenDate(stamp);
+  const time = writtenTime(stamp);
+  return (
+    <Sheet title="When" onClose={onClose}>
+      <FieldRow>
+        <DateField label="Date" value={date} onChange={(day) => onChange(stampAt(day, time))} style={half} />
+        <TimeField
+          label="Time"
+          value={time}
+          onChange={(hour) => onChange(stampAt(date, hour))}
+          style={half}
+        />
+      </FieldRow>
+      <ButtonRow>
+        <Button variant="secondary" title="Now" onPress={() => onChange(toStamp(Date.now()))} style={grow} />
+        <Button title="Done" onPress={onClose} style={grow} />
+      </ButtonRow>
+    </Sheet>
+  );
+}
+
+/** The entry's time and placement. They share one error, since a date is judged by its placement. */
+export function WhenAndWhere() {
+  const placements = useReference().data?.placements ?? [];
+  const when = useController({ name: "occurredAt" });
+  const where = useController({ name: "placementId" });
+  const [open, setOpen] = useState(false);
+  const stamp = when.field.value;
+  const placement = placements.find(({ id }) => id === where.field.value);
+  const error =
+    when.fieldState.error?.message ?? (stamp && placement && placementDateProblem(stamp, placement));
+  return (
+    <Field error={error}>
+      <FieldRow>
+        <Field label="When" style={half}>
+          <PickerBox
+            label="When"
+            text={stamp ? formatWhen(stamp, Date.now()) : undefined}
+            invalid={Boolean(error)}
+            onPress={() => setOpen(true)}
+          />
+        </Field>
+        <SelectField
+          label="Placement"
+          options={placements.map(({ id, siteName, startDate, endDate }) => ({
+            value: id,
+            label: siteName,
+            detail: `${formatDate(startDate)} to ${formatDate(endDate)}`,
+          }))}
+          value={where.field.value}
+          onChange={where.field.onChange}
+          error={where.fieldState.error?.message}
+          style={half}
+        />
+      </FieldRow>
+      {open && (
+        <WhenSheet
+          stamp={stamp ?? toStamp(Date.now())}
+          onChange={when.field.onChange}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,74 @@
+import { formatCount, readerStamp, toStamp, writtenDate, writtenTime } from "@practicum-logbook/domain";
+import { format } from "date-fns/format";
+import { router } from "expo-router";
+import { StyleSheet, View } from "react-native";
+import { Icon, Text, Touchable } from "@/components/ui";
+import { useSyncStatus } from "@/hooks/useOverview";
+import { useToday } from "@/hooks/useToday";
+import { useSyncStore } from "@/store/sync.store";
+import { BAR_TEXT_SCALE, radius, space, tones } from "@/theme";
+
+function lookOf({ pendingCount, conflictCount, failing }, { running, signedOut }) {
+  const waiting = `${formatCount(pendingCount)} waiting`;
+  if (failing || conflictCount > 0)
+    return { tone: "danger", icon: "alert-circle", says: `${waiting}, needs attention` };
+  if (signedOut) return { tone: "warning", icon: "lock-closed-outline", says: `${waiting}, sign in to sync` };
+  if (pendingCount > 0)
+    return { tone: "primary", icon: running ? "sync" : "cloud-upload-outline", says: waiting };
+  return { tone: "neutral", icon: running ? "sync" : "cloud-done-outline", says: "nothing waiting" };
+}
+
+function lastSyncText(lastSyncAt, today) {
+  if (!lastSyncAt) return "Not synced";
+  const stamp = readerStamp(lastSyncAt);
+  const sameDay = writtenDate(stamp) === writtenDate(toStamp(today));
+  return `Synced ${sameDay ? writtenTime(stamp) : format(Date.parse(stamp), "d MMM")}`;
+}
+
+/** How much waits to be sent, and when the last sync was. It opens the list of what is waiting. */
+export function SyncBadge() {
+  const { data: status } = useSyncStatus();
+  const running = useSyncStore((sync) => sync.running);
+  const signedOut = useSyncStore((sync) => sync.problem?.kind === "signed_out");
+  const today = useToday();
+  if (!status) return null;
+
+  const { tone, icon, says } = lookOf(status, { running, signedOut });
+  const { text, tint, accent, border } = tones[tone];
+  const lastSync = lastSyncText(status.lastSyncAt, today);
+  return (
+    <Touchable
+      aria-label={`Sync status: ${says}. ${lastSync}`}
+      onPress={() => router.push("/student/sync")}
+      style={styles.badge}
+    >
+      <View
+        style={[styles.pill, { backgroundColor: tint, borderColor: tone === "neutral" ? border : accent }]}
+      >
+        <Icon name={icon} size={18} color={text} />
+        {status.pendingCount > 0 && (
+          <Text variant="control" color={text} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+            {formatCount(status.pendingCount)}
+          </Text>
+        )}
+      </View>
+      <Text variant="caption" maxFontSizeMultiplier={BAR_TEXT_SCALE} style={styles.time}>
+        {lastSync}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { alignItems: "flex-end", gap: 2 },
+  pill: {
+    minHeight: 34,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    borderWidth: 1,
+    borderRadius: radius.chip,
+  },
+  time: { fontSize: 12 },
+});

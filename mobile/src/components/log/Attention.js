@@ -1,0 +1,106 @@
+import { countOf, formatCount } from "@practicum-logbook/domain";
+import { router, useIsFocused } from "expo-router";
+import { useEffect } from "react";
+import { conflictRoute, editRoute, NoticeBanner } from "@/components/record";
+import { Banner, ErrorBanner } from "@/components/ui";
+import { useAttention, useUnfinishedForms } from "@/hooks/useEntries";
+import { useSyncStatus } from "@/hooks/useOverview";
+import { useRecoveredPhotos } from "@/hooks/usePhotoPicker";
+import { useSyncStore } from "@/store/sync.store";
+
+const UNFINISHED_SHOWN = 3;
+
+function byMessage(notices) {
+  const groups = new Map();
+  for (const notice of notices) groups.set(notice.message, [...(groups.get(notice.message) ?? []), notice]);
+  return [...groups];
+}
+
+/** Says that a new phone's logbook is still arriving, so that a short list is not taken for a loss. */
+export function FirstDownload() {
+  const downloaded = useSyncStatus().data?.downloaded;
+  const received = useSyncStore((sync) => sync.received);
+  const running = useSyncStore((sync) => sync.running);
+  if (downloaded !== false) return null;
+  const progress = running ? `${formatCount(received)} so far.` : "The rest comes with the next sync.";
+  return (
+    <Banner
+      tone="neutral"
+      icon="cloud-download-outline"
+      aria-live="polite"
+      title="Downloading your logbook"
+      message={`${progress} You can add entries meanwhile.`}
+    />
+  );
+}
+
+/** Reopens the form that asked for a photo, if the app was ended while the camera was open. */
+export function CameraRecovery() {
+  const { data: id, error } = useRecoveredPhotos();
+  useEffect(() => {
+    if (id) router.push(editRoute({ recordType: "entry", id }));
+  }, [id]);
+  return <ErrorBanner error={error} />;
+}
+
+function UnfinishedForms() {
+  const forms = useUnfinishedForms(useIsFocused()).data ?? [];
+  return forms
+    .slice(0, UNFINISHED_SHOWN)
+    .map((form) => (
+      <Banner
+        key={form.id}
+        tone="warning"
+        icon="pencil"
+        title={`Unfinished: ${form.title}`}
+        onPress={() => router.push(editRoute(form))}
+      />
+    ));
+}
+
+/** What the student should act on, the most urgent first. */
+export function Attention({ onShowRejected }) {
+  const { data, error } = useAttention();
+  if (!data) return <ErrorBanner error={error} />;
+  const { notices, conflictIds, rejected, submitted } = data;
+  const signable = submitted.entries + submitted.shifts;
+  return (
+    <>
+      {byMessage(notices).map(([message, alike]) => (
+        <NoticeBanner key={message} notices={alike} />
+      ))}
+      {conflictIds.length > 0 && (
+        <Banner
+          tone="danger"
+          icon="git-compare-outline"
+          title={`Settle ${countOf(conflictIds.length, "conflict")}`}
+          onPress={() =>
+            router.push(conflictIds.length === 1 ? conflictRoute(conflictIds[0]) : "/student/sync")
+          }
+        />
+      )}
+      {rejected.entries > 0 && (
+        <Banner
+          tone="danger"
+          title={`Fix ${countOf(rejected.entries, "rejected entry", "rejected entries")}`}
+          onPress={onShowRejected}
+        />
+      )}
+      {rejected.shifts > 0 && (
+        <Banner
+          tone="danger"
+          title={`Fix ${countOf(rejected.shifts, "rejected shift")}`}
+          onPress={() => router.navigate("/student/attendance")}
+        />
+      )}
+      <UnfinishedForms />
+      {signable > 0 && (
+        <Banner
+          icon="create-outline"
+          title={`Sign off ${countOf(signable, "item")}`}
+          onPress={() => router.push("/student/sign-off")}
+        />
+      )}
+    </>
+  );
+}

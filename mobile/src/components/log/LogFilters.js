@@ -1,0 +1,74 @@
+import { STATUSES } from "@practicum-logbook/domain";
+import { useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { SHORT_TYPES } from "@/components/entry/entryLooks";
+import { Chip, ChipGroup, Icon, OptionSheet, optionsOf, PickerBox, SearchInput } from "@/components/ui";
+import { space } from "@/theme";
+
+export const NO_FILTER = { status: null, type: null, search: "" };
+
+const STATUS_OPTIONS = [
+  { value: null, label: "All" },
+  ...optionsOf({ ...STATUSES, signed_pending: "Signed" }),
+];
+const TYPE_OPTIONS = [{ value: null, label: "All types" }, ...optionsOf(SHORT_TYPES)];
+const TYPING_PAUSE = 150;
+
+// The text is held here, so that a keystroke renders the box and not the list.
+function Search({ onSearch }) {
+  const [text, setText] = useState("");
+  useEffect(() => {
+    const timer = setTimeout(() => onSearch({ search: text.trim() }), TYPING_PAUSE);
+    return () => clearTimeout(timer);
+  }, [text, onSearch]);
+  return <SearchInput label="Search your log" value={text} onChangeText={setText} />;
+}
+
+/** The Log's search box and its type and status filters. `onChange` gets the part that changed. */
+export function LogFilters({ filter, onChange }) {
+  const [choosingType, setChoosingType] = useState(false);
+  return (
+    <View style={styles.filters}>
+      <View style={styles.row}>
+        <View style={styles.search}>
+          <Search onSearch={onChange} />
+        </View>
+        <View style={styles.type}>
+          <PickerBox
+            label="Type"
+            text={SHORT_TYPES[filter.type]}
+            placeholder="Type"
+            after={<Icon name="chevron-down" size={16} />}
+            onPress={() => setChoosingType(true)}
+          />
+        </View>
+      </View>
+      <ChipGroup scroll label="Status">
+        {STATUS_OPTIONS.map(({ value, label }) => (
+          <Chip
+            key={label}
+            label={label}
+            selected={value === filter.status}
+            onPress={() => onChange({ status: value })}
+          />
+        ))}
+      </ChipGroup>
+      {choosingType && (
+        <OptionSheet
+          title="Type"
+          options={TYPE_OPTIONS}
+          value={filter.type}
+          onChange={(type) => onChange({ type })}
+          onClose={() => setChoosingType(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { gap: space.xs, marginBottom: -space.xs },
+  row: { flexDirection: "row", gap: space.sm },
+  search: { flex: 1 },
+  type: { maxWidth: "45%" },
+});

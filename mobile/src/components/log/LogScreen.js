@@ -1,0 +1,44 @@
+import { router } from "expo-router";
+import { useCallback, useState } from "react";
+import { EmptyState, FloatingButton } from "@/components/ui";
+import { useSyncStatus } from "@/hooks/useOverview";
+import { Attention, CameraRecovery, FirstDownload } from "./Attention";
+import { EntryList } from "./EntryList";
+import { LogFilters, NO_FILTER } from "./LogFilters";
+import { SubmitDrafts } from "./SubmitDrafts";
+
+function EmptyLog() {
+  if (!useSyncStatus().data?.downloaded) return null;
+  return <EmptyState icon="book-outline" message="No entries yet. Tap + to record your first skill." />;
+}
+
+/** The Log: every entry, with filters, and above them whatever the student should act on. */
+export function LogScreen() {
+  const [filter, setFilter] = useState(NO_FILTER);
+  const narrow = useCallback((change) => setFilter((current) => ({ ...current, ...change })), []);
+  const filtered = Object.values(filter).some(Boolean);
+  return (
+    <>
+      <CameraRecovery />
+      <EntryList
+        filter={filter}
+        header={
+          <>
+            <LogFilters filter={filter} onChange={narrow} />
+            <FirstDownload />
+            {filtered ? null : <Attention onShowRejected={() => narrow({ status: "rejected" })} />}
+            {filter.status === "draft" && <SubmitDrafts />}
+          </>
+        }
+        empty={
+          filtered ? (
+            <EmptyState icon="search" message="No entries match. Try other words, or another filter." />
+          ) : (
+            <EmptyLog />
+          )
+        }
+      />
+      <FloatingButton label="New entry" onPress={() => router.push("/student/entry/edit")} />
+    </>
+  );
+}

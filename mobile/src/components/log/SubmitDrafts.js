@@ -1,0 +1,88 @@
+import { countOf, formatWhen } from "@practicum-logbook/domain";
+import { useState } from "react";
+import { FlatList, StyleSheet } from "react-native";
+import { TYPE_ICONS } from "@/components/entry/entryLooks";
+import { Banner, Button, CheckRow, ErrorBanner, FieldError, QueryState, Sheet } from "@/components/ui";
+import { useAttention } from "@/hooks/useEntries";
+import { useRecordsWithStatus, useSubmitRecords } from "@/hooks/useRecord";
+import { space } from "@/theme";
+
+function DraftPicker({ drafts, onDone }) {
+  const submit = useSubmitRecords();
+  const [ticks, setTicks] = useState({});
+  const [problems, setProblems] = useState({});
+  // A journal is private until it is submitted, so it goes only if the student ticks it.
+  const isTicked = ({ id, type }) => ticks[id] ?? type !== "journal";
+  const ids = drafts.filter(isTicked).map(({ id }) => id);
+  const leftCount = Object.keys(problems).length;
+
+  async function submitTicked() {
+    const { ok, value } = await submit.run(ids);
+    if (!ok) return;
+    setProblems(value.problems);
+    if (value.submitted.length === ids.length) onDone();
+  }
+
+  return (
+    <>
+      <FlatList
+        data={drafts}
+        contentContainerStyle={styles.list}
+        renderItem={({ item: draft }) => (
+          <CheckRow
+            plain
+            icon={TYPE_ICONS[draft.type]}
+            title={draft.title}
+            subtitle={draft.occurredAt && formatWhen(draft.occurredAt, Date.now())}
+            checked={isTicked(draft)}
+            onChange={(checked) => setTicks({ ...ticks, [draft.id]: checked })}
+          >
+            <FieldError message={problems[draft.id]} />
+          </CheckRow>
+        )}
+      />
+      {leftCount > 0 && (
+        <Banner
+          tone="warning"
+          message={`${countOf(leftCount, "draft")} could not be submitted yet. Any others were.`}
+        />
+      )}
+      <ErrorBanner error={submit.error} />
+      <Button
+        title={`Submit ${countOf(ids.length, "draft")}`}
+        disabled={ids.length === 0}
+        busy={submit.pending}
+        onPress={submitTicked}
+      />
+    </>
+  );
+}
+
+function DraftSheet({ onClose }) {
+  const query = useRecordsWithStatus("draft");
+  return (
+    <Sheet title="Submit for sign-off" onClose={onClose}>
+      <QueryState query={query}>
+        {(records) => (
+          <DraftPicker drafts={records.filter(({ recordType }) => recordType === "entry")} onDone={onClose} />
+        )}
+      </QueryState>
+    </Sheet>
+  );
+}
+
+/** Offers to submit several drafts at once, when there are several. */
+export function SubmitDrafts() {
+  const several = useAttention().data?.draft.entries > 1;
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      {several && (
+        <Banner icon="checkmark-done" title="Submit several drafts" onPress={() => setOpen(true)} />
+      )}
+      {open && <DraftSheet onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: space.md } });
