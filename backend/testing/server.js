@@ -35,7 +35,12 @@ async function databaseUrlFor(dataDir) {
   return Object.assign(new URL(TEST_DATABASE_URL), { pathname: name }).href;
 }
 
-async function environmentFor({ dataDir = newDataDir(), port = 0, environment }) {
+/**
+ * The settings of a test server, as environment variables.
+ * @param {{ dataDir?: string, port?: number, environment?: object }} options
+ * @returns {Promise<object>}
+ */
+export async function environmentFor({ dataDir = newDataDir(), port = 0, environment }) {
   return {
     APP_DIR,
     SITE_DIR,
