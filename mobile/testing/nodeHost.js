@@ -1,0 +1,70 @@
+import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { pathToFileURL } from "node:url";
+import { testCrypto } from "@practicum-logbook/domain/testing";
+import axios from "axios";
+import Database from "better-sqlite3";
+
+// A phone's hardware under Node: real SQLite, real files and real HTTP, in a folder of its own.
+
+function sqliteIn(folderOf) {
+  return {
+    async open(name) {
+      const connection = new Database(join(folderOf(), name));
+      return {
+        exec: async (sql) => connection.exec(sql),
+        run: async (sql, params) => connection.prepare(sql).run(params),
+        all: async (sql, params) => connection.prepare(sql).all(params),
+        close: async () => connection.close(),
+      };
+    },
+    async remove(name) {
+      for (const ending of ["", "-wal", "-shm"]) rmSync(join(folderOf(), name + ending), { force: true });
+    },
+  };
+}
+
+function filesIn(folder) {
+  const pathOf = (name) => join(folder, name);
+  return {
+    async write(name, bytes) {
+      mkdirSync(folder, { recursive: true });
+      writeFileSync(pathOf(name), bytes);
+    },
+    read: async (name) => readFileSync(pathOf(name)),
+    has: async (name) => existsSync(pathOf(name)),
+    remove: async (name) => rmSync(pathOf(name), { force: true }),
+    list: async () => (existsSync(folder) ? readdirSync(folder) : []),
+    uri: async (name) => pathToFileURL(pathOf(name)).href,
+    formPart: async (name, type) => new File([readFileSync(pathOf(name))], name, { type }),
+    wipe: async () => rmSync(folder, { recursive: true, force: true }),
+  };
+}
+
+/**
+ * Makes what the services are given on a phone.
+ * @param {{ folder: string, serverUrl: string, clock?: { now: () => number } }} options
+ * @returns {import("../src/services/phone.js").Host & { folder: string, keychain: Map<string, string> }}
+ */
+export function createNodeHost({ folder, serverUrl, clock = Date }) {
+  mkdirSync(folder, { recursive: true });
+  const keychain = new Map();
+  const host = {
+    folder,
+    keychain,
+    serverUrl,
+    clock,
+    platform: "android",
+    pinKeys: null,
+    crypto: testCrypto,
+    http: axios.create({ proxy: false, maxRedirects: 0 }),
+    secrets: {
+      get: async (key) => keychain.get(key) ?? null,
+      set: async (key, value) => void keychain.set(key, value),
+      remove: async (key) => void keychain.delete(key),
+    },
+    sqlite: sqliteIn(() => host.folder),
+    openFiles: (name) => filesIn(join(host.folder, name)),
+  };
+  return host;
+}
