@@ -15,16 +15,6 @@ export function findProgram(db, id, { lock } = {}) {
 }
 
 /**
- * A program's skills in the order of its list, retired ones too.
- * @param {Database} db
- * @param {string} programId
- * @returns {Promise<object[]>}
- */
-export function listProgramSkills(db, programId) {
-  return db("skills").where({ programId }).orderBy(["position", "code"]);
-}
-
-/**
  * Keeps a version of the skill list, and makes it the program's current one.
  * @param {Database} trx
  * @param {{ programId: string, version: number, createdAt: string, createdBy: string, skills: object[] }} list

@@ -1,5 +1,6 @@
 import { listCohorts, listPeople } from "../db/people.queries.js";
-import { findSkillList, listPlacementsOf, listProgramSkills, listSkillLists } from "../db/program.queries.js";
+import { findSkillList, listPlacementsOf, listSkillLists } from "../db/program.queries.js";
+import { listSkills } from "../db/reference.queries.js";
 import { notFound } from "./refusal.js";
 
 /** @typedef {import("../context.js").Context} Context */
@@ -18,11 +19,11 @@ export async function readProgram({ db }, { programId }) {
     db,
     students.map(({ id }) => id),
   );
-  const skills = await listProgramSkills(db, programId);
+  const skills = await listSkills(db, programId);
   return {
     counts: {
-      skills: skills.filter(({ retiredAt }) => !retiredAt).length,
-      staff: people.filter(({ role }) => role === "preceptor" || role === "instructor").length,
+      skills: skills.filter(({ retired }) => !retired).length,
+      staff: people.length - students.length,
       students: students.length,
       placements: placements.length,
     },

@@ -1,34 +1,26 @@
 import { groupByCategory, overallProgress } from "@practicum-logbook/domain";
 import { readTransaction } from "../db/database.js";
 import { listPeople } from "../db/people.queries.js";
-import { listProgramSkills } from "../db/program.queries.js";
+import { listSkills } from "../db/reference.queries.js";
 import { tallyHours, tallySkills, tallyWaiting } from "../db/tallies.queries.js";
 import { showPerson } from "./people.service.js";
 
 /**
  * Skills with one student's count for each.
- * @param {object[]} skills as stored
+ * @param {object[]} skills
  * @param {{ skillId: string, total: number }[]} [tallies]
  * @returns {object[]}
  */
 export function countedSkills(skills, tallies = []) {
   const totals = new Map(tallies.map(({ skillId, total }) => [skillId, total]));
-  return skills.map(({ id, code, title, category, requiredCount, retiredAt }) => ({
-    id,
-    code,
-    title,
-    category,
-    requiredCount,
-    retired: Boolean(retiredAt),
-    verifiedCount: totals.get(id) ?? 0,
-  }));
+  return skills.map((skill) => ({ ...skill, verifiedCount: totals.get(skill.id) ?? 0 }));
 }
 
 /**
  * Reads the tallies of a program or one student, and gives a function that sums up a student.
  * @param {import("../db/database.js").Database} db
  * @param {import("../db/tallies.queries.js").Scope} scope
- * @param {object[]} skills as stored
+ * @param {object[]} skills
  * @returns {Promise<(student: import("../db/people.queries.js").Person) => object>}
  */
 export async function readStandings(db, scope, skills) {
@@ -65,7 +57,7 @@ const categoryProgress = ({ skills }) => ({
  */
 export function readClassProgress({ db }, { programId }, { cohortId }) {
   return readTransaction(db, async (trx) => {
-    const inUse = (await listProgramSkills(trx, programId)).filter(({ retiredAt }) => !retiredAt);
+    const inUse = (await listSkills(trx, programId)).filter(({ retired }) => !retired);
     const students = await listPeople(trx, programId, { role: "student", cohortId });
     const standingOf = await readStandings(trx, { programId }, inUse);
     return {

@@ -2,7 +2,8 @@ import { setImmediate as letOthersRun } from "node:timers/promises";
 import { REPORTS } from "@practicum-logbook/domain";
 import { stringify } from "csv-stringify/sync";
 import { listPeople } from "../db/people.queries.js";
-import { findProgram, listPlacementsOf, listProgramSkills } from "../db/program.queries.js";
+import { findProgram, listPlacementsOf } from "../db/program.queries.js";
+import { listSkills } from "../db/reference.queries.js";
 import { ROWS_OF } from "./reports/rows.js";
 
 // Text is always quoted, so that no spreadsheet splits it at a semicolon, tab or line break,
@@ -13,7 +14,7 @@ const byId = (things) => new Map(things.map((thing) => [thing.id, thing]));
 
 async function* sourcesOf(db, programId, { cohortId, studentId, placementId, siteName, ...limits }) {
   const program = await findProgram(db, programId);
-  const skills = byId(await listProgramSkills(db, programId));
+  const skills = byId(await listSkills(db, programId));
   for (const student of await listPeople(db, programId, { role: "student", cohortId, id: studentId })) {
     const placements = await listPlacementsOf(db, [student.id]);
     const selection = { ...limits, studentId: student.id };

@@ -1,7 +1,8 @@
 import { subjectOf } from "@practicum-logbook/domain";
 import { listFeedback } from "../db/messages.queries.js";
 import { listPeople } from "../db/people.queries.js";
-import { listPlacementsOf, listProgramSkills } from "../db/program.queries.js";
+import { listPlacementsOf } from "../db/program.queries.js";
+import { listSkills } from "../db/reference.queries.js";
 import { pageStudentEvents, pageStudentRecords } from "../db/studentRecords.queries.js";
 import { readStandings } from "./progress.service.js";
 import { notFound } from "./refusal.js";
@@ -32,11 +33,7 @@ const nextAfter = (rows, cursorOf) => (rows.length > PAGE_SIZE ? cursorOf(rows[P
 export async function readStudent({ db }, user, studentId) {
   const { programId } = user;
   const student = await findStudent(db, user, studentId);
-  const standingOf = await readStandings(
-    db,
-    { programId, studentId },
-    await listProgramSkills(db, programId),
-  );
+  const standingOf = await readStandings(db, { programId, studentId }, await listSkills(db, programId));
   return { ...standingOf(student), placements: await listPlacementsOf(db, [studentId]) };
 }
 

@@ -25,7 +25,7 @@ export function ClassPage() {
     <Page
       title="Class"
       width="full"
-      lead="Skills completed in each category. Choose a student to open their record."
+      lead="Skills completed in each category, and the verified entries that count towards them."
     >
       <Loaded query={program}>
         {({ counts, cohorts }) => (

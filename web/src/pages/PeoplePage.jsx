@@ -91,7 +91,8 @@ function PeopleList({ people, onOpen }) {
                 {STAFF_ROLES[person.role] ?? person.cohortName} · {person.email}
               </p>
             </div>
-            <div className="-mx-4 flex text-sm">
+            {/* A slip with one's own login would lock one out. */}
+            <div className="-mx-4 flex text-sm" hidden={person.id === user.id}>
               <Button
                 variant="quiet"
                 aria-label={`Correct address of ${person.name}`}
@@ -101,7 +102,6 @@ function PeopleList({ people, onOpen }) {
               </Button>
               <Button
                 variant="quiet"
-                disabled={person.id === user.id}
                 aria-label={`Switch ${person.active ? "off" : "on"} ${person.name}`}
                 onClick={() => onOpen({ Component: SwitchDialog, person })}
               >

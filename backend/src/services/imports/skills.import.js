@@ -1,6 +1,7 @@
-import { insertRows } from "../../db/bulk.js";
+import { insertRows, updateRows } from "../../db/bulk.js";
 import { listPeople } from "../../db/people.queries.js";
-import { insertSkillList, listProgramSkills } from "../../db/program.queries.js";
+import { insertSkillList } from "../../db/program.queries.js";
+import { listSkills } from "../../db/reference.queries.js";
 import { newServerId } from "../crypto.js";
 import { logReferenceChange } from "../log.service.js";
 import { utcStamp } from "../time.js";
@@ -15,11 +16,11 @@ const FORMAT = {
   keyName: "code",
 };
 
-const wordsFor = ({ code, title, category, requiredCount, retiredAt }, isStored) => ({
+const wordsFor = ({ code, title, category, requiredCount, retired }, isStored) => ({
   Title: title,
   Category: category,
   Required: requiredCount,
-  ...(isStored && { Code: code, State: retiredAt ? "retired" : "in use" }),
+  ...(isStored && { Code: code, State: retired ? "retired" : "in use" }),
 });
 
 /** "Airway" and "airway " are one category, spelled as it first appears. */
@@ -45,8 +46,9 @@ async function saveList({ context, trx, user, program }, version, listed, leftOu
     position,
     retiredAt: null,
   }));
-  const retired = leftOut.map((skill) => ({ ...skill, version, retiredAt: createdAt }));
-  await insertRows(trx, "skills", [...current, ...retired], { replaceBy: ["id"] });
+  const retired = leftOut.map(({ id }) => ({ id, version, retiredAt: createdAt }));
+  await insertRows(trx, "skills", current, { replaceBy: ["id"] });
+  await updateRows(trx, "skills", ["id"], retired);
   await insertSkillList(trx, { programId, version, createdAt, createdBy: user.id, skills });
 }
 
@@ -60,7 +62,7 @@ export async function planSkills(job) {
   const rows = readRows(sheet, FORMAT, faults);
   faults.assertNone();
 
-  const skills = await listProgramSkills(trx, program.id);
+  const skills = await listSkills(trx, program.id);
   const storedByKey = new Map(skills.map((skill) => [keyOf(skill), skill]));
   const listed = unifyCategories(rows).map((row) => {
     const stored = storedByKey.get(keyOf(row));
@@ -71,7 +73,7 @@ export async function planSkills(job) {
       change: describeChange(about, stored && wordsFor(stored, true), wordsFor(row, stored)),
     };
   });
-  const inUse = skills.filter(({ retiredAt }) => !retiredAt);
+  const inUse = skills.filter(({ retired }) => !retired);
   const listedKeys = new Set(rows.map(keyOf));
   const leftOut = inUse.filter((skill) => !listedKeys.has(keyOf(skill)));
 

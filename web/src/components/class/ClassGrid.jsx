@@ -17,7 +17,7 @@ export function ClassGrid({ categories, students }) {
       <th className="sticky left-0 align-bottom">Student</th>
       <th className="align-bottom">Overall</th>
       {categories.map(({ name }) => (
-        <th key={name} className="px-1! text-center align-bottom">
+        <th key={name} className="w-24 px-1! text-center align-bottom">
           {name}
         </th>
       ))}
@@ -65,9 +65,12 @@ function StudentRow({ student }) {
       {categories.map((category, at) => (
         <td key={at} className="px-1!">
           <span
-            className={`block min-w-14 rounded-badge py-2 text-center font-semibold ${TONES[STAGES.find(({ holds }) => holds(category)).tone]}`}
+            className={`block min-w-18 rounded-badge px-1 py-1 text-center font-semibold ${TONES[STAGES.find(({ holds }) => holds(category)).tone]}`}
           >
             {category.completed}/{category.total}
+            <span className="block text-xs font-normal whitespace-nowrap">
+              {countOf(category.verified, "entry", "entries")}
+            </span>
           </span>
         </td>
       ))}

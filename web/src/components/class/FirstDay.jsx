@@ -20,7 +20,9 @@ export function FirstDay({ counts }) {
     );
   }
   const kinds = Object.keys(IMPORT_COLUMNS);
-  const next = kinds.find((kind) => counts[kind] === 0);
+  // The coordinator is on the staff from the start.
+  const isDone = (kind) => counts[kind] > (kind === "staff" ? 1 : 0);
+  const next = kinds.find((kind) => !isDone(kind));
   return (
     <Card
       flush
@@ -32,9 +34,9 @@ export function FirstDay({ counts }) {
         {kinds.map((kind, at) => (
           <li key={kind} className="flex flex-wrap items-center gap-3 p-4 sm:px-5">
             <span
-              className={`grid size-8 shrink-0 place-items-center rounded-full font-bold ${counts[kind] ? TONES.success : TONES.info}`}
+              className={`grid size-8 shrink-0 place-items-center rounded-full font-bold ${isDone(kind) ? TONES.success : TONES.info}`}
             >
-              {counts[kind] ? <Check className="size-4" role="img" aria-label="Done" /> : at + 1}
+              {isDone(kind) ? <Check className="size-4" role="img" aria-label="Done" /> : at + 1}
             </span>
             <p className="flex-1 basis-48">
               <b className="block capitalize">{kind}</b>

@@ -1,13 +1,15 @@
 import {
   AGE_BANDS,
+  assertNoProblems,
   differingFields,
   ENTRY_ROLES,
+  RuleError,
   SEXES,
   writtenDate,
   writtenTime,
 } from "@practicum-logbook/domain";
 import { useState } from "react";
-import { ErrorNotice, Field, FormDialog, Select } from "@/components/ui";
+import { Checkbox, ErrorNotice, Field, FormDialog, Select } from "@/components/ui";
 import { useApiQuery, useDialogChange } from "@/hooks/useApi";
 import { call } from "@/services/api";
 
@@ -17,11 +19,13 @@ const localPart = (stamp) => `${writtenDate(stamp)}T${writtenTime(stamp)}`;
 const offsetOf = (stamp) => /Z$|[+-]\d\d:\d\d$/.exec(stamp)[0];
 
 function saveCorrection(record, form) {
+  if (!form.occurredAt) assertNoProblems("invalid", { occurredAt: "Choose the date and time." });
   // The time stays at the offset where the student wrote it, wherever the instructor is.
   const isSameTime = form.occurredAt === localPart(record.occurredAt);
   const occurredAt = isSameTime ? record.occurredAt : `${form.occurredAt}:00${offsetOf(record.occurredAt)}`;
   const corrected = { ...form, occurredAt };
   const changes = differingFields("entry", record, corrected).map((field) => [field, corrected[field]]);
+  if (changes.length === 0) throw new RuleError("unchanged", "Nothing has been changed yet.");
   return call("patch", `/staff/entries/${record.id}`, {
     data: { revision: record.revision, ...Object.fromEntries(changes) },
   });
@@ -37,6 +41,11 @@ export function CorrectionDialog({ record, onClose }) {
     onChange: (value) => setForm({ ...form, [name]: value || whenBlank }),
     error: save.error?.fields?.[name],
   });
+  const keepPhoto = (id, isKept) =>
+    setForm({
+      ...form,
+      photoIds: record.photoIds.filter((other) => (other === id ? isKept : form.photoIds.includes(other))),
+    });
   const skills = (student.data?.skills ?? []).filter(({ id, retired }) => !retired || id === record.skillId);
   return (
     <FormDialog
@@ -66,6 +75,11 @@ export function CorrectionDialog({ record, onClose }) {
         hint="The audit trail shows that you corrected this entry."
         {...bind("narrative", "")}
       />
+      {record.photoIds.map((id, at) => (
+        <Checkbox key={at} checked={form.photoIds.includes(id)} onChange={(isKept) => keepPhoto(id, isKept)}>
+          Keep photo {at + 1}
+        </Checkbox>
+      ))}
     </FormDialog>
   );
 }

@@ -4,14 +4,28 @@ import { useCallback, useState } from "react";
 import { Dialog } from "@/components/ui";
 import { fetchFile } from "@/services/api";
 
-// A file needs the session's token, so it can't be a plain <img src>. Its id is its hash, so it never goes stale.
-const useFile = (id, read = (blob) => blob) =>
-  useQuery({
+/**
+ * Fetches a file once the element given `ref` nears the screen, so that a long list costs a phone little.
+ * It needs the session's token, so it can't be a plain <img src>. Its id is its hash, so it never goes stale.
+ */
+function useFile(id, read = (blob) => blob) {
+  const [isNear, setNear] = useState(false);
+  const ref = useCallback((element) => {
+    const observer = new IntersectionObserver(
+      (changes) => changes.some(({ isIntersecting }) => isIntersecting) && setNear(true),
+      { rootMargin: "600px" },
+    );
+    observer.observe(element);
+    return () => observer.disconnect();
+  }, []);
+  const { data, error, refetch } = useQuery({
     queryKey: ["file", id],
     queryFn: () => fetchFile(`/files/${id}`).then(read),
+    enabled: isNear,
     staleTime: Infinity,
-    gcTime: 60_000,
   });
+  return { ref, data, error, refetch };
+}
 
 function Picture({ blob, alt, className }) {
   const show = useCallback(
@@ -27,13 +41,14 @@ function Picture({ blob, alt, className }) {
 
 /** A photo's thumbnail, which opens it in full. */
 export function Photo({ id, label }) {
-  const { data, error, refetch } = useFile(id);
+  const { ref, data, error, refetch } = useFile(id);
   const [isOpen, setOpen] = useState(false);
   const standIn =
     error?.status === 404 ? "Photo not synced yet" : error ? "Photo failed. Try again" : "Loading…";
   return (
     <>
       <button
+        ref={ref}
         type="button"
         className="size-24 overflow-hidden rounded-input border border-line bg-page text-xs text-muted active:opacity-80"
         onClick={() => (data ? setOpen(true) : refetch())}
@@ -51,10 +66,11 @@ export function Photo({ id, label }) {
 
 /** A signature, redrawn from its path alone. */
 export function Signature({ id }) {
-  const { data: path, error } = useFile(id, async (blob) => readSignaturePath(await blob.text()));
+  const { ref, data: path, error } = useFile(id, async (blob) => readSignaturePath(await blob.text()));
   if (error) return <p className="text-sm text-danger">The signature could not be loaded. {error.message}</p>;
   return (
     <svg
+      ref={ref}
       role="img"
       aria-label="Signature"
       viewBox={`0 0 ${SIGNATURE_BOX.width} ${SIGNATURE_BOX.height}`}

@@ -39,7 +39,7 @@ export function ReviewList({ records, onUndecided, children }) {
         ))}
       </ul>
       {children}
-      <div className="sticky bottom-3 flex flex-wrap items-center gap-2 rounded-card border border-line bg-white py-2 pr-2 pl-4 shadow-lg sm:pl-5">
+      <div className="sticky bottom-0 flex flex-wrap items-center gap-2 border border-line bg-white px-4 py-2.5 shadow-lg max-sm:-mx-4 sm:rounded-t-card sm:px-5">
         <Checkbox
           className="grow font-semibold"
           checked={chosen.length === records.length}
