@@ -6,18 +6,22 @@ import {
   RuleError,
   toStamp,
 } from "@practicum-logbook/domain";
+import { startOfMinute } from "date-fns/startOfMinute";
 import { findOpenShift, hoursByPlacement, shiftPage } from "../db/shifts.js";
 import { resumeForm, storeForm } from "./form.service.js";
 import { readReference } from "./reference.service.js";
 
 /** @typedef {import("./phone.js").Phone} Phone */
 
+// Shifts are shown and typed to the minute. Hidden seconds would make two that seem to touch overlap.
+const minuteStamp = (moment) => toStamp(startOfMinute(moment));
+
 async function newShiftForm(tx, { clock, crypto }) {
   const { currentPlacement } = await readReference(tx, clock.now());
   const values = {
     id: newId(crypto),
     placementId: currentPlacement?.id ?? null,
-    start: toStamp(clock.now()),
+    start: minuteStamp(clock.now()),
     end: null,
     absenceReason: null,
   };
@@ -67,7 +71,7 @@ export function endShift(phone, { confirmedLong = false } = {}) {
       );
     }
     const base = contentOf("shift", open);
-    const values = { ...base, end: toStamp(now) };
+    const values = { ...base, end: minuteStamp(now) };
     if (isLongShift(values) && !confirmedLong) {
       throw new RuleError("long_shift", "This shift is over 16 hours long. Is that right?");
     }
