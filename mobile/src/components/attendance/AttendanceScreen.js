@@ -1,0 +1,112 @@
+import { describeShiftTimes, formatDay, formatHours } from "@practicum-logbook/domain";
+import { router } from "expo-router";
+import { Fragment, memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { detailRoute } from "@/components/record";
+import {
+  Badge,
+  Button,
+  Card,
+  Divider,
+  EmptyState,
+  ListRow,
+  PagedList,
+  QueryState,
+  SectionLabel,
+  StatusChip,
+  Text,
+} from "@/components/ui";
+import { useAttendance, useShifts } from "@/hooks/useShifts";
+import { useToday } from "@/hooks/useToday";
+import { space } from "@/theme";
+import { ShiftClock } from "./ShiftClock";
+
+function Totals({ totals }) {
+  if (totals.length === 0) return null;
+  return (
+    <>
+      <SectionLabel>Hours</SectionLabel>
+      <Card>
+        {totals.map(({ placement, hours, verifiedHours }, at) => (
+          <Fragment key={placement.id}>
+            {at > 0 && <Divider />}
+            <ListRow
+              plain
+              accessible
+              title={placement.siteName}
+              subtitle={`${formatHours(verifiedHours)} verified`}
+              trailing={<Text variant="heading">{formatHours(hours)}</Text>}
+            />
+          </Fragment>
+        ))}
+      </Card>
+    </>
+  );
+}
+
+function amountOf({ absenceReason, end, hours }) {
+  if (absenceReason) return "Absence";
+  return end ? formatHours(hours) : "Open";
+}
+
+const ShiftRow = memo(function ShiftRow({ shift, siteName, today }) {
+  return (
+    <ListRow
+      title={formatDay(shift.start, today)}
+      subtitle={[describeShiftTimes(shift), siteName].filter(Boolean).join(" · ")}
+      trailing={<Text variant="button">{amountOf(shift)}</Text>}
+      onPress={() => router.push(detailRoute({ ...shift, recordType: "shift" }))}
+    >
+      <View style={styles.badges}>
+        <StatusChip status={shift.status} />
+        {shift.syncState === "conflict" && <Badge label="Conflict" tone="danger" />}
+      </View>
+    </ListRow>
+  );
+});
+
+function Attendance({ openShift, totals }) {
+  const today = useToday();
+  const siteOf = (shift) =>
+    totals.find(({ placement }) => placement.id === shift?.placementId)?.placement.siteName;
+  const header = (
+    <View style={styles.header}>
+      <ShiftClock openShift={openShift} siteName={siteOf(openShift)} />
+      <Totals totals={totals} />
+      <View style={styles.listTop}>
+        <SectionLabel>Shifts</SectionLabel>
+        <Button
+          variant="link"
+          icon="add"
+          title="Add shift or absence"
+          onPress={() => router.push("/student/shift/edit")}
+        />
+      </View>
+    </View>
+  );
+  return (
+    <PagedList
+      pages={useShifts()}
+      header={header}
+      renderRow={(shift) => <ShiftRow shift={shift} siteName={siteOf(shift)} today={today} />}
+      empty={<EmptyState icon="calendar-outline" message="No shifts yet. Tap Start shift when you arrive." />}
+    />
+  );
+}
+
+/** The shift clock, the hours at each placement, and every shift. */
+export function AttendanceScreen() {
+  return <QueryState query={useAttendance()}>{(attendance) => <Attendance {...attendance} />}</QueryState>;
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.md },
+  listTop: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    marginVertical: -space.sm,
+  },
+  badges: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
+});

@@ -1,0 +1,64 @@
+import { formatWhen, isForgottenShift } from "@practicum-logbook/domain";
+import { router } from "expo-router";
+import { editRoute } from "@/components/record";
+import { Banner, Button, Card, ErrorBanner, ListRow } from "@/components/ui";
+import { useReference } from "@/hooks/useOverview";
+import { useEndShift, useStartShift } from "@/hooks/useShifts";
+import { useToday } from "@/hooks/useToday";
+import { LongShiftDialog } from "./LongShiftDialog";
+
+function OffShift() {
+  const start = useStartShift();
+  const placement = useReference().data?.currentPlacement;
+  return (
+    <Card>
+      <ListRow plain icon="time-outline" tone="neutral" title="Not on shift" subtitle={placement?.siteName} />
+      <ErrorBanner error={start.error} />
+      <Button icon="play" title="Start shift" busy={start.pending} onPress={() => start.run()} />
+    </Card>
+  );
+}
+
+function OnShift({ shift, siteName }) {
+  const end = useEndShift();
+  const since = formatWhen(shift.start, useToday());
+  const tooLong = end.error?.code === "long_shift";
+
+  function typeTheEnd() {
+    end.clearError();
+    router.push(editRoute({ recordType: "shift", id: shift.id }));
+  }
+
+  if (isForgottenShift(shift, Date.now())) {
+    return (
+      <Banner
+        tone="warning"
+        title="When did this shift end?"
+        message={`It started over 24 hours ago: ${since}.`}
+      >
+        <Button title="Enter the end time" onPress={typeTheEnd} />
+      </Banner>
+    );
+  }
+  return (
+    <Card>
+      <ListRow
+        plain
+        icon="time"
+        tone="success"
+        title="On shift"
+        subtitle={[since, siteName].filter(Boolean).join(" · ")}
+      />
+      {!tooLong && <ErrorBanner error={end.error} />}
+      <Button icon="stop" title="End shift" busy={end.pending} onPress={() => end.run()} />
+      {tooLong && (
+        <LongShiftDialog onConfirm={() => end.run({ confirmedLong: true })} onCancel={typeTheEnd} />
+      )}
+    </Card>
+  );
+}
+
+/** Starts or ends a shift in one tap, or asks for the end of one that was left open. */
+export function ShiftClock({ openShift, siteName }) {
+  return openShift ? <OnShift shift={openShift} siteName={siteName} /> : <OffShift />;
+}

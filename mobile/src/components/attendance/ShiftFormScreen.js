@@ -1,0 +1,66 @@
+import { isLongShift } from "@practicum-logbook/domain";
+import { useState } from "react";
+import { FormProvider } from "react-hook-form";
+import { DiscardButton, RejectionBanner } from "@/components/record";
+import { SaveButtons } from "@/components/record/SaveButtons";
+import { goBack, QueryState, Screen } from "@/components/ui";
+import { useRecord } from "@/hooks/useRecord";
+import { useRecordForm } from "@/hooks/useRecordForm";
+import { useOpenedShiftForm } from "@/hooks/useShifts";
+import { LongShiftDialog } from "./LongShiftDialog";
+import { ShiftFields } from "./ShiftFields";
+
+const RULES = {
+  isBlank: ({ end, absenceReason }) => !end && !absenceReason?.trim(),
+  tidy: (values) => ({ ...values, absenceReason: values.absenceReason?.trim() || null }),
+  bearsOnOthers: ["start", "end", "placementId"],
+};
+
+const titleOf = (editing) => (editing ? "Edit shift" : "Add shift or absence");
+
+function ShiftForm({ form }) {
+  const { fields, autosave, save, saving, error } = useRecordForm(form, RULES);
+  const rejection = useRecord(form.base?.id).data?.rejection;
+  const [unconfirmed, setUnconfirmed] = useState(null);
+
+  async function saveAndLeave(status) {
+    setUnconfirmed(null);
+    if ((await save(status)).record) goBack();
+  }
+
+  function check(status) {
+    const shift = RULES.tidy(fields.getValues());
+    // Only the shift that the student is on may be without an end.
+    const staysOpen = form.base?.end === null && !shift.absenceReason;
+    if (!shift.end && !staysOpen) fields.setError("end", { message: "Choose the end time." });
+    else if (isLongShift(shift)) setUnconfirmed(status);
+    else saveAndLeave(status);
+  }
+
+  return (
+    <Screen
+      title={titleOf(form.base)}
+      action={<DiscardButton autosave={autosave} />}
+      footer={<SaveButtons error={error} saving={saving} onSave={check} />}
+    >
+      <RejectionBanner rejection={rejection} />
+      <FormProvider {...fields}>
+        <ShiftFields />
+      </FormProvider>
+      {unconfirmed && (
+        <LongShiftDialog onConfirm={() => saveAndLeave(unconfirmed)} onCancel={() => setUnconfirmed(null)} />
+      )}
+    </Screen>
+  );
+}
+
+/** Adds a shift or an absence by hand, or edits the one that `id` names. */
+export function ShiftFormScreen({ id }) {
+  const query = useOpenedShiftForm(id);
+  if (query.data) return <ShiftForm form={query.data} />;
+  return (
+    <Screen title={titleOf(id)}>
+      <QueryState query={query} />
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import {
+  describeShiftTimes,
+  formatDay,
+  formatHours,
+  shiftHours,
+  writtenDate,
+} from "@practicum-logbook/domain";
+import { FieldRows, RecordScreen } from "@/components/record";
+
+function shiftRows(shift) {
+  const overnight = shift.end && writtenDate(shift.end) !== writtenDate(shift.start);
+  return {
+    Date: formatDay(shift.start, Date.now()),
+    Times: describeShiftTimes(shift) + (overnight ? " the next day" : ""),
+    Hours: shift.end && formatHours(shiftHours(shift)),
+    Placement: shift.placement?.siteName,
+    Reason: shift.absenceReason,
+  };
+}
+
+/** One shift or absence, with its history and its next step. */
+export function ShiftScreen({ id }) {
+  return <RecordScreen id={id} renderFields={(shift) => <FieldRows rows={shiftRows(shift)} />} />;
+}

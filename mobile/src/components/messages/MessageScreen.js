@@ -1,0 +1,64 @@
+import { formatWhen, readerStamp, subjectOf } from "@practicum-logbook/domain";
+import { router } from "expo-router";
+import { detailRoute } from "@/components/record";
+import {
+  Button,
+  Card,
+  Divider,
+  EmptyState,
+  ErrorBanner,
+  LoadingState,
+  QueryState,
+  Screen,
+  Text,
+} from "@/components/ui";
+import { useOpenedMessage } from "@/hooks/useMessages";
+import { useSyncNow, useSyncReport } from "@/hooks/useSync";
+import { MESSAGE_KINDS } from "./messageLooks";
+
+function NotHereYet() {
+  const { running, problem } = useSyncReport();
+  const syncNow = useSyncNow();
+  if (running) return <LoadingState label="Fetching the message" />;
+  return (
+    <EmptyState
+      icon="cloud-download-outline"
+      title="This message is not on your phone yet"
+      message={problem?.message ?? "It will show here after the next sync."}
+    >
+      <Button compact variant="secondary" title="Sync now" onPress={() => syncNow.run()} />
+    </EmptyState>
+  );
+}
+
+function Letter({ message }) {
+  return (
+    <Card>
+      <Text variant="heading" role="heading" aria-level={2}>
+        {message.title}
+      </Text>
+      <Text variant="caption">{formatWhen(readerStamp(message.sentAt), Date.now())}</Text>
+      <Divider />
+      <Text selectable>{message.body}</Text>
+    </Card>
+  );
+}
+
+/** One message in full, with a way to the entry or shift that it is about. Opening it marks it read. */
+export function MessageScreen({ id }) {
+  const { query, markError } = useOpenedMessage(id);
+  const message = query.data;
+  const subject = message && subjectOf(message);
+  const link = subject && (
+    <Button
+      title={`Open the ${subject.recordType}`}
+      onPress={() => router.push(detailRoute({ recordType: subject.recordType, id: subject.recordId }))}
+    />
+  );
+  return (
+    <Screen title={MESSAGE_KINDS[message?.kind]?.name ?? "Message"} footer={link}>
+      <ErrorBanner error={markError} />
+      <QueryState query={query}>{() => (message ? <Letter message={message} /> : <NotHereYet />)}</QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,129 @@
+import { countOf } from "@practicum-logbook/domain";
+import { useState } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+import { TYPE_ICONS } from "@/components/entry/entryLooks";
+import {
+  bodyStyle,
+  Button,
+  CheckRow,
+  Chip,
+  ChipGroup,
+  EmptyState,
+  QueryState,
+  Screen,
+  SectionLabel,
+  Text,
+} from "@/components/ui";
+import { useReference } from "@/hooks/useOverview";
+import { useRecordsWithStatus } from "@/hooks/useRecord";
+import { space } from "@/theme";
+import { summaryOf } from "./wording";
+
+// A sitting is at one placement, since each has its own preceptors.
+function usePlacementChoice(records) {
+  const { placements = [], currentPlacement } = useReference().data ?? {};
+  const [chosenId, choose] = useState(null);
+  const waiting = placements
+    .map((placement) => ({
+      ...placement,
+      items: records.filter((record) => record.placementId === placement.id),
+    }))
+    .filter(({ items }) => items.length > 0);
+  const chosen = waiting.find(({ id }) => id === (chosenId ?? currentPlacement?.id)) ?? waiting[0];
+  return { waiting, chosen, choose };
+}
+
+function PlacementChips({ waiting, chosen, choose }) {
+  if (waiting.length < 2) return null;
+  return (
+    <ChipGroup label="Placement">
+      {waiting.map(({ id, siteName, items }) => (
+        <Chip
+          key={id}
+          label={`${siteName} (${items.length})`}
+          selected={id === chosen.id}
+          onPress={() => choose(id)}
+        />
+      ))}
+    </ChipGroup>
+  );
+}
+
+/** Where the student chooses what a preceptor will see. `onPicked` gets their ids. */
+export function ItemPicker({ onPicked }) {
+  const query = useRecordsWithStatus("submitted");
+  const placement = usePlacementChoice(query.data ?? []);
+  const [ticks, setTicks] = useState({});
+  const items = placement.chosen?.items ?? [];
+  // A journal is personal, so the student decides to show it.
+  const isTicked = ({ id, type }) => ticks[id] ?? type !== "journal";
+  const picked = items.filter(isTicked);
+  const all = picked.length === items.length;
+  const tick = (some, checked) =>
+    setTicks({ ...ticks, ...Object.fromEntries(some.map(({ id }) => [id, checked])) });
+
+  const header = (
+    <View style={styles.header}>
+      <Text variant="caption">Your preceptor sees only what you tick, and signs it all with one PIN.</Text>
+      <PlacementChips {...placement} />
+      <View style={styles.count}>
+        <SectionLabel>{`${picked.length} of ${items.length} ticked`}</SectionLabel>
+        <Button variant="link" title={all ? "Untick all" : "Tick all"} onPress={() => tick(items, !all)} />
+      </View>
+    </View>
+  );
+
+  return (
+    <Screen
+      title="Choose what to sign"
+      subtitle={placement.chosen?.siteName}
+      scroll={false}
+      footer={
+        items.length > 0 && (
+          <Button
+            title={
+              picked.length > 0 ? `Hand over ${countOf(picked.length, "item")}` : "Tick an item to go on"
+            }
+            disabled={picked.length === 0}
+            onPress={() => onPicked(picked.map(({ id }) => id))}
+          />
+        )
+      }
+    >
+      <QueryState query={query}>
+        {(records) => (
+          <FlatList
+            data={items}
+            extraData={ticks}
+            contentContainerStyle={[bodyStyle, styles.list]}
+            ListHeaderComponent={items.length > 0 ? header : null}
+            ListEmptyComponent={
+              records.length > 0 ? null : (
+                <EmptyState
+                  icon="checkmark-done-outline"
+                  title="Nothing is waiting"
+                  message="Submit an entry or a shift, then come back here with your preceptor."
+                />
+              )
+            }
+            renderItem={({ item }) => (
+              <CheckRow
+                icon={TYPE_ICONS[item.type] ?? "time-outline"}
+                title={item.title}
+                subtitle={summaryOf(item)}
+                checked={isTicked(item)}
+                onChange={(checked) => tick([item], checked)}
+              />
+            )}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: space.sm },
+  header: { gap: space.xs, marginBottom: -space.sm },
+  count: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+});

@@ -1,0 +1,101 @@
+import { memo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { PhotoStrip } from "@/components/record";
+import { Button, Card, Chip, ChipGroup, grow, Segmented, Text, TextField } from "@/components/ui";
+import { space } from "@/theme";
+import { phrasesFor } from "./phrases";
+import { summaryOf } from "./wording";
+
+const CHOICES = [
+  { value: "approve", label: "Approve" },
+  { value: "reject", label: "Reject", tone: "danger" },
+];
+
+// Up to four lines or 220 characters, ending on a whole word where there is one.
+const OPENING = /^(?:[^]{1,220}(?=\s|$)|[^]{220})/u;
+const openingOf = (text) => text.match(OPENING)[0].split("\n", 4).join("\n");
+
+function Narrative({ text }) {
+  const [whole, setWhole] = useState(false);
+  const opening = openingOf(text);
+  if (opening === text) return <Text>{text}</Text>;
+  return (
+    <View>
+      <Text>{whole ? text : `${opening.trimEnd()}…`}</Text>
+      <Button
+        variant="link"
+        title={whole ? "Show less" : "Read in full"}
+        aria-expanded={whole}
+        onPress={() => setWhole(!whole)}
+        style={styles.more}
+      />
+    </View>
+  );
+}
+
+function CommentBox({ record, decision, comment, error, onChange }) {
+  const unused = phrasesFor(record, decision).filter((phrase) => !comment.includes(phrase));
+  return (
+    <>
+      <TextField
+        multiline
+        label={decision === "reject" ? "Why are you rejecting this?" : "Your comment"}
+        placeholder="Tap a phrase below, or type"
+        value={comment}
+        onChangeText={onChange}
+        error={error}
+        style={styles.comment}
+      />
+      <ChipGroup role="group" label="Ready-made comments">
+        {unused.map((phrase) => (
+          <Chip key={phrase} label={phrase} onPress={() => onChange(`${comment.trim()} ${phrase}`.trim())} />
+        ))}
+      </ChipGroup>
+    </>
+  );
+}
+
+/** One entry or shift, read-only, with the preceptor's decision and comment. */
+export const VerdictCard = memo(function VerdictCard({ record, decision, comment, error, onDecide }) {
+  const [opened, setOpened] = useState(false);
+  const commenting = opened || decision === "reject" || comment !== "";
+  const text = (record.narrative ?? record.absenceReason ?? "").trim();
+
+  // A phrase that suited one decision would be wrong under the other. Typed words stay.
+  function choose(next) {
+    if (next === decision) return;
+    const typed = phrasesFor(record, decision).reduce((rest, phrase) => rest.replace(phrase, ""), comment);
+    onDecide(record.id, { decision: next, comment: typed.trim() });
+  }
+
+  function write(words) {
+    setOpened(true);
+    onDecide(record.id, { comment: words });
+  }
+
+  return (
+    <Card role="group" aria-label={record.title}>
+      <View>
+        <Text variant="strong" role="heading" aria-level={2}>
+          {record.title}
+        </Text>
+        <Text variant="caption">{summaryOf(record)}</Text>
+      </View>
+      {text ? <Narrative text={text} /> : null}
+      {record.photoIds && <PhotoStrip photoIds={record.photoIds} />}
+      <View style={styles.decision}>
+        <Segmented label="Decision" options={CHOICES} value={decision} onChange={choose} style={grow} />
+        {!commenting && <Button variant="link" title="Comment" onPress={() => setOpened(true)} />}
+      </View>
+      {commenting && (
+        <CommentBox record={record} decision={decision} comment={comment} error={error} onChange={write} />
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  more: { alignSelf: "flex-start", paddingHorizontal: 0, marginVertical: -space.sm },
+  decision: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
+  comment: { minHeight: 64 },
+});

@@ -1,0 +1,36 @@
+import {
+  describePatient,
+  describeShiftTimes,
+  ENTRY_ROLES,
+  ENTRY_TYPES,
+  formatDay,
+  formatWhen,
+} from "@practicum-logbook/domain";
+
+/**
+ * The facts of an entry or shift on one line: "Performed · Today, 09:40 · 65 and over".
+ * @param {object} record
+ * @returns {string}
+ */
+export function summaryOf(record) {
+  const now = Date.now();
+  if (record.recordType === "shift") return `${formatDay(record.start, now)} · ${describeShiftTimes(record)}`;
+  const type = record.type !== "skill_demonstration" && ENTRY_TYPES[record.type];
+  return [type, ENTRY_ROLES[record.role], formatWhen(record.occurredAt, now), describePatient(record)]
+    .filter((fact) => fact && fact !== record.title)
+    .join(" · ");
+}
+
+/**
+ * Counts a sitting's decisions in words: "Approve 9, reject 1".
+ * @param {{ decision: string }[]} verdicts
+ * @param {{ approve: string, reject: string }} verbs each with a capital letter
+ * @returns {string}
+ */
+export function tallyOf(verdicts, verbs) {
+  return Object.entries(verbs)
+    .map(([value, verb]) => [verb, verdicts.filter(({ decision }) => decision === value).length])
+    .filter(([, count]) => count > 0)
+    .map(([verb, count], at) => `${at === 0 ? verb : verb.toLowerCase()} ${count}`)
+    .join(", ");
+}

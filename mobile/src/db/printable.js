@@ -1,0 +1,47 @@
+import { LIST } from "./sql.js";
+
+// The reads behind the printed logbook.
+
+/** @typedef {import("./connection.js").Sql} Sql */
+
+const IN_ORDER = { entry: ["entries", "sortKey"], shift: ["shifts", "startAt"] };
+
+/**
+ * The ids of all entries or shifts but drafts, oldest first.
+ * @param {Sql} tx
+ * @param {"entry" | "shift"} recordType
+ * @param {string | null} placementId `null` for every placement
+ * @returns {Promise<string[]>}
+ */
+export async function printableIds(tx, recordType, placementId) {
+  const [table, time] = IN_ORDER[recordType];
+  const rows = await tx.all(
+    `SELECT id FROM ${table} WHERE status != 'draft' AND (? IS NULL OR placementId = ?) ORDER BY ${time}, rowid`,
+    [placementId, placementId],
+  );
+  return rows.map(({ id }) => id);
+}
+
+/**
+ * The feedback about some entries or shifts, oldest first.
+ * @param {Sql} tx
+ * @param {string[]} recordIds
+ * @returns {Promise<object[]>} messages, each with its `recordId`
+ */
+export function feedbackAbout(tx, recordIds) {
+  return tx.all(
+    `SELECT *, coalesce(entryId, shiftId) AS recordId FROM messages
+     WHERE coalesce(entryId, shiftId) IN ${LIST} ORDER BY sentAt`,
+    [JSON.stringify(recordIds)],
+  );
+}
+
+/**
+ * Those of some signatures that this phone has.
+ * @param {Sql} tx
+ * @param {string[]} ids
+ * @returns {Promise<{ id: string, path: string }[]>}
+ */
+export function signaturesAmong(tx, ids) {
+  return tx.all(`SELECT id, path FROM signatures WHERE id IN ${LIST}`, [JSON.stringify(ids)]);
+}

@@ -1,0 +1,81 @@
+import {
+  formatCount,
+  formatDate,
+  formatHours,
+  groupByCategory,
+  overallProgress,
+  skillProgress,
+} from "@practicum-logbook/domain";
+import { markup } from "./markup.js";
+import { fullStamp } from "./recordMarkup.js";
+import { STYLESHEET } from "./stylesheet.js";
+
+const figure = (value) => markup`<td class="figure">${value}</td>`;
+
+function headerMarkup({ profile, onePlacement, madeAt }) {
+  const study = [profile.program.name, profile.cohortName, profile.email].filter(Boolean).join(" · ");
+  return markup`<header>
+    <p class="kicker">Practicum logbook · ${onePlacement?.siteName ?? "All placements"}</p>
+    <h1>${profile.name}</h1>
+    <p>${study}</p>
+    <p class="muted">Made on the student's phone on ${fullStamp(madeAt)}. Drafts are left out, and only verified
+      items count. The program's website holds the official record.</p>
+  </header>`;
+}
+
+function hoursMarkup({ placements, hours }) {
+  const rows = placements.map(({ id, siteName, startDate, endDate }) => {
+    const { verified = 0, awaiting = 0 } = hours.get(id) ?? {};
+    return markup`<tr><td>${siteName}</td><td>${formatDate(startDate)} to ${formatDate(endDate)}</td>
+      ${[awaiting, verified].map(formatHours).map(figure)}</tr>`;
+  });
+  return markup`<h2>Hours</h2><table>
+    <thead><tr><th>Placement</th><th>Dates</th><th class="figure">Awaiting</th><th class="figure">Verified</th></tr></thead>
+    <tbody>${rows}</tbody></table>`;
+}
+
+function skillsMarkup({ skills, onePlacement, verifiedBySkill }) {
+  const { completed, total, percent } = overallProgress(skills);
+  const skillRow = (skill) => {
+    const { complete, label } = skillProgress(skill);
+    return markup`<tr><td>${skill.title} <span class="muted">${skill.code}${skill.retired && " · retired"}</span></td>
+      ${onePlacement && figure(verifiedBySkill.get(skill.id) ?? 0)}
+      <td class="figure ${complete && "complete"}">${complete && "Complete · "}${label}</td></tr>`;
+  };
+  const groups = groupByCategory(
+    skills.filter(({ retired, verifiedCount }) => !retired || verifiedCount > 0),
+  );
+  return markup`<h2>Progress by skill</h2>
+    <p>${completed} of ${total} skills complete (${percent}%), over all placements.</p>
+    <table><thead><tr><th>Skill</th>${onePlacement && markup`<th class="figure">At this placement</th>`}
+      <th class="figure">Verified / required</th></tr></thead>
+    <tbody>${groups.map(
+      (group) =>
+        markup`<tr class="category"><th colspan="3">${group.category}</th></tr>${group.skills.map(skillRow)}`,
+    )}</tbody></table>`;
+}
+
+function listMarkup(title, articles) {
+  return markup`<h2>${title} (${formatCount(articles.length)})</h2>
+    ${articles.length > 0 ? articles : markup`<p class="muted">None has been submitted.</p>`}`;
+}
+
+// One signature covers a whole sitting, so each is drawn once and used by its records.
+function drawingsMarkup(signatures) {
+  const paths = [...signatures].map(([id, path]) => path && markup`<path id="s${id}" d="${path}"/>`);
+  return markup`<svg class="drawings" aria-hidden="true"><defs>${paths}</defs></svg>`;
+}
+
+/**
+ * The whole logbook as one page that needs no network.
+ * @param {object} logbook as `makeLogbookPdf` gathers it
+ * @returns {string}
+ */
+export function pageSource(logbook) {
+  return markup`<!doctype html><html lang="en"><head><meta charset="utf-8">
+    <meta name="viewport" content="width=device-width, initial-scale=1">
+    <title>Practicum logbook: ${logbook.profile.name}</title><style>${STYLESHEET}</style></head><body>
+    ${drawingsMarkup(logbook.signatures)}${headerMarkup(logbook)}${hoursMarkup(logbook)}${skillsMarkup(logbook)}
+    ${listMarkup("Entries", logbook.articles.entry)}${listMarkup("Shifts", logbook.articles.shift)}
+  </body></html>`.source;
+}
