@@ -1,6 +1,7 @@
 export const colors = {
   primary: "#4F46E5",
   primaryTint: "#EEF2FF",
+  primaryTrack: "#E0E7FF",
   primaryBorder: "#C7D2FE",
   primaryText: "#3730A3",
   page: "#F9FAFB",

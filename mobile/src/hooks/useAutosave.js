@@ -7,7 +7,7 @@ import { useLogbookAction, usePhone } from "./useLogbook";
 const INTERVAL = 250;
 
 function createKeeper(phone, form, isBlank, report) {
-  let latest = null;
+  let latest = form.recovered ? form.values : null;
   let timer = null;
   let finished = false;
 

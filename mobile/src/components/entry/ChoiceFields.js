@@ -33,7 +33,7 @@ function PatientSelect({ name, label, vocabulary }) {
       hideLabel
       label={label}
       placeholder={label}
-      options={[...optionsOf(vocabulary), { value: null, label: "Leave empty" }]}
+      options={[...optionsOf(vocabulary), ...(field.value ? [{ value: null, label: "Leave empty" }] : [])]}
       value={field.value}
       onChange={field.onChange}
       error={fieldState.error?.message}

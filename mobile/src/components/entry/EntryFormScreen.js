@@ -1,21 +1,24 @@
+import { isBlankEntry, withFieldsOfItsType } from "@practicum-logbook/domain";
 import { router, useLocalSearchParams } from "expo-router";
 import { useEffect, useRef } from "react";
 import { FormProvider } from "react-hook-form";
 import { Keyboard } from "react-native";
-import { DiscardButton, RejectionBanner } from "@/components/record";
-import { Button, ButtonRow, ErrorBanner, goBack, grow, QueryState, Screen } from "@/components/ui";
+import { DiscardButton, RejectionBanner, SaveButtons } from "@/components/record";
+import { goBack, QueryState, Screen } from "@/components/ui";
 import { useOpenedEntryForm } from "@/hooks/useEntries";
-import { useEntryForm } from "@/hooks/useEntryForm";
 import { useRecord } from "@/hooks/useRecord";
+import { useRecordForm } from "@/hooks/useRecordForm";
 import { EntryFields } from "./EntryFields";
 import { PhotosField } from "./PhotosField";
+
+const RULES = { isBlank: isBlankEntry, tidy: withFieldsOfItsType, bearsOnOthers: ["type", "placementId"] };
 
 function Feedback({ entryId }) {
   return <RejectionBanner rejection={useRecord(entryId).data?.rejection} />;
 }
 
 function EntryForm({ form, source }) {
-  const { fields, autosave, save, saving, error } = useEntryForm(form);
+  const { fields, autosave, save, saving, error } = useRecordForm(form, RULES);
   const body = useRef(null);
   const { id } = form.values;
 
@@ -26,7 +29,8 @@ function EntryForm({ form, source }) {
     const { record, faulty } = await save(status);
     if (record) {
       // Going back from a copy would show the entry that it came from, as if nothing had been saved.
-      if (source.repeat || source.samePatient || source.correct) router.dismissTo("/student");
+      if (source.repeat || source.samePatient || source.correct || record.id !== id)
+        router.dismissTo("/student");
       else goBack();
     } else if (faulty.includes("narrative")) {
       fields.setFocus("narrative");
@@ -42,25 +46,7 @@ function EntryForm({ form, source }) {
       subtitle={autosave.kept ? "Autosaved on this phone" : undefined}
       action={<DiscardButton autosave={autosave} />}
       scrollProps={{ ref: body }}
-      footer={
-        <>
-          <ErrorBanner error={error} />
-          <ButtonRow>
-            <Button
-              variant="secondary"
-              title="Save draft"
-              busy={saving === "draft"}
-              onPress={() => saveAndLeave("draft")}
-            />
-            <Button
-              title="Submit for sign-off"
-              busy={saving === "submitted"}
-              onPress={() => saveAndLeave("submitted")}
-              style={grow}
-            />
-          </ButtonRow>
-        </>
-      }
+      footer={<SaveButtons error={error} saving={saving} onSave={saveAndLeave} />}
     >
       <FormProvider {...fields}>
         <Feedback entryId={form.base ? id : source.correct} />

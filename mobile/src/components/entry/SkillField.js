@@ -18,11 +18,12 @@ import {
 import { useSkills } from "@/hooks/useOverview";
 import { colors, space } from "@/theme";
 
+const tallyOf = (skill) => (skill.retired ? "retired" : skillProgress(skill).label);
+
 function SkillCount({ skill }) {
-  const { complete, label } = skillProgress(skill);
   return (
-    <Text variant="label" color={complete ? colors.success : colors.label}>
-      {skill.retired ? "retired" : label}
+    <Text variant="label" color={skillProgress(skill).complete ? colors.success : colors.label}>
+      {tallyOf(skill)}
     </Text>
   );
 }
@@ -81,7 +82,7 @@ export function SkillField({ optional }) {
         placeholder="Search skills"
         invalid={fieldState.invalid}
         before={<Icon name="search" size={18} />}
-        after={chosen && <SkillCount skill={chosen} />}
+        note={chosen && tallyOf(chosen)}
         onPress={() => setOpen(true)}
       />
       {recentSkills.length > 0 && (

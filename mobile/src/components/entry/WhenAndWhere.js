@@ -1,5 +1,4 @@
 import {
-  formatDate,
   formatWhen,
   placementDateProblem,
   stampAt,
@@ -8,7 +7,8 @@ import {
   writtenTime,
 } from "@practicum-logbook/domain";
 import { useState } from "react";
-import { useController } from "react-hook-form";
+import { useController, useWatch } from "react-hook-form";
+import { PlacementField } from "@/components/record";
 import {
   Button,
   ButtonRow,
@@ -18,7 +18,6 @@ import {
   grow,
   half,
   PickerBox,
-  SelectField,
   Sheet,
   TimeField,
 } from "@/components/ui";
@@ -50,10 +49,10 @@ function WhenSheet({ stamp, onChange, onClose }) {
 export function WhenAndWhere() {
   const placements = useReference().data?.placements ?? [];
   const when = useController({ name: "occurredAt" });
-  const where = useController({ name: "placementId" });
+  const placementId = useWatch({ name: "placementId" });
   const [open, setOpen] = useState(false);
   const stamp = when.field.value;
-  const placement = placements.find(({ id }) => id === where.field.value);
+  const placement = placements.find(({ id }) => id === placementId);
   const error =
     when.fieldState.error?.message ?? (stamp && placement && placementDateProblem(stamp, placement));
   return (
@@ -67,18 +66,7 @@ export function WhenAndWhere() {
             onPress={() => setOpen(true)}
           />
         </Field>
-        <SelectField
-          label="Placement"
-          options={placements.map(({ id, siteName, startDate, endDate }) => ({
-            value: id,
-            label: siteName,
-            detail: `${formatDate(startDate)} to ${formatDate(endDate)}`,
-          }))}
-          value={where.field.value}
-          onChange={where.field.onChange}
-          error={where.fieldState.error?.message}
-          style={half}
-        />
+        <PlacementField placements={placements} style={half} />
       </FieldRow>
       {open && (
         <WhenSheet

@@ -1,7 +1,7 @@
 import { Tabs } from "expo-router/js-tabs";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Icon } from "@/components/ui";
+import { Icon, Text } from "@/components/ui";
 import { useUnreadCount } from "@/hooks/useOverview";
 import { colors, tones } from "@/theme";
 import { HomeHeader } from "./HomeHeader";
@@ -16,13 +16,29 @@ const TABS = [
 
 const BAR_HEIGHT = 56;
 
+// The count follows the title, so that it is read in that order, and is drawn over the icon.
+function TabLabel({ title, color, unread }) {
+  return (
+    <>
+      <Text variant="label" color={color} allowFontScaling={false} style={styles.label}>
+        {title}
+      </Text>
+      {unread > 0 && (
+        <Text variant="badge" color={colors.onPrimary} allowFontScaling={false} style={styles.count}>
+          {unread}
+        </Text>
+      )}
+    </>
+  );
+}
+
 function tabOptions({ title, icon }, unread) {
   return {
     title,
     tabBarIcon: ({ focused, color }) => (
       <Icon name={focused ? icon : `${icon}-outline`} size={23} color={color} />
     ),
-    tabBarBadge: unread > 99 ? "99+" : unread || undefined,
+    tabBarLabel: ({ color }) => <TabLabel title={title} color={color} unread={unread} />,
     tabBarAccessibilityLabel: unread ? `${title}, ${unread} unread` : title,
   };
 }
@@ -41,10 +57,7 @@ export function HomeTabs() {
           tabBarActiveTintColor: colors.primary,
           tabBarInactiveTintColor: colors.muted,
           tabBarLabelPosition: "below-icon",
-          tabBarAllowFontScaling: false,
           tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
-          tabBarLabelStyle: styles.label,
-          tabBarBadgeStyle: styles.badge,
         }}
       >
         {TABS.map((tab) => (
@@ -63,6 +76,17 @@ const styles = StyleSheet.create({
   home: { flex: 1, backgroundColor: colors.page },
   bar: { borderColor: colors.border, backgroundColor: colors.card },
   // The margin lets "Attendance" use the tab's padding on a 320-point screen.
-  label: { marginHorizontal: -5, maxWidth: "130%", fontSize: 11, lineHeight: 14, fontWeight: "600" },
-  badge: { backgroundColor: tones.danger.accent, color: colors.onPrimary, fontSize: 11, fontWeight: "700" },
+  label: { marginHorizontal: -5, fontSize: 11, lineHeight: 14 },
+  count: {
+    position: "absolute",
+    top: 2,
+    left: "55%",
+    minWidth: 18,
+    overflow: "hidden",
+    paddingHorizontal: 5,
+    borderRadius: 9,
+    backgroundColor: tones.danger.accent,
+    lineHeight: 18,
+    textAlign: "center",
+  },
 });

@@ -35,32 +35,34 @@ export function SyncBadge() {
 
   const { tone, icon, says } = lookOf(status, { running, signedOut });
   const { text, tint, accent, border } = tones[tone];
-  const lastSync = lastSyncText(status.lastSyncAt, today);
   return (
-    <Touchable
-      aria-label={`Sync status: ${says}. ${lastSync}`}
-      onPress={() => router.push("/student/sync")}
-      style={styles.badge}
-    >
-      <View
-        style={[styles.pill, { backgroundColor: tint, borderColor: tone === "neutral" ? border : accent }]}
+    <View style={styles.badge}>
+      <Touchable
+        aria-label={`Sync status: ${says}`}
+        onPress={() => router.push("/student/sync")}
+        style={styles.target}
       >
-        <Icon name={icon} size={18} color={text} />
-        {status.pendingCount > 0 && (
-          <Text variant="control" color={text} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
-            {formatCount(status.pendingCount)}
-          </Text>
-        )}
-      </View>
+        <View
+          style={[styles.pill, { backgroundColor: tint, borderColor: tone === "neutral" ? border : accent }]}
+        >
+          <Icon name={icon} size={18} color={text} />
+          {status.pendingCount > 0 && (
+            <Text variant="control" color={text} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+              {formatCount(status.pendingCount)}
+            </Text>
+          )}
+        </View>
+      </Touchable>
       <Text variant="caption" maxFontSizeMultiplier={BAR_TEXT_SCALE} style={styles.time}>
-        {lastSync}
+        {lastSyncText(status.lastSyncAt, today)}
       </Text>
-    </Touchable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: { alignItems: "flex-end", gap: 2 },
+  badge: { alignItems: "flex-end", marginVertical: -space.xs },
+  target: { justifyContent: "center" },
   pill: {
     minHeight: 34,
     flexDirection: "row",

@@ -54,5 +54,5 @@ export function EntryList({ filter, header, empty }) {
 
 const styles = StyleSheet.create({
   day: { paddingTop: space.xs, paddingBottom: space.sm },
-  badges: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
+  badges: { flexDirection: "row", flexWrap: "wrap", gap: space.xs, marginTop: 1 },
 });

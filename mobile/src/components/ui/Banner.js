@@ -3,6 +3,7 @@ import { radius, space, tones } from "@/theme";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { useAnnouncement } from "./useAnnouncement";
 
 const ICONS = {
   neutral: "information-circle-outline",
@@ -19,6 +20,7 @@ const ICONS = {
  */
 export function Banner({ tone = "primary", icon = ICONS[tone], title, message, children, style, ...rest }) {
   const { text, tint, border } = tones[tone];
+  useAnnouncement(rest.role === "alert" && (message ?? title));
   const Frame = rest.onPress ? Touchable : View;
   return (
     <Frame style={[styles.banner, { backgroundColor: tint, borderColor: border }, style]} {...rest}>

@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
   stack: { gap: space.sm },
   divider: { height: StyleSheet.hairlineWidth, backgroundColor: colors.border },
   row: { flexDirection: "row", alignItems: "center", gap: space.md },
-  words: { flex: 1, gap: 2 },
+  words: { flex: 1, gap: 1 },
 });

@@ -1,14 +1,11 @@
-import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { colors, space } from "@/theme";
 import { Text } from "./Text";
+import { useAnnouncement } from "./useAnnouncement";
 
 /** What is wrong with a field, read out as it appears. It shows nothing without a `message`. */
 export function FieldError({ message }) {
-  useEffect(() => {
-    // Phones don't speak an alert by themselves, as browsers do.
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Text variant="caption" role="alert" color={colors.danger}>

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { StyleSheet, TextInput, View } from "react-native";
+import { Platform, StyleSheet, TextInput, View } from "react-native";
 import { colors, inputBox, space, TARGET, typography } from "@/theme";
 import { IconButton } from "./Button";
 import { Field } from "./Field";
@@ -81,6 +81,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: TARGET,
+    marginVertical: -inputBox.borderWidth,
     paddingHorizontal: 0,
     paddingVertical: 10,
     fontSize: typography.body.fontSize,
@@ -89,6 +90,12 @@ const styles = StyleSheet.create({
     outlineStyle: "solid",
     outlineWidth: 0,
   },
-  multiline: { minHeight: 88, lineHeight: typography.body.lineHeight, textAlignVertical: "top" },
+  multiline: {
+    minHeight: 88,
+    lineHeight: typography.body.lineHeight,
+    textAlignVertical: "top",
+    // A phone's box grows with its text unasked.
+    ...Platform.select({ web: { fieldSizing: "content" } }),
+  },
   clear: { marginRight: -space.md },
 });

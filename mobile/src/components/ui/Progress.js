@@ -43,7 +43,7 @@ export function ProgressRing({ percent, label }) {
   return (
     <View style={styles.ring} {...progressRole(label, percent)}>
       <Svg width={RING_SIZE} height={RING_SIZE} style={styles.arcs}>
-        <Circle {...RING} stroke={colors.primaryTint} />
+        <Circle {...RING} stroke={colors.primaryTrack} />
         {percent > 0 && (
           <AnimatedCircle
             {...RING}

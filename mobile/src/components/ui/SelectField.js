@@ -7,11 +7,12 @@ import { Sheet } from "./Sheet";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-/** Looks like an input, shows `text` or else `placeholder`, and opens a picker. */
-export function PickerBox({ label, text, placeholder = "Choose", invalid, before, after, onPress }) {
+/** Looks like an input, shows `text` or else `placeholder`, with any `note` at its end, and opens a picker. */
+export function PickerBox({ label, text, placeholder = "Choose", note, invalid, before, after, onPress }) {
+  const said = text ?? (placeholder === label ? "not chosen" : placeholder);
   return (
     <Touchable
-      aria-label={`${label}: ${text ?? "not chosen"}`}
+      aria-label={note ? `${label}: ${said}, ${note}` : `${label}: ${said}`}
       style={[styles.box, invalid && styles.invalid]}
       onPress={() => {
         Keyboard.dismiss();
@@ -19,9 +20,10 @@ export function PickerBox({ label, text, placeholder = "Choose", invalid, before
       }}
     >
       {before}
-      <Text color={text ? colors.text : colors.muted} numberOfLines={2} style={styles.words}>
+      <Text color={text ? colors.text : colors.muted} numberOfLines={2} style={[styles.words, styles.tight]}>
         {text ?? placeholder}
       </Text>
+      {note ? <Text variant="caption">{note}</Text> : null}
       {after}
     </Touchable>
   );
@@ -105,7 +107,9 @@ export function SelectField({ label, hideLabel, placeholder, error, options, val
 const row = { flexDirection: "row", alignItems: "center", gap: space.sm };
 
 const styles = StyleSheet.create({
-  box: { ...inputBox, ...row, paddingVertical: space.xs },
+  box: { ...inputBox, ...row, paddingVertical: 2 },
+  // Two lines then fit in the height of one box, so that boxes side by side stay level.
+  tight: { lineHeight: 19 },
   invalid: { borderColor: colors.danger },
   words: { flexGrow: 1, flexShrink: 1 },
   option: { ...row, minHeight: 48, paddingHorizontal: space.md, paddingVertical: space.sm },

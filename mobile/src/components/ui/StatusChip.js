@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     overflow: "hidden",
     paddingHorizontal: space.sm,
-    paddingVertical: 3,
+    paddingVertical: 2,
     borderRadius: radius.badge,
   },
 });
