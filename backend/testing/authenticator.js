@@ -1,0 +1,55 @@
+import { generateKeyPairSync, randomBytes, sign } from "node:crypto";
+import { isoCBOR } from "@simplewebauthn/server/helpers";
+import { nodeCrypto } from "../src/services/crypto.js";
+
+const FLAGS = { present: 0x01, verified: 0x04, hasKey: 0x40 };
+const text = (bytes) => Buffer.from(bytes).toString("base64url");
+const bytesOf = (base64url) => new Uint8Array(Buffer.from(base64url, "base64url"));
+
+function coseKey(publicKey) {
+  const { x, y } = publicKey.export({ format: "jwk" });
+  const es256 = { 1: 2, 3: -7, "-1": 1, "-2": bytesOf(x), "-3": bytesOf(y) };
+  return isoCBOR.encode(new Map(Object.entries(es256).map(([label, value]) => [Number(label), value])));
+}
+
+/** A passkey in software, in place of a phone's. */
+export function anAuthenticator(origin) {
+  const { privateKey, publicKey } = generateKeyPairSync("ec", { namedCurve: "P-256" });
+  const id = randomBytes(16);
+  const credential = (response) => ({ id: text(id), rawId: text(id), type: "public-key", response });
+  const header = (rpId, flags) => Buffer.concat([nodeCrypto.sha256(rpId), Buffer.from([flags, 0, 0, 0, 0])]);
+
+  return {
+    create({ challenge, rp }, attestation) {
+      const flags = FLAGS.present | FLAGS.verified | FLAGS.hasKey;
+      const parts = [
+        header(rp.id, flags),
+        Buffer.alloc(16),
+        Buffer.from([0, id.length]),
+        id,
+        coseKey(publicKey),
+      ];
+      const fields = {
+        fmt: "none",
+        attStmt: new Map(),
+        authData: new Uint8Array(Buffer.concat(parts)),
+        ...attestation,
+      };
+      return credential({
+        clientDataJSON: text(JSON.stringify({ type: "webauthn.create", challenge, origin })),
+        attestationObject: text(isoCBOR.encode(new Map(Object.entries(fields)))),
+      });
+    },
+
+    get({ challenge, rpId }, { from = origin, verified = true } = {}) {
+      const clientData = JSON.stringify({ type: "webauthn.get", challenge, origin: from });
+      const authData = header(rpId, FLAGS.present | (verified ? FLAGS.verified : 0));
+      const signature = sign("sha256", Buffer.concat([authData, nodeCrypto.sha256(clientData)]), privateKey);
+      return credential({
+        clientDataJSON: text(clientData),
+        authenticatorData: text(authData),
+        signature: text(signature),
+      });
+    },
+  };
+}
