@@ -22,29 +22,26 @@ import { checkDueReceipts, sendDuePushes } from "./pushDelivery.js";
 // A process is woken for what it queued itself. Polling finds retries, and what other processes left.
 const POLL = 5000;
 
-function work(context, queue, step) {
-  const { db, clock, logger, outbox } = context;
-  const sending = startLoop(context, step, POLL);
-  const expiring = startLoop(
-    context,
-    async () => {
-      const count = await removeExpired(db, queue, clock.now());
-      if (count > 0) logger.error(`Gave up on ${countOf(count, "item")} in ${queue.table} (${queue.lane}).`);
-    },
-    MINUTE,
-  );
-  outbox.on("queued", (table) => table === queue.table && sending.wake());
-  return [sending, expiring];
+async function dropExpired({ db, clock, logger }, queue) {
+  const count = await removeExpired(db, queue, clock.now());
+  if (count > 0) logger.error(`Gave up on ${countOf(count, "item")} in ${queue.table} (${queue.lane}).`);
 }
 
-function asDelivery(loops, close) {
+function startDelivery(context, lanes, disconnect) {
+  const senders = lanes.map(({ step }) => startLoop(context, step, POLL));
+  const sweepers = lanes.map(({ queue }) => startLoop(context, () => dropExpired(context, queue), MINUTE));
+  const loops = [...senders, ...sweepers];
+  const wakeSenders = (table) =>
+    senders.forEach((loop, at) => lanes[at].queue.table === table && loop.wake());
+  context.outbox.on("queued", wakeSenders);
   return {
     async flush() {
       await Promise.all(loops.map((loop) => loop.wake()));
     },
     async stop() {
+      context.outbox.off("queued", wakeSenders);
       await Promise.all(loops.map((loop) => loop.stop()));
-      await close();
+      await disconnect();
     },
   };
 }
@@ -55,11 +52,11 @@ function asDelivery(loops, close) {
  * @returns {Delivery}
  */
 export function startMailDelivery(context) {
-  const lanes = [URGENT_MAIL, BULK_MAIL].map((queue) => ({ queue, mailer: createMailer(context.settings) }));
-  const loops = lanes.flatMap(({ queue, mailer }) =>
-    work(context, queue, () => sendDueMail(context, mailer, queue)),
-  );
-  return asDelivery(loops, () => lanes.forEach(({ mailer }) => mailer.close()));
+  const lanes = [URGENT_MAIL, BULK_MAIL].map((queue) => {
+    const mailer = createMailer(context.settings);
+    return { queue, mailer, step: () => sendDueMail(context, mailer, queue) };
+  });
+  return startDelivery(context, lanes, () => lanes.forEach(({ mailer }) => mailer.close()));
 }
 
 /**
@@ -70,9 +67,9 @@ export function startMailDelivery(context) {
  */
 export function startPushDelivery(context, service) {
   const { expo, close } = createPushClient(service);
-  const loops = [
-    ...work(context, UNSENT_PUSHES, () => sendDuePushes(context, expo)),
-    ...work(context, AWAITED_RECEIPTS, () => checkDueReceipts(context, expo)),
+  const lanes = [
+    { queue: UNSENT_PUSHES, step: () => sendDuePushes(context, expo) },
+    { queue: AWAITED_RECEIPTS, step: () => checkDueReceipts(context, expo) },
   ];
-  return asDelivery(loops, close);
+  return startDelivery(context, lanes, close);
 }
