@@ -1,6 +1,6 @@
 /* eslint-disable no-empty-pattern -- Vitest reads what a fixture needs from its first parameter. */
 import { test as base, expect } from "vitest";
-import { startTestServer } from "../../backend/testing/server.js";
+import { movableClock, removeData, startTestServer } from "../../backend/testing/server.js";
 import { launchChromium } from "./chromium.js";
 import { openWatchedPage } from "./page.js";
 import { PHONE_SIZE, phoneIn } from "./phone.js";
@@ -8,12 +8,11 @@ import { createProgram } from "./program.js";
 
 export { expect } from "vitest";
 export { expectAccessible, screenshot } from "./page.js";
-export { apiAt } from "./program.js";
 
 /**
  * Vitest's `test`, with these to ask for: `test("…", async ({ phone, program }) => …)`.
  *
- * - `server`: the demo server, one for each file. Its clock runs `server.clock.ahead` ms ahead until the test ends.
+ * - `server`: the demo server, one for each file. `server.clock.advance(ms)` holds until the test ends.
  * - `program`: a new program; see program.js.
  * - `openPage(options?)`: a page in a new profile. An uncaught error in it fails the test.
  * - `phone`, `openPhone(options?)`: the app's page, not yet opened or signed in; see phone.js.
@@ -21,11 +20,12 @@ export { apiAt } from "./program.js";
 export const test = base.extend({
   server: [
     async ({}, use) => {
-      const clock = { ahead: 0, now: () => Date.now() + clock.ahead };
+      const clock = movableClock();
       const server = await startTestServer({ clock });
       // A passkey can belong to a name, but not to an IP address.
       await use({ ...server, clock, url: server.url.replace("127.0.0.1", "localhost") });
       await server.close();
+      await removeData(server.dataDir);
     },
     { scope: "file" },
   ],
@@ -41,7 +41,7 @@ export const test = base.extend({
 
   async program({ server }, use) {
     await use(await createProgram(server.url));
-    server.clock.ahead = 0;
+    server.clock.set(Date.now());
   },
 
   async openPage({ browser, task }, use) {

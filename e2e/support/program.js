@@ -11,7 +11,7 @@ const newId = () => randomBytes(16).toString("base64url").slice(0, 21);
  * @param {string} [token]
  * @returns {(method: string, path: string, body?: unknown) => Promise<any>}
  */
-export function apiAt(url, token) {
+function apiAt(url, token) {
   const headers = token ? { Authorization: `Bearer ${token}` } : {};
   const http = axios.create({ baseURL: url, headers, adapter: "http", proxy: false, validateStatus: null });
   return async (method, path, body) => {
@@ -144,6 +144,8 @@ export async function createProgram(url) {
     api,
     mailsTo,
     codeMailedBy,
+    /** What Expo's push service has been given for a push token, newest first. */
+    pushesTo: async (token) => (await api("GET", `/demo/pushes?to=${encodeURIComponent(token)}`)).pushes,
     /** Acts as one of the people: their sign-in reply (`user`, `skills`, …), `call`, and their actions. */
     as(person) {
       if (!sessions.has(person.email)) sessions.set(person.email, signIn(person));

@@ -1,4 +1,5 @@
-import { Stack } from "expo-router";
+import { Stack, router } from "expo-router";
+import { useEffect, useRef } from "react";
 import { STACK_OPTIONS } from "@/components/app/stackOptions";
 import { usePhone } from "@/hooks/useLogbook";
 import { useNotifications } from "@/hooks/useNotifications";
@@ -18,5 +19,12 @@ function Logbook({ phone }) {
 /** The signed-in part of the app. Nothing on its screens carries over to another student. */
 export default function StudentLayout() {
   const phone = usePhone();
+  const last = useRef(phone);
+
+  useEffect(() => {
+    if (phone && phone !== last.current) router.dismissTo("/student");
+    last.current = phone;
+  }, [phone]);
+
   return phone && <Logbook key={phone.studentId} phone={phone} />;
 }

@@ -1,0 +1,39 @@
+import { EventEmitter } from "node:events";
+
+const fresh = () => ({
+  /** "online", "none" or "login page". Change it with `setNetwork`. */
+  network: "online",
+  keychain: new Map(),
+  cameraAllowed: true,
+  /** The JPEGs, as bytes, that the camera or the library gives next. With none, the student backs out. */
+  photos: [],
+  /** The JPEGs that were being picked when Android killed the app. */
+  pendingPhotos: [],
+  /** What the student answers when asked about notifications. */
+  notificationsAllowed: true,
+  pushToken: `ExponentPushToken[${Math.random().toString(36).slice(2)}]`,
+  /** The opened notification that the app has not yet cleared. */
+  lastNotificationResponse: null,
+  backgroundTaskScheduled: false,
+  ticks: 0,
+  /** The HTML of each page printed or made into a PDF, and the URI of each file shared. */
+  printed: [],
+  shared: [],
+});
+
+/** The state of the faked phone, which tests read and set. It is new for each test. */
+export const hardware = fresh();
+
+/** What the system tells the app. */
+export const systemEvents = new EventEmitter();
+
+/** Subscribes as Expo's modules do. */
+export function subscribe(event, listener) {
+  systemEvents.on(event, listener);
+  return { remove: () => systemEvents.off(event, listener) };
+}
+
+/** Makes it a new phone. */
+export function resetHardware() {
+  Object.assign(hardware, fresh());
+}
