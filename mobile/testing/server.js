@@ -1,6 +1,6 @@
 import { readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
-import { setTimeout } from "node:timers/promises";
+import { setImmediate, setTimeout } from "node:timers/promises";
 import { call, spawnTestServer, startTestServer } from "../../backend/testing/server.js";
 
 /**
@@ -37,7 +37,7 @@ export async function startFaultyServer({ dataDir, clock, ownProcess }) {
       server.restores += 1;
       await server.stop();
       // Lets clients see that their kept-alive connections have closed.
-      await setTimeout(10);
+      await setTimeout(5).then(setImmediate).then(setImmediate);
       for (const ending of ["-wal", "-shm"]) rmSync(databaseFile + ending, { force: true });
       writeFileSync(databaseFile, backup);
       await server.start();

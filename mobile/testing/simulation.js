@@ -4,6 +4,7 @@ import { autosaveForm, saveForm } from "../src/services/form.service.js";
 import { addPhoto } from "../src/services/photo.service.js";
 import { deleteRecord, submitRecord } from "../src/services/record.service.js";
 import { getConflict, keepServerCopy, resubmitMine } from "../src/services/sync/conflict.service.js";
+import { listWaiting, skipFailedPhotos } from "../src/services/sync/status.service.js";
 import { sync } from "../src/services/sync/sync.service.js";
 import { Killed, NETWORKS } from "./device.js";
 import { logEntry, mistyping, pendingCount, signOff, typedIn, wholeLog } from "./student.js";
@@ -77,6 +78,13 @@ async function settleConflicts({ ledger }, { phone }, keepMine) {
       ledger.overruled.add(mine.narrative);
     }
     await (keepMine ? resubmitMine : keepServerCopy)(phone, id);
+  }
+}
+
+// A photo that the student removed on the phone which took it is gone for the other phone's copy too.
+async function giveUpOnLostPhotos({ phone }) {
+  for (const { id, waiting } of (await listWaiting(phone)).items) {
+    if (waiting.canSkipPhotos && waiting.reason.includes("missing")) await skipFailedPhotos(phone, id);
   }
 }
 
@@ -214,6 +222,7 @@ export async function simulate(start, { twoPhones, keepMine, events }) {
       await EVENTS.sync(world, device);
       busy ||= device.requests.length > 1 || (await pendingCount(device.phone)) > 0;
       await settleConflicts(world, device, keepMine);
+      if (twoPhones) await giveUpOnLostPhotos(device);
     }
     quietRounds = busy ? 0 : quietRounds + 1;
     // A lock on a PIN lasts until the next day.
