@@ -135,7 +135,8 @@ const resultSchema = z.object({
 const orReset = (shape) =>
   z.union([z.object({ reset: z.literal(true) }), z.object({ ...shape, head: text })]);
 
-export const pushReplySchema = orReset({ results: z.array(resultSchema) });
+// `cursor` comes when the caller had pulled everything before this push, and so need not pull it back.
+export const pushReplySchema = orReset({ results: z.array(resultSchema), cursor: text.nullish() });
 export const deleteReplySchema = orReset(resultSchema.shape);
 export const uploadReplySchema = orReset({ files: z.array(z.object({ id: hashSchema })) });
 export const missingFilesReplySchema = z.object({ missing: z.array(hashSchema) });

@@ -39,10 +39,11 @@ export async function queueChange(tx, { crypto, clock, studentId, deviceId }, ch
  */
 export async function changeRecord(tx, phone, { recordType, previous, content, status, at }) {
   const updatedAt = at ?? toStamp(phone.clock.now());
-  const before = previous ?? { revision: 0, signOffs: [], history: [], score: null };
+  const before = previous ?? { revision: 0, signOffs: [], history: [] };
   const snapshot = { ...contentOf(recordType, content), status };
   const history = before.status === status ? before.history : [...before.history, { status, at: updatedAt }];
-  const record = { ...before, ...snapshot, recordType, history, updatedAt, syncState: "queued" };
+  // As on the server, a score goes with the words that it was given for.
+  const record = { ...before, ...snapshot, recordType, history, updatedAt, score: null, syncState: "queued" };
   const draftAction = previous ? "edit" : "create";
 
   await putRecords(tx, recordType, [record]);

@@ -46,17 +46,18 @@ async function claimBatch(tx, line, run) {
   const batch = await nextBatch(tx, line, run);
   const refused = batch.filter((item) => item.refused);
   if (refused.length > 0) await clearRefusals(tx, refused);
-  return { batch, head: (await readMeta(tx)).head };
+  const { head, cursor } = await readMeta(tx);
+  return { batch, marks: { head, since: cursor } };
 }
 
-async function sendDelete(phone, { id, recordType, recordId, revision, at }, head) {
+async function sendDelete(phone, { id, recordType, recordId, revision, at }, { head }) {
   const url = `${DELETE_PATHS[recordType]}/${recordId}`;
   const params = { changeId: id, revision, at, head };
   const reply = await phone.api.call({ method: "DELETE", url, params, reply: deleteReplySchema });
   return { ...reply, results: [reply] };
 }
 
-function sendItems(phone, batch, head) {
+function sendItems(phone, batch, marks) {
   const items = batch.map(({ id, itemType, action, at, revision, snapshot }) => ({
     id,
     recordType: itemType,
@@ -65,17 +66,17 @@ function sendItems(phone, batch, head) {
     revision,
     record: JSON.parse(snapshot),
   }));
-  const request = { method: "POST", url: "/sync/push", params: { head }, data: { items } };
+  const request = { method: "POST", url: "/sync/push", params: marks, data: { items } };
   return phone.api.call({ ...request, reply: pushReplySchema });
 }
 
-async function sendBatch(phone, batch, head) {
+async function sendBatch(phone, batch, marks) {
   const isLoneDelete = batch.length === 1 && batch[0].action === "delete";
-  const sent = isLoneDelete ? sendDelete(phone, batch[0], head) : sendItems(phone, batch, head);
+  const sent = isLoneDelete ? sendDelete(phone, batch[0], marks) : sendItems(phone, batch, marks);
   const reply = await unlessReset(phone, await sent);
   if (!batch.every(({ id }, at) => reply.results[at]?.id === id)) throw new ApiError("stranger");
   return phone.db.transaction(async (tx) => {
-    await writeMeta(tx, { head: reply.head });
+    await writeMeta(tx, { head: reply.head, ...(reply.cursor && { cursor: reply.cursor }) });
     return applyResults(tx, phone, batch, reply.results);
   });
 }
@@ -100,10 +101,10 @@ export async function push(phone, run) {
   const line = { afterSeq: 0, held: new Set() };
   let failedBatches = 0;
   while (failedBatches < FAILED_BATCHES_PER_RUN) {
-    const { batch, head } = await phone.db.transaction((tx) => claimBatch(tx, line, run), null);
+    const { batch, marks } = await phone.db.transaction((tx) => claimBatch(tx, line, run), null);
     if (batch.length === 0) return;
     try {
-      for (const recordId of await sendBatch(phone, batch, head)) line.held.add(recordId);
+      for (const recordId of await sendBatch(phone, batch, marks)) line.held.add(recordId);
     } catch (error) {
       if (!countsAsAttempt(error)) throw error;
       await countFailedBatch(phone, batch, error);
