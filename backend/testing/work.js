@@ -137,3 +137,25 @@ export async function sitWith(student, preceptor) {
 export async function signed(student, preceptor, record, fields) {
   return signOffItem(await (await sitWith(student, preceptor))(record, fields));
 }
+
+/** The push item that deletes a draft. */
+export function deletionOf(record, revision) {
+  return changeOf(record, revision, { action: "delete", record: { id: record.id } });
+}
+
+/** Signs some records in one sitting, and gives the push items. */
+export function signEach(sign, records, fields) {
+  return Promise.all(records.map(async (record) => signOffItem(await sign(record, fields))));
+}
+
+/** Each result as one word: its error's code if it has one. */
+export const outcomes = (results) => results.map(({ result, error }) => error?.code ?? result);
+
+/** A student's log, from the database. */
+export const eventsOf = ({ server, id }) =>
+  server.context.db("events").where({ studentId: id }).orderBy("seq");
+
+/** How many failures a preceptor's PIN has had counted today. */
+export async function failuresOf({ server, id }) {
+  return (await server.context.db("pins").where({ preceptorId: id }).first()).failures;
+}

@@ -8,6 +8,7 @@ import pg from "pg";
 const MIGRATIONS = fileURLToPath(new URL("migrations", import.meta.url));
 const MIGRATION_LOCK = 7_201_027;
 const BUSY_TIMEOUT_MS = 20_000;
+const STATEMENTS_KEPT = 300;
 const ATTEMPTS = 4;
 // A deadlock, or a row that a parallel transaction inserted first: the next attempt sees its outcome.
 const WORTH_RETRYING = new Set(["40P01", "23505"]);
@@ -32,6 +33,17 @@ async function retrying(shouldRetry, work) {
   }
 }
 
+// Knex compiles every statement afresh, which for a small sync costs as much as running it.
+function reuseStatements(connection) {
+  const compile = connection.prepare.bind(connection);
+  const statements = new Map();
+  connection.prepare = (sql) => {
+    if (statements.size >= STATEMENTS_KEPT) statements.clear();
+    if (!statements.has(sql)) statements.set(sql, compile(sql));
+    return statements.get(sql);
+  };
+}
+
 function sqliteConfig(filename) {
   fs.mkdirSync(path.dirname(filename), { recursive: true, mode: 0o700 });
   const prepare = (connection) => {
@@ -41,6 +53,7 @@ function sqliteConfig(filename) {
     connection.pragma("foreign_keys = ON");
     connection.pragma("secure_delete = ON");
     connection.exec("create table if not exists write_lock (id integer)");
+    reuseStatements(connection);
   };
   // Switching a new file to WAL ignores the busy timeout, so two first starts can collide.
   const afterCreate = (connection, done) =>

@@ -25,14 +25,14 @@ export async function listPasskeys(db, userId) {
  * @param {number} createdAt
  * @returns {Promise<boolean>} whether it was stored
  */
-export async function insertPasskey(trx, userId, { id, publicKey, counter, transports = [] }, createdAt) {
+export async function insertPasskey(trx, userId, { id, publicKey, counter, transports }, createdAt) {
   const stored = await trx("passkeys")
     .insert({
       id,
       userId,
       publicKey: Buffer.from(publicKey).toString("base64url"),
       counter,
-      transports: JSON.stringify(transports),
+      transports: JSON.stringify(transports ?? []),
       createdAt,
     })
     .onConflict("id")

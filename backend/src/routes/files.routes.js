@@ -5,9 +5,8 @@ import { allow, EVERYONE, STUDENTS } from "../middleware/auth.js";
 import { reply } from "../middleware/envelope.js";
 import { upload } from "../middleware/upload.js";
 import { findMissingFiles, readFile, storeFiles } from "../services/files.service.js";
-import { assertAtMost, bodyOf, idOf, markSchema, queryOf } from "./input.js";
+import { assertAtMost, bodyOf, headSchema, idOf, queryOf } from "./input.js";
 
-const headSchema = z.object({ head: markSchema });
 const lookupSchema = z.object({ ids: z.array(hashSchema) });
 
 /**

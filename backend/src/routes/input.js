@@ -52,5 +52,5 @@ export function assertAtMost(list, most) {
  */
 export const limitSchema = (most, usual = most) => z.coerce.number().int().min(1).max(most).default(usual);
 
-/** A `head` or `cursor` in a query. One that the server doesn't know leads to a reset, not to an error. */
-export const markSchema = z.string().optional();
+/** A query with `head`. Any text will do: one that the server doesn't know leads to a reset, not an error. */
+export const headSchema = z.object({ head: z.string().optional() });

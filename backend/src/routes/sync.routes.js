@@ -5,11 +5,13 @@ import { allow, STUDENTS } from "../middleware/auth.js";
 import { reply, replyWithJson } from "../middleware/envelope.js";
 import { pullChanges } from "../services/pull.service.js";
 import { deleteDraft, pushChanges } from "../services/push/push.service.js";
-import { assertAtMost, bodyOf, limitSchema, markSchema, queryOf } from "./input.js";
+import { assertAtMost, bodyOf, headSchema, limitSchema, queryOf } from "./input.js";
 
-const headSchema = z.object({ head: markSchema });
 const pushSchema = z.object({ items: z.array(z.unknown()) });
-const pullSchema = headSchema.extend({ since: markSchema, limit: limitSchema(LIMITS.pullRecords) });
+const pullSchema = headSchema.extend({
+  since: z.string().optional(),
+  limit: limitSchema(LIMITS.pullRecords),
+});
 const deleteSchema = headSchema.extend({
   changeId: clientIdSchema.optional(),
   revision: z.coerce.number().pipe(revisionSchema).optional(),

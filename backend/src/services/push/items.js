@@ -26,12 +26,13 @@ function recordIdOf(item) {
  * @returns {PushItem}
  */
 export function readItem(item) {
-  const ids = { id: idOrNull(item?.id) ?? "", recordId: recordIdOf(item) };
+  const id = idOrNull(item?.id) ?? "";
+  const recordId = recordIdOf(item);
   if (Array.isArray(item?.record?.photoIds)) item.record.photoIds.splice(PHOTO_IDS_READ);
   try {
-    return { ...ids, change: parseOrRefuse(pushItemSchemaFor(item), item) };
+    return { id, recordId, change: parseOrRefuse(pushItemSchemaFor(item), item) };
   } catch (fault) {
     if (!(fault instanceof RuleError)) throw fault;
-    return { ...ids, fault };
+    return { id, recordId, fault };
   }
 }

@@ -49,7 +49,8 @@ export function writeRecord(push, change, base) {
   const record = stored ?? blankRecord(student, recordType, content.id);
   // An instructor's score was for the words that the student is replacing.
   record.scoredBy = null;
-  changes.revise(record, recordType === "entry" ? { ...content, score: null } : content, {
+  if (recordType === "entry") content.score = null;
+  changes.revise(record, content, {
     action: stored || step === "submit" ? step : "create",
     actorName: student.name,
     changeId: change.id,
