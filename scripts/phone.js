@@ -19,10 +19,13 @@ if (!host) {
   process.exit(1);
 }
 
-const server = fork(join(ROOT, "backend/src/cli/index.js"), ["demo", "--host", host]);
+const url = `http://${host}:${process.env.PORT || 3000}`;
+const server = fork(join(ROOT, "backend/src/cli/index.js"), ["demo", "--host", host], {
+  env: { ...process.env, PUBLIC_URL: url },
+});
 server.on("exit", (code) => process.exit(code ?? 1));
 process.on("exit", () => server.kill());
-const [{ url }] = await once(server, "message");
+await once(server, "message");
 
 announce(`Anyone on this network can use the demo at ${url}. Sign-in codes show there.`);
 const expoOptions = process.argv.length > 2 ? process.argv.slice(2) : ["--go"];
