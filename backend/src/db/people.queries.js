@@ -91,3 +91,12 @@ export async function revokeAccess(trx, userId) {
     await trx(table).where({ userId }).delete();
   }
 }
+
+/**
+ * Removes a person's PIN.
+ * @param {Database} trx
+ * @param {string} preceptorId
+ */
+export async function deletePin(trx, preceptorId) {
+  await trx("pins").where({ preceptorId }).delete();
+}

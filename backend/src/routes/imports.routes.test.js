@@ -84,6 +84,7 @@ describe("people", () => {
       `Two,${doubled},A`,
       `Staff,${preceptor.email},A`,
       `Elsewhere,${stranger.email},A`,
+      `#N/A,${newAddress()},A`,
     ]);
 
     expect(reply.status).toBe(400);
@@ -93,6 +94,7 @@ describe("people", () => {
       6: expect.stringContaining("Line 5 has the same address"),
       7: expect.stringContaining("has a staff login"),
       8: expect.stringContaining("another program"),
+      9: expect.stringContaining("a formula's error"),
     });
     expect(reply.error.message).toContain("Line 4: name is empty.");
     expect((await call(server, "POST /auth/code", { body: { email: good } })).status).toBe(404);
@@ -171,6 +173,15 @@ describe("skills", () => {
     expect(skills.filter(({ retired }) => !retired).map(({ code }) => code)).toEqual(["A", "B"]);
   });
 
+  test.each(["12", "12.0", '"12,00"', "1.20E+01", "１２"])(
+    "a required count of %s is twelve",
+    async (count) => {
+      expect((await send("skills", [`A,First,One,${count}`])).data.changes.at(-1).details).toContain(
+        "Required: 12",
+      );
+    },
+  );
+
   test.each(["0", "2.5", "-1", "five", '"1,000"'])("a required count of %s is refused", async (count) => {
     expect(faultsOf(await send("skills", [`A,First,One,${count}`]))[2]).toContain("not a whole number");
   });
@@ -195,6 +206,12 @@ describe("placements", () => {
     expect(first.preceptorIds).toHaveLength(2);
     expect(atClinic(reference)).toEqual([{ ...first, endDate: "2027-04-30", preceptorIds: [instructor.id] }]);
     expect(reference.placements).toHaveLength(2);
+  });
+
+  test("a site retyped with other case or punctuation is the same placement", async () => {
+    const at = (site) => send("placements", [`${student.email},${site},lab,2027-03-01,2027-03-31,`]);
+    await at("St Mary's - East");
+    expect((await at("ST MARY’S – EAST")).data).toMatchObject({ added: 0, updated: 1 });
   });
 
   test("dates that read two ways are refused until the coordinator says which", async () => {

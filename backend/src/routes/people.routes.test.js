@@ -40,13 +40,14 @@ test("a corrected address keeps the student's work, signs the old one out, and t
   expect((await pull(await signIn(server, "corrected@example.org"))).entries).toHaveLength(1);
 });
 
-test("a code mailed to the wrong address doesn't open the corrected login", async () => {
+test("neither a code mailed to the wrong address nor a PIN set from it survives the correction", async () => {
   await askCode(preceptor.email);
   const { code } = await latestMail(preceptor.email);
   await change(preceptor, { email: "right@example.org" });
 
   const body = { email: "right@example.org", code, deviceId: "other" };
   expect((await call(server, "POST /auth/verify", { body })).status).toBe(401);
+  expect((await (await signIn(server, body.email)).ask("GET /staff/me")).hasPin).toBe(false);
 });
 
 test("a preceptor who is switched off can't sign in or sign, until switched on again", async () => {

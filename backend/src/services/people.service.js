@@ -1,6 +1,7 @@
 import { assertNoProblems, RuleError } from "@practicum-logbook/domain";
 import { writeTransaction } from "../db/database.js";
 import {
+  deletePin,
   findPeopleByEmail,
   listPeople,
   listPinHolders,
@@ -41,7 +42,7 @@ export async function readPeople({ db }, { programId }) {
 
 /**
  * Corrects a person's address, or switches their login off or on. Either way, whoever was signed in is
- * signed out, since a mistyped address may have reached a stranger.
+ * signed out. A mistyped address may have reached a stranger, so a correction also removes the PIN.
  * @param {Context} context
  * @param {User} user
  * @param {string} id
@@ -73,6 +74,7 @@ export function changeLogin(context, user, id, change) {
     await updateLogin(trx, id, login);
     await revokeAccess(trx, id);
     if (isMoved) {
+      await deletePin(trx, id);
       const welcome = active ? [invitationMail(context, program, { ...person, email })] : [];
       await queueMail(context, trx, [movedLoginMail(program, person, user), ...welcome]);
     }

@@ -1,3 +1,4 @@
+import { emailSchema, parseOrRefuse } from "@practicum-logbook/domain";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { Brand } from "@/components/layout/Brand";
@@ -7,7 +8,10 @@ import { requestCode, signIn } from "@/services/session.service";
 /** Signs staff in with a mailed code. */
 export function SignInPage() {
   const [email, setEmail] = useState("");
-  const send = useMutation({ mutationFn: requestCode });
+  // A mail app's own browser has to be closed to read the code, and asking again would end that code.
+  const send = useMutation({
+    mutationFn: ({ hasCode }) => (hasCode ? parseOrRefuse(emailSchema, email) : requestCode(email)),
+  });
   return (
     <main className="mx-auto flex min-h-dvh max-w-md flex-col gap-6 p-4 pt-[12vh]">
       <title>Sign in · Practicum Logbook</title>
@@ -20,7 +24,7 @@ export function SignInPage() {
         {send.isSuccess ? (
           <CodeForm email={email} onBack={send.reset} />
         ) : (
-          <Form onSubmit={() => send.mutate(email)}>
+          <Form onSubmit={() => send.mutate({ hasCode: false })}>
             <Field
               label="E-mail address"
               type="email"
@@ -33,6 +37,9 @@ export function SignInPage() {
             />
             <Button type="submit" className="w-full" busy={send.isPending}>
               Send me a code
+            </Button>
+            <Button variant="quiet" className="w-full" onClick={() => send.mutate({ hasCode: true })}>
+              I already have a code
             </Button>
           </Form>
         )}

@@ -6,6 +6,18 @@ import { bareText } from "./sheet.js";
 /** @typedef {(text: string) => { value: any } | { problem: string }} CellReader */
 
 const LARGEST_COUNT = 999;
+const LONGEST_LIST = 4000;
+
+/**
+ * What a code or a name is matched by, so that retyping it in a word processor doesn't make it another.
+ * @param {string} name
+ * @returns {string}
+ */
+export const nameKey = (name) =>
+  name
+    .toLowerCase()
+    .replace(/[‘’]/g, "'")
+    .replace(/\p{Pd}/gu, "-");
 
 /**
  * Reads text of a limited length.
@@ -28,13 +40,14 @@ export const choiceCell = (vocabulary) => (text) =>
     : { problem: `is not one of: ${Object.keys(vocabulary).join(", ")}.` };
 
 /**
- * Reads a count, which a spreadsheet may have written as 5.0 or 5,00.
+ * Reads a count, which a spreadsheet may have written as 5.0, 5,00 or 5E+00.
  * @type {CellReader}
  */
 export const countCell = (text) => {
-  const value = Number(/^\+?(\d+)(?:[.,]0+)?$/.exec(text)?.[1]);
-  // 1,000 could be one or a thousand.
-  const isCount = value >= 1 && value <= LARGEST_COUNT && !/[.,]000$/.test(text);
+  const digits = text.normalize("NFKC").replace(",", ".");
+  // Three decimals are left out: 1,000 could be one or a thousand.
+  const value = /^\+?\d+(\.0{1,2}|(\.\d+)?e\+?\d+)?$/i.test(digits) ? Number(digits) : NaN;
+  const isCount = Number.isInteger(value) && value >= 1 && value <= LARGEST_COUNT;
   return isCount ? { value } : { problem: `is not a whole number from 1 to ${LARGEST_COUNT}.` };
 };
 
@@ -53,6 +66,7 @@ export const emailCell = (text) => {
  * @type {CellReader}
  */
 export const emailsCell = (text) => {
+  if (text.length > LONGEST_LIST) return { problem: "is too long a list." };
   const words = text.replace(/(?<=^|>)[^<>@]*<|>/g, " ").split(/[\s,;|]+/);
   const emails = words.filter((word) => !["", "and", "&", "/"].includes(word)).map(emailCell);
   return emails.some(({ problem }) => problem)

@@ -65,6 +65,11 @@ export function dateReader(texts, chosenOrder) {
       return { problem, ambiguous: true };
     }
     const date = order ? reading[order] : (dmy ?? mdy);
+    if (/^\d{5}([.,]\d+)?$/.test(text)) {
+      return {
+        problem: "is a spreadsheet's day number, not a date. Format the column as dates and save again.",
+      };
+    }
     return date
       ? { value: date }
       : { problem: "is not a date. Write it as year-month-day, such as 2027-03-31." };

@@ -6,7 +6,7 @@ import { newServerId } from "../crypto.js";
 import { invitationMail } from "../invitations.js";
 import { logReferenceChange } from "../log.service.js";
 import { queueMail } from "../outbox.service.js";
-import { choiceCell, emailCell, textCell } from "./cells.js";
+import { choiceCell, emailCell, nameKey, textCell } from "./cells.js";
 import { describeChange, readRows } from "./rows.js";
 
 /** @typedef {import("../import.service.js").ImportJob} ImportJob */
@@ -119,11 +119,11 @@ export async function planStudents(job) {
   );
 
   const cohorts = new Map(
-    (await listCohorts(trx, program.id)).map((cohort) => [cohort.name.toLowerCase(), cohort]),
+    (await listCohorts(trx, program.id)).map((cohort) => [nameKey(cohort.name), cohort]),
   );
   const newCohorts = [];
   for (const student of students) {
-    const key = student.cohort.toLowerCase();
+    const key = nameKey(student.cohort);
     if (!cohorts.has(key)) {
       newCohorts.push({ id: newServerId(), programId: program.id, name: student.cohort });
       cohorts.set(key, newCohorts.at(-1));

@@ -4,12 +4,11 @@ import { listPeople } from "../../db/people.queries.js";
 import { clearPreceptors, listPlacementsOf } from "../../db/program.queries.js";
 import { newServerId } from "../crypto.js";
 import { logReferenceChange } from "../log.service.js";
-import { choiceCell, emailCell, emailsCell, textCell } from "./cells.js";
+import { choiceCell, emailCell, emailsCell, nameKey, textCell } from "./cells.js";
 import { dateReader } from "./dates.js";
 import { describeChange, readRows } from "./rows.js";
 
-const keyOf = ({ studentEmail, siteName, startDate }) =>
-  `${studentEmail} ${startDate} ${siteName.toLowerCase()}`;
+const keyOf = ({ studentEmail, siteName, startDate }) => `${studentEmail} ${startDate} ${nameKey(siteName)}`;
 
 function formatOf(sheet, dateOrder) {
   const dates = sheet.flatMap(({ cells, problem }) => (problem ? [] : [cells.startDate, cells.endDate]));

@@ -4,6 +4,7 @@ import { Refusal } from "../refusal.js";
 
 const QUOTED_LENGTH = 60;
 const LINES_IN_MESSAGE = 20;
+const FORMULA_ERROR = /^#(N\/A|[A-Z/0]+[!?])$/;
 
 /** @typedef {ReturnType<typeof collectFaults>} Faults */
 
@@ -42,7 +43,9 @@ function readCells({ line, cells }, readers, optional, faults) {
       faults.add(line, `${column} is empty.`);
       continue;
     }
-    const reading = read(text);
+    const reading = FORMULA_ERROR.test(text)
+      ? { problem: "is a formula's error. Mend the formula." }
+      : read(text);
     if (reading.problem) faults.add(line, `${column} ${quoted(text)} ${reading.problem}`, reading);
     else values[column] = reading.value;
   }

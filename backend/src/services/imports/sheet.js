@@ -1,9 +1,11 @@
 import { isUtf8 } from "node:buffer";
+import { stripVTControlCharacters } from "node:util";
 import { foldText, formatCount, IMPORT_LIMITS, RuleError } from "@practicum-logbook/domain";
 import { CsvError, parse } from "csv-parse/sync";
 
 const DELIMITERS = [",", ";", "\t", "|"];
 const HEADER_SEARCH_LINES = 30;
+const LONGEST_LINE = 20_000;
 // Stray quotes are let through, as in 5" gauge. One that opens a cell swallows the lines up to the next quote.
 const RUNAWAY_QUOTE = /^"[^"\n]*\n/;
 
@@ -24,6 +26,8 @@ const OTHER_NAMES = {
 /** @typedef {{ line: number, cells: Record<string, string>, problem?: string }} SheetRow */
 
 const unreadable = (message) => new RuleError("unreadable_file", message);
+const tooManyRows = () =>
+  unreadable(`An import takes at most ${formatCount(IMPORT_LIMITS.rows)} rows. Split the file.`);
 
 /**
  * Text without its letter case, accents, spaces or punctuation, so that "E-mail " matches "email".
@@ -41,14 +45,26 @@ function decode(bytes) {
       'This file is not UTF-8 text. In your spreadsheet choose Save As, then "CSV UTF-8", and import that.',
     );
   }
-  return new TextDecoder().decode(bytes).replace(/\r\n?/g, "\n");
+  return new TextDecoder().decode(bytes);
+}
+
+/** Drops the empty rows that spreadsheets leave at the foot, and refuses what would be slow to parse. */
+function boundedText(text) {
+  const lines = text.split(/\r\n?|\n/);
+  lines.length = lines.findLastIndex((line) => /[^\s,;|]/.test(line)) + 1;
+  // Room for an empty line after each row.
+  if (lines.length > 2 * IMPORT_LIMITS.rows + HEADER_SEARCH_LINES) throw tooManyRows();
+  const long = lines.findIndex(({ length }) => length > LONGEST_LINE);
+  if (long >= 0)
+    throw unreadable(`Line ${long + 1} is too long. Remove the columns that the import doesn't need.`);
+  return lines.join("\n");
 }
 
 // Cells are single lines of text: pasted line breaks, odd spaces and invisible marks are noise.
 const tidy = (cell) =>
-  cell
+  stripVTControlCharacters(cell)
     .replace(/[\u00AD\u200B\u200E\u200F\u2060\uFEFF]/g, "")
-    .replace(/\s+/g, " ")
+    .replace(/[\s\p{Cc}]+/gu, " ")
     .trim()
     .normalize();
 
@@ -119,7 +135,7 @@ function toRow(cells, line, header) {
  * @throws {RuleError} if the file as a whole can't be read
  */
 export function readSheet(bytes, columns) {
-  const text = decode(bytes);
+  const text = boundedText(decode(bytes));
   const header = findHeader(text, columns);
   assertUsable(header, columns);
 
@@ -127,9 +143,7 @@ export function readSheet(bytes, columns) {
   const brokenLine = eachRecord(text, { delimiter: header.delimiter }, (cells, line) => {
     // Pasting two exports together repeats the header.
     if (line <= header.line || cells.join() === header.cells.join()) return;
-    if (rows.push(toRow(cells, line, header)) > IMPORT_LIMITS.rows) {
-      throw unreadable(`An import takes at most ${formatCount(IMPORT_LIMITS.rows)} rows. Split the file.`);
-    }
+    if (rows.push(toRow(cells, line, header)) > IMPORT_LIMITS.rows) throw tooManyRows();
   });
   if (brokenLine) {
     rows.push({ line: brokenLine, cells: {}, problem: 'A double quote (") opens here and is never closed.' });

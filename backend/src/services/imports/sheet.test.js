@@ -35,6 +35,10 @@ test.each([
   expect(read(text)).toEqual([{ line, cells: ZOE }]);
 });
 
+test("empty rows at the foot don't count towards the limit", () => {
+  expect(read(`name,email,cohort\nA,a@example.org,1\n${",,\n".repeat(100_000)}`)).toHaveLength(1);
+});
+
 test("a row is named by the line on which it starts, after cells that span lines", () => {
   const rows = read('name,email,cohort,notes\r\nA,a@example.org,1,"one\r\ntwo"\r\n\r\nB,b@example.org,1,');
   expect(rows.map(({ line }) => line)).toEqual([2, 5]);
@@ -59,6 +63,8 @@ test.each([
   ["name,email\nA,a@example.org", /Line 1 has no column for cohort/],
   ["name,email,Email,cohort\nA,a@example.org,b@example.org,1", /two email columns/],
   ["name,email,cohort\n,,\n", /no rows/],
+  [`name,email,cohort\n${"\n".repeat(1_000_000)}A,a@example.org,1`, /at most 10,000 rows/],
+  [`name,email,cohort\nA${",".repeat(1_000_000)}`, /Line 2 is too long/],
   [`name,email,cohort\n${"A,a@example.org,1\n".repeat(IMPORT_LIMITS.rows + 1)}`, /at most 10,000 rows/],
 ])("unusable file %# says why", (text, message) => {
   expect(() => read(text)).toThrow(message);

@@ -5,10 +5,10 @@ import { listSkills } from "../../db/reference.queries.js";
 import { newServerId } from "../crypto.js";
 import { logReferenceChange } from "../log.service.js";
 import { utcStamp } from "../time.js";
-import { countCell, textCell } from "./cells.js";
+import { countCell, nameKey, textCell } from "./cells.js";
 import { describeChange, readRows } from "./rows.js";
 
-const keyOf = ({ code }) => code.toLowerCase();
+const keyOf = ({ code }) => nameKey(code);
 
 const FORMAT = {
   readers: { code: textCell(40), title: textCell(500), category: textCell(120), requiredCount: countCell },
@@ -25,8 +25,8 @@ const wordsFor = ({ code, title, category, requiredCount, retired }, isStored) =
 
 /** "Airway" and "airway " are one category, spelled as it first appears. */
 function unifyCategories(rows) {
-  const spellings = new Map(rows.toReversed().map(({ category }) => [category.toLowerCase(), category]));
-  return rows.map((row) => ({ ...row, category: spellings.get(row.category.toLowerCase()) }));
+  const spellings = new Map(rows.toReversed().map(({ category }) => [nameKey(category), category]));
+  return rows.map((row) => ({ ...row, category: spellings.get(nameKey(row.category)) }));
 }
 
 async function saveList({ context, trx, user, program }, version, listed, leftOut) {

@@ -25,7 +25,8 @@ import { countedSkills } from "../progress.service.js";
  * @property {Omit<import("../../db/studentRecords.queries.js").Selection, "recordType">} selection
  */
 
-const PAGE_SIZE = 500;
+// Small pages die young, which keeps the heap small.
+const PAGE_SIZE = 100;
 const CHANNELS = { device: "Student's phone", online: "Online" };
 
 const yesOrNo = (isSo) => (isSo ? "Yes" : "No");

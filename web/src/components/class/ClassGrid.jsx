@@ -1,5 +1,5 @@
 import { countOf, formatHours } from "@practicum-logbook/domain";
-import { Link } from "react-router";
+import { Link, useNavigate } from "react-router";
 import { Badge, Card, Table, TONES } from "@/components/ui";
 import { when } from "@/utils/format";
 
@@ -47,21 +47,17 @@ export function ClassGrid({ categories, students }) {
 
 function StudentRow({ student }) {
   const { id, name, cohortName, active, percent, categories, hours, waiting, lastSyncAt } = student;
+  const navigate = useNavigate();
+  const openRecord = ({ target }) => target.closest("a") || navigate(id);
   return (
-    <tr className="group relative bg-white tabular-nums hover:bg-page">
+    <tr onClick={openRecord} className="group cursor-pointer bg-white tabular-nums hover:bg-page">
       <th scope="row" className="sticky left-0 z-1 max-w-48 min-w-32 bg-inherit font-normal">
-        <Link
-          to={id}
-          className="font-semibold text-primary-ink group-hover:underline after:absolute after:inset-0"
-        >
+        <Link to={id} className="font-semibold text-primary-ink group-hover:underline">
           {name}
         </Link>
         <span className="block text-xs text-muted">{active ? cohortName : "Login switched off"}</span>
       </th>
-      <td className="font-bold">
-        {percent}%
-        <Link to={id} aria-hidden tabIndex={-1} className="absolute inset-0" />
-      </td>
+      <td className="font-bold">{percent}%</td>
       {categories.map((category, at) => (
         <td key={at} className="px-1!">
           <span

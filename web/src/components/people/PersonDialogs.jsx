@@ -20,7 +20,7 @@ export function AddressDialog({ person, onClose }) {
       <Field
         label="E-mail address"
         type="email"
-        hint="They are signed out everywhere, and both addresses are told. Correct it in your spreadsheet too."
+        hint="They are signed out, any PIN must be set again, and both addresses are told. Correct it in your spreadsheet too."
         value={email}
         onChange={setEmail}
         error={save.error?.fields?.email}
