@@ -109,6 +109,12 @@ export function useSittingForm(query, { onProblem, onSigned }) {
       [settle],
     ),
     choosePreceptor(id) {
+      // Someone else takes over from a locked preceptor, and must not sign with their signature.
+      if (preceptor?.lockedUntil) {
+        setStrokes([]);
+        setPins(NO_PIN);
+        settle("pin");
+      }
       setPreceptorId(id);
       settle("preceptor");
     },

@@ -1,17 +1,19 @@
 import { formatWhen, isForgottenShift } from "@practicum-logbook/domain";
 import { router } from "expo-router";
+import { StyleSheet } from "react-native";
 import { editRoute } from "@/components/record";
 import { Banner, Button, Card, ErrorBanner, ListRow } from "@/components/ui";
 import { useReference } from "@/hooks/useOverview";
 import { useEndShift, useStartShift } from "@/hooks/useShifts";
 import { useToday } from "@/hooks/useToday";
+import { space } from "@/theme";
 import { LongShiftDialog } from "./LongShiftDialog";
 
 function OffShift() {
   const start = useStartShift();
   const placement = useReference().data?.currentPlacement;
   return (
-    <Card>
+    <Card style={styles.card}>
       <ListRow plain icon="time-outline" tone="neutral" title="Not on shift" subtitle={placement?.siteName} />
       <ErrorBanner error={start.error} />
       <Button icon="play" title="Start shift" busy={start.pending} onPress={() => start.run()} />
@@ -41,7 +43,7 @@ function OnShift({ shift, siteName }) {
     );
   }
   return (
-    <Card>
+    <Card style={styles.card}>
       <ListRow
         plain
         icon="time"
@@ -62,3 +64,7 @@ function OnShift({ shift, siteName }) {
 export function ShiftClock({ openShift, siteName }) {
   return openShift ? <OnShift shift={openShift} siteName={siteName} /> : <OffShift />;
 }
+
+const styles = StyleSheet.create({
+  card: { gap: space.md },
+});

@@ -16,7 +16,7 @@ const RULES = {
   bearsOnOthers: ["start", "end", "placementId"],
 };
 
-const titleOf = (editing) => (editing ? "Edit shift" : "Add shift or absence");
+const titleOf = (editing) => (editing ? "Edit shift" : "Add a shift");
 
 function ShiftForm({ form }) {
   const { fields, autosave, save, saving, error } = useRecordForm(form, RULES);

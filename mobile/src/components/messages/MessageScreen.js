@@ -1,18 +1,22 @@
 import { formatWhen, readerStamp, subjectOf } from "@practicum-logbook/domain";
 import { router } from "expo-router";
 import { detailRoute } from "@/components/record";
+import { summaryOf } from "@/components/signOff/wording";
 import {
   Button,
   Card,
   Divider,
   EmptyState,
   ErrorBanner,
+  ListRow,
   LoadingState,
   QueryState,
   Screen,
+  StatusChip,
   Text,
 } from "@/components/ui";
 import { useOpenedMessage } from "@/hooks/useMessages";
+import { useRecord } from "@/hooks/useRecord";
 import { useSyncNow, useSyncReport } from "@/hooks/useSync";
 import { MESSAGE_KINDS } from "./messageLooks";
 
@@ -48,17 +52,19 @@ function Letter({ message }) {
 export function MessageScreen({ id }) {
   const { query, markError } = useOpenedMessage(id);
   const message = query.data;
-  const subject = message && subjectOf(message);
+  const subject = useRecord(message && subjectOf(message)?.recordId).data;
   const link = subject && (
-    <Button
-      title={`Open the ${subject.recordType}`}
-      onPress={() => router.push(detailRoute({ recordType: subject.recordType, id: subject.recordId }))}
-    />
+    <Button title={`Open the ${subject.recordType}`} onPress={() => router.push(detailRoute(subject))} />
   );
   return (
     <Screen title={MESSAGE_KINDS[message?.kind]?.name ?? "Message"} footer={link}>
       <ErrorBanner error={markError} />
       <QueryState query={query}>{() => (message ? <Letter message={message} /> : <NotHereYet />)}</QueryState>
+      {subject && (
+        <ListRow title={subject.title} subtitle={summaryOf(subject)}>
+          <StatusChip status={subject.status} />
+        </ListRow>
+      )}
     </Screen>
   );
 }

@@ -8,15 +8,15 @@ import { useToday } from "@/hooks/useToday";
 import { colors, space } from "@/theme";
 import { MESSAGE_KINDS } from "./messageLooks";
 
+// More than two lines can show, and little enough for a screen reader to get through.
+const PREVIEW_LENGTH = 160;
+
 const MessageRow = memo(function MessageRow({ message, today }) {
   const { name, icon } = MESSAGE_KINDS[message.kind];
   const unread = !message.readAt;
   const facts = `${name} · ${formatWhen(readerStamp(message.sentAt), today)}`;
   return (
-    <Touchable
-      aria-label={`${unread ? "Unread: " : ""}${message.title}, ${facts}`}
-      onPress={() => router.push(`/student/message/${message.id}`)}
-    >
+    <Touchable onPress={() => router.push(`/student/message/${message.id}`)}>
       <Card style={styles.row}>
         <IconTile name={icon} tone={unread ? "primary" : "neutral"} />
         <View style={styles.words}>
@@ -24,11 +24,11 @@ const MessageRow = memo(function MessageRow({ message, today }) {
             {message.title}
           </Text>
           <Text variant="caption" color={colors.label} numberOfLines={2}>
-            {message.body}
+            {message.body.slice(0, PREVIEW_LENGTH)}
           </Text>
           <Text variant="caption">{facts}</Text>
         </View>
-        {unread && <View style={styles.dot} />}
+        {unread && <View role="img" aria-label="Unread" style={styles.dot} />}
       </Card>
     </Touchable>
   );

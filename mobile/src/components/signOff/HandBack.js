@@ -8,7 +8,7 @@ import { tallyOf } from "./wording";
 const TITLE = "Hand the phone back";
 
 /** Thanks the preceptor, and says whether their PIN has been checked. It shows nothing of the logbook. */
-export function HandBack({ studentName, outcome: { preceptor, verdicts, checked, refusal } }) {
+export function HandBack({ outcome: { preceptor, verdicts, checked, refusal } }) {
   useEffect(() => AccessibilityInfo.announceForAccessibility(`Signed. ${TITLE}`), []);
   return (
     <Screen
@@ -30,7 +30,7 @@ export function HandBack({ studentName, outcome: { preceptor, verdicts, checked,
       </View>
       <View style={styles.words}>
         <Text variant="strong" style={styles.centred}>
-          {tallyOf(verdicts, DECISIONS)} for {studentName}
+          {tallyOf(verdicts, DECISIONS)}
         </Text>
         <View>
           <Badge

@@ -110,7 +110,7 @@ export function ItemPicker({ onPicked }) {
               <CheckRow
                 icon={TYPE_ICONS[item.type] ?? "time-outline"}
                 title={item.title}
-                subtitle={summaryOf(item)}
+                subtitle={summaryOf(item, { brief: true })}
                 checked={isTicked(item)}
                 onChange={(checked) => tick([item], checked)}
               />

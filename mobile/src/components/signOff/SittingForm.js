@@ -3,7 +3,7 @@ import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Banner, Button, ConfirmDialog, ErrorBanner, Screen } from "@/components/ui";
+import { Banner, Button, ConfirmDialog, ErrorBanner, Screen, Text } from "@/components/ui";
 import { useSittingForm } from "@/hooks/useSitting";
 import { space } from "@/theme";
 import { PinField } from "./PinField";
@@ -13,6 +13,8 @@ import { VerdictCard } from "./VerdictCard";
 import { tallyOf } from "./wording";
 
 const VERBS = { approve: "Approve", reject: "Reject" };
+// With more, the PIN is below the fold.
+const ITEMS_IN_SIGHT = 2;
 
 // The button is always in sight, but in a long sitting the field at fault may not be.
 function useScrollToField() {
@@ -79,6 +81,9 @@ export function SittingForm({ query, onSigned }) {
             <Banner tone="warning" role="alert" message={problems.records} />
           </View>
         ) : null}
+        {verdicts.length > ITEMS_IN_SIGHT && (
+          <Text variant="caption">Check each item, then sign once at the end.</Text>
+        )}
         {verdicts.map((verdict) => {
           const field = `comment.${verdict.record.id}`;
           return (
@@ -96,7 +101,12 @@ export function SittingForm({ query, onSigned }) {
           />
         </View>
         <View {...anchor("pin")} style={styles.body}>
-          <PinField label="Your 6-digit PIN" value={form.pin} onChange={form.typePin} error={problems.pin} />
+          <PinField
+            label="Your 6-digit PIN"
+            value={form.pin}
+            onChange={form.typePin}
+            error={preceptor?.lockedUntil ? undefined : problems.pin}
+          />
           {form.asksTwice && (
             <PinField
               autoFocus

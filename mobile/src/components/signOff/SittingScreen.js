@@ -8,7 +8,7 @@ import { SittingForm } from "./SittingForm";
 export function SittingScreen({ ids }) {
   const query = useSitting(ids);
   const [outcome, setOutcome] = useState(null);
-  if (outcome) return <HandBack studentName={query.data.studentName} outcome={outcome} />;
+  if (outcome) return <HandBack outcome={outcome} />;
   if (query.data?.records.length > 0) return <SittingForm query={query} onSigned={setOutcome} />;
   return (
     <Screen leave="close" title="Sign off">

@@ -1,7 +1,7 @@
 import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { PhotoStrip } from "@/components/record";
-import { Button, Card, Chip, ChipGroup, grow, Segmented, Text, TextField } from "@/components/ui";
+import { Button, Card, Chip, ChipGroup, Field, grow, Input, Segmented, Text } from "@/components/ui";
 import { space } from "@/theme";
 import { phrasesFor } from "./phrases";
 import { summaryOf } from "./wording";
@@ -34,24 +34,25 @@ function Narrative({ text }) {
 }
 
 function CommentBox({ record, decision, comment, error, onChange }) {
+  const label = decision === "reject" ? "Why are you rejecting this?" : "Your comment";
   const unused = phrasesFor(record, decision).filter((phrase) => !comment.includes(phrase));
   return (
-    <>
-      <TextField
-        multiline
-        label={decision === "reject" ? "Why are you rejecting this?" : "Your comment"}
-        placeholder="Tap a phrase below, or type"
-        value={comment}
-        onChangeText={onChange}
-        error={error}
-        style={styles.comment}
-      />
+    <Field label={label} error={error}>
       <ChipGroup role="group" label="Ready-made comments">
         {unused.map((phrase) => (
           <Chip key={phrase} label={phrase} onPress={() => onChange(`${comment.trim()} ${phrase}`.trim())} />
         ))}
       </ChipGroup>
-    </>
+      <Input
+        multiline
+        label={label}
+        placeholder="Tap a phrase, or type your own"
+        value={comment}
+        onChangeText={onChange}
+        invalid={Boolean(error)}
+        style={styles.comment}
+      />
+    </Field>
   );
 }
 

@@ -10,13 +10,15 @@ import {
 /**
  * The facts of an entry or shift on one line: "Performed · Today, 09:40 · 65 and over".
  * @param {object} record
+ * @param {{ brief?: boolean }} [options] `brief` leaves out the patient
  * @returns {string}
  */
-export function summaryOf(record) {
+export function summaryOf(record, { brief = false } = {}) {
   const now = Date.now();
   if (record.recordType === "shift") return `${formatDay(record.start, now)} · ${describeShiftTimes(record)}`;
   const type = record.type !== "skill_demonstration" && ENTRY_TYPES[record.type];
-  return [type, ENTRY_ROLES[record.role], formatWhen(record.occurredAt, now), describePatient(record)]
+  const when = record.occurredAt && formatWhen(record.occurredAt, now);
+  return [type, ENTRY_ROLES[record.role], when, !brief && describePatient(record)]
     .filter((fact) => fact && fact !== record.title)
     .join(" · ");
 }

@@ -73,5 +73,5 @@ const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: 0 },
   joinedAbove: { marginTop: -space.xl, paddingTop: space.xl },
   joinedBelow: { marginBottom: -space.xl, paddingBottom: space.xl },
-  target: { paddingVertical: space.md },
+  target: { paddingVertical: 11 },
 });

@@ -26,7 +26,7 @@ function headerMarkup({ profile, onePlacement, madeAt }) {
 function hoursMarkup({ placements, hours }) {
   const rows = placements.map(({ id, siteName, startDate, endDate }) => {
     const { verified = 0, awaiting = 0 } = hours.get(id) ?? {};
-    return markup`<tr><td>${siteName}</td><td>${formatDate(startDate)} to ${formatDate(endDate)}</td>
+    return markup`<tr><td>${siteName}</td><td class="dates">${formatDate(startDate)} to ${formatDate(endDate)}</td>
       ${[awaiting, verified].map(formatHours).map(figure)}</tr>`;
   });
   return markup`<h2>Hours</h2><table>

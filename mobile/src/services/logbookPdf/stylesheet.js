@@ -32,6 +32,7 @@ export const STYLESHEET = new Markup(`
   .category { break-after: avoid; }
   .category th { padding-top: 8pt; }
   .figure { width: 1%; padding: 3pt 0 3pt 14pt; text-align: right; white-space: nowrap; }
+  .dates { white-space: nowrap; }
   .complete { font-weight: 700; color: ${colors.success}; }
 
   article { padding: 7pt 0; border-bottom: 0.5pt solid ${colors.border}; break-inside: avoid; }
