@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Practicum Logbook demo</title>
-    <link rel="icon" href="/demo/page/mark.svg" />
+    <link rel="icon" href="/site/icon.svg" />
     <link rel="stylesheet" href="/demo/page/page.css" />
     <link rel="stylesheet" href="/demo/page/parts.css" />
     <script type="module" src="/demo/page/page.js"></script>
@@ -14,9 +14,9 @@
       <section class="guide">
         <header>
           <p class="brand">
-            <img src="/demo/page/mark.svg" alt="" /> Practicum Logbook <span class="badge">Demo</span>
+            <img src="/site/icon.svg" alt="" /> Practicum Logbook <span class="badge">Demo</span>
           </p>
-          <h1>Log it. Get it signed. No&nbsp;signal needed.</h1>
+          <h1>Log it. Get it signed.<br />No signal needed.</h1>
           <p class="muted">
             The phone shows the real app, on a real server. Try its main job in two minutes.
           </p>
@@ -42,7 +42,7 @@
           <li>
             <h2>Be the preceptor</h2>
             <p>
-              Tap <b>Sign off</b>, choose <b id="preceptor-name"></b>, type the PIN
+              Tap <b>Sign off</b>, then <b>Hand over</b>. Choose <b id="preceptor-name"></b>, type the PIN
               <code id="preceptor-pin"></code>, draw a signature and approve.
             </p>
           </li>

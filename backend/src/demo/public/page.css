@@ -24,7 +24,12 @@ body {
   background: var(--page);
   color: var(--text);
   font:
-    15px/1.45 system-ui,
+    15px/1.45 -apple-system,
+    BlinkMacSystemFont,
+    "Segoe UI",
+    Roboto,
+    Helvetica,
+    Arial,
     sans-serif;
 }
 
@@ -119,6 +124,10 @@ ol {
 
 .steps p {
   color: var(--label);
+}
+
+.steps b {
+  white-space: nowrap;
 }
 
 .phone {
