@@ -13,6 +13,7 @@ import {
   pull,
   push,
   shiftOf,
+  signed,
   store,
   submitEntries,
 } from "../../testing/work.js";
@@ -94,6 +95,25 @@ describe("pulling", () => {
     await push(student, readMark(messages[0].id, first), readMark(messages[0].id, second));
 
     expect((await pull(student, cursor)).messages).toMatchObject([{ readAt: first }]);
+  });
+
+  test("a phone that is up to date need not pull what it pushes, unless the server adds to it", async () => {
+    const { student, preceptor, coordinator } = await aClass(server);
+    const [toSign, scored] = await submitEntries(student, 2);
+    await coordinator.ask(`PATCH /staff/entries/${scored.id}`, { revision: 1, score: 40 });
+    await decideOnline(preceptor, [{ ...scored, revision: 2 }], "reject", "Say more.");
+    const signOff = await signed(student, preceptor, toSign);
+    const latest = async () => (await pull(student)).cursor;
+    const cursorAfter = async (since, item = changeOf(entryOf(student))) =>
+      (await student.ask(`POST /sync/push?since=${since}`, { items: [item] })).cursor;
+    const before = await latest();
+
+    expect(await cursorAfter(before)).toBe(await latest());
+
+    expect(await cursorAfter(before)).toBeUndefined();
+    expect(await cursorAfter("")).toBeUndefined();
+    expect(await cursorAfter(await latest(), signOff)).toBeUndefined();
+    expect(await cursorAfter(await latest(), changeOf(scored, 3))).toBeUndefined();
   });
 
   test("an idle pull notes the time of sync only now and then", async () => {

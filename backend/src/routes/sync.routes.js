@@ -8,8 +8,8 @@ import { deleteDraft, pushChanges } from "../services/push/push.service.js";
 import { assertAtMost, bodyOf, headSchema, limitSchema, queryOf } from "./input.js";
 
 const pushSchema = z.object({ items: z.array(z.unknown()) });
-const pullSchema = headSchema.extend({
-  since: z.string().optional(),
+const marksSchema = headSchema.extend({ since: z.string().optional() });
+const pullSchema = marksSchema.extend({
   limit: limitSchema(LIMITS.pullRecords),
 });
 const deleteSchema = headSchema.extend({
@@ -41,7 +41,7 @@ export function syncRoutes(context) {
       reply((request) => {
         assertAtMost(request.body?.items, LIMITS.pushItems);
         const { items } = bodyOf(pushSchema, request);
-        return pushChanges(context, request.user, items, queryOf(headSchema, request).head);
+        return pushChanges(context, request.user, items, queryOf(marksSchema, request));
       }),
     )
     .get(

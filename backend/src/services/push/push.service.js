@@ -97,15 +97,21 @@ async function take(push, item) {
   return outcome;
 }
 
+// A sign-off can send a message, and an edit clears an instructor's score. The phone learns those by pulling.
+function isForeseeable({ signOffs, records }) {
+  return !signOffs && ![...records.values()].some(({ scoredBy }) => scoredBy);
+}
+
 /**
- * Takes a student's changes in order, in one transaction.
+ * Takes a student's changes in order, in one transaction. A phone that had pulled everything gets a new
+ * cursor too, so that it need not download what it has just sent.
  * @param {Context} context
  * @param {User} student
  * @param {unknown[]} rawItems
- * @param {string} [knownHead] the latest `head` that the client has seen
- * @returns {Promise<{ results: object[], head: string } | { reset: true, head: string }>}
+ * @param {{ head?: string, since?: string }} [marks] the client's latest `head` and cursor
+ * @returns {Promise<{ results: object[], head: string, cursor?: string } | { reset: true, head: string }>}
  */
-export async function pushChanges(context, student, rawItems, knownHead) {
+export async function pushChanges(context, student, rawItems, { head: knownHead, since } = {}) {
   const items = rawItems.map(readItem);
   const { reply, lockedIds = [] } = await writeTransaction(context.db, async (trx) => {
     const changes = await openChangeSet(context, trx, [student.id], student);
@@ -114,12 +120,14 @@ export async function pushChanges(context, student, rawItems, knownHead) {
       return { reply: { reset: true, head: markOf(head) } };
 
     const push = await loadPush(context, trx, student, changes, items);
+    const skipsEcho = since === markOf(head) && isForeseeable(push);
     const results = [];
     for (const item of items) results.push({ id: item.id, ...(await take(push, item)) });
     await changes.save();
     await push.readMarks.save();
     await noteSync(trx, student, changes.log.now);
-    return { reply: { results, head: markOf(head) }, lockedIds: await push.signOffs?.save() };
+    const marks = { head: markOf(head), ...(skipsEcho && { cursor: markOf(head) }) };
+    return { reply: { results, ...marks }, lockedIds: await push.signOffs?.save() };
   });
   if (lockedIds.length > 0) await announceLocks(context, lockedIds);
   return reply;
@@ -135,6 +143,6 @@ export async function pushChanges(context, student, rawItems, knownHead) {
 export async function deleteDraft(context, student, { recordType, id, changeId, revision, at, head }) {
   const change = { id: changeId ?? newServerId(), at: at ?? utcStamp(context.clock.now()) };
   const item = { ...change, recordType, action: "delete", revision, record: { id } };
-  const { results, ...reply } = await pushChanges(context, student, [item], head);
+  const { results, ...reply } = await pushChanges(context, student, [item], { head });
   return { ...results?.[0], ...reply };
 }
