@@ -28,7 +28,8 @@ process.on("exit", () => server.kill());
 await once(server, "message");
 
 announce(`Anyone on this network can use the demo at ${url}. Sign-in codes show there.`);
-const expoOptions = process.argv.length > 2 ? process.argv.slice(2) : ["--go"];
+const given = process.argv.slice(2);
+const expoOptions = given.includes("--dev-client") ? given : ["--go", ...given];
 const expo = spawn(process.execPath, [join(ROOT, "node_modules/expo/bin/cli"), "start", ...expoOptions], {
   cwd: join(ROOT, "mobile"),
   stdio: "inherit",
