@@ -10,7 +10,7 @@ import {
   Users,
 } from "lucide-react";
 
-export const SIGNERS = ["preceptor", "instructor", "coordinator"];
+const SIGNERS = ["preceptor", "instructor", "coordinator"];
 export const FACULTY = ["instructor", "coordinator"];
 const COORDINATORS = ["coordinator"];
 

@@ -3,7 +3,7 @@ import { CheckCheck } from "lucide-react";
 import { useState } from "react";
 import { Page } from "@/components/layout/Page";
 import { ReviewList } from "@/components/review/ReviewList";
-import { Button, EmptyState, Loaded, Notice, Select, ShowMore } from "@/components/ui";
+import { Button, EmptyState, Loaded, Notice, Revealed, Select, ShowMore } from "@/components/ui";
 import { useApiPages, useApiQuery } from "@/hooks/useApi";
 import { useFilters } from "@/hooks/useFilters";
 
@@ -54,13 +54,13 @@ export function ReviewPage() {
         </div>
       )}
       {undecided.length > 0 && (
-        <div ref={bringIntoView}>
+        <Revealed>
           <Notice tone="warning">
             {countOf(undecided.length, "item")} changed or had been decided since you read the list, so your
             decision was not recorded for {undecided.length === 1 ? "it" : "them"}. What is below is up to
             date.
           </Notice>
-        </div>
+        </Revealed>
       )}
       <Loaded query={query}>
         {() =>
@@ -81,10 +81,6 @@ export function ReviewPage() {
       </Loaded>
     </Page>
   );
-}
-
-function bringIntoView(element) {
-  element?.scrollIntoView({ block: "nearest" });
 }
 
 function PinReminder() {

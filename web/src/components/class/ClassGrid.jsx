@@ -51,7 +51,7 @@ function StudentRow({ student }) {
   const openRecord = ({ target }) => target.closest("a") || navigate(id);
   return (
     <tr onClick={openRecord} className="group cursor-pointer bg-white tabular-nums hover:bg-page">
-      <th scope="row" className="sticky left-0 z-1 max-w-48 min-w-32 bg-inherit font-normal">
+      <th scope="row" className="sticky left-0 z-1 max-w-48 min-w-32 sm:min-w-40 bg-inherit font-normal">
         <Link to={id} className="font-semibold text-primary-ink group-hover:underline">
           {name}
         </Link>
@@ -72,7 +72,7 @@ function StudentRow({ student }) {
       ))}
       <td className="text-right whitespace-nowrap">{formatHours(hours)}</td>
       <td className={`text-center ${waiting ? "font-bold" : "text-muted"}`}>{waiting}</td>
-      <td className="min-w-28 text-xs text-muted">{lastSyncAt ? when(lastSyncAt) : "Never"}</td>
+      <td className="min-w-24 text-xs text-muted">{lastSyncAt ? when(lastSyncAt) : "Never"}</td>
     </tr>
   );
 }

@@ -7,7 +7,7 @@ import {
 } from "@practicum-logbook/domain";
 import { useMutation } from "@tanstack/react-query";
 import { FileUp } from "lucide-react";
-import { Button, Card, ErrorNotice, Notice, Select } from "@/components/ui";
+import { Button, Card, ErrorNotice, Notice, Revealed, Select } from "@/components/ui";
 import { useApiChange } from "@/hooks/useApi";
 import { call } from "@/services/api";
 import { BadRows, Changes, summaryOf } from "./ImportTables";
@@ -32,44 +32,15 @@ export function ImportForm({ kind, nextKind }) {
   const apply = useApiChange((request) => upload(request, false), preview.reset);
   const { file, dateOrder = "" } = preview.variables ?? {};
   const error = apply.error ?? preview.error;
-  const badRows = error?.details?.rows;
-
   const check = (input) => {
     apply.reset();
     preview.mutate({ kind, ...input });
   };
-  const choose = ({ target }) => {
-    if (target.files[0]) check({ file: target.files[0] });
-    // Or choosing the same file again, once mended, would do nothing.
-    target.value = "";
-  };
-
   return (
     <>
-      <label className="flex cursor-pointer flex-col items-center gap-1 rounded-card border-2 border-dashed border-primary-line bg-white p-6 text-center outline-offset-2 outline-primary hover:bg-primary-tint has-focus-visible:outline-2 relative">
-        <FileUp className="size-7 text-primary" aria-hidden />
-        <span className="font-semibold text-primary-ink">Choose a CSV file, or drop it here</span>
-        {file && (
-          <span className="text-sm wrap-anywhere text-label">
-            {preview.isPending ? `Checking ${file.name}…` : file.name}
-          </span>
-        )}
-        <input
-          type="file"
-          accept=".csv,.tsv,.txt,text/csv"
-          className="absolute inset-0 size-full cursor-pointer opacity-0"
-          onChange={choose}
-        />
-      </label>
-      <ErrorNotice
-        error={
-          error && badRows
-            ? {
-                message: `${countOf(badRows.length, "line needs", "lines need")} mending, so nothing was imported. Mend the file and choose it again.`,
-              }
-            : error
-        }
-      />
+      <FileChooser onChoose={(chosen) => check({ file: chosen })}>
+        {file && (preview.isPending ? `Checking ${file.name}…` : file.name)}
+      </FileChooser>
       {(dateOrder || error?.details?.ambiguousDates) && (
         <Select
           label="How are the dates in this file written?"
@@ -79,27 +50,43 @@ export function ImportForm({ kind, nextKind }) {
           onChange={(order) => check({ file, dateOrder: order })}
         />
       )}
-      {badRows && <BadRows rows={badRows} />}
+      {error && (
+        <Revealed>
+          {error.details?.rows ? <BadRows rows={error.details.rows} /> : <ErrorNotice error={error} />}
+        </Revealed>
+      )}
       {preview.data && (
-        <Preview
-          plan={preview.data.plan}
-          busy={apply.isPending}
-          onApply={() => apply.mutate(preview.data.request)}
-        />
+        <Revealed>
+          <Preview
+            plan={preview.data.plan}
+            busy={apply.isPending}
+            onApply={() => apply.mutate(preview.data.request)}
+          />
+        </Revealed>
       )}
-      {apply.data && (
-        <Notice
-          tone="success"
-          action={
-            <Button variant="secondary" to={nextKind ? `/imports?kind=${nextKind}` : "/class"}>
-              {nextKind ? `Next: ${nextKind}` : "See the class"}
-            </Button>
-          }
-        >
-          Imported: {summaryOf(apply.data)}.
-        </Notice>
-      )}
+      {apply.data && <Imported plan={apply.data} nextKind={nextKind} />}
     </>
+  );
+}
+
+function FileChooser({ onChoose, children }) {
+  const choose = ({ target }) => {
+    if (target.files[0]) onChoose(target.files[0]);
+    // Or choosing the same file again, once mended, would do nothing.
+    target.value = "";
+  };
+  return (
+    <label className="relative flex flex-col items-center gap-1 rounded-card border-2 border-dashed border-primary-line bg-white p-6 text-center outline-offset-2 outline-primary hover:bg-primary-tint has-focus-visible:outline-2">
+      <FileUp className="size-7 text-primary" aria-hidden />
+      <span className="font-semibold text-primary-ink">Choose a CSV file, or drop it here</span>
+      <span className="text-sm wrap-anywhere text-label">{children}</span>
+      <input
+        type="file"
+        accept=".csv,.tsv,.txt,text/csv"
+        className="absolute inset-0 size-full cursor-pointer opacity-0"
+        onChange={choose}
+      />
+    </label>
   );
 }
 
@@ -127,5 +114,23 @@ function Preview({ plan, busy, onApply }) {
         <Changes changes={plan.changes} />
       </Card>
     </>
+  );
+}
+
+function Imported({ plan, nextKind }) {
+  const [to, words] = nextKind
+    ? [`/imports?kind=${nextKind}`, `Next: ${nextKind}`]
+    : ["/class", "See the class"];
+  return (
+    <Notice
+      tone="success"
+      action={
+        <Button variant="secondary" to={to}>
+          {words}
+        </Button>
+      }
+    >
+      Imported: {summaryOf(plan)}.
+    </Notice>
   );
 }

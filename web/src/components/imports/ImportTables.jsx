@@ -1,5 +1,5 @@
 import { countOf, formatCount } from "@practicum-logbook/domain";
-import { Badge, Card, Table } from "@/components/ui";
+import { Badge, Card, Notice, Table } from "@/components/ui";
 
 const ACTIONS = {
   add: { words: "New", tone: "success" },
@@ -44,15 +44,21 @@ export function Changes({ changes }) {
 /** The lines that stopped an import. */
 export function BadRows({ rows }) {
   return (
-    <Card flush>
-      <Table label="Lines to mend" headings={["Line", "What to mend"]} className="max-h-[28rem]">
-        {rows.map(({ line, message }) => (
-          <tr key={line} className="align-baseline">
-            <td className="w-12 font-semibold tabular-nums">{line}</td>
-            <td className="wrap-anywhere">{message}</td>
-          </tr>
-        ))}
-      </Table>
-    </Card>
+    <>
+      <Notice tone="danger">
+        {countOf(rows.length, "line needs", "lines need")} mending, so nothing was imported. Mend the file and
+        choose it again.
+      </Notice>
+      <Card flush>
+        <Table label="Lines to mend" headings={["Line", "What to mend"]} className="max-h-[28rem]">
+          {rows.map(({ line, message }) => (
+            <tr key={line} className="align-baseline">
+              <td className="w-12 font-semibold tabular-nums">{line}</td>
+              <td className="wrap-anywhere">{message}</td>
+            </tr>
+          ))}
+        </Table>
+      </Card>
+    </>
   );
 }

@@ -6,6 +6,7 @@ export * from "./EmptyState";
 export * from "./Field";
 export * from "./Loaded";
 export * from "./Notice";
+export * from "./Revealed";
 export * from "./Table";
 export * from "./Tabs";
 export * from "./Toast";
