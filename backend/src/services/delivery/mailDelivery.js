@@ -16,6 +16,8 @@ export function createMailer({ smtpUrl, mailFrom }) {
   const options = {
     pool: true,
     maxConnections: CONNECTIONS,
+    // The outbox does the retrying, and a send must end well within its claim.
+    maxRequeues: 1,
     // Mail holds sign-in codes, so it leaves this machine only encrypted.
     requireTLS: !LOOPBACK.includes(url.hostname),
     connectionTimeout: 10_000,
