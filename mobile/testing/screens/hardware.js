@@ -3,12 +3,15 @@ import { EventEmitter } from "node:events";
 const fresh = () => ({
   /** "online", "none" or "login page". Change it with `setNetwork`. */
   network: "online",
+  expoGo: false,
   keychain: new Map(),
   cameraAllowed: true,
   /** The JPEGs, as bytes, that the camera or the library gives next. With none, the student backs out. */
   photos: [],
   /** The JPEGs that were being picked when Android killed the app. */
   pendingPhotos: [],
+  /** The Date that Android's date or time dialog gives next. With none, the student cancels. */
+  pickedMoment: null,
   /** What the student answers when asked about notifications. */
   notificationsAllowed: true,
   pushToken: `ExponentPushToken[${Math.random().toString(36).slice(2)}]`,

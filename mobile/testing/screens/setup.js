@@ -1,9 +1,11 @@
 import "./fakes/axios.js";
 import "react-native-gesture-handler/jestSetup";
 import { configure } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { AppState, NativeModules } from "react-native";
+import { androidPicker } from "./fakes/androidPicker.js";
 import { subscribe } from "./hardware.js";
 
+jest.mock("expo", () => ({ ...jest.requireActual("expo"), ...require("./fakes/modules.js").expo }));
 jest.mock("expo-background-task", () => require("./fakes/modules.js").backgroundTask);
 jest.mock("expo-crypto", () => require("./fakes/modules.js").crypto);
 jest.mock("expo-haptics", () => require("./fakes/modules.js").haptics);
@@ -27,6 +29,16 @@ jest.mock("expo-constants", () => {
   const expoConfig = { version: require("../../package.json").version, scheme: "practicumlogbook", extra };
   return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
 });
+
+for (const name of ["Date", "Time", "MaterialDate", "MaterialTime"])
+  NativeModules[`RNC${name}Picker`] = androidPicker;
+
+// A timer that the app leaves behind, such as a retry in a minute, must not keep Jest waiting.
+const startTimer = setTimeout;
+globalThis.setTimeout = (run, delay, ...rest) => {
+  const timer = startTimer(run, delay, ...rest);
+  return delay >= 30_000 ? timer.unref() : timer;
+};
 
 AppState.currentState = "active";
 AppState.addEventListener = (event, listener) => subscribe(`app ${event}`, listener);

@@ -35,10 +35,12 @@ export function CodeStep({ signIn, email, onChangeAddress }) {
   return (
     <>
       <Text color={colors.label}>
-        We sent a code to <Text variant="strong">{email}</Text>. It lasts 10 minutes.
+        Enter the code that we sent to{"\n"}
+        <Text variant="strong">{email}</Text>
       </Text>
       <TextField
         label="6-digit code"
+        hint="It lasts 10 minutes."
         value={code}
         error={wrongCode ? signIn.error.message : undefined}
         onChangeText={type}
@@ -54,7 +56,7 @@ export function CodeStep({ signIn, email, onChangeAddress }) {
       <ButtonRow>
         <Button
           variant="link"
-          title="Send a new code"
+          title="Send again"
           busy={signIn.running === "sendCode"}
           onPress={sendAgain}
           style={grow}

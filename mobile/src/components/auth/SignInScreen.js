@@ -9,6 +9,9 @@ import icon from "../../../assets/icon.png";
 import { AddressStep } from "./AddressStep";
 import { CodeStep } from "./CodeStep";
 
+// Room between the field and the keyboard for the button under the field.
+const BUTTON_IN_VIEW = { bottomOffset: 110 };
+
 function SignInCard({ firstEmail = "" }) {
   const signIn = useSignIn();
   const [address, setAddress] = useState({ email: firstEmail, codeSent: false });
@@ -35,14 +38,14 @@ function SignInCard({ firstEmail = "" }) {
 
 function FirstSignIn() {
   return (
-    <Screen>
+    <Screen scrollProps={BUTTON_IN_VIEW}>
       <View style={styles.brand}>
         <Image source={icon} accessibilityLabel="" style={styles.icon} />
         <Text variant="title" role="heading" aria-level={1} style={[styles.name, styles.centred]}>
           Practicum Logbook
         </Text>
         <Text color={colors.muted} style={styles.centred}>
-          Sign in once. After that, your logbook works with no signal.
+          Sign in once. After that, it works with no signal.
         </Text>
       </View>
       <SignInCard />
@@ -55,7 +58,7 @@ function FirstSignIn() {
 
 function SignInAgain() {
   return (
-    <Screen title="Sign in again" leave="close">
+    <Screen title="Sign in again" leave="close" scrollProps={BUTTON_IN_VIEW}>
       <Banner
         icon="shield-checkmark-outline"
         title="Your logbook is safe on this phone"

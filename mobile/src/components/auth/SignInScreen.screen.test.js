@@ -72,7 +72,7 @@ test("a wrong code is explained, and a new one can be sent", async () => {
 
   await fill("6-digit code", code === "000000" ? "000001" : "000000");
   expect(await screen.findByRole("alert")).toHaveTextContent(/code/);
-  await fill("6-digit code", await program.codeMailedBy(program.student, () => tap("Send a new code")));
+  await fill("6-digit code", await program.codeMailedBy(program.student, () => tap("Send again")));
 
   await see(/^Synced /);
 });

@@ -48,7 +48,7 @@ function Placements({ placements, currentPlacement }) {
             plain
             icon="business-outline"
             title={siteName}
-            subtitle={`${SITE_TYPES[siteType]} · ${formatDate(startDate)} to ${formatDate(endDate)}`}
+            subtitle={`${SITE_TYPES[siteType]}\n${formatDate(startDate)} to ${formatDate(endDate)}`}
           >
             {placements.length > 1 && id === currentPlacement.id && <Badge tone="primary" label="Current" />}
           </ListRow>
@@ -86,7 +86,7 @@ export function ProfileScreen() {
             <Sync />
             <SectionLabel>Placements</SectionLabel>
             <Placements {...reference} />
-            <SectionLabel>Your logbook</SectionLabel>
+            <SectionLabel>Export</SectionLabel>
             <LogbookPdfCard />
             <SectionLabel>Your login</SectionLabel>
             {passkeysAvailable() && <PasskeyCard />}

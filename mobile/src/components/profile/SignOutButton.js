@@ -18,7 +18,7 @@ function warningFor({ unsent, unfinished }) {
   if (losses.length === 0) return null;
   return {
     title: "You have unsynced work",
-    message: `${losses.join(" ")} Signing out deletes this work for good. To keep it, cancel, save it and sync first.`,
+    message: `${losses.join(" ")} Signing out deletes this work for good. To keep it, cancel and sync first.`,
     confirmTitle: "Delete and sign out",
     typedWord: "DELETE",
   };

@@ -1,21 +1,9 @@
-// axios on Node's HTTP, behind the phone's radio: it can lose its signal, and it reads `{ uri }` form parts.
-import { Blob } from "node:buffer";
+// axios on Node's HTTP, behind the phone's radio. FormData comes first, since axios notes the class as it loads.
+import { withFilesRead } from "./formData.js";
 import axios from "axios-on-node";
-import { File } from "expo-file-system";
-import NativeFormData from "react-native/Libraries/Network/FormData";
 import { hardware } from "../hardware.js";
 
-const NodeFormData = globalThis.FormData;
 const http = axios.getAdapter("http");
-globalThis.FormData = NativeFormData;
-
-function withFilesRead(form) {
-  const parts = new NodeFormData();
-  for (const { fieldName, uri, name, type } of form.getParts()) {
-    parts.append(fieldName, new Blob([new File(uri).bytesSync()], { type }), name);
-  }
-  return parts;
-}
 
 axios.defaults.proxy = false;
 axios.defaults.adapter = async (config) => {
@@ -24,9 +12,7 @@ axios.defaults.adapter = async (config) => {
     const page = { status: 200, data: "<html>Welcome to Guest Wi-Fi</html>", config, request: {} };
     return { ...page, headers: { "content-type": "text/html" } };
   }
-  return http(
-    config.data instanceof NativeFormData ? { ...config, data: withFilesRead(config.data) } : config,
-  );
+  return http({ ...config, data: withFilesRead(config.data) });
 };
 
 export * from "axios-on-node";

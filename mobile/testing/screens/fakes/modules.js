@@ -21,6 +21,8 @@ function checkedKey(key) {
   return key;
 }
 
+export const expo = { isRunningInExpoGo: () => hardware.expoGo };
+
 export const secureStore = {
   getItemAsync: async (key) => hardware.keychain.get(checkedKey(key)) ?? null,
   setItemAsync: async (key, text) => void hardware.keychain.set(checkedKey(key), text),
@@ -96,7 +98,7 @@ export const notifications = {
 export const backgroundTask = {
   BackgroundTaskResult: { Success: "success", Failed: "failed" },
   BackgroundTaskStatus: { Restricted: 1, Available: 2 },
-  getStatusAsync: async () => 2,
+  getStatusAsync: async () => (hardware.expoGo ? 1 : 2),
   registerTaskAsync: async () => void (hardware.backgroundTaskScheduled = true),
 };
 
