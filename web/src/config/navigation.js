@@ -15,7 +15,7 @@ export const FACULTY = ["instructor", "coordinator"];
 const COORDINATORS = ["coordinator"];
 
 /** The site's pages, in the sidebar's order. A role's first page is its home. */
-export const PAGES = [
+const PAGES = [
   { path: "/class", label: "Class", icon: Grid3x3, roles: FACULTY },
   { path: "/review", label: "Review", icon: ClipboardCheck, roles: SIGNERS },
   { path: "/reports", label: "Reports", icon: FileDown, roles: FACULTY },

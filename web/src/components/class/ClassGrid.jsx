@@ -1,7 +1,11 @@
 import { countOf, formatHours } from "@practicum-logbook/domain";
+import { useState } from "react";
 import { Link, useNavigate } from "react-router";
-import { Badge, Card, Table, TONES } from "@/components/ui";
+import { Badge, Button, Card, Table, TONES } from "@/components/ui";
 import { when } from "@/utils/format";
+
+// Drawing hundreds of rows makes the search box lag.
+const FIRST_ROWS = 100;
 
 const STAGES = [
   { words: "Not started", tone: "neutral", holds: ({ verified }) => verified === 0 },
@@ -12,6 +16,7 @@ const STAGES = [
 
 /** Students against skill categories. */
 export function ClassGrid({ categories, students }) {
+  const [showsAll, setShowsAll] = useState(false);
   const head = (
     <>
       <th className="sticky left-0 align-bottom">Student</th>
@@ -29,12 +34,17 @@ export function ClassGrid({ categories, students }) {
   return (
     <Card flush>
       <Table label="Progress by student" head={head} className="max-h-[75dvh]">
-        {students.map((student) => (
+        {(showsAll ? students : students.slice(0, FIRST_ROWS)).map((student) => (
           <StudentRow key={student.id} student={student} />
         ))}
       </Table>
       <div className="flex flex-wrap items-center gap-2 border-t border-line px-4 py-3 sm:px-5">
         <span className="mr-auto text-sm text-muted">{countOf(students.length, "student")}</span>
+        {!showsAll && students.length > FIRST_ROWS && (
+          <Button variant="secondary" onClick={() => setShowsAll(true)}>
+            Show {students.length - FIRST_ROWS} more
+          </Button>
+        )}
         {STAGES.map(({ words, tone }) => (
           <Badge key={words} tone={tone}>
             {words}
