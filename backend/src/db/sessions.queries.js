@@ -68,10 +68,10 @@ export async function renewRefreshToken(trx, { hash, sessionId, parentHash }, ex
 }
 
 /**
- * Ends sessions, with their tokens.
+ * Ends a session, with its tokens.
  * @param {Database} trx
- * @param {{ id: string } | { userId: string }} which one session, or all of a user's
+ * @param {string} id
  */
-export async function deleteSessions(trx, which) {
-  await trx("sessions").where(which).delete();
+export async function deleteSession(trx, id) {
+  await trx("sessions").where({ id }).delete();
 }

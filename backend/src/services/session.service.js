@@ -4,7 +4,7 @@ import jwt from "jsonwebtoken";
 import { writeTransaction } from "../db/database.js";
 import { dropDevice } from "../db/devices.queries.js";
 import {
-  deleteSessions,
+  deleteSession,
   findRefreshToken,
   findSessionUser,
   insertRefreshToken,
@@ -112,7 +112,7 @@ export function refreshSession(context, refreshToken) {
  */
 export function signOut({ db }, { id, sessionId, deviceId }) {
   return writeTransaction(db, async (trx) => {
-    await deleteSessions(trx, { id: sessionId });
+    await deleteSession(trx, sessionId);
     await dropDevice(trx, { userId: id, deviceId });
   });
 }
