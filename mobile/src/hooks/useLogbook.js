@@ -50,6 +50,7 @@ export function useLogbookPages(queryKey, readPage) {
     getNextPageParam: ({ more }, _pages, page) => (more ? page + 1 : null),
     getPreviousPageParam: (_first, _pages, page) => (page > 0 ? page - 1 : null),
     maxPages: PAGES_IN_MEMORY,
+    meta: { isList: true },
     placeholderData: keepPreviousData,
     gcTime: 0,
   });

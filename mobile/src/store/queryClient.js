@@ -14,5 +14,12 @@ export async function refreshQueries(topic) {
     topic === "logbook" ? { predicate: (query) => !query.meta?.readOnce } : { queryKey: [topic] };
   // A first read that is under way began before the commit, and invalidating alone would let it stand.
   await queryClient.cancelQueries(filter);
-  await queryClient.invalidateQueries(filter);
+  await queryClient.invalidateQueries({ ...filter, refetchType: "none" });
+  // Reads take turns, so the lists, which the student is looking at, go before the counts around them.
+  const refetch = (isList) =>
+    queryClient.refetchQueries(
+      { type: "active", stale: true, predicate: (query) => Boolean(query.meta?.isList) === isList },
+      { cancelRefetch: false },
+    );
+  await Promise.all([refetch(true), refetch(false)]);
 }
