@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from "expo-router";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { entryRows, FieldRows, PhotoStrip, RecordScreen } from "@/components/record";
-import { Button, Text } from "@/components/ui";
+import { Button, ButtonRow, half, Text } from "@/components/ui";
 import { space } from "@/theme";
 
 const startFrom = (way, { id }) => router.push(`/student/entry/edit?${way}=${id}`);
@@ -27,16 +27,16 @@ function renderExtras(entry) {
   }
   if (entry.type === "journal" || entry.rejection) return null;
   return (
-    <View style={styles.repeats}>
+    <ButtonRow>
       <Button compact variant="secondary" title="Log again" onPress={() => startFrom("repeat", entry)} />
       <Button
         compact
         variant="secondary"
         title="Another skill, same patient"
         onPress={() => startFrom("samePatient", entry)}
-        style={styles.rest}
+        style={half}
       />
-    </View>
+    </ButtonRow>
   );
 }
 
@@ -48,6 +48,4 @@ export function EntryDetailScreen() {
 
 const styles = StyleSheet.create({
   narrative: { marginTop: space.xs },
-  repeats: { flexDirection: "row", gap: space.sm },
-  rest: { flex: 1 },
 });

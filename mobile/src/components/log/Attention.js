@@ -1,4 +1,4 @@
-import { countOf, formatCount } from "@practicum-logbook/domain";
+import { countOf } from "@practicum-logbook/domain";
 import { router, useIsFocused } from "expo-router";
 import { useEffect } from "react";
 import { conflictRoute, editRoute, NoticeBanner } from "@/components/record";
@@ -22,14 +22,14 @@ export function FirstDownload() {
   const received = useSyncStore((sync) => sync.received);
   const running = useSyncStore((sync) => sync.running);
   if (downloaded !== false) return null;
-  const progress = running ? `${formatCount(received)} so far.` : "The rest comes with the next sync.";
+  const soFar = received > 0 ? `${countOf(received, "record")} so far. ` : "";
   return (
     <Banner
       tone="neutral"
       icon="cloud-download-outline"
       aria-live="polite"
       title="Downloading your logbook"
-      message={`${progress} You can add entries meanwhile.`}
+      message={running ? `${soFar}You can add entries meanwhile.` : "The rest comes with the next sync."}
     />
   );
 }

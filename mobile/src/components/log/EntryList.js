@@ -1,10 +1,10 @@
 import { ENTRY_ROLES, formatDay, writtenDate, writtenTime } from "@practicum-logbook/domain";
 import { router } from "expo-router";
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { SHORT_TYPES, TYPE_ICONS } from "@/components/entry/entryLooks";
-import { detailRoute } from "@/components/record";
-import { Badge, ListRow, PagedList, SectionLabel, StatusChip } from "@/components/ui";
+import { detailRoute, RecordBadges } from "@/components/record";
+import { ListRow, PagedList, SectionLabel } from "@/components/ui";
 import { useEntries } from "@/hooks/useEntries";
 import { useToday } from "@/hooks/useToday";
 import { space } from "@/theme";
@@ -26,10 +26,7 @@ const EntryRow = memo(function EntryRow({ entry, day }) {
         subtitle={entrySummary(entry)}
         onPress={() => router.push(detailRoute({ ...entry, recordType: "entry" }))}
       >
-        <View style={styles.badges}>
-          <StatusChip status={entry.status} />
-          {entry.syncState === "conflict" && <Badge label="Conflict" tone="danger" />}
-        </View>
+        <RecordBadges record={entry} />
       </ListRow>
     </>
   );
@@ -54,5 +51,4 @@ export function EntryList({ filter, header, empty }) {
 
 const styles = StyleSheet.create({
   day: { paddingTop: space.xs, paddingBottom: space.sm },
-  badges: { flexDirection: "row", flexWrap: "wrap", gap: space.xs, marginTop: 1 },
 });

@@ -1,5 +1,5 @@
 import { STATUSES } from "@practicum-logbook/domain";
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { SHORT_TYPES } from "@/components/entry/entryLooks";
 import { Chip, ChipGroup, Icon, OptionSheet, optionsOf, PickerBox, SearchInput } from "@/components/ui";
@@ -27,6 +27,11 @@ function Search({ onSearch }) {
 /** The Log's search box and its type and status filters. `onChange` gets the part that changed. */
 export function LogFilters({ filter, onChange }) {
   const [choosingType, setChoosingType] = useState(false);
+  const chips = useRef(null);
+  useEffect(() => {
+    // The last chip can be chosen from a banner while it is off the screen.
+    if (filter.status === STATUS_OPTIONS.at(-1).value) chips.current?.scrollToEnd();
+  }, [filter.status]);
   return (
     <View style={styles.filters}>
       <View style={styles.row}>
@@ -43,7 +48,7 @@ export function LogFilters({ filter, onChange }) {
           />
         </View>
       </View>
-      <ChipGroup scroll label="Status">
+      <ChipGroup scroll scrollRef={chips} label="Status">
         {STATUS_OPTIONS.map(({ value, label }) => (
           <Chip
             key={label}

@@ -17,6 +17,17 @@ export function LogScreen() {
   const [filter, setFilter] = useState(NO_FILTER);
   const narrow = useCallback((change) => setFilter((current) => ({ ...current, ...change })), []);
   const filtered = Object.values(filter).some(Boolean);
+  const [resets, setResets] = useState(0);
+
+  function startEntry() {
+    // A filter could hide the new entry, as if it had not been saved.
+    if (filtered) {
+      setFilter(NO_FILTER);
+      setResets(resets + 1);
+    }
+    router.push("/student/entry/edit");
+  }
+
   return (
     <>
       <CameraRecovery />
@@ -24,7 +35,7 @@ export function LogScreen() {
         filter={filter}
         header={
           <>
-            <LogFilters filter={filter} onChange={narrow} />
+            <LogFilters key={resets} filter={filter} onChange={narrow} />
             <FirstDownload />
             {filtered ? null : <Attention onShowRejected={() => narrow({ status: "rejected" })} />}
             {filter.status === "draft" && <SubmitDrafts />}
@@ -38,7 +49,7 @@ export function LogScreen() {
           )
         }
       />
-      <FloatingButton label="New entry" onPress={() => router.push("/student/entry/edit")} />
+      <FloatingButton label="New entry" onPress={startEntry} />
     </>
   );
 }

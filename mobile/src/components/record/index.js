@@ -4,6 +4,7 @@ export * from "./Notices";
 export * from "./PhotoStrip";
 export * from "./PlacementField";
 export * from "./RecordActions";
+export * from "./RecordBadges";
 export * from "./RecordScreen";
 export * from "./SaveButtons";
 export * from "./SyncProblem";

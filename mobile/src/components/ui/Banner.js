@@ -28,7 +28,7 @@ export function Banner({ tone = "primary", icon = ICONS[tone], title, message, c
         <Icon name={icon} color={text} />
         <View style={styles.words}>
           {title ? (
-            <Text variant="strong" color={text}>
+            <Text variant="strong" color={text} numberOfLines={rest.onPress ? 2 : undefined}>
               {title}
             </Text>
           ) : null}

@@ -25,7 +25,7 @@ export function Chip({ label, selected, ...rest }) {
  * Holds chips, wrapping them or, with `scroll`, running them to the screen's edges on one line.
  * Give `role="group"` when the chips are buttons.
  */
-export function ChipGroup({ label, role = "radiogroup", scroll, children }) {
+export function ChipGroup({ label, role = "radiogroup", scroll, scrollRef, children }) {
   const chips = (
     <View role={role} aria-label={label} style={[styles.chips, scroll ? styles.inset : styles.wrap]}>
       {children}
@@ -35,6 +35,7 @@ export function ChipGroup({ label, role = "radiogroup", scroll, children }) {
   return (
     <ScrollView
       horizontal
+      ref={scrollRef}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.bleed}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { PixelRatio, StyleSheet, View } from "react-native";
 import { colors, space } from "@/theme";
 import { Text } from "./Text";
 import { useAnnouncement } from "./useAnnouncement";
@@ -43,7 +43,7 @@ export function FieldRow({ children }) {
 }
 
 /** The style of a field in a `FieldRow`. */
-export const half = { flexGrow: 1, flexShrink: 1, flexBasis: 136 };
+export const half = { flexGrow: 1, flexShrink: 1, flexBasis: 136 * PixelRatio.getFontScale() };
 
 const styles = StyleSheet.create({
   field: { gap: 6 },

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useState } from "react";
 import { View, VirtualizedList } from "react-native";
 import { space } from "@/theme";
 import { ErrorBanner } from "./Banner";
@@ -6,10 +6,29 @@ import { FLOATING_CLEARANCE } from "./Button";
 import { QueryState } from "./States";
 
 const STEP = 10;
+const TYPICAL_HEIGHT = 90;
 const CONTENT = { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: FLOATING_CLEARANCE };
 const CELL = { paddingBottom: space.sm };
 
 const byPosition = (_item, index) => String(index);
+
+function measuredCells() {
+  const heights = [];
+  function Cell({ index, onLayout, onFocusCapture, children }) {
+    function measure(event) {
+      // A browser reports no height for the rows of a screen that is covered.
+      if (event.nativeEvent.layout.height === 0) return;
+      heights[index] = event.nativeEvent.layout.height;
+      onLayout?.(event);
+    }
+    return (
+      <View style={CELL} onLayout={measure} onFocusCapture={onFocusCapture}>
+        {children}
+      </View>
+    );
+  }
+  return { heights, Cell };
+}
 
 /**
  * A long list, of which only a few pages are in memory. Rows whose page has been let go leave a gap of their
@@ -25,7 +44,7 @@ export function PagedList({ pages, renderRow, header, empty }) {
     pages;
   const skipped = data ? data.pageParams[0] * data.pages[0].items.length : 0;
   const count = skipped + items.length;
-  const heights = useRef([]);
+  const [{ heights, Cell }] = useState(measuredCells);
 
   // Rounded to a step, so that scrolling renders the list only now and then.
   const [topRow, setTopRow] = useState(0);
@@ -42,12 +61,8 @@ export function PagedList({ pages, renderRow, header, empty }) {
   }, [count, isFetching, isError, wantsPrevious, wantsNext, fetchPreviousPage, fetchNextPage]);
 
   function renderItem({ item, index }) {
-    if (!item.id) return <View style={{ height: heights.current[index] }} />;
-    return (
-      <View style={CELL} onLayout={({ nativeEvent }) => (heights.current[index] = nativeEvent.layout.height)}>
-        {renderRow(item, items[index - skipped - 1])}
-      </View>
-    );
+    if (!item.id) return <View style={{ height: (heights[index] ?? TYPICAL_HEIGHT) - CELL.paddingBottom }} />;
+    return renderRow(item, items[index - skipped - 1]);
   }
 
   return (
@@ -56,6 +71,7 @@ export function PagedList({ pages, renderRow, header, empty }) {
       getItemCount={() => count}
       getItem={(rows, index) => rows[index - skipped] ?? {}}
       keyExtractor={byPosition}
+      CellRendererComponent={Cell}
       renderItem={renderItem}
       onViewableItemsChanged={noteTopRow}
       initialNumToRender={7}

@@ -29,7 +29,11 @@ export function Segmented({ label, options, value, onChange, style }) {
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, chosen && { borderColor: tone.accent, backgroundColor: tone.tint }]}
+            style={[
+              styles.segment,
+              { minWidth: options.length > 2 ? "25%" : "45%" },
+              chosen && { borderColor: tone.accent, backgroundColor: tone.tint },
+            ]}
           >
             <Text variant="control" color={chosen ? tone.text : colors.label} style={styles.label}>
               {option.label}
@@ -46,7 +50,6 @@ const styles = StyleSheet.create({
   segment: {
     ...inputBox,
     flexGrow: 1,
-    minWidth: "25%",
     justifyContent: "center",
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,

@@ -1,0 +1,124 @@
+import { openSitting, signSitting } from "@/services/signOff.service";
+import {
+  fill,
+  launchSignedIn,
+  newProgram,
+  openLogbook,
+  screen,
+  see,
+  seeNo,
+  setNetwork,
+  syncNow,
+  tap,
+  visit,
+} from "../../../testing/screens";
+
+const STEPS = /^(Edit|Delete|Submit for sign-off|Sign off now)$/;
+const stepsOffered = () => screen.queryAllByText(STEPS).map(({ props }) => props.children);
+
+async function launchWith(fields, before = async () => {}) {
+  const program = await newProgram();
+  const student = await program.as(program.student);
+  const [entry] = await student.saveEntries([fields]);
+  await before({ program, student, entry });
+  await launchSignedIn(program);
+  await visit(`/student/entry/${entry.id}`);
+  await see("History");
+  return { program, student, entry };
+}
+
+const decided =
+  (decision, comment) =>
+  async ({ program, entry }) =>
+    (await program.as(program.preceptor)).signOff([entry], decision, comment);
+
+async function signOnThePhone({ program, entry }, { pin = program.preceptor.pin, decision, comment = "" }) {
+  const { records, preceptors } = await openSitting(openLogbook(), [entry.id]);
+  await signSitting(openLogbook(), {
+    preceptor: preceptors.find(({ id }) => id === program.preceptor.id),
+    pin,
+    strokes: [[10, 90, 200].map((x) => ({ x, y: x / 2 }))],
+    verdicts: [{ record: records[0], decision, comment }],
+  });
+}
+
+test.each([
+  ["draft", { status: "draft" }, undefined, ["Delete", "Edit", "Submit for sign-off"]],
+  ["submitted", {}, undefined, ["Sign off now"]],
+  ["rejected", {}, decided("reject", "Too brief."), ["Edit"]],
+  ["verified", {}, decided("approve"), []],
+])("a %s entry offers just the steps that it may take", async (_status, fields, before, steps) => {
+  await launchWith(fields, before);
+
+  expect(stepsOffered()).toEqual(steps);
+});
+
+test("a draft is deleted only after the student confirms", async () => {
+  const { student } = await launchWith({ status: "draft" });
+  await tap("Delete");
+  await tap("Cancel");
+  await seeNo("Delete this draft?");
+
+  await tap("Delete");
+  await see("Delete this draft?");
+  await tap("Delete");
+
+  await see(/^No entries yet/);
+  await syncNow();
+  expect((await student.pull()).entries).toEqual([]);
+});
+
+test("a score of 0 is shown", async () => {
+  await launchWith({}, async (cast) => {
+    await decided("approve")(cast);
+    const coordinator = await cast.program.as(cast.program.coordinator);
+    await coordinator.editEntry((await cast.student.pull()).entries[0], { score: 0 });
+  });
+
+  await see("Score");
+  expect(await see("0")).toBeOnTheScreen();
+});
+
+test("a rejected entry is edited under its feedback, and keeps that round when it is submitted again", async () => {
+  await launchWith({}, decided("reject", "Add the flow rate."));
+  await tap("Edit");
+  await screen.findByLabelText("Narrative");
+  await see(/^Feedback from /);
+
+  await fill("Narrative", "15 litres a minute.");
+  await tap("Submit for sign-off");
+
+  await see("Sign off now");
+  await seeNo(/^Feedback from /);
+  await see(/^Rejected by /);
+  expect(await see("Add the flow rate.")).toBeOnTheScreen();
+});
+
+test("a rejection made offline shows its comment at once, and offers a corrected copy", async () => {
+  const cast = await launchWith({ narrative: "Gave oxygen." });
+  await setNetwork("none");
+  await signOnThePhone(cast, { decision: "reject", comment: "Which mask?" });
+  await screen.findByLabelText(/^Signature of /);
+
+  await tap("Make a corrected copy");
+
+  expect((await screen.findByLabelText("Narrative")).props.value).toBe("Gave oxygen.");
+  await see("Which mask?");
+  await tap("Submit for sign-off");
+  expect(await see("Sign off 1 item")).toBeOnTheScreen();
+});
+
+test("a failed sign-off is named in the Log, and one tap puts it before the preceptor again", async () => {
+  const cast = await launchWith({});
+  await signOnThePhone(cast, {
+    decision: "approve",
+    pin: cast.program.preceptor.pin === "902174" ? "902175" : "902174",
+  });
+  await syncNow();
+  await tap("Back");
+  await see("Not signed: Oxygen therapy");
+
+  await tap("Sign again");
+
+  expect(await see("Approve")).toBeOnTheScreen();
+});
