@@ -1,5 +1,5 @@
 import { DAY } from "@practicum-logbook/domain";
-import { expect, test } from "./support/index.js";
+import { expect, expectAccessible, test } from "./support/index.js";
 
 const EMPTY_LOG = "No entries yet. Tap + to record your first skill.";
 
@@ -194,7 +194,22 @@ test("a second tab says that the logbook is open elsewhere, and takes over when 
 
   await tab.goto(`${program.url}/app`);
   await tab.getByText("Open in another tab").waitFor();
+  await expectAccessible(tab);
   await phone.page.close();
 
   await tab.getByText(EMPTY_LOG).waitFor();
+});
+
+test("once loaded, the preview needs no network for its screens, icons or fonts", async ({ phone }) => {
+  await phone.signIn();
+  const wanted = [];
+  phone.page.on("request", (request) => request.resourceType() === "xhr" || wanted.push(request.url()));
+  await phone.goOffline();
+
+  for (const tab of ["Skills", "Attendance", "Messages", "Profile", "Log"]) await phone.openTab(tab);
+  await saveDraft(phone, "Written in a lift");
+  await phone.tap(/^Sync status: 1 waiting/);
+  await phone.see(/^Draft · Today/);
+
+  expect(wanted).toEqual([]);
 });

@@ -26,7 +26,10 @@ export function useAutomaticSync(phone) {
     const { trigger, stop } = startScheduler(phone, reportFault);
     const stops = [
       stop,
-      onComingOnline(() => trigger({ now: true })),
+      onComingOnline(() => {
+        useSyncStore.setState({ problem: null });
+        trigger({ now: true });
+      }),
       onForegroundChange((inFront) => inFront && trigger()),
       onNotificationReceived(trigger),
     ];

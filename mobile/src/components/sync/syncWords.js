@@ -10,7 +10,7 @@ function downloading({ received, restoring }) {
     "primary",
     "cloud-download-outline",
     title,
-    `${soFar}If it is cut off, it carries on from there.`,
+    `${soFar}If the signal drops, it carries on later.`,
   );
 }
 
@@ -23,8 +23,8 @@ export function summariseSync(status) {
   const { expired, running, problem, downloaded, restoring, received, pendingCount, conflictCount } = status;
   const safe = pendingCount > 0 ? "Your work is safe on this phone" : "You can keep logging";
   if (expired) return state("warning", "log-in-outline", "Sign in again to sync", `${safe} until then.`);
-  if (running && (!downloaded || restoring || received > 0)) return downloading(status);
-  if (running) return state("primary", "sync-outline", "Syncing", "You can keep working meanwhile.");
+  if (received > 0) return downloading(status);
+  // Before `running`, or each try that finds no signal would flash "Syncing".
   if (problem?.kind === "offline") {
     const next = downloaded ? "Syncing starts" : "The download carries on";
     return state(
@@ -34,6 +34,8 @@ export function summariseSync(status) {
       `${safe}. ${next} when the signal is back.`,
     );
   }
+  if (running && (!downloaded || restoring)) return downloading(status);
+  if (running) return state("primary", "sync-outline", "Syncing", "You can keep working meanwhile.");
   if (problem) return state("warning", "warning-outline", "The last sync did not finish", problem.message);
   if (conflictCount > 0) {
     const title = `${countOf(conflictCount, "item needs", "items need")} your choice`;
