@@ -98,7 +98,6 @@ function staffActions(call) {
     },
     editEntry: ({ id, revision }, fields) => call("PATCH", `/staff/entries/${id}`, { revision, ...fields }),
     sendMessage: (message) => call("POST", "/staff/messages", message),
-    review: () => call("GET", "/staff/review"),
   };
 }
 
