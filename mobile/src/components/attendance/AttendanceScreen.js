@@ -2,9 +2,8 @@ import { describeShiftTimes, formatDay, formatHours } from "@practicum-logbook/d
 import { router } from "expo-router";
 import { Fragment, memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { detailRoute } from "@/components/record";
+import { detailRoute, RecordBadges } from "@/components/record";
 import {
-  Badge,
   Button,
   Card,
   Divider,
@@ -13,7 +12,6 @@ import {
   PagedList,
   QueryState,
   SectionLabel,
-  StatusChip,
   Text,
 } from "@/components/ui";
 import { useAttendance, useShifts } from "@/hooks/useShifts";
@@ -57,10 +55,7 @@ const ShiftRow = memo(function ShiftRow({ shift, siteName, today }) {
       trailing={<Text variant="button">{amountOf(shift)}</Text>}
       onPress={() => router.push(detailRoute({ ...shift, recordType: "shift" }))}
     >
-      <View style={styles.badges}>
-        <StatusChip status={shift.status} />
-        {shift.syncState === "conflict" && <Badge label="Conflict" tone="danger" />}
-      </View>
+      <RecordBadges record={shift} />
     </ListRow>
   );
 });
@@ -108,5 +103,4 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     marginVertical: -space.sm,
   },
-  badges: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
 });

@@ -1,10 +1,10 @@
-import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { act } from "@testing-library/react-native";
 import { subDays } from "date-fns/subDays";
 import { Platform } from "react-native";
 import {
   fill,
   fireEvent,
+  hardware,
   launchSignedIn,
   newProgram,
   screen,
@@ -19,9 +19,7 @@ const timeOfDay = (hours, minutes) => new Date(2001, 0, 15, hours, minutes);
 async function pick(label, moment) {
   await screen.findByLabelText(label);
   if (Platform.OS === "android") {
-    jest
-      .spyOn(DateTimePickerAndroid, "open")
-      .mockImplementationOnce(({ onValueChange }) => onValueChange({}, moment));
+    hardware.pickedMoment = moment;
     return tap(label);
   }
   if (screen.queryByRole("button", { name: label })) await tap(label);

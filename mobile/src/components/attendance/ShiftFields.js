@@ -7,7 +7,7 @@ import {
   writtenTime,
 } from "@practicum-logbook/domain";
 import { useController } from "react-hook-form";
-import { PlacementField } from "@/components/record/PlacementField";
+import { PlacementField } from "@/components/record";
 import { DateField, Field, FieldRow, half, TextField, TimeField } from "@/components/ui";
 import { useReference } from "@/hooks/useOverview";
 

@@ -1,8 +1,7 @@
 import { isLongShift } from "@practicum-logbook/domain";
 import { useState } from "react";
 import { FormProvider } from "react-hook-form";
-import { DiscardButton, RejectionBanner } from "@/components/record";
-import { SaveButtons } from "@/components/record/SaveButtons";
+import { DiscardButton, RejectionBanner, SaveButtons } from "@/components/record";
 import { goBack, QueryState, Screen } from "@/components/ui";
 import { useRecord } from "@/hooks/useRecord";
 import { useRecordForm } from "@/hooks/useRecordForm";
