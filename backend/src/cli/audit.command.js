@@ -1,9 +1,10 @@
 import { countOf } from "@practicum-logbook/domain";
+import { listProgramIds } from "../db/installation.queries.js";
 import { checkAuditTrail } from "../services/audit.service.js";
 import { loadExistingSettings, withContext } from "./installation.js";
 
 async function* reportsOf(context) {
-  for (const programId of await context.db("programs").pluck("id")) {
+  for (const programId of await listProgramIds(context.db)) {
     let after;
     do {
       const report = await checkAuditTrail(context, { programId }, { after });

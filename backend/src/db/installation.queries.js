@@ -9,6 +9,15 @@ export async function pairWithSecrets(db, secretsFingerprint) {
   return (await db("installation").first()).secretsFingerprint;
 }
 
+/**
+ * The ids of all the programs on this server.
+ * @param {import("./database.js").Database} db
+ * @returns {Promise<string[]>}
+ */
+export function listProgramIds(db) {
+  return db("programs").pluck("id");
+}
+
 /** Marks the programs that the demo made. Anyone can sign in to those, so they never mix with real ones. */
 export const DEMO_PROGRAM_PREFIX = "demo-";
 
@@ -18,7 +27,7 @@ export const DEMO_PROGRAM_PREFIX = "demo-";
  * @returns {Promise<"demo" | "real" | "none">}
  */
 export async function findDataKind(db) {
-  const programIds = await db("programs").pluck("id");
+  const programIds = await listProgramIds(db);
   if (programIds.length === 0) return "none";
   return programIds.some((id) => id.startsWith(DEMO_PROGRAM_PREFIX)) ? "demo" : "real";
 }

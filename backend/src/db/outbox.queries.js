@@ -37,6 +37,17 @@ export async function claimDue(db, { table, lane }, now, limit) {
 }
 
 /**
+ * Puts a claimed row back, for another try.
+ * @param {Database} db
+ * @param {Queue} queue
+ * @param {{ id: number }} row
+ * @param {number} dueAt
+ */
+export async function postponeRow(db, { table }, { id }, dueAt) {
+  await db(table).where({ id }).update({ dueAt });
+}
+
+/**
  * Removes rows that need nothing more.
  * @param {Database} db
  * @param {Queue} queue

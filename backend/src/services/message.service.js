@@ -2,7 +2,7 @@ import { TZDate } from "@date-fns/tz";
 import { subjectOf, toStamp, writtenDate } from "@practicum-logbook/domain";
 import { hasCohort, listAudience, listBroadcasts } from "../db/broadcasts.queries.js";
 import { writeTransaction } from "../db/database.js";
-import { visibleRecords } from "../db/records.queries.js";
+import { findVisibleRecords } from "../db/records.queries.js";
 import { openLog } from "./log.service.js";
 import { deliverMessages } from "./mailbox.service.js";
 import { notFound, Refusal } from "./refusal.js";
@@ -13,12 +13,9 @@ import { notFound, Refusal } from "./refusal.js";
 const BROADCASTS_LISTED = 50;
 
 async function addressFeedback(trx, user, about) {
-  const { recordId, recordType } = about;
-  const record = await visibleRecords(trx, user)
-    .where({ "records.id": recordId, recordType })
-    .first("records.studentId");
-  if (!record) throw notFound(recordType);
-  return { kind: "feedback", about, studentIds: [record.studentId] };
+  const [record] = await findVisibleRecords(trx, user, [about.recordId]);
+  if (record?.recordType !== about.recordType) throw notFound(about.recordType);
+  return { kind: "feedback", about, studentIds: [record.copy.studentId] };
 }
 
 async function addressBroadcast({ clock }, trx, { role, programId, timeZone }, { cohortId, siteType }) {

@@ -1,6 +1,7 @@
 import { RuleError } from "@practicum-logbook/domain";
 import { insertRows } from "../db/bulk.js";
 import { writeTransaction } from "../db/database.js";
+import { findPeopleByEmail } from "../db/people.queries.js";
 import { newServerId } from "./crypto.js";
 import { invitationMail } from "./invitations.js";
 import { queueMail } from "./outbox.service.js";
@@ -16,7 +17,7 @@ import { queueMail } from "./outbox.service.js";
  */
 export function createProgram(context, program, person) {
   return writeTransaction(context.db, async (trx) => {
-    if (await trx("users").where({ email: person.email }).first("id")) {
+    if ((await findPeopleByEmail(trx, [person.email])).size > 0) {
       throw new RuleError("exists", `${person.email} has a login already. Nothing was changed.`);
     }
     const programId = newServerId();

@@ -1,6 +1,6 @@
 import { retryDelay } from "@practicum-logbook/domain";
 import nodemailer from "nodemailer";
-import { claimDue, removeRows } from "../../db/outbox.queries.js";
+import { claimDue, postponeRow, removeRows } from "../../db/outbox.queries.js";
 import { openMail } from "../outbox.service.js";
 
 const CONNECTIONS = 4;
@@ -55,8 +55,7 @@ export async function sendDueMail(context, mailer, queue) {
       const isFinal = isRefusedForGood(error);
       logger.error(`A mail was not sent, and ${isFinal ? "won't" : "will"} be tried again: ${error.message}`);
       if (!isFinal) {
-        const dueAt = clock.now() + retryDelay(row.attempts);
-        await db(queue.table).where({ id: row.id }).update({ dueAt });
+        await postponeRow(db, queue, row, clock.now() + retryDelay(row.attempts));
         return false;
       }
     }
