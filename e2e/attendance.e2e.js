@@ -50,6 +50,7 @@ test("check 8: a shift that overlaps another is rejected", async ({ phone }) => 
 
 test("check 9: a shift from 07:10 to 15:20 shows 8.25 h", async ({ phone }) => {
   await openAttendance(phone);
+  await phone.see(/^No shifts yet/);
   await phone.screenshot("attendance-empty");
   await phone.goOffline();
 

@@ -240,9 +240,10 @@ test("five wrong PINs lock that preceptor, and another can still sign", async ({
   for (let tries = 0; tries < 5; tries += 1) {
     await phone.fill(PIN_FIELD, preceptor.wrongPin);
     await phone.tap(/^Approve 1/);
-    await phone.see(/^That PIN was not accepted/);
+    await phone.see(tries < 4 ? /^That PIN was not accepted/ : /is locked until/);
   }
 
+  await phone.control(/^Approve 1/).waitFor();
   await phone.see(new RegExp(`^${preceptor.name} is locked until `));
   expect(await phone.control(`${preceptor.name} (locked)`).isDisabled()).toBe(true);
   await phone.expectAccessible();
