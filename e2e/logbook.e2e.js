@@ -150,8 +150,10 @@ test("a reload in mid-sentence keeps the text, and so does starting again at the
   expect(await phone.field("Your reflection").inputValue()).toBe(sentence);
 });
 
-test("a double tap makes one entry", async ({ phone, program }) => {
+test("a double tap opens one form, and makes one entry", async ({ phone, program }) => {
   await phone.signIn();
+  await phone.control("New entry").evaluate((button) => [1, 2].forEach(() => button.click()));
+  await phone.tap("Back");
   await startDemonstration(phone);
 
   await phone.control("Submit for sign-off").dblclick();
@@ -228,6 +230,29 @@ test("the Log, the form and their sheets are accessible", async ({ phone, progra
   }
 });
 
+test("a conflict stands out on its entry, in the Log and on the badge", async ({ phone, program }) => {
+  const student = await program.as(program.student);
+  const [draft] = await student.saveEntries([{ status: "draft" }]);
+  await phone.signIn();
+  await phone.goOffline();
+  await phone.tap(row(SKILL));
+  await phone.tap("Edit");
+  await phone.fill("Narrative", "Written on this phone.");
+  await phone.tap("Save draft");
+  await phone.see("History");
+  await student.saveEntries([{ ...draft, narrative: "Written on the other." }]);
+  await phone.goOnline();
+  await phone.see("Conflict");
+  await phone.expectAccessible();
+  await phone.screenshot("entry-conflict");
+  await phone.tap("Back");
+
+  await phone.see("Settle 1 conflict");
+  await phone.control("Sync status: 1 waiting, needs attention").waitFor();
+  await phone.expectAccessible();
+  await phone.screenshot("log-conflict");
+});
+
 test("a long log scrolls to its end and back, holding only some rows at a time", async ({
   phone,
   program,
@@ -248,14 +273,12 @@ test("a long log scrolls to its end and back, holding only some rows at a time",
   async function notesSeenOnTheWayTo(lastNumber, step) {
     const seen = new Set();
     async function scrollOn() {
-      const notes = await phone.page
-        .getByText(/^Note \d+$/)
-        .evaluateAll((titles) =>
-          titles.map((title) => ({
-            number: Number(title.textContent.slice(5)),
-            top: title.getBoundingClientRect().top,
-          })),
-        );
+      const notes = await phone.page.getByText(/^Note \d+$/).evaluateAll((titles) =>
+        titles.map((title) => ({
+          number: Number(title.textContent.slice(5)),
+          top: title.getBoundingClientRect().top,
+        })),
+      );
       expect(notes.length).toBeLessThan(100);
       const inSight = notes.filter(({ top }) => top > 0 && top < 844);
       for (const { number } of inSight) seen.add(number);

@@ -11,13 +11,9 @@ function createKeeper(phone, form, isBlank, report) {
   let timer = null;
   let finished = false;
 
-  function cancel() {
+  async function attempt(write) {
     clearTimeout(timer);
     timer = null;
-  }
-
-  async function attempt(write) {
-    cancel();
     if (finished) return;
     try {
       await write();
@@ -42,10 +38,12 @@ function createKeeper(phone, form, isBlank, report) {
       else if (latest) keepNow();
     },
     async finish(work) {
-      cancel();
+      // A second tap, or an autosave queued behind the save, would bring the saved text back as unfinished.
+      if (finished) return { ok: false };
+      finished = true;
       const outcome = await work();
-      if (outcome.ok) finished = true;
-      else if (latest) await keepNow();
+      finished = outcome.ok;
+      if (!finished && latest) await keepNow();
       return outcome;
     },
   };

@@ -4,7 +4,7 @@ import { entryRows, FieldRows, PhotoStrip, RecordScreen } from "@/components/rec
 import { Button, ButtonRow, half, Text } from "@/components/ui";
 import { space } from "@/theme";
 
-const startFrom = (way, { id }) => router.push(`/student/entry/edit?${way}=${id}`);
+const startFrom = (way, { id }) => router.navigate(`/student/entry/edit?${way}=${id}`);
 
 function renderFields(entry) {
   return (
@@ -25,7 +25,7 @@ function renderExtras(entry) {
   if (entry.rejection && entry.status === "signed_pending") {
     return <Button title="Make a corrected copy" onPress={() => startFrom("correct", entry)} />;
   }
-  if (entry.type === "journal" || entry.rejection) return null;
+  if (entry.type === "journal" || entry.rejection || entry.syncState === "conflict") return null;
   return (
     <ButtonRow>
       <Button compact variant="secondary" title="Log again" onPress={() => startFrom("repeat", entry)} />

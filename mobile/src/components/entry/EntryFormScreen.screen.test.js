@@ -1,9 +1,11 @@
 import { toStamp } from "@practicum-logbook/domain";
+import { act } from "@testing-library/react-native";
 import { getRecord } from "@/services/detail.service";
 import { listEntries, openEntryForm } from "@/services/entry.service";
 import { autosaveForm, listUnfinishedForms } from "@/services/form.service";
 import {
   fill,
+  fireEvent,
   hardware,
   launchSignedIn,
   launchApp,
@@ -93,6 +95,19 @@ test("a journal says who can read it, and takes in neither its prompt nor a skil
   await tap("Submit for sign-off");
 
   expect(await onlyEntry()).toMatchObject({ narrative: "Calmer than last time.", skillId: null, role: null });
+});
+
+test("a double tap saves once, and leaves nothing unfinished", async () => {
+  await openNewEntry("Skill");
+  await tap("Performed");
+  await tap("Journal");
+  await fill("Your reflection", "Once is enough.");
+
+  const button = await screen.findByRole("button", { name: "Save draft" });
+  await act(async () => [1, 2].forEach(() => fireEvent.press(button)));
+
+  await onlyEntry();
+  expect(await listUnfinishedForms(openLogbook())).toEqual([]);
 });
 
 test("a likely identifier and a likely duplicate each warn, and neither blocks", async () => {

@@ -39,7 +39,7 @@ export function SyncBadge() {
     <View style={styles.badge}>
       <Touchable
         aria-label={`Sync status: ${says}`}
-        onPress={() => router.push("/student/sync")}
+        onPress={() => router.navigate("/student/sync")}
         style={styles.target}
       >
         <View

@@ -38,7 +38,7 @@ export function FirstDownload() {
 export function CameraRecovery() {
   const { data: id, error } = useRecoveredPhotos();
   useEffect(() => {
-    if (id) router.push(editRoute({ recordType: "entry", id }));
+    if (id) router.navigate(editRoute({ recordType: "entry", id }));
   }, [id]);
   return <ErrorBanner error={error} />;
 }
@@ -53,7 +53,7 @@ function UnfinishedForms() {
         tone="warning"
         icon="pencil"
         title={`Unfinished: ${form.title}`}
-        onPress={() => router.push(editRoute(form))}
+        onPress={() => router.navigate(editRoute(form))}
       />
     ));
 }
@@ -75,7 +75,7 @@ export function Attention({ onShowRejected }) {
           icon="git-compare-outline"
           title={`Settle ${countOf(conflictIds.length, "conflict")}`}
           onPress={() =>
-            router.push(conflictIds.length === 1 ? conflictRoute(conflictIds[0]) : "/student/sync")
+            router.navigate(conflictIds.length === 1 ? conflictRoute(conflictIds[0]) : "/student/sync")
           }
         />
       )}
@@ -98,7 +98,7 @@ export function Attention({ onShowRejected }) {
         <Banner
           icon="create-outline"
           title={`Sign off ${countOf(signable, "item")}`}
-          onPress={() => router.push("/student/sign-off")}
+          onPress={() => router.navigate("/student/sign-off")}
         />
       )}
     </>

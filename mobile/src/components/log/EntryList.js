@@ -9,8 +9,7 @@ import { useEntries } from "@/hooks/useEntries";
 import { useToday } from "@/hooks/useToday";
 import { space } from "@/theme";
 
-/** An entry in a line: "Skill · Performed · 09:40". */
-export function entrySummary({ type, role, occurredAt }) {
+function entrySummary({ type, role, occurredAt }) {
   return [SHORT_TYPES[type], ENTRY_ROLES[role], occurredAt && writtenTime(occurredAt)]
     .filter(Boolean)
     .join(" · ");
@@ -24,7 +23,7 @@ const EntryRow = memo(function EntryRow({ entry, day }) {
         icon={TYPE_ICONS[entry.type]}
         title={entry.title}
         subtitle={entrySummary(entry)}
-        onPress={() => router.push(detailRoute({ ...entry, recordType: "entry" }))}
+        onPress={() => router.navigate(detailRoute({ ...entry, recordType: "entry" }))}
       >
         <RecordBadges record={entry} />
       </ListRow>

@@ -2,7 +2,7 @@ import { STATUSES } from "@practicum-logbook/domain";
 import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { SHORT_TYPES } from "@/components/entry/entryLooks";
-import { Chip, ChipGroup, Icon, OptionSheet, optionsOf, PickerBox, SearchInput } from "@/components/ui";
+import { Chip, ChipGroup, half, Icon, OptionSheet, optionsOf, PickerBox, SearchInput } from "@/components/ui";
 import { space } from "@/theme";
 
 export const NO_FILTER = { status: null, type: null, search: "" };
@@ -35,10 +35,10 @@ export function LogFilters({ filter, onChange }) {
   return (
     <View style={styles.filters}>
       <View style={styles.row}>
-        <View style={styles.search}>
+        <View style={half}>
           <Search onSearch={onChange} />
         </View>
-        <View style={styles.type}>
+        <View>
           <PickerBox
             label="Type"
             text={SHORT_TYPES[filter.type]}
@@ -73,7 +73,5 @@ export function LogFilters({ filter, onChange }) {
 
 const styles = StyleSheet.create({
   filters: { gap: space.xs, marginBottom: -space.xs },
-  row: { flexDirection: "row", gap: space.sm },
-  search: { flex: 1 },
-  type: { maxWidth: "45%" },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
 });

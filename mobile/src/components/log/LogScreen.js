@@ -25,7 +25,7 @@ export function LogScreen() {
       setFilter(NO_FILTER);
       setResets(resets + 1);
     }
-    router.push("/student/entry/edit");
+    router.navigate("/student/entry/edit");
   }
 
   return (

@@ -1,6 +1,6 @@
 import { describePatient, ENTRY_ROLES, ENTRY_TYPES, formatWhen } from "@practicum-logbook/domain";
 import { StyleSheet, View } from "react-native";
-import { Text } from "@/components/ui";
+import { half, Text } from "@/components/ui";
 import { space } from "@/theme";
 
 /** A record's fields as labels and values: `rows` maps one to the other. Empty ones are left out. */
@@ -12,7 +12,7 @@ export function FieldRows({ rows }) {
         <Text variant="caption" style={styles.label}>
           {label}
         </Text>
-        <Text style={styles.value}>{value}</Text>
+        <Text style={half}>{value}</Text>
       </View>
     ));
 }
@@ -35,7 +35,6 @@ export function entryRows(entry) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "baseline", gap: space.sm },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: space.sm },
   label: { minWidth: 84 },
-  value: { flex: 1 },
 });

@@ -40,7 +40,7 @@ export function NoticeBanner({ notices }) {
           <Button
             compact
             title="Sign again"
-            onPress={() => router.push(signOffRoute(idsOf(signable)))}
+            onPress={() => router.navigate(signOffRoute(idsOf(signable)))}
             style={grow}
           />
         )}

@@ -1,9 +1,9 @@
 import { Image } from "expo-image";
 import { StatusBar } from "expo-status-bar";
 import { useState } from "react";
-import { ActivityIndicator, Modal, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { ActivityIndicator, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Button, Icon, IconButton, Text, Touchable } from "@/components/ui";
+import { Button, Cover, Icon, IconButton, Text, Touchable } from "@/components/ui";
 import { usePhotoUri } from "@/hooks/useRecord";
 import { colors, radius, space } from "@/theme";
 
@@ -14,14 +14,7 @@ function FullScreenPhoto({ uri, name, onClose }) {
   const { top } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={name}
-      onRequestClose={onClose}
-    >
+    <Cover label={name} onClose={onClose}>
       <StatusBar style="light" />
       <ScrollView maximumZoomScale={4} style={styles.stage}>
         <Photo
@@ -38,7 +31,7 @@ function FullScreenPhoto({ uri, name, onClose }) {
         onPress={onClose}
         style={[styles.close, { top: top + space.md }]}
       />
-    </Modal>
+    </Cover>
   );
 }
 

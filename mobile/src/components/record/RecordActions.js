@@ -1,32 +1,25 @@
 import { router } from "expo-router";
 import { useState } from "react";
-import { Button, ButtonRow, ConfirmDialog, ErrorBanner, goBack, grow } from "@/components/ui";
+import { Button, ButtonRow, ErrorBanner, grow } from "@/components/ui";
 import { useDeleteRecord, useSubmitRecord } from "@/hooks/useRecord";
+import { ConfirmAndLeave } from "./ConfirmAndLeave";
 import { editRoute, signOffRoute } from "./routes";
 
 function DeleteButton({ id }) {
   const remove = useDeleteRecord();
   const [asking, setAsking] = useState(false);
 
-  async function confirm() {
-    if (!(await remove.run(id)).ok) return;
-    setAsking(false);
-    goBack();
-  }
-
   return (
     <>
       <Button variant="dangerOutline" title="Delete" onPress={() => setAsking(true)} style={grow} />
       {asking && (
-        <ConfirmDialog
-          destructive
+        <ConfirmAndLeave
           title="Delete this draft?"
           message="It is removed from this phone and from your program's server. This can't be undone."
           confirmTitle="Delete"
-          busy={remove.pending}
-          error={remove.error}
-          onConfirm={confirm}
-          onCancel={() => setAsking(false)}
+          action={remove}
+          id={id}
+          onClose={() => setAsking(false)}
         />
       )}
     </>
@@ -53,7 +46,7 @@ export function RecordActions({ record }) {
             title="Edit"
             onPress={() => {
               submit.clearError();
-              router.push(editRoute(record));
+              router.navigate(editRoute(record));
             }}
             style={grow}
           />
@@ -70,7 +63,7 @@ export function RecordActions({ record }) {
           <Button
             icon="create-outline"
             title="Sign off now"
-            onPress={() => router.push(signOffRoute([id]))}
+            onPress={() => router.navigate(signOffRoute([id]))}
             style={grow}
           />
         )}

@@ -11,6 +11,7 @@ export function SaveButtons({ error, saving, onSave }) {
           title="Save draft"
           busy={saving === "draft"}
           onPress={() => onSave("draft")}
+          style={grow}
         />
         <Button
           title="Submit for sign-off"

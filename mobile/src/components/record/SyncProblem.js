@@ -67,7 +67,7 @@ export function SyncProblem({ id, waiting }) {
         icon="git-compare-outline"
         title="Conflict"
         message="This was changed both here and elsewhere. Compare the two copies and keep one."
-        onPress={() => router.push(conflictRoute(id))}
+        onPress={() => router.navigate(conflictRoute(id))}
       />
     );
   }

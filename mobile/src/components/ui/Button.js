@@ -1,3 +1,4 @@
+import { useEffect, useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { colors, radius, shadows, space, TARGET, tones } from "@/theme";
 import { Icon } from "./Icon";
@@ -12,13 +13,30 @@ const VARIANTS = {
   link: { ink: colors.primary, borderWidth: 0, paddingHorizontal: space.xs },
 };
 
+// Most work is over before this, and a spinner would only flicker.
+const SPINNER_DELAY = 400;
+
+function useSpinner(busy) {
+  const [due, setDue] = useState(false);
+  useEffect(() => {
+    if (!busy) return undefined;
+    const timer = setTimeout(() => setDue(true), SPINNER_DELAY);
+    return () => {
+      clearTimeout(timer);
+      setDue(false);
+    };
+  }, [busy]);
+  return due;
+}
+
 /**
- * A labelled button. While `busy` it shows a spinner and ignores taps.
+ * A labelled button. While `busy` it ignores taps, and soon shows a spinner.
  * @param {{ title: string, onPress: () => void, variant?: keyof typeof VARIANTS, icon?: string,
  *   compact?: boolean, busy?: boolean, disabled?: boolean }} props
  */
 export function Button({ title, onPress, variant = "primary", icon, compact, busy = false, style, ...rest }) {
   const { ink, ...look } = VARIANTS[variant];
+  const spinning = useSpinner(busy);
   const small = compact || variant === "link";
   return (
     <Touchable
@@ -27,7 +45,7 @@ export function Button({ title, onPress, variant = "primary", icon, compact, bus
       style={[styles.button, !small && styles.tall, look, style]}
       {...rest}
     >
-      {busy ? <ActivityIndicator color={ink} aria-hidden /> : icon && <Icon name={icon} color={ink} />}
+      {spinning ? <ActivityIndicator color={ink} aria-hidden /> : icon && <Icon name={icon} color={ink} />}
       <Text variant={small ? "strong" : "button"} color={ink} style={styles.title}>
         {title}
       </Text>

@@ -3,9 +3,8 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors } from "@/theme";
 
-/** Dims the screen behind a sheet or dialog, and keeps that clear of the status bar and the keyboard. */
-export function Overlay({ label, onClose, style, children }) {
-  const { top } = useSafeAreaInsets();
+/** A layer over the whole screen, system bars included, which Android's back button closes. */
+export function Cover({ label, onClose, children }) {
   return (
     <Modal
       transparent
@@ -15,6 +14,16 @@ export function Overlay({ label, onClose, style, children }) {
       aria-label={label}
       onRequestClose={onClose}
     >
+      {children}
+    </Modal>
+  );
+}
+
+/** Dims the screen behind a sheet or dialog, and keeps that clear of the status bar and the keyboard. */
+export function Overlay({ label, onClose, style, children }) {
+  const { top } = useSafeAreaInsets();
+  return (
+    <Cover label={label} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top }, style]}>
         <Pressable
           aria-hidden
@@ -25,7 +34,7 @@ export function Overlay({ label, onClose, style, children }) {
         />
         {children}
       </KeyboardAvoidingView>
-    </Modal>
+    </Cover>
   );
 }
 

@@ -31,8 +31,7 @@ export function LoadingState({ label = "Loading" }) {
   );
 }
 
-/** Says why something could not be read, and offers another try. */
-export function ErrorState({ error, onRetry }) {
+function ErrorState({ error, onRetry }) {
   return (
     <EmptyState
       icon="alert-circle-outline"

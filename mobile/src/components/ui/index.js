@@ -8,6 +8,7 @@ export * from "./DateTimeField";
 export * from "./Field";
 export * from "./Icon";
 export * from "./Input";
+export * from "./Overlay";
 export * from "./PagedList";
 export * from "./Progress";
 export * from "./Screen";
