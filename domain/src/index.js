@@ -1,5 +1,6 @@
 export * from "./backoff.js";
 export * from "./content.js";
+export * from "./correction.js";
 export * from "./entry.js";
 export * from "./entryForm.js";
 export * from "./ids.js";
@@ -24,3 +25,4 @@ export * from "./text.js";
 export * from "./time.js";
 export * from "./timeline.js";
 export * from "./vocabulary.js";
+export * from "./zone.js";

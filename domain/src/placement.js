@@ -3,16 +3,25 @@ import { formatDate, writtenDate } from "./time.js";
 /** @typedef {{ id: string, siteName: string, startDate: string, endDate: string }} Placement */
 
 /**
+ * A placement in a sentence: "Riverside Hospital (1 Mar 2027 to 31 Mar 2027)".
+ * @param {Placement} placement
+ * @returns {string}
+ */
+export function describePlacement({ siteName, startDate, endDate }) {
+  return `${siteName} (${formatDate(startDate)} to ${formatDate(endDate)})`;
+}
+
+/**
  * Says why a time can't be logged at a placement, if its written date is outside the placement's dates.
  * @param {string} stamp
  * @param {Placement} placement
  * @returns {string | null}
  */
-export function placementDateProblem(stamp, { siteName, startDate, endDate }) {
+export function placementDateProblem(stamp, placement) {
   const date = writtenDate(stamp);
-  if (startDate <= date && date <= endDate) return null;
+  if (placement.startDate <= date && date <= placement.endDate) return null;
   return (
-    `This date is outside your placement at ${siteName} (${formatDate(startDate)} to ${formatDate(endDate)}). ` +
+    `This date is outside your placement at ${describePlacement(placement)}. ` +
     "If the date is right, keep the draft and ask your coordinator to change the placement."
   );
 }

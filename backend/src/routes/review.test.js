@@ -151,6 +151,19 @@ describe("scores and corrections", () => {
     expect(await copyOf(student, entry)).toMatchObject({ ...entry, patientSex: null, revision: 2 });
   });
 
+  test("a faulty correction is explained to the instructor, not as if to the student", async () => {
+    const occurredAt = "2001-01-01T09:00:00Z";
+
+    const { error } = await patch({ revision: 1, occurredAt, role: null });
+    const journal = await patch({ revision: 1, type: "journal", narrative: " " });
+
+    expect(error.fields).toEqual({
+      role: "Choose the student's role.",
+      occurredAt: expect.stringMatching(/^This date is outside the placement at .*must be changed first\.$/),
+    });
+    expect(journal.error.fields).toEqual({ narrative: "A journal can't be left empty." });
+  });
+
   test("a stale, rule-breaking or late correction changes nothing", async () => {
     const bodies = [
       {},

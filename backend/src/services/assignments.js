@@ -19,6 +19,21 @@ export async function loadAssignments(db, studentId, programId) {
 }
 
 /**
+ * Checks that a record names only what is its student's.
+ * @param {Assignments} assignments
+ * @param {object} record
+ * @throws {RuleError}
+ */
+export function assertAssigned({ placements, skillIds }, { placementId, skillId }) {
+  if (placementId && !placements.has(placementId)) {
+    throw new RuleError("unknown_placement", "That placement is not one of this student's. Choose another.");
+  }
+  if (skillId && !skillIds.has(skillId)) {
+    throw new RuleError("unknown_skill", "That skill is not on the program's list. Choose another.");
+  }
+}
+
+/**
  * Checks that a record names only what is its student's and, unless it is a draft, passes every rule.
  * @param {Assignments} assignments
  * @param {"entry" | "shift"} recordType
@@ -26,13 +41,8 @@ export async function loadAssignments(db, studentId, programId) {
  * @param {number} now
  * @throws {RuleError}
  */
-export function assertAcceptable({ placements, skillIds }, recordType, record, now) {
-  const { placementId, skillId, status } = record;
-  if (placementId && !placements.has(placementId)) {
-    throw new RuleError("unknown_placement", "That placement is not one of this student's. Choose another.");
-  }
-  if (skillId && !skillIds.has(skillId)) {
-    throw new RuleError("unknown_skill", "That skill is not on the program's list. Choose another.");
-  }
-  if (status !== "draft") assertSubmittable(recordType, record, placements.get(placementId), now);
+export function assertAcceptable(assignments, recordType, record, now) {
+  assertAssigned(assignments, record);
+  if (record.status === "draft") return;
+  assertSubmittable(recordType, record, assignments.placements.get(record.placementId), now);
 }

@@ -1,5 +1,5 @@
-import { differingFields, RuleError } from "@practicum-logbook/domain";
-import { assertAcceptable, loadAssignments } from "./assignments.js";
+import { assertNoProblems, correctionProblems, differingFields, RuleError } from "@practicum-logbook/domain";
+import { assertAssigned, loadAssignments } from "./assignments.js";
 import { scoreIn } from "./decision.js";
 import { notFound, Refusal } from "./refusal.js";
 import { changeVisibleRecords } from "./review.service.js";
@@ -10,7 +10,10 @@ async function assertCorrectable(trx, { programId, copy }, corrected, now) {
   if (!corrected.photoIds.every((id) => copy.photoIds.includes(id))) {
     throw new RuleError("invalid", "A correction can remove photos, but not add them.");
   }
-  assertAcceptable(await loadAssignments(trx, copy.studentId, programId), "entry", corrected, now);
+  const assignments = await loadAssignments(trx, copy.studentId, programId);
+  assertAssigned(assignments, corrected);
+  const placement = assignments.placements.get(corrected.placementId);
+  assertNoProblems("not_submittable", correctionProblems(corrected, placement, now));
 }
 
 /**
