@@ -98,6 +98,16 @@ test("an item corrected online while it is being read is shown again before it i
   await see("PIN verified");
 });
 
+test("a journal that would count towards a skill shows the preceptor that skill", async () => {
+  const program = await newProgram();
+  const student = await program.as(program.student);
+  const [{ id }] = await student.saveEntries([{ type: "journal", narrative: "A hard night." }]);
+
+  await launchSignedIn(program, `/student/sign-off?ids=${id}`);
+
+  await see(new RegExp(`^Journal · ${student.skills[0].title} · Performed`));
+});
+
 test("a ready-made comment doesn't outlive its decision, and typed words do", async () => {
   await openSitting([{}]);
   await tap("Comment");

@@ -18,7 +18,8 @@ export function summaryOf(record, { brief = false } = {}) {
   if (record.recordType === "shift") return `${formatDay(record.start, now)} · ${describeShiftTimes(record)}`;
   const type = record.type !== "skill_demonstration" && ENTRY_TYPES[record.type];
   const when = record.occurredAt && formatWhen(record.occurredAt, now);
-  return [type, ENTRY_ROLES[record.role], when, !brief && describePatient(record)]
+  // A journal's title doesn't name its skill, and nothing may count towards a skill unseen.
+  return [type, record.skill?.title, ENTRY_ROLES[record.role], when, !brief && describePatient(record)]
     .filter((fact) => fact && fact !== record.title)
     .join(" · ");
 }
