@@ -68,5 +68,6 @@ export function timelineOf({ history, signOffs }, messages = []) {
  */
 export function openRejection({ history, signOffs }) {
   const latest = history.filter(({ status }) => status !== "draft").at(-1);
-  return signOffs.find(({ id, decision }) => id === latest?.signOffId && decision === "reject") ?? null;
+  const signOff = signOffs.find(({ id }) => id === latest?.signOffId);
+  return signOff?.decision === "reject" && !signOff.disownedAt ? signOff : null;
 }

@@ -73,3 +73,7 @@ test("a rejection stays open through editing, until the entry is submitted again
     null,
   ]);
 });
+
+test("a rejection that was disowned while the student was editing needs no answer", () => {
+  expect(openRejection({ ...after(3), signOffs: [{ ...REJECTION, disownedAt: at("19:00") }] })).toBeNull();
+});
