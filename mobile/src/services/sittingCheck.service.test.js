@@ -72,3 +72,21 @@ test("an item decided online meanwhile is no setback, but one that was corrected
 
   expect(setback).toMatchObject({ kind: "sign_off_dropped", recordId: corrected });
 });
+
+test.each([0, 1])("a wrong PIN is told, though item %i was decided online meanwhile", async (at) => {
+  const { phone, program, ids } = await withTwoSubmitted();
+  await program.decide(ids[at], "reject");
+
+  const { setback } = await signAndCheck(phone, ids, mistyping(program.preceptor));
+
+  expect(setback).toMatchObject({ kind: "pin_failed" });
+});
+
+test.each([0, 1])("a correction to item %i is never hidden behind a wrong PIN", async (at) => {
+  const { phone, program, ids } = await withTwoSubmitted();
+  await program.correct(ids[at], { role: "assisted" });
+
+  const { setback } = await signAndCheck(phone, ids, mistyping(program.preceptor));
+
+  expect(setback).toMatchObject({ kind: "sign_off_dropped", recordId: ids[at] });
+});
