@@ -68,7 +68,11 @@ export async function listCohorts(db, programId) {
  * @returns {Promise<string[]>}
  */
 export function listPinHolders(db, programId) {
-  return db("pins").join("users", "users.id", "preceptorId").where({ programId }).pluck("preceptorId");
+  return db("pins")
+    .join("users", "users.id", "preceptorId")
+    .where({ programId })
+    .whereNotNull("verifier")
+    .pluck("preceptorId");
 }
 
 /**
@@ -93,10 +97,11 @@ export async function revokeAccess(trx, userId) {
 }
 
 /**
- * Removes a person's PIN.
+ * Removes a person's PIN. Its row stays, so that the next one counts as a replacement, and what was signed
+ * with this one is not taken for wrong guesses.
  * @param {Database} trx
  * @param {string} preceptorId
  */
 export async function deletePin(trx, preceptorId) {
-  await trx("pins").where({ preceptorId }).delete();
+  await trx("pins").where({ preceptorId }).update({ verifier: null });
 }

@@ -5,7 +5,7 @@ import { among, updateRows } from "./bulk.js";
 /**
  * @typedef {object} Pin
  * @property {string} preceptorId
- * @property {string} verifier
+ * @property {string | null} verifier `null` if the PIN was removed
  * @property {number | null} replacedAt
  * @property {number} failures
  * @property {number} failuresExpireAt
@@ -31,7 +31,7 @@ export function lockPins(trx, preceptorIds) {
  * @returns {Promise<Pick<Pin, "failures" | "failuresExpireAt"> | undefined>}
  */
 export function findPinFailures(db, preceptorId) {
-  return db("pins").where({ preceptorId }).first("failures", "failuresExpireAt");
+  return db("pins").where({ preceptorId }).whereNotNull("verifier").first("failures", "failuresExpireAt");
 }
 
 /**

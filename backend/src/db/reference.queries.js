@@ -42,7 +42,7 @@ export function listPreceptorAssignments(db, studentId) {
   return db("placements")
     .join("placementPreceptors as assigned", "placementId", "placements.id")
     .join("users", "users.id", "assigned.preceptorId")
-    .leftJoin("pins", "pins.preceptorId", "users.id")
+    .leftJoin("pins", (join) => join.on("pins.preceptorId", "users.id").andOnNotNull("verifier"))
     .where({ studentId })
     .whereNull("disabledAt")
     .orderBy(["name", "users.id", "startDate"])

@@ -1,6 +1,7 @@
 import { DAY, HOUR, MINUTE } from "@practicum-logbook/domain";
 import { beforeEach, describe, expect, test } from "vitest";
 import { aClass, useServer } from "../../testing/fixture.js";
+import { signIn } from "../../testing/server.js";
 import {
   failuresOf,
   outcomes,
@@ -17,11 +18,11 @@ import { nextMidnight, utcStamp } from "../services/time.js";
 const server = useServer();
 const WRONG = { pin: "909091" };
 
-let student, classmate, preceptor, entry;
+let student, classmate, preceptor, coordinator, entry;
 beforeEach(async () => {
   // Just after midnight, so that no test straddles two days by chance.
   server.clock.set(nextMidnight(server.clock.now(), "UTC") + MINUTE);
-  ({ student, classmate, preceptor } = await aClass(server));
+  ({ student, classmate, preceptor, coordinator } = await aClass(server));
   [entry] = await submitEntries(student, 1);
 });
 
@@ -98,6 +99,23 @@ describe("the limit on guesses", () => {
     expect(outcomes(await push(student, ...earlier))).toEqual(Array(7).fill("pin_changed"));
     expect(await failuresOf(preceptor)).toBe(0);
     expect(await guess(1, { pin: preceptor.pin })).toEqual(["wrong_pin"]);
+    expect(await guess(1, { pin: "730518" })).toEqual(["accepted"]);
+  });
+
+  test("nor does the PIN that follows a corrected address", async () => {
+    const entries = await submitEntries(student, 7);
+    const earlier = await Promise.all(entries.map((one) => signed(student, preceptor, one)));
+    server.clock.advance(MINUTE);
+    const email = `moved.${preceptor.email}`;
+    await coordinator.ask(`PATCH /staff/people/${preceptor.id}`, { email });
+    expect(outcomes(await push(student, ...earlier))).toEqual(Array(7).fill("no_pin"));
+    expect((await pull(student)).reference.preceptors[0]).toMatchObject({ id: preceptor.id, hasPin: false });
+    const moved = await signIn(server, email);
+    expect(await moved.ask("GET /staff/me")).toMatchObject({ hasPin: false });
+
+    await moved.ask("PUT /staff/pin", { pin: "730518" });
+
+    expect(outcomes(await push(student, ...earlier))).toEqual(Array(7).fill("pin_changed"));
     expect(await guess(1, { pin: "730518" })).toEqual(["accepted"]);
   });
 

@@ -25,7 +25,7 @@ export async function storePin({ clock, secrets }, trx, preceptorId, pin) {
   const pinHash = await hashPin(nodeCrypto, preceptorId, pin);
   const [earlier] = await lockPins(trx, [preceptorId]);
   // Choosing the same PIN again must not void the sign-offs that are still on phones.
-  if (earlier && sameHash(secrets.unseal(earlier.verifier), pinHash)) return;
+  if (earlier?.verifier && sameHash(secrets.unseal(earlier.verifier), pinHash)) return;
   await savePin(trx, {
     preceptorId,
     verifier: secrets.seal(pinHash),

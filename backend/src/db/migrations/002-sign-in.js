@@ -50,7 +50,8 @@ export async function up(db) {
     })
     .createTable("pins", (table) => {
       table.text("preceptorId").primary().references("users.id");
-      table.text("verifier").notNullable();
+      // Null once the PIN is ended without a successor.
+      table.text("verifier");
       table.bigInteger("replacedAt");
       // Failed checks in the program's day that ends at `failuresExpireAt`.
       table.integer("failures").notNullable().defaultTo(0);

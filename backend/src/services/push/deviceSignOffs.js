@@ -7,7 +7,7 @@ import { contentHashOf } from "../crypto.js";
 import { decide, fileSignOff } from "../decision.js";
 import { countFailure, lockedUntil, predatesPin } from "../pinLock.js";
 import { notFound } from "../refusal.js";
-import { accepted, conflict, pinFailed } from "../results.js";
+import { accepted, conflict, pinFailed, refused } from "../results.js";
 import { proofReader } from "./proofs.js";
 
 async function loadFacts(trx, studentId, signOffs) {
@@ -34,21 +34,25 @@ async function loadFacts(trx, studentId, signOffs) {
   };
 }
 
-/** Finds a sign-off's record, preceptor and PIN, or throws the reason to refuse it. */
-function partiesTo(signOff, { student, records }, { assignments, pins, signatures }) {
+function ownRecord({ student, records }, signOff) {
   const { recordType, recordId } = subjectOf(signOff);
   const record = records.get(recordId);
   if (record?.copy.studentId !== student.id || record.recordType !== recordType) throw notFound(recordType);
+  return record;
+}
+
+/** Finds a sign-off's preceptor and PIN, or throws the reason to refuse it. */
+function signerOf(signOff, record, { assignments, pins, signatures }) {
   const preceptor = assignments.find(
     ({ id, placementId }) => id === signOff.preceptorId && placementId === record.copy.placementId,
   );
   if (!preceptor) throw new RuleError("unknown_preceptor", "That preceptor is not listed on this placement.");
   const pin = pins.get(preceptor.id);
-  if (!pin) throw new RuleError("no_pin", `${preceptor.name} has not set a sign-off PIN yet.`);
+  if (!pin?.verifier) throw new RuleError("no_pin", `${preceptor.name} has not set a sign-off PIN yet.`);
   if (!signatures.has(signOff.signatureId)) {
     throw new RuleError("signature_missing", "The signature has not reached the server yet.");
   }
-  return { record, preceptor, pin };
+  return { preceptor, pin };
 }
 
 const pinLocked = ({ name }) =>
@@ -81,39 +85,49 @@ export async function openDeviceSignOffs({ secrets }, trx, push, signOffs) {
     return "wrong_pin";
   }
 
-  return {
-    /** Checks one sign-off, and gives its result or throws a `RuleError`. */
-    async take({ id: changeId, at, record: signOff }) {
-      const parties = partiesTo(signOff, push, facts);
-      const proof = parsePinProof(signOff.pinProof);
-      const isProvedBy = await readProof(proof);
-      const { record, preceptor } = parties;
-      if (record.copy.status !== "submitted" || facts.usedIds.has(signOff.id)) return conflict(record.copy);
-      if (contentHashOf(record.recordType, record.copy) !== signOff.contentHash) return conflict(record.copy);
+  async function check({ id: changeId, at, record: signOff }, record) {
+    const signer = signerOf(signOff, record, facts);
+    const proof = parsePinProof(signOff.pinProof);
+    const isProvedBy = await readProof(proof);
+    if (record.copy.status !== "submitted" || facts.usedIds.has(signOff.id)) return conflict(record.copy);
+    if (contentHashOf(record.recordType, record.copy) !== signOff.contentHash) return conflict(record.copy);
 
-      const { sittingPublic } = proof;
-      const failure = await findFailure(signOff, parties, sittingPublic, isProvedBy);
-      const { id, decision, comment, signedAt, signatureId } = signOff;
-      const verdict = {
-        id,
-        preceptor,
-        channel: "device",
-        decision,
-        comment,
-        signedAt,
-        signatureId,
-        sittingPublic,
-      };
-      facts.usedIds.add(id);
-      if (failure) {
-        facts.spoiled.set(sittingPublic, failure);
-        fileSignOff(changes, record, verdict, failure);
-        changes.note(record, { action: "pin_failed", detail: failure, changeId, at });
-        return pinFailed(failure, record.copy.revision, record.copy);
+    const { sittingPublic } = proof;
+    const failure = await findFailure(signOff, signer, sittingPublic, isProvedBy);
+    const { id, decision, comment, signedAt, signatureId } = signOff;
+    const verdict = {
+      id,
+      preceptor: signer.preceptor,
+      channel: "device",
+      decision,
+      comment,
+      signedAt,
+      signatureId,
+      sittingPublic,
+    };
+    facts.usedIds.add(id);
+    if (failure) {
+      facts.spoiled.set(sittingPublic, failure);
+      fileSignOff(changes, record, verdict, failure);
+      changes.note(record, { action: "pin_failed", detail: failure, changeId, at });
+      return pinFailed(failure, record.copy.revision, record.copy);
+    }
+    decide(changes, record, verdict, changeId);
+    if (decision === "reject") push.calendar.release(record.copy.id);
+    return accepted(record.copy.revision, record.copy);
+  }
+
+  return {
+    /** Checks one sign-off, and gives its result. It throws a `RuleError` if the record isn't the student's. */
+    async take(change) {
+      const record = ownRecord(push, change.record);
+      try {
+        return await check(change, record);
+      } catch (error) {
+        if (!(error instanceof RuleError)) throw error;
+        // Some refusals never end. The copy lets the phone stop waiting once the record is decided online.
+        return refused(error, record.copy.status === "submitted" ? undefined : record.copy);
       }
-      decide(changes, record, verdict, changeId);
-      if (decision === "reject") push.calendar.release(record.copy.id);
-      return accepted(record.copy.revision, record.copy);
     },
 
     /** Stores the failures, and gives the ids of the preceptors whom they locked. */

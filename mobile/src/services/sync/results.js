@@ -18,7 +18,8 @@ function outcomeOf({ itemType }, { result, error, record }) {
   if (error?.code === "waiting") return "waiting";
   // A restored server may not have the message, and then there is nothing to mark.
   if (itemType === "message" && error?.code === "not_found") return "accepted";
-  return record && itemType !== "signOff" ? "conflict" : "refused";
+  // A refusal carries the server's copy when that has moved past the change: it is locked, or decided.
+  return record ? "conflict" : "refused";
 }
 
 const copyFrom = ({ item: { recordType, recordId }, record }) => ({
