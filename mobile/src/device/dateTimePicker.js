@@ -9,8 +9,9 @@ const MODES = {
   time: { stored: "HH:mm", shown: "HH:mm", prompt: "Choose a time" },
 };
 
-// A time alone is placed on a day on which no clocks change, so that every time of day exists.
-const PLAIN_DAY = new Date(2001, 0, 15);
+// A time alone is placed on a day on which no clocks change, so that every time of day exists. It is in
+// this year because Hermes misreads older dates in a zone whose offset has since changed, as Istanbul's has.
+const PLAIN_DAY = new Date(new Date().getFullYear(), 0, 15);
 
 /**
  * The platform's own picker for a date or a time of day.

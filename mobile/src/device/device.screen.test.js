@@ -1,3 +1,4 @@
+import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { Directory, Paths } from "expo-file-system";
 import { render } from "@testing-library/react-native";
 import { Platform } from "react-native";
@@ -85,6 +86,20 @@ test.each([
   }
 
   await waitFor(() => expect(onChange.mock.calls).toEqual([[text]]));
+});
+
+test("a time is put to the picker in this year, whose offset Hermes and the system agree on", () => {
+  const open = Platform.OS === "android" && jest.spyOn(DateTimePickerAndroid, "open");
+  render(<DateTimePicker mode="time" value="07:10" label="When" onChange={jest.fn()} />);
+
+  if (open) fireEvent.press(screen.getByLabelText("When"));
+  const given = new Date(open ? open.mock.lastCall[0].value : screen.getByLabelText("When").props.date);
+
+  expect([given.getFullYear(), given.getHours(), given.getMinutes()]).toEqual([
+    new Date().getFullYear(),
+    7,
+    10,
+  ]);
 });
 
 describe("passkeys", () => {

@@ -13,7 +13,7 @@ Notifications.setNotificationHandler({
 });
 
 /**
- * This phone's Expo push token, asking for permission the first time.
+ * This phone's Expo push token, asking for permission if the system still lets it.
  * @returns {Promise<string | null>} null if the student said no, or this build can't receive pushes
  * @throws if Expo's service can't be reached
  */
@@ -26,7 +26,9 @@ export async function getPushToken() {
     await Notifications.setNotificationChannelAsync("messages", { name: "Messages", importance });
   }
   let permission = await Notifications.getPermissionsAsync();
-  if (permission.status === "undetermined") permission = await Notifications.requestPermissionsAsync();
+  // Not by `status`: Android 13 and later say "denied" before the student has ever been asked.
+  if (!permission.granted && permission.canAskAgain)
+    permission = await Notifications.requestPermissionsAsync();
   return permission.granted ? (await Notifications.getExpoPushTokenAsync({ projectId })).data : null;
 }
 

@@ -77,7 +77,8 @@ function Sync() {
 /** Who the student is and where they are placed, with syncing, the PDF, passkeys and signing out. */
 export function ProfileScreen() {
   return (
-    <ScrollView contentContainerStyle={bodyStyle}>
+    // Without "handled", the first tap on the sign-out dialog would only close the keyboard.
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={bodyStyle}>
       <QueryState query={useReference()}>
         {(reference) => (
           <>

@@ -52,6 +52,18 @@ test("with everything synced, signing out only asks", async () => {
   await expectWiped();
 });
 
+test("the first tap on the sign-out dialog reaches its button while the keyboard is up", async () => {
+  await tap("Sign out");
+
+  // A ScrollView takes the first tap on anything rendered inside it, a dialog included, to close the keyboard.
+  const settings = [];
+  for (let view = await see("Sign out?"); view; view = view.parent) {
+    if (view.type === "RCTScrollView") settings.push(view.props.keyboardShouldPersistTaps);
+  }
+
+  expect(settings).toEqual(["handled", "handled"]);
+});
+
 test("with unsynced work, signing out needs a typed word, and then wipes everything with no signal", async () => {
   await setNetwork("none");
   await saveEntry({

@@ -2,6 +2,7 @@
 import { Buffer } from "node:buffer";
 import { createHash, randomFillSync, randomUUID } from "node:crypto";
 import { File, Paths } from "expo-file-system";
+import { Platform } from "react-native";
 import { hardware, subscribe, systemEvents } from "../hardware.js";
 
 function cacheFile(folder, bytes) {
@@ -82,7 +83,12 @@ export const notifications = {
   AndroidImportance: { HIGH: 6 },
   setNotificationHandler() {},
   setNotificationChannelAsync: async () => null,
-  getPermissionsAsync: async () => ({ status: "undetermined", granted: false }),
+  // Android 13 and later say "denied" before the student has ever been asked.
+  getPermissionsAsync: async () => ({
+    status: Platform.OS === "android" ? "denied" : "undetermined",
+    granted: false,
+    canAskAgain: true,
+  }),
   requestPermissionsAsync: async () => ({ granted: hardware.notificationsAllowed }),
   async getExpoPushTokenAsync() {
     if (hardware.network !== "online") throw new Error("Error encountered while fetching Expo token");
