@@ -40,6 +40,7 @@ export default function configureApp({ config }) {
       },
     },
     android: { ...config.android, package: appId, googleServicesFile: env.GOOGLE_SERVICES_FILE },
+    plugins: [...config.plugins, ["expo-dev-client", { addGeneratedScheme: !isRelease }]],
     extra: { serverUrl, pinKeys, eas: { projectId: env.EAS_PROJECT_ID } },
   };
 }
