@@ -1,4 +1,4 @@
-import { DAY, HOUR, toStamp, writtenDate } from "@practicum-logbook/domain";
+import { DAY, HOUR, stampAt, toStamp, writtenDate } from "@practicum-logbook/domain";
 import { expect, test } from "./support/index.js";
 
 const daysAgo = (days) => writtenDate(toStamp(Date.now() - days * DAY));
@@ -147,4 +147,52 @@ test("an absence and a rejected shift add no hours, and the rejection can be ans
   await phone.tap("Edit");
   await phone.see("Edit shift");
   await phone.see("You left at 14:30.");
+});
+
+test("a shift that passes 24 hours while the app is away asks for its end on return", async ({
+  phone,
+  program,
+}) => {
+  // Noon, so that the day doesn't turn and redraw the screen by itself.
+  const noon = Date.parse(stampAt(daysAgo(1), "12:00"));
+  await phone.page.clock.setFixedTime(noon);
+  const start = toStamp(noon - 23 * HOUR);
+  await (await program.as(program.student)).saveShifts([{ start, end: null, status: "draft" }]);
+  await openAttendance(phone);
+  await phone.see("On shift");
+
+  await phone.page.clock.setFixedTime(noon + 2 * HOUR);
+  await phone.page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+
+  await phone.see("When did this shift end?");
+});
+
+test("a shift edited in another time zone stays in the zone where it was worked", async ({
+  openPhone,
+  program,
+}) => {
+  const inSydney = (time) => `${daysAgo(5)}T${time}:00+11:00`;
+  const student = await program.as(program.student);
+  await student.saveShifts([{ start: inSydney("08:00"), end: inSydney("16:00"), status: "draft" }]);
+  const phone = await openPhone({ timezoneId: "America/Vancouver" });
+  await openAttendance(phone);
+
+  await phone.tap(shiftRow(phone, "08:00 to 16:00"));
+  await phone.tap("Edit");
+  await phone.fill("End", "17:00");
+  await phone.tap("Save draft");
+
+  await expect
+    .poll(async () => (await student.pull()).shifts.map(({ start, end }) => [start, end]))
+    .toEqual([[inSydney("08:00"), inSydney("17:00")]]);
+});
+
+test("a night shift over the end of summer time counts its extra hour", async ({ openPhone }) => {
+  const phone = await openPhone({ timezoneId: "Europe/London" });
+  await openAttendance(phone);
+
+  await typeShift(phone, "19:00", "07:00", "2026-10-24");
+  await saveShift(phone);
+
+  await shiftRow(phone, "19:00 to 07:00").getByText("13 h").waitFor();
 });

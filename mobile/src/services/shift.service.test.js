@@ -40,6 +40,28 @@ test("starting twice opens one shift, which can't be submitted until it ends", a
   expect(await submitRecord(phone, first.id)).toMatchObject({ status: "submitted" });
 });
 
+test("one-tap shifts are kept to the minute, so a typed one can touch them", async () => {
+  const { phone, clock } = await signedInStudent();
+  const { start, end } = lastWeek("08:00", "16:00");
+  clock.advance(Date.parse(start) + 20_000 - clock.now());
+  await startShift(phone);
+  clock.advance(8 * HOUR);
+
+  expect(await endShift(phone)).toMatchObject({ start, end });
+  expect(await addShift(phone, lastWeek("16:00", "18:00"))).toMatchObject({ start: end });
+});
+
+test("a shift ended in the minute that it began is a draft of no hours, and another can start at once", async () => {
+  const { phone, clock } = await signedInStudent();
+  clock.advance(Date.parse(lastWeek("08:00", "16:00").start) - clock.now());
+  await startShift(phone);
+  const slip = await endShift(phone);
+  await startShift(phone);
+
+  await expect(submitRecord(phone, slip.id)).rejects.toThrow("The end must be after the start.");
+  expect((await listShifts(phone)).items).toMatchObject([{ end: null }, { status: "draft", hours: 0 }]);
+});
+
 test("ending asks first after 16 hours, and needs a typed time after 24", async () => {
   const { phone, clock } = await signedInStudent();
   await startShift(phone);

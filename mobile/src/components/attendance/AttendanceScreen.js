@@ -42,17 +42,14 @@ function Totals({ totals }) {
   );
 }
 
-function amountOf({ absenceReason, end, hours }) {
-  if (absenceReason) return "Absence";
-  return end ? formatHours(hours) : "Open";
-}
-
 const ShiftRow = memo(function ShiftRow({ shift, siteName, today }) {
   return (
     <ListRow
       title={formatDay(shift.start, today)}
-      subtitle={[describeShiftTimes(shift), siteName].filter(Boolean).join(" · ")}
-      trailing={<Text variant="button">{amountOf(shift)}</Text>}
+      subtitle={[shift.absenceReason && "Absence", describeShiftTimes(shift), siteName]
+        .filter(Boolean)
+        .join(" · ")}
+      trailing={<Text variant="button">{shift.end ? formatHours(shift.hours) : "Open"}</Text>}
       onPress={() => router.push(detailRoute({ ...shift, recordType: "shift" }))}
     >
       <RecordBadges record={shift} />
@@ -75,6 +72,7 @@ function Attendance({ openShift, totals }) {
           icon="add"
           title="Add shift or absence"
           onPress={() => router.push("/student/shift/edit")}
+          style={styles.add}
         />
       </View>
     </View>
@@ -103,4 +101,5 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     marginVertical: -space.sm,
   },
+  add: { flexShrink: 1 },
 });

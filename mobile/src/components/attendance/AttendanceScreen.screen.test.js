@@ -66,5 +66,5 @@ test("a reason of only spaces is no absence", async () => {
 
   await see(/^08:00 to 12:00/);
   await see("4 h");
-  await seeNo("Absence");
+  await seeNo(/^Absence · /);
 });

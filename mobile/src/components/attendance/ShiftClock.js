@@ -3,9 +3,9 @@ import { router } from "expo-router";
 import { StyleSheet } from "react-native";
 import { editRoute } from "@/components/record";
 import { Banner, Button, Card, ErrorBanner, ListRow } from "@/components/ui";
+import { useNow } from "@/hooks/useNow";
 import { useReference } from "@/hooks/useOverview";
 import { useEndShift, useStartShift } from "@/hooks/useShifts";
-import { useToday } from "@/hooks/useToday";
 import { space } from "@/theme";
 import { LongShiftDialog } from "./LongShiftDialog";
 
@@ -23,7 +23,8 @@ function OffShift() {
 
 function OnShift({ shift, siteName }) {
   const end = useEndShift();
-  const since = formatWhen(shift.start, useToday());
+  const now = useNow();
+  const since = formatWhen(shift.start, now);
   const tooLong = end.error?.code === "long_shift";
 
   function typeTheEnd() {
@@ -31,7 +32,7 @@ function OnShift({ shift, siteName }) {
     router.push(editRoute({ recordType: "shift", id: shift.id }));
   }
 
-  if (isForgottenShift(shift, Date.now())) {
+  if (isForgottenShift(shift, now) || end.error?.code === "forgotten_shift") {
     return (
       <Banner
         tone="warning"

@@ -1,5 +1,6 @@
 import {
   formatHours,
+  inZoneOf,
   shiftHours,
   shiftSpan,
   stampAt,
@@ -33,8 +34,8 @@ export function ShiftFields() {
   const change = (part) => (value) => {
     const { date, from, to } = { ...shown, [part]: value };
     const span = to ? shiftSpan(date, from, to) : { start: stampAt(date, from), end: null };
-    start.field.onChange(span.start);
-    end.field.onChange(span.end);
+    start.field.onChange(inZoneOf(shift.start, span.start));
+    end.field.onChange(span.end && inZoneOf(shift.start, span.end));
   };
 
   return (

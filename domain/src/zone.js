@@ -1,0 +1,15 @@
+import { toStamp, writtenTime } from "./time.js";
+
+const OFFSET = /(Z|[+-]\d\d:\d\d)$/;
+
+/**
+ * Puts a time typed on this device into the time zone of the stamp that it corrects. So a record that is
+ * edited after a journey stays where it was written, and doesn't move by the hours between the zones.
+ * @param {string} original
+ * @param {string} typed
+ * @returns {string} `typed` itself if `original` was written in this device's zone
+ */
+export function inZoneOf(original, typed) {
+  const writtenHere = writtenTime(toStamp(Date.parse(original))) === writtenTime(original);
+  return writtenHere ? typed : typed.replace(OFFSET, original.match(OFFSET)[0]);
+}
