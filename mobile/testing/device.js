@@ -13,6 +13,7 @@ export const NETWORKS = {
   good: (_request, send) => send(),
   offline: noConnection,
   losingReplies: (_request, send) => send().then(noConnection),
+  cutting: (isCut) => (request, send) => (isCut(request) ? noConnection() : send()),
   answering: (status, data) => async () => ({ status, data, headers: {} }),
 };
 

@@ -67,6 +67,13 @@ const failingOnce = (fault, index) => {
   return (request, send) => ((calls += 1) === index + 1 ? fault(request, send) : send());
 };
 
+// Plays an event while one of a run's requests, or its reply, is on the way.
+function whileSyncing(name, world, device, dice) {
+  const play = () => EVENTS[name](world, device, dice);
+  const during = async (_request, send) => (dice.pick < 30 ? play().then(send) : send().finally(play));
+  return syncThrough(world, device, failingOnce(during, dice.pick % 2));
+}
+
 async function settleConflicts({ ledger }, { phone }, keepMine) {
   for (const { id } of (await wholeLog(phone)).filter(({ syncState }) => syncState === "conflict")) {
     const { mine, theirs, becomesNewDraft } = await getConflict(phone, id);
@@ -152,10 +159,15 @@ export const EVENTS = {
     syncThrough(world, device, failingOnce(NETWORKS.losingReplies, pick % 3)),
   serverError: (world, device, { pick }) =>
     syncThrough(world, device, failingOnce(NETWORKS.answering(500, ""), pick % 3)),
-  async editWhileSending(world, device, dice) {
-    const editFirst = async (_request, send) => EVENTS.edit(world, device, dice).then(send);
-    await syncThrough(world, device, failingOnce(editFirst, dice.pick % 2));
-  },
+  editWhileSyncing: (world, device, dice) => whileSyncing("edit", world, device, dice),
+  actWhileSyncing: (world, device, dice) =>
+    whileSyncing(
+      oneOf(["submit", "delete", "sign", "resolve", "decideOnline"], dice.pick),
+      world,
+      device,
+      dice,
+    ),
+  restoreWhileSyncing: (world, device, dice) => whileSyncing("restore", world, device, dice),
   async kill(_world, device, { pick }) {
     device.killAfter(pick);
     await sync(device.phone, { now: true }).catch((error) => {

@@ -39,11 +39,14 @@ export function enqueue(tx, { id, itemType, recordType, recordId, action, at, re
  * @param {Sql} tx
  * @param {number} afterSeq
  * @param {number} limit
- * @returns {Promise<QueueItem[]>}
+ * @returns {Promise<(QueueItem & { awaitsSignature: 0 | 1 })[]>}
  */
 export function itemsAfter(tx, afterSeq, limit) {
   return tx.all(
-    `SELECT * FROM queue WHERE seq > ? AND recordId NOT IN (SELECT recordId FROM server_copies WHERE inConflict)
+    `SELECT *, CASE WHEN itemType = 'signOff'
+       THEN EXISTS (SELECT 1 FROM signatures WHERE id = snapshot ->> 'signatureId' AND NOT uploaded)
+       ELSE 0 END AS awaitsSignature
+     FROM queue WHERE seq > ? AND recordId NOT IN (SELECT recordId FROM server_copies WHERE inConflict)
      ORDER BY seq LIMIT ?`,
     [afterSeq, limit],
   );

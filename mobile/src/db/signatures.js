@@ -32,7 +32,7 @@ export async function findSignaturePath(tx, id) {
  */
 export function itemsAwaitingSignature(tx) {
   return tx.all(`
-    SELECT seq, attempts, failedAt, retryAt, signatures.id AS signatureId
+    SELECT seq, attempts, lastError, failedAt, retryAt, signatures.id AS signatureId
     FROM queue CROSS JOIN signatures ON signatures.id = snapshot ->> 'signatureId'
     WHERE itemType = 'signOff' AND NOT uploaded ORDER BY seq`);
 }

@@ -32,12 +32,16 @@ export async function confirmRecords(tx, recordIds) {
 }
 
 /**
- * Takes out the records that the server never showed.
+ * Takes out the first of the records that the server never showed.
  * @param {Sql} tx
+ * @param {number} limit
  * @returns {Promise<{ recordId: string, recordType: string }[]>}
  */
-export async function takeUnconfirmed(tx) {
-  const rows = await tx.all("SELECT recordId, recordType FROM unconfirmed ORDER BY rowid");
-  await tx.run("DELETE FROM unconfirmed");
+export async function takeUnconfirmed(tx, limit) {
+  const rows = await tx.all("SELECT recordId, recordType FROM unconfirmed ORDER BY rowid LIMIT ?", [limit]);
+  await confirmRecords(
+    tx,
+    rows.map(({ recordId }) => recordId),
+  );
   return rows;
 }

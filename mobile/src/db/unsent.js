@@ -22,6 +22,20 @@ export function summariseUnsent(tx) {
 }
 
 /**
+ * Counts the records that the server is not known to hold whole: the unsent ones, and those that a
+ * restore has put in doubt.
+ * @param {Sql} tx
+ * @returns {Promise<number>}
+ */
+export async function countUnsafe(tx) {
+  const { count } = await tx.get(`
+    SELECT count(*) AS count FROM (
+      SELECT recordId FROM (${UNSENT}) UNION SELECT recordId FROM uploads UNION SELECT recordId FROM unconfirmed
+    )`);
+  return count;
+}
+
+/**
  * One page of the records that have something unsent, the most troubled first.
  * @param {Sql} tx
  * @param {number} page
@@ -38,16 +52,16 @@ export function unsentPage(tx, page) {
 }
 
 /**
- * When the first of the items and photos that are waiting out a failure may be tried again.
+ * The first time after a moment at which an item or photo that failed may be tried again.
  * @param {Sql} tx
- * @param {number} now
+ * @param {number} after
  * @returns {Promise<number | null>}
  */
-export async function nextRetryAt(tx, now) {
+export async function nextRetryAt(tx, after) {
   const { at } = await tx.get(
     `SELECT min(retryAt) AS at FROM (SELECT retryAt FROM queue UNION ALL SELECT retryAt FROM uploads)
      WHERE retryAt > ?`,
-    [now],
+    [after],
   );
   return at;
 }

@@ -1,6 +1,11 @@
+import { LIST } from "./sql.js";
+
 // Photos that the server may lack. `mayBeSent` marks one that it probably has, which is asked about first.
 
 /** @typedef {import("./connection.js").Sql} Sql */
+
+const AMONG = "(recordId, photoId) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))";
+const keysOf = (uploads) => [JSON.stringify(uploads.map(({ recordId, photoId }) => [recordId, photoId]))];
 
 /**
  * Lists some of an entry's photos for upload.
@@ -28,18 +33,21 @@ export function doubtAllPhotos(tx) {
 }
 
 /**
- * Drops the uploads of photos that their entry no longer has.
+ * Drops the uploads of photos that some entries no longer have.
  * @param {Sql} tx
+ * @param {string[]} recordIds
  */
-export function pruneUploads(tx) {
-  return tx.run(`
-    DELETE FROM uploads
-    WHERE NOT EXISTS (SELECT 1 FROM entries WHERE id = recordId AND instr(photoIds, photoId))`);
+export function pruneUploads(tx, recordIds) {
+  return tx.run(
+    `DELETE FROM uploads WHERE recordId IN ${LIST}
+     AND NOT EXISTS (SELECT 1 FROM entries WHERE id = recordId AND instr(photoIds, photoId))`,
+    [JSON.stringify(recordIds)],
+  );
 }
 
 /**
  * The uploads whose entry is settled on the server. Before then, a change still in the queue could make
- * the server drop the photo as unused.
+ * the server drop the photo as unused. Those that have failed most come last, so they hold back no other.
  * @param {Sql} tx
  * @returns {Promise<object[]>}
  */
@@ -47,7 +55,7 @@ export function readyUploads(tx) {
   return tx.all(`
     SELECT * FROM uploads
     WHERE recordId NOT IN (SELECT recordId FROM queue) AND recordId NOT IN (SELECT recordId FROM server_copies)
-    ORDER BY rowid`);
+    ORDER BY attempts, rowid`);
 }
 
 /**
@@ -80,8 +88,16 @@ export function storeUploadFailure(tx, { recordId, photoId, attempts, lastError,
  */
 export function removeUploads(tx, uploads) {
   return tx.run(
-    `DELETE FROM uploads WHERE (recordId, photoId) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))
-     AND recordId NOT IN (SELECT recordId FROM queue)`,
-    [JSON.stringify(uploads.map(({ recordId, photoId }) => [recordId, photoId]))],
+    `DELETE FROM uploads WHERE ${AMONG} AND recordId NOT IN (SELECT recordId FROM queue)`,
+    keysOf(uploads),
   );
+}
+
+/**
+ * Notes that the server is known to lack some photos, so that they count as unsent.
+ * @param {Sql} tx
+ * @param {{ recordId: string, photoId: string }[]} uploads
+ */
+export function markUnsent(tx, uploads) {
+  return tx.run(`UPDATE uploads SET mayBeSent = 0 WHERE ${AMONG}`, keysOf(uploads));
 }

@@ -1,9 +1,12 @@
 import { MINUTE, tokensSchema } from "@practicum-logbook/domain";
+import { z } from "zod";
 import { ApiError, callServer } from "./http.js";
 import { readTokens, removeTokens, storeTokens } from "./tokens.js";
 
 // A session token lasts 15 minutes. Renewing it first saves sending a whole batch only to get a 401.
 const RENEW_AFTER = 14 * MINUTE;
+
+const PROBE = { method: "GET", url: "/health", reply: z.object({}), timeout: 3000 };
 
 const isUnauthorized = (error) => error.kind === "refused" && error.status === 401;
 
@@ -18,9 +21,21 @@ export function createStudentApi(host, studentId) {
   const closing = new AbortController();
   let renewal = null;
 
-  function send(request) {
+  async function sendOnce(request) {
     if (closing.signal.aborted) throw new ApiError("signed_out");
     return callServer(host, { ...request, signal: closing.signal });
+  }
+
+  // A network that drops one request, such as a long upload, fails just as no network does. Taken for
+  // that, the request would go again unchanged for ever, and hold back all behind it.
+  async function send(request) {
+    try {
+      return await sendOnce(request);
+    } catch (error) {
+      if (error.kind !== "offline") throw error;
+      const [{ status }] = await Promise.allSettled([sendOnce(PROBE)]);
+      throw status === "fulfilled" ? new ApiError("cut") : error;
+    }
   }
 
   async function currentTokens() {

@@ -58,7 +58,7 @@ export async function changeRecord(tx, phone, { recordType, previous, content, s
   if (recordType === "entry") {
     const added = record.photoIds.filter((id) => !previous?.photoIds.includes(id));
     await addUploads(tx, record.id, added, { mayBeSent: false });
-    if (previous?.photoIds.length) await pruneUploads(tx);
+    if (previous?.photoIds.length) await pruneUploads(tx, [record.id]);
   }
   return record;
 }

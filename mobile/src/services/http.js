@@ -4,6 +4,7 @@ const TIMEOUT_MS = 30_000;
 
 const MESSAGES = {
   offline: "Can't reach your program's server. Check your connection and try again.",
+  cut: "The connection to your program's server was cut off part-way.",
   timeout: "Your program's server took too long to answer.",
   stranger:
     "Something other than your program's server answered. If this Wi-Fi has a login page, sign in there.",
@@ -14,7 +15,7 @@ const MESSAGES = {
 /** A call that brought no usable answer. Its message is fit to show. */
 export class ApiError extends Error {
   /**
-   * @param {"offline" | "timeout" | "stranger" | "unavailable" | "signed_out" | "refused"} kind
+   * @param {"offline" | "cut" | "timeout" | "stranger" | "unavailable" | "signed_out" | "refused"} kind
    *   only `refused` is known to come from our server
    * @param {{ status?: number, code?: string, message?: string, retryAfter?: number }} [details]
    */

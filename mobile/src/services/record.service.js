@@ -118,7 +118,7 @@ export async function deleteRecord(phone, id) {
     await removeRecords(tx, recordType, [id]);
     await removeScratch(tx, id);
     await removeNotice(tx, id);
-    await pruneUploads(tx);
+    await pruneUploads(tx, [id]);
     await queueChange(tx, phone, { recordType, recordId: id, action: "delete", revision, snapshot: { id } });
     return photoIds;
   });

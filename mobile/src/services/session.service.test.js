@@ -2,12 +2,12 @@ import { readdirSync, rmSync } from "node:fs";
 import { DAY } from "@practicum-logbook/domain";
 import { expect, test } from "vitest";
 import { NETWORKS } from "../../testing/device.js";
-import { logEntry, pendingCount, typedIn, wholeLog } from "../../testing/student.js";
+import { logEntry, needsSignIn, pendingCount, typedIn, wholeLog } from "../../testing/student.js";
 import { aPhoto, signedInStudent } from "../../testing/world.js";
 import { openEntryForm } from "./entry.service.js";
 import { autosaveForm } from "./form.service.js";
 import { addPhoto } from "./photo.service.js";
-import { needsSignIn, requestCode, signIn, signOut } from "./session.service.js";
+import { requestCode, signIn, signOut } from "./session.service.js";
 import { sync } from "./sync/sync.service.js";
 
 test("an unknown address, a wrong code and a server that is down each get their own message", async () => {

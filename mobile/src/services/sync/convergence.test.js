@@ -10,7 +10,7 @@ const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);
 const SEEDS = Array.from({ length: Number(process.env.SYNC_SEEDS ?? 40) }, (_, at) => FIRST_SEED + at);
 
 const COMMON = ["log", "log", "edit", "edit", "sign", "sign", "sync", "sync", "sync", "loseReply"];
-const DISTURBANCES = ["correctOnline", "restore"];
+const DISTURBANCES = ["correctOnline", "restore", "restoreWhileSyncing"];
 
 const eventsFrom = (names) =>
   fc.array(

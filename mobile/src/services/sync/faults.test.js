@@ -6,6 +6,7 @@ import {
   editEntry,
   logEntry,
   mistyping,
+  needsSignIn,
   pendingCount,
   signOff,
   submitEntry,
@@ -18,7 +19,7 @@ import { openEntryForm } from "../entry.service.js";
 import { downloadFile } from "../file.service.js";
 import { autosaveForm, listUnfinishedForms, saveForm } from "../form.service.js";
 import { addPhoto, photoFileName, photoUri } from "../photo.service.js";
-import { needsSignIn, requestCode } from "../session.service.js";
+import { requestCode } from "../session.service.js";
 import { getSyncStatus, skipFailedPhotos } from "./status.service.js";
 import { sync } from "./sync.service.js";
 

@@ -2,10 +2,10 @@ import { LIMITS, pullReplySchema, toStamp } from "@practicum-logbook/domain";
 import { putMessages } from "../../db/messages.js";
 import { readMeta, writeMeta } from "../../db/meta.js";
 import { guardedRecords, keepServerCopies } from "../../db/serverCopies.js";
-import { confirmRecords } from "../../db/unconfirmed.js";
 import { storeReference } from "../reference.service.js";
 import { reconcile } from "./reconcile.js";
-import { beginRestore, finishRestore, resendReadMarks } from "./restore.js";
+import { beginRestore, finishRestore, findDiverged, resendReadMarks } from "./restore.js";
+import { mayBeTooLong } from "./retry.js";
 import { applyCopies, forgetSpentSignOffs } from "./serverCopy.js";
 
 /** @typedef {import("../phone.js").Phone} Phone */
@@ -24,11 +24,7 @@ async function receiveCopies(tx, phone, copies, restoring) {
   if (copies.length === 0) return;
   const guards = await guardedRecords(tx);
   if (restoring) {
-    for (const id of await confirmRecords(
-      tx,
-      copies.map(({ recordId }) => recordId),
-    ))
-      guards.set(id, "contested");
+    for (const id of await findDiverged(tx, copies, guards)) guards.set(id, "contested");
   }
   const guardedAs = (guard) => copies.filter(({ recordId }) => guards.get(recordId) === guard);
   await forgetSpentSignOffs(tx, copies);
@@ -46,9 +42,8 @@ async function storePage(tx, phone, page) {
   await putMessages(tx, page.messages);
   const { cursor, head, pullLimit, clockError } = page;
   await writeMeta(tx, { cursor, head, pullLimit, clockError });
-  if (page.more) return;
-  if (restoring) await finishRestore(tx, phone);
-  await writeMeta(tx, { downloaded: true, lastSyncAt: toStamp(phone.clock.now()) });
+  if (!page.more) await writeMeta(tx, { downloaded: true, lastSyncAt: toStamp(phone.clock.now()) });
+  return { restoring };
 }
 
 // Pages halve when the link is too slow for them, and grow back when it is quick.
@@ -64,7 +59,7 @@ async function fetchPage({ api, clock, db }, { cursor = "", head, pullLimit = LI
       clockError: askedAt - Date.parse(page.serverTime),
     };
   } catch (error) {
-    if (error.kind === "timeout") {
+    if (mayBeTooLong(error)) {
       const halved = Math.max(Math.floor(pullLimit / 2), SMALLEST_PAGE);
       await db.transaction((tx) => writeMeta(tx, { pullLimit: halved }), null);
     }
@@ -93,6 +88,7 @@ export async function pull(phone) {
     wasReset ||= current.reset;
     received += current.entries.length + current.shifts.length;
     if (current.more) phone.onSyncState({ received });
+    else if (stored.value.restoring) await finishRestore(phone);
     page = next.value;
   }
   return { wasReset };

@@ -1,11 +1,10 @@
 import { deleteReplySchema, LIMITS, pushReplySchema } from "@practicum-logbook/domain";
 import { readMeta, writeMeta } from "../../db/meta.js";
 import { clearRefusals, itemsAfter, storeItemFailures } from "../../db/queue.js";
-import { itemsAwaitingSignature } from "../../db/signatures.js";
 import { ApiError } from "../http.js";
 import { unlessReset } from "./restore.js";
 import { applyResults } from "./results.js";
-import { afterFailure, countsAsAttempt, othersMayGetThrough } from "./retry.js";
+import { afterFailure, countsAsAttempt, mayBeTooLong, othersMayGetThrough } from "./retry.js";
 
 /** @typedef {import("../phone.js").Phone} Phone */
 
@@ -19,7 +18,6 @@ const DELETE_PATHS = { entry: "/entries", shift: "/shifts" };
  * so that its later items keep their order.
  */
 async function nextBatch(tx, line, run) {
-  const unsigned = new Set((await itemsAwaitingSignature(tx)).map(({ seq }) => seq));
   const batch = [];
   let limit = LIMITS.pushItems;
   let characters = 0;
@@ -27,7 +25,7 @@ async function nextBatch(tx, line, run) {
     const items = await itemsAfter(tx, line.afterSeq, limit - batch.length);
     if (items.length === 0) break;
     for (const item of items) {
-      if (line.held.has(item.recordId) || unsigned.has(item.seq) || !run.mayTry(item)) {
+      if (line.held.has(item.recordId) || item.awaitsSignature || !run.mayTry(item)) {
         line.held.add(item.recordId);
       } else {
         limit = Math.min(limit, item.batchLimit ?? limit);
@@ -82,8 +80,7 @@ async function sendBatch(phone, batch, marks) {
 }
 
 function countFailedBatch({ db, clock }, batch, error) {
-  const batchLimit =
-    othersMayGetThrough(error) || error.kind === "timeout" ? Math.ceil(batch.length / 2) : null;
+  const batchLimit = othersMayGetThrough(error) || mayBeTooLong(error) ? Math.ceil(batch.length / 2) : null;
   const failures = batch.map((item) => ({
     seq: item.seq,
     batchLimit,

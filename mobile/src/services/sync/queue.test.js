@@ -4,6 +4,7 @@ import { NETWORKS } from "../../../testing/device.js";
 import {
   editEntry,
   logEntry,
+  needsSignIn,
   pendingCount,
   signOff,
   submitEntry,
@@ -14,7 +15,6 @@ import { getRecord } from "../detail.service.js";
 import { listMessages, markMessageRead, unreadCount } from "../message.service.js";
 import { addPhoto } from "../photo.service.js";
 import { deleteRecord, takeBackSubmission } from "../record.service.js";
-import { needsSignIn } from "../session.service.js";
 import { startScheduler } from "./scheduler.js";
 import { getSyncStatus, listWaiting } from "./status.service.js";
 import { sync } from "./sync.service.js";

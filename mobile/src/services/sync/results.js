@@ -18,6 +18,8 @@ function outcomeOf({ itemType }, { result, error, record }) {
   if (error?.code === "waiting") return "waiting";
   // A restored server may not have the message, and then there is nothing to mark.
   if (itemType === "message" && error?.code === "not_found") return "accepted";
+  // A sign-off is sent only after its record was accepted, so that record has since been deleted.
+  if (itemType === "signOff" && error?.code === "not_found") return "conflict";
   // A refusal carries the server's copy when that has moved past the change: it is locked, or decided.
   return record ? "conflict" : "refused";
 }

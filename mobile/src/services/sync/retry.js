@@ -14,13 +14,15 @@ export function isDue({ failedAt, retryAt }, now) {
 
 /**
  * The retry fields of a queue item or upload after one more failed attempt.
- * @param {{ attempts: number }} work
- * @param {{ message: string, retryAfter?: number }} error
+ * @param {{ attempts: number, lastError: string | null }} work
+ * @param {{ message: string, kind?: string, retryAfter?: number }} error
  * @param {number} now
  * @returns {{ attempts: number, lastError: string, failedAt: number, retryAt: number }}
  */
-export function afterFailure({ attempts }, { message, retryAfter = 0 }, now) {
-  const wait = Math.min(Math.max(retryDelay(attempts + 1), retryAfter), retryDelay(Infinity));
+export function afterFailure({ attempts, lastError }, { message, kind, retryAfter = 0 }, now) {
+  // One cut is most often a blink of the signal, so only a second in a row waits.
+  const backoff = kind === "cut" && lastError !== message ? 0 : retryDelay(attempts + 1);
+  const wait = Math.min(Math.max(backoff, retryAfter), retryDelay(Infinity));
   return { attempts: attempts + 1, lastError: message, failedAt: now, retryAt: now + wait };
 }
 
@@ -40,4 +42,13 @@ export function countsAsAttempt(error) {
  */
 export function othersMayGetThrough({ status }) {
   return [400, 413, 500].includes(status);
+}
+
+/**
+ * Tells whether the link may not carry a request or reply of that size, so that the next should be smaller.
+ * @param {Error} error
+ * @returns {boolean}
+ */
+export function mayBeTooLong({ kind }) {
+  return kind === "timeout" || kind === "cut";
 }

@@ -8,14 +8,15 @@ const REGULAR_MS = 15 * MINUTE;
 // The system doesn't always say when the signal is back, so with work waiting the app looks for itself.
 const AFTER_PROBLEM_MS = MINUTE;
 
-async function delayAfter({ db, clock }, { problem }) {
+// A retry may have fallen due while the run was busy with other things.
+async function delayAfter({ db, clock }, { problem }, startedAt) {
   const now = clock.now();
   const { retryAt, unsent } = await db.read(async (tx) => ({
-    retryAt: await nextRetryAt(tx, now),
+    retryAt: await nextRetryAt(tx, startedAt),
     unsent: (await summariseUnsent(tx)).count,
   }));
   const lookAgain = problem && (problem.kind === "offline" ? unsent > 0 : problem.kind !== "signed_out");
-  return Math.min(lookAgain ? AFTER_PROBLEM_MS : REGULAR_MS, retryAt ? retryAt - now : Infinity);
+  return Math.min(lookAgain ? AFTER_PROBLEM_MS : REGULAR_MS, retryAt ? Math.max(retryAt - now, 0) : Infinity);
 }
 
 /**
@@ -36,8 +37,9 @@ export function startScheduler(phone, onError) {
     let delay = AFTER_PROBLEM_MS;
     try {
       seenSeq = await phone.db.read(newestSeq);
+      const startedAt = phone.clock.now();
       const outcome = await sync(phone, options);
-      if (!stopped) delay = await delayAfter(phone, outcome);
+      if (!stopped) delay = await delayAfter(phone, outcome, startedAt);
     } catch (error) {
       onError(error);
     }

@@ -22,7 +22,10 @@ export async function applyCopies(tx, copies) {
       ofType.filter(({ copy }) => !copy).map(({ recordId }) => recordId),
     );
   }
-  await pruneUploads(tx);
+  await pruneUploads(
+    tx,
+    copies.map(({ recordId }) => recordId),
+  );
 }
 
 /**

@@ -3,7 +3,7 @@ import { hashHex, LIMITS, signatureSvg, uploadReplySchema } from "@practicum-log
 import { readMeta, writeMeta } from "../../db/meta.js";
 import { storeItemFailures } from "../../db/queue.js";
 import { findSignaturePath, itemsAwaitingSignature, markSignatures } from "../../db/signatures.js";
-import { readyUploads, removeUploads, storeUploadFailure } from "../../db/uploads.js";
+import { markUnsent, readyUploads, removeUploads, storeUploadFailure } from "../../db/uploads.js";
 import { filesMissingOnServer } from "../file.service.js";
 import { ApiError } from "../http.js";
 import { photoFileName } from "../photo.service.js";
@@ -86,23 +86,27 @@ function countFailedUpload({ db, clock }, upload, error) {
   );
 }
 
-// Ends the uploads of photos that the server turns out to have, and gives the rest.
-async function withoutThoseOnServer(phone, uploads) {
-  const stillNeeded = [];
+// Asks about photos that the server may have. One that it lacks is unsent, unless this phone lacks it too:
+// then it is for the phone that took it to send.
+async function settleDoubts(phone, uploads) {
+  const unsent = [];
   for (const group of inGroupsOf(LIMITS.fileLookups, uploads)) {
     const missing = await filesMissingOnServer(
       phone,
       group.map(({ photoId }) => photoId),
     );
-    await phone.db.transaction((tx) =>
-      removeUploads(
+    const onPhone = new Set(missing.size > 0 ? await phone.files.list() : []);
+    const isToSend = ({ photoId }) => missing.has(photoId) && onPhone.has(photoFileName(photoId));
+    await phone.db.transaction(async (tx) => {
+      await removeUploads(
         tx,
-        group.filter(({ photoId }) => !missing.has(photoId)),
-      ),
-    );
-    stillNeeded.push(...group.filter(({ photoId }) => missing.has(photoId)));
+        group.filter((upload) => !isToSend(upload)),
+      );
+      await markUnsent(tx, group.filter(isToSend));
+    });
+    unsent.push(...group.filter(isToSend));
   }
-  return stillNeeded;
+  return unsent;
 }
 
 async function uploadPhoto(phone, upload) {
@@ -115,10 +119,8 @@ async function uploadPhoto(phone, upload) {
       finish,
     );
   }
-  // A photo that another phone took is that phone's to send.
-  if (upload.mayBeSent) return phone.db.transaction(finish);
-  if ((await withoutThoseOnServer(phone, [upload])).length > 0)
-    await countFailedUpload(phone, upload, PHOTO_LOST);
+  const isMissing = (await filesMissingOnServer(phone, [upload.photoId])).size > 0;
+  return isMissing ? countFailedUpload(phone, upload, PHOTO_LOST) : phone.db.transaction(finish);
 }
 
 /**
@@ -128,7 +130,7 @@ async function uploadPhoto(phone, upload) {
  */
 export async function uploadPhotos(phone, run) {
   const due = (await phone.db.read(readyUploads)).filter(run.mayTry);
-  const doubted = await withoutThoseOnServer(
+  const doubted = await settleDoubts(
     phone,
     due.filter(({ mayBeSent }) => mayBeSent),
   );
