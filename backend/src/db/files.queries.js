@@ -85,7 +85,7 @@ export function findVisibleFile(db, staff, id) {
  * Stores which photos some of a student's entries now use, and removes the photos that none uses any more.
  * @param {Database} trx
  * @param {string} studentId
- * @param {{ recordId: string, before: string[], after: string[] }[]} changes
+ * @param {{ recordId: string, dropped: string[], after: string[] }[]} changes
  */
 export async function relinkPhotos(trx, studentId, changes) {
   const recordIds = changes.map(({ recordId }) => recordId);
@@ -97,8 +97,8 @@ export async function relinkPhotos(trx, studentId, changes) {
   );
   await insertRows(trx, "recordPhotos", links);
 
-  const usedBefore = changes.flatMap(({ before }) => before);
-  await filesAmong(trx, studentId, usedBefore)
+  const droppedIds = changes.flatMap(({ dropped }) => dropped);
+  await filesAmong(trx, studentId, droppedIds)
     .where({ mimeType: PHOTO })
     .whereNotExists(trx("recordPhotos").where({ fileId: trx.ref("files.id"), studentId }))
     .delete();

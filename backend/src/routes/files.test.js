@@ -5,6 +5,7 @@ import {
   aPhoto,
   changeOf,
   decideOnline,
+  deletionOf,
   entryOf,
   formOf,
   pull,
@@ -90,6 +91,14 @@ test("a student's storage has a limit of its own, which parallel uploads can't p
   expect(replies[2].status).toBe(200);
 });
 
+test("photos that fill a student's storage leave room for signatures", async () => {
+  const { student } = await aClass(server);
+  await upload(student, aPhoto(3 * MB), aPhoto(3 * MB));
+
+  expect(await upload(student, signatureSvg("M1 1 L90 90"))).toHaveLength(1);
+  expect((await student.call("POST /files", formOf(aPhoto()))).error.code).toBe("storage_full");
+});
+
 test("staff see a photo only while it is on a record that they may see", async () => {
   const { student, classmate, preceptor, coordinator } = await aClass(server);
   const outsiders = [
@@ -135,5 +144,21 @@ test("a photo leaves the server with the last record that uses it", async () => 
   expect(await missing(student, ids)).toEqual([own]);
 
   await push(student, changeOf({ ...drafts[1], photoIds: [] }, 1));
+  expect(await missing(student, ids)).toEqual(ids);
+});
+
+test("a photo that one push both adds and drops leaves the server too", async () => {
+  const { student } = await aClass(server);
+  const ids = await upload(student, aPhoto(), aPhoto());
+  const [edited, deleted] = ids.map((id) => entryOf(student, { status: "draft", photoIds: [id] }));
+
+  await push(
+    student,
+    changeOf(edited),
+    changeOf({ ...edited, photoIds: [] }),
+    changeOf(deleted),
+    deletionOf(deleted, 0),
+  );
+
   expect(await missing(student, ids)).toEqual(ids);
 });

@@ -1,7 +1,7 @@
 import { relinkPhotos } from "../db/files.queries.js";
 import { deleteRecords, saveRecords } from "../db/records.queries.js";
 import { insertSignOffs } from "../db/signOffs.queries.js";
-import { contentHashOf } from "./crypto.js";
+import { contentHashOf, sha256Hex } from "./crypto.js";
 import { openLog } from "./log.service.js";
 import { deliverMessages } from "./mailbox.service.js";
 
@@ -12,12 +12,13 @@ const photosOf = ({ photoIds = [] }) => photoIds;
 
 async function savePhotoLinks(trx, touched) {
   const byStudent = new Map();
-  for (const { record, photosBefore: before, removed } of touched) {
+  for (const { record, storedPhotos, namedPhotos, removed } of touched) {
     const after = removed ? [] : photosOf(record.copy);
-    if (before.join() === after.join()) continue;
+    const dropped = namedPhotos.filter((id) => !after.includes(id));
+    if (dropped.length === 0 && storedPhotos.join() === after.join()) continue;
     const { id: recordId, studentId } = record.copy;
     if (!byStudent.has(studentId)) byStudent.set(studentId, []);
-    byStudent.get(studentId).push({ recordId, before, after });
+    byStudent.get(studentId).push({ recordId, dropped, after });
   }
   for (const [studentId, changes] of byStudent) await relinkPhotos(trx, studentId, changes);
 }
@@ -39,8 +40,11 @@ export async function openChangeSet(context, trx, studentIds, actor) {
 
   function touch(record) {
     const { id, revision } = record.copy;
+    const photos = photosOf(record.copy);
     if (!touched.has(id))
-      touched.set(id, { record, isNew: revision === 0, photosBefore: photosOf(record.copy) });
+      touched.set(id, { record, isNew: revision === 0, storedPhotos: photos, namedPhotos: [] });
+    // Those of every revision, since one push may add a photo and drop it again.
+    touched.get(id).namedPhotos.push(...photos);
     return touched.get(id);
   }
 
@@ -55,6 +59,7 @@ export async function openChangeSet(context, trx, studentIds, actor) {
       recordId,
       revision,
       contentHash,
+      copyHash: sha256Hex(JSON.stringify(copy)),
       changeId,
       at,
       detail,

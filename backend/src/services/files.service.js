@@ -17,6 +17,8 @@ import { notFound, Refusal } from "./refusal.js";
 /** @typedef {import("./session.service.js").User} User */
 
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
+// A sign-off waits for its signature, so photos must not be able to leave it no room.
+const ROOM_FOR_SIGNATURES = 1.1;
 
 // The bytes decide what a file is. The name and type that came with it are ignored.
 function mimeTypeOf(bytes) {
@@ -27,7 +29,8 @@ function mimeTypeOf(bytes) {
 
 async function assertRoom({ settings }, trx, studentId, files) {
   const needed = files.reduce((total, { bytes }) => total + bytes.length, await sumFileSizes(trx, studentId));
-  if (needed <= settings.studentStorageBytes) return;
+  const share = files.every(({ mimeType }) => mimeType === SIGNATURE) ? ROOM_FOR_SIGNATURES : 1;
+  if (needed <= settings.studentStorageBytes * share) return;
   const message = "Your photo storage on the server is full. Ask your coordinator for more.";
   throw new Refusal("tooLarge", "storage_full", message);
 }
