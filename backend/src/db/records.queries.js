@@ -129,6 +129,28 @@ export function listRecordsSince(db, studentId, afterSeq, limit) {
 }
 
 /**
+ * A page of a student's records as they are stored, with every column, in the order of their changes.
+ * @param {Database} db
+ * @param {string} studentId
+ * @param {{ after?: { seq: number }, limit: number }} page
+ * @returns {Promise<object[]>}
+ */
+export function pageRecordRows(db, studentId, { after, limit }) {
+  const query = db("records").where({ studentId });
+  if (after) query.where("seq", ">", after.seq);
+  return query.orderBy("seq").limit(limit);
+}
+
+/**
+ * Tells whether the columns that searches and counts go by say what a row's `copy` says.
+ * @param {object} row
+ * @returns {boolean}
+ */
+export function agreesWithCopy(row) {
+  return Object.entries(toRow(fromRow(row))).every(([column, value]) => row[column] === value);
+}
+
+/**
  * Stores new and changed records. A new one is never an upsert, which could overwrite another student's.
  * @param {Database} trx
  * @param {{ added: StoredRecord[], changed: StoredRecord[] }} records

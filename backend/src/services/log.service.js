@@ -17,6 +17,7 @@ import { utcStamp } from "./time.js";
  * @property {string} [changeId]
  * @property {number} [revision]
  * @property {string} [contentHash]
+ * @property {string} [copyHash]
  * @property {string} [detail] never a record's text
  * @property {string} [actorId] a preceptor who acted on the student's device
  * @property {string} [at] the device's time, if it isn't now
@@ -35,7 +36,7 @@ export function hashEvent(secrets, previousHash, event) {
   const { studentId, seq, changeId, action, recordType, recordId, revision, contentHash, detail } = event;
   const what = [studentId, seq, changeId, action, recordType, recordId, revision, contentHash, detail];
   const whoAndWhen = [event.actorId, event.deviceId, event.at, event.serverAt];
-  return secrets.keyedHash("event", previousHash, what, whoAndWhen);
+  return secrets.keyedHash("event", previousHash, what, event.copyHash, whoAndWhen);
 }
 
 /**
@@ -109,6 +110,7 @@ export async function openLog({ clock, secrets }, trx, studentIds, actor) {
         recordId: fields.recordId ?? null,
         revision: fields.revision ?? null,
         contentHash: fields.contentHash ?? null,
+        copyHash: fields.copyHash ?? null,
         detail: fields.detail ?? null,
         actorId: fields.actorId ?? actor?.id ?? null,
         deviceId: actor?.deviceId ?? null,

@@ -63,6 +63,8 @@ function events(table) {
   table.text("recordId");
   table.integer("revision");
   table.text("contentHash");
+  // Of the record's whole `copy` as the event left it, which ties its status, score and sign-offs to the log.
+  table.text("copyHash");
   table.text("detail");
   table.text("actorId");
   table.text("deviceId");

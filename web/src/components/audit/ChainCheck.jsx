@@ -9,6 +9,7 @@ const PROBLEMS = {
   altered: "was altered",
   removed: "was removed",
   truncated: "and any after it were removed",
+  mismatched: "does not match its entry or shift",
 };
 
 async function checkChains(studentId) {
@@ -29,7 +30,10 @@ export function ChainCheck({ studentId }) {
   const check = useMutation({ mutationFn: checkChains });
   const { students, events, broken } = check.data ?? {};
   return (
-    <Card title="Chain check" hint="Shows whether any event was altered or removed in the database.">
+    <Card
+      title="Chain check"
+      hint="Shows whether any event, entry or shift was altered or removed in the database."
+    >
       <ErrorNotice error={check.error} />
       {broken?.length === 0 && (
         <Notice tone="success">
