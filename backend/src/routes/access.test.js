@@ -41,6 +41,7 @@ const OPEN = [
 
 const ANY_LOGIN = [401, 200, 200, 200];
 const STUDENT = [401, 200, 403, 403];
+const OWNER = [401, 404, 403, 403];
 const STAFF = [401, 403, 200, 200];
 const FACULTY = [401, 403, 403, 200];
 const THEIR_STAFF = [401, 403, 404, 404];
@@ -59,8 +60,8 @@ const TABLE = [
     ({ draft, entry, unsent }) => ({ body: { items: [changeOf(draft, 1), changeOf(entry), unsent] } }),
   ],
   ["GET /sync/pull", STUDENT, ({ cursor }) => ({ query: `since=${cursor}` })],
-  ["DELETE /entries/:id", STUDENT, ({ draft }) => ({ id: draft.id })],
-  ["DELETE /shifts/:id", STUDENT, ({ shift }) => ({ id: shift.id })],
+  ["DELETE /entries/:id", OWNER, ({ draft }) => ({ id: draft.id })],
+  ["DELETE /shifts/:id", OWNER, ({ shift }) => ({ id: shift.id })],
   ["POST /files", STUDENT, () => ({ body: formOf(aPhoto()) })],
   ["POST /files/missing", STUDENT, ({ entry }) => ({ body: { ids: entry.photoIds } })],
   ["GET /files/:id", [401, 404, 404, 404], ({ entry }) => ({ id: entry.photoIds[0] })],

@@ -8,6 +8,7 @@ import { newServerId } from "../crypto.js";
 import { noteSync } from "../lastSync.js";
 import { locateMark, markOf } from "../log.service.js";
 import { announceLocks } from "../pin.service.js";
+import { notFound } from "../refusal.js";
 import { accepted, pinFailed, refused } from "../results.js";
 import { utcStamp } from "../time.js";
 import { openDeviceSignOffs } from "./deviceSignOffs.js";
@@ -144,5 +145,6 @@ export async function deleteDraft(context, student, { recordType, id, changeId, 
   const change = { id: changeId ?? newServerId(), at: at ?? utcStamp(context.clock.now()) };
   const item = { ...change, recordType, action: "delete", revision, record: { id } };
   const { results, ...reply } = await pushChanges(context, student, [item], { head });
+  if (results?.[0].error?.code === "not_found") throw notFound(recordType);
   return { ...results?.[0], ...reply };
 }
