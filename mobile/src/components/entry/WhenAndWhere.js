@@ -1,5 +1,6 @@
 import {
   formatWhen,
+  inZoneOf,
   placementDateProblem,
   stampAt,
   toStamp,
@@ -26,16 +27,12 @@ import { useReference } from "@/hooks/useOverview";
 function WhenSheet({ stamp, onChange, onClose }) {
   const date = writtenDate(stamp);
   const time = writtenTime(stamp);
+  const choose = (day, hour) => onChange(inZoneOf(stamp, stampAt(day, hour)));
   return (
     <Sheet title="When" onClose={onClose}>
       <FieldRow>
-        <DateField label="Date" value={date} onChange={(day) => onChange(stampAt(day, time))} style={half} />
-        <TimeField
-          label="Time"
-          value={time}
-          onChange={(hour) => onChange(stampAt(date, hour))}
-          style={half}
-        />
+        <DateField label="Date" value={date} onChange={(day) => choose(day, time)} style={half} />
+        <TimeField label="Time" value={time} onChange={(hour) => choose(date, hour)} style={half} />
       </FieldRow>
       <ButtonRow>
         <Button variant="secondary" title="Now" onPress={() => onChange(toStamp(Date.now()))} style={grow} />

@@ -1,12 +1,17 @@
-import { Text as NativeText } from "react-native";
+import { PixelRatio, Text as NativeText } from "react-native";
 import { typography } from "@/theme";
 
 /**
  * Text in one of the theme's type styles.
  * @param {{ variant?: keyof typeof typography, color?: string }} props and those of React Native's Text
  */
-export function Text({ variant = "body", color, style, ...rest }) {
-  return <NativeText style={[typography[variant], color && { color }, style]} {...rest} />;
+export function Text({ variant = "body", color, style, numberOfLines, ...rest }) {
+  // Large text gets more lines, so that it is cut no sooner.
+  const scale = Math.min(PixelRatio.getFontScale(), rest.maxFontSizeMultiplier ?? Infinity);
+  const lines = numberOfLines && Math.round(numberOfLines * Math.max(scale, 1));
+  return (
+    <NativeText numberOfLines={lines} style={[typography[variant], color && { color }, style]} {...rest} />
+  );
 }
 
 /** The small heading over a group of cards or rows. */
