@@ -10,16 +10,13 @@ export const queryClient = new QueryClient({
  * @param {string} topic
  */
 export async function refreshQueries(topic) {
-  const filter =
-    topic === "logbook" ? { predicate: (query) => !query.meta?.readOnce } : { queryKey: [topic] };
+  const affected = ({ queryKey, meta }) => (topic === "logbook" ? !meta?.readOnce : queryKey[0] === topic);
+  const refresh = (isList) =>
+    queryClient.invalidateQueries({
+      predicate: (query) => affected(query) && Boolean(query.meta?.isList) === isList,
+    });
   // A first read that is under way began before the commit, and invalidating alone would let it stand.
-  await queryClient.cancelQueries(filter);
-  await queryClient.invalidateQueries({ ...filter, refetchType: "none" });
+  await queryClient.cancelQueries({ predicate: affected });
   // Reads take turns, so the lists, which the student is looking at, go before the counts around them.
-  const refetch = (isList) =>
-    queryClient.refetchQueries(
-      { type: "active", stale: true, predicate: (query) => Boolean(query.meta?.isList) === isList },
-      { cancelRefetch: false },
-    );
-  await Promise.all([refetch(true), refetch(false)]);
+  await Promise.all([refresh(true), refresh(false)]);
 }
