@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radius, space } from "@/theme";
 import { ErrorBanner } from "./Banner";
 import { Button, ButtonRow, grow } from "./Button";
@@ -16,10 +17,11 @@ import { Text } from "./Text";
 export function ConfirmDialog(props) {
   const { title, message, confirmTitle, cancelTitle = "Cancel", destructive, typedWord } = props;
   const [typed, setTyped] = useState("");
+  const { bottom } = useSafeAreaInsets();
   const agreed = !typedWord || typed.trim().toLowerCase() === typedWord.toLowerCase();
   return (
     <Overlay label={title} onClose={props.onCancel} style={styles.overlay}>
-      <View style={styles.dialog}>
+      <View style={[styles.dialog, { marginBottom: bottom + space.lg }]}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <Text variant="heading" role="heading" aria-level={2}>
             {title}
@@ -58,7 +60,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     width: "100%",
     maxWidth: 400,
-    marginVertical: space.lg,
+    marginTop: space.lg,
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },

@@ -89,6 +89,7 @@ export function SelectField({ label, hideLabel, placeholder, error, options, val
         text={value === null ? undefined : options.find((option) => option.value === value)?.label}
         placeholder={placeholder}
         invalid={Boolean(error)}
+        after={<Icon name="chevron-down" size={14} />}
         onPress={() => setOpen(true)}
       />
       {open && (
