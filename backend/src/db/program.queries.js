@@ -82,3 +82,37 @@ export async function clearPreceptors(trx, placementIds) {
     .where(among(trx, "placementId", placementIds))
     .delete();
 }
+
+/**
+ * A placement of one of a program's students.
+ * @param {Database} db
+ * @param {string} programId
+ * @param {string} id
+ * @returns {Promise<{ id: string, studentId: string, siteName: string, startDate: string } | undefined>}
+ */
+export function findPlacement(db, programId, id) {
+  return db("placements")
+    .join("users", "users.id", "studentId")
+    .where({ programId, "placements.id": id })
+    .first("placements.*");
+}
+
+/**
+ * Whether any entry or shift names a placement, drafts included.
+ * @param {Database} db
+ * @param {{ id: string, studentId: string }} placement
+ * @returns {Promise<boolean>}
+ */
+export async function hasRecords(db, { id, studentId }) {
+  return Boolean(await db("records").where({ studentId, placementId: id }).first("id"));
+}
+
+/**
+ * Deletes a placement.
+ * @param {Database} trx
+ * @param {string} id
+ */
+export async function deletePlacement(trx, id) {
+  await clearPreceptors(trx, [id]);
+  await trx("placements").where({ id }).delete();
+}

@@ -102,6 +102,7 @@ const TABLE = [
   ]),
   ["GET /staff/people", FACULTY],
   ["PATCH /staff/people/:id", THEIR_FACULTY, ({ owner }) => ({ id: owner.id, body: { active: false } })],
+  ["DELETE /staff/placements/:id", THEIR_FACULTY, ({ owner }) => ({ id: owner.placements[0].id })],
   [
     "POST /staff/imports/:kind",
     [401, 403, 403, 400],

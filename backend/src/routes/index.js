@@ -8,6 +8,7 @@ import { importRoutes } from "./imports.routes.js";
 import { messageRoutes } from "./messages.routes.js";
 import { pagesRoutes } from "./pages.routes.js";
 import { peopleRoutes } from "./people.routes.js";
+import { placementRoutes } from "./placements.routes.js";
 import { reportRoutes } from "./reports.routes.js";
 import { reviewRoutes } from "./review.routes.js";
 import { syncRoutes } from "./sync.routes.js";
@@ -25,6 +26,7 @@ export const ROUTES = [
   appLinkRoutes,
   classRoutes,
   peopleRoutes,
+  placementRoutes,
   reportRoutes,
   healthRoutes,
   messageRoutes,

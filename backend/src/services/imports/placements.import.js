@@ -1,14 +1,20 @@
-import { formatDate, SITE_TYPES } from "@practicum-logbook/domain";
+import { formatDate, newId, SITE_TYPES } from "@practicum-logbook/domain";
 import { insertRows } from "../../db/bulk.js";
 import { listPeople } from "../../db/people.queries.js";
 import { clearPreceptors, listPlacementsOf } from "../../db/program.queries.js";
-import { newServerId } from "../crypto.js";
+import { nodeCrypto } from "../crypto.js";
 import { logReferenceChange } from "../log.service.js";
 import { choiceCell, emailCell, emailsCell, nameKey, textCell } from "./cells.js";
 import { dateReader } from "./dates.js";
 import { describeChange, readRows } from "./rows.js";
 
 const keyOf = ({ studentEmail, siteName, startDate }) => `${studentEmail} ${startDate} ${nameKey(siteName)}`;
+
+// A removed placement gets its old id back when it is imported again, so work that waits on a phone fits it.
+function idFor(student, { siteName, startDate }) {
+  const digest = nodeCrypto.sha256(`${student.id} ${startDate} ${nameKey(siteName)}`);
+  return newId({ randomBytes: (count) => digest.subarray(0, count) });
+}
 
 function formatOf(sheet, dateOrder) {
   const dates = sheet.flatMap(({ cells, problem }) => (problem ? [] : [cells.startDate, cells.endDate]));
@@ -105,9 +111,10 @@ export async function planPlacements(job) {
   const storedByKey = await storedPlacements(trx, people);
   const changed = rows.flatMap((row) => {
     const stored = storedByKey.get(keyOf(row));
-    const about = { line: row.line, subject: byEmail.get(row.studentEmail).name };
+    const student = byEmail.get(row.studentEmail);
+    const about = { line: row.line, subject: student.name };
     const change = describeChange(about, stored && wordsFor(stored), wordsFor(row));
-    return change ? [{ ...row, id: stored?.id ?? newServerId(), change }] : [];
+    return change ? [{ ...row, id: stored?.id ?? idFor(student, row), change }] : [];
   });
   return {
     changes: changed.map(({ change }) => change),

@@ -1,6 +1,8 @@
 import { formatDate, groupByCategory, SITE_TYPES, skillProgress } from "@practicum-logbook/domain";
 import { MapPin } from "lucide-react";
 import { Badge, Card, EmptyState } from "@/components/ui";
+import { useUser } from "@/store/session.store";
+import { RemovePlacement } from "./RemovePlacement";
 
 /** A student's count for each skill. A retired skill shows only if they have entries for it. */
 export function StudentSkills({ student }) {
@@ -28,6 +30,7 @@ export function StudentSkills({ student }) {
 
 /** Where a student works, when, and under whom. */
 export function StudentPlacements({ student }) {
+  const isCoordinator = useUser().role === "coordinator";
   if (student.placements.length === 0) {
     return (
       <EmptyState icon={MapPin} title="No placement yet">
@@ -40,6 +43,7 @@ export function StudentPlacements({ student }) {
       key={id}
       title={siteName}
       hint={`${SITE_TYPES[siteType]} · ${formatDate(startDate)} to ${formatDate(endDate)}`}
+      action={isCoordinator && <RemovePlacement placement={{ id, siteName, startDate }} />}
     >
       <p>Preceptors: {preceptors.map(({ name }) => name).join(", ") || "none yet"}</p>
     </Card>

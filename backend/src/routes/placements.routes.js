@@ -1,0 +1,18 @@
+import { Router } from "express";
+import { allow, COORDINATORS } from "../middleware/auth.js";
+import { reply } from "../middleware/envelope.js";
+import { removePlacement } from "../services/placement.service.js";
+import { idOf } from "./input.js";
+
+/**
+ * Undoing a placement's import.
+ * @param {import("../context.js").Context} context
+ * @returns {Router}
+ */
+export function placementRoutes(context) {
+  return Router().delete(
+    "/staff/placements/:id",
+    allow(context, COORDINATORS),
+    reply((request) => removePlacement(context, request.user, idOf("placement", request))),
+  );
+}
