@@ -51,8 +51,14 @@ export function tallySelection(db, selection) {
     .count("* as total");
 }
 
+// A plain hash confirms a guess at what was hashed, so staff get one only of what they could read. A student's
+// own edit is of a draft, a disowning may be, and a file, whose id is its hash, may be a draft's photo.
+const HASH_IF_SHOWN = `case when action in ('submit', 'sign', 'send') or (action = 'edit' and "actorId" <> "studentId")
+  then "contentHash" end as "contentHash"`;
+const ID_UNLESS_FILE = `case when "recordType" <> 'file' then "recordId" end as "recordId"`;
+
 /**
- * A page of a student's log, with who made each event.
+ * A page of a student's log as staff may see it, with who made each event.
  * @param {Database} db
  * @param {string} studentId
  * @param {{ after?: { seq: number }, limit: number, newestFirst?: boolean }} page
@@ -64,6 +70,6 @@ export function pageStudentEvents(db, studentId, { after, limit, newestFirst }) 
   return query
     .orderBy("seq", newestFirst ? "desc" : "asc")
     .limit(limit)
-    .select("seq", "action", "recordType", "recordId", "revision", "detail", "name as actorName")
-    .select("deviceId", "at", "serverAt", "contentHash", "hash");
+    .select("seq", "action", "recordType", db.raw(ID_UNLESS_FILE), "revision", "detail", "name as actorName")
+    .select("deviceId", "at", "serverAt", db.raw(HASH_IF_SHOWN), "hash");
 }
