@@ -34,7 +34,8 @@ async function startProduction() {
     ...["--name", "Cora Example", "--email", coordinator.email],
   );
   expect(init).toMatchObject({ status: 0 });
-  const { url } = await startCommand(settings, "serve");
+  // The preview stands in for the student's phone.
+  const { url } = await startCommand({ ...settings, WEB_PREVIEW: "on" }, "serve");
 
   async function mailed({ email }, pattern) {
     const find = () => smtp.mails.find(({ to, text }) => to === email && pattern.test(text));

@@ -47,7 +47,13 @@ command("init", "make the server's secrets, a program and its first coordinator"
   )
   .action(run("init", "init"));
 
-listening(command("serve", "run the real server; needs PUBLIC_URL (https), SMTP_URL and MAIL_FROM"), "serve");
+listening(
+  command("serve", "run the real server; needs PUBLIC_URL (https), SMTP_URL and MAIL_FROM"),
+  "serve",
+).addHelpText(
+  "after",
+  "\nWEB_PREVIEW=on also serves the phone app's web preview at /app. It is for trials, not real work.",
+);
 
 command("backup [file]", "copy the database, without the secrets, to a new file; safe while serving").action(
   run("backup", "backup"),

@@ -68,6 +68,22 @@ test("a new coordinator is invited, signs in by mail, and finds nothing of the d
   expect(stdout).not.toContain(code);
 });
 
+test("the app's web preview is off until the operator turns it on", async () => {
+  const { environment } = await production();
+  const APP_DIR = path.join(environment.DATA_DIR, "preview");
+  fs.mkdirSync(APP_DIR);
+  for (const file of ["index.html", "main.js"]) fs.writeFileSync(path.join(APP_DIR, file), "The preview");
+  const off = await startCommand({ ...environment, APP_DIR }, "serve");
+  const on = await startCommand({ ...environment, APP_DIR, WEB_PREVIEW: "on" }, "serve");
+
+  for (const link of ["/app/", "/app/student/sign-off", "/app/main.js"]) {
+    const { status, bytes } = await call(off, `GET ${link}`);
+    expect(status).toBe(404);
+    expect(bytes.toString()).toMatch(/Install the Practicum Logbook app.*WEB_PREVIEW=on/s);
+    expect((await call(on, `GET ${link}`)).bytes.toString()).toBe("The preview");
+  }
+});
+
 test("two servers on one database send each mail once", async () => {
   const { smtp, environment } = await production();
   const addresses = Array.from({ length: 60 }, (_, at) => `person${at}@example.org`).sort();

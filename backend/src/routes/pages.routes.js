@@ -36,8 +36,18 @@ function singlePageApp(root) {
   return Router().use(express.static(root, { setHeaders })).get("/{*link}", deepLink);
 }
 
+// A student's own browser can record a preceptor's PIN, and may clear work that hasn't synced.
+const previewOff = (_request, response) =>
+  response
+    .status(404)
+    .type("text")
+    .send(
+      "Install the Practicum Logbook app on your phone: your program will tell you where to get it.\n\n" +
+        "The app's web preview is off on this server. Its operator can turn it on with WEB_PREVIEW=on.\n",
+    );
+
 /**
- * Serves the staff site at /site and the phone app's web preview at /app.
+ * Serves the staff site at /site and, if it is turned on, the phone app's web preview at /app.
  * @param {import("../context.js").Context} context
  * @returns {Router}
  */
@@ -50,5 +60,5 @@ export function pagesRoutes({ settings }) {
   return Router()
     .get("/", (_request, response) => response.redirect("/site/"))
     .use("/site", pagePolicy(), singlePageApp(settings.siteDir))
-    .use("/app", previewPolicy, singlePageApp(settings.appDir));
+    .use("/app", settings.webPreview ? [previewPolicy, singlePageApp(settings.appDir)] : previewOff);
 }
