@@ -1,7 +1,7 @@
 import { countOf } from "@practicum-logbook/domain";
 import { listProgramIds } from "../db/installation.queries.js";
 import { checkAuditTrail } from "../services/audit.service.js";
-import { loadExistingSettings, withContext } from "./installation.js";
+import { withExistingLogbook } from "./installation.js";
 
 async function* reportsOf(context) {
   for (const programId of await listProgramIds(context.db)) {
@@ -17,7 +17,7 @@ async function* reportsOf(context) {
 /** Checks every student's hash chain, names each broken one, and fails if there is any. */
 export async function checkAudit() {
   const total = { students: 0, events: 0, broken: 0 };
-  await withContext(loadExistingSettings(), async (context) => {
+  await withExistingLogbook(async (context) => {
     for await (const { students, events, broken } of reportsOf(context)) {
       for (const { studentName, seq, problem } of broken)
         console.log(`${studentName}: ${problem} at event ${seq}`);

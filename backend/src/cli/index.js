@@ -79,5 +79,6 @@ try {
 } catch (error) {
   // A refusal, and a fault of the system or the database, has a code and explains itself. A bug needs its stack.
   console.error(error.code ? error.message || error.code : error);
+  if (error.code === "ECONNREFUSED") console.error("Start PostgreSQL, or check DATABASE_URL.");
   process.exitCode = 1;
 }

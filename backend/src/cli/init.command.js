@@ -36,7 +36,7 @@ export async function init(options) {
     [
       `Made "${program}", in the time zone ${timeZone}, with ${email} as its coordinator.`,
       `Keep a copy of ${settings.secretsFile} apart from your backups: none can be restored without it.`,
-      `Next, run "practicum-logbook serve", and sign in at ${settings.publicUrl ?? ""}/site/`,
+      `Next, run "practicum-logbook serve", and sign in at ${settings.publicUrl ?? "PUBLIC_URL"}/site/`,
     ].join("\n"),
   );
 }

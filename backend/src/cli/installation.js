@@ -3,6 +3,7 @@ import { RuleError } from "@practicum-logbook/domain";
 import dotenv from "dotenv";
 import { readSettings } from "../config/settings.js";
 import { openContext } from "../context.js";
+import { assertLogbookExists } from "../db/backup.js";
 import { findDataKind } from "../db/installation.queries.js";
 
 /** @typedef {import("../config/settings.js").Settings} Settings */
@@ -45,6 +46,17 @@ export async function withContext(settings, work) {
   } finally {
     await context.db.destroy();
   }
+}
+
+/**
+ * Opens the logbook of a server that has been set up, for commands that would report success on an empty one.
+ * @param {(context: import("../context.js").Context) => Promise<void>} work
+ * @throws {RuleError} if there are no secrets, or no logbook
+ */
+export async function withExistingLogbook(work) {
+  const settings = loadExistingSettings();
+  await assertLogbookExists(settings);
+  await withContext(settings, work);
 }
 
 /**

@@ -1,7 +1,7 @@
 import { addPinKey } from "../config/secretsFile.js";
 import { openSecrets } from "../config/secrets.js";
 import { rotatePinKey } from "../services/pin.service.js";
-import { loadExistingSettings, withContext } from "./installation.js";
+import { loadExistingSettings, withExistingLogbook } from "./installation.js";
 
 /** Prints the public halves of all the PIN keys, as JSON. */
 export function printKeys() {
@@ -28,6 +28,6 @@ export function addKey() {
  * @param {string} id
  */
 export async function useKey(id) {
-  await withContext(loadExistingSettings(), (context) => rotatePinKey(context, id));
+  await withExistingLogbook((context) => rotatePinKey(context, id));
   console.log(`Phones will now sign with ${id}. Sign-offs made with the other keys are still checked.`);
 }

@@ -44,6 +44,25 @@ test("serve names all that it lacks, and makes nothing", async () => {
   expect(fs.readdirSync(environment.DATA_DIR)).toEqual([]);
 });
 
+test.each(["abc", "-1", "70000"])("the port %s is refused in plain words", async (port) => {
+  const { stderr } = await runCommand(await anInstallation(), "serve", "--port", port);
+
+  expect(stderr).toBe("Check these settings. PORT: must be a whole number from 0 to 65535.\n");
+});
+
+test("a database server that is down is named as the cause", async () => {
+  const gone = await startSmtpServer();
+  await gone.close();
+  const environment = await anInstallation({ DATABASE_URL: gone.url.replace("smtp", "postgres") });
+
+  for (const words of [INIT, ["backup"]]) {
+    expect(await runCommand(environment, ...words)).toMatchObject({
+      status: 1,
+      stderr: expect.stringContaining("Start PostgreSQL, or check DATABASE_URL."),
+    });
+  }
+});
+
 test("a new coordinator is invited, signs in by mail, and finds nothing of the demo", async () => {
   const { smtp, environment } = await production();
   const { SMTP_URL, ...others } = environment;

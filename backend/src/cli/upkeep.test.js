@@ -67,6 +67,22 @@ test("an empty folder is not backed up as if it were a logbook", async () => {
   expect(fs.readdirSync(environment.DATA_DIR)).toEqual([]);
 });
 
+test.each([["check-audit"], ["use-pin-key", "any"]])(
+  "%s says that the database is missing, and makes none that would block a restore",
+  async (...words) => {
+    const { environment } = await aRunningProgram();
+    const file = (await runCommand(environment, "backup")).stdout.trim();
+    const fresh = await withSecretsOf(environment);
+
+    expect(await runCommand(fresh, ...words)).toMatchObject({
+      status: 1,
+      stderr: "There is no logbook here. Check DATA_DIR and DATABASE_URL.\n",
+    });
+
+    expect((await runCommand(fresh, "restore", file)).status).toBe(0);
+  },
+);
+
 test("a restore needs the secrets and a whole file, and a failed one can be tried again", async () => {
   const { environment } = await aRunningProgram();
   const file = (await runCommand(environment, "backup")).stdout.trim();

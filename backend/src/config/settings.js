@@ -7,7 +7,14 @@ const MB = 1024 * 1024;
 const inPackage = (folder) => fileURLToPath(new URL(`../../../${folder}`, import.meta.url));
 
 const text = z.string().optional();
-const count = z.coerce.number().int().min(0);
+function wholeNumber(least, most) {
+  const error = `must be a whole number ${most ? `from ${least} to ${most}` : `of ${least} or more`}`;
+  return z.coerce
+    .number({ error })
+    .int()
+    .min(least)
+    .max(most ?? Infinity);
+}
 const commaList = (item) =>
   z
     .string()
@@ -17,22 +24,22 @@ const commaList = (item) =>
 
 const environmentSchema = z.object({
   HOST: z.string().default("127.0.0.1"),
-  PORT: count.max(65535).default(3000),
+  PORT: wholeNumber(0, 65535).default(3000),
   DATA_DIR: z.string().default(".data"),
   SECRETS_FILE: text,
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: "must start with postgres://" }).optional(),
   PUBLIC_URL: z.url({ protocol: /^https?$/, error: "must start with https://" }).optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: "must start with smtp:// or smtps://" }).optional(),
   MAIL_FROM: z.string().includes("@", "must hold an e-mail address").optional(),
-  DAILY_MAIL_HOUR: count.max(23).default(18),
+  DAILY_MAIL_HOUR: wholeNumber(0, 23).default(18),
   EXPO_PUSH_URL: z.url({ protocol: /^https?$/ }).default("https://exp.host"),
   EXPO_ACCESS_TOKEN: text,
   WEB_PREVIEW: z.stringbool({ error: "must be on or off" }).default(false),
   APP_DIR: z.string().default(inPackage("mobile/dist")),
   SITE_DIR: z.string().default(inPackage("web/dist")),
-  TRUSTED_PROXIES: count.default(0),
-  SIGN_IN_CALLS_PER_ADDRESS: count.min(1).default(3000),
-  STUDENT_STORAGE_MB: count.min(1).default(2048),
+  TRUSTED_PROXIES: wholeNumber(0).default(0),
+  SIGN_IN_CALLS_PER_ADDRESS: wholeNumber(1).default(3000),
+  STUDENT_STORAGE_MB: wholeNumber(1).default(2048),
   IOS_APP_IDS: commaList(z.string().regex(/^\w{10}\.[\w.-]+$/, "must look like TEAMID1234.org.example.app")),
   ANDROID_PACKAGE: text,
   ANDROID_CERT_SHA256: commaList(

@@ -68,6 +68,16 @@ async function holdsTables({ databaseUrl, databaseFile }) {
 }
 
 /**
+ * Checks that there is a logbook, without making an empty one as opening the database would.
+ * @param {Location} location
+ * @throws {RuleError} if there is none
+ */
+export async function assertLogbookExists(location) {
+  if (!(await holdsTables(location)))
+    throw refusal("There is no logbook here. Check DATA_DIR and DATABASE_URL.");
+}
+
+/**
  * Writes the database as it stands at one moment, photos and signatures included, to a new file.
  * @param {Location} location
  * @param {string} file
@@ -75,8 +85,7 @@ async function holdsTables({ databaseUrl, databaseFile }) {
  */
 export async function backUpDatabase(location, file) {
   if (fs.existsSync(file)) throw refusal(`${file} exists already. Choose another name.`);
-  if (!(await holdsTables(location)))
-    throw refusal("There is no logbook here. Check DATA_DIR and DATABASE_URL.");
+  await assertLogbookExists(location);
   await writeNewFile(file, (partial) =>
     location.databaseUrl
       ? runPostgresTool("pg_dump", location.databaseUrl, ["--format=custom", `--file=${partial}`])
