@@ -49,7 +49,7 @@ test("a coordinator removes a placement, and a phone keeps its unsent, signed wo
 
   await phone.sync();
   await phone.tap(/^Oxygen therapy .*Signed, awaiting verification/);
-  await phone.see(/That placement is not one of/);
+  await phone.see("Submission and sign-off not synced");
   await phone.screenshot("placement-removed");
 
   await importClinic();

@@ -66,7 +66,7 @@ test("the chain check passes, then names an event that was altered in the databa
     .where({ studentId: student.user.id, seq: 1 })
     .update({ action: "delete" });
   await site.choose("Student", student.user.name);
-  await site.see("submit entry");
+  await site.see("Submitted an entry");
   await site.press("Check the chain");
 
   await site.see(`${student.user.name}: event 1 was altered.`);

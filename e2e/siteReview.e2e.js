@@ -98,7 +98,7 @@ test("a coordinator opens a photo, then corrects and scores the entry", async ({
   await site.press("Correct");
   await site.fill("Date and time", "2001-01-01T09:00");
   await site.press("Save correction");
-  await site.see("This date is outside your placement");
+  await site.see("This date is outside the placement");
   await site.inspect("correct");
   await site.fill("Date and time", entry.occurredAt.slice(0, 16));
   await site.choose("Role", "Assisted");

@@ -1,8 +1,38 @@
+import { DECISIONS } from "@practicum-logbook/domain";
 import { Card, Loaded, ShowMore, Table } from "@/components/ui";
 import { useApiPages } from "@/hooks/useApi";
 import { when } from "@/utils/format";
 
-const HEADINGS = ["No.", "Received", "By", "What", "Record"];
+const HEADINGS = ["No.", "What", "By", "Received", "Record"];
+
+const THINGS = {
+  entry: "an entry",
+  shift: "a shift",
+  message: "a message",
+  file: "a file",
+  reference: "the set-up",
+};
+const VERBS = {
+  create: "Drafted",
+  edit: "Changed",
+  submit: "Submitted",
+  delete: "Deleted",
+  pin_failed: "Failed a PIN check on",
+  disown: "Disowned a sign-off on",
+  upload: "Uploaded",
+  send: "Sent",
+  read: "Read",
+};
+
+// The detail of a decision or a disowning holds the sign-off's id, which is left to the report.
+function wordsFor({ action, recordType, detail }) {
+  const thing = THINGS[recordType];
+  if (action === "sign") return { what: `${DECISIONS[detail?.split(" ")[0]] ?? "Signed"} ${thing}` };
+  return {
+    what: `${VERBS[action] ?? action} ${thing}`,
+    note: action !== "disown" && detail?.replaceAll("_", " "),
+  };
+}
 
 /** One student's events, latest first. */
 export function EventTable({ studentId }) {
@@ -27,18 +57,19 @@ export function EventTable({ studentId }) {
   );
 }
 
-function EventRow({ seq, serverAt, at, actorName, action, recordType, recordId, detail }) {
+function EventRow({ seq, serverAt, at, actorName, recordId, ...event }) {
+  const { what, note } = wordsFor(event);
   return (
     <tr className="align-baseline whitespace-nowrap">
       <td className="text-muted tabular-nums">{seq}</td>
+      <td className="min-w-40 whitespace-normal">
+        {what}
+        {note && <span className="block text-xs text-muted">{note}</span>}
+      </td>
+      <td>{actorName ?? "The server"}</td>
       <td>
         {when(serverAt)}
         {when(at) !== when(serverAt) && <span className="block text-xs text-muted">Made: {when(at)}</span>}
-      </td>
-      <td>{actorName ?? "The server"}</td>
-      <td className="first-letter:uppercase">
-        {action} {recordType}
-        {detail && <span className="block text-xs text-muted">{detail}</span>}
       </td>
       <td className="max-w-44 truncate font-mono text-xs text-muted">{recordId}</td>
     </tr>

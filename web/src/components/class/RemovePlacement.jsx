@@ -10,7 +10,7 @@ export function RemovePlacement({ placement }) {
   const name = `${placement.siteName}, from ${formatDate(placement.startDate)}`;
   return (
     <>
-      <Button variant="quiet" aria-label={`Remove ${name}`} onClick={() => setAsking(true)}>
+      <Button variant="secondary" aria-label={`Remove ${name}`} onClick={() => setAsking(true)}>
         Remove
       </Button>
       {isAsking && <RemoveDialog id={placement.id} name={name} onClose={() => setAsking(false)} />}

@@ -43,9 +43,11 @@ export function StudentPlacements({ student }) {
       key={id}
       title={siteName}
       hint={`${SITE_TYPES[siteType]} · ${formatDate(startDate)} to ${formatDate(endDate)}`}
-      action={isCoordinator && <RemovePlacement placement={{ id, siteName, startDate }} />}
     >
-      <p>Preceptors: {preceptors.map(({ name }) => name).join(", ") || "none yet"}</p>
+      <div className="flex items-center justify-between gap-3">
+        <p>Preceptors: {preceptors.map(({ name }) => name).join(", ") || "none yet"}</p>
+        {isCoordinator && <RemovePlacement placement={{ id, siteName, startDate }} />}
+      </div>
     </Card>
   ));
 }

@@ -1,7 +1,7 @@
 /** A row of choices of which one is on. `options` maps each value to its words. */
 export function Tabs({ label, options, value, onChange }) {
   return (
-    <div role="group" aria-label={label} className="flex flex-wrap gap-1.5 sm:gap-2">
+    <div role="group" aria-label={label} className="grid grid-cols-2 gap-2 sm:flex sm:flex-wrap">
       {Object.entries(options).map(([option, words]) => (
         <button
           key={option}
