@@ -22,7 +22,7 @@ export function placementDateProblem(stamp, placement) {
   if (placement.startDate <= date && date <= placement.endDate) return null;
   return (
     `This date is outside your placement at ${describePlacement(placement)}. ` +
-    "If the date is right, keep the draft and ask your coordinator to change the placement."
+    "If the date and placement are right, keep the draft and ask your coordinator."
   );
 }
 

@@ -51,7 +51,8 @@ export async function recentSkillIds(tx) {
 }
 
 /**
- * Another entry for the same skill in the same written minute.
+ * Another entry for the same skill in the same written minute. A rejected one is none, even before its
+ * rejection is verified.
  * @param {import("./connection.js").Sql} tx
  * @param {{ id: string, skillId: string, occurredAt: string }} entry
  * @returns {Promise<{ id: string, status: string } | undefined>}
@@ -60,7 +61,8 @@ export function findTwinEntry(tx, { id, skillId, occurredAt }) {
   const minute = occurredAt.slice(0, 16);
   return tx.get(
     `SELECT id, status FROM entries INDEXED BY entries_by_time
-     WHERE sortKey BETWEEN ? AND ? AND skillId = ? AND id != ? AND status != 'rejected' LIMIT 1`,
+     WHERE sortKey BETWEEN ? AND ? AND skillId = ? AND id != ? AND status != 'rejected'
+       AND NOT (status = 'signed_pending' AND json_extract(signOffs, '$[#-1].decision') = 'reject') LIMIT 1`,
     [minute, `${minute}~`, skillId, id],
   );
 }

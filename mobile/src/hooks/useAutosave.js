@@ -3,17 +3,14 @@ import { onForegroundChange } from "@/device/appState";
 import { autosaveForm, discardForm } from "@/services/form.service";
 import { useLogbookAction, usePhone } from "./useLogbook";
 
-// The most typing, in milliseconds, that a sudden end of the app can cost.
-const INTERVAL = 250;
-
 function createKeeper(phone, form, isBlank, report) {
   let latest = form.recovered ? form.values : null;
-  let timer = null;
+  let behind = false;
+  let writing = false;
   let finished = false;
 
   async function attempt(write) {
-    clearTimeout(timer);
-    timer = null;
+    behind = false;
     if (finished) return;
     try {
       await write();
@@ -28,9 +25,14 @@ function createKeeper(phone, form, isBlank, report) {
 
   return {
     keepNow,
-    keep(values) {
+    // Changes made during a write share the next one, so a slow disk builds no backlog.
+    async keep(values) {
       latest = values;
-      timer ??= setTimeout(keepNow, INTERVAL);
+      behind = true;
+      if (writing) return;
+      writing = true;
+      while (behind) await keepNow();
+      writing = false;
     },
     flush: () => latest && keepNow(),
     leave() {
@@ -50,7 +52,7 @@ function createKeeper(phone, form, isBlank, report) {
 }
 
 /**
- * Keeps what is typed in a form, without holding up the typing: soon after each change, and at once when the
+ * Keeps what is typed in a form, without holding up the typing: on each change, and again when the
  * app goes to the background or the screen closes.
  * @param {import("@/services/form.service").Form} form as it was opened
  * @param {(values: object) => boolean} [isBlank] tells a new form that is not worth coming back to

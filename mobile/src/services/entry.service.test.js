@@ -1,10 +1,11 @@
 import { HOUR, toStamp } from "@practicum-logbook/domain";
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { logEntry, submitEntry } from "../../testing/student.js";
+import { logEntry, signOff, submitEntry } from "../../testing/student.js";
 import { signedInStudent } from "../../testing/world.js";
 import { getRecord } from "./detail.service.js";
 import { findDuplicate, listEntries, openEntryForm } from "./entry.service.js";
+import { saveForm } from "./form.service.js";
 import { getSkills } from "./skill.service.js";
 import { sync } from "./sync/sync.service.js";
 
@@ -70,6 +71,19 @@ test("a blank form never claims a role; a repeat and a same-patient form copy wh
 
   expect(await findDuplicate(phone, repeat)).toBeNull();
   expect(await findDuplicate(phone, { ...samePatient, skillId })).toMatchObject({ id });
+});
+
+test("a corrected copy is no duplicate of what was rejected, but a second copy is one of the first", async () => {
+  const { phone, program } = await signedInStudent();
+  const { id } = await submitEntry(phone);
+  await signOff(phone, [id], program.preceptor, { decision: "reject", comment: "Which mask?" });
+  const openCopy = () => openEntryForm(phone, { correct: id });
+
+  const first = await openCopy();
+  expect(await findDuplicate(phone, first.values)).toBeNull();
+
+  await saveForm(phone, first, "submitted");
+  expect(await findDuplicate(phone, (await openCopy()).values)).toMatchObject({ id: first.values.id });
 });
 
 test("any narrative comes back from the phone, the server and a second phone exactly as typed", async () => {

@@ -10,7 +10,6 @@ import {
 import { useController } from "react-hook-form";
 import { PlacementField } from "@/components/record";
 import { DateField, Field, FieldRow, half, TextField, TimeField } from "@/components/ui";
-import { useReference } from "@/hooks/useOverview";
 
 function lengthOf(shift) {
   if (!shift.end) return "An end earlier than the start means the next day.";
@@ -20,7 +19,6 @@ function lengthOf(shift) {
 
 /** The fields of a shift. The form holds its two stamps, and shows them as a date and two times. */
 export function ShiftFields() {
-  const placements = useReference().data?.placements ?? [];
   const start = useController({ name: "start" });
   const end = useController({ name: "end" });
   const reason = useController({ name: "absenceReason" });
@@ -47,7 +45,7 @@ export function ShiftFields() {
           <TimeField label="End" value={shown.to} onChange={change("to")} style={half} />
         </FieldRow>
       </Field>
-      <PlacementField placements={placements} />
+      <PlacementField />
       <TextField
         multiline
         label="Absence reason"

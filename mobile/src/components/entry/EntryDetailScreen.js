@@ -6,10 +6,10 @@ import { space } from "@/theme";
 
 const startFrom = (way, { id }) => router.navigate(`/student/entry/edit?${way}=${id}`);
 
-function renderFields(entry) {
+function renderFields(entry, today) {
   return (
     <>
-      <FieldRows rows={entryRows(entry)} />
+      <FieldRows rows={entryRows(entry, today)} />
       {entry.narrative ? (
         <Text selectable style={styles.narrative}>
           {entry.narrative}

@@ -68,6 +68,29 @@ test("a draft is deleted only after the student confirms", async () => {
   expect((await student.pull()).entries).toEqual([]);
 });
 
+test("changes left unsaved are announced on the entry, and a tap goes back to them", async () => {
+  await launchWith({ status: "draft", narrative: "Old words" });
+  await tap("Edit");
+  await fill("Narrative", "New words");
+  await tap("Back");
+
+  await tap(/^You have unsaved changes/);
+
+  expect((await screen.findByLabelText("Narrative")).props.value).toBe("New words");
+  await tap("Save draft");
+  await see("New words");
+  await seeNo(/^You have unsaved changes/);
+});
+
+test("submitting an incomplete draft lists all that it lacks", async () => {
+  await launchWith({ status: "draft", skillId: null, role: null });
+
+  await tap("Submit for sign-off");
+
+  await see("This can't be submitted yet");
+  expect(await see("Choose a skill. Choose your role.")).toBeOnTheScreen();
+});
+
 test("a score of 0 is shown", async () => {
   await launchWith({}, async (cast) => {
     await decided("approve")(cast);

@@ -1,11 +1,12 @@
 import { isBlankEntry, withFieldsOfItsType } from "@practicum-logbook/domain";
 import { router, useLocalSearchParams } from "expo-router";
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { FormProvider } from "react-hook-form";
 import { Keyboard } from "react-native";
 import { DiscardButton, RejectionBanner, SaveButtons } from "@/components/record";
 import { goBack, QueryState, Screen } from "@/components/ui";
 import { useOpenedEntryForm } from "@/hooks/useEntries";
+import { usePhotoPicker } from "@/hooks/usePhotoPicker";
 import { useRecord } from "@/hooks/useRecord";
 import { useRecordForm } from "@/hooks/useRecordForm";
 import { EntryFields } from "./EntryFields";
@@ -13,13 +14,23 @@ import { PhotosField } from "./PhotosField";
 
 const RULES = { isBlank: isBlankEntry, tidy: withFieldsOfItsType, bearsOnOthers: ["type", "placementId"] };
 
-function Feedback({ entryId }) {
-  return <RejectionBanner rejection={useRecord(entryId).data?.rejection} />;
+function Feedback({ entryId, onHeight }) {
+  return (
+    <RejectionBanner
+      rejection={useRecord(entryId).data?.rejection}
+      onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
+    />
+  );
 }
 
 function EntryForm({ form, source }) {
   const { fields, autosave, save, saving, error } = useRecordForm(form, RULES);
+  const picker = usePhotoPicker();
   const body = useRef(null);
+  const feedbackHeight = useRef(0);
+  const [textRefused, setTextRefused] = useState(false);
+  // The text's own error is under a tall box, where the keyboard or the footer may cover it.
+  const textError = fields.formState.errors.narrative;
   const { id } = form.values;
 
   // With the id in the address, a reload finds what was typed.
@@ -33,10 +44,11 @@ function EntryForm({ form, source }) {
         router.dismissTo("/student");
       else goBack();
     } else if (faulty.includes("narrative")) {
+      setTextRefused(true);
       fields.setFocus("narrative");
     } else if (faulty.length > 0) {
       Keyboard.dismiss();
-      body.current?.scrollTo({ y: 0 });
+      body.current?.scrollTo({ y: feedbackHeight.current });
     }
   }
 
@@ -46,12 +58,22 @@ function EntryForm({ form, source }) {
       subtitle={autosave.kept ? "Autosaved on this phone" : undefined}
       action={<DiscardButton autosave={autosave} />}
       scrollProps={{ ref: body }}
-      footer={<SaveButtons error={error} saving={saving} onSave={saveAndLeave} />}
+      footer={
+        <SaveButtons
+          error={error ?? (textRefused && textError)}
+          saving={saving}
+          disabled={picker.pending}
+          onSave={saveAndLeave}
+        />
+      }
     >
       <FormProvider {...fields}>
-        <Feedback entryId={form.base ? id : source.correct} />
+        <Feedback
+          entryId={form.base ? id : source.correct}
+          onHeight={(height) => (feedbackHeight.current = height)}
+        />
         <EntryFields />
-        <PhotosField onBeforePick={() => autosave.keepNow(fields.getValues())} />
+        <PhotosField picker={picker} keepForm={() => autosave.keepNow(fields.getValues())} />
       </FormProvider>
     </Screen>
   );

@@ -145,6 +145,19 @@ test("text is kept when the app goes to the background or the form is left, unti
   expect(await listUnfinishedForms(openLogbook())).toEqual([]);
 });
 
+test("a keystroke is on its way to the disk at once, and the last of a burst gets there too", async () => {
+  await openNewEntry("Journal");
+  await see("Autosaved on this phone");
+  const box = await screen.findByLabelText("Your reflection");
+  const kept = async () => (await listUnfinishedForms(openLogbook()))[0].narrative;
+
+  await fill("Your reflection", "H");
+  expect(await kept()).toBe("H");
+
+  await act(async () => ["Ha", "Hal", "Half"].forEach((text) => fireEvent.changeText(box, text)));
+  await waitFor(async () => expect(await kept()).toBe("Half"));
+});
+
 test("a form that was only looked at leaves nothing unfinished", async () => {
   await openNewEntry("Journal");
   await see("Autosaved on this phone");

@@ -4,20 +4,24 @@ import { useController } from "react-hook-form";
 import { Linking } from "react-native";
 import { PhotoStrip } from "@/components/record";
 import { Banner, Button, ButtonRow, Field, half } from "@/components/ui";
-import { usePhotoPicker } from "@/hooks/usePhotoPicker";
 
-/** The entry's photos. `onBeforePick` runs before the camera opens, since the app may be ended behind it. */
-export function PhotosField({ onBeforePick }) {
+/**
+ * The entry's photos.
+ * @param {{ picker: object, keepForm: () => Promise<void> }} props `picker` is from `usePhotoPicker`
+ */
+export function PhotosField({ picker, keepForm }) {
   const { field } = useController({ name: "photoIds" });
-  const picker = usePhotoPicker();
   const [denied, setDenied] = useState(false);
 
   async function pick(source) {
-    await onBeforePick();
+    // The app may be ended behind the camera.
+    await keepForm();
     const { ok, value } = await picker.run(source, field.value);
     if (!ok) return;
     setDenied(value.denied);
     field.onChange(value.photoIds);
+    // The form may have been left meanwhile, and then nothing else would keep the photo.
+    await keepForm();
   }
 
   return (

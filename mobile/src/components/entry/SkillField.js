@@ -18,6 +18,9 @@ import {
 import { useSkills } from "@/hooks/useOverview";
 import { colors, space } from "@/theme";
 
+const NO_MATCH = "No skill matches. Try its code, its category or fewer words.";
+const NO_SKILLS = "Your program has not listed its skills yet. Save a draft, and ask your coordinator.";
+
 const tallyOf = (skill) => (skill.retired ? "retired" : skillProgress(skill).label);
 
 function SkillCount({ skill }) {
@@ -60,9 +63,7 @@ function SkillSheet({ skills, value, optional, onChoose, onClose }) {
             onPress={() => onChoose(skill.id)}
           />
         )}
-        ListEmptyComponent={
-          <EmptyState icon="search" message="No skill matches. Try its code, its category or fewer words." />
-        }
+        ListEmptyComponent={<EmptyState icon="search" message={skills.length > 0 ? NO_MATCH : NO_SKILLS} />}
       />
     </Sheet>
   );

@@ -23,6 +23,7 @@ import {
   TimeField,
 } from "@/components/ui";
 import { useReference } from "@/hooks/useOverview";
+import { useToday } from "@/hooks/useToday";
 
 function WhenSheet({ stamp, onChange, onClose }) {
   const date = writtenDate(stamp);
@@ -48,6 +49,7 @@ export function WhenAndWhere() {
   const when = useController({ name: "occurredAt" });
   const placementId = useWatch({ name: "placementId" });
   const [open, setOpen] = useState(false);
+  const today = useToday();
   const stamp = when.field.value;
   const placement = placements.find(({ id }) => id === placementId);
   const error =
@@ -58,12 +60,12 @@ export function WhenAndWhere() {
         <Field label="When" style={half}>
           <PickerBox
             label="When"
-            text={stamp ? formatWhen(stamp, Date.now()) : undefined}
+            text={stamp ? formatWhen(stamp, today) : undefined}
             invalid={Boolean(error)}
             onPress={() => setOpen(true)}
           />
         </Field>
-        <PlacementField placements={placements} style={half} />
+        <PlacementField style={half} />
       </FieldRow>
       {open && (
         <WhenSheet

@@ -20,15 +20,16 @@ export function FieldRows({ rows }) {
 /**
  * An entry's fields in words, for `FieldRows`.
  * @param {object} entry with its `skill` and `placement`, where those are to be shown
+ * @param {number} [today]
  * @returns {Record<string, string | undefined>}
  */
-export function entryRows(entry) {
+export function entryRows(entry, today = Date.now()) {
   const { skill } = entry;
   return {
     Type: ENTRY_TYPES[entry.type],
     Skill: skill && `${skill.code} · ${skill.title}${skill.retired ? " (retired)" : ""}`,
     Role: ENTRY_ROLES[entry.role],
-    When: entry.occurredAt && formatWhen(entry.occurredAt, Date.now()),
+    When: entry.occurredAt && formatWhen(entry.occurredAt, today),
     Placement: entry.placement?.siteName,
     Patient: describePatient(entry),
   };

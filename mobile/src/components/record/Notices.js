@@ -1,8 +1,9 @@
 import { countOf } from "@practicum-logbook/domain";
-import { router } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import { Banner, Button, ButtonRow, ErrorBanner, grow } from "@/components/ui";
+import { useUnfinishedForms } from "@/hooks/useEntries";
 import { useDismissNotices } from "@/hooks/useRecord";
-import { signOffRoute } from "./routes";
+import { editRoute, signOffRoute } from "./routes";
 
 const NAMED_AT_MOST = 3;
 
@@ -51,7 +52,7 @@ export function NoticeBanner({ notices }) {
 }
 
 /** What a preceptor said in rejecting a record. It shows nothing without a `rejection`. */
-export function RejectionBanner({ rejection }) {
+export function RejectionBanner({ rejection, onLayout }) {
   if (!rejection) return null;
   return (
     <Banner
@@ -59,6 +60,22 @@ export function RejectionBanner({ rejection }) {
       icon="chatbubble-ellipses-outline"
       title={`Feedback from ${rejection.preceptorName}`}
       message={rejection.comment}
+      onLayout={onLayout}
+    />
+  );
+}
+
+/** Leads back to a record's form if that was left unsaved, since the record itself still shows the old text. */
+export function UnsavedBanner({ record }) {
+  const forms = useUnfinishedForms(useIsFocused()).data;
+  if (!forms?.some(({ id }) => id === record.id)) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="pencil"
+      title="You have unsaved changes"
+      message="They are not shown here. Tap to finish them."
+      onPress={() => router.navigate(editRoute(record))}
     />
   );
 }

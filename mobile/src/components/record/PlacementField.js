@@ -1,14 +1,27 @@
 import { formatDate } from "@practicum-logbook/domain";
 import { useController } from "react-hook-form";
-import { SelectField } from "@/components/ui";
+import { StyleSheet } from "react-native";
+import { Banner, SelectField } from "@/components/ui";
+import { useReference } from "@/hooks/useOverview";
 
 /** The `placementId` of the form around it. */
-export function PlacementField({ placements, style }) {
+export function PlacementField({ style }) {
   const { field, fieldState } = useController({ name: "placementId" });
+  const placements = useReference().data?.placements;
+  if (placements?.length === 0) {
+    return (
+      <Banner
+        tone={fieldState.invalid ? "danger" : "warning"}
+        role={fieldState.invalid ? "alert" : undefined}
+        message="You have no placement yet, so this can't be submitted. Save a draft, and ask your coordinator to add one."
+        style={styles.wholeRow}
+      />
+    );
+  }
   return (
     <SelectField
       label="Placement"
-      options={placements.map(({ id, siteName, startDate, endDate }) => ({
+      options={(placements ?? []).map(({ id, siteName, startDate, endDate }) => ({
         value: id,
         label: siteName,
         detail: `${formatDate(startDate)} to ${formatDate(endDate)}`,
@@ -20,3 +33,5 @@ export function PlacementField({ placements, style }) {
     />
   );
 }
+
+const styles = StyleSheet.create({ wholeRow: { width: "100%" } });

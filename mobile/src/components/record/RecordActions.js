@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useState } from "react";
-import { Button, ButtonRow, ErrorBanner, grow } from "@/components/ui";
+import { Banner, Button, ButtonRow, ErrorBanner, grow } from "@/components/ui";
 import { useDeleteRecord, useSubmitRecord } from "@/hooks/useRecord";
 import { ConfirmAndLeave } from "./ConfirmAndLeave";
 import { editRoute, signOffRoute } from "./routes";
@@ -26,6 +26,14 @@ function DeleteButton({ id }) {
   );
 }
 
+function SubmitFailure({ error }) {
+  const problems = Object.values(error?.fields ?? {});
+  if (problems.length === 0) return <ErrorBanner error={error} />;
+  return (
+    <Banner tone="danger" role="alert" title="This can't be submitted yet" message={problems.join(" ")} />
+  );
+}
+
 /** Tells whether a record's status leaves the student a step to take. */
 export const hasActions = ({ can }) => can.edit || can.sign;
 
@@ -37,7 +45,7 @@ export function RecordActions({ record }) {
   const canSubmit = can.submit && status === "draft";
   return (
     <>
-      <ErrorBanner error={submit.error} />
+      <SubmitFailure error={submit.error} />
       <ButtonRow>
         {can.delete && <DeleteButton id={id} />}
         {can.edit && (

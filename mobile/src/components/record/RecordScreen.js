@@ -1,8 +1,9 @@
 import { StyleSheet, View } from "react-native";
 import { Card, EmptyState, QueryState, Screen, SectionLabel, StatusChip, Text } from "@/components/ui";
 import { useRecord } from "@/hooks/useRecord";
+import { useToday } from "@/hooks/useToday";
 import { space } from "@/theme";
-import { NoticeBanner, RejectionBanner } from "./Notices";
+import { NoticeBanner, RejectionBanner, UnsavedBanner } from "./Notices";
 import { hasActions, RecordActions } from "./RecordActions";
 import { SyncProblem } from "./SyncProblem";
 import { Timeline } from "./Timeline";
@@ -17,11 +18,12 @@ function Score({ score }) {
   );
 }
 
-function Body({ record, fields, extras }) {
+function Body({ record, fields, extras, today }) {
   return (
     <>
       <SyncProblem id={record.id} waiting={record.waiting} />
       {record.notice && <NoticeBanner notices={[{ ...record.notice, record }]} />}
+      <UnsavedBanner record={record} />
       <RejectionBanner rejection={record.rejection} />
       <Card>
         <View style={[styles.row, styles.apart]}>
@@ -34,7 +36,7 @@ function Body({ record, fields, extras }) {
       </Card>
       {extras}
       <SectionLabel>History</SectionLabel>
-      <Timeline events={record.timeline} />
+      <Timeline events={record.timeline} today={today} />
     </>
   );
 }
@@ -43,12 +45,13 @@ function Body({ record, fields, extras }) {
  * The screen of one entry or shift: what needs attention, its fields, its history and its next step.
  * @param {object} props
  * @param {string} props.id
- * @param {(record: object) => React.ReactNode} props.renderFields what goes on its card, under the status
+ * @param {(record: object, today: number) => React.ReactNode} props.renderFields what goes on its card
  * @param {(record: object) => React.ReactNode} [props.renderExtras] further buttons, which take the footer
  *   when the status leaves it free
  */
 export function RecordScreen({ id, renderFields, renderExtras }) {
   const query = useRecord(id);
+  const today = useToday();
   const record = query.data;
   const extras = record && renderExtras?.(record);
   const actions = record && hasActions(record) && <RecordActions record={record} />;
@@ -57,7 +60,12 @@ export function RecordScreen({ id, renderFields, renderExtras }) {
       <QueryState query={query}>
         {() =>
           record ? (
-            <Body record={record} fields={renderFields(record)} extras={actions && extras} />
+            <Body
+              record={record}
+              fields={renderFields(record, today)}
+              extras={actions && extras}
+              today={today}
+            />
           ) : (
             <EmptyState
               icon="document-outline"

@@ -1,7 +1,7 @@
 import { Button, ButtonRow, ErrorBanner, grow } from "@/components/ui";
 
 /** The footer of an entry's or shift's form. `onSave` gets "draft" or "submitted", and `saving` is one of them. */
-export function SaveButtons({ error, saving, onSave }) {
+export function SaveButtons({ error, saving, disabled, onSave }) {
   return (
     <>
       <ErrorBanner error={error} />
@@ -10,12 +10,14 @@ export function SaveButtons({ error, saving, onSave }) {
           variant="secondary"
           title="Save draft"
           busy={saving === "draft"}
+          disabled={disabled}
           onPress={() => onSave("draft")}
           style={grow}
         />
         <Button
           title="Submit for sign-off"
           busy={saving === "submitted"}
+          disabled={disabled}
           onPress={() => onSave("submitted")}
           style={grow}
         />

@@ -20,14 +20,14 @@ function SignOffSignature({ signOff }) {
   );
 }
 
-function Event({ event: { title, at, status, comment, signOff } }) {
+function Event({ event: { title, at, status, comment, signOff }, today }) {
   return (
     <View style={styles.event}>
       <View style={[styles.dot, { backgroundColor: tones[statusTones[status] ?? "neutral"].accent }]} />
       <View style={styles.words}>
         <Text variant="strong">{title}</Text>
         <Text variant="caption">
-          {formatWhen(at, Date.now())}
+          {formatWhen(at, today)}
           {CHANNELS[signOff?.channel]}
         </Text>
         {comment ? (
@@ -42,11 +42,11 @@ function Event({ event: { title, at, status, comment, signOff } }) {
 }
 
 /** A record's status changes, sign-offs and feedback, newest first. */
-export function Timeline({ events }) {
+export function Timeline({ events, today }) {
   return (
     <Card style={styles.card}>
       {events.map((event, index) => (
-        <Event key={events.length - index} event={event} />
+        <Event key={events.length - index} event={event} today={today} />
       ))}
     </Card>
   );

@@ -41,6 +41,13 @@ test("with no signal, the PDF leaves drafts out and marks what is not verified",
   expect(html, "loads nothing from outside").not.toMatch(/src=|href="(?!#)|url\(/);
 });
 
+test("a run of empty lines is printed as one, so that it can't fill pages", async () => {
+  const { phone } = await signedInStudent();
+  await submitEntry(phone, { narrative: `First\nSecond${" \r\n".repeat(200)}  Third\n\n\n` });
+
+  expect(await htmlOf(phone)).toContain(">First\nSecond\n\n  Third</p>");
+});
+
 test("what a student or a preceptor wrote stays text", async () => {
   const { phone, program } = await signedInStudent();
   const narrative = '<script>alert("x")</script> & <img src=x>';

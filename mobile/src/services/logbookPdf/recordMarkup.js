@@ -36,6 +36,15 @@ function factsOf(record, siteName) {
   ];
 }
 
+// Runs of empty lines would print as empty pages.
+function textMarkup(text) {
+  const lines = text
+    .trimEnd()
+    .split("\n")
+    .map((line) => line.trimEnd());
+  return text && markup`<p class="text">${lines.join("\n").replace(/\n{3,}/g, "\n\n")}</p>`;
+}
+
 function signatureMarkup({ signatureId, preceptorName }, signatures) {
   if (!signatures.get(signatureId)) return markup`<p class="missing">Signature not on this phone</p>`;
   return markup`<svg class="signature" role="img" aria-label="Signature of ${preceptorName}"
@@ -51,7 +60,7 @@ function remarkMarkup({ title, at, comment, signOff }, signatures) {
   return markup`<div class="remark row"><div>
     <p><b>${title}</b></p>
     <p class="muted">${fullStamp(at)}${signOff && ` · ${howSigned(signOff)}`}</p>
-    ${comment && markup`<p class="text">${comment}</p>`}
+    ${textMarkup(comment)}
   </div>${signOff?.signatureId && !signOff.disownedAt && signatureMarkup(signOff, signatures)}</div>`;
 }
 
@@ -71,7 +80,7 @@ export function recordMarkup(record, siteName, signatures) {
       <div><h3>${record.title}</h3><p class="muted">${factsOf(record, siteName).filter(Boolean).join(" · ")}</p></div>
       <span class="status ${status}">${status !== "verified" && "NOT VERIFIED · "}${STATUSES[status]}</span>
     </div>
-    ${text && markup`<p class="text">${text}</p>`}
+    ${textMarkup(text)}
     ${remarks.reverse().map((remark) => remarkMarkup(remark, signatures))}
   </article>`;
 }

@@ -24,6 +24,7 @@ export const STYLESHEET = new Markup(`
   .kicker { font-weight: 700; color: ${colors.primary}; }
   .muted { font-size: 8.5pt; color: ${colors.muted}; }
   .text { margin-top: 3pt; white-space: pre-wrap; }
+  h3, .text { unicode-bidi: plaintext; }
 
   table { width: 100%; border-collapse: collapse; }
   tr { break-inside: avoid; }

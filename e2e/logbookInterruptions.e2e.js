@@ -1,0 +1,193 @@
+import { DAY } from "@practicum-logbook/domain";
+import { expect, test } from "./support/index.js";
+
+const DRAFT = /^Oxygen therapy .*Draft/;
+const SMALL = { width: 320, height: 640 };
+
+/** Waits for a text to be on screen, neither scrolled away nor under the footer. */
+async function expectInSight(phone, text) {
+  const anyOnTop = (elements) =>
+    elements.some((element) => {
+      const { x, bottom } = element.getBoundingClientRect();
+      return document.elementFromPoint(x + 2, bottom - 2) === element;
+    });
+  await expect.poll(() => phone.text(text).evaluateAll(anyOnTop)).toBe(true);
+}
+
+async function signInWith(phone, program, entry) {
+  const student = await program.as(program.student);
+  await student.saveEntries([entry]);
+  await phone.signIn();
+  return student;
+}
+
+/** Opens the photo picker, and gives the step that chooses a picture in it. */
+async function openPicker(phone) {
+  const buffer = await phone.page.screenshot({ type: "jpeg" });
+  const opened = phone.page.waitForEvent("filechooser");
+  await phone.tap("Photos");
+  const chooser = await opened;
+  return () => chooser.setFiles({ name: "photo.jpg", mimeType: "image/jpeg", buffer });
+}
+
+test("an entry can't be saved without a photo that is still on its way", async ({ phone }) => {
+  await phone.signIn();
+  await phone.tap("New entry");
+
+  const choose = await openPicker(phone);
+
+  await expect.poll(() => phone.control("Submit for sign-off").isDisabled()).toBe(true);
+  expect(await phone.control("Save draft").isDisabled()).toBe(true);
+  await choose();
+  await phone.tap("Save draft");
+  await phone.tap(/^Skill demonstration .*Draft/);
+  await phone.control("View photo 1").waitFor();
+});
+
+test("a photo that arrives after its form was left is kept with the text", async ({ phone }) => {
+  await phone.signIn();
+  await phone.tap("New entry");
+  await phone.tap("Journal");
+  await phone.fill("Your reflection", "The airway trolley");
+  const choose = await openPicker(phone);
+  await phone.tap("Back");
+
+  await choose();
+
+  await expect
+    .poll(async () => {
+      await phone.tap("Unfinished: The airway trolley");
+      await phone.field("Your reflection").waitFor();
+      const photos = await phone.control("Remove photo 1").count();
+      await phone.tap("Back");
+      return photos;
+    })
+    .toBe(1);
+});
+
+test("a draft that became a journal, across a reload, keeps no skill, role or patient", async ({
+  phone,
+  program,
+}) => {
+  const student = await signInWith(phone, program, {
+    status: "draft",
+    patientAgeBand: "child",
+    patientSex: "male",
+    narrative: "On reflection.",
+  });
+  await phone.tap(DRAFT);
+  await phone.tap("Edit");
+  await phone.tap("Journal");
+  await phone.see("Autosaved on this phone");
+  await phone.page.reload();
+
+  await phone.tap("Submit for sign-off");
+
+  await expect
+    .poll(async () => (await student.pull()).entries)
+    .toMatchObject([{ type: "journal", skillId: null, role: null, patientAgeBand: null, patientSex: null }]);
+});
+
+test("an entry edited after a journey stays in the time zone where it was written", async ({
+  openPhone,
+  program,
+}) => {
+  const phone = await openPhone({ timezoneId: "Asia/Tokyo" });
+  const student = await signInWith(phone, program, {
+    status: "draft",
+    occurredAt: "2026-03-02T09:40:00-08:00",
+  });
+  await phone.tap(DRAFT);
+  await phone.tap("Edit");
+
+  await phone.tap(/^When: .*09:40$/);
+  await phone.fill("Time", "23:30");
+  await phone.fill("Date", "2026-03-03");
+  await phone.tap("Done");
+  await phone.tap("Save draft");
+
+  await expect
+    .poll(async () => (await student.pull()).entries[0].occurredAt)
+    .toBe("2026-03-03T23:30:00-08:00");
+});
+
+test("left open past midnight, the form, the entry and the Log stop calling it today", async ({ phone }) => {
+  await phone.page.clock.install();
+  await phone.signIn();
+  await phone.goOffline();
+  await phone.tap("New entry");
+  await phone.tap("Save draft");
+  await phone.tap(/^Skill demonstration .*Draft/);
+  await phone.tap("Edit");
+  await phone.control(/^When: Today/).waitFor();
+
+  await phone.page.clock.fastForward(DAY);
+
+  await phone.control(/^When: Yesterday/).waitFor();
+  await phone.tap("Back");
+  await phone.see("History");
+  expect(await phone.text(/^Yesterday, /).count()).toBe(2);
+  await phone.tap("Back");
+  await phone.see("Yesterday");
+});
+
+test("long feedback does not hide what stopped a submission", async ({ openPhone, program }) => {
+  const student = await program.as(program.student);
+  const comment = "Say much more about what you did. ".repeat(20);
+  await (await program.as(program.preceptor)).signOff(await student.saveEntries([{}]), "reject", comment);
+  const phone = await openPhone({ viewport: SMALL });
+  await phone.signIn();
+  await phone.tap(/^Oxygen therapy .*Rejected/);
+  await phone.tap("Edit");
+  await phone.tap("Patient contact");
+
+  await phone.tap("Submit for sign-off");
+
+  await expectInSight(phone, "Choose an age band.");
+});
+
+test("on a small phone, a save refused for its text says why without scrolling", async ({ openPhone }) => {
+  const phone = await openPhone({ viewport: SMALL });
+  await phone.signIn();
+  await phone.tap("New entry");
+  await phone.tap("Journal");
+
+  await phone.tap("Submit for sign-off");
+  await expectInSight(phone, /^Write something/);
+
+  await phone.fill("Your reflection", "A long day. ".repeat(400));
+  await phone.tap("Save draft");
+  await expectInSight(phone, /longer than 4,000/);
+
+  await phone.fill("Your reflection", "A long day.");
+  await phone.seeNo(/longer than 4,000/);
+});
+
+test("with no placement or skills yet, the form says what to do and saves a draft", async ({
+  phone,
+  program,
+  server,
+}) => {
+  const { placements, skills } = await program.as(program.student);
+  const { db } = server.context;
+  await db("placementPreceptors").where({ placementId: placements[0].id }).delete();
+  await db("placements").where({ id: placements[0].id }).delete();
+  await db("skills")
+    .whereIn(
+      "id",
+      skills.map(({ id }) => id),
+    )
+    .delete();
+  await phone.signIn();
+
+  await phone.tap("New entry");
+
+  await phone.see(/^You have no placement yet/);
+  await phone.expectAccessible();
+  await phone.screenshot("entry-no-placement");
+  await phone.tap(/^Skill: /);
+  await phone.see(/^Your program has not listed its skills yet/);
+  await phone.tap("Close");
+  await phone.tap("Save draft");
+  await phone.control(/^Skill demonstration .*Draft/).waitFor();
+});
