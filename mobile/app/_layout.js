@@ -5,6 +5,7 @@ import { StatusBar } from "expo-status-bar";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { hideWhenCovered } from "@/components/app/covering";
 import { STACK_OPTIONS } from "@/components/app/stackOptions";
 import { StartUp } from "@/components/app/StartUp";
 import { useAccess } from "@/hooks/useSession";
@@ -17,7 +18,7 @@ preventAutoHideAsync();
 function GuardedStack() {
   const { signedIn, expired } = useAccess();
   return (
-    <Stack screenOptions={STACK_OPTIONS}>
+    <Stack screenOptions={STACK_OPTIONS} screenLayout={hideWhenCovered}>
       <Stack.Screen name="index" />
       <Stack.Protected guard={signedIn}>
         <Stack.Screen name="student" />

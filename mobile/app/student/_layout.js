@@ -1,5 +1,6 @@
 import { Stack, router } from "expo-router";
 import { useEffect, useRef } from "react";
+import { hideWhenCovered } from "@/components/app/covering";
 import { STACK_OPTIONS } from "@/components/app/stackOptions";
 import { usePhone } from "@/hooks/useLogbook";
 import { useNotifications } from "@/hooks/useNotifications";
@@ -13,7 +14,7 @@ function Logbook({ phone }) {
   useAutomaticSync(phone);
   useNotifications(phone);
   useSignInPrompt();
-  return <Stack screenOptions={STACK_OPTIONS} />;
+  return <Stack screenOptions={STACK_OPTIONS} screenLayout={hideWhenCovered} />;
 }
 
 /** The signed-in part of the app. Nothing on its screens carries over to another student. */

@@ -1,10 +1,20 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { keepPreviousData, replaceEqualDeep, useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useMemo, useRef, useState } from "react";
+import { listsRefreshed } from "@/store/queryClient";
 import { useSessionStore } from "@/store/session.store";
 
 // The three ways in which a feature's hooks reach the services.
 
 const PAGES_IN_MEMORY = 5;
+
+// react-query pairs rows by position, so one new row on top would make every row look changed.
+function keepingUnchangedRows(before, after) {
+  if (replaceEqualDeep(before, after) === before) return before;
+  const known = new Map(before?.pages.flatMap(({ items }) => items).map((item) => [item.id, item]));
+  const reuse = (item) => replaceEqualDeep(known.get(item.id), item);
+  const pages = after.pages.map((page) => ({ ...page, items: page.items.map(reuse) }));
+  return { ...after, pages };
+}
 
 /**
  * The open logbook. It is `null` for a moment while signing out.
@@ -51,6 +61,7 @@ export function useLogbookPages(queryKey, readPage) {
     getPreviousPageParam: (_first, _pages, page) => (page > 0 ? page - 1 : null),
     maxPages: PAGES_IN_MEMORY,
     meta: { isList: true },
+    structuralSharing: keepingUnchangedRows,
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
@@ -76,6 +87,8 @@ export function useLogbookAction(action) {
     setState({ pending: true, error: null });
     try {
       const value = await action(phone, ...args);
+      // A screen that now closes uncovers a list that already shows the change.
+      await listsRefreshed();
       setState({ pending: false, error: null });
       return { ok: true, value };
     } catch (error) {

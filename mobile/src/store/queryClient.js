@@ -5,6 +5,14 @@ export const queryClient = new QueryClient({
   defaultOptions: { queries: { networkMode: "always", staleTime: Infinity, gcTime: 60_000, retry: false } },
 });
 
+let latestLists = null;
+
+/**
+ * Waits until the lists on screen hold the latest commit.
+ * @returns {Promise<void> | null}
+ */
+export const listsRefreshed = () => latestLists;
+
 /**
  * Refreshes what a commit may have changed: everything, or the queries whose key starts with its topic.
  * @param {string} topic
@@ -16,7 +24,9 @@ export async function refreshQueries(topic) {
       predicate: (query) => affected(query) && Boolean(query.meta?.isList) === isList,
     });
   // A first read that is under way began before the commit, and invalidating alone would let it stand.
-  await queryClient.cancelQueries({ predicate: affected });
+  const cancelled = queryClient.cancelQueries({ predicate: affected });
   // Reads take turns, so the lists, which the student is looking at, go before the counts around them.
-  await Promise.all([refresh(true), refresh(false)]);
+  const lists = cancelled.then(() => refresh(true));
+  if (topic === "logbook") latestLists = lists;
+  await lists.then(() => refresh(false));
 }

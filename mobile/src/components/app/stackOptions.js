@@ -1,4 +1,9 @@
 import { colors } from "@/theme";
+import { PRESENTATION } from "./covering";
 
 /** Screens draw their own top bars. */
-export const STACK_OPTIONS = { headerShown: false, contentStyle: { backgroundColor: colors.page } };
+export const STACK_OPTIONS = {
+  headerShown: false,
+  contentStyle: { backgroundColor: colors.page },
+  presentation: PRESENTATION,
+};

@@ -1,6 +1,7 @@
 import { Tabs } from "expo-router/js-tabs";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { hideWhenCovered } from "@/components/app/covering";
 import { Icon, Text } from "@/components/ui";
 import { useUnreadCount } from "@/hooks/useOverview";
 import { colors, tones } from "@/theme";
@@ -51,6 +52,7 @@ export function HomeTabs() {
     <View role="main" style={styles.home}>
       <HomeHeader />
       <Tabs
+        screenLayout={hideWhenCovered}
         screenOptions={{
           headerShown: false,
           sceneStyle: styles.home,

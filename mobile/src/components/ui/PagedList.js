@@ -10,7 +10,15 @@ const TYPICAL_HEIGHT = 90;
 const CONTENT = { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: FLOATING_CLEARANCE };
 const CELL = { paddingBottom: space.sm };
 
-const byPosition = (_item, index) => String(index);
+const FIRST_ROWS = 30;
+
+// The first rows go by id, so that a new row on top moves them and doesn't redraw them. The rest go by
+// position, which a row keeps when its page is let go.
+function rowKeys() {
+  const firstIds = [];
+  return (item, index) =>
+    (index < FIRST_ROWS && (firstIds[index] = item.id ?? firstIds[index])) || String(index);
+}
 
 function measuredCells() {
   const heights = [];
@@ -46,6 +54,7 @@ export function PagedList({ pages, renderRow, header, empty }) {
   const count = skipped + items.length;
   const [{ heights, Cell }] = useState(measuredCells);
 
+  const [keyOf] = useState(rowKeys);
   // Rounded to a step, so that scrolling renders the list only now and then.
   const [topRow, setTopRow] = useState(0);
   const [noteTopRow] = useState(() => ({ viewableItems: [top] }) => {
@@ -70,7 +79,7 @@ export function PagedList({ pages, renderRow, header, empty }) {
       data={items}
       getItemCount={() => count}
       getItem={(rows, index) => rows[index - skipped] ?? {}}
-      keyExtractor={byPosition}
+      keyExtractor={keyOf}
       CellRendererComponent={Cell}
       renderItem={renderItem}
       onViewableItemsChanged={noteTopRow}
