@@ -4,7 +4,8 @@ import { fileURLToPath } from "node:url";
 import { onTestFinished } from "vitest";
 import { environmentFor, removeData } from "./server.js";
 
-const CLI = fileURLToPath(new URL("../src/cli/index.js", import.meta.url));
+// The package check points this at the installed command.
+const CLI = process.env.TEST_COMMAND ?? fileURLToPath(new URL("../src/cli/index.js", import.meta.url));
 
 /** The settings of an empty installation, which is removed when the test ends. */
 export async function anInstallation(environment) {
