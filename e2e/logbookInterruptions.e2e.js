@@ -191,3 +191,32 @@ test("with no placement or skills yet, the form says what to do and saves a draf
   await phone.tap("Save draft");
   await phone.control(/^Skill demonstration .*Draft/).waitFor();
 });
+
+test("more drafts than fit on the screen can be submitted at once", async ({ phone, program }) => {
+  const drafts = Array.from({ length: 25 }, () => ({ status: "draft" }));
+  await (await program.as(program.student)).saveEntries(drafts);
+  await phone.signIn();
+  await phone.tap("Draft");
+  await phone.tap("Submit several drafts");
+
+  await expectInSight(phone, "Submit 25 drafts");
+  await phone.tap("Submit 25 drafts");
+
+  await phone.tap("All");
+  await phone.see("Sign off 25 items");
+});
+
+test("every unfinished form can be reached from the Log", async ({ phone }) => {
+  await phone.signIn();
+  for (const text of ["One", "Two", "Three", "Four"]) {
+    await phone.tap("New entry");
+    await phone.tap("Journal");
+    await phone.fill("Your reflection", text);
+    await phone.see("Autosaved on this phone");
+    await phone.tap("Back");
+  }
+
+  await phone.tap("Show 1 more unfinished");
+
+  await phone.see("Unfinished: One");
+});

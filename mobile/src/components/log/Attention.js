@@ -1,6 +1,6 @@
 import { countOf } from "@practicum-logbook/domain";
 import { router, useIsFocused } from "expo-router";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { conflictRoute, editRoute, NoticeBanner } from "@/components/record";
 import { Banner, ErrorBanner } from "@/components/ui";
 import { useAttention, useUnfinishedForms } from "@/hooks/useEntries";
@@ -45,17 +45,29 @@ export function CameraRecovery() {
 
 function UnfinishedForms() {
   const forms = useUnfinishedForms(useIsFocused()).data ?? [];
-  return forms
-    .slice(0, UNFINISHED_SHOWN)
-    .map((form) => (
-      <Banner
-        key={form.id}
-        tone="warning"
-        icon="pencil"
-        title={`Unfinished: ${form.title}`}
-        onPress={() => router.navigate(editRoute(form))}
-      />
-    ));
+  const [showAll, setShowAll] = useState(false);
+  const shown = showAll ? forms : forms.slice(0, UNFINISHED_SHOWN);
+  return (
+    <>
+      {shown.map((form) => (
+        <Banner
+          key={form.id}
+          tone="warning"
+          icon="pencil"
+          title={`Unfinished: ${form.title}`}
+          onPress={() => router.navigate(editRoute(form))}
+        />
+      ))}
+      {shown.length < forms.length && (
+        <Banner
+          tone="warning"
+          icon="ellipsis-horizontal"
+          title={`Show ${forms.length - shown.length} more unfinished`}
+          onPress={() => setShowAll(true)}
+        />
+      )}
+    </>
+  );
 }
 
 /** What the student should act on, the most urgent first. */

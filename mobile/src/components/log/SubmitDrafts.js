@@ -1,6 +1,6 @@
 import { countOf, formatWhen } from "@practicum-logbook/domain";
 import { useState } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { TYPE_ICONS } from "@/components/entry/entryLooks";
 import { Banner, Button, CheckRow, ErrorBanner, FieldError, QueryState, Sheet } from "@/components/ui";
 import { useAttention } from "@/hooks/useEntries";
@@ -25,11 +25,11 @@ function DraftPicker({ drafts, onDone }) {
 
   return (
     <>
-      <FlatList
-        data={drafts}
-        contentContainerStyle={styles.list}
-        renderItem={({ item: draft }) => (
+      {/* In a browser, a FlatList inside the Log's own list would not scroll. */}
+      <ScrollView contentContainerStyle={styles.list}>
+        {drafts.map((draft) => (
           <CheckRow
+            key={draft.id}
             plain
             icon={TYPE_ICONS[draft.type]}
             title={draft.title}
@@ -39,8 +39,8 @@ function DraftPicker({ drafts, onDone }) {
           >
             <FieldError message={problems[draft.id]} />
           </CheckRow>
-        )}
-      />
+        ))}
+      </ScrollView>
       {leftCount > 0 && (
         <Banner
           tone="warning"
