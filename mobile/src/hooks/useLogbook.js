@@ -1,5 +1,5 @@
 import { keepPreviousData, replaceEqualDeep, useInfiniteQuery, useQuery } from "@tanstack/react-query";
-import { useMemo, useRef, useState } from "react";
+import { useRef, useState } from "react";
 import { listsRefreshed } from "@/store/queryClient";
 import { useSessionStore } from "@/store/session.store";
 
@@ -48,11 +48,11 @@ export function useLogbookQuery(queryKey, read, { readOnce = false, enabled = tr
  * and `fetchPreviousPage` near its start.
  * @param {unknown[]} queryKey
  * @param {(phone: object, page: number) => Promise<{ items: object[], more: boolean }>} readPage
- * @returns {import("@tanstack/react-query").UseInfiniteQueryResult & { items: object[] }}
+ * @returns {import("@tanstack/react-query").UseInfiniteQueryResult}
  */
 export function useLogbookPages(queryKey, readPage) {
   const phone = usePhone();
-  const query = useInfiniteQuery({
+  return useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => readPage(phone, pageParam),
     enabled: Boolean(phone),
@@ -65,8 +65,6 @@ export function useLogbookPages(queryKey, readPage) {
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
-  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
-  return { ...query, items };
 }
 
 /**

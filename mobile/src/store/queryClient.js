@@ -1,4 +1,7 @@
-import { QueryClient } from "@tanstack/react-query";
+import { notifyManager, QueryClient } from "@tanstack/react-query";
+
+// The default, a timer, shows each result a frame late.
+notifyManager.setScheduler(queueMicrotask);
 
 /** Caches what screens read from SQLite. A query is fresh until a commit says otherwise, signal or not. */
 export const queryClient = new QueryClient({

@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import { View, VirtualizedList } from "react-native";
 import { space } from "@/theme";
 import { ErrorBanner } from "./Banner";
@@ -12,12 +12,18 @@ const CELL = { paddingBottom: space.sm };
 
 const FIRST_ROWS = 30;
 
-// The first rows go by id, so that a new row on top moves them and doesn't redraw them. The rest go by
-// position, which a row keeps when its page is let go.
+// Among the first rows, one that is still there keeps its key, so that a new row on top moves it and doesn't
+// redraw it. The others take the keys left over, so that a new filter reuses what is drawn.
 function rowKeys() {
-  const firstIds = [];
-  return (item, index) =>
-    (index < FIRST_ROWS && (firstIds[index] = item.id ?? firstIds[index])) || String(index);
+  let keys = new Map();
+  return (firstItems) => {
+    const kept = new Set(firstItems.map(({ id }) => keys.get(id)));
+    const spare = Array.from({ length: FIRST_ROWS }, (_, at) => `first-${at}`).filter(
+      (key) => !kept.has(key),
+    );
+    keys = new Map(firstItems.map(({ id }) => [id, keys.get(id) ?? spare.shift()]));
+    return [...keys.values()];
+  };
 }
 
 function measuredCells() {
@@ -48,13 +54,15 @@ function measuredCells() {
  * @param {React.ReactNode} props.empty
  */
 export function PagedList({ pages, renderRow, header, empty }) {
-  const { data, items, isFetching, isError, hasPreviousPage, fetchPreviousPage, hasNextPage, fetchNextPage } =
-    pages;
+  const { data, isError, hasPreviousPage, fetchPreviousPage, hasNextPage, fetchNextPage } = pages;
+  const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
   const skipped = data ? data.pageParams[0] * data.pages[0].items.length : 0;
   const count = skipped + items.length;
   const [{ heights, Cell }] = useState(measuredCells);
 
-  const [keyOf] = useState(rowKeys);
+  const [keysFor] = useState(rowKeys);
+  const firstKeys = useRef([]);
+  if (skipped === 0) firstKeys.current = keysFor(items.slice(0, FIRST_ROWS));
   // Rounded to a step, so that scrolling renders the list only now and then.
   const [topRow, setTopRow] = useState(0);
   const [noteTopRow] = useState(() => ({ viewableItems: [top] }) => {
@@ -63,6 +71,8 @@ export function PagedList({ pages, renderRow, header, empty }) {
 
   const wantsPrevious = hasPreviousPage && topRow < skipped + 2 * STEP;
   const wantsNext = hasNextPage && topRow + 3 * STEP > count;
+  // react-query renders for the fields that are read, so a list that needs no page ignores a refresh's start.
+  const isFetching = (wantsPrevious || wantsNext) && pages.isFetching;
   useEffect(() => {
     if (isFetching || isError) return;
     if (wantsPrevious) fetchPreviousPage();
@@ -79,7 +89,7 @@ export function PagedList({ pages, renderRow, header, empty }) {
       data={items}
       getItemCount={() => count}
       getItem={(rows, index) => rows[index - skipped] ?? {}}
-      keyExtractor={keyOf}
+      keyExtractor={(_item, index) => firstKeys.current[index] ?? String(index)}
       CellRendererComponent={Cell}
       renderItem={renderItem}
       onViewableItemsChanged={noteTopRow}

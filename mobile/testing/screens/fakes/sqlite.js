@@ -16,17 +16,19 @@ export async function openDatabaseAsync(name) {
   const bind = (params) =>
     params.map((value) => (typeof value === "boolean" ? Number(value) : (value ?? null)));
 
-  async function getAllAsync(sql, params) {
+  async function prepareAsync(sql) {
     const statement = database.prepare(sql);
-    if (statement.reader) return statement.all(bind(params)).map((row) => ({ ...row }));
-    statement.run(bind(params));
-    return [];
+    return {
+      async executeAsync(params) {
+        const rows = statement.reader ? statement.all(bind(params)) : (statement.run(bind(params)), []);
+        return { getAllAsync: async () => rows.map((row) => ({ ...row })) };
+      },
+      finalizeAsync: async () => {},
+    };
   }
-
   return {
     execAsync: async (sql) => void database.exec(sql),
-    runAsync: async (sql, params) => database.prepare(sql).run(bind(params)),
-    getAllAsync,
+    prepareAsync,
     closeAsync: async () => void (database = null),
   };
 }
