@@ -59,3 +59,20 @@ test("a coordinator removes a placement, and a phone keeps its unsent, signed wo
     .poll(async () => (await student.pull()).entries.map(({ status }) => status))
     .toContain("verified");
 });
+
+test("the phone says why work at a removed placement can't be signed", async ({ phone, program }) => {
+  const [{ id }] = (await program.as(program.student)).placements;
+  await phone.signIn();
+  await phone.goOffline();
+  await phone.tap("New entry");
+  await phone.tap("Journal");
+  await phone.fill("Your reflection", "A quiet day.");
+  await phone.tap("Submit for sign-off");
+  await phone.control(/^Sign off 1 item/).waitFor();
+  await (await program.as(program.coordinator)).call("DELETE", `/staff/placements/${id}`);
+  await phone.sync();
+
+  await phone.tap(/^Sign off 1 item/);
+
+  await phone.see("Nobody is listed to sign these");
+});

@@ -26,7 +26,10 @@ export async function loadAssignments(db, studentId, programId) {
  */
 export function assertAssigned({ placements, skillIds }, { placementId, skillId }) {
   if (placementId && !placements.has(placementId)) {
-    throw new RuleError("unknown_placement", "That placement is not one of this student's. Choose another.");
+    throw new RuleError(
+      "unknown_placement",
+      "The program does not list that placement for this student. A coordinator can import it again.",
+    );
   }
   if (skillId && !skillIds.has(skillId)) {
     throw new RuleError("unknown_skill", "That skill is not on the program's list. Choose another.");

@@ -19,9 +19,22 @@ import { useRecordsWithStatus } from "@/hooks/useRecord";
 import { space } from "@/theme";
 import { summaryOf } from "./wording";
 
+const NOTHING_WAITS = {
+  icon: "checkmark-done-outline",
+  title: "Nothing is waiting",
+  message: "Submit an entry or a shift, then come back here with your preceptor.",
+};
+
+const UNLISTED = {
+  icon: "business-outline",
+  title: "Nobody is listed to sign these",
+  message: "Your program no longer lists their placement. Ask your coordinator to add it again.",
+};
+
 // A sitting is at one placement, since each has its own preceptors.
 function usePlacementChoice(records) {
-  const { placements = [], currentPlacement } = useReference().data ?? {};
+  const reference = useReference().data;
+  const { placements = [], currentPlacement } = reference ?? {};
   const [chosenId, choose] = useState(null);
   const waiting = placements
     .map((placement) => ({
@@ -30,7 +43,7 @@ function usePlacementChoice(records) {
     }))
     .filter(({ items }) => items.length > 0);
   const chosen = waiting.find(({ id }) => id === (chosenId ?? currentPlacement?.id)) ?? waiting[0];
-  return { waiting, chosen, choose };
+  return { known: Boolean(reference), waiting, chosen, choose };
 }
 
 function PlacementChips({ waiting, chosen, choose }) {
@@ -98,13 +111,7 @@ export function ItemPicker({ onPicked }) {
             contentContainerStyle={[bodyStyle, styles.list]}
             ListHeaderComponent={items.length > 0 ? header : null}
             ListEmptyComponent={
-              records.length > 0 ? null : (
-                <EmptyState
-                  icon="checkmark-done-outline"
-                  title="Nothing is waiting"
-                  message="Submit an entry or a shift, then come back here with your preceptor."
-                />
-              )
+              placement.known ? <EmptyState {...(records.length > 0 ? UNLISTED : NOTHING_WAITS)} /> : null
             }
             renderItem={({ item }) => (
               <CheckRow
