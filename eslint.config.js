@@ -36,7 +36,13 @@ export default [
     },
   },
   {
-    files: ["*.js", "**/*.cjs", "{backend,bench,e2e,scripts}/**", "{mobile,web}/*.config.js", ...TESTS],
+    files: [
+      "*.js",
+      "**/*.cjs",
+      "{backend,bench,e2e,fixtures,scripts}/**",
+      "{mobile,web}/*.config.js",
+      ...TESTS,
+    ],
     languageOptions: { globals: globals.node },
   },
   {

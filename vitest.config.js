@@ -19,7 +19,7 @@ export default defineConfig({
     projects: [
       ...ZONES.map((TZ) => project(`domain ${TZ}`, ["domain/**/*.test.js"], { env: { TZ } })),
       project("backend", ["backend/**/*.test.js", "scripts/**/*.test.js"]),
-      project("phone", ["mobile/**/*.test.js"]),
+      project("phone", ["mobile/**/*.test.js", "fixtures/*.test.js"]),
     ],
   },
 });
