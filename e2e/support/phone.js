@@ -55,7 +55,10 @@ export function phoneIn(page, program) {
     /** Syncs as the app does when the signal returns, without leaving the screen. */
     async sync() {
       await phone.goOffline();
-      const pulled = page.waitForResponse((reply) => reply.url().includes("/sync/pull") && reply.ok());
+      const pulled = page.waitForResponse(
+        async (reply) =>
+          reply.url().includes("/sync/") && reply.ok() && "cursor" in (await reply.json()).data,
+      );
       await page.waitForFunction(() => !navigator.onLine);
       await phone.goOnline();
       await pulled;

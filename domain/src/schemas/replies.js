@@ -135,8 +135,12 @@ const resultSchema = z.object({
 const orReset = (shape) =>
   z.union([z.object({ reset: z.literal(true) }), z.object({ ...shape, head: text })]);
 
-// `cursor` comes when the caller had pulled everything before this push, and so need not pull it back.
-export const pushReplySchema = orReset({ results: z.array(resultSchema), cursor: text.nullish() });
+// `cursor` and `serverTime` come when a pull would bring the caller nothing but what it has just pushed.
+export const pushReplySchema = orReset({
+  results: z.array(resultSchema),
+  cursor: text.nullish(),
+  serverTime: text.nullish(),
+});
 export const deleteReplySchema = orReset(resultSchema.shape);
 export const uploadReplySchema = orReset({ files: z.array(z.object({ id: hashSchema })) });
 export const missingFilesReplySchema = z.object({ missing: z.array(hashSchema) });

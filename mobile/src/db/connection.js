@@ -13,6 +13,7 @@ import { explainFullStorage } from "./storageError.js";
  * @property {<T>(work: (tx: Sql) => Promise<T>) => Promise<T>} read runs queries with no write between them
  * @property {<T>(work: (tx: Sql) => Promise<T>, topic?: string | null) => Promise<T>} transaction
  *   tells subscribers the topic once it has committed, unless that is `null`
+ * @property {<T>(work: () => Promise<T>) => Promise<T>} inBulk for a series of large transactions
  * @property {(listener: (topic: string) => void) => () => void} subscribe
  * @property {() => Promise<void>} close
  */
@@ -24,6 +25,10 @@ const PRAGMAS = `
   PRAGMA busy_timeout = 5000;
   PRAGMA cache_size = -16000;
 `;
+
+// Each large commit rewrites most of the index of ids. A longer log copies that to the database less often.
+const BULK_BEGINS = "PRAGMA wal_autocheckpoint = 16000";
+const BULK_ENDS = "PRAGMA wal_autocheckpoint = 1000; PRAGMA wal_checkpoint(TRUNCATE)";
 
 async function rollBack(driver) {
   try {
@@ -83,6 +88,14 @@ export async function openDatabase(sqlite, name) {
       const result = await takeTurn(() => commit(work));
       if (topic) listeners.forEach((listener) => listener(topic));
       return result;
+    },
+    async inBulk(work) {
+      await takeTurn(() => driver.exec(BULK_BEGINS));
+      try {
+        return await work();
+      } finally {
+        await takeTurn(() => driver.exec(BULK_ENDS));
+      }
     },
     subscribe(listener) {
       listeners.add(listener);

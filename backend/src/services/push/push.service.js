@@ -127,7 +127,10 @@ export async function pushChanges(context, student, rawItems, { head: knownHead,
     await changes.save();
     await push.readMarks.save();
     await noteSync(trx, student, changes.log.now);
-    const marks = { head: markOf(head), ...(skipsEcho && { cursor: markOf(head) }) };
+    const marks = {
+      head: markOf(head),
+      ...(skipsEcho && { cursor: markOf(head), serverTime: changes.log.serverAt }),
+    };
     return { reply: { results, ...marks }, lockedIds: await push.signOffs?.save() };
   });
   if (lockedIds.length > 0) await announceLocks(context, lockedIds);

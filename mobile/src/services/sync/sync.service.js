@@ -23,8 +23,8 @@ const MOST_ROUNDS = 3;
 async function syncRound(phone, run) {
   if ((await phone.db.read(readMeta)).restoring) await pull(phone);
   await uploadSignatures(phone, run);
-  await push(phone, run);
-  if ((await pull(phone)).wasReset) throw new ServerRestored();
+  const { caughtUp } = await push(phone, run);
+  if (!caughtUp && (await pull(phone)).wasReset) throw new ServerRestored();
   await uploadPhotos(phone, run);
 }
 
