@@ -11,6 +11,7 @@ export * from "./pinProof.js";
 export * from "./placement.js";
 export * from "./progress.js";
 export * from "./reports.js";
+export * from "./roles.js";
 export * from "./ruleError.js";
 export * from "./schemas/fields.js";
 export * from "./schemas/records.js";

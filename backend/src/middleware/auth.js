@@ -1,12 +1,5 @@
-import { STAFF_ROLES } from "@practicum-logbook/domain";
 import { Refusal } from "../services/refusal.js";
 import { authenticate } from "../services/session.service.js";
-
-export const STUDENTS = ["student"];
-export const STAFF = Object.keys(STAFF_ROLES);
-export const FACULTY = ["instructor", "coordinator"];
-export const COORDINATORS = ["coordinator"];
-export const EVERYONE = [...STUDENTS, ...STAFF];
 
 /**
  * Lets through signed-in users in some roles, as `request.user`.

@@ -1,8 +1,8 @@
-import { codeSchema, emailSchema, textSchema } from "@practicum-logbook/domain";
+import { codeSchema, emailSchema, EVERYONE, textSchema } from "@practicum-logbook/domain";
 import { Router } from "express";
 import { z } from "zod";
 import { addressLimit } from "../middleware/addressLimit.js";
-import { allow, EVERYONE } from "../middleware/auth.js";
+import { allow } from "../middleware/auth.js";
 import { reply } from "../middleware/envelope.js";
 import { enrolPasskey, passkeyEnrolOptions, removePasskeys } from "../services/passkey.service.js";
 import { refreshSession, signOut } from "../services/session.service.js";

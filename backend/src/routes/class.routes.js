@@ -1,7 +1,13 @@
-import { parseOrRefuse, recordTypeSchema, serverIdSchema, STAFF_STATUSES } from "@practicum-logbook/domain";
+import {
+  FACULTY,
+  parseOrRefuse,
+  recordTypeSchema,
+  serverIdSchema,
+  STAFF_STATUSES,
+} from "@practicum-logbook/domain";
 import { Router } from "express";
 import { z } from "zod";
-import { allow, FACULTY } from "../middleware/auth.js";
+import { allow } from "../middleware/auth.js";
 import { reply } from "../middleware/envelope.js";
 import { readProgram, readSkillList } from "../services/program.service.js";
 import { readClassProgress } from "../services/progress.service.js";

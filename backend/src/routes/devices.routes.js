@@ -1,8 +1,8 @@
-import { parseOrRefuse } from "@practicum-logbook/domain";
+import { EVERYONE, parseOrRefuse } from "@practicum-logbook/domain";
 import { Expo } from "expo-server-sdk";
 import { Router } from "express";
 import { z } from "zod";
-import { allow, EVERYONE } from "../middleware/auth.js";
+import { allow } from "../middleware/auth.js";
 import { reply } from "../middleware/envelope.js";
 import { registerDevice } from "../services/device.service.js";
 

@@ -1,7 +1,7 @@
-import { hashSchema, LIMITS } from "@practicum-logbook/domain";
+import { EVERYONE, hashSchema, LIMITS, STUDENTS } from "@practicum-logbook/domain";
 import { Router } from "express";
 import { z } from "zod";
-import { allow, EVERYONE, STUDENTS } from "../middleware/auth.js";
+import { allow } from "../middleware/auth.js";
 import { reply } from "../middleware/envelope.js";
 import { upload } from "../middleware/upload.js";
 import { findMissingFiles, readFile, storeFiles } from "../services/files.service.js";

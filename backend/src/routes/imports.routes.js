@@ -1,7 +1,14 @@
-import { DATE_ORDERS, IMPORT_LIMITS, oneOf, parseOrRefuse, RuleError } from "@practicum-logbook/domain";
+import {
+  COORDINATORS,
+  DATE_ORDERS,
+  IMPORT_LIMITS,
+  oneOf,
+  parseOrRefuse,
+  RuleError,
+} from "@practicum-logbook/domain";
 import express, { Router } from "express";
 import { z } from "zod";
-import { allow, COORDINATORS } from "../middleware/auth.js";
+import { allow } from "../middleware/auth.js";
 import { reply } from "../middleware/envelope.js";
 import { importSheet } from "../services/import.service.js";
 

@@ -1,16 +1,18 @@
 import {
   clientIdSchema,
+  FACULTY,
   LIMITS,
   oneOf,
   orNull,
   parseOrRefuse,
   serverIdSchema,
   SITE_TYPES,
+  STAFF,
   textSchema,
 } from "@practicum-logbook/domain";
 import { Router } from "express";
 import { z } from "zod";
-import { allow, FACULTY, STAFF } from "../middleware/auth.js";
+import { allow } from "../middleware/auth.js";
 import { reply } from "../middleware/envelope.js";
 import { readBroadcasts, sendMessage } from "../services/message.service.js";
 

@@ -1,7 +1,7 @@
-import { emailSchema } from "@practicum-logbook/domain";
+import { COORDINATORS, emailSchema } from "@practicum-logbook/domain";
 import { Router } from "express";
 import { z } from "zod";
-import { allow, COORDINATORS } from "../middleware/auth.js";
+import { allow } from "../middleware/auth.js";
 import { reply } from "../middleware/envelope.js";
 import { changeLogin, readPeople } from "../services/people.service.js";
 import { bodyOf, idOf } from "./input.js";

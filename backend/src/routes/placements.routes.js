@@ -1,5 +1,6 @@
+import { COORDINATORS } from "@practicum-logbook/domain";
 import { Router } from "express";
-import { allow, COORDINATORS } from "../middleware/auth.js";
+import { allow } from "../middleware/auth.js";
 import { reply } from "../middleware/envelope.js";
 import { removePlacement } from "../services/placement.service.js";
 import { idOf } from "./input.js";

@@ -1,8 +1,15 @@
 import { pipeline } from "node:stream/promises";
-import { dateSchema, REPORTS, serverIdSchema, STAFF_STATUSES, textSchema } from "@practicum-logbook/domain";
+import {
+  dateSchema,
+  FACULTY,
+  REPORTS,
+  serverIdSchema,
+  STAFF_STATUSES,
+  textSchema,
+} from "@practicum-logbook/domain";
 import { Router } from "express";
 import { z } from "zod";
-import { allow, FACULTY } from "../middleware/auth.js";
+import { allow } from "../middleware/auth.js";
 import { notFound } from "../services/refusal.js";
 import { writeReport } from "../services/report.service.js";
 import { queryOf } from "./input.js";

@@ -2,17 +2,19 @@ import {
   CONTENT_FIELDS,
   ENTRY_TYPES,
   entryContentSchema,
+  FACULTY,
   LIMITS,
   recordTypeSchema,
   revisionSchema,
   scoreSchema,
   serverIdSchema,
+  STAFF,
   stampSchema,
   verdictSchema,
 } from "@practicum-logbook/domain";
 import { Router } from "express";
 import { z } from "zod";
-import { allow, FACULTY, STAFF } from "../middleware/auth.js";
+import { allow } from "../middleware/auth.js";
 import { reply } from "../middleware/envelope.js";
 import { checkAuditTrail } from "../services/audit.service.js";
 import { correctEntry } from "../services/correction.service.js";

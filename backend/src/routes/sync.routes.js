@@ -1,7 +1,7 @@
-import { clientIdSchema, LIMITS, revisionSchema, stampSchema } from "@practicum-logbook/domain";
+import { clientIdSchema, LIMITS, revisionSchema, stampSchema, STUDENTS } from "@practicum-logbook/domain";
 import express, { Router } from "express";
 import { z } from "zod";
-import { allow, STUDENTS } from "../middleware/auth.js";
+import { allow } from "../middleware/auth.js";
 import { reply, replyWithJson } from "../middleware/envelope.js";
 import { pullChanges } from "../services/pull.service.js";
 import { deleteDraft, pushChanges } from "../services/push/push.service.js";

@@ -1,3 +1,4 @@
+import { COORDINATORS, FACULTY, STAFF } from "@practicum-logbook/domain";
 import {
   ClipboardCheck,
   FileDown,
@@ -10,21 +11,17 @@ import {
   Users,
 } from "lucide-react";
 
-const SIGNERS = ["preceptor", "instructor", "coordinator"];
-export const FACULTY = ["instructor", "coordinator"];
-const COORDINATORS = ["coordinator"];
-
 /** The site's pages, in the sidebar's order. A role's first page is its home. */
 const PAGES = [
   { path: "/class", label: "Class", icon: Grid3x3, roles: FACULTY },
-  { path: "/review", label: "Review", icon: ClipboardCheck, roles: SIGNERS },
+  { path: "/review", label: "Review", icon: ClipboardCheck, roles: STAFF },
   { path: "/reports", label: "Reports", icon: FileDown, roles: FACULTY },
   { path: "/audit", label: "Audit trail", icon: ShieldCheck, roles: FACULTY },
   { path: "/broadcast", label: "Broadcast", icon: Megaphone, roles: FACULTY },
   { path: "/people", label: "People", icon: Users, roles: COORDINATORS },
   { path: "/imports", label: "Imports", icon: FileUp, roles: COORDINATORS },
-  { path: "/signed", label: "Signed in my name", icon: Signature, roles: SIGNERS },
-  { path: "/pin", label: "Sign-off PIN", icon: KeyRound, roles: SIGNERS },
+  { path: "/signed", label: "Signed in my name", icon: Signature, roles: STAFF },
+  { path: "/pin", label: "Sign-off PIN", icon: KeyRound, roles: STAFF },
 ];
 
 /**

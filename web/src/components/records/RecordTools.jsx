@@ -1,6 +1,6 @@
+import { FACULTY } from "@practicum-logbook/domain";
 import { useState } from "react";
 import { Button } from "@/components/ui";
-import { FACULTY } from "@/config/navigation";
 import { useUser } from "@/store/session.store";
 import { recordTypeOf } from "@/utils/records";
 import { CorrectionDialog } from "./CorrectionDialog";
