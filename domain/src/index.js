@@ -3,6 +3,7 @@ export * from "./content.js";
 export * from "./correction.js";
 export * from "./entry.js";
 export * from "./entryForm.js";
+export * from "./groupBy.js";
 export * from "./ids.js";
 export * from "./imports.js";
 export * from "./limits.js";

@@ -1,3 +1,5 @@
+import { groupBy } from "./groupBy.js";
+
 /** Only entries with these values count towards a skill. Queries take them from here. */
 export const COUNTED_ENTRY = { status: "verified", role: "performed" };
 
@@ -35,10 +37,8 @@ export function overallProgress(skills) {
  * @returns {{ category: string, skills: Skill[] }[]}
  */
 export function groupByCategory(skills) {
-  const groups = new Map();
-  for (const skill of skills) {
-    if (!groups.has(skill.category)) groups.set(skill.category, { category: skill.category, skills: [] });
-    groups.get(skill.category).skills.push(skill);
-  }
-  return [...groups.values()];
+  return Array.from(
+    groupBy(skills, ({ category }) => category),
+    ([category, alike]) => ({ category, skills: alike }),
+  );
 }

@@ -1,5 +1,5 @@
 import { TZDate } from "@date-fns/tz";
-import { countOf, DAY, DECISIONS, ENTRY_TYPES, formatDate, MINUTE } from "@practicum-logbook/domain";
+import { countOf, DAY, DECISIONS, ENTRY_TYPES, formatDate, groupBy, MINUTE } from "@practicum-logbook/domain";
 import { setHours } from "date-fns/setHours";
 import { startOfDay } from "date-fns/startOfDay";
 import { subDays } from "date-fns/subDays";
@@ -75,11 +75,7 @@ function composeMail({ settings }, program, person, signOffs = [], waiting = [])
   ];
 }
 
-function byPreceptor(rows) {
-  const groups = {};
-  for (const row of rows) (groups[row.preceptorId] ??= []).push(row);
-  return groups;
-}
+const byPreceptor = (rows) => groupBy(rows, ({ preceptorId }) => preceptorId);
 
 async function queueProgramMail(context, trx, program, until) {
   if (!(await claimDailyMail(trx, program, until))) return;
@@ -87,7 +83,7 @@ async function queueProgramMail(context, trx, program, until) {
   const signOffs = byPreceptor(await listCheckedSignOffs(trx, program.id, period));
   const waiting = byPreceptor(await countWaitingByPreceptor(trx, program.id, period.until));
   const mails = (await listMailedStaff(trx, program.id)).flatMap((person) =>
-    composeMail(context, program, person, signOffs[person.id], waiting[person.id]),
+    composeMail(context, program, person, signOffs.get(person.id), waiting.get(person.id)),
   );
   await queueMail(context, trx, mails);
 }

@@ -1,4 +1,4 @@
-import { groupByCategory, overallProgress } from "@practicum-logbook/domain";
+import { groupBy, groupByCategory, overallProgress } from "@practicum-logbook/domain";
 import { readTransaction } from "../db/database.js";
 import { listPeople } from "../db/people.queries.js";
 import { listSkills } from "../db/reference.queries.js";
@@ -24,11 +24,7 @@ export function countedSkills(skills, tallies = []) {
  * @returns {Promise<(student: import("../db/people.queries.js").Person) => object>}
  */
 export async function readStandings(db, scope, skills) {
-  const tallies = new Map();
-  for (const tally of await tallySkills(db, scope)) {
-    if (!tallies.has(tally.studentId)) tallies.set(tally.studentId, []);
-    tallies.get(tally.studentId).push(tally);
-  }
+  const tallies = groupBy(await tallySkills(db, scope), ({ studentId }) => studentId);
   const hours = await tallyHours(db, scope);
   const waiting = await tallyWaiting(db, scope);
   return (student) => {

@@ -1,3 +1,4 @@
+import { groupBy, subjectOf } from "@practicum-logbook/domain";
 import { writeTransaction } from "../db/database.js";
 import { listFeedback } from "../db/messages.queries.js";
 import { findVisibleRecords } from "../db/records.queries.js";
@@ -33,6 +34,17 @@ export async function withNames(db, records) {
 }
 
 /**
+ * The feedback written about some records, oldest first.
+ * @param {import("../db/database.js").Database} db
+ * @param {{ id: string }[]} copies
+ * @returns {Promise<Map<string, object[]>>} by record id, for those that have any
+ */
+export async function feedbackByRecord(db, copies) {
+  const ids = copies.map(({ id }) => id);
+  return groupBy(await listFeedback(db, ids), (message) => subjectOf(message).recordId);
+}
+
+/**
  * A page of what waits for the caller's decision.
  * @param {Context} context
  * @param {User} staff
@@ -42,16 +54,16 @@ export async function withNames(db, records) {
 export async function listForReview({ db }, staff, page) {
   const found = await listWaiting(db, staff, { ...page, limit: page.limit + 1 });
   const records = found.slice(0, page.limit);
-  const feedback = new Map(records.map(({ copy }) => [copy.id, []]));
-  for (const message of await listFeedback(db, [...feedback.keys()])) {
-    feedback.get(message.entryId ?? message.shiftId).push(message);
-  }
+  const feedback = await feedbackByRecord(
+    db,
+    records.map(({ copy }) => copy),
+  );
 
   const lists = { entry: [], shift: [] };
   (await withNames(db, records)).forEach((item, at) => {
     const { recordType, submittedAt } = records[at];
     const suggestedScore = scoreIn(records[at], "verified").score;
-    lists[recordType].push({ ...item, submittedAt, suggestedScore, feedback: feedback.get(item.id) });
+    lists[recordType].push({ ...item, submittedAt, suggestedScore, feedback: feedback.get(item.id) ?? [] });
   });
   const last = found.length > page.limit && records.at(-1);
   const next = last ? [last.submittedAt, last.seq, last.copy.id].join("~") : null;

@@ -1,12 +1,10 @@
-import { subjectOf } from "@practicum-logbook/domain";
-import { listFeedback } from "../db/messages.queries.js";
 import { listPeople } from "../db/people.queries.js";
 import { listPlacementsOf } from "../db/program.queries.js";
 import { listSkills } from "../db/reference.queries.js";
 import { pageStudentEvents, pageStudentRecords } from "../db/studentRecords.queries.js";
 import { readStandings } from "./progress.service.js";
 import { notFound } from "./refusal.js";
-import { withNames } from "./review.service.js";
+import { feedbackByRecord, withNames } from "./review.service.js";
 
 /** @typedef {import("../context.js").Context} Context */
 /** @typedef {import("./session.service.js").User} User */
@@ -53,15 +51,9 @@ export async function readStudentRecords({ db }, user, selection, after) {
     db,
     rows.slice(0, PAGE_SIZE).map(({ copy }) => ({ recordType, copy: JSON.parse(copy) })),
   );
-  const feedback = await listFeedback(
-    db,
-    records.map(({ id }) => id),
-  );
+  const feedback = await feedbackByRecord(db, records);
   return {
-    records: records.map((record) => ({
-      ...record,
-      feedback: feedback.filter((message) => subjectOf(message).recordId === record.id),
-    })),
+    records: records.map((record) => ({ ...record, feedback: feedback.get(record.id) ?? [] })),
     next: nextAfter(rows, ({ startMs, id }) => `${startMs}.${id}`),
   };
 }

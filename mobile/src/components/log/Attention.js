@@ -1,4 +1,4 @@
-import { countOf } from "@practicum-logbook/domain";
+import { countOf, groupBy } from "@practicum-logbook/domain";
 import { router, useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
 import { conflictRoute, editRoute, NoticeBanner } from "@/components/record";
@@ -9,12 +9,6 @@ import { useRecoveredPhotos } from "@/hooks/usePhotoPicker";
 import { useSyncStore } from "@/store/sync.store";
 
 const UNFINISHED_SHOWN = 3;
-
-function byMessage(notices) {
-  const groups = new Map();
-  for (const notice of notices) groups.set(notice.message, [...(groups.get(notice.message) ?? []), notice]);
-  return [...groups];
-}
 
 /** Says that a new phone's logbook is still arriving, so that a short list is not taken for a loss. */
 export function FirstDownload() {
@@ -78,7 +72,7 @@ export function Attention({ onShowRejected }) {
   const signable = submitted.entries + submitted.shifts;
   return (
     <>
-      {byMessage(notices).map(([message, alike]) => (
+      {[...groupBy(notices, ({ message }) => message)].map(([message, alike]) => (
         <NoticeBanner key={message} notices={alike} />
       ))}
       {conflictIds.length > 0 && (
