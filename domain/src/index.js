@@ -19,6 +19,7 @@ export * from "./schemas/records.js";
 export * from "./schemas/replies.js";
 export * from "./schemas/requests.js";
 export * from "./score.js";
+export * from "./search.js";
 export * from "./shift.js";
 export * from "./signature.js";
 export * from "./status.js";

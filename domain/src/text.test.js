@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { forAll } from "../testing/properties.js";
-import { countOf, escapeHtml, searchSkills, textLength } from "./index.js";
+import { countOf, escapeHtml, textLength } from "./index.js";
 
 test("length is counted in code points", () => {
   forAll(fc.string({ unit: "binary" }), (text) => {
@@ -15,24 +15,6 @@ test("counts carry their noun and separators", () => {
     "0 items",
     "1,234,567 entries",
   ]);
-});
-
-test.each([
-  ["ci-01", ["CI-01"]],
-  ["CANNUL", ["CI-01"]],
-  ["circulation", ["CI-01", "CI-02"]],
-  ["meniere", ["NE-01"]],
-  ["écg  lead", ["CI-02"]],
-  [".*", []],
-  ["  ", ["CI-01", "CI-02", "NE-01"]],
-])("searching skills for '%s' finds %j", (query, codes) => {
-  const skills = [
-    { code: "CI-01", title: "IV cannulation", category: "Circulation" },
-    { code: "CI-02", title: "12-lead ECG", category: "Circulation" },
-    { code: "NE-01", title: "Ménière's assessment", category: "Neurology" },
-  ];
-
-  expect(searchSkills(skills, query).map(({ code }) => code)).toEqual(codes);
 });
 
 test("text that looks like markup stays text", () => {

@@ -1,4 +1,4 @@
-import { COUNTED_ENTRY, foldText } from "@practicum-logbook/domain";
+import { COUNTED_ENTRY, skillSearchText } from "@practicum-logbook/domain";
 import { upsertRows } from "./sql.js";
 
 const FIELDS = ["id", "code", "title", "category", "requiredCount", "version", "retired"];
@@ -15,7 +15,7 @@ export async function replaceSkills(tx, skills) {
   const rows = skills.map((skill, position) => ({
     ...skill,
     position,
-    searchText: foldText(`${skill.code} ${skill.title} ${skill.category}`),
+    searchText: skillSearchText(skill),
   }));
   await upsertRows(tx, "skills", [...FIELDS, "position", "searchText"], rows);
 }

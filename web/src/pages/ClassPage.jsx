@@ -1,3 +1,4 @@
+import { searchPeople } from "@practicum-logbook/domain";
 import { SearchX } from "lucide-react";
 import { ClassGrid } from "@/components/class/ClassGrid";
 import { FirstDay } from "@/components/class/FirstDay";
@@ -5,7 +6,7 @@ import { Page } from "@/components/layout/Page";
 import { EmptyState, Field, Loaded, Select } from "@/components/ui";
 import { useApiQuery } from "@/hooks/useApi";
 import { useFilters } from "@/hooks/useFilters";
-import { optionsOf, searchPeople } from "@/utils/format";
+import { optionsOf } from "@/utils/format";
 
 const ORDERS = {
   progress: { words: "Least progress", compare: (a, b) => a.percent - b.percent },

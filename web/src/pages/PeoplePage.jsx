@@ -1,4 +1,4 @@
-import { STAFF_ROLES } from "@practicum-logbook/domain";
+import { searchPeople, STAFF_ROLES } from "@practicum-logbook/domain";
 import { Users } from "lucide-react";
 import { useState } from "react";
 import { Page } from "@/components/layout/Page";
@@ -7,7 +7,6 @@ import { Badge, Button, Card, EmptyState, Field, Loaded, Tabs } from "@/componen
 import { useApiQuery } from "@/hooks/useApi";
 import { useFilters } from "@/hooks/useFilters";
 import { useUser } from "@/store/session.store";
-import { searchPeople } from "@/utils/format";
 
 const needsPin = ({ role, active, hasPin }) =>
   active && !hasPin && ["preceptor", "instructor"].includes(role);

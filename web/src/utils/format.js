@@ -1,4 +1,4 @@
-import { foldText, formatWhen, readerStamp, searchWords } from "@practicum-logbook/domain";
+import { formatWhen, readerStamp } from "@practicum-logbook/domain";
 
 /**
  * Names a time, whether a phone or the server wrote it: "Today, 09:40".
@@ -16,19 +16,4 @@ export function when(stamp) {
  */
 export function optionsOf(things) {
   return Object.fromEntries(things.map(({ id, name }) => [id, name]));
-}
-
-/**
- * Keeps the people whose name, address or cohort hold every word of a search.
- * @template {{ name: string, email: string, cohortName?: string | null }} Person
- * @param {Person[]} people
- * @param {string} query
- * @returns {Person[]}
- */
-export function searchPeople(people, query) {
-  const words = searchWords(query);
-  return people.filter(({ name, email, cohortName }) => {
-    const text = foldText(`${name} ${email} ${cohortName ?? ""}`);
-    return words.every((word) => text.includes(word));
-  });
 }

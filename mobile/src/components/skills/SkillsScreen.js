@@ -9,7 +9,7 @@ import { SkillRow } from "./SkillRow";
 
 // One row for each skill, retired ones last in their category, so that even a long category is virtualised.
 function rowsOf(skills, search) {
-  const found = [...searchSkills(skills, search)].sort((a, b) => a.retired - b.retired);
+  const found = searchSkills(skills, search).sort((a, b) => a.retired - b.retired);
   return groupByCategory(found).flatMap((group) =>
     group.skills.map((skill, at) => ({ skill, first: at === 0, last: at === group.skills.length - 1 })),
   );
