@@ -17,6 +17,15 @@ export const CONTENT_FIELDS = {
 /** @typedef {"entry" | "shift"} RecordType */
 
 /**
+ * Which of the two a record is, told by its content.
+ * @param {object} record
+ * @returns {RecordType}
+ */
+export function recordTypeOf(record) {
+  return "start" in record ? "shift" : "entry";
+}
+
+/**
  * A record's id and content, without its status or anything that the server adds.
  * @param {RecordType} recordType
  * @param {object} record

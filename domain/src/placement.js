@@ -3,12 +3,21 @@ import { formatDate, writtenDate } from "./time.js";
 /** @typedef {{ id: string, siteName: string, startDate: string, endDate: string }} Placement */
 
 /**
- * A placement in a sentence: "Riverside Hospital (1 Mar 2027 to 31 Mar 2027)".
+ * When a placement runs: "1 March 2027 to 31 March 2027".
+ * @param {{ startDate: string, endDate: string }} placement
+ * @returns {string}
+ */
+export function describePlacementDates({ startDate, endDate }) {
+  return `${formatDate(startDate)} to ${formatDate(endDate)}`;
+}
+
+/**
+ * A placement in a sentence: "Riverside Hospital (1 March 2027 to 31 March 2027)".
  * @param {Placement} placement
  * @returns {string}
  */
-export function describePlacement({ siteName, startDate, endDate }) {
-  return `${siteName} (${formatDate(startDate)} to ${formatDate(endDate)})`;
+export function describePlacement(placement) {
+  return `${placement.siteName} (${describePlacementDates(placement)})`;
 }
 
 /**

@@ -31,6 +31,16 @@ export function overallProgress(skills) {
 }
 
 /**
+ * The skills that a student's record lists: a retired one only if they have verified entries for it.
+ * @template {CountedSkill} Skill
+ * @param {Skill[]} skills
+ * @returns {Skill[]}
+ */
+export function skillsOnRecord(skills) {
+  return skills.filter(({ retired, verifiedCount }) => !retired || verifiedCount > 0);
+}
+
+/**
  * Groups skills by category, in the order that the categories first appear.
  * @template {{ category: string }} Skill
  * @param {Skill[]} skills

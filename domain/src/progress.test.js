@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { forAll } from "../testing/properties.js";
-import { groupByCategory, overallProgress, skillProgress } from "./index.js";
+import { groupByCategory, overallProgress, skillProgress, skillsOnRecord } from "./index.js";
 
 const skillsWith = (completed, total) =>
   Array.from({ length: total }, (_, at) => ({ requiredCount: 2, verifiedCount: at < completed ? 2 : 1 }));
@@ -44,4 +44,11 @@ test("categories keep the order of the program's list", () => {
     { category: "Trauma", skills: [a, c] },
     { category: "Airway", skills: [b] },
   ]);
+});
+
+test("a student's record lists a retired skill only if they have verified entries for it", () => {
+  const inUse = { retired: false, verifiedCount: 0 };
+  const done = { retired: true, verifiedCount: 1 };
+
+  expect(skillsOnRecord([inUse, { retired: true, verifiedCount: 0 }, done])).toEqual([inUse, done]);
 });

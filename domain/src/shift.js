@@ -49,6 +49,15 @@ export function describeShiftTimes({ start, end }) {
 }
 
 /**
+ * Tells whether a shift ends on another written date than it starts.
+ * @param {Shift} shift
+ * @returns {boolean}
+ */
+export function isOvernight({ start, end }) {
+  return Boolean(end) && writtenDate(end) !== writtenDate(start);
+}
+
+/**
  * Turns a form's date and times into stamps. An end earlier than the start means the next day.
  * @param {string} date `YYYY-MM-DD`
  * @param {string} startTime `HH:mm`

@@ -37,6 +37,15 @@ export function writtenTime(stamp) {
 }
 
 /**
+ * The offset written in a stamp: `+01:00`, or `Z`.
+ * @param {string} stamp
+ * @returns {string}
+ */
+export function writtenOffset(stamp) {
+  return stamp.endsWith("Z") ? "Z" : stamp.slice(-6);
+}
+
+/**
  * The stamp of a date and a time of day where this device is.
  * @param {string} date `YYYY-MM-DD`
  * @param {string} time `HH:mm`

@@ -1,6 +1,4 @@
-import { toStamp, writtenTime } from "./time.js";
-
-const OFFSET = /(Z|[+-]\d\d:\d\d)$/;
+import { toStamp, writtenOffset, writtenTime } from "./time.js";
 
 /**
  * Puts a time typed on this device into the time zone of the stamp that it corrects. So a record that is
@@ -11,5 +9,5 @@ const OFFSET = /(Z|[+-]\d\d:\d\d)$/;
  */
 export function inZoneOf(original, typed) {
   const writtenHere = writtenTime(toStamp(Date.parse(original))) === writtenTime(original);
-  return writtenHere ? typed : typed.replace(OFFSET, original.match(OFFSET)[0]);
+  return writtenHere ? typed : typed.slice(0, -writtenOffset(typed).length) + writtenOffset(original);
 }

@@ -1,9 +1,8 @@
 import path from "node:path";
 import { fileURLToPath } from "node:url";
-import { RuleError } from "@practicum-logbook/domain";
+import { MB, RuleError } from "@practicum-logbook/domain";
 import { z } from "zod";
 
-const MB = 1024 * 1024;
 const inPackage = (folder) => fileURLToPath(new URL(`../../../${folder}`, import.meta.url));
 
 const text = z.string().optional();

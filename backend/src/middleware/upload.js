@@ -1,8 +1,7 @@
-import { LIMITS, RuleError } from "@practicum-logbook/domain";
+import { LIMITS, MB, RuleError } from "@practicum-logbook/domain";
 import multer from "multer";
 import { Refusal } from "../services/refusal.js";
 
-const MB = 1024 * 1024;
 const FRAMING_BYTES = MB;
 
 const tooLarge = () =>

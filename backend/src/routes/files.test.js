@@ -1,4 +1,4 @@
-import { LIMITS, signatureSvg } from "@practicum-logbook/domain";
+import { LIMITS, MB, signatureSvg } from "@practicum-logbook/domain";
 import { expect, test } from "vitest";
 import { aClass, addStaff, useServer } from "../../testing/fixture.js";
 import {
@@ -18,7 +18,6 @@ import {
 import { sha256Hex } from "../services/crypto.js";
 
 const server = useServer({ environment: { STUDENT_STORAGE_MB: 6 } });
-const MB = 1024 * 1024;
 const statusFor = async (user, id) => (await user.call(`GET /files/${id}`)).status;
 const missing = async (student, ids) => (await student.ask("POST /files/missing", { ids })).missing;
 

@@ -1,6 +1,14 @@
 import { z } from "zod";
 import { DECISIONS, ENTRY_TYPES, STATUSES } from "../vocabulary.js";
-import { hashSchema, oneOf, orNull, revisionSchema, scoreSchema, serverIdSchema } from "./fields.js";
+import {
+  hashSchema,
+  oneOf,
+  orNull,
+  recordTypeSchema,
+  revisionSchema,
+  scoreSchema,
+  serverIdSchema,
+} from "./fields.js";
 
 // What a client accepts from the server. Content was checked on its way in, so only its shape is here.
 
@@ -155,6 +163,6 @@ export const pullReplySchema = z.object({
   entries: z.array(entryCopySchema),
   shifts: z.array(shiftCopySchema),
   messages: z.array(messageSchema),
-  deleted: z.array(z.object({ recordType: z.enum(["entry", "shift"]), recordId: text })),
+  deleted: z.array(z.object({ recordType: recordTypeSchema, recordId: text })),
   reference: referenceSchema.nullable(),
 });

@@ -1,11 +1,4 @@
-import { entryTitle, shiftTitle } from "@practicum-logbook/domain";
-
-/**
- * Which of the two a server copy is.
- * @param {object} record
- * @returns {"entry" | "shift"}
- */
-export const recordTypeOf = (record) => ("start" in record ? "shift" : "entry");
+import { entryTitle, recordTypeOf, shiftTitle } from "@practicum-logbook/domain";
 
 /**
  * What a record is called in a list.

@@ -1,4 +1,4 @@
-import { formatDate, newId, SITE_TYPES } from "@practicum-logbook/domain";
+import { describePlacementDates, formatDate, newId, SITE_TYPES } from "@practicum-logbook/domain";
 import { insertRows } from "../../db/bulk.js";
 import { listPeople } from "../../db/people.queries.js";
 import { clearPreceptors, listPlacementsOf } from "../../db/program.queries.js";
@@ -49,9 +49,9 @@ function problemsOf({ studentEmail, startDate, endDate, preceptorEmails = [] }, 
   return problems;
 }
 
-const wordsFor = ({ siteName, siteType, startDate, endDate, preceptorEmails }) => ({
+const wordsFor = ({ siteName, siteType, preceptorEmails, ...dates }) => ({
   Site: `${siteName} (${siteType})`,
-  Dates: `${formatDate(startDate)} to ${formatDate(endDate)}`,
+  Dates: describePlacementDates(dates),
   Preceptors: preceptorEmails.join(", ") || "none",
 });
 

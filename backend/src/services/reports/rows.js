@@ -9,6 +9,7 @@ import {
   shiftHours,
   SITE_TYPES,
   skillProgress,
+  skillsOnRecord,
   STATUSES,
   writtenDate,
   writtenTime,
@@ -103,19 +104,17 @@ async function* progressRows({ db, program, skills, selection }) {
     await tallySelection(db, { ...selection, recordType: "entry" }),
   );
   const { percent } = overallProgress(counted);
-  yield counted
-    .filter(({ retired, verifiedCount }) => !retired || verifiedCount > 0)
-    .map((skill) => ({
-      category: skill.category,
-      skillCode: skill.code,
-      skill: skill.title,
-      required: skill.requiredCount,
-      verified: skill.verifiedCount,
-      complete: yesOrNo(skillProgress(skill).complete),
-      retired: yesOrNo(skill.retired),
-      overallPercent: percent,
-      skillListVersion: program.skillListVersion,
-    }));
+  yield skillsOnRecord(counted).map((skill) => ({
+    category: skill.category,
+    skillCode: skill.code,
+    skill: skill.title,
+    required: skill.requiredCount,
+    verified: skill.verifiedCount,
+    complete: yesOrNo(skillProgress(skill).complete),
+    retired: yesOrNo(skill.retired),
+    overallPercent: percent,
+    skillListVersion: program.skillListVersion,
+  }));
 }
 
 /** The moment at which a date, or one some days later, begins in the program's zone. */

@@ -1,6 +1,7 @@
 import {
   formatHours,
   inZoneOf,
+  isOvernight,
   shiftHours,
   shiftSpan,
   stampAt,
@@ -14,7 +15,7 @@ import { DateField, Field, FieldRow, half, TextField, TimeField } from "@/compon
 function lengthOf(shift) {
   if (!shift.end) return "An end earlier than the start means the next day.";
   const hours = formatHours(shiftHours(shift));
-  return writtenDate(shift.end) === writtenDate(shift.start) ? hours : `${hours}, ending the next day`;
+  return isOvernight(shift) ? `${hours}, ending the next day` : hours;
 }
 
 /** The fields of a shift. The form holds its two stamps, and shows them as a date and two times. */

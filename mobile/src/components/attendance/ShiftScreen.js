@@ -2,16 +2,15 @@ import {
   describeShiftTimes,
   formatDay,
   formatHours,
+  isOvernight,
   shiftHours,
-  writtenDate,
 } from "@practicum-logbook/domain";
 import { FieldRows, RecordScreen } from "@/components/record";
 
 function shiftRows(shift, today) {
-  const overnight = shift.end && writtenDate(shift.end) !== writtenDate(shift.start);
   return {
     Date: formatDay(shift.start, today),
-    Times: describeShiftTimes(shift) + (overnight ? " the next day" : ""),
+    Times: describeShiftTimes(shift) + (isOvernight(shift) ? " the next day" : ""),
     Hours: shift.end && formatHours(shiftHours(shift)),
     Placement: shift.placement?.siteName,
     Reason: shift.absenceReason,

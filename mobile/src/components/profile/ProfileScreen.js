@@ -1,4 +1,4 @@
-import { SITE_TYPES, formatDate } from "@practicum-logbook/domain";
+import { describePlacementDates, SITE_TYPES } from "@practicum-logbook/domain";
 import { router } from "expo-router";
 import { Fragment } from "react";
 import { ScrollView, StyleSheet } from "react-native";
@@ -41,14 +41,14 @@ function Placements({ placements, currentPlacement }) {
       {placements.length === 0 && (
         <Text color={colors.muted}>No placement yet. It appears here once your coordinator adds it.</Text>
       )}
-      {placements.map(({ id, siteName, siteType, startDate, endDate }, index) => (
+      {placements.map(({ id, siteName, siteType, ...dates }, index) => (
         <Fragment key={id}>
           {index > 0 && <Divider />}
           <ListRow
             plain
             icon="business-outline"
             title={siteName}
-            subtitle={`${SITE_TYPES[siteType]}\n${formatDate(startDate)} to ${formatDate(endDate)}`}
+            subtitle={`${SITE_TYPES[siteType]}\n${describePlacementDates(dates)}`}
           >
             {placements.length > 1 && id === currentPlacement.id && <Badge tone="primary" label="Current" />}
           </ListRow>

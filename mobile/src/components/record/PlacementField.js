@@ -1,4 +1,4 @@
-import { formatDate } from "@practicum-logbook/domain";
+import { describePlacementDates } from "@practicum-logbook/domain";
 import { useController } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { Banner, SelectField } from "@/components/ui";
@@ -21,10 +21,10 @@ export function PlacementField({ style }) {
   return (
     <SelectField
       label="Placement"
-      options={(placements ?? []).map(({ id, siteName, startDate, endDate }) => ({
+      options={(placements ?? []).map(({ id, siteName, ...dates }) => ({
         value: id,
         label: siteName,
-        detail: `${formatDate(startDate)} to ${formatDate(endDate)}`,
+        detail: describePlacementDates(dates),
       }))}
       value={field.value}
       onChange={field.onChange}

@@ -1,10 +1,11 @@
 import {
+  describePlacementDates,
   formatCount,
-  formatDate,
   formatHours,
   groupByCategory,
   overallProgress,
   skillProgress,
+  skillsOnRecord,
 } from "@practicum-logbook/domain";
 import { markup } from "./markup.js";
 import { fullStamp } from "./recordMarkup.js";
@@ -24,9 +25,9 @@ function headerMarkup({ profile, onePlacement, madeAt }) {
 }
 
 function hoursMarkup({ placements, hours }) {
-  const rows = placements.map(({ id, siteName, startDate, endDate }) => {
+  const rows = placements.map(({ id, siteName, ...dates }) => {
     const { verified = 0, awaiting = 0 } = hours.get(id) ?? {};
-    return markup`<tr><td>${siteName}</td><td class="dates">${formatDate(startDate)} to ${formatDate(endDate)}</td>
+    return markup`<tr><td>${siteName}</td><td class="dates">${describePlacementDates(dates)}</td>
       ${[awaiting, verified].map(formatHours).map(figure)}</tr>`;
   });
   return markup`<h2>Hours</h2><table>
@@ -42,9 +43,7 @@ function skillsMarkup({ skills, onePlacement, verifiedBySkill }) {
       ${onePlacement && figure(verifiedBySkill.get(skill.id) ?? 0)}
       <td class="figure ${complete && "complete"}">${complete && "Complete · "}${label}</td></tr>`;
   };
-  const groups = groupByCategory(
-    skills.filter(({ retired, verifiedCount }) => !retired || verifiedCount > 0),
-  );
+  const groups = groupByCategory(skillsOnRecord(skills));
   return markup`<h2>Progress by skill</h2>
     <p>${completed} of ${total} skills complete (${percent}%), over all placements.</p>
     <table><thead><tr><th>Skill</th>${onePlacement && markup`<th class="figure">At this placement</th>`}

@@ -1,13 +1,18 @@
-import { formatDate, groupByCategory, SITE_TYPES, skillProgress } from "@practicum-logbook/domain";
+import {
+  describePlacementDates,
+  groupByCategory,
+  SITE_TYPES,
+  skillProgress,
+  skillsOnRecord,
+} from "@practicum-logbook/domain";
 import { MapPin } from "lucide-react";
 import { Badge, Card, EmptyState } from "@/components/ui";
 import { useUser } from "@/store/session.store";
 import { RemovePlacement } from "./RemovePlacement";
 
-/** A student's count for each skill. A retired skill shows only if they have entries for it. */
+/** A student's count for each skill.  */
 export function StudentSkills({ student }) {
-  const shown = student.skills.filter(({ retired, verifiedCount }) => !retired || verifiedCount > 0);
-  return groupByCategory(shown).map(({ category, skills }) => (
+  return groupByCategory(skillsOnRecord(student.skills)).map(({ category, skills }) => (
     <Card key={category} flush title={category}>
       <ul className="divide-y divide-line">
         {skills.map((skill) => {
@@ -38,15 +43,11 @@ export function StudentPlacements({ student }) {
       </EmptyState>
     );
   }
-  return student.placements.map(({ id, siteName, siteType, startDate, endDate, preceptors }) => (
-    <Card
-      key={id}
-      title={siteName}
-      hint={`${SITE_TYPES[siteType]} · ${formatDate(startDate)} to ${formatDate(endDate)}`}
-    >
+  return student.placements.map(({ id, siteName, siteType, preceptors, ...dates }) => (
+    <Card key={id} title={siteName} hint={`${SITE_TYPES[siteType]} · ${describePlacementDates(dates)}`}>
       <div className="flex items-center justify-between gap-3">
         <p>Preceptors: {preceptors.map(({ name }) => name).join(", ") || "none yet"}</p>
-        {isCoordinator && <RemovePlacement placement={{ id, siteName, startDate }} />}
+        {isCoordinator && <RemovePlacement placement={{ id, siteName, ...dates }} />}
       </div>
     </Card>
   ));

@@ -6,6 +6,7 @@ import {
   RuleError,
   SEXES,
   writtenDate,
+  writtenOffset,
   writtenTime,
 } from "@practicum-logbook/domain";
 import { useState } from "react";
@@ -16,13 +17,14 @@ import { call } from "@/services/api";
 const FIELDS = ["skillId", "occurredAt", "role", "patientAgeBand", "patientSex", "narrative"];
 
 const localPart = (stamp) => `${writtenDate(stamp)}T${writtenTime(stamp)}`;
-const offsetOf = (stamp) => /Z$|[+-]\d\d:\d\d$/.exec(stamp)[0];
 
 function saveCorrection(record, form) {
   if (!form.occurredAt) assertNoProblems("invalid", { occurredAt: "Choose the date and time." });
   // The time stays at the offset where the student wrote it, wherever the instructor is.
   const isSameTime = form.occurredAt === localPart(record.occurredAt);
-  const occurredAt = isSameTime ? record.occurredAt : `${form.occurredAt}:00${offsetOf(record.occurredAt)}`;
+  const occurredAt = isSameTime
+    ? record.occurredAt
+    : `${form.occurredAt}:00${writtenOffset(record.occurredAt)}`;
   const corrected = { ...form, occurredAt };
   const changes = differingFields("entry", record, corrected).map((field) => [field, corrected[field]]);
   if (changes.length === 0) throw new RuleError("unchanged", "Nothing has been changed yet.");

@@ -5,8 +5,8 @@ import {
   ENTRY_TYPES,
   formatDay,
   formatWhen,
+  recordTypeOf,
 } from "@practicum-logbook/domain";
-import { recordTypeOf } from "@/utils/records";
 import { Photo } from "./Files";
 
 /** When and where a record happened, in one line. */

@@ -1,10 +1,10 @@
-import { assertNoProblems, linkTo, scoreSchema } from "@practicum-logbook/domain";
+import { assertNoProblems, linkTo, recordTypeOf, scoreSchema } from "@practicum-logbook/domain";
 import { useState } from "react";
 import { Field, FormDialog } from "@/components/ui";
 import { useDialogChange } from "@/hooks/useApi";
 import { call } from "@/services/api";
 import { useUser } from "@/store/session.store";
-import { recordTitle, recordTypeOf } from "@/utils/records";
+import { recordTitle } from "@/utils/records";
 
 /** Sends the student a note about a record, without deciding it. */
 export function FeedbackDialog({ record, onClose }) {

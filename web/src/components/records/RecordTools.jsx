@@ -1,8 +1,7 @@
-import { FACULTY } from "@practicum-logbook/domain";
+import { FACULTY, recordTypeOf } from "@practicum-logbook/domain";
 import { useState } from "react";
 import { Button } from "@/components/ui";
 import { useUser } from "@/store/session.store";
-import { recordTypeOf } from "@/utils/records";
 import { CorrectionDialog } from "./CorrectionDialog";
 import { FeedbackDialog, ScoreDialog } from "./RecordDialogs";
 

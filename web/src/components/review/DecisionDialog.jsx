@@ -1,10 +1,10 @@
-import { countOf, parseOrRefuse, verdictSchema } from "@practicum-logbook/domain";
+import { countOf, parseOrRefuse, recordTypeOf, verdictSchema } from "@practicum-logbook/domain";
 import { useState } from "react";
 import { Field, FormDialog } from "@/components/ui";
 import { useApiChange } from "@/hooks/useApi";
 import { call } from "@/services/api";
 import { useUser } from "@/store/session.store";
-import { recordTitle, recordTypeOf } from "@/utils/records";
+import { recordTitle } from "@/utils/records";
 
 const WORDS = {
   approve: { verb: "Approve", label: "Comment (optional)", variant: "primary" },
