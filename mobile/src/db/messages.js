@@ -1,4 +1,4 @@
-import { readPage, upsertRows } from "./sql.js";
+import { LIST, readPage, upsertRows } from "./sql.js";
 
 /** @typedef {import("./connection.js").Sql} Sql */
 
@@ -36,13 +36,17 @@ export function messagePage(tx, page) {
 }
 
 /**
- * The feedback about an entry or shift, oldest first.
+ * The feedback about some entries or shifts, oldest first.
  * @param {Sql} tx
- * @param {string} recordId
- * @returns {Promise<object[]>}
+ * @param {string[]} recordIds
+ * @returns {Promise<object[]>} messages, each with its `recordId`
  */
-export function messagesAbout(tx, recordId) {
-  return tx.all("SELECT * FROM messages WHERE coalesce(entryId, shiftId) = ? ORDER BY sentAt", [recordId]);
+export function feedbackAbout(tx, recordIds) {
+  return tx.all(
+    `SELECT *, coalesce(entryId, shiftId) AS recordId FROM messages
+     WHERE coalesce(entryId, shiftId) IN ${LIST} ORDER BY sentAt`,
+    [JSON.stringify(recordIds)],
+  );
 }
 
 /**

@@ -23,20 +23,6 @@ export async function printableIds(tx, recordType, placementId) {
 }
 
 /**
- * The feedback about some entries or shifts, oldest first.
- * @param {Sql} tx
- * @param {string[]} recordIds
- * @returns {Promise<object[]>} messages, each with its `recordId`
- */
-export function feedbackAbout(tx, recordIds) {
-  return tx.all(
-    `SELECT *, coalesce(entryId, shiftId) AS recordId FROM messages
-     WHERE coalesce(entryId, shiftId) IN ${LIST} ORDER BY sentAt`,
-    [JSON.stringify(recordIds)],
-  );
-}
-
-/**
  * Those of some signatures that this phone has.
  * @param {Sql} tx
  * @param {string[]} ids

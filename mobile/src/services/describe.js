@@ -1,4 +1,5 @@
 import { entryTitle, shiftTitle } from "@practicum-logbook/domain";
+import { findRecords } from "../db/records.js";
 import { findSkill } from "../db/skills.js";
 
 /**
@@ -17,4 +18,16 @@ export async function withTitles(tx, records) {
     const skill = skills.get(record.skillId) ?? null;
     return { ...record, skill, title: entryTitle(record, skill?.title) };
   });
+}
+
+/**
+ * The records that some rows are about, as `withTitles` gives them.
+ * @param {import("../db/connection.js").Sql} tx
+ * @param {{ recordId: string }[]} rows
+ * @returns {Promise<Map<string, object>>} by id, without those that are gone
+ */
+export async function titledRecordsOf(tx, rows) {
+  const ids = rows.map(({ recordId }) => recordId);
+  const records = await withTitles(tx, await findRecords(tx, ids));
+  return new Map(records.map((record) => [record.id, record]));
 }

@@ -1,9 +1,9 @@
 import { allows, openRejection, timelineOf } from "@practicum-logbook/domain";
-import { messagesAbout } from "../db/messages.js";
+import { feedbackAbout } from "../db/messages.js";
 import { allNotices, findNotice, removeNotice } from "../db/notices.js";
-import { countWithStatus, findRecord, findRecords, recordsWithStatus } from "../db/records.js";
+import { countWithStatus, findRecord, recordsWithStatus } from "../db/records.js";
 import { conflictIds } from "../db/serverCopies.js";
-import { withTitles } from "./describe.js";
+import { titledRecordsOf, withTitles } from "./describe.js";
 import { findPlacement } from "./reference.service.js";
 import { waitingState } from "./sync/status.service.js";
 
@@ -30,7 +30,7 @@ export function getRecord({ db }, id) {
     return {
       ...record,
       placement: await findPlacement(tx, record.placementId),
-      timeline: timelineOf(record, await messagesAbout(tx, id)),
+      timeline: timelineOf(record, await feedbackAbout(tx, [id])),
       rejection: openRejection(record),
       notice: await findNotice(tx, id),
       waiting: await waitingState(tx, id),
@@ -65,20 +65,13 @@ export function listWithStatus({ db }, status) {
 export function getAttention({ db }) {
   return db.read(async (tx) => {
     const notices = await allNotices(tx);
-    const records = await withTitles(
-      tx,
-      await findRecords(
-        tx,
-        notices.map(({ recordId }) => recordId),
-      ),
-    );
-    const byId = new Map(records.map((record) => [record.id, record]));
+    const records = await titledRecordsOf(tx, notices);
     return {
       submitted: await countWithStatus(tx, "submitted"),
       draft: await countWithStatus(tx, "draft"),
       rejected: await countWithStatus(tx, "rejected"),
       conflictIds: await conflictIds(tx),
-      notices: notices.map((notice) => ({ ...notice, record: byId.get(notice.recordId) ?? null })),
+      notices: notices.map((notice) => ({ ...notice, record: records.get(notice.recordId) ?? null })),
     };
   });
 }

@@ -1,5 +1,6 @@
 import { COUNTED_ENTRY, foldText, shiftHours, toStamp, writtenDate } from "@practicum-logbook/domain";
-import { feedbackAbout, printableIds } from "../../db/printable.js";
+import { feedbackAbout } from "../../db/messages.js";
+import { printableIds } from "../../db/printable.js";
 import { findRecords, RECORD_TYPES } from "../../db/records.js";
 import { countedSkills } from "../../db/skills.js";
 import { withTitles } from "../describe.js";

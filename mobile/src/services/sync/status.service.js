@@ -1,11 +1,10 @@
 import { ATTEMPTS_BEFORE_ERROR_BADGE, MINUTE } from "@practicum-logbook/domain";
 import { readMeta } from "../../db/meta.js";
 import { itemsFor } from "../../db/queue.js";
-import { findRecords } from "../../db/records.js";
 import { conflictIds, findConflict } from "../../db/serverCopies.js";
 import { summariseUnsent, unsentPage } from "../../db/unsent.js";
 import { removeUploads, uploadsFor } from "../../db/uploads.js";
-import { withTitles } from "../describe.js";
+import { titledRecordsOf } from "../describe.js";
 
 /** @typedef {import("../phone.js").Phone} Phone */
 
@@ -99,16 +98,10 @@ export function getSyncStatus({ db }) {
 export function listWaiting({ db }, page = 0) {
   return db.read(async (tx) => {
     const { items: rows, more } = await unsentPage(tx, page);
-    const records = await withTitles(
-      tx,
-      await findRecords(
-        tx,
-        rows.map(({ recordId }) => recordId),
-      ),
-    );
+    const records = await titledRecordsOf(tx, rows);
     const items = [];
     for (const { recordId: id, recordType } of rows) {
-      const record = records.find((candidate) => candidate.id === id) ?? null;
+      const record = records.get(id) ?? null;
       items.push({ id, recordType, record, waiting: await waitingState(tx, id) });
     }
     return { items, more };
