@@ -59,7 +59,7 @@ export const entryCopySchema = z.object({
   score: orNull(scoreSchema),
 });
 
-export const shiftCopySchema = z.object({
+const shiftCopySchema = z.object({
   ...serverFields,
   start: text,
   end: optionalText,

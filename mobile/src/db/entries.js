@@ -32,7 +32,7 @@ export function entryPage(tx, { status, type, skillId, words }, page) {
   return readPage(
     tx,
     `SELECT id, type, status, skillId, role, occurredAt, sortKey AS listedAt, score,
-       substr(narrative, 1, 200) AS narrative, json_array_length(photoIds) AS photoCount,
+       substr(narrative, 1, 200) AS narrative,
        (SELECT title FROM skills WHERE id = skillId) AS skillTitle, ${syncStateOf("entries.id")}
      FROM entries WHERE ${["true", ...conditions].join(" AND ")} ORDER BY sortKey DESC, rowid DESC`,
     [...exact.map(([, value]) => value), ...words.flatMap((word) => [containing(word), word])],

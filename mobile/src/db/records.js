@@ -20,7 +20,7 @@ export const RECORD_TYPES = Object.keys(TABLES);
  * @param {unknown[]} params
  * @returns {Promise<object[]>}
  */
-export async function selectRecords(tx, recordType, condition, params) {
+async function selectRecords(tx, recordType, condition, params) {
   const { name, fields, jsonFields } = TABLES[recordType];
   const columns = [...SHARED_FIELDS, ...fields].map((field) => `"${field}"`);
   const rows = await tx.all(

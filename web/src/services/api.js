@@ -60,7 +60,7 @@ async function sendSignedIn(request) {
 
 /**
  * Calls the API as whoever is signed in, refreshing the session once if it has lapsed.
- * @param {"get" | "post" | "put" | "patch"} method
+ * @param {"get" | "post" | "put" | "patch" | "delete"} method
  * @param {string} url
  * @param {import("axios").AxiosRequestConfig} [options]
  * @returns {Promise<any>} the reply's `data`

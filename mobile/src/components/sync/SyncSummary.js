@@ -22,19 +22,11 @@ export function SyncSummary({ status }) {
 }
 
 /** "Sync now", or the way back to sign-in once the session has run out. */
-export function SyncButton({ status, ...button }) {
+export function SyncButton({ status }) {
   const syncNow = useSyncNow();
   if (status.expired) {
-    return <Button title="Sign in again" onPress={() => router.push("/auth/sign-in")} {...button} />;
+    return <Button title="Sign in again" onPress={() => router.push("/auth/sign-in")} />;
   }
   // A failure shows in the summary, by way of the sync store.
-  return (
-    <Button
-      icon="sync-outline"
-      title="Sync now"
-      busy={syncNow.pending}
-      onPress={() => syncNow.run()}
-      {...button}
-    />
-  );
+  return <Button icon="sync-outline" title="Sync now" busy={syncNow.pending} onPress={() => syncNow.run()} />;
 }
