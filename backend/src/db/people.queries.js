@@ -95,13 +95,3 @@ export async function revokeAccess(trx, userId) {
     await trx(table).where({ userId }).delete();
   }
 }
-
-/**
- * Removes a person's PIN. Its row stays, so that the next one counts as a replacement, and what was signed
- * with this one is not taken for wrong guesses.
- * @param {Database} trx
- * @param {string} preceptorId
- */
-export async function deletePin(trx, preceptorId) {
-  await trx("pins").where({ preceptorId }).update({ verifier: null });
-}

@@ -53,3 +53,13 @@ export function updatePinFailures(trx, pins) {
   const counts = pins.map(({ verifier, replacedAt, ...count }) => count);
   return updateRows(trx, "pins", ["preceptorId"], counts);
 }
+
+/**
+ * Removes a person's PIN. Its row stays, so that the next one counts as a replacement, and what was signed
+ * with this one is not taken for wrong guesses.
+ * @param {Database} trx
+ * @param {string} preceptorId
+ */
+export async function deletePin(trx, preceptorId) {
+  await trx("pins").where({ preceptorId }).update({ verifier: null });
+}

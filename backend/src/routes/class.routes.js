@@ -9,6 +9,7 @@ import { Router } from "express";
 import { z } from "zod";
 import { allow } from "../middleware/auth.js";
 import { reply } from "../middleware/envelope.js";
+import { checkAuditTrail } from "../services/audit.service.js";
 import { readProgram, readSkillList } from "../services/program.service.js";
 import { readClassProgress } from "../services/progress.service.js";
 import { readStudent, readStudentEvents, readStudentRecords } from "../services/student.service.js";
@@ -22,6 +23,7 @@ const numberSchema = (message) =>
     .regex(/^\d{1,9}$/, message)
     .transform(Number);
 const progressSchema = z.object({ cohortId: serverIdSchema.optional() });
+const auditSchema = z.object({ studentId: serverIdSchema.optional(), after: serverIdSchema.optional() });
 const eventsSchema = z.object({
   after: numberSchema(BAD_CURSOR)
     .transform((seq) => ({ seq }))
@@ -40,7 +42,7 @@ const recordsSchema = z.object({
 });
 
 /**
- * What instructors and coordinators read: the program, the class, and one student's record.
+ * What instructors and coordinators read: the program, the class, one student's record, and the audit trail.
  * @param {import("../context.js").Context} context
  * @returns {Router}
  */
@@ -67,6 +69,9 @@ export function classRoutes(context) {
   });
   get("/staff/students/:id/events", (request) =>
     readStudentEvents(context, request.user, idOf("student", request), queryOf(eventsSchema, request).after),
+  );
+  get("/staff/audit/check", (request) =>
+    checkAuditTrail(context, request.user, queryOf(auditSchema, request)),
   );
   return router;
 }

@@ -5,6 +5,7 @@ import { deviceRoutes } from "./devices.routes.js";
 import { fileRoutes } from "./files.routes.js";
 import { healthRoutes } from "./health.routes.js";
 import { importRoutes } from "./imports.routes.js";
+import { meRoutes } from "./me.routes.js";
 import { messageRoutes } from "./messages.routes.js";
 import { pagesRoutes } from "./pages.routes.js";
 import { peopleRoutes } from "./people.routes.js";
@@ -22,6 +23,7 @@ export const BULK_ROUTES = [syncRoutes, importRoutes];
 export const ROUTES = [
   authRoutes,
   fileRoutes,
+  meRoutes,
   reviewRoutes,
   appLinkRoutes,
   classRoutes,

@@ -16,11 +16,8 @@ import { Router } from "express";
 import { z } from "zod";
 import { allow } from "../middleware/auth.js";
 import { reply } from "../middleware/envelope.js";
-import { checkAuditTrail } from "../services/audit.service.js";
 import { correctEntry } from "../services/correction.service.js";
 import { disownSignOff, listSignedInMyName } from "../services/ownSignOffs.service.js";
-import { setPin } from "../services/pin.service.js";
-import { describeStaff } from "../services/reference.service.js";
 import { listForReview, signOffOnline } from "../services/review.service.js";
 import { assertAtMost, bodyOf, idOf, limitSchema, queryOf } from "./input.js";
 
@@ -63,28 +60,14 @@ const correctionSchema = z
   })
   .refine((body) => Object.keys(body).length > 1, "Send a score, or the fields to correct.");
 
-const pinSchema = z.object({ pin: z.string("A PIN is exactly 6 digits.") });
-const auditSchema = z.object({ studentId: optionalId, after: optionalId });
-
 /**
- * What staff do with students' work, and with their own PIN.
+ * What staff do with students' work: review, decide, disown and correct.
  * @param {import("../context.js").Context} context
  * @returns {Router}
  */
 export function reviewRoutes(context) {
   const staff = allow(context, STAFF);
-  const faculty = allow(context, FACULTY);
   return Router()
-    .get(
-      "/staff/me",
-      staff,
-      reply(({ user }) => describeStaff(context, user)),
-    )
-    .put(
-      "/staff/pin",
-      staff,
-      reply((request) => setPin(context, request.user, bodyOf(pinSchema, request).pin)),
-    )
     .get(
       "/staff/review",
       staff,
@@ -110,14 +93,9 @@ export function reviewRoutes(context) {
     )
     .patch(
       "/staff/entries/:id",
-      faculty,
+      allow(context, FACULTY),
       reply((request) =>
         correctEntry(context, request.user, idOf("entry", request), bodyOf(correctionSchema, request)),
       ),
-    )
-    .get(
-      "/staff/audit/check",
-      faculty,
-      reply((request) => checkAuditTrail(context, request.user, queryOf(auditSchema, request))),
     );
 }

@@ -1,13 +1,13 @@
 import { assertNoProblems, RuleError } from "@practicum-logbook/domain";
 import { writeTransaction } from "../db/database.js";
 import {
-  deletePin,
   findPeopleByEmail,
   listPeople,
   listPinHolders,
   revokeAccess,
   updateLogin,
 } from "../db/people.queries.js";
+import { deletePin } from "../db/pins.queries.js";
 import { findProgram } from "../db/program.queries.js";
 import { listStudentsOfPreceptors } from "../db/reference.queries.js";
 import { invitationMail, movedLoginMail } from "./invitations.js";

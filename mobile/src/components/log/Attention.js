@@ -1,41 +1,11 @@
 import { countOf, groupBy } from "@practicum-logbook/domain";
 import { router, useIsFocused } from "expo-router";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { conflictRoute, editRoute, NoticeBanner } from "@/components/record";
 import { Banner, ErrorBanner } from "@/components/ui";
 import { useAttention, useUnfinishedForms } from "@/hooks/useEntries";
-import { useSyncStatus } from "@/hooks/useOverview";
-import { useRecoveredPhotos } from "@/hooks/usePhotoPicker";
-import { useSyncStore } from "@/store/sync.store";
 
 const UNFINISHED_SHOWN = 3;
-
-/** Says that a new phone's logbook is still arriving, so that a short list is not taken for a loss. */
-export function FirstDownload() {
-  const downloaded = useSyncStatus().data?.downloaded;
-  const received = useSyncStore((sync) => sync.received);
-  const running = useSyncStore((sync) => sync.running);
-  if (downloaded !== false) return null;
-  const soFar = received > 0 ? `${countOf(received, "record")} so far. ` : "";
-  return (
-    <Banner
-      tone="neutral"
-      icon="cloud-download-outline"
-      aria-live="polite"
-      title="Downloading your logbook"
-      message={running ? `${soFar}You can add entries meanwhile.` : "The rest comes with the next sync."}
-    />
-  );
-}
-
-/** Reopens the form that asked for a photo, if the app was ended while the camera was open. */
-export function CameraRecovery() {
-  const { data: id, error } = useRecoveredPhotos();
-  useEffect(() => {
-    if (id) router.navigate(editRoute({ recordType: "entry", id }));
-  }, [id]);
-  return <ErrorBanner error={error} />;
-}
 
 function UnfinishedForms() {
   const forms = useUnfinishedForms(useIsFocused()).data ?? [];

@@ -2,8 +2,10 @@ import { router } from "expo-router";
 import { useCallback, useState } from "react";
 import { EmptyState, FloatingButton } from "@/components/ui";
 import { useSyncStatus } from "@/hooks/useOverview";
-import { Attention, CameraRecovery, FirstDownload } from "./Attention";
+import { Attention } from "./Attention";
+import { CameraRecovery } from "./CameraRecovery";
 import { EntryList } from "./EntryList";
+import { FirstDownload } from "./FirstDownload";
 import { LogFilters, NO_FILTER } from "./LogFilters";
 import { SubmitDrafts } from "./SubmitDrafts";
 
