@@ -1,7 +1,9 @@
-import { SIGNATURE_BOX } from "@practicum-logbook/domain";
+import { MINUTE, SIGNATURE_BOX, toStamp } from "@practicum-logbook/domain";
 import { SIGNATURE_STROKES } from "@practicum-logbook/domain/testing";
 
 export const PIN_FIELD = "Your 6-digit PIN";
+export const AWAITING = "Signed, awaiting verification";
+export const HAND_BACK = "Hand the phone back";
 
 /**
  * One of a test program's preceptors, with the `name` that the app shows and a `wrongPin`.
@@ -45,3 +47,29 @@ export async function signAs(phone, { name, pin }, { twice = false } = {}) {
   await drawSignature(phone);
   await phone.tap(/^(Approve|Reject) \d/);
 }
+
+/** Signs the student in, with a submitted demonstration of each of the first few skills. */
+export async function withSubmitted({ phone, program }, count, fieldsOf = () => ({})) {
+  const student = await program.as(program.student);
+  const skills = student.skills.slice(0, count);
+  const entries = await student.saveEntries(
+    skills.map(({ id }, at) => ({
+      skillId: id,
+      occurredAt: toStamp(Date.now() - (at + 1) * MINUTE),
+      ...fieldsOf(at),
+    })),
+  );
+  await phone.signIn();
+  return { student, skills, entries, preceptor: await preceptorOf(program) };
+}
+
+/** Goes from the Log to the preceptor's screen, with what is ticked at first. */
+export async function handOver(phone) {
+  await phone.tap(/^Sign off \d+ item/);
+  await phone.tap(/^Hand over/);
+  await phone.see(PIN_FIELD);
+}
+
+/** The statuses of a student's entries on the server, sorted. */
+export const statusesOn = async (student) =>
+  (await student.pull()).entries.map(({ status }) => status).sort();
