@@ -51,10 +51,13 @@ test("check 2: a first demonstration, saved offline as a draft, is listed, count
 
   await phone.goOnline();
   const [draft] = await onServer(program, 1);
-  const audit = await (await program.as(program.coordinator)).call("GET", "/staff/reports/audit");
-  expect(audit.split("\n").filter((line) => line.includes(draft.id))).toEqual([
-    expect.stringContaining("create"),
-  ]);
+  const audit = await (await program.as(program.coordinator)).call("GET /staff/reports/audit");
+  expect(
+    audit.bytes
+      .toString()
+      .split("\n")
+      .filter((line) => line.includes(draft.id)),
+  ).toEqual([expect.stringContaining("create")]);
 });
 
 test("check 3: an entry dated two hours ahead is not submitted", async ({ phone }) => {

@@ -58,7 +58,7 @@ test("check 1: an address that no program issued gets the message, and no data",
 test("a server that is down, and then a wrong code, are each explained", async ({ phone, program }) => {
   await phone.open();
   await phone.fill("Program e-mail", program.student.email);
-  await program.api("POST", "/demo/faults", { path: "/auth/code", fault: "503", times: 1 });
+  await program.ask("POST /demo/faults", { path: "/auth/code", fault: "503", times: 1 });
   await phone.tap("Send me a code");
   await phone.see(/unavailable/);
 

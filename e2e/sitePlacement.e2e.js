@@ -11,9 +11,8 @@ test("a coordinator removes a placement, and a phone keeps its unsent, signed wo
   const [{ siteName, startDate, endDate }] = student.placements;
   const coordinator = await program.as(program.coordinator);
   const importClinic = () =>
-    coordinator.call(
-      "POST",
-      "/staff/imports/placements",
+    coordinator.ask(
+      "POST /staff/imports/placements",
       "studentEmail,siteName,siteType,startDate,endDate,preceptorEmails\n" +
         `${program.student.email},North Clinic,clinic,${startDate},${endDate},${program.preceptor.email}`,
     );
@@ -69,7 +68,7 @@ test("the phone says why work at a removed placement can't be signed", async ({ 
   await phone.fill("Your reflection", "A quiet day.");
   await phone.tap("Submit for sign-off");
   await phone.control(/^Sign off 1 item/).waitFor();
-  await (await program.as(program.coordinator)).call("DELETE", `/staff/placements/${id}`);
+  await (await program.as(program.coordinator)).ask(`DELETE /staff/placements/${id}`);
   await phone.sync();
 
   await phone.tap(/^Sign off 1 item/);

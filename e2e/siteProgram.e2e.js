@@ -120,7 +120,7 @@ test("a coordinator finds who has no PIN, corrects their address and switches a 
   const [typo, right] = ["typo", "right"].map((word) => `${word}.${program.coordinator.email}`);
   await (
     await program.as(program.coordinator)
-  ).call("POST", "/staff/imports/staff", `name,email,role\nNell New,${typo},preceptor`);
+  ).ask("POST /staff/imports/staff", `name,email,role\nNell New,${typo},preceptor`);
   const site = await inOffice(openPage, program, "/site/people");
   await site.see("Nell New");
   await site.inspect("people");

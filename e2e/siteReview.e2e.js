@@ -193,7 +193,7 @@ test("a student is sent to the app, and a stranger is told that they have no log
 
 test("a code still works after the page was closed to read it", async ({ openPage, program }) => {
   const { email } = program.preceptor;
-  const code = await program.codeMailedBy({ email }, () => program.api("POST", "/auth/code", { email }));
+  const code = await program.codeMailedBy({ email }, () => program.ask("POST /auth/code", { email }));
   const site = siteIn(await openPage());
   await site.page.goto(`${program.url}/site/pin`);
 

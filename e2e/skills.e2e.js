@@ -42,7 +42,7 @@ test("a new list of 500 skills is searched, shown a screenful at a time, and ret
   const rows = Array.from({ length: 499 }, (_, at) => `N-${at},New skill ${at},General,3`);
   const csv = ["code,title,category,requiredCount", ...rows, `NE-1,"${title}",Neurology,12`].join("\n");
   await phone.signIn();
-  await (await program.as(program.coordinator)).call("POST", "/staff/imports/skills", Buffer.from(csv));
+  await (await program.as(program.coordinator)).ask("POST /staff/imports/skills", Buffer.from(csv));
   await phone.sync();
   await phone.openTab("Skills");
   await phone.see("0 of 500 skills complete");

@@ -68,8 +68,7 @@ test("the waiting list says why an item has not gone, and shows the error badge 
   phone,
   program,
 }) => {
-  const failPushes = (times) =>
-    program.api("POST", "/demo/faults", { path: "/sync/push", fault: "503", times });
+  const failPushes = (times) => program.ask("POST /demo/faults", { path: "/sync/push", fault: "503", times });
   await phone.signIn();
   await phone.goOffline();
   await phone.tap("New entry");

@@ -31,7 +31,15 @@ function dataOf(route, { status, data, error }) {
   return data;
 }
 
-const post = async (server, path, body) => dataOf(path, await call(server, `POST ${path}`, { body }));
+/**
+ * Calls a route that needs no login, and gives the reply's data.
+ * @param {Server} server
+ * @param {string} route
+ * @param {unknown} [body]
+ * @returns {Promise<any>}
+ * @throws {Error} if the call fails
+ */
+export const ask = async (server, route, body) => dataOf(route, await call(server, route, { body }));
 
 /**
  * Makes a program for one test.
@@ -39,7 +47,17 @@ const post = async (server, path, body) => dataOf(path, await call(server, `POST
  * @param {number} [students]
  * @returns {Promise<{ coordinator: object, preceptors: object[], students: object[] }>}
  */
-export const createProgram = (server, students = 1) => post(server, "/demo/programs", { students });
+export const createProgram = (server, students = 1) => ask(server, "POST /demo/programs", { students });
+
+/**
+ * The mail that an address has been sent, newest first.
+ * @param {Server} server
+ * @param {string} email
+ * @returns {Promise<{ subject: string, text: string, code: string | null }[]>}
+ */
+export async function mailsTo(server, email) {
+  return (await ask(server, `GET /demo/mail?to=${encodeURIComponent(email)}`)).mails;
+}
 
 /**
  * Asks for a sign-in code and reads it from the inbox.
@@ -48,9 +66,8 @@ export const createProgram = (server, students = 1) => post(server, "/demo/progr
  * @returns {Promise<string>}
  */
 export async function mailedCode(server, email) {
-  await post(server, "/auth/code", { email });
-  const { data } = await call(server, `GET /demo/mail?to=${encodeURIComponent(email)}`);
-  return data.mails[0].code;
+  await ask(server, "POST /auth/code", { email });
+  return (await mailsTo(server, email))[0].code;
 }
 
 /**
@@ -64,7 +81,7 @@ export async function mailedCode(server, email) {
  */
 export async function signIn(server, email, deviceId = "test-device") {
   return {
-    ...(await post(server, "/auth/verify", { email, deviceId, code: await mailedCode(server, email) })),
+    ...(await ask(server, "POST /auth/verify", { email, deviceId, code: await mailedCode(server, email) })),
     server,
     call(route, body, headers) {
       return call(this.server, route, { body, headers, token: this.sessionToken });
@@ -72,7 +89,7 @@ export async function signIn(server, email, deviceId = "test-device") {
     async ask(route, body) {
       const reply = await this.call(route, body);
       if (reply.status !== 401) return dataOf(route, reply);
-      Object.assign(this, await post(this.server, "/auth/refresh", { refreshToken: this.refreshToken }));
+      Object.assign(this, await ask(this.server, "POST /auth/refresh", { refreshToken: this.refreshToken }));
       return dataOf(route, await this.call(route, body));
     },
   };

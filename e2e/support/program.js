@@ -1,25 +1,7 @@
 // The other side of a screen test: a new program, driven over the public API. The Jest tests use it too.
-import { randomBytes } from "node:crypto";
-import { DAY, HOUR, LIMITS, contentOf, toStamp } from "@practicum-logbook/domain";
-import axios from "axios";
-
-const newId = () => randomBytes(16).toString("base64url").slice(0, 21);
-
-/**
- * A function that calls the API and gives the reply's `data`, or throws the server's refusal.
- * @param {string} url
- * @param {string} [token]
- * @returns {(method: string, path: string, body?: unknown) => Promise<any>}
- */
-function apiAt(url, token) {
-  const headers = token ? { Authorization: `Bearer ${token}` } : {};
-  const http = axios.create({ baseURL: url, headers, adapter: "http", proxy: false, validateStatus: null });
-  return async (method, path, body) => {
-    const { status, data } = await http.request({ method, url: path, data: body });
-    if (status !== 200) throw new Error(`${method} ${path} answered ${status}: ${JSON.stringify(data)}`);
-    return data.data ?? data;
-  };
-}
+import { contentOf, DAY, HOUR, LIMITS, newId, recordTypeOf, toStamp } from "@practicum-logbook/domain";
+import { testCrypto } from "@practicum-logbook/domain/testing";
+import { ask, createProgram as createPeople, mailsTo, signIn } from "../../backend/testing/client.js";
 
 function assertAccepted(results) {
   const failed = results.find(({ result }) => result !== "accepted");
@@ -27,12 +9,13 @@ function assertAccepted(results) {
 }
 
 /** A student on a second phone of theirs. */
-function studentActions(call, { placements, skills }) {
+function studentActions(student) {
+  const { placements, skills } = student;
   const placementId = placements[0].id;
 
   async function push(recordType, records) {
     const items = records.map(({ status, revision = 0, ...record }) => ({
-      id: newId(),
+      id: newId(testCrypto),
       recordType,
       action: status === "submitted" ? "submit" : revision ? "edit" : "create",
       at: toStamp(Date.now()),
@@ -41,7 +24,7 @@ function studentActions(call, { placements, skills }) {
     }));
     const stored = [];
     for (let from = 0; from < items.length; from += LIMITS.pushItems) {
-      const { results } = await call("POST", "/sync/push", {
+      const { results } = await student.ask("POST /sync/push", {
         items: items.slice(from, from + LIMITS.pushItems),
       });
       assertAccepted(results);
@@ -51,7 +34,7 @@ function studentActions(call, { placements, skills }) {
   }
 
   const anEntry = (fields) => ({
-    id: newId(),
+    id: newId(testCrypto),
     placementId,
     type: "skill_demonstration",
     skillId: skills[0].id,
@@ -66,7 +49,7 @@ function studentActions(call, { placements, skills }) {
   });
 
   const aShift = (fields, index) => ({
-    id: newId(),
+    id: newId(testCrypto),
     placementId,
     start: toStamp(Date.now() - (index + 1) * DAY),
     end: toStamp(Date.now() - (index + 1) * DAY + 8 * HOUR),
@@ -81,23 +64,23 @@ function studentActions(call, { placements, skills }) {
     /** Stores submitted 8-hour shifts on the last few days, but for the fields given. */
     saveShifts: (shifts) => push("shift", shifts.map(aShift)),
     /** The first page of all that the server holds for this student: `entries`, `shifts`, `messages`. */
-    pull: () => call("GET", "/sync/pull?since="),
+    pull: () => student.ask("GET /sync/pull?since="),
   };
 }
 
 /** A member of staff on the website. Each `record` is one that a student's actions gave. */
-function staffActions(call) {
+function staffActions(staff) {
   return {
     async signOff(records, decision = "approve", comment = "") {
-      const items = records.map(({ recordType, id, revision, start }) => ({
-        recordType: recordType ?? (start ? "shift" : "entry"),
-        recordId: id,
-        revision,
+      const items = records.map((record) => ({
+        recordType: recordTypeOf(record),
+        recordId: record.id,
+        revision: record.revision,
       }));
-      assertAccepted((await call("POST", "/staff/sign-offs", { items, decision, comment })).results);
+      assertAccepted((await staff.ask("POST /staff/sign-offs", { items, decision, comment })).results);
     },
-    editEntry: ({ id, revision }, fields) => call("PATCH", `/staff/entries/${id}`, { revision, ...fields }),
-    sendMessage: (message) => call("POST", "/staff/messages", message),
+    editEntry: ({ id, revision }, fields) => staff.ask(`PATCH /staff/entries/${id}`, { revision, ...fields }),
+    sendMessage: (message) => staff.ask("POST /staff/messages", message),
   };
 }
 
@@ -106,10 +89,9 @@ function staffActions(call) {
  * @param {string} url the demo server's
  */
 export async function createProgram(url) {
-  const api = apiAt(url);
-  const people = await api("POST", "/demo/programs", { students: 2 });
-  const mailsTo = async ({ email }) => (await api("GET", `/demo/mail?to=${encodeURIComponent(email)}`)).mails;
-  const codesOf = async (person) => (await mailsTo(person)).map(({ code }) => code).filter(Boolean);
+  const server = { url };
+  const people = await createPeople(server, 2);
+  const codesOf = async ({ email }) => (await mailsTo(server, email)).map(({ code }) => code).filter(Boolean);
 
   /** Runs a step that has a sign-in code mailed, and gives that code. */
   async function codeMailedBy(person, step) {
@@ -123,15 +105,9 @@ export async function createProgram(url) {
     throw new Error(`No code was mailed to ${person.email}.`);
   }
 
-  async function signIn({ email }) {
-    const code = await codeMailedBy({ email }, () => api("POST", "/auth/code", { email }));
-    const reply = await api("POST", "/auth/verify", { email, code, deviceId: newId() });
-    const call = apiAt(url, reply.sessionToken);
-    return {
-      ...reply,
-      call,
-      ...(reply.user.role === "student" ? studentActions(call, reply) : staffActions(call)),
-    };
+  async function actAs({ email }) {
+    const session = await signIn(server, email);
+    return Object.assign(session, (session.user.role === "student" ? studentActions : staffActions)(session));
   }
 
   const sessions = new Map();
@@ -140,14 +116,15 @@ export async function createProgram(url) {
     student: people.students[0],
     preceptor: people.preceptors[0],
     url,
-    api,
-    mailsTo,
+    /** Calls a route that needs no login. */
+    ask: (route, body) => ask(server, route, body),
+    mailsTo: ({ email }) => mailsTo(server, email),
     codeMailedBy,
     /** What Expo's push service has been given for a push token, newest first. */
-    pushesTo: async (token) => (await api("GET", `/demo/pushes?to=${encodeURIComponent(token)}`)).pushes,
-    /** Acts as one of the people: their sign-in reply (`user`, `skills`, …), `call`, and their actions. */
+    pushesTo: async (token) => (await ask(server, `GET /demo/pushes?to=${encodeURIComponent(token)}`)).pushes,
+    /** Acts as one of the people: all that `signIn` gives (`user`, `skills`, `ask`, …), and their actions. */
     as(person) {
-      if (!sessions.has(person.email)) sessions.set(person.email, signIn(person));
+      if (!sessions.has(person.email)) sessions.set(person.email, actAs(person));
       return sessions.get(person.email);
     },
   };

@@ -1,5 +1,6 @@
 import "./fakes/axios.js";
 import "react-native-gesture-handler/jestSetup";
+import { runInThisContext } from "node:vm";
 import { configure } from "@testing-library/react-native";
 import { AppState, NativeModules } from "react-native";
 import { androidPicker } from "./fakes/androidPicker.js";
@@ -32,6 +33,9 @@ jest.mock("expo-constants", () => {
 
 for (const name of ["Date", "Time", "MaterialDate", "MaterialTime"])
   NativeModules[`RNC${name}Picker`] = androidPicker;
+
+// The preset puts Expo's `fetch` in place of Node's. The app uses neither, and the tests' API client needs Node's.
+globalThis.fetch = runInThisContext("fetch");
 
 // A timer that the app leaves behind, such as a retry in a minute, must not keep Jest waiting.
 const startTimer = setTimeout;

@@ -123,7 +123,7 @@ test("a preceptor with no PIN yet is warned, and each placement is a sitting of 
   const program = await newProgram();
   const coordinator = await program.as(program.coordinator);
   const importRows = (kind, ...rows) =>
-    coordinator.call("POST", `/staff/imports/${kind}`, Buffer.from(rows.join("\n")));
+    coordinator.ask(`POST /staff/imports/${kind}`, Buffer.from(rows.join("\n")));
   const email = `new.${program.preceptor.email}`;
   await importRows("staff", "name,email,role", `Demo Newcomer,${email},preceptor`);
   await importRows(

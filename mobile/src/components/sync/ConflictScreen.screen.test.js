@@ -90,7 +90,7 @@ test("when the server's copy is verified, mine becomes a new draft beside it", a
 });
 
 test("when the server's copy was deleted, mine is shown whole and can be let go", async () => {
-  await openConflict((entry) => tablet.call("DELETE", `/entries/${entry.id}`));
+  await openConflict((entry) => tablet.ask(`DELETE /entries/${entry.id}`));
   expect(copy("Server copy").getByText("Deleted")).toBeOnTheScreen();
   expect(copy("Your copy").getByText("Left arm, second attempt")).toBeOnTheScreen();
 

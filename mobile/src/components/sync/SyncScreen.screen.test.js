@@ -120,7 +120,7 @@ test("a photo goes up from the phone's own folder after its entry", async () => 
   await syncNow();
 
   const student = await program.as(program.student);
-  expect(await student.call("POST", "/files/missing", { ids: [photoId] })).toEqual({ missing: [] });
+  expect(await student.ask("POST /files/missing", { ids: [photoId] })).toEqual({ missing: [] });
 });
 
 test("a photo that has gone missing holds nothing else up, and can be given up", async () => {
