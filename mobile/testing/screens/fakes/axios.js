@@ -1,11 +1,14 @@
 // axios on Node's HTTP, behind the phone's radio. FormData comes first, since axios notes the class as it loads.
 import { withFilesRead } from "./formData.js";
+import { Agent } from "node:http";
 import axios from "axios-on-node";
 import { hardware } from "../hardware.js";
 
 const http = axios.getAdapter("http");
 
 axios.defaults.proxy = false;
+// Jest loads axios afresh for each file, and every copy would add its listeners to the shared agent's sockets.
+axios.defaults.httpAgent = new Agent();
 axios.defaults.adapter = async (config) => {
   if (hardware.network === "none") throw new axios.AxiosError("Network Error", "ERR_NETWORK", config, {});
   if (hardware.network === "login page") {
