@@ -157,6 +157,14 @@ export const EVENTS = {
     syncThrough(world, device, failingOnce(NETWORKS.offline, pick % 3)),
   loseReply: (world, device, { pick }) =>
     syncThrough(world, device, failingOnce(NETWORKS.losingReplies, pick % 3)),
+  // The server holds a change that the phone thinks unsent, and the student goes on from it.
+  async editAfterLostReply(world, device, dice) {
+    await EVENTS.log(world, device, { ...dice, flag: false });
+    await syncThrough(world, device, (request, send) =>
+      request.data?.items ? NETWORKS.losingReplies(request, send) : send(),
+    );
+    await EVENTS.edit(world, device, { ...dice, pick: 0 });
+  },
   serverError: (world, device, { pick }) =>
     syncThrough(world, device, failingOnce(NETWORKS.answering(500, ""), pick % 3)),
   editWhileSyncing: (world, device, dice) => whileSyncing("edit", world, device, dice),

@@ -27,13 +27,18 @@ const notify = (tx, { recordType, recordId }, kind) =>
  * Gives up the phone's side of a record and takes the server's.
  * @param {Sql} tx
  * @param {ServerCopy} theirs
- * @returns {Promise<object[]>} the sign-offs made on this phone that the server lacks, no longer kept
+ * @returns {Promise<object[]>} the sign-offs made on this phone that the server lacks
  */
 export async function takeServerCopy(tx, theirs) {
   const { recordId, copy } = theirs;
   const arrived = new Set(copy?.signOffs.map(({ id }) => id));
   const unsent = (await keptSignOffs(tx, recordId)).filter(({ id }) => !arrived.has(id));
-  await forgetSignOffs(tx, unsent);
+  // An approval that another one made needless is kept, since a restore may yet undo that other.
+  const isSpare = ({ decision }) => decision === "approve" && copy?.status === "verified";
+  await forgetSignOffs(
+    tx,
+    unsent.filter((signOff) => !isSpare(signOff)),
+  );
   await removeItems(tx, await itemsFor(tx, recordId));
   await dropServerCopies(tx, [recordId]);
   await applyCopies(tx, [theirs]);
