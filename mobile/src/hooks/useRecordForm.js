@@ -40,9 +40,13 @@ export function useRecordForm(form, { isBlank, tidy, bearsOnOthers }) {
 
   async function save(status) {
     setLastStatus(status);
-    const values = tidy(fields.getValues());
+    const typed = { ...fields.getValues() };
+    const values = tidy(typed);
     const { value: record, error } = await autosave.finish(() => saveForm.run({ ...form, values }, status));
-    const problems = Object.entries(error?.fields ?? {});
+    // A field that has changed since the tap is no longer the one at fault.
+    const problems = Object.entries(error?.fields ?? {}).filter(
+      ([name]) => fields.getValues(name) === typed[name],
+    );
     if (error) fields.clearErrors();
     for (const [name, message] of problems) fields.setError(name, { message });
     return { record, faulty: problems.map(([name]) => name) };
