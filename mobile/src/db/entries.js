@@ -1,4 +1,5 @@
 import { CONTENT_FIELDS, foldText } from "@practicum-logbook/domain";
+import { CORRECTED_COPY_ID } from "./correctedCopies.js";
 import { readPage, syncStateOf } from "./sql.js";
 
 /** How `records.js` stores an entry. */
@@ -6,6 +7,7 @@ export const entryTable = {
   name: "entries",
   fields: [...CONTENT_FIELDS.entry, "score"],
   jsonFields: ["photoIds"],
+  lookedUp: [CORRECTED_COPY_ID],
   derived: {
     // Sorting by the time as written keeps each day's entries together, whatever their offsets.
     sortKey: (entry) => entry.occurredAt ?? entry.updatedAt,
@@ -32,7 +34,7 @@ export function entryPage(tx, { status, type, skillId, words }, page) {
   return readPage(
     tx,
     `SELECT id, type, status, skillId, role, occurredAt, sortKey AS listedAt, score,
-       substr(narrative, 1, 200) AS narrative,
+       substr(narrative, 1, 200) AS narrative, ${CORRECTED_COPY_ID},
        (SELECT title FROM skills WHERE id = skillId) AS skillTitle, ${syncStateOf("entries.id")}
      FROM entries WHERE ${["true", ...conditions].join(" AND ")} ORDER BY sortKey DESC, rowid DESC`,
     [...exact.map(([, value]) => value), ...words.flatMap((word) => [containing(word), word])],

@@ -13,7 +13,7 @@ const SHARED_FIELDS = ["id", "status", "revision", "updatedAt", "signOffs", "his
 export const RECORD_TYPES = Object.keys(TABLES);
 
 /**
- * Reads whole records, each with its `recordType` and `syncState`.
+ * Reads whole records, each with its `recordType` and `syncState`, and an entry with its `correctedCopyId`.
  * @param {Sql} tx
  * @param {RecordType} recordType
  * @param {string} condition SQL, and any order and limit
@@ -21,8 +21,8 @@ export const RECORD_TYPES = Object.keys(TABLES);
  * @returns {Promise<object[]>}
  */
 async function selectRecords(tx, recordType, condition, params) {
-  const { name, fields, jsonFields } = TABLES[recordType];
-  const columns = [...SHARED_FIELDS, ...fields].map((field) => `"${field}"`);
+  const { name, fields, jsonFields, lookedUp = [] } = TABLES[recordType];
+  const columns = [...SHARED_FIELDS, ...fields].map((field) => `"${field}"`).concat(lookedUp);
   const rows = await tx.all(
     `SELECT ${columns}, ${syncStateOf(`${name}.id`)} FROM ${name} WHERE ${condition}`,
     params,

@@ -1,4 +1,5 @@
 import { contentOf, entryTitle, newId, searchWords, toStamp } from "@practicum-logbook/domain";
+import { idForCopyOf } from "../db/correctedCopies.js";
 import { entryPage, findTwinEntry } from "../db/entries.js";
 import { findRecord } from "../db/records.js";
 import { resumeForm } from "./form.service.js";
@@ -18,13 +19,13 @@ const COPIED = {
     patientAgeBand,
     patientSex,
   }),
-  correct: (entry) => contentOf("entry", entry),
+  correct: (entry, newEntryId) => ({ ...contentOf("entry", entry), id: idForCopyOf(entry.id, newEntryId) }),
 };
 
-async function copiedFields(tx, source) {
+async function copiedFields(tx, source, newEntryId) {
   const way = Object.keys(COPIED).find((name) => source[name]);
   const original = way && (await findRecord(tx, source[way]));
-  return original?.recordType === "entry" ? COPIED[way](original) : {};
+  return original?.recordType === "entry" ? COPIED[way](original, newEntryId) : {};
 }
 
 /**
@@ -40,7 +41,9 @@ export function openEntryForm({ db, clock, crypto }, source = {}) {
     const resumed = source.id && (await resumeForm(tx, source.id));
     if (resumed) return resumed;
     const { currentPlacement } = await readReference(tx, clock.now());
+    const id = newId(crypto);
     const values = {
+      id,
       placementId: currentPlacement?.id ?? null,
       type: "skill_demonstration",
       skillId: source.skillId ?? null,
@@ -50,8 +53,7 @@ export function openEntryForm({ db, clock, crypto }, source = {}) {
       patientSex: null,
       narrative: "",
       photoIds: [],
-      ...(await copiedFields(tx, source)),
-      id: newId(crypto),
+      ...(await copiedFields(tx, source, id)),
     };
     return { recordType: "entry", values, base: null, recovered: false };
   });
@@ -74,7 +76,7 @@ export async function findDuplicate({ db }, values) {
  * @param {{ status?: string, type?: string, skillId?: string, search?: string }} [filter]
  * @param {number} [page]
  * @returns {Promise<{ items: object[], more: boolean }>} each item has `id`, `title`, `type`, `status`, `role`,
- *   `score`, `syncState` and `listedAt`, the stamp to group it by
+ *   `score`, `syncState`, `correctedCopyId` and `listedAt`, the stamp to group it by
  */
 export async function listEntries({ db }, { search = "", ...filter } = {}, page = 0) {
   const words = searchWords(search.slice(0, MAX_SEARCH_LENGTH)).slice(0, MAX_SEARCH_WORDS);

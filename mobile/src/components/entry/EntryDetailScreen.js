@@ -22,7 +22,7 @@ function renderFields(entry, today) {
 
 function renderExtras(entry) {
   // Until the server has checked a rejection the entry stays as it was signed, so the fix goes into a copy.
-  if (entry.rejection && entry.status === "signed_pending") {
+  if (entry.rejection && entry.status === "signed_pending" && !entry.correctedCopyId) {
     return <Button title="Make a corrected copy" onPress={() => startFrom("correct", entry)} />;
   }
   if (entry.type === "journal" || entry.rejection || entry.syncState === "conflict") return null;

@@ -32,6 +32,8 @@ const decided =
   async ({ program, entry }) =>
     (await program.as(program.preceptor)).signOff([entry], decision, comment);
 
+const wrongPin = ({ program }) => (program.preceptor.pin === "902174" ? "902175" : "902174");
+
 async function signOnThePhone({ program, entry }, { pin = program.preceptor.pin, decision, comment = "" }) {
   const { records, preceptors } = await openSitting(openLogbook(), [entry.id]);
   await signSitting(openLogbook(), {
@@ -131,12 +133,46 @@ test("a rejection made offline shows its comment at once, and offers a corrected
   expect(await see("Sign off 1 item")).toBeOnTheScreen();
 });
 
+test("an entry with a corrected copy leads to it, and the Log stops asking for a fix", async () => {
+  const cast = await launchWith({ narrative: "Gave oxygen." });
+  await setNetwork("none");
+  await signOnThePhone(cast, { decision: "reject", comment: "Which mask?" });
+  await tap("Make a corrected copy");
+  await fill("Narrative", "Gave oxygen by a Venturi mask.");
+  await tap("Submit for sign-off");
+  await see("Sign off 1 item");
+
+  await setNetwork("online");
+  await syncNow();
+
+  await screen.findAllByText("Rejected");
+  await seeNo("Fix 1 rejected entry");
+  await visit(`/student/entry/${cast.entry.id}`);
+  await see(/^Feedback from /);
+  await tap(/^You made a corrected copy/);
+  expect(await see("Gave oxygen by a Venturi mask.")).toBeOnTheScreen();
+});
+
+test("if a rejection's PIN was wrong, the corrected copy is ticked for signing and its original is not", async () => {
+  const cast = await launchWith({});
+  await setNetwork("none");
+  await signOnThePhone(cast, { decision: "reject", comment: "Which mask?", pin: wrongPin(cast) });
+  await tap("Make a corrected copy");
+  await screen.findByLabelText("Narrative");
+  await tap("Submit for sign-off");
+  await see("Sign off 1 item");
+  await setNetwork("online");
+  await syncNow();
+
+  await tap("Sign off 2 items");
+
+  await see(/Has a corrected copy$/);
+  expect(await see("Hand over 1 item")).toBeOnTheScreen();
+});
+
 test("a failed sign-off is named in the Log, and one tap puts it before the preceptor again", async () => {
   const cast = await launchWith({});
-  await signOnThePhone(cast, {
-    decision: "approve",
-    pin: cast.program.preceptor.pin === "902174" ? "902175" : "902174",
-  });
+  await signOnThePhone(cast, { decision: "approve", pin: wrongPin(cast) });
   await syncNow();
   await tap("Back");
   await see("Not signed: Oxygen therapy");

@@ -50,7 +50,7 @@ export function RecordActions({ record }) {
         {can.delete && <DeleteButton id={id} />}
         {can.edit && (
           <Button
-            variant={canSubmit ? "secondary" : "primary"}
+            variant={canSubmit || record.correctedCopyId ? "secondary" : "primary"}
             title="Edit"
             onPress={() => {
               submit.clearError();

@@ -1,10 +1,21 @@
+import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
-import { Card, EmptyState, QueryState, Screen, SectionLabel, StatusChip, Text } from "@/components/ui";
+import {
+  Banner,
+  Card,
+  EmptyState,
+  QueryState,
+  Screen,
+  SectionLabel,
+  StatusChip,
+  Text,
+} from "@/components/ui";
 import { useRecord } from "@/hooks/useRecord";
 import { useToday } from "@/hooks/useToday";
 import { space } from "@/theme";
 import { NoticeBanner, RejectionBanner, UnsavedBanner } from "./Notices";
 import { hasActions, RecordActions } from "./RecordActions";
+import { detailRoute } from "./routes";
 import { SyncProblem } from "./SyncProblem";
 import { Timeline } from "./Timeline";
 
@@ -18,12 +29,30 @@ function Score({ score }) {
   );
 }
 
+function CopyBanner({ record: { correctedCopyId, status } }) {
+  if (!correctedCopyId) return null;
+  // It is submitted again if the PIN behind its rejection turned out wrong.
+  const message =
+    status === "submitted"
+      ? "Have only one of the two approved, or the same work counts twice."
+      : "Tap to open it. This one stays as a record.";
+  return (
+    <Banner
+      icon="copy-outline"
+      title="You made a corrected copy"
+      message={message}
+      onPress={() => router.push(detailRoute({ recordType: "entry", id: correctedCopyId }))}
+    />
+  );
+}
+
 function Body({ record, fields, extras, today }) {
   return (
     <>
       <SyncProblem id={record.id} waiting={record.waiting} />
       {record.notice && <NoticeBanner notices={[{ ...record.notice, record }]} />}
       <UnsavedBanner record={record} />
+      <CopyBanner record={record} />
       <RejectionBanner rejection={record.rejection} />
       <Card>
         <View style={[styles.row, styles.apart]}>

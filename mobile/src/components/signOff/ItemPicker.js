@@ -68,8 +68,8 @@ export function ItemPicker({ onPicked }) {
   const placement = usePlacementChoice(query.data ?? []);
   const [ticks, setTicks] = useState({});
   const items = placement.chosen?.items ?? [];
-  // A journal is personal, so the student decides to show it.
-  const isTicked = ({ id, type }) => ticks[id] ?? type !== "journal";
+  // A journal is personal, so the student decides to show it. An entry and its corrected copy would count twice.
+  const isTicked = ({ id, type, correctedCopyId }) => ticks[id] ?? (type !== "journal" && !correctedCopyId);
   const picked = items.filter(isTicked);
   const all = picked.length === items.length;
   const tick = (some, checked) =>
@@ -117,7 +117,9 @@ export function ItemPicker({ onPicked }) {
               <CheckRow
                 icon={TYPE_ICONS[item.type] ?? "time-outline"}
                 title={item.title}
-                subtitle={summaryOf(item, { brief: true })}
+                subtitle={
+                  summaryOf(item, { brief: true }) + (item.correctedCopyId ? " · Has a corrected copy" : "")
+                }
                 checked={isTicked(item)}
                 onChange={(checked) => tick([item], checked)}
               />
