@@ -1,15 +1,20 @@
 import { DAY, HOUR, toStamp } from "@practicum-logbook/domain";
 import { expect, test } from "vitest";
-import { editEntry, logEntry, pendingCount, submitEntry, typedIn, wholeLog } from "../../testing/student.js";
+import {
+  auditActions,
+  editEntry,
+  logEntry,
+  pendingCount,
+  submitEntry,
+  typedIn,
+  wholeLog,
+} from "../../testing/student.js";
 import { signedInStudent } from "../../testing/world.js";
 import { getRecord } from "./detail.service.js";
 import { openEntryForm } from "./entry.service.js";
 import { autosaveForm, discardForm, listUnfinishedForms, saveForm } from "./form.service.js";
 import { deleteRecord, submitRecord, submitRecords } from "./record.service.js";
 import { sync } from "./sync/sync.service.js";
-
-const auditActions = async ({ db }) =>
-  (await db.read((tx) => tx.all("SELECT action FROM audit_events"))).map(({ action }) => action);
 
 test("each change writes an audit event and counts once on the badge", async () => {
   const { phone } = await signedInStudent();

@@ -12,7 +12,7 @@ import { findScratch, removeScratch } from "../db/scratch.js";
 import { shiftsAround } from "../db/shifts.js";
 import { forgetSignOffs } from "../db/signOffs.js";
 import { pruneUploads } from "../db/uploads.js";
-import { changeRecord, dropRefusedChanges, queueChange } from "./change.js";
+import { audit, changeRecord, dropRefusedChanges, queueChange } from "./change.js";
 import { releasePhotos } from "./photo.service.js";
 import { findPlacement } from "./reference.service.js";
 import { applyFreedCopies } from "./sync/serverCopy.js";
@@ -179,6 +179,7 @@ export async function withdrawSignOff(phone, id) {
     if (first.itemType !== "signOff")
       throw new RuleError("locked", "Your program has not refused a sign-off.");
     await putRecords(tx, record.recordType, [record]);
+    await audit(tx, phone, { recordType: "signOff", recordId: first.id, action: "delete" });
     await applyFreedCopies(tx);
   });
 }

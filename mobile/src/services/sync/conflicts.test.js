@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 import {
+  auditActions,
   editEntry,
   logEntry,
   pendingCount,
@@ -59,6 +60,14 @@ test.each([
 
   for (const each of [phone, other])
     expect(await wholeLog(each)).toMatchObject([{ ...expected, syncState: "synced" }]);
+});
+
+test("giving up the phone's copy is in its audit trail", async () => {
+  const { phone, id } = await editedOnBoth("draft", "draft");
+
+  await keepServerCopy(phone, id);
+
+  expect(await auditActions(phone, id)).toEqual(["create", "edit", "sync"]);
 });
 
 test("if the server's copy is locked, mine becomes a new draft", async () => {

@@ -1,11 +1,10 @@
-import { newId, toStamp } from "@practicum-logbook/domain";
-import { appendAuditEvent } from "../../db/auditEvents.js";
 import { leaveNotice } from "../../db/notices.js";
 import { removeItems, storeItemFailures } from "../../db/queue.js";
 import { advanceRevisions } from "../../db/records.js";
 import { keepServerCopies } from "../../db/serverCopies.js";
 import { markSignatures } from "../../db/signatures.js";
 import { forgetSignOffs } from "../../db/signOffs.js";
+import { audit } from "../change.js";
 import { reconcile } from "./reconcile.js";
 import { afterFailure } from "./retry.js";
 import { applyFreedCopies, forgetSpentSignOffs } from "./serverCopy.js";
@@ -78,20 +77,18 @@ async function holdRefused(tx, refused, now) {
  * @returns {Promise<string[]>} the ids of the records whose later items must wait
  */
 export async function applyResults(tx, phone, batch, results) {
-  const { clock, crypto, studentId, deviceId } = phone;
   const answers = batch.map((item, at) => ({ ...results[at], item, outcome: outcomeOf(item, results[at]) }));
   const having = (...outcomes) => answers.filter(({ outcome }) => outcomes.includes(outcome));
 
   await settleDone(tx, having("accepted", "pin_failed"));
   await discardFailedSignOffs(tx, having("pin_failed"));
   await forgetSpentSignOffs(tx, answers.filter(({ record }) => record).map(copyFrom));
-  await holdRefused(tx, having("refused"), clock.now());
+  await holdRefused(tx, having("refused"), phone.clock.now());
   for (const answer of having("conflict")) {
     await reconcile(tx, phone, copyFrom(answer), { signOffOnly: answer.item.itemType === "signOff" });
   }
   await applyFreedCopies(tx);
 
-  const event = { id: newId(crypto), action: "sync", at: toStamp(clock.now()), deviceId };
-  await appendAuditEvent(tx, { ...event, recordType: "student", recordId: studentId, actorId: studentId });
+  await audit(tx, phone, { recordType: "student", recordId: phone.studentId, action: "sync" });
   return having("refused").map(({ item }) => item.recordId);
 }
