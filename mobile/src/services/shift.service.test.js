@@ -1,9 +1,10 @@
 import { DAY, HOUR, shiftSpan, toStamp, writtenDate } from "@practicum-logbook/domain";
 import { expect, test } from "vitest";
-import { addShift, signOff } from "../../testing/student.js";
+import { addShift, signOff, typedIn } from "../../testing/student.js";
 import { signedInStudent } from "../../testing/world.js";
+import { autosaveForm, saveForm } from "./form.service.js";
 import { submitRecord } from "./record.service.js";
-import { endShift, getAttendance, listShifts, startShift } from "./shift.service.js";
+import { endShift, getAttendance, listShifts, openShiftForm, startShift } from "./shift.service.js";
 import { sync } from "./sync/sync.service.js";
 
 const lastWeek = (start, end) => shiftSpan(writtenDate(toStamp(Date.now() - 7 * DAY)), start, end);
@@ -60,6 +61,20 @@ test("a shift ended in the minute that it began is a draft of no hours, and anot
 
   await expect(submitRecord(phone, slip.id)).rejects.toThrow("The end must be after the start.");
   expect((await listShifts(phone)).items).toMatchObject([{ end: null }, { status: "draft", hours: 0 }]);
+});
+
+test("ending a shift keeps the changes left unsaved in its form, and they then save with no conflict", async () => {
+  const { phone, clock } = await signedInStudent();
+  const { start, end } = lastWeek("07:30", "16:00");
+  clock.set(Date.parse(start) + HOUR);
+  const { id } = await startShift(phone);
+  await autosaveForm(phone, typedIn(await openShiftForm(phone, id), { start }));
+  clock.set(Date.parse(end));
+
+  await endShift(phone);
+
+  await saveForm(phone, await openShiftForm(phone, id), "draft");
+  expect((await listShifts(phone)).items).toMatchObject([{ id, start, end, syncState: "queued" }]);
 });
 
 test("ending asks first after 16 hours, and needs a typed time after 24", async () => {
