@@ -4,7 +4,7 @@ import { DAY } from "@practicum-logbook/domain";
 import { onTestFinished } from "vitest";
 import { createProgram, mailedCode, signIn } from "../../backend/testing/client.js";
 import { movableClock, newDataDir } from "../../backend/testing/server.js";
-import { decideOnline, pull } from "../../backend/testing/work.js";
+import { copyOf, decideOnline, pull } from "../../backend/testing/work.js";
 import { sync } from "../src/services/sync/sync.service.js";
 import { createDevice } from "./device.js";
 import { startFaultyServer } from "./server.js";
@@ -56,7 +56,8 @@ export async function createWorld({ students = 1, ownProcess = false } = {}) {
       return device;
     },
     serverEntries: () => asStudent(async (session) => (await pull(session)).entries),
-    serverCopy: async (id) => (await program.serverEntries()).find((entry) => entry.id === id),
+    serverShifts: () => asStudent(async (session) => (await pull(session)).shifts),
+    serverCopy: (id) => asStudent((session) => copyOf(session, { id })),
     auditActions: server.auditActions,
     async decide(id, decision) {
       const copy = await program.serverCopy(id);

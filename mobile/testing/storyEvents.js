@@ -1,0 +1,219 @@
+import { HOUR, MINUTE, RuleError } from "@practicum-logbook/domain";
+import { autosaveForm, discardForm, saveForm } from "../src/services/form.service.js";
+import {
+  deleteRecord,
+  submitRecord,
+  takeBackSubmission,
+  withdrawSignOff,
+} from "../src/services/record.service.js";
+import { endShift, getAttendance, startShift } from "../src/services/shift.service.js";
+import { getConflict, keepServerCopy, resubmitMine } from "../src/services/sync/conflict.service.js";
+import { sync } from "../src/services/sync/sync.service.js";
+import { Killed, NETWORKS } from "./device.js";
+import { allRecords, KINDS, markOf } from "./storyRecords.js";
+import { mistyping, signOff, typedIn } from "./student.js";
+
+/** @typedef {{ phone: number, kind: "entry" | "shift", pick: number, flag: boolean }} Dice */
+
+const SHIFT_RULES = ["overlap", "forgotten_shift"];
+
+const oneOf = (list, pick) => list[pick % list.length];
+
+async function pickOnPhone({ phone }, { kind, pick }, ...statuses) {
+  const records = await KINDS[kind].onPhone(phone);
+  return oneOf(
+    records.filter(({ status, syncState }) => statuses.includes(status) && syncState !== "conflict"),
+    pick,
+  );
+}
+
+async function pickOnServer({ program }, { kind, pick }, ...statuses) {
+  return oneOf(
+    (await KINDS[kind].onServer(program)).filter(({ status }) => statuses.includes(status)),
+    pick,
+  );
+}
+
+// Notes a save in the ledger, unless the phone turned it down for a shift's times and told the student so.
+async function trySaving({ ledger }, saving, replaced) {
+  try {
+    const record = await saving;
+    if (replaced) ledger.kept.delete(markOf(replaced));
+    ledger.kept.add(markOf(record));
+    if (record.status === "submitted") ledger.submitted.add(markOf(record));
+    return true;
+  } catch (error) {
+    if (error instanceof RuleError && (SHIFT_RULES.includes(error.code) || error.fields.end)) return false;
+    throw error;
+  }
+}
+
+async function syncThrough(world, device, network) {
+  device.network = network;
+  const { problem } = await sync(device.phone, { now: true });
+  device.network = NETWORKS.good;
+  if (problem?.kind !== "signed_out") return;
+  world.clock.advance(16 * MINUTE);
+  await device.signIn(world.program.students[0].email);
+}
+
+const failingOnce = (fault, index) => {
+  let calls = 0;
+  return (request, send) => ((calls += 1) === index + 1 ? fault(request, send) : send());
+};
+
+// Plays an event while one of a run's requests, or its reply, is on the way.
+function whileSyncing(name, world, device, dice) {
+  const play = () => EVENTS[name](world, device, dice);
+  const during = async (_request, send) => (dice.pick < 30 ? play().then(send) : send().finally(play));
+  return syncThrough(world, device, failingOnce(during, dice.pick % 2));
+}
+
+/**
+ * Takes the way out of a refusal: a submission goes back to draft, or a sign-off is withdrawn.
+ * @param {object} world
+ * @param {object} device
+ * @param {object} record as `getRecord` gives it
+ */
+export async function giveIn({ ledger }, { phone }, record) {
+  const { canTakeBack } = record.waiting;
+  await (canTakeBack ? takeBackSubmission : withdrawSignOff)(phone, record.id);
+  if (canTakeBack) ledger.submitted.delete(markOf(record));
+  ledger.overruled.add(markOf(record));
+}
+
+/** What can happen. Each takes the world, the phone that it happens on, and the dice. */
+export const EVENTS = {
+  async log(world, { phone }, { kind, pick, flag }) {
+    const content = await KINDS[kind].newContent(world, phone, pick);
+    await trySaving(world, KINDS[kind].add(phone, content, flag ? "submitted" : "draft"));
+  },
+  async startEditing(world, device, dice) {
+    const record = !device.form && (await pickOnPhone(device, dice, "draft", "rejected"));
+    if (!record) return;
+    const { open, newContent } = KINDS[dice.kind];
+    const { phone } = device;
+    device.form = typedIn(await open(phone, record.id), await newContent(world, phone, dice.pick));
+    await autosaveForm(phone, device.form);
+  },
+  async finishEditing(world, device, { flag }) {
+    const { form, phone } = device;
+    if (!form) return;
+    device.form = null;
+    const saved = await trySaving(world, saveForm(phone, form, flag ? "submitted" : "draft"), form.base);
+    if (!saved) await discardForm(phone, form.values.id);
+  },
+  async edit(world, device, dice) {
+    await EVENTS.startEditing(world, device, dice);
+    await EVENTS.finishEditing(world, device, dice);
+  },
+  async startOrEndShift(world, { phone, form }, { kind }) {
+    if (kind !== "shift" || form) return;
+    world.clock.advance(MINUTE);
+    const { openShift } = await getAttendance(phone);
+    await trySaving(world, (openShift ? endShift : startShift)(phone, { confirmedLong: true }), openShift);
+  },
+  async submit(world, device, dice) {
+    const record = !device.form && (await pickOnPhone(device, dice, "draft", "rejected"));
+    if (!record) return;
+    // Submitting makes no new promise about content that somebody has chosen to replace.
+    const replaced = !world.ledger.kept.has(markOf(record));
+    await trySaving(world, submitRecord(device.phone, record.id));
+    if (replaced) world.ledger.kept.delete(markOf(record));
+  },
+  async delete({ ledger }, device, dice) {
+    const record = !device.form && (await pickOnPhone(device, dice, "draft"));
+    if (!record) return;
+    await deleteRecord(device.phone, record.id);
+    ledger.kept.delete(markOf(record));
+  },
+  async sign({ ledger, program: { preceptor } }, device, dice) {
+    const record = await pickOnPhone(device, dice, "submitted");
+    if (!record) return;
+    const rightPin = dice.pick % 3 !== 0;
+    const verdict = dice.flag || dice.pick % 2 ? {} : { decision: "reject", comment: "Again, please." };
+    try {
+      await signOff(device.phone, [record.id], rightPin ? preceptor : mistyping(preceptor), verdict);
+    } catch (error) {
+      if (error instanceof RuleError && error.fields.preceptor) return;
+      throw error;
+    }
+    if (rightPin) ledger[verdict.decision ? "overruled" : "signedRight"].add(markOf(record));
+  },
+  async giveIn(world, device, { pick }) {
+    const records = await allRecords(device.phone);
+    const refused = records.filter(({ waiting }) => waiting?.canTakeBack || waiting?.canWithdraw);
+    if (refused.length > 0) await giveIn(world, device, oneOf(refused, pick));
+  },
+  async resolve({ ledger }, { phone }, { flag: keepMine }) {
+    for (const { id } of (await allRecords(phone)).filter(({ syncState }) => syncState === "conflict")) {
+      const { mine, theirs, becomesNewDraft } = await getConflict(phone, id);
+      ledger.conflicts += 1;
+      if (!keepMine) ledger.kept.delete(markOf(mine));
+      else if (!becomesNewDraft) ledger.kept.delete(markOf(theirs));
+      else {
+        ledger.submitted.delete(markOf(mine));
+        ledger.overruled.add(markOf(mine));
+      }
+      await (keepMine ? resubmitMine : keepServerCopy)(phone, id);
+    }
+  },
+  sync: (world, device) => syncThrough(world, device, NETWORKS.good),
+  loseRequest: (world, device, { pick }) =>
+    syncThrough(world, device, failingOnce(NETWORKS.offline, pick % 3)),
+  loseReply: (world, device, { pick }) =>
+    syncThrough(world, device, failingOnce(NETWORKS.losingReplies, pick % 3)),
+  // The server holds a change that the phone thinks unsent, and the student goes on from it.
+  async editAfterLostReply(world, device, dice) {
+    await EVENTS.log(world, device, { ...dice, flag: false });
+    await syncThrough(world, device, (request, send) =>
+      request.data?.items ? NETWORKS.losingReplies(request, send) : send(),
+    );
+    await EVENTS.edit(world, device, { ...dice, pick: dice.kind === "entry" ? 0 : dice.pick });
+  },
+  serverError: (world, device, { pick }) =>
+    syncThrough(world, device, failingOnce(NETWORKS.answering(500, ""), pick % 3)),
+  editWhileSyncing: (world, device, dice) => whileSyncing("edit", world, device, dice),
+  actWhileSyncing(world, device, dice) {
+    const names = ["submit", "delete", "sign", "resolve", "decideOnline", "giveIn", "startOrEndShift"];
+    return whileSyncing(oneOf(names, dice.pick), world, device, dice);
+  },
+  restoreWhileSyncing: (world, device, dice) => whileSyncing("restore", world, device, dice),
+  async kill(_world, device, { pick }) {
+    device.killAfter(pick);
+    await sync(device.phone, { now: true }).catch((error) => {
+      if (!(error instanceof Killed)) throw error;
+    });
+    await device.restart();
+  },
+  async decideOnline(world, _device, dice) {
+    const record = await pickOnServer(world, dice, "submitted");
+    if (!record) return;
+    await world.program.decide(record.id, dice.flag ? "approve" : "reject");
+    world.ledger[dice.flag ? "approvedOnline" : "overruled"].add(markOf(record));
+  },
+  async correctOnline(world, _device, { pick }) {
+    const entry = await pickOnServer(world, { kind: "entry", pick }, "submitted");
+    if (!entry) return;
+    await world.program.correct(entry.id, { narrative: `corrected ${(world.saves += 1)}` });
+    world.ledger.kept.delete(markOf(entry));
+    world.ledger.disturbed = true;
+  },
+  async disown(world, _device, dice) {
+    const record = await pickOnServer(world, dice, "verified", "rejected");
+    if (record?.signOffs.at(-1).channel !== "device") return;
+    await world.program.disown(record.signOffs.at(-1).id);
+    world.ledger.overruled.add(markOf(record));
+    // The student may be answering the rejection already.
+    world.ledger.disturbed ||= record.status === "rejected";
+  },
+  wait: ({ clock }, _device, { pick }) => clock.advance((pick % 6) * HOUR),
+  async backUp(world) {
+    world.backup = await world.server.backUp();
+  },
+  async restore(world) {
+    await world.server.restore(world.backup);
+    world.clock.advance(16 * MINUTE);
+    world.ledger.disturbed = true;
+  },
+};
