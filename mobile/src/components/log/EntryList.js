@@ -15,10 +15,10 @@ function entrySummary({ type, role, occurredAt }) {
     .join(" · ");
 }
 
-const EntryRow = memo(function EntryRow({ entry, day }) {
+const EntryRow = memo(function EntryRow({ entry, startsDay, today }) {
   return (
     <>
-      {day && <SectionLabel style={styles.day}>{day}</SectionLabel>}
+      {startsDay && <SectionLabel style={styles.day}>{formatDay(entry.listedAt, today)}</SectionLabel>}
       <ListRow
         icon={TYPE_ICONS[entry.type]}
         title={entry.title}
@@ -42,7 +42,7 @@ export function EntryList({ filter, header, empty }) {
 
   function renderRow(entry, before) {
     const startsDay = !before || writtenDate(before.listedAt) !== writtenDate(entry.listedAt);
-    return <EntryRow entry={entry} day={startsDay ? formatDay(entry.listedAt, today) : null} />;
+    return <EntryRow entry={entry} startsDay={startsDay} today={today} />;
   }
 
   return <PagedList pages={pages} renderRow={renderRow} header={header} empty={empty} />;

@@ -50,6 +50,7 @@ function SkillList({ skills }) {
       renderItem={({ item }) => <Slice {...item} />}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      windowSize={5}
       contentContainerStyle={styles.list}
       ListHeaderComponent={<SearchInput label="Search skills" value={search} onChangeText={setSearch} />}
       ListEmptyComponent={

@@ -1,47 +1,35 @@
-import { useEffect, useMemo, useRef, useState } from "react";
-import { View, VirtualizedList } from "react-native";
+import { useEffect, useMemo, useState } from "react";
+import { Platform, StyleSheet, View, VirtualizedList } from "react-native";
 import { space } from "@/theme";
 import { ErrorBanner } from "./Banner";
 import { FLOATING_CLEARANCE } from "./Button";
+import { createRowSlots } from "./rowSlots";
 import { QueryState } from "./States";
 
 const STEP = 10;
-const TYPICAL_HEIGHT = 90;
-const CONTENT = { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: FLOATING_CLEARANCE };
-const CELL = { paddingBottom: space.sm };
+const ROW_GAP = space.sm;
 
-const FIRST_ROWS = 30;
+// How many screens' worth of rows are drawn. Most taps come at the top, where each redraws all that is drawn.
+const WINDOW = { atTop: 1.5, scrolled: 5 };
 
-// Among the first rows, one that is still there keeps its key, so that a new row on top moves it and doesn't
-// redraw it. The others take the keys left over, so that a new filter reuses what is drawn.
-function rowKeys() {
-  let keys = new Map();
-  return (firstItems) => {
-    const kept = new Set(firstItems.map(({ id }) => keys.get(id)));
-    const spare = Array.from({ length: FIRST_ROWS }, (_, at) => `first-${at}`).filter(
-      (key) => !kept.has(key),
-    );
-    keys = new Map(firstItems.map(({ id }) => [id, keys.get(id) ?? spare.shift()]));
-    return [...keys.values()];
-  };
-}
+// A browser reports a row's size but not that it has moved. From stale positions the list can't tell which
+// rows are in sight, and draws them all, so there it is given positions worked out from the heights.
+const REPORTS_MOVES = Platform.OS !== "web";
 
-function measuredCells() {
-  const heights = [];
-  function Cell({ index, onLayout, onFocusCapture, children }) {
+function cellsIn(slots) {
+  return function Cell({ cellKey, onLayout, onFocusCapture, children }) {
     function measure(event) {
+      const { height } = event.nativeEvent.layout;
       // A browser reports no height for the rows of a screen that is covered.
-      if (event.nativeEvent.layout.height === 0) return;
-      heights[index] = event.nativeEvent.layout.height;
-      onLayout?.(event);
+      if (height > 0) slots.measure(cellKey, height);
+      if (REPORTS_MOVES) onLayout(event);
     }
     return (
-      <View style={CELL} onLayout={measure} onFocusCapture={onFocusCapture}>
+      <View style={styles.cell} onLayout={measure} onFocusCapture={onFocusCapture}>
         {children}
       </View>
     );
-  }
-  return { heights, Cell };
+  };
 }
 
 /**
@@ -58,16 +46,17 @@ export function PagedList({ pages, renderRow, header, empty }) {
   const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
   const skipped = data ? data.pageParams[0] * data.pages[0].items.length : 0;
   const count = skipped + items.length;
-  const [{ heights, Cell }] = useState(measuredCells);
+  const [slots] = useState(createRowSlots);
+  const [Cell] = useState(() => cellsIn(slots));
+  if (skipped === 0) slots.place(items);
 
-  const [keysFor] = useState(rowKeys);
-  const firstKeys = useRef([]);
-  if (skipped === 0) firstKeys.current = keysFor(items.slice(0, FIRST_ROWS));
   // Rounded to a step, so that scrolling renders the list only now and then.
   const [topRow, setTopRow] = useState(0);
   const [noteTopRow] = useState(() => ({ viewableItems: [top] }) => {
     if (top) setTopRow(top.index - (top.index % STEP));
   });
+
+  const [scrolled, setScrolled] = useState(false);
 
   const wantsPrevious = hasPreviousPage && topRow < skipped + 2 * STEP;
   const wantsNext = hasNextPage && topRow + 3 * STEP > count;
@@ -80,7 +69,7 @@ export function PagedList({ pages, renderRow, header, empty }) {
   }, [count, isFetching, isError, wantsPrevious, wantsNext, fetchPreviousPage, fetchNextPage]);
 
   function renderItem({ item, index }) {
-    if (!item.id) return <View style={{ height: (heights[index] ?? TYPICAL_HEIGHT) - CELL.paddingBottom }} />;
+    if (!item.id) return <View style={{ height: slots.heightAt(index) - ROW_GAP }} />;
     return renderRow(item, items[index - skipped - 1]);
   }
 
@@ -89,21 +78,29 @@ export function PagedList({ pages, renderRow, header, empty }) {
       data={items}
       getItemCount={() => count}
       getItem={(rows, index) => rows[index - skipped] ?? {}}
-      keyExtractor={(_item, index) => firstKeys.current[index] ?? String(index)}
+      keyExtractor={(_item, index) => slots.keyAt(index)}
+      getItemLayout={REPORTS_MOVES ? undefined : (_rows, index) => slots.layoutAt(index)}
       CellRendererComponent={Cell}
       renderItem={renderItem}
       onViewableItemsChanged={noteTopRow}
       initialNumToRender={7}
       maxToRenderPerBatch={5}
-      windowSize={5}
+      windowSize={scrolled ? WINDOW.scrolled : WINDOW.atTop}
+      onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets
       tabIndex={0}
-      contentContainerStyle={CONTENT}
+      contentContainerStyle={styles.content}
       ListHeaderComponent={header}
-      ListHeaderComponentStyle={{ gap: space.sm, paddingBottom: space.sm }}
+      ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={<QueryState query={pages}>{() => empty}</QueryState>}
       ListFooterComponent={count > 0 ? <ErrorBanner error={pages.error} /> : null}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: FLOATING_CLEARANCE },
+  header: { gap: ROW_GAP, paddingBottom: ROW_GAP },
+  cell: { paddingBottom: ROW_GAP },
+});
