@@ -10,11 +10,21 @@ import { useAutomaticSync } from "@/hooks/useSync";
 // A screen opened by a link or a notification has the tabs behind it.
 export const unstable_settings = { anchor: "(tabs)" };
 
-function Logbook({ phone }) {
+// These follow the route and the sync, and would render the stack again with each change if they were in it.
+function BackgroundWork({ phone }) {
   useAutomaticSync(phone);
   useNotifications(phone);
   useSignInPrompt();
-  return <Stack screenOptions={STACK_OPTIONS} screenLayout={hideWhenCovered} />;
+  return null;
+}
+
+function Logbook({ phone }) {
+  return (
+    <>
+      <Stack screenOptions={STACK_OPTIONS} screenLayout={hideWhenCovered} />
+      <BackgroundWork phone={phone} />
+    </>
+  );
 }
 
 /** The signed-in part of the app. Nothing on its screens carries over to another student. */

@@ -2,7 +2,7 @@ import { useId, useState } from "react";
 import { getAttention } from "@/services/detail.service";
 import { findDuplicate, listEntries, openEntryForm } from "@/services/entry.service";
 import { listUnfinishedForms, saveForm } from "@/services/form.service";
-import { useLogbookAction, useLogbookPages, useLogbookQuery } from "./useLogbook";
+import { useLogbookPages, useLogbookQuery, useQuietAction } from "./useLogbook";
 
 /** The entries that match `{ status, type, skillId, search }`, a few pages at a time. */
 export const useEntries = (filter) =>
@@ -26,4 +26,4 @@ export const useDuplicate = (values) =>
   useLogbookQuery(["duplicate", values], (phone) => findDuplicate(phone, values), { gcTime: 0 });
 
 /** `run(form, status)` saves a form as a draft, or submits it. */
-export const useSaveForm = () => useLogbookAction(saveForm);
+export const useSaveForm = () => useQuietAction(saveForm);

@@ -3,7 +3,7 @@ import { useRef, useState } from "react";
 import { listsRefreshed } from "@/store/queryClient";
 import { useSessionStore } from "@/store/session.store";
 
-// The three ways in which a feature's hooks reach the services.
+// The ways in which a feature's hooks reach the services.
 
 const PAGES_IN_MEMORY = 5;
 
@@ -68,34 +68,47 @@ export function useLogbookPages(queryKey, readPage) {
 }
 
 /**
- * Runs a service for a button. A second tap while it runs does nothing, and its arguments, which may hold
- * a PIN, are kept nowhere.
+ * `useLogbookAction` for a large component: it renders only when the action fails.
  * @param {(phone: object, ...args: any[]) => Promise<unknown>} action
- * @returns {{ run: (...args: any[]) => Promise<{ ok: boolean, value?: any, error?: Error }>, pending: boolean,
- *   error: Error | null, clearError: () => void }} `run` never throws: show `error`
+ * @param {(pending: boolean) => void} [onPending]
+ * @returns {{ run: (...args: any[]) => Promise<{ ok: boolean, value?: any, error?: Error }>,
+ *   error: Error | null, clearError: () => void }}
  */
-export function useLogbookAction(action) {
+export function useQuietAction(action, onPending) {
   const phone = usePhone();
   const busy = useRef(false);
-  const [state, setState] = useState({ pending: false, error: null });
+  const [error, setError] = useState(null);
+  const clearError = () => setError(null);
 
   async function run(...args) {
     if (busy.current) return { ok: false };
     busy.current = true;
-    setState({ pending: true, error: null });
+    onPending?.(true);
+    clearError();
     try {
       const value = await action(phone, ...args);
       // A screen that now closes uncovers a list that already shows the change.
       await listsRefreshed();
-      setState({ pending: false, error: null });
       return { ok: true, value };
-    } catch (error) {
-      setState({ pending: false, error });
-      return { ok: false, error };
+    } catch (failure) {
+      setError(failure);
+      return { ok: false, error: failure };
     } finally {
       busy.current = false;
+      onPending?.(false);
     }
   }
 
-  return { ...state, run, clearError: () => setState((current) => ({ ...current, error: null })) };
+  return { run, error, clearError };
+}
+
+/**
+ * Runs a service for a button. A second tap while it runs does nothing, and its arguments, which may hold
+ * a PIN, are kept nowhere.
+ * @param {(phone: object, ...args: any[]) => Promise<unknown>} action
+ * @returns {ReturnType<typeof useQuietAction> & { pending: boolean }} `run` never throws: show `error`
+ */
+export function useLogbookAction(action) {
+  const [pending, setPending] = useState(false);
+  return { ...useQuietAction(action, setPending), pending };
 }

@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { CONTENT_SCHEMAS } from "@practicum-logbook/domain";
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { useForm } from "react-hook-form";
 import { useAutosave } from "./useAutosave";
 import { useSaveForm } from "./useEntries";
@@ -12,9 +12,9 @@ import { useSaveForm } from "./useEntries";
  * @param {(values: object) => boolean} rules.isBlank tells a new form that is not worth coming back to
  * @param {(values: object) => object} rules.tidy turns what was typed into what is saved
  * @param {string[]} rules.bearsOnOthers fields whose change can put right what was wrong with another
- * @returns {{ fields: import("react-hook-form").UseFormReturn, autosave: object, saving: string | null,
+ * @returns {{ fields: import("react-hook-form").UseFormReturn, autosave: object,
  *   error: Error | null, save: (status: string) => Promise<{ record?: object, faulty: string[] }> }}
- *   `saving` is the status being saved; `error` is a failure that is no field's fault; `faulty` names the fields
+ *   `error` is a failure that is no field's fault; `faulty` names the fields
  *   that stopped a save
  */
 export function useRecordForm(form, { isBlank, tidy, bearsOnOthers }) {
@@ -22,7 +22,6 @@ export function useRecordForm(form, { isBlank, tidy, bearsOnOthers }) {
   const fields = useForm({ defaultValues: form.values, resolver, mode: "onChange" });
   const autosave = useAutosave(form, isBlank);
   const saveForm = useSaveForm();
-  const [lastStatus, setLastStatus] = useState(null);
 
   const { subscribe, trigger } = fields;
   const { keep } = autosave;
@@ -39,7 +38,6 @@ export function useRecordForm(form, { isBlank, tidy, bearsOnOthers }) {
   );
 
   async function save(status) {
-    setLastStatus(status);
     const typed = { ...fields.getValues() };
     const values = tidy(typed);
     const { value: record, error } = await autosave.finish(() => saveForm.run({ ...form, values }, status));
@@ -57,7 +55,6 @@ export function useRecordForm(form, { isBlank, tidy, bearsOnOthers }) {
     fields,
     autosave,
     save,
-    saving: saveForm.pending ? lastStatus : null,
     error: (besideFields ? null : saveForm.error) ?? autosave.error,
   };
 }

@@ -18,7 +18,7 @@ const RULES = {
 const titleOf = (editing) => (editing ? "Edit shift" : "Add a shift");
 
 function ShiftForm({ form }) {
-  const { fields, autosave, save, saving, error } = useRecordForm(form, RULES);
+  const { fields, autosave, save, error } = useRecordForm(form, RULES);
   const rejection = useRecord(form.base?.id).data?.rejection;
   const [unconfirmed, setUnconfirmed] = useState(null);
 
@@ -27,20 +27,20 @@ function ShiftForm({ form }) {
     if ((await save(status)).record) goBack();
   }
 
-  function check(status) {
+  async function check(status) {
     const shift = RULES.tidy(fields.getValues());
     // Only the shift that the student is on may be without an end.
     const staysOpen = form.base?.end === null && !shift.absenceReason;
     if (!shift.end && !staysOpen) fields.setError("end", { message: "Choose the end time." });
     else if (isLongShift(shift)) setUnconfirmed(status);
-    else saveAndLeave(status);
+    else await saveAndLeave(status);
   }
 
   return (
     <Screen
       title={titleOf(form.base)}
       action={<DiscardButton autosave={autosave} />}
-      footer={<SaveButtons error={error} saving={saving} onSave={check} />}
+      footer={<SaveButtons error={error} onSave={check} />}
     >
       <RejectionBanner rejection={rejection} />
       <FormProvider {...fields}>

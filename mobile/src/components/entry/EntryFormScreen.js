@@ -1,5 +1,5 @@
 import { isBlankEntry, withFieldsOfItsType } from "@practicum-logbook/domain";
-import { router, useLocalSearchParams } from "expo-router";
+import { router, useLocalSearchParams, useNavigation } from "expo-router";
 import { useEffect, useRef, useState } from "react";
 import { FormProvider } from "react-hook-form";
 import { Keyboard } from "react-native";
@@ -24,7 +24,7 @@ function Feedback({ entryId, onHeight }) {
 }
 
 function EntryForm({ form, source }) {
-  const { fields, autosave, save, saving, error } = useRecordForm(form, RULES);
+  const { fields, autosave, save, error } = useRecordForm(form, RULES);
   const picker = usePhotoPicker();
   const body = useRef(null);
   const feedbackHeight = useRef(0);
@@ -34,7 +34,10 @@ function EntryForm({ form, source }) {
   const { id } = form.values;
 
   // With the id in the address, a reload finds what was typed.
-  useEffect(() => router.setParams({ id }), [id]);
+  const navigation = useNavigation();
+  useEffect(() => {
+    if (autosave.kept) navigation.setParams({ id });
+  }, [navigation, autosave.kept, id]);
 
   async function saveAndLeave(status) {
     const { record, faulty } = await save(status);
@@ -61,7 +64,6 @@ function EntryForm({ form, source }) {
       footer={
         <SaveButtons
           error={error ?? (textRefused && textError)}
-          saving={saving}
           disabled={picker.pending}
           onSave={saveAndLeave}
         />

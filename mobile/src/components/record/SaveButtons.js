@@ -1,7 +1,17 @@
+import { useState } from "react";
 import { Button, ButtonRow, ErrorBanner, grow } from "@/components/ui";
 
-/** The footer of an entry's or shift's form. `onSave` gets "draft" or "submitted", and `saving` is one of them. */
-export function SaveButtons({ error, saving, disabled, onSave }) {
+/** The footer of an entry's or shift's form. `onSave` gets "draft" or "submitted", and is waited for. */
+export function SaveButtons({ error, disabled, onSave }) {
+  const [saving, setSaving] = useState(null);
+
+  async function save(status) {
+    if (saving) return;
+    setSaving(status);
+    await onSave(status);
+    setSaving(null);
+  }
+
   return (
     <>
       <ErrorBanner error={error} />
@@ -11,14 +21,14 @@ export function SaveButtons({ error, saving, disabled, onSave }) {
           title="Save draft"
           busy={saving === "draft"}
           disabled={disabled}
-          onPress={() => onSave("draft")}
+          onPress={() => save("draft")}
           style={grow}
         />
         <Button
           title="Submit for sign-off"
           busy={saving === "submitted"}
           disabled={disabled}
-          onPress={() => onSave("submitted")}
+          onPress={() => save("submitted")}
           style={grow}
         />
       </ButtonRow>
