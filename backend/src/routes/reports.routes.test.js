@@ -56,6 +56,25 @@ test("a disowned sign-off is not reported as a signature", async () => {
   expect(await rowsOf("entries")).toMatchObject([{ Status: "Submitted", "Signed by": "", Score: "" }]);
 });
 
+test("a disowned rejection does not bring back a shift whose hours have been claimed again", async () => {
+  const [replaced, kept] = await store(student, shiftOf(student, 30, 22), shiftOf(student, 20, 12));
+  const rejections = await decideOnline(preceptor, [replaced, kept], "reject", "Wrong times.");
+  await decideOnline(preceptor, await store(student, shiftOf(student, 27, 20)));
+
+  for (const { record } of rejections) {
+    await preceptor.ask(`POST /staff/sign-offs/${record.signOffs[0].id}/disown`);
+  }
+
+  expect(await rowsOf("attendance")).toMatchObject([
+    { Hours: "8", Status: "Rejected", "Signed by": "" },
+    { Hours: "7", Status: "Verified" },
+    { Hours: "8", Status: "Submitted" },
+  ]);
+  expect(await decideOnline(preceptor, [{ ...replaced, revision: 3 }])).toMatchObject([
+    { result: "conflict", record: { signOffs: [{ disownedAt: expect.any(String) }] } },
+  ]);
+});
+
 test("a spreadsheet reads accents, quotes and line breaks, and runs no formula", async () => {
   const formulas = ["=1+1", "+1", "-1", "@SUM(A1)", "\t=1"];
   const plain = 'Zoë said "ouch",\nthen; =rested';

@@ -220,6 +220,25 @@ describe("signed in my name", () => {
     expect(await copyOf(student, entry)).toMatchObject({ status: "verified", score: 100 });
   });
 
+  test("of two rejected shifts at the same time, only the first to be disowned waits again", async () => {
+    const rejections = [];
+    for (const shift of [shiftOf(student, 9, 1), shiftOf(student, 8, 2)]) {
+      rejections.push(...(await decideOnline(preceptor, await store(student, shift), "reject", "No.")));
+    }
+
+    for (const { record } of rejections) await disown(record.signOffs[0]);
+
+    expect(idsOf((await preceptor.ask("GET /staff/review")).shifts)).toEqual([rejections[0].id]);
+  });
+
+  test("a shift whose approval is disowned waits again", async () => {
+    const [{ id, record }] = await decideOnline(preceptor, await store(student, shiftOf(student, 9, 1)));
+
+    await disown(record.signOffs[0]);
+
+    expect(idsOf((await preceptor.ask("GET /staff/review")).shifts)).toEqual([id]);
+  });
+
   test("a rejection can be disowned after its draft was deleted", async () => {
     await rejectAndRedraft();
     await student.ask(`DELETE /entries/${entry.id}`);

@@ -1,6 +1,6 @@
-import { allows, nextStatus } from "@practicum-logbook/domain";
+import { allows, nextStatus, shiftInterval } from "@practicum-logbook/domain";
 import { writeTransaction } from "../db/database.js";
-import { findRecords, findVisibleRecords } from "../db/records.queries.js";
+import { findRecords, findVisibleRecords, listStandingShifts } from "../db/records.queries.js";
 import { findOwnSignOff, listOwnSignOffs, markDisowned } from "../db/signOffs.queries.js";
 import { openChangeSet } from "./changeSet.js";
 import { scoreIn } from "./decision.js";
@@ -30,18 +30,30 @@ export async function listSignedInMyName({ db }, staff, { after, limit }) {
   };
 }
 
-function withoutSignOff(record, signOffId, disownedAt) {
-  const { status: current, history, signOffs: before } = record.copy;
+// A rejected shift gives up its time, so another may have been submitted for it since.
+async function isReplacedShift(trx, { recordType, copy }, now) {
+  if (recordType !== "shift" || copy.status !== "rejected") return false;
+  return (await listStandingShifts(trx, copy.studentId, shiftInterval(copy, now))).length > 0;
+}
+
+async function statusWithout(trx, record, signOffId, now) {
+  const { status, history } = record.copy;
   // A rejection that the student has since answered no longer sets the status.
-  const setsStatus = history.at(-1).signOffId === signOffId && allows(current, "disown");
-  const status = setsStatus ? nextStatus(current, "disown") : current;
-  const signOffs = before.map((signOff) => (signOff.id === signOffId ? { ...signOff, disownedAt } : signOff));
+  const setsStatus = history.at(-1).signOffId === signOffId && allows(status, "disown");
+  return setsStatus && !(await isReplacedShift(trx, record, now)) ? nextStatus(status, "disown") : status;
+}
+
+async function withoutSignOff(trx, record, signOffId, { now, serverAt: disownedAt }) {
+  const status = await statusWithout(trx, record, signOffId, now);
+  const signOffs = record.copy.signOffs.map((signOff) =>
+    signOff.id === signOffId ? { ...signOff, disownedAt } : signOff,
+  );
   return { status, signOffs, ...scoreIn({ ...record, copy: { ...record.copy, signOffs } }, status) };
 }
 
 /**
- * Takes a preceptor's word that they did not make a sign-off. Its record waits for a decision again, and
- * nothing more from its sitting will count. Saying it twice changes nothing.
+ * Takes a preceptor's word that they did not make a sign-off. Its record waits for a decision again, unless
+ * that would count a shift's hours twice, and nothing more from its sitting will count. Saying it twice changes nothing.
  * @param {Context} context
  * @param {User} staff
  * @param {string} signOffId
@@ -62,7 +74,7 @@ export function disownSignOff(context, staff, signOffId) {
     const { serverAt } = changes.log;
     const event = { action: "disown", detail: signOffId, actorName: staff.name };
     const [record] = await findRecords(trx, [recordId]);
-    if (record) changes.revise(record, withoutSignOff(record, signOffId, serverAt), event);
+    if (record) changes.revise(record, await withoutSignOff(trx, record, signOffId, changes.log), event);
     else changes.log.append({ ...event, studentId, recordType, recordId });
     await markDisowned(trx, signOffId, serverAt);
     await changes.save();

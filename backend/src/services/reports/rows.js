@@ -52,7 +52,7 @@ async function* pagesOf(readPage) {
 function recordCells(record, { placements, program }) {
   const placement = placements.get(record.placementId);
   const signOff = record.signOffs.find(
-    ({ id }) => id === record.history.at(-1).signOffId && record.status !== "submitted",
+    ({ id, disownedAt }) => id === record.history.at(-1).signOffId && !disownedAt,
   );
   return {
     site: placement?.siteName,
