@@ -9,7 +9,7 @@ const postgresRows = (table) => `json_populate_recordset(null::${quote(table)}, 
 
 async function runForEach(trx, sql, rows, columns) {
   const statement = (await trx.client.acquireConnection()).prepare(sql);
-  for (const row of rows) statement.run(columns.map((column) => row[column]));
+  for (const row of rows) statement.run(...columns.map((column) => row[column]));
 }
 
 function conflictClause(key, columns) {

@@ -11,13 +11,19 @@ import { among, insertRows, updateRows } from "./bulk.js";
  * @property {string | null} submittedAt
  * @property {string | null} scoredBy
  * @property {object} copy the server copy
+ * @property {string} json `copy` as it is stored, which is what the log vouches for
  */
 
 const STORED = ["recordType", "programId", "seq", "submittedAt", "scoredBy", "copy"];
 
-const fromRow = (row) => ({ ...row, copy: JSON.parse(row.copy) });
+/**
+ * Reads a row of `records`.
+ * @param {{ copy: string }} row
+ * @returns {StoredRecord}
+ */
+export const fromRow = (row) => ({ ...row, copy: JSON.parse(row.copy), json: row.copy });
 
-function toRow({ recordType, programId, seq, submittedAt, scoredBy, copy }) {
+function toRow({ recordType, programId, seq, submittedAt, scoredBy, copy, json }) {
   const when = copy.occurredAt ?? copy.start;
   return {
     id: copy.id,
@@ -36,7 +42,7 @@ function toRow({ recordType, programId, seq, submittedAt, scoredBy, copy }) {
     hours: recordType === "shift" ? shiftHours(copy) : null,
     submittedAt,
     scoredBy,
-    copy: JSON.stringify(copy),
+    copy: json,
   };
 }
 

@@ -1,5 +1,5 @@
 import { among } from "./bulk.js";
-import { visibleRecords } from "./records.queries.js";
+import { fromRow, visibleRecords } from "./records.queries.js";
 
 /** @typedef {import("./database.js").Database} Database */
 
@@ -30,7 +30,7 @@ export async function listWaiting(db, staff, { studentId, placementId, cohortId,
     .orderBy(QUEUE_ORDER)
     .limit(limit)
     .select("recordType", "seq", "submittedAt", "scoredBy", "copy");
-  return rows.map((row) => ({ ...row, copy: JSON.parse(row.copy) }));
+  return rows.map(fromRow);
 }
 
 /**

@@ -49,7 +49,7 @@ export async function openChangeSet(context, trx, studentIds, actor) {
   }
 
   /** Logs an event about a record as it now stands. */
-  function note({ recordType, copy }, { action, changeId, at, detail, actorId }) {
+  function note({ recordType, copy, json }, { action, changeId, at, detail, actorId }) {
     const { id: recordId, studentId, revision } = copy;
     const contentHash = contentHashOf(recordType, copy);
     return log.append({
@@ -59,7 +59,7 @@ export async function openChangeSet(context, trx, studentIds, actor) {
       recordId,
       revision,
       contentHash,
-      copyHash: sha256Hex(JSON.stringify(copy)),
+      copyHash: sha256Hex(json),
       changeId,
       at,
       detail,
@@ -94,6 +94,7 @@ export async function openChangeSet(context, trx, studentIds, actor) {
         if (copy.status === "submitted") record.submittedAt = log.serverAt;
       }
       record.copy = copy;
+      record.json = JSON.stringify(copy);
       record.seq = note(record, event).seq;
     },
 
