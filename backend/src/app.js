@@ -3,6 +3,7 @@ import compression from "compression";
 import express from "express";
 import helmet from "helmet";
 import morgan from "morgan";
+import { accountLimit } from "./middleware/accountLimit.js";
 import { answerErrors, unknownRoute } from "./middleware/envelope.js";
 import { BULK_ROUTES, ROUTES } from "./routes/index.js";
 
@@ -29,6 +30,7 @@ export function createApp(context, { before = [] } = {}) {
   app.set("trust proxy", settings.trustedProxies);
   // No API reply may be cached, so hashing it for an ETag would be wasted.
   app.set("etag", false);
+  app.locals.accountLimit = accountLimit(context);
   app.use(
     morgan(requestLine, { stream: { write: (line) => logger.info(line.trimEnd()) } }),
     helmet(),

@@ -25,6 +25,7 @@ export async function startFaultyServer({ dataDir, clock, ownProcess }) {
     },
     stop: () => (ownProcess ? running.kill() : running.close()),
     kill: () => running.kill("SIGKILL"),
+    settings: () => running.context.settings,
     failNext: (path, fault, times = 1) => call(server, "POST /demo/faults", { body: { path, fault, times } }),
     async backUp() {
       const file = join(dataDir, "backup");

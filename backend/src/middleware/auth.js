@@ -2,7 +2,7 @@ import { Refusal } from "../services/refusal.js";
 import { authenticate } from "../services/session.service.js";
 
 /**
- * Lets through signed-in users in some roles, as `request.user`.
+ * Lets through signed-in users in some roles, as `request.user`, within the app's one limit for each account.
  * @param {import("../context.js").Context} context
  * @param {string[]} roles
  * @returns {import("express").RequestHandler}
@@ -15,6 +15,6 @@ export function allow(context, roles) {
       throw new Refusal("forbidden", "forbidden", "Your role in the program does not allow this.");
     }
     response.set("Cache-Control", "no-store");
-    next();
+    await request.app.locals.accountLimit(request, response, next);
   };
 }

@@ -9,6 +9,7 @@ import {
   SIGNATURE,
   sumFileSizes,
 } from "../db/files.queries.js";
+import { assertMayChange } from "./changeLimit.js";
 import { sha256Hex } from "./crypto.js";
 import { locateMark, markOf, openLog } from "./log.service.js";
 import { notFound, Refusal } from "./refusal.js";
@@ -56,6 +57,7 @@ export async function storeFiles(context, student, uploads, knownHead) {
     const stored = await findStoredFileIds(trx, student.id, [...byId.keys()]);
     const fresh = [...byId.values()].filter(({ id }) => !stored.has(id));
     if (fresh.length > 0) {
+      await assertMayChange(context, trx, head);
       await assertRoom(context, trx, student.id, fresh);
       await insertFiles(trx, student.id, fresh);
       for (const { id } of fresh) {

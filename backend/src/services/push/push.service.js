@@ -3,6 +3,7 @@ import { writeTransaction } from "../../db/database.js";
 import { findEventsByChange } from "../../db/log.queries.js";
 import { findDeletions, findRecords } from "../../db/records.queries.js";
 import { loadAssignments } from "../assignments.js";
+import { assertMayChange } from "../changeLimit.js";
 import { openChangeSet } from "../changeSet.js";
 import { newServerId } from "../crypto.js";
 import { noteSync } from "../lastSync.js";
@@ -119,6 +120,7 @@ export async function pushChanges(context, student, rawItems, { head: knownHead,
     const head = changes.log.headOf(student.id);
     if ((await locateMark(trx, head, knownHead)) === null)
       return { reply: { reset: true, head: markOf(head) } };
+    await assertMayChange(context, trx, head);
 
     const push = await loadPush(context, trx, student, changes, items);
     const skipsEcho = since === markOf(head) && isForeseeable(push);
