@@ -1,3 +1,4 @@
+import { DAY, shiftSpan, toStamp, writtenDate } from "@practicum-logbook/domain";
 import { SIGNATURE_STROKES } from "@practicum-logbook/domain/testing";
 import { getRecord } from "../src/services/detail.service.js";
 import { listEntries, openEntryForm } from "../src/services/entry.service.js";
@@ -56,6 +57,14 @@ export const submitEntry = (phone, values) => logEntry(phone, values, "submitted
 export async function editEntry(phone, id, values, status = "draft") {
   return saveForm(phone, typedIn(await openEntryForm(phone, { id }), values), status);
 }
+
+/**
+ * A shift's `start` and `end`, a week ago.
+ * @param {string} start `HH:mm`
+ * @param {string} end
+ * @returns {{ start: string, end: string }}
+ */
+export const lastWeek = (start, end) => shiftSpan(writtenDate(toStamp(Date.now() - 7 * DAY)), start, end);
 
 /**
  * Adds a shift by the manual form.

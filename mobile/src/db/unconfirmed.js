@@ -9,10 +9,12 @@ import { LIST } from "./sql.js";
  * @param {Sql} tx
  */
 export async function doubtAllRecords(tx) {
+  // They are sent back in this order. A rejected shift goes as submitted, so it must not be first to claim a time.
   await tx.run(`
     INSERT OR IGNORE INTO unconfirmed (recordId, recordType)
     SELECT id, 'entry' FROM entries WHERE revision > 0
-    UNION ALL SELECT id, 'shift' FROM shifts WHERE revision > 0
+    UNION ALL SELECT id, 'shift' FROM shifts WHERE revision > 0 AND status != 'rejected'
+    UNION ALL SELECT id, 'shift' FROM shifts WHERE revision > 0 AND status = 'rejected'
     UNION ALL SELECT recordId, recordType FROM queue WHERE revision > 0
     UNION ALL SELECT recordId, recordType FROM server_copies WHERE inConflict`);
   await tx.run("DELETE FROM server_copies WHERE NOT inConflict");

@@ -1,13 +1,11 @@
-import { DAY, HOUR, shiftSpan, toStamp, writtenDate } from "@practicum-logbook/domain";
+import { HOUR } from "@practicum-logbook/domain";
 import { expect, test } from "vitest";
-import { addShift, signOff, typedIn } from "../../testing/student.js";
+import { addShift, lastWeek, signOff, typedIn } from "../../testing/student.js";
 import { signedInStudent } from "../../testing/world.js";
 import { autosaveForm, saveForm } from "./form.service.js";
 import { submitRecord } from "./record.service.js";
 import { endShift, getAttendance, listShifts, openShiftForm, startShift } from "./shift.service.js";
 import { sync } from "./sync/sync.service.js";
-
-const lastWeek = (start, end) => shiftSpan(writtenDate(toStamp(Date.now() - 7 * DAY)), start, end);
 
 test("a shift that overlaps another is refused, and one that only touches is not", async () => {
   const { phone } = await signedInStudent();
