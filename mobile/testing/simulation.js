@@ -54,8 +54,8 @@ async function takeBackOverlaps(world, device) {
 export async function simulate(start, { twoPhones, keepMine, events }) {
   const sets = Object.fromEntries(MARK_SETS.map((name) => [name, new Set()]));
   const ledger = { ...sets, conflicts: 0, disturbed: false };
-  const world = { ...start, beganAt: start.clock.now(), saves: 0, ledger };
-  const devices = twoPhones ? [world.device, await world.program.addPhone()] : [world.device];
+  const devices = twoPhones ? [start.device, await start.program.addPhone()] : [start.device];
+  const world = { ...start, devices, beganAt: start.clock.now(), saves: 0, ledger };
   await EVENTS.backUp(world);
 
   for (const event of events) await EVENTS[event.name](world, devices[event.phone % devices.length], event);

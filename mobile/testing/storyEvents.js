@@ -88,6 +88,15 @@ export const EVENTS = {
     const content = await KINDS[kind].newContent(world, phone, pick);
     await trySaving(world, KINDS[kind].add(phone, content, flag ? "submitted" : "draft"));
   },
+  // Neither phone knows of the other's, so two shifts overlap. Either may be signed before it is sent.
+  async logOnBothPhones(world, _device, dice) {
+    const devices = dice.phone ? world.devices.toReversed() : world.devices;
+    for (const device of devices) await EVENTS.log(world, device, { ...dice, flag: true });
+    for (const [at, device] of devices.entries()) {
+      if (dice.pick & (1 << at)) await EVENTS.sign(world, device, { ...dice, pick: dice.pick >> 2 });
+      await EVENTS.sync(world, device);
+    }
+  },
   async startEditing(world, device, dice) {
     const record = !device.form && (await pickOnPhone(device, dice, "draft", "rejected"));
     if (!record) return;
@@ -139,6 +148,10 @@ export const EVENTS = {
       throw error;
     }
     if (rightPin) ledger[verdict.decision ? "overruled" : "signedRight"].add(markOf(record));
+  },
+  async rejectAndSync(world, device, dice) {
+    await EVENTS.sign(world, device, { ...dice, pick: dice.pick - (dice.pick % 6) + 2, flag: false });
+    await EVENTS.sync(world, device);
   },
   async giveIn(world, device, { pick }) {
     const records = await allRecords(device.phone);
