@@ -94,3 +94,20 @@ export async function signIn(server, email, deviceId = "test-device") {
     },
   };
 }
+
+/**
+ * Makes a program, and signs in its students, its first preceptor and its coordinator.
+ * @param {Server} server
+ * @param {number} [size] how many students
+ * @returns {Promise<object>} `student` and `classmate` are the first two of `students`
+ */
+export async function aClass(server, size = 2) {
+  const program = await createProgram(server, size);
+  const people = [];
+  for (const person of [program.coordinator, program.preceptors[0], ...program.students]) {
+    people.push({ ...person, ...(await signIn(server, person.email)) });
+  }
+  const [coordinator, preceptor, ...students] = people;
+  const [student, classmate] = students;
+  return { students, student, classmate, preceptor, coordinator, otherPreceptor: program.preceptors[1] };
+}

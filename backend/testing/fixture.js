@@ -1,6 +1,8 @@
 import { afterAll, beforeAll } from "vitest";
 import { newServerId } from "../src/services/crypto.js";
-import { createProgram, movableClock, removeData, signIn, startTestServer } from "./server.js";
+import { movableClock, removeData, signIn, startTestServer } from "./server.js";
+
+export { aClass } from "./client.js";
 
 /**
  * One server for a test file, with a clock that the tests can move. Its fields appear once tests start.
@@ -16,16 +18,6 @@ export function useServer(options) {
     await removeData(server.dataDir);
   });
   return server;
-}
-
-/** Makes a program, and signs in its two students, its first preceptor and its coordinator. */
-export async function aClass(server) {
-  const program = await createProgram(server, 2);
-  const people = [...program.students, program.preceptors[0], program.coordinator];
-  const [student, classmate, preceptor, coordinator] = await Promise.all(
-    people.map(async (person) => ({ ...person, ...(await signIn(server, person.email)) })),
-  );
-  return { student, classmate, preceptor, coordinator, otherPreceptor: program.preceptors[1] };
 }
 
 /** Adds a member of staff to a student's program, on no placement, and signs them in. */
