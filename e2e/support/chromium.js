@@ -12,16 +12,25 @@ function findChromium() {
   return found;
 }
 
+const launchOptions = () => ({
+  executablePath: findChromium(),
+  args: [
+    "--disable-background-networking",
+    "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1",
+  ],
+});
+
 /**
  * Starts the Chromium on PATH, or at CHROMIUM_PATH. It can reach this machine and nothing else.
  * @returns {Promise<import("playwright-core").Browser>}
  */
-export function launchChromium() {
-  return chromium.launch({
-    executablePath: findChromium(),
-    args: [
-      "--disable-background-networking",
-      "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1",
-    ],
-  });
-}
+export const launchChromium = () => chromium.launch(launchOptions());
+
+/**
+ * Starts that Chromium with a profile on disk.
+ * @param {string} folder
+ * @param {object} [options] Playwright's, for a context
+ * @returns {Promise<import("playwright-core").BrowserContext>}
+ */
+export const launchProfile = (folder, options) =>
+  chromium.launchPersistentContext(folder, { ...launchOptions(), ...options });
