@@ -61,12 +61,15 @@ const ID_UNLESS_FILE = `case when "recordType" <> 'file' then "recordId" end as 
  * A page of a student's log as staff may see it, with who made each event.
  * @param {Database} db
  * @param {string} studentId
- * @param {{ after?: { seq: number }, limit: number, newestFirst?: boolean }} page
+ * @param {{ after?: { seq: number }, limit: number, newestFirst?: boolean, since?: string, before?: string }} page
+ *   `since` and `before` bound the server's time
  * @returns {Promise<object[]>}
  */
-export function pageStudentEvents(db, studentId, { after, limit, newestFirst }) {
+export function pageStudentEvents(db, studentId, { after, limit, newestFirst, since, before }) {
   const query = db("events").leftJoin("users", "users.id", "actorId").where({ studentId });
   if (after) query.where("seq", newestFirst ? "<" : ">", after.seq);
+  if (since) query.where("serverAt", ">=", since);
+  if (before) query.where("serverAt", "<", before);
   return query
     .orderBy("seq", newestFirst ? "desc" : "asc")
     .limit(limit)

@@ -158,6 +158,8 @@ test("the program's time zone sets the audit trail's days and the time of an onl
 
   expect(await rowsOf("entries")).toMatchObject([{ "Signed at": `${tomorrow} 05:00` }]);
   expect(await rowsOf(`audit?from=${today}&to=${today}`)).toEqual([]);
+  expect(await rowsOf("audit?from=0001-01-01&to=9999-12-31")).toHaveLength(2);
+  expect(await rowsOf("audit?from=9999-12-31")).toEqual([]);
   expect(await rowsOf(`audit?from=${tomorrow}&to=${tomorrow}`)).toMatchObject([
     {
       Action: "submit",

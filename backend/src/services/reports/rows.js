@@ -16,6 +16,7 @@ import {
 } from "@practicum-logbook/domain";
 import { pageStudentEvents, pageStudentRecords, tallySelection } from "../../db/studentRecords.queries.js";
 import { countedSkills } from "../progress.service.js";
+import { utcStamp } from "../time.js";
 
 /**
  * @typedef {object} Source one student's part of a report
@@ -28,6 +29,8 @@ import { countedSkills } from "../progress.service.js";
 
 // Small pages die young, which keeps the heap small.
 const PAGE_SIZE = 100;
+// Stamps are compared as text, which holds only while the year has four digits.
+const LAST_MOMENT = Date.parse("9999-12-31T23:59:59.999Z");
 const CHANNELS = { device: "Student's phone", online: "Online" };
 
 const yesOrNo = (isSo) => (isSo ? "Yes" : "No");
@@ -120,16 +123,15 @@ async function* progressRows({ db, program, skills, selection }) {
 /** The moment at which a date, or one some days later, begins in the program's zone. */
 function dayStart(date, timeZone, daysLater = 0) {
   const [year, month, day] = date.split("-").map(Number);
-  return new TZDate(year, month - 1, day + daysLater, timeZone).getTime();
+  return utcStamp(Math.min(new TZDate(year, month - 1, day + daysLater, timeZone).getTime(), LAST_MOMENT));
 }
 
-async function* auditRows({ db, program, selection: { studentId, from, to } }) {
-  const first = from ? dayStart(from, program.timeZone) : -Infinity;
-  const end = to ? dayStart(to, program.timeZone, 1) : Infinity;
-  const isInRange = ({ serverAt }) => first <= Date.parse(serverAt) && Date.parse(serverAt) < end;
-  for await (const events of pagesOf((page) => pageStudentEvents(db, studentId, page))) {
-    yield events.filter(isInRange);
-  }
+function auditRows({ db, program, selection: { studentId, from, to } }) {
+  const span = {
+    since: from && dayStart(from, program.timeZone),
+    before: to && dayStart(to, program.timeZone, 1),
+  };
+  return pagesOf((page) => pageStudentEvents(db, studentId, { ...span, ...page }));
 }
 
 /**
