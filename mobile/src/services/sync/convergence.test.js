@@ -81,10 +81,7 @@ async function expectNothingLost({ program, clock }, { twoPhones }, { ledger, ph
   for (const record of onServer.filter(({ status }) => status === "verified")) {
     expect([...ledger.signedRight, ...ledger.approvedOnline]).toContain(markOf(record));
   }
-  // The server puts a shift back when its rejection is disowned, even if another has taken its time since.
-  const reopened = ({ signOffs }) =>
-    signOffs.some(({ decision, disownedAt }) => decision === "reject" && disownedAt);
-  const standing = (await standingShifts(program)).filter((shift) => !reopened(shift));
+  const standing = await standingShifts(program);
   for (const shift of standing) {
     expect(overlapProblems(shift, standing, clock.now()), "no hour counts twice").toEqual({});
   }
