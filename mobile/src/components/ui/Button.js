@@ -1,9 +1,9 @@
-import { useEffect, useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { colors, radius, shadows, space, TARGET, tones } from "@/theme";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { useSpinner } from "./useSpinner";
 
 const VARIANTS = {
   primary: { ink: colors.onPrimary, backgroundColor: colors.primary, borderColor: colors.primary },
@@ -12,22 +12,6 @@ const VARIANTS = {
   dangerOutline: { ink: colors.danger, backgroundColor: colors.card, borderColor: tones.danger.border },
   link: { ink: colors.primary, borderWidth: 0, paddingHorizontal: space.xs },
 };
-
-// Most work is over before this, and a spinner would only flicker.
-const SPINNER_DELAY = 400;
-
-function useSpinner(busy) {
-  const [due, setDue] = useState(false);
-  useEffect(() => {
-    if (!busy) return undefined;
-    const timer = setTimeout(() => setDue(true), SPINNER_DELAY);
-    return () => {
-      clearTimeout(timer);
-      setDue(false);
-    };
-  }, [busy]);
-  return due;
-}
 
 /**
  * A labelled button. While `busy` it ignores taps, and soon shows a spinner.

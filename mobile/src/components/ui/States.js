@@ -3,6 +3,7 @@ import { colors, space } from "@/theme";
 import { Button } from "./Button";
 import { IconTile } from "./Icon";
 import { Text } from "./Text";
+import { useSpinner } from "./useSpinner";
 
 /** Stands in for an empty list, and says what to do next. `children` may hold a button. */
 export function EmptyState({ icon, tone, title, message, children }) {
@@ -22,8 +23,9 @@ export function EmptyState({ icon, tone, title, message, children }) {
   );
 }
 
-/** A spinner in place of what is being read. */
+/** A spinner in place of what is being read, if that takes a while. */
 export function LoadingState({ label = "Loading" }) {
+  if (!useSpinner(true)) return null;
   return (
     <View style={styles.state}>
       <ActivityIndicator color={colors.primary} aria-label={label} />
