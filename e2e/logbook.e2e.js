@@ -256,6 +256,26 @@ test("a conflict stands out on its entry, in the Log and on the badge", async ({
   await phone.screenshot("log-conflict");
 });
 
+test("after a save, a long log draws only about a screenful of rows", async ({ phone, program }) => {
+  const journals = Array.from({ length: 40 }, (_, index) => ({
+    type: "journal",
+    narrative: "An older note",
+    occurredAt: toStamp(Date.now() - (index + 1) * DAY),
+  }));
+  await (await program.as(program.student)).saveEntries(journals);
+  await phone.signIn();
+  await phone.see("An older note");
+
+  await phone.tap("New entry");
+  await phone.tap("Journal");
+  await phone.fill("Your reflection", "The newest note");
+  await phone.tap("Save draft");
+  await phone.control(row("The newest note")).waitFor();
+  await phone.sync();
+
+  expect(await phone.text("An older note").count()).toBeLessThan(12);
+});
+
 test("a long log scrolls to its end and back, holding only some rows at a time", async ({
   phone,
   program,
