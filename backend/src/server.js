@@ -2,11 +2,14 @@ import { once } from "node:events";
 import http from "node:http";
 import { RuleError } from "@practicum-logbook/domain";
 import { createApp } from "./app.js";
+import { checkpoint } from "./db/database.js";
+import { startLoop } from "./services/delivery/loop.js";
 
 const SHUTDOWN_GRACE_MS = 10_000;
 // Longer than a proxy's usual minute, so that the proxy is the one to close an idle connection.
 const KEEP_ALIVE_MS = 65_000;
 const IDLE_SWEEP_MS = 20;
+const CHECKPOINT_MS = 1000;
 
 async function listen(server, { host, port }) {
   try {
@@ -43,5 +46,6 @@ export async function startServer(context, options) {
   const { port } = server.address();
   settings.publicUrl ??= `http://localhost:${port}`;
   const host = settings.host.includes(":") ? `[${settings.host}]` : settings.host;
-  return { url: `http://${host}:${port}`, close: () => finishRequests(server) };
+  const checkpoints = startLoop(context, ({ db }) => checkpoint(db), CHECKPOINT_MS);
+  return { url: `http://${host}:${port}`, close: () => finishRequests(server).then(checkpoints.stop) };
 }

@@ -9,6 +9,9 @@ const MIGRATIONS = fileURLToPath(new URL("migrations", import.meta.url));
 const MIGRATION_LOCK = 7_201_027;
 const BUSY_TIMEOUT_MS = 20_000;
 const STATEMENTS_KEPT = 300;
+// The write-ahead log is copied at SQLite's usual size. A commit does that itself only if it grows far past it.
+const LOG_PAGES = { usual: 1000, most: 4000 };
+const PAGE_BYTES = 4096;
 const ATTEMPTS = 4;
 // A deadlock, or a row that a parallel transaction inserted first: the next attempt sees its outcome.
 const WORTH_RETRYING = new Set(["40P01", "23505"]);
@@ -50,6 +53,9 @@ function sqliteConfig(filename) {
     connection.pragma(`busy_timeout = ${BUSY_TIMEOUT_MS}`);
     connection.pragma("journal_mode = WAL");
     connection.pragma("synchronous = FULL");
+    connection.pragma(`wal_autocheckpoint = ${LOG_PAGES.most}`);
+    // A deleted draft's text would outlast its row in a part of the log that is seldom reused.
+    connection.pragma(`journal_size_limit = ${LOG_PAGES.usual * PAGE_BYTES}`);
     connection.pragma("foreign_keys = ON");
     connection.pragma("secure_delete = ON");
     connection.exec("create table if not exists write_lock (id integer)");
@@ -105,6 +111,17 @@ export function writeTransaction(db, work) {
  */
 export function readTransaction(db, work) {
   return db.transaction(work, isPostgres(db) ? { isolationLevel: "repeatable read", readOnly: true } : {});
+}
+
+/**
+ * Copies SQLite's write-ahead log into its database once it is full, so that no commit has to. What is in
+ * the log is on disk already. PostgreSQL does this by itself.
+ * @param {Database} db
+ */
+export async function checkpoint(db) {
+  if (isPostgres(db)) return;
+  const [{ log: pages }] = await db.raw("pragma wal_checkpoint(noop)");
+  if (pages >= LOG_PAGES.usual) await db.raw("pragma wal_checkpoint(passive)");
 }
 
 /**

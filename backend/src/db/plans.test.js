@@ -21,7 +21,7 @@ async function queriesDuring(work) {
   server.context.db.on("query", note);
   await work();
   server.context.db.off("query", note);
-  return queries.filter(({ sql }) => !/outbox/i.test(sql));
+  return queries.filter(({ sql }) => !/outbox|wal_checkpoint/i.test(sql));
 }
 
 test("a push of 500 changes takes no more statements than a push of one, and an idle pull takes one", async () => {
