@@ -85,25 +85,31 @@ function staffActions(staff) {
 }
 
 /**
+ * Runs a step that has a sign-in code mailed.
+ * @param {{ url: string }} server
+ * @param {{ email: string }} person
+ * @param {() => Promise<unknown>} step
+ * @returns {Promise<string>} the code
+ */
+export async function codeMailedBy(server, { email }, step) {
+  const codes = async () => (await mailsTo(server, email)).map(({ code }) => code).filter(Boolean);
+  const before = (await codes()).length;
+  await step();
+  for (let tries = 0; tries < 300; tries += 1) {
+    const now = await codes();
+    if (now.length > before) return now[0];
+    await new Promise((resolve) => setTimeout(resolve, 50));
+  }
+  throw new Error(`No code was mailed to ${email}.`);
+}
+
+/**
  * Makes a program with a coordinator, two preceptors with PINs and two students.
  * @param {string} url the demo server's
  */
 export async function createProgram(url) {
   const server = { url };
   const people = await createPeople(server, 2);
-  const codesOf = async ({ email }) => (await mailsTo(server, email)).map(({ code }) => code).filter(Boolean);
-
-  /** Runs a step that has a sign-in code mailed, and gives that code. */
-  async function codeMailedBy(person, step) {
-    const before = (await codesOf(person)).length;
-    await step();
-    for (let tries = 0; tries < 300; tries += 1) {
-      const codes = await codesOf(person);
-      if (codes.length > before) return codes[0];
-      await new Promise((resolve) => setTimeout(resolve, 50));
-    }
-    throw new Error(`No code was mailed to ${person.email}.`);
-  }
 
   async function actAs({ email }) {
     const session = await signIn(server, email);
@@ -119,7 +125,7 @@ export async function createProgram(url) {
     /** Calls a route that needs no login. */
     ask: (route, body) => ask(server, route, body),
     mailsTo: ({ email }) => mailsTo(server, email),
-    codeMailedBy,
+    codeMailedBy: (person, step) => codeMailedBy(server, person, step),
     /** What Expo's push service has been given for a push token, newest first. */
     pushesTo: async (token) => (await ask(server, `GET /demo/pushes?to=${encodeURIComponent(token)}`)).pushes,
     /** Acts as one of the people: all that `signIn` gives (`user`, `skills`, `ask`, …), and their actions. */
