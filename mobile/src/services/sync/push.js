@@ -43,6 +43,7 @@ async function nextBatch(tx, line, run) {
 // From here until its result is stored, the server may hold the batch, so none of it can be taken back.
 async function claimBatch(tx, line, run) {
   const batch = await nextBatch(tx, line, run);
+  if (batch.length === 0) return { batch };
   const refused = batch.filter((item) => item.refused);
   if (refused.length > 0) await clearRefusals(tx, refused);
   const { head, cursor } = await readMeta(tx);
