@@ -1,4 +1,4 @@
-import { dismissNotices, getRecord, listWithStatus } from "@/services/detail.service";
+import { dismissNotices, getRecord, getRejectionToAnswer, listWithStatus } from "@/services/detail.service";
 import { getSignaturePath } from "@/services/file.service";
 import { photoUri } from "@/services/photo.service";
 import {
@@ -16,6 +16,10 @@ import { useLogbookAction, useLogbookQuery } from "./useLogbook";
 /** Everything about one entry or shift; `null` if it is gone. Without an id it reads nothing. */
 export const useRecord = (id) =>
   useLogbookQuery(["record", id], (phone) => getRecord(phone, id), { enabled: Boolean(id) });
+
+/** The rejection that the form with this id has to answer, or `null`. */
+export const useRejection = (id) =>
+  useLogbookQuery(["rejection", id], (phone) => getRejectionToAnswer(phone, id));
 
 /** The latest entries and shifts in a status, to pick from. */
 export const useRecordsWithStatus = (status) =>

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { FormProvider } from "react-hook-form";
 import { DiscardButton, RejectionBanner, SaveButtons } from "@/components/record";
 import { goBack, QueryState, Screen } from "@/components/ui";
-import { useRecord } from "@/hooks/useRecord";
+import { useRejection } from "@/hooks/useRecord";
 import { useRecordForm } from "@/hooks/useRecordForm";
 import { useOpenedShiftForm } from "@/hooks/useShifts";
 import { LongShiftDialog } from "./LongShiftDialog";
@@ -19,7 +19,7 @@ const titleOf = (editing) => (editing ? "Edit shift" : "Add a shift");
 
 function ShiftForm({ form }) {
   const { fields, autosave, save, error } = useRecordForm(form, RULES);
-  const rejection = useRecord(form.base?.id).data?.rejection;
+  const rejection = useRejection(form.values.id).data;
   const [unconfirmed, setUnconfirmed] = useState(null);
 
   async function saveAndLeave(status) {

@@ -147,10 +147,26 @@ test("an entry with a corrected copy leads to it, and the Log stops asking for a
 
   await screen.findAllByText("Rejected");
   await seeNo("Fix 1 rejected entry");
+  await see("Has a corrected copy");
   await visit(`/student/entry/${cast.entry.id}`);
   await see(/^Feedback from /);
   await tap(/^You made a corrected copy/);
   expect(await see("Gave oxygen by a Venturi mask.")).toBeOnTheScreen();
+});
+
+test("a corrected copy that was left unfinished opens again with the feedback", async () => {
+  const cast = await launchWith({ narrative: "Gave oxygen." });
+  await setNetwork("none");
+  await signOnThePhone(cast, { decision: "reject", comment: "Which mask?" });
+  await tap("Make a corrected copy");
+  await fill("Narrative", "Gave oxygen by");
+  await tap("Back");
+  await tap("Back");
+  await seeNo("Which mask?");
+
+  await tap(/^Unfinished: /);
+
+  expect(await see("Which mask?")).toBeOnTheScreen();
 });
 
 test("if a rejection's PIN was wrong, the corrected copy is ticked for signing and its original is not", async () => {
@@ -166,7 +182,7 @@ test("if a rejection's PIN was wrong, the corrected copy is ticked for signing a
 
   await tap("Sign off 2 items");
 
-  await see(/Has a corrected copy$/);
+  await see(/ · Has a corrected copy$/);
   expect(await see("Hand over 1 item")).toBeOnTheScreen();
 });
 

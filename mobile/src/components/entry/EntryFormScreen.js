@@ -7,7 +7,7 @@ import { DiscardButton, RejectionBanner, SaveButtons } from "@/components/record
 import { goBack, QueryState, Screen } from "@/components/ui";
 import { useOpenedEntryForm } from "@/hooks/useEntries";
 import { usePhotoPicker } from "@/hooks/usePhotoPicker";
-import { useRecord } from "@/hooks/useRecord";
+import { useRejection } from "@/hooks/useRecord";
 import { useRecordForm } from "@/hooks/useRecordForm";
 import { EntryFields } from "./EntryFields";
 import { PhotosField } from "./PhotosField";
@@ -17,7 +17,7 @@ const RULES = { isBlank: isBlankEntry, tidy: withFieldsOfItsType, bearsOnOthers:
 function Feedback({ entryId, onHeight }) {
   return (
     <RejectionBanner
-      rejection={useRecord(entryId).data?.rejection}
+      rejection={useRejection(entryId).data}
       onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
     />
   );
@@ -70,10 +70,7 @@ function EntryForm({ form, source }) {
       }
     >
       <FormProvider {...fields}>
-        <Feedback
-          entryId={form.base ? id : source.correct}
-          onHeight={(height) => (feedbackHeight.current = height)}
-        />
+        <Feedback entryId={id} onHeight={(height) => (feedbackHeight.current = height)} />
         <EntryFields />
         <PhotosField picker={picker} keepForm={() => autosave.keepNow(fields.getValues())} />
       </FormProvider>

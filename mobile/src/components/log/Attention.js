@@ -1,9 +1,10 @@
-import { countOf, groupBy } from "@practicum-logbook/domain";
+import { countOf, groupBy, isForgottenShift } from "@practicum-logbook/domain";
 import { router, useIsFocused } from "expo-router";
 import { useState } from "react";
 import { conflictRoute, editRoute, NoticeBanner } from "@/components/record";
 import { Banner, ErrorBanner } from "@/components/ui";
 import { useAttention, useUnfinishedForms } from "@/hooks/useEntries";
+import { useNow } from "@/hooks/useNow";
 
 const UNFINISHED_SHOWN = 3;
 
@@ -34,11 +35,23 @@ function UnfinishedForms() {
   );
 }
 
+function ForgottenShift({ shift }) {
+  if (!isForgottenShift(shift, useNow())) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="time-outline"
+      title="Enter when your last shift ended"
+      onPress={() => router.navigate(editRoute({ recordType: "shift", id: shift.id }))}
+    />
+  );
+}
+
 /** What the student should act on, the most urgent first. */
 export function Attention({ onShowRejected }) {
   const { data, error } = useAttention();
   if (!data) return <ErrorBanner error={error} />;
-  const { notices, conflictIds, rejected, submitted } = data;
+  const { notices, conflictIds, rejected, submitted, openShift } = data;
   const signable = submitted.entries + submitted.shifts;
   return (
     <>
@@ -69,6 +82,7 @@ export function Attention({ onShowRejected }) {
           onPress={() => router.navigate("/student/attendance")}
         />
       )}
+      {openShift && <ForgottenShift shift={openShift} />}
       <UnfinishedForms />
       {signable > 0 && (
         <Banner

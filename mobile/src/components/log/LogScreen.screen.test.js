@@ -24,6 +24,17 @@ async function launchWith(entriesFor) {
   await launchSignedIn(program);
 }
 
+test("a shift left open for over a day is asked about in the Log", async () => {
+  const program = await newProgram();
+  const open = { start: toStamp(Date.now() - 2 * DAY), end: null, status: "draft" };
+  await (await program.as(program.student)).saveShifts([open]);
+  await launchSignedIn(program);
+
+  await tap("Enter when your last shift ended");
+
+  expect(await see("Edit shift")).toBeOnTheScreen();
+});
+
 test("an empty log says what to do", async () => {
   await launchWith(() => []);
 
