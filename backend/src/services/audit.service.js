@@ -9,7 +9,7 @@ import { notFound } from "./refusal.js";
 /** @typedef {import("../context.js").Context} Context */
 /** @typedef {{ seq: number, problem: "altered" | "removed" | "truncated" | "mismatched" }} Break */
 
-const EVENTS_PER_READ = 2000;
+const EVENTS_PER_READ = 200;
 const RECORDS_PER_READ = 200;
 const STUDENTS_PER_PAGE = 50;
 
@@ -23,8 +23,9 @@ async function walk({ db, secrets }, head, latest) {
     for (const event of events) {
       if (event.seq !== last.seq + 1) return { seq: last.seq + 1, problem: "removed" };
       if (event.hash !== hashEvent(secrets, last.hash, event)) return { seq: event.seq, problem: "altered" };
-      if (event.action === "delete") latest.delete(event.recordId);
-      else if (event.copyHash) latest.set(event.recordId, event);
+      const { action, recordId, seq, recordType, copyHash } = event;
+      if (action === "delete") latest.delete(recordId);
+      else if (copyHash) latest.set(recordId, { seq, recordType, copyHash });
       last = event;
     }
     await yieldToRequests();
