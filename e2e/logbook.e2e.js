@@ -315,3 +315,53 @@ test("a long log scrolls to its end and back, holding only some rows at a time",
   expect(await notesSeenOnTheWayTo(count, 300)).toBe(count);
   expect(await notesSeenOnTheWayTo(1, -300)).toBe(count);
 });
+
+async function withNotes(phone, program, count) {
+  const journals = Array.from({ length: count }, (_, index) => ({
+    type: "journal",
+    narrative: `Note ${index + 1}`,
+    occurredAt: toStamp(Date.now() - index * MINUTE),
+  }));
+  await (await program.as(program.student)).saveEntries(journals);
+  await phone.signIn();
+  await phone.see("Note 1");
+}
+
+test("a very tall window reads on past the first page", async ({ openPhone, program }) => {
+  const phone = await openPhone({ viewport: { width: 390, height: 4200 } });
+
+  await withNotes(phone, program, 45);
+
+  await phone.see("Note 45");
+});
+
+test("rows under a tall header are drawn when they are scrolled to", async ({ openPhone, program }) => {
+  const phone = await openPhone({ viewport: { width: 320, height: 360 } });
+  await withNotes(phone, program, 40);
+  for (let form = 1; form <= 12; form += 1) {
+    await phone.tap("New entry");
+    await phone.tap("Journal");
+    await phone.fill("Your reflection", `Thought ${form}`);
+    await phone.see("Autosaved on this phone");
+    await phone.tap("Back");
+  }
+  await phone.tap("Show 9 more unfinished");
+
+  const notesInSight = (titles) =>
+    titles.filter((title) => {
+      const { top } = title.getBoundingClientRect();
+      return top > 80 && top < 300;
+    }).length;
+  await phone.page.mouse.wheel(0, 2500);
+
+  await expect.poll(() => phone.text(/^Note [12]\d$/).evaluateAll(notesInSight)).toBeGreaterThan(1);
+});
+
+test("a patient contact's row says what it is once", async ({ phone, program }) => {
+  const contact = { type: "patient_contact", skillId: null, role: null, status: "draft" };
+  await (await program.as(program.student)).saveEntries([contact]);
+
+  await phone.signIn();
+
+  await phone.control(/^Patient contact \d\d:\d\d Draft$/).waitFor();
+});

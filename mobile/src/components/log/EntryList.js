@@ -9,9 +9,9 @@ import { useEntries } from "@/hooks/useEntries";
 import { useToday } from "@/hooks/useToday";
 import { space } from "@/theme";
 
-function entrySummary({ type, role, occurredAt }) {
+function entrySummary({ title, type, role, occurredAt }) {
   return [SHORT_TYPES[type], ENTRY_ROLES[role], occurredAt && writtenTime(occurredAt)]
-    .filter(Boolean)
+    .filter((part) => part && part !== title)
     .join(" · ");
 }
 

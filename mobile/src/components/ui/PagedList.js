@@ -8,6 +8,7 @@ import { QueryState } from "./States";
 
 const STEP = 10;
 const ROW_GAP = space.sm;
+const TOP_PADDING = space.md;
 
 // How many screens' worth of rows are drawn. Most taps come at the top, where each redraws all that is drawn.
 const WINDOW = { atTop: 1.5, scrolled: 5 };
@@ -15,6 +16,8 @@ const WINDOW = { atTop: 1.5, scrolled: 5 };
 // A browser reports a row's size but not that it has moved. From stale positions the list can't tell which
 // rows are in sight, and draws them all, so there it is given positions worked out from the heights.
 const REPORTS_MOVES = Platform.OS !== "web";
+
+const stepOf = ({ index }) => index - (index % STEP);
 
 function cellsIn(slots) {
   return function Cell({ cellKey, onLayout, onFocusCapture, children }) {
@@ -52,14 +55,17 @@ export function PagedList({ pages, renderRow, header, empty }) {
 
   // Rounded to a step, so that scrolling renders the list only now and then.
   const [topRow, setTopRow] = useState(0);
-  const [noteTopRow] = useState(() => ({ viewableItems: [top] }) => {
-    if (top) setTopRow(top.index - (top.index % STEP));
+  const [bottomRow, setBottomRow] = useState(0);
+  const [noteRowsInSight] = useState(() => ({ viewableItems: rows }) => {
+    if (rows.length === 0) return;
+    setTopRow(stepOf(rows[0]));
+    setBottomRow(stepOf(rows.at(-1)));
   });
 
   const [scrolled, setScrolled] = useState(false);
 
   const wantsPrevious = hasPreviousPage && topRow < skipped + 2 * STEP;
-  const wantsNext = hasNextPage && topRow + 3 * STEP > count;
+  const wantsNext = hasNextPage && bottomRow + 2 * STEP > count;
   // react-query renders for the fields that are read, so a list that needs no page ignores a refresh's start.
   const isFetching = (wantsPrevious || wantsNext) && pages.isFetching;
   useEffect(() => {
@@ -67,6 +73,10 @@ export function PagedList({ pages, renderRow, header, empty }) {
     if (wantsPrevious) fetchPreviousPage();
     else if (wantsNext) fetchNextPage();
   }, [count, isFetching, isError, wantsPrevious, wantsNext, fetchPreviousPage, fetchNextPage]);
+
+  function measureHeader({ nativeEvent: { layout } }) {
+    if (layout.height > 0) slots.startAt(TOP_PADDING + layout.height);
+  }
 
   function renderItem({ item, index }) {
     if (!item.id) return <View style={{ height: slots.heightAt(index) - ROW_GAP }} />;
@@ -82,7 +92,7 @@ export function PagedList({ pages, renderRow, header, empty }) {
       getItemLayout={REPORTS_MOVES ? undefined : (_rows, index) => slots.layoutAt(index)}
       CellRendererComponent={Cell}
       renderItem={renderItem}
-      onViewableItemsChanged={noteTopRow}
+      onViewableItemsChanged={noteRowsInSight}
       initialNumToRender={7}
       maxToRenderPerBatch={5}
       windowSize={scrolled ? WINDOW.scrolled : WINDOW.atTop}
@@ -91,8 +101,11 @@ export function PagedList({ pages, renderRow, header, empty }) {
       automaticallyAdjustKeyboardInsets
       tabIndex={0}
       contentContainerStyle={styles.content}
-      ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.header}
+      ListHeaderComponent={
+        <View style={styles.header} onLayout={measureHeader}>
+          {header}
+        </View>
+      }
       ListEmptyComponent={<QueryState query={pages}>{() => empty}</QueryState>}
       ListFooterComponent={count > 0 ? <ErrorBanner error={pages.error} /> : null}
     />
@@ -100,7 +113,7 @@ export function PagedList({ pages, renderRow, header, empty }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: FLOATING_CLEARANCE },
+  content: { paddingHorizontal: space.lg, paddingTop: TOP_PADDING, paddingBottom: FLOATING_CLEARANCE },
   header: { gap: ROW_GAP, paddingBottom: ROW_GAP },
   cell: { paddingBottom: ROW_GAP },
 });

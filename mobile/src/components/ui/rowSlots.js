@@ -5,9 +5,10 @@ const FIRST_KEYS = Array.from({ length: FIRST_ROWS }, (_, at) => `first-${at}`);
 /**
  * Gives each row of a list a key, and remembers the height of what was drawn under it.
  * @returns {{ place: (items: { id: string }[]) => void, keyAt: (index: number) => string,
- *   measure: (key: string, height: number) => void, heightAt: (index: number) => number,
+ *   measure: (key: string, height: number) => void, startAt: (offset: number) => void,
+ *   heightAt: (index: number) => number,
  *   layoutAt: (index: number) => { index: number, offset: number, length: number } }}
- *   `place` takes the rows from the top of the list; `layoutAt` counts from the first row
+ *   `place` takes the rows from the top of the list; `startAt` takes the room above the first of them
  */
 export function createRowSlots() {
   const heights = new Map();
@@ -29,11 +30,14 @@ export function createRowSlots() {
       const spare = [...new Set([...firstKeys, ...FIRST_KEYS])].filter((key) => !kept.has(key));
       keysById = new Map(ids.map((id) => [id, keysById.get(id) ?? spare.shift()]));
       firstKeys = [...keysById.values()];
-      offsets = [0];
+      offsets = [offsets[0]];
     },
     measure(key, height) {
       heights.set(key, height);
-      offsets = [0];
+      offsets = [offsets[0]];
+    },
+    startAt(offset) {
+      offsets = [offset];
     },
     layoutAt(index) {
       while (offsets.length <= index) offsets.push(offsets.at(-1) + heightAt(offsets.length - 1));

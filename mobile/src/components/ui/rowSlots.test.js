@@ -19,6 +19,15 @@ test("a new row on top moves the others with their keys and heights", () => {
   expect(slots.layoutAt(2)).toEqual({ index: 2, offset: 220, length: 70 });
 });
 
+test("rows start under the header, also after they change", () => {
+  const slots = createRowSlots();
+  slots.startAt(300);
+  slots.place(rows(["a", "b"]));
+  slots.measure(slots.keyAt(0), 120);
+
+  expect(slots.layoutAt(1).offset).toBe(420);
+});
+
 test("other rows take over the keys in the order in which they are drawn", () => {
   const slots = createRowSlots();
   slots.place(rows(["a", "b"]));
