@@ -1,3 +1,4 @@
+import { HOUR } from "@practicum-logbook/domain";
 import { act } from "@testing-library/react-native";
 import { subDays } from "date-fns/subDays";
 import { Platform } from "react-native";
@@ -35,8 +36,15 @@ async function typeShift(from, to) {
 
 beforeEach(async () => void (await launchSignedIn(await newProgram(), "/student/attendance")));
 
-test("a shift is started and ended, then deleted from its own screen", async () => {
+afterEach(() => jest.restoreAllMocks());
+
+test("a shift is started, outlasts a double tap and is ended, then deleted from its own screen", async () => {
+  const start = Date.now();
+  const now = jest.spyOn(Date, "now").mockReturnValue(start);
   await tap(/Start shift/);
+  await tap(/End shift/);
+
+  now.mockReturnValue(start + HOUR);
   await tap(/End shift/);
   await see("Not on shift");
 

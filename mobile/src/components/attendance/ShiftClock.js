@@ -1,5 +1,6 @@
 import { formatWhen, isForgottenShift } from "@practicum-logbook/domain";
 import { router } from "expo-router";
+import { useRef } from "react";
 import { StyleSheet } from "react-native";
 import { editRoute } from "@/components/record";
 import { Banner, Button, Card, ErrorBanner, ListRow } from "@/components/ui";
@@ -9,19 +10,21 @@ import { useEndShift, useStartShift } from "@/hooks/useShifts";
 import { space } from "@/theme";
 import { LongShiftDialog } from "./LongShiftDialog";
 
-function OffShift() {
+const DOUBLE_TAP_MS = 500;
+
+function OffShift({ once }) {
   const start = useStartShift();
   const placement = useReference().data?.currentPlacement;
   return (
     <Card style={styles.card}>
       <ListRow plain icon="time-outline" tone="neutral" title="Not on shift" subtitle={placement?.siteName} />
       <ErrorBanner error={start.error} />
-      <Button icon="play" title="Start shift" busy={start.pending} onPress={() => start.run()} />
+      <Button icon="play" title="Start shift" busy={start.pending} onPress={() => once(start.run)} />
     </Card>
   );
 }
 
-function OnShift({ shift, siteName }) {
+function OnShift({ shift, siteName, once }) {
   const end = useEndShift();
   const now = useNow();
   const since = formatWhen(shift.start, now);
@@ -53,7 +56,7 @@ function OnShift({ shift, siteName }) {
         subtitle={[since, siteName].filter(Boolean).join(" · ")}
       />
       {!tooLong && <ErrorBanner error={end.error} />}
-      <Button icon="stop" title="End shift" busy={end.pending} onPress={() => end.run()} />
+      <Button icon="stop" title="End shift" busy={end.pending} onPress={() => once(end.run)} />
       {tooLong && (
         <LongShiftDialog onConfirm={() => end.run({ confirmedLong: true })} onCancel={typeTheEnd} />
       )}
@@ -63,7 +66,16 @@ function OnShift({ shift, siteName }) {
 
 /** Starts or ends a shift in one tap, or asks for the end of one that was left open. */
 export function ShiftClock({ openShift, siteName }) {
-  return openShift ? <OnShift shift={openShift} siteName={siteName} /> : <OffShift />;
+  const lastTap = useRef(-Infinity);
+
+  // Each button takes the other's place at once, so a double tap would start a shift and end it.
+  function once(action) {
+    const gap = Math.abs(Date.now() - lastTap.current);
+    lastTap.current = Date.now();
+    if (gap > DOUBLE_TAP_MS) action();
+  }
+
+  return openShift ? <OnShift shift={openShift} siteName={siteName} once={once} /> : <OffShift once={once} />;
 }
 
 const styles = StyleSheet.create({
