@@ -124,6 +124,19 @@ test("a shift left open for over 24 hours asks for its end", async ({ phone, pro
   await shiftRow(phone, "08:00 to 14:30").getByText("6.5 h").waitFor();
 });
 
+test("left open, the app notices when a shift passes 24 hours", async ({ phone, program }) => {
+  await phone.page.clock.install();
+  await withOpenShift({ phone, program }, 23);
+  await phone.see("On shift");
+  await phone.goOffline();
+
+  await phone.page.clock.fastForward(2 * HOUR);
+
+  await phone.see("When did this shift end?");
+  await phone.openTab("Log");
+  await phone.see("Enter when your last shift ended");
+});
+
 test("an absence and a rejected shift add no hours, and the rejection can be answered", async ({
   phone,
   program,
