@@ -4,16 +4,6 @@ import { expect, test } from "./support/index.js";
 const DRAFT = /^Oxygen therapy .*Draft/;
 const SMALL = { width: 320, height: 640 };
 
-/** Waits for a text to be on screen, neither scrolled away nor under the footer. */
-async function expectInSight(phone, text) {
-  const anyOnTop = (elements) =>
-    elements.some((element) => {
-      const { x, bottom } = element.getBoundingClientRect();
-      return document.elementFromPoint(x + 2, bottom - 2) === element;
-    });
-  await expect.poll(() => phone.text(text).evaluateAll(anyOnTop)).toBe(true);
-}
-
 async function signInWith(phone, program, entry) {
   const student = await program.as(program.student);
   await student.saveEntries([entry]);
@@ -143,7 +133,7 @@ test("long feedback does not hide what stopped a submission", async ({ openPhone
 
   await phone.tap("Submit for sign-off");
 
-  await expectInSight(phone, "Choose an age band.");
+  await phone.expectInSight("Choose an age band.");
 });
 
 test("on a small phone, a save refused for its text says why without scrolling", async ({ openPhone }) => {
@@ -153,11 +143,11 @@ test("on a small phone, a save refused for its text says why without scrolling",
   await phone.tap("Journal");
 
   await phone.tap("Submit for sign-off");
-  await expectInSight(phone, /^Write something/);
+  await phone.expectInSight(/^Write something/);
 
   await phone.fill("Your reflection", "A long day. ".repeat(400));
   await phone.tap("Save draft");
-  await expectInSight(phone, /longer than 4,000/);
+  await phone.expectInSight(/longer than 4,000/);
 
   await phone.fill("Your reflection", "A long day.");
   await phone.seeNo(/longer than 4,000/);
@@ -199,7 +189,7 @@ test("more drafts than fit on the screen can be submitted at once", async ({ pho
   await phone.tap("Draft");
   await phone.tap("Submit several drafts");
 
-  await expectInSight(phone, "Submit 25 drafts");
+  await phone.expectInSight("Submit 25 drafts");
   await phone.tap("Submit 25 drafts");
 
   await phone.tap("All");

@@ -67,6 +67,17 @@ test("each fault is told beside its field, and the other input stays", async ({ 
   await phone.see("Approved 5, rejected 1");
 });
 
+test("on a small phone, a missing reason is shown under a long item", async ({ openPhone, program }) => {
+  const phone = await openPhone({ viewport: { width: 320, height: 640 } });
+  await withSubmitted({ phone, program }, 1, () => ({ narrative: "A careful account of it. ".repeat(30) }));
+  await handOver(phone);
+  await phone.tap("Reject");
+
+  await phone.tap("Reject 1");
+
+  await phone.expectInSight(/^Say why you are rejecting/);
+});
+
 test("with a signal, a wrong PIN is retyped without redoing the rest", async ({ phone, program }) => {
   const { student, skills, preceptor } = await withSubmitted({ phone, program }, 2);
   await handOver(phone);

@@ -1,3 +1,4 @@
+import { expect } from "vitest";
 import { expectAccessible, screenshot } from "./page.js";
 
 export const PHONE_SIZE = { width: 390, height: 844 };
@@ -62,6 +63,16 @@ export function phoneIn(page, program) {
       await page.waitForFunction(() => !navigator.onLine);
       await phone.goOnline();
       await pulled;
+    },
+
+    /** Waits for a text to be on screen, neither scrolled away nor under the footer. */
+    async expectInSight(text) {
+      const anyOnTop = (elements) =>
+        elements.some((element) => {
+          const { x, bottom } = element.getBoundingClientRect();
+          return document.elementFromPoint(x + 2, bottom - 2) === element;
+        });
+      await expect.poll(() => phone.text(text).evaluateAll(anyOnTop)).toBe(true);
     },
 
     expectAccessible: () => expectAccessible(page),

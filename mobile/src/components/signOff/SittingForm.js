@@ -21,15 +21,18 @@ function useScrollToField() {
   const scroll = useRef(null);
   const body = useRef(null);
   const fields = useRef({});
+  const room = useRef(Infinity);
+  const onLayout = ({ nativeEvent }) => (room.current = nativeEvent.layout.height - 2 * space.md);
   const anchor = (field) => ({ collapsable: false, ref: (view) => void (fields.current[field] = view) });
-  // The wait lets the messages take their room first.
+  // The wait lets the messages take their room first. Each is at its field's foot, which must be in sight.
   const scrollTo = (field) =>
     setTimeout(() =>
-      fields.current[field === "repeat" ? "pin" : field]?.measureLayout(body.current, (_x, y) =>
-        scroll.current?.scrollTo({ y }),
+      fields.current[field === "repeat" ? "pin" : field]?.measureLayout(
+        body.current,
+        (_x, y, _width, height) => scroll.current?.scrollTo({ y: y + Math.max(0, height - room.current) }),
       ),
     );
-  return { scroll, body, anchor, scrollTo };
+  return { scrollProps: { ref: scroll, onLayout }, body, anchor, scrollTo };
 }
 
 function LeaveGuard({ active }) {
@@ -53,7 +56,7 @@ function LeaveGuard({ active }) {
 /** The preceptor's screen: the items, who they are, their PIN and their signature. */
 export function SittingForm({ query, onSigned }) {
   const { studentName, placement } = query.data;
-  const { scroll, body, anchor, scrollTo } = useScrollToField();
+  const { scrollProps, body, anchor, scrollTo } = useScrollToField();
   const form = useSittingForm(query, { onProblem: scrollTo, onSigned });
   const { verdicts, preceptor, problems, signing } = form;
   const action = tallyOf(verdicts, VERBS) + (preceptor ? ` as ${preceptor.name}` : "");
@@ -63,7 +66,7 @@ export function SittingForm({ query, onSigned }) {
       leave="close"
       title={`Sign off ${countOf(verdicts.length, "item")}`}
       subtitle={`${studentName} · ${placement.siteName}`}
-      scrollProps={{ ref: scroll }}
+      scrollProps={scrollProps}
       footer={
         <>
           <ErrorBanner error={signing.error} />
