@@ -210,3 +210,19 @@ test("every unfinished form can be reached from the Log", async ({ phone }) => {
 
   await phone.see("Unfinished: One");
 });
+
+test("the browser's Forward, after a submission, shows the entry in place of its form", async ({ phone }) => {
+  await phone.signIn();
+  await phone.tap("New entry");
+  await phone.tap("Journal");
+  await phone.fill("Your reflection", "A quiet night.");
+  await phone.page.waitForURL(/id=/);
+  await phone.tap("Submit for sign-off");
+  await phone.page.waitForURL(/student$/);
+
+  await phone.page.goForward();
+
+  await phone.control("Sign off now").waitFor();
+  await phone.tap("Back");
+  await phone.see("Sign off 1 item");
+});

@@ -1,8 +1,8 @@
 import { isLongShift } from "@practicum-logbook/domain";
 import { useState } from "react";
 import { FormProvider } from "react-hook-form";
-import { DiscardButton, RejectionBanner, SaveButtons } from "@/components/record";
-import { goBack, QueryState, Screen } from "@/components/ui";
+import { DiscardButton, RejectionBanner, SaveButtons, UnopenedForm } from "@/components/record";
+import { goBack, Screen } from "@/components/ui";
 import { useRejection } from "@/hooks/useRecord";
 import { useRecordForm } from "@/hooks/useRecordForm";
 import { useOpenedShiftForm } from "@/hooks/useShifts";
@@ -57,9 +57,5 @@ function ShiftForm({ form }) {
 export function ShiftFormScreen({ id }) {
   const query = useOpenedShiftForm(id);
   if (query.data) return <ShiftForm form={query.data} />;
-  return (
-    <Screen title={titleOf(id)}>
-      <QueryState query={query} />
-    </Screen>
-  );
+  return <UnopenedForm title={titleOf(id)} query={query} recordType="shift" id={id} />;
 }

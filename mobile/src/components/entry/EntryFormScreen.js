@@ -3,8 +3,8 @@ import { router, useLocalSearchParams, useNavigation } from "expo-router";
 import { useEffect, useRef, useState } from "react";
 import { FormProvider } from "react-hook-form";
 import { Keyboard } from "react-native";
-import { DiscardButton, RejectionBanner, SaveButtons } from "@/components/record";
-import { goBack, QueryState, Screen } from "@/components/ui";
+import { DiscardButton, RejectionBanner, SaveButtons, UnopenedForm } from "@/components/record";
+import { goBack, Screen } from "@/components/ui";
 import { useOpenedEntryForm } from "@/hooks/useEntries";
 import { usePhotoPicker } from "@/hooks/usePhotoPicker";
 import { useRejection } from "@/hooks/useRecord";
@@ -83,9 +83,6 @@ export function EntryFormScreen() {
   const source = useLocalSearchParams();
   const query = useOpenedEntryForm(source);
   if (query.data) return <EntryForm form={query.data} source={source} />;
-  return (
-    <Screen title={source.id ? "Edit entry" : "New entry"}>
-      <QueryState query={query} />
-    </Screen>
-  );
+  const title = source.id ? "Edit entry" : "New entry";
+  return <UnopenedForm title={title} query={query} recordType="entry" id={source.id} />;
 }

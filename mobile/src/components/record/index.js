@@ -10,3 +10,4 @@ export * from "./SaveButtons";
 export * from "./SyncProblem";
 export * from "./Timeline";
 export * from "./routes";
+export { UnopenedForm } from "./UnopenedForm";
