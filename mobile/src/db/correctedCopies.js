@@ -36,14 +36,19 @@ export async function findRejectedOriginalId(tx, copyId) {
   return row?.id ?? null;
 }
 
+// A copy answers no rejection of what was submitted after it was made.
+const COPY_IS_LATEST = `unixepoch(copy.history ->> '$[0].at') >= (
+  SELECT max(unixepoch(value ->> 'at')) FROM json_each(entries.history) WHERE value ->> 'status' = 'submitted')`;
+
 /**
- * How many rejected entries have no corrected copy.
+ * How many rejected entries have no corrected copy that answers the rejection.
  * @param {Sql} tx
  * @returns {Promise<number>}
  */
 export async function countUncorrected(tx) {
   const { count } = await tx.get(
-    `SELECT count(*) AS count FROM entries WHERE status = 'rejected' AND NOT EXISTS (${COPY})`,
+    `SELECT count(*) AS count FROM entries
+     WHERE status = 'rejected' AND NOT EXISTS (${COPY} AND ${COPY_IS_LATEST})`,
   );
   return count;
 }
