@@ -41,9 +41,13 @@ test("a photo that arrives after its form was left is kept with the text", async
   await phone.fill("Your reflection", "The airway trolley");
   const choose = await openPicker(phone);
   await phone.tap("Back");
+  // Opened again before the photo is there, the form must not save itself over it.
+  await phone.tap("Unfinished: The airway trolley");
+  await phone.field("Your reflection").waitFor();
 
   await choose();
 
+  await phone.tap("Back");
   await expect
     .poll(async () => {
       await phone.tap("Unfinished: The airway trolley");

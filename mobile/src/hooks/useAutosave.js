@@ -23,6 +23,9 @@ function createKeeper(phone, form, isBlank, report) {
   const keepNow = (values = latest) =>
     attempt(() => autosaveForm(phone, { ...form, values: (latest = values) }));
 
+  // A form that was only looked at writes nothing: a late photo may have been kept since it opened.
+  const flush = () => latest && latest !== form.values && keepNow();
+
   return {
     keepNow,
     // Changes made during a write share the next one, so a slow disk builds no backlog.
@@ -34,10 +37,10 @@ function createKeeper(phone, form, isBlank, report) {
       while (behind) await keepNow();
       writing = false;
     },
-    flush: () => latest && keepNow(),
+    flush,
     leave() {
       if (latest && !form.base && isBlank(latest)) attempt(() => discardForm(phone, latest.id));
-      else if (latest) keepNow();
+      else flush();
     },
     async finish(work) {
       // A second tap, or an autosave queued behind the save, would bring the saved text back as unfinished.

@@ -9,5 +9,5 @@ export * from "./RecordScreen";
 export * from "./SaveButtons";
 export * from "./SyncProblem";
 export * from "./Timeline";
+export * from "./UnopenedForm";
 export * from "./routes";
-export { UnopenedForm } from "./UnopenedForm";
