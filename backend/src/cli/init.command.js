@@ -1,7 +1,7 @@
-import { emailSchema, parseOrRefuse, textSchema } from "@practicum-logbook/domain";
+import { emailSchema, parseOrRefuse, RuleError, textSchema } from "@practicum-logbook/domain";
 import { z } from "zod";
 import { createProgram } from "../services/setUp.service.js";
-import { assertNoDemoData, loadSettings, withContext } from "./installation.js";
+import { assertNoDemoData, loadSettings, publicUrlNeeded, withContext } from "./installation.js";
 
 const nameSchema = (option) => z.string().trim().min(1, `${option} is empty.`).pipe(textSchema(option, 200));
 
@@ -28,6 +28,9 @@ const optionsSchema = z.object({
 export async function init(options) {
   const { program, discipline, timeZone, name, email } = parseOrRefuse(optionsSchema, options);
   const settings = loadSettings();
+  // The coordinator's invitation links to it.
+  const needed = settings.publicUrl && publicUrlNeeded(settings.publicUrl);
+  if (needed) throw new RuleError("bad_settings", `Nothing was made. First correct ${needed}`);
   await withContext(settings, async (context) => {
     await assertNoDemoData(context);
     await createProgram(context, { name: program, disciplineName: discipline, timeZone }, { name, email });

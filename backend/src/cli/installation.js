@@ -19,6 +19,16 @@ export function loadSettings(overrides) {
 }
 
 /**
+ * What a real server's address must be, if it is not that.
+ * @param {string} [publicUrl]
+ * @returns {string | null}
+ */
+export function publicUrlNeeded(publicUrl = "") {
+  if (/^https:\/\/[^/?#]+$/.test(publicUrl)) return null;
+  return "PUBLIC_URL, the server's HTTPS address with no path, such as https://logbook.example.org";
+}
+
+/**
  * The settings of a server that has been set up, for commands that must not make new secrets by mistake.
  * @returns {Settings}
  * @throws {RuleError} if there is no secrets file

@@ -4,13 +4,12 @@ import { startServer } from "../server.js";
 import { queueDailyMail } from "../services/dailyMail.service.js";
 import { startMailDelivery, startPushDelivery } from "../services/delivery/index.js";
 import { startLoop } from "../services/delivery/loop.js";
-import { assertNoDemoData, loadSettings, withContext } from "./installation.js";
+import { assertNoDemoData, loadSettings, publicUrlNeeded, withContext } from "./installation.js";
 import { stopRequested } from "./lifecycle.js";
 
-function assertReadyForProduction({ publicUrl = "", smtpUrl, mailFrom }) {
+function assertReadyForProduction({ publicUrl, smtpUrl, mailFrom }) {
   const missing = [
-    !/^https:\/\/[^/?#]+$/.test(publicUrl) &&
-      "PUBLIC_URL, the server's HTTPS address with no path, such as https://logbook.example.org",
+    publicUrlNeeded(publicUrl),
     !smtpUrl && "SMTP_URL, the mail server, such as smtps://user:password@mail.example.org",
     !mailFrom && "MAIL_FROM, the sender's address, such as logbook@example.org",
   ].filter(Boolean);

@@ -44,6 +44,16 @@ test("serve names all that it lacks, and makes nothing", async () => {
   expect(fs.readdirSync(environment.DATA_DIR)).toEqual([]);
 });
 
+test("init mails no invitation to an address that serve would refuse", async () => {
+  const environment = await anInstallation({ PUBLIC_URL: "http://logbook.example.org" });
+
+  const { status, stderr } = await runCommand(environment, ...INIT);
+
+  expect(status).toBe(1);
+  expect(stderr).toContain("PUBLIC_URL, the server's HTTPS address");
+  expect(fs.readdirSync(environment.DATA_DIR)).toEqual([]);
+});
+
 test.each(["abc", "-1", "70000"])("the port %s is refused in plain words", async (port) => {
   const { stderr } = await runCommand(await anInstallation(), "serve", "--port", port);
 
