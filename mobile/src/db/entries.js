@@ -1,6 +1,6 @@
 import { CONTENT_FIELDS, foldText } from "@practicum-logbook/domain";
 import { CORRECTED_COPY_ID } from "./correctedCopies.js";
-import { readPage, syncStateOf } from "./sql.js";
+import { readPage, REJECTED_ON_PHONE, syncStateOf } from "./sql.js";
 
 /** How `records.js` stores an entry. */
 export const entryTable = {
@@ -34,7 +34,7 @@ export function entryPage(tx, { status, type, skillId, words }, page) {
   return readPage(
     tx,
     `SELECT id, type, status, skillId, role, occurredAt, sortKey AS listedAt, score,
-       substr(narrative, 1, 200) AS narrative, ${CORRECTED_COPY_ID},
+       substr(narrative, 1, 200) AS narrative, ${CORRECTED_COPY_ID}, ${REJECTED_ON_PHONE} AS sentBack,
        (SELECT title FROM skills WHERE id = skillId) AS skillTitle, ${syncStateOf("entries.id")}
      FROM entries WHERE ${["true", ...conditions].join(" AND ")} ORDER BY sortKey DESC, rowid DESC`,
     [...exact.map(([, value]) => value), ...words.flatMap((word) => [containing(word), word])],
@@ -64,7 +64,7 @@ export function findTwinEntry(tx, { id, skillId, occurredAt }) {
   return tx.get(
     `SELECT id, status FROM entries INDEXED BY entries_by_time
      WHERE sortKey BETWEEN ? AND ? AND skillId = ? AND id != ? AND status != 'rejected'
-       AND NOT (status = 'signed_pending' AND json_extract(signOffs, '$[#-1].decision') = 'reject') LIMIT 1`,
+       AND NOT ${REJECTED_ON_PHONE} LIMIT 1`,
     [minute, `${minute}~`, skillId, id],
   );
 }

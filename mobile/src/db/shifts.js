@@ -1,5 +1,5 @@
 import { CONTENT_FIELDS, shiftHours } from "@practicum-logbook/domain";
-import { readPage, syncStateOf } from "./sql.js";
+import { readPage, REJECTED_ON_PHONE, syncStateOf } from "./sql.js";
 
 /** How `records.js` stores a shift. */
 export const shiftTable = {
@@ -13,8 +13,8 @@ export const shiftTable = {
   },
 };
 
-const SUMMARY = `SELECT id, placementId, start, "end", absenceReason, status, hours, ${syncStateOf("shifts.id")}
-  FROM shifts`;
+const SUMMARY = `SELECT id, placementId, start, "end", absenceReason, status, hours,
+  ${REJECTED_ON_PHONE} AS sentBack, ${syncStateOf("shifts.id")} FROM shifts`;
 
 /**
  * One page of shifts, newest first.

@@ -39,6 +39,9 @@ export async function readPage(tx, query, params, page) {
   return { items: rows.slice(0, size), more: rows.length > size };
 }
 
+/** True of an entry or shift that a preceptor has rejected on this phone, until the server has checked that. */
+export const REJECTED_ON_PHONE = `(status = 'signed_pending' AND signOffs ->> '$[#-1].decision' = 'reject')`;
+
 /**
  * A column that gives a record's `syncState`. It is derived, so that it can't drift from the queue.
  * @param {string} id SQL for the record's id

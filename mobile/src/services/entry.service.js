@@ -76,7 +76,7 @@ export async function findDuplicate({ db }, values) {
  * @param {{ status?: string, type?: string, skillId?: string, search?: string }} [filter]
  * @param {number} [page]
  * @returns {Promise<{ items: object[], more: boolean }>} each item has `id`, `title`, `type`, `status`, `role`,
- *   `score`, `syncState`, `correctedCopyId` and `listedAt`, the stamp to group it by
+ *   `score`, `syncState`, `sentBack`, `correctedCopyId` and `listedAt`, the stamp to group it by
  */
 export async function listEntries({ db }, { search = "", ...filter } = {}, page = 0) {
   const words = searchWords(search.slice(0, MAX_SEARCH_LENGTH)).slice(0, MAX_SEARCH_WORDS);

@@ -131,6 +131,7 @@ test("a rejection made offline shows its comment at once, and offers a corrected
   await see("Which mask?");
   await tap("Submit for sign-off");
   expect(await see("Sign off 1 item")).toBeOnTheScreen();
+  expect(screen.getAllByText("Sent back")).toHaveLength(1);
 });
 
 test("an entry with a corrected copy leads to it, and the Log stops asking for a fix", async () => {
