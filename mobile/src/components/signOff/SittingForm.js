@@ -1,7 +1,7 @@
 import { countOf } from "@practicum-logbook/domain";
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { useRef, useState } from "react";
+import { useDeferredValue, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Banner, Button, ConfirmDialog, ErrorBanner, Screen, Text } from "@/components/ui";
 import { useSittingForm } from "@/hooks/useSitting";
@@ -15,6 +15,7 @@ import { tallyOf } from "./wording";
 const VERBS = { approve: "Approve", reject: "Reject" };
 // With more, the PIN is below the fold.
 const ITEMS_IN_SIGHT = 2;
+const ITEMS_DRAWN_FIRST = 6;
 
 // The button is always in sight, but in a long sitting the field at fault may not be.
 function useScrollToField() {
@@ -59,6 +60,8 @@ export function SittingForm({ query, onSigned }) {
   const { scrollProps, body, anchor, scrollTo } = useScrollToField();
   const form = useSittingForm(query, { onProblem: scrollTo, onSigned });
   const { verdicts, preceptor, problems, signing } = form;
+  // A long sitting opens at once, and the rest of its items follow the first frame.
+  const drawn = useDeferredValue(Infinity, ITEMS_DRAWN_FIRST);
   const action = tallyOf(verdicts, VERBS) + (preceptor ? ` as ${preceptor.name}` : "");
 
   return (
@@ -87,7 +90,7 @@ export function SittingForm({ query, onSigned }) {
         {verdicts.length > ITEMS_IN_SIGHT && (
           <Text variant="caption">Check each item, then sign once at the end.</Text>
         )}
-        {verdicts.map((verdict) => {
+        {verdicts.slice(0, drawn).map((verdict) => {
           const field = `comment.${verdict.record.id}`;
           return (
             <View key={field} {...anchor(field)}>
