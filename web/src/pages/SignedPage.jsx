@@ -109,8 +109,8 @@ function DisownDialog({ signOff, onClose }) {
       onClose={onClose}
     >
       <p>
-        It stops counting for {signOff.studentName}, whose record waits for a decision again. The audit trail
-        keeps that you disowned it.
+        It stops counting for {signOff.studentName}, whose record waits for a decision again, unless they have
+        since changed or replaced it. The audit trail keeps that you disowned it.
       </p>
     </FormDialog>
   );
