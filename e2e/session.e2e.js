@@ -213,3 +213,22 @@ test("once loaded, the preview needs no network for its screens, icons or fonts"
 
   expect(wanted).toEqual([]);
 });
+
+test("left idle, the preview looks up its files, so that a private window keeps them", async ({ phone }) => {
+  await phone.page.clock.install();
+  await phone.open();
+  await phone.see("Send me a code");
+  const lookUps = await phone.page.evaluateHandle(() => {
+    const made = [];
+    const { keys } = FileSystemDirectoryHandle.prototype;
+    FileSystemDirectoryHandle.prototype.keys = function () {
+      made.push(this.name);
+      return keys.call(this);
+    };
+    return made;
+  });
+
+  await phone.page.clock.fastForward("05:00");
+
+  await expect.poll(() => lookUps.jsonValue()).not.toEqual([]);
+});
