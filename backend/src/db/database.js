@@ -4,6 +4,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { fileURLToPath } from "node:url";
 import knex from "knex";
 import pg from "pg";
+import { inSharedCommit } from "./sharedCommit.js";
 
 const MIGRATIONS = fileURLToPath(new URL("migrations", import.meta.url));
 const MIGRATION_LOCK = 7_201_027;
@@ -91,14 +92,10 @@ function postgresConfig(connectionString) {
  * @returns {Promise<T>}
  */
 export function writeTransaction(db, work) {
+  if (!isPostgres(db)) return inSharedCommit(db, work);
   return retrying(
     ({ code }) => WORTH_RETRYING.has(code),
-    () =>
-      db.transaction(async (trx) => {
-        // Knex can't BEGIN IMMEDIATE, and SQLite waits for another process only if the first statement writes.
-        if (!isPostgres(db)) await trx.raw("delete from write_lock where false");
-        return work(trx);
-      }),
+    () => db.transaction(work),
   );
 }
 
