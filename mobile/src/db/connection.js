@@ -19,11 +19,13 @@ import { explainFullStorage } from "./storageError.js";
  */
 
 // FULL, because the phone tells the student "saved" and its battery may die the next moment.
+// A bulk insert copies each page that it changes to temporary storage, which in a file slows a long download.
 const PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA busy_timeout = 5000;
   PRAGMA cache_size = -16000;
+  PRAGMA temp_store = MEMORY;
 `;
 
 // Each large commit rewrites most of the index of ids. A longer log copies that to the database less often.
