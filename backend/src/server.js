@@ -3,7 +3,7 @@ import http from "node:http";
 import { RuleError } from "@practicum-logbook/domain";
 import { createApp } from "./app.js";
 import { checkpoint } from "./db/database.js";
-import { startLoop } from "./services/delivery/loop.js";
+import { startLoop } from "./services/messaging/delivery/loop.js";
 
 const SHUTDOWN_GRACE_MS = 10_000;
 // Longer than a proxy's usual minute, so that the proxy is the one to close an idle connection.

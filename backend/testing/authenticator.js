@@ -1,6 +1,6 @@
 import { generateKeyPairSync, randomBytes, sign } from "node:crypto";
 import { isoCBOR } from "@simplewebauthn/server/helpers";
-import { nodeCrypto } from "../src/services/crypto.js";
+import { nodeCrypto } from "../src/utils/crypto.js";
 
 const FLAGS = { present: 0x01, verified: 0x04, hasKey: 0x40 };
 const text = (bytes) => Buffer.from(bytes).toString("base64url");

@@ -1,5 +1,5 @@
 import { afterAll, beforeAll } from "vitest";
-import { newServerId } from "../src/services/crypto.js";
+import { newServerId } from "../src/utils/crypto.js";
 import { movableClock, removeData, signIn, startTestServer } from "./server.js";
 
 export { aClass } from "./client.js";

@@ -6,7 +6,7 @@ import path from "node:path";
 import pg from "pg";
 import { readSettings } from "../src/config/settings.js";
 import { startDemo } from "../src/demo/index.js";
-import { sha256Hex } from "../src/services/crypto.js";
+import { sha256Hex } from "../src/utils/crypto.js";
 
 export { call, createProgram, signIn } from "./client.js";
 

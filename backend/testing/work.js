@@ -2,8 +2,8 @@ import { randomBytes } from "node:crypto";
 import { hashContent, HOUR, linkTo, recordTypeOf, signatureSvg } from "@practicum-logbook/domain";
 import { anEntry } from "../../domain/testing/index.js";
 import { openSitting } from "../src/demo/sitting.js";
-import { newServerId as newId, nodeCrypto } from "../src/services/crypto.js";
-import { utcStamp } from "../src/services/time.js";
+import { newServerId as newId, nodeCrypto } from "../src/utils/crypto.js";
+import { utcStamp } from "../src/utils/time.js";
 
 // What a student's phone sends. `student` is always the result of `signIn`.
 

@@ -1,6 +1,6 @@
 import { countOf } from "@practicum-logbook/domain";
 import { listProgramIds } from "../db/installation.queries.js";
-import { checkAuditTrail } from "../services/audit.service.js";
+import { checkAuditTrail } from "../services/audit/audit.service.js";
 import { withExistingLogbook } from "./installation.js";
 
 async function* reportsOf(context) {

@@ -1,6 +1,6 @@
 import path from "node:path";
 import { backUpDatabase, restoreDatabase } from "../db/backup.js";
-import { utcStamp } from "../services/time.js";
+import { utcStamp } from "../utils/time.js";
 import { loadExistingSettings, loadSettings, withContext } from "./installation.js";
 
 /**

@@ -1,6 +1,6 @@
 import { emailSchema, parseOrRefuse, RuleError, textSchema } from "@practicum-logbook/domain";
 import { z } from "zod";
-import { createProgram } from "../services/setUp.service.js";
+import { createProgram } from "../services/program/setUp.service.js";
 import { assertNoDemoData, loadSettings, publicUrlNeeded, withContext } from "./installation.js";
 
 const nameSchema = (option) => z.string().trim().min(1, `${option} is empty.`).pipe(textSchema(option, 200));

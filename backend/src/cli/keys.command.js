@@ -1,6 +1,6 @@
 import { addPinKey } from "../config/secretsFile.js";
 import { openSecrets } from "../config/secrets.js";
-import { rotatePinKey } from "../services/pin.service.js";
+import { rotatePinKey } from "../services/signOff/pin.service.js";
 import { loadExistingSettings, withExistingLogbook } from "./installation.js";
 
 /** Prints the public halves of all the PIN keys, as JSON. */

@@ -1,9 +1,9 @@
 import { MINUTE, RuleError } from "@practicum-logbook/domain";
 import { findDataKind } from "../db/installation.queries.js";
 import { startServer } from "../server.js";
-import { queueDailyMail } from "../services/dailyMail.service.js";
-import { startMailDelivery, startPushDelivery } from "../services/delivery/index.js";
-import { startLoop } from "../services/delivery/loop.js";
+import { queueDailyMail } from "../services/messaging/dailyMail.service.js";
+import { startMailDelivery, startPushDelivery } from "../services/messaging/delivery/index.js";
+import { startLoop } from "../services/messaging/delivery/loop.js";
 import { assertNoDemoData, loadSettings, publicUrlNeeded, withContext } from "./installation.js";
 import { stopRequested } from "./lifecycle.js";
 

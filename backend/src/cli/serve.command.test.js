@@ -7,7 +7,7 @@ import { startSmtpServer } from "../../testing/smtp.js";
 import { readSettings } from "../config/settings.js";
 import { writeTransaction } from "../db/database.js";
 import { startPushStandIn } from "../demo/pushStandIn.js";
-import { queueMail } from "../services/outbox.service.js";
+import { queueMail } from "../services/messaging/outbox.service.js";
 import { withContext } from "./installation.js";
 
 const email = "lee@example.org";

@@ -3,7 +3,7 @@ import { afterAll, beforeAll, expect, test } from "vitest";
 import { call, environmentFor, movableClock, removeData, signIn } from "../../testing/server.js";
 import { entryOf, pull, push, signed, store } from "../../testing/work.js";
 import { readSettings } from "../config/settings.js";
-import { utcStamp } from "../services/time.js";
+import { utcStamp } from "../utils/time.js";
 import { startDemo } from "./index.js";
 import { BUSY_STUDENT, COORDINATOR, NEW_STUDENT, PRECEPTOR } from "./people.js";
 

@@ -1,6 +1,6 @@
 import { MINUTE } from "@practicum-logbook/domain";
 import { rateLimit } from "express-rate-limit";
-import { tooOften } from "../services/refusal.js";
+import { tooOften } from "../utils/refusal.js";
 
 /**
  * Limits the calls of one signed-in account, which must be in `request.user`. Each process counts for

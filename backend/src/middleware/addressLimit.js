@@ -2,7 +2,7 @@ import { MINUTE } from "@practicum-logbook/domain";
 import { rateLimit } from "express-rate-limit";
 import { writeTransaction } from "../db/database.js";
 import { countHit } from "../db/signIn.queries.js";
-import { tooOften } from "../services/refusal.js";
+import { tooOften } from "../utils/refusal.js";
 
 const WINDOW = 15 * MINUTE;
 

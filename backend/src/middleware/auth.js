@@ -1,5 +1,5 @@
-import { Refusal } from "../services/refusal.js";
-import { authenticate } from "../services/session.service.js";
+import { Refusal } from "../utils/refusal.js";
+import { authenticate } from "../services/auth/session.service.js";
 
 /**
  * Lets through signed-in users in some roles, as `request.user`, within the app's one limit for each account.

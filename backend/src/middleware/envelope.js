@@ -1,5 +1,5 @@
 import { RuleError } from "@practicum-logbook/domain";
-import { notFound, Refusal } from "../services/refusal.js";
+import { notFound, Refusal } from "../utils/refusal.js";
 
 const STATUS_OF_KIND = {
   invalid: 400,

@@ -1,6 +1,6 @@
 import { LIMITS, MB, RuleError } from "@practicum-logbook/domain";
 import multer from "multer";
-import { Refusal } from "../services/refusal.js";
+import { Refusal } from "../utils/refusal.js";
 
 const FRAMING_BYTES = MB;
 

@@ -4,9 +4,9 @@ import { z } from "zod";
 import { addressLimit } from "../middleware/addressLimit.js";
 import { allow } from "../middleware/auth.js";
 import { reply } from "../middleware/envelope.js";
-import { enrolPasskey, passkeyEnrolOptions, removePasskeys } from "../services/passkey.service.js";
-import { refreshSession, signOut } from "../services/session.service.js";
-import { offerPasskey, sendCode, signIn } from "../services/signIn.service.js";
+import { enrolPasskey, passkeyEnrolOptions, removePasskeys } from "../services/auth/passkey.service.js";
+import { refreshSession, signOut } from "../services/auth/session.service.js";
+import { offerPasskey, sendCode, signIn } from "../services/auth/signIn.service.js";
 import { bodyOf } from "./input.js";
 
 const passkeySchema = z.looseObject({

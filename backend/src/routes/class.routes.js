@@ -9,10 +9,10 @@ import { Router } from "express";
 import { z } from "zod";
 import { allow } from "../middleware/auth.js";
 import { reply } from "../middleware/envelope.js";
-import { checkAuditTrail } from "../services/audit.service.js";
-import { readProgram, readSkillList } from "../services/program.service.js";
-import { readClassProgress } from "../services/progress.service.js";
-import { readStudent, readStudentEvents, readStudentRecords } from "../services/student.service.js";
+import { checkAuditTrail } from "../services/audit/audit.service.js";
+import { readProgram, readSkillList } from "../services/program/program.service.js";
+import { readClassProgress } from "../services/reports/progress.service.js";
+import { readStudent, readStudentEvents, readStudentRecords } from "../services/reports/student.service.js";
 import { idOf, queryOf } from "./input.js";
 
 const BAD_CURSOR = "Pass the last page's `next` as `after`.";

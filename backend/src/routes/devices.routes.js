@@ -4,7 +4,7 @@ import { Router } from "express";
 import { z } from "zod";
 import { allow } from "../middleware/auth.js";
 import { reply } from "../middleware/envelope.js";
-import { registerDevice } from "../services/device.service.js";
+import { registerDevice } from "../services/messaging/device.service.js";
 
 const registrationSchema = z.object({
   pushToken: z

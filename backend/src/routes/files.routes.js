@@ -4,7 +4,7 @@ import { z } from "zod";
 import { allow } from "../middleware/auth.js";
 import { reply } from "../middleware/envelope.js";
 import { upload } from "../middleware/upload.js";
-import { findMissingFiles, readFile, storeFiles } from "../services/files.service.js";
+import { findMissingFiles, readFile, storeFiles } from "../services/records/files.service.js";
 import { assertAtMost, bodyOf, headSchema, idOf, queryOf } from "./input.js";
 
 const lookupSchema = z.object({ ids: z.array(hashSchema) });

@@ -10,7 +10,7 @@ import express, { Router } from "express";
 import { z } from "zod";
 import { allow } from "../middleware/auth.js";
 import { reply } from "../middleware/envelope.js";
-import { importSheet } from "../services/import.service.js";
+import { importSheet } from "../services/program/import.service.js";
 
 // Strict, or a mistyped `dryRun` would import for real.
 const optionsSchema = z.strictObject({

@@ -1,6 +1,6 @@
 import { formatCount, parseOrRefuse, serverIdSchema } from "@practicum-logbook/domain";
 import { z } from "zod";
-import { notFound, Refusal } from "../services/refusal.js";
+import { notFound, Refusal } from "../utils/refusal.js";
 
 /**
  * Parses a request's JSON body.

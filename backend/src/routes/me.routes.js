@@ -3,8 +3,8 @@ import { Router } from "express";
 import { z } from "zod";
 import { allow } from "../middleware/auth.js";
 import { reply } from "../middleware/envelope.js";
-import { setPin } from "../services/pin.service.js";
-import { describeStaff } from "../services/reference.service.js";
+import { setPin } from "../services/signOff/pin.service.js";
+import { describeStaff } from "../services/sync/reference.service.js";
 import { bodyOf } from "./input.js";
 
 const pinSchema = z.object({ pin: z.string("A PIN is exactly 6 digits.") });

@@ -14,7 +14,7 @@ import { Router } from "express";
 import { z } from "zod";
 import { allow } from "../middleware/auth.js";
 import { reply } from "../middleware/envelope.js";
-import { readBroadcasts, sendMessage } from "../services/message.service.js";
+import { readBroadcasts, sendMessage } from "../services/messaging/message.service.js";
 
 const requiredText = (name, limit) =>
   textSchema(name, limit).refine((text) => text.trim(), `${name} is empty.`);

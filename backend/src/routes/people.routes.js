@@ -3,7 +3,7 @@ import { Router } from "express";
 import { z } from "zod";
 import { allow } from "../middleware/auth.js";
 import { reply } from "../middleware/envelope.js";
-import { changeLogin, readPeople } from "../services/people.service.js";
+import { changeLogin, readPeople } from "../services/program/people.service.js";
 import { bodyOf, idOf } from "./input.js";
 
 const changeSchema = z.strictObject({ email: emailSchema.optional(), active: z.boolean().optional() });

@@ -2,7 +2,7 @@ import { COORDINATORS } from "@practicum-logbook/domain";
 import { Router } from "express";
 import { allow } from "../middleware/auth.js";
 import { reply } from "../middleware/envelope.js";
-import { removePlacement } from "../services/placement.service.js";
+import { removePlacement } from "../services/program/placement.service.js";
 import { idOf } from "./input.js";
 
 /**

@@ -10,8 +10,8 @@ import {
 import { Router } from "express";
 import { z } from "zod";
 import { allow } from "../middleware/auth.js";
-import { notFound } from "../services/refusal.js";
-import { writeReport } from "../services/report.service.js";
+import { notFound } from "../utils/refusal.js";
+import { writeReport } from "../services/reports/report.service.js";
 import { queryOf } from "./input.js";
 
 const FILTERS = {

@@ -16,9 +16,9 @@ import { Router } from "express";
 import { z } from "zod";
 import { allow } from "../middleware/auth.js";
 import { reply } from "../middleware/envelope.js";
-import { correctEntry } from "../services/correction.service.js";
-import { disownSignOff, listSignedInMyName } from "../services/ownSignOffs.service.js";
-import { listForReview, signOffOnline } from "../services/review.service.js";
+import { correctEntry } from "../services/records/correction.service.js";
+import { disownSignOff, listSignedInMyName } from "../services/signOff/ownSignOffs.service.js";
+import { listForReview, signOffOnline } from "../services/records/review.service.js";
 import { assertAtMost, bodyOf, idOf, limitSchema, queryOf } from "./input.js";
 
 const optionalId = serverIdSchema.optional();

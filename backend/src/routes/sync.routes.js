@@ -3,8 +3,8 @@ import express, { Router } from "express";
 import { z } from "zod";
 import { allow } from "../middleware/auth.js";
 import { reply, replyWithJson } from "../middleware/envelope.js";
-import { pullChanges } from "../services/pull.service.js";
-import { deleteDraft, pushChanges } from "../services/push/push.service.js";
+import { pullChanges } from "../services/sync/pull.service.js";
+import { deleteDraft, pushChanges } from "../services/sync/push.service.js";
 import { assertAtMost, bodyOf, headSchema, limitSchema, queryOf } from "./input.js";
 
 const pushSchema = z.object({ items: z.array(z.unknown()) });

@@ -15,8 +15,8 @@ import {
   writtenTime,
 } from "@practicum-logbook/domain";
 import { pageStudentEvents, pageStudentRecords, tallySelection } from "../../db/studentRecords.queries.js";
-import { countedSkills } from "../progress.service.js";
-import { utcStamp } from "../time.js";
+import { countedSkills } from "./progress.service.js";
+import { utcStamp } from "../../utils/time.js";
 
 /**
  * @typedef {object} Source one student's part of a report

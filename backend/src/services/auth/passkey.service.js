@@ -1,0 +1,151 @@
+import { MINUTE, RuleError } from "@practicum-logbook/domain";
+import {
+  generateAuthenticationOptions,
+  generateRegistrationOptions,
+  verifyAuthenticationResponse,
+  verifyRegistrationResponse,
+} from "@simplewebauthn/server";
+import { decodeAttestationObject } from "@simplewebauthn/server/helpers";
+import { writeTransaction } from "../../db/database.js";
+import {
+  deletePasskeys,
+  insertChallenge,
+  insertPasskey,
+  listPasskeys,
+  spendChallenge,
+  updatePasskeyCounter,
+} from "../../db/passkeys.queries.js";
+import { Refusal } from "../../utils/refusal.js";
+
+/** @typedef {import("../../context.js").Context} Context */
+/** @typedef {{ id: string, name: string, email: string }} Account */
+
+const CHALLENGE_LIFE = 5 * MINUTE;
+const PASSKEYS_PER_USER = 20;
+
+const rpIdOf = ({ publicUrl }) => new URL(publicUrl).hostname;
+const describe = ({ id, transports }) => ({ id, transports });
+
+// An Android app's origin is the hash of the certificate that signed it.
+const androidOrigin = (fingerprint) =>
+  `android:apk-key-hash:${Buffer.from(fingerprint.replaceAll(":", ""), "hex").toString("base64url")}`;
+
+async function remember({ db, clock }, userId, purpose, options) {
+  const now = clock.now();
+  const challenge = { challenge: options.challenge, userId, purpose, expiresAt: now + CHALLENGE_LIFE };
+  await writeTransaction(db, (trx) => insertChallenge(trx, challenge, now));
+  return options;
+}
+
+function expectations({ db, clock, settings }, userId, purpose) {
+  return {
+    expectedChallenge: (challenge) => spendChallenge(db, { challenge, userId, purpose }, clock.now()),
+    expectedOrigin: [new URL(settings.publicUrl).origin, ...settings.androidCertificates.map(androidOrigin)],
+    expectedRPID: rpIdOf(settings),
+    requireUserVerification: true,
+  };
+}
+
+// The library throws for every kind of bad response, so a throw means "not verified".
+async function verifiedOrNull({ logger }, verify) {
+  try {
+    const outcome = await verify();
+    return outcome?.verified ? outcome : null;
+  } catch (error) {
+    logger.info(`A passkey was turned down: ${JSON.stringify(error.message.slice(0, 200))}`);
+    return null;
+  }
+}
+
+// We ask for no attestation. To check a certificate chain, the library would fetch addresses written in it.
+function carriesCertificates({ response }) {
+  const attestation = decodeAttestationObject(Buffer.from(response.attestationObject, "base64url"));
+  return (
+    !["none", "packed"].includes(attestation.get("fmt")) || Boolean(attestation.get("attStmt").get("x5c"))
+  );
+}
+
+/**
+ * Starts enrolling a passkey for a signed-in user.
+ * @param {Context} context
+ * @param {Account} user
+ * @returns {Promise<object>} WebAuthn options
+ */
+export async function passkeyEnrolOptions(context, user) {
+  const passkeys = await listPasskeys(context.db, user.id);
+  if (passkeys.length >= PASSKEYS_PER_USER) {
+    throw new RuleError("too_many_passkeys", `A login can have at most ${PASSKEYS_PER_USER} passkeys.`);
+  }
+  const options = await generateRegistrationOptions({
+    rpName: "Practicum Logbook",
+    rpID: rpIdOf(context.settings),
+    userID: Buffer.from(user.id),
+    userName: user.email,
+    userDisplayName: user.name,
+    excludeCredentials: passkeys.map(describe),
+    authenticatorSelection: { residentKey: "preferred", userVerification: "required" },
+  });
+  return remember(context, user.id, "enrol", options);
+}
+
+/**
+ * Finishes enrolling a passkey.
+ * @param {Context} context
+ * @param {Account} user
+ * @param {object} response what the authenticator made
+ */
+export async function enrolPasskey(context, user, response) {
+  const outcome = await verifiedOrNull(context, () => {
+    if (carriesCertificates(response)) throw new Error("It carries an attestation that was not asked for.");
+    return verifyRegistrationResponse({ response, ...expectations(context, user.id, "enrol") });
+  });
+  const { credential } = outcome?.registrationInfo ?? {};
+  if (!credential || !(await insertPasskey(context.db, user.id, credential, context.clock.now()))) {
+    throw new RuleError("bad_passkey", "The passkey could not be added. Try again.");
+  }
+}
+
+/**
+ * Removes all of a user's passkeys.
+ * @param {Context} context
+ * @param {Account} user
+ * @returns {Promise<void>}
+ */
+export const removePasskeys = ({ db }, user) => deletePasskeys(db, user.id);
+
+/**
+ * The options for signing in to an account with one of its passkeys.
+ * @param {Context} context
+ * @param {Account} account
+ * @returns {Promise<object>}
+ */
+export async function passkeySignInOptions(context, account) {
+  const options = await generateAuthenticationOptions({
+    rpID: rpIdOf(context.settings),
+    allowCredentials: (await listPasskeys(context.db, account.id)).map(describe),
+    userVerification: "required",
+  });
+  return remember(context, account.id, "signIn", options);
+}
+
+/**
+ * Checks that one of an account's passkeys answered a challenge made for that account.
+ * @param {Context} context
+ * @param {Account} account
+ * @param {object} response
+ * @throws {Refusal} if not
+ */
+export async function checkPasskey(context, account, response) {
+  const credential = (await listPasskeys(context.db, account.id)).find(({ id }) => id === response.id);
+  const verify = () =>
+    verifyAuthenticationResponse({ response, credential, ...expectations(context, account.id, "signIn") });
+  const outcome = credential && (await verifiedOrNull(context, verify));
+  if (!outcome) {
+    throw new Refusal(
+      "unauthenticated",
+      "bad_passkey",
+      "That passkey was not accepted. Sign in with a code.",
+    );
+  }
+  await updatePasskeyCounter(context.db, credential.id, outcome.authenticationInfo.newCounter);
+}

@@ -1,0 +1,44 @@
+import { linkTo } from "@practicum-logbook/domain";
+import { insertMessages } from "../../db/messages.queries.js";
+import { newServerId, sha256Hex } from "../../utils/crypto.js";
+import { queuePush } from "./outbox.service.js";
+
+/**
+ * @typedef {object} NewMessage
+ * @property {"broadcast" | "feedback"} kind
+ * @property {{ id: string, programId: string }} author
+ * @property {string[]} studentIds who gets it, each once
+ * @property {string} title
+ * @property {string} body
+ * @property {{ recordType: "entry" | "shift", recordId: string }} [about]
+ * @property {string} [signOffId] the sign-off whose comment this is
+ */
+
+/**
+ * Puts messages in students' mailboxes and logs, and queues their notifications. The caller saves the log.
+ * @param {import("../../context.js").Context} context
+ * @param {import("../../db/database.js").Database} trx
+ * @param {import("../audit/trail.service.js").Log} log open for every recipient
+ * @param {NewMessage[]} newMessages
+ * @returns {Promise<object[]>} the stored messages
+ */
+export async function deliverMessages(context, trx, log, newMessages) {
+  if (newMessages.length === 0) return [];
+  const recipients = [];
+  const pushes = [];
+  const messages = newMessages.map(({ kind, author, studentIds, title, body, about, signOffId = null }) => {
+    const id = newServerId();
+    const contentHash = sha256Hex(JSON.stringify([title, body]));
+    const event = { action: "send", recordType: "message", recordId: id, contentHash, detail: kind };
+    for (const studentId of studentIds) {
+      recipients.push({ messageId: id, studentId, seq: log.append({ ...event, studentId }).seq });
+      pushes.push({ userId: studentId, messageId: id, kind, title });
+    }
+    const link = about ? linkTo(about.recordType, about.recordId) : { entryId: null, shiftId: null };
+    const from = { programId: author.programId, authorId: author.id };
+    return { id, ...from, kind, title, body, ...link, signOffId, sentAt: log.serverAt };
+  });
+  await insertMessages(trx, messages, recipients);
+  await queuePush(context, trx, pushes);
+  return messages;
+}

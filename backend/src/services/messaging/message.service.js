@@ -1,0 +1,58 @@
+import { TZDate } from "@date-fns/tz";
+import { subjectOf, toStamp, writtenDate } from "@practicum-logbook/domain";
+import { hasCohort, listAudience, listBroadcasts } from "../../db/broadcasts.queries.js";
+import { writeTransaction } from "../../db/database.js";
+import { findVisibleRecords } from "../../db/records.queries.js";
+import { openLog } from "../audit/trail.service.js";
+import { deliverMessages } from "./mailbox.service.js";
+import { notFound, Refusal } from "../../utils/refusal.js";
+
+/** @typedef {import("../../context.js").Context} Context */
+/** @typedef {import("../auth/session.service.js").User} User */
+
+const BROADCASTS_LISTED = 50;
+
+async function addressFeedback(trx, user, about) {
+  const [record] = await findVisibleRecords(trx, user, [about.recordId]);
+  if (record?.recordType !== about.recordType) throw notFound(about.recordType);
+  return { kind: "feedback", about, studentIds: [record.copy.studentId] };
+}
+
+async function addressBroadcast({ clock }, trx, { role, programId, timeZone }, { cohortId, siteType }) {
+  if (role === "preceptor") {
+    throw new Refusal("forbidden", "forbidden", "Only an instructor or a coordinator can send a broadcast.");
+  }
+  if (cohortId && !(await hasCohort(trx, programId, cohortId))) throw notFound("cohort");
+  const today = writtenDate(toStamp(new TZDate(clock.now(), timeZone)));
+  return { kind: "broadcast", studentIds: await listAudience(trx, { programId, cohortId, siteType }, today) };
+}
+
+/**
+ * Sends feedback on an entry or shift to its student, or else a broadcast.
+ * @param {Context} context
+ * @param {User} user
+ * @param {object} message `title` and `body`, with `entryId` or `shiftId`, or any of `cohortId` and `siteType`
+ * @returns {Promise<{ id: string, recipients: number }>}
+ */
+export function sendMessage(context, user, { title, body, ...audience }) {
+  return writeTransaction(context.db, async (trx) => {
+    const about = subjectOf(audience);
+    const address = await (about
+      ? addressFeedback(trx, user, about)
+      : addressBroadcast(context, trx, user, audience));
+    const log = await openLog(context, trx, address.studentIds, user);
+    const [{ id }] = await deliverMessages(context, trx, log, [{ ...address, author: user, title, body }]);
+    await log.save();
+    return { id, recipients: address.studentIds.length };
+  });
+}
+
+/**
+ * The latest broadcasts of the caller's program.
+ * @param {Context} context
+ * @param {User} user
+ * @returns {Promise<{ messages: object[] }>}
+ */
+export async function readBroadcasts({ db }, { programId }) {
+  return { messages: await listBroadcasts(db, programId, BROADCASTS_LISTED) };
+}

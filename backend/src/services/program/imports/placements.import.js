@@ -1,0 +1,124 @@
+import { describePlacementDates, formatDate, newId, SITE_TYPES } from "@practicum-logbook/domain";
+import { insertRows } from "../../../db/bulk.js";
+import { listPeople } from "../../../db/people.queries.js";
+import { clearPreceptors, listPlacementsOf } from "../../../db/program.queries.js";
+import { nodeCrypto } from "../../../utils/crypto.js";
+import { logReferenceChange } from "../../audit/trail.service.js";
+import { choiceCell, emailCell, emailsCell, nameKey, textCell } from "./cells.js";
+import { dateReader } from "./dates.js";
+import { describeChange, readRows } from "./rows.js";
+
+const keyOf = ({ studentEmail, siteName, startDate }) => `${studentEmail} ${startDate} ${nameKey(siteName)}`;
+
+// A removed placement gets its old id back when it is imported again, so work that waits on a phone fits it.
+function idFor(student, { siteName, startDate }) {
+  const digest = nodeCrypto.sha256(`${student.id} ${startDate} ${nameKey(siteName)}`);
+  return newId({ randomBytes: (count) => digest.subarray(0, count) });
+}
+
+function formatOf(sheet, dateOrder) {
+  const dates = sheet.flatMap(({ cells, problem }) => (problem ? [] : [cells.startDate, cells.endDate]));
+  const dateCell = dateReader(dates, dateOrder);
+  return {
+    readers: {
+      studentEmail: emailCell,
+      siteName: textCell(200),
+      siteType: choiceCell(SITE_TYPES),
+      startDate: dateCell,
+      endDate: dateCell,
+      preceptorEmails: emailsCell,
+    },
+    optional: ["preceptorEmails"],
+    keyOf,
+    keyName: "student, site and start date",
+  };
+}
+
+function problemsOf({ studentEmail, startDate, endDate, preceptorEmails = [] }, byEmail) {
+  const problems = preceptorEmails
+    .filter((email) => !byEmail.has(email) || byEmail.get(email).role === "student")
+    .map((email) => `${email} is not on this program's staff. Check the address, or import the staff first.`);
+  if (studentEmail && byEmail.get(studentEmail)?.role !== "student") {
+    problems.unshift(
+      `${studentEmail} is not a student here. Check the address, or import the students first.`,
+    );
+  }
+  if (endDate < startDate) {
+    problems.push(`It ends on ${formatDate(endDate)}, before it starts on ${formatDate(startDate)}.`);
+  }
+  return problems;
+}
+
+const wordsFor = ({ siteName, siteType, preceptorEmails, ...dates }) => ({
+  Site: `${siteName} (${siteType})`,
+  Dates: describePlacementDates(dates),
+  Preceptors: preceptorEmails.join(", ") || "none",
+});
+
+/** The program's placements in the shape of the file's rows, by their key. */
+async function storedPlacements(trx, people) {
+  const emails = new Map(people.map(({ id, email }) => [id, email]));
+  const rows = (await listPlacementsOf(trx, emails.keys())).map((placement) => ({
+    ...placement,
+    studentEmail: emails.get(placement.studentId),
+    preceptorEmails: placement.preceptors.map(({ id }) => emails.get(id)).sort(),
+  }));
+  return new Map(rows.map((row) => [keyOf(row), row]));
+}
+
+async function savePlacements({ context, trx, user }, rows, byEmail) {
+  const placements = rows.map(({ id, studentEmail, siteName, siteType, startDate, endDate }) => ({
+    id,
+    studentId: byEmail.get(studentEmail).id,
+    siteName,
+    siteType,
+    startDate,
+    endDate,
+  }));
+  const links = rows.flatMap(({ id, preceptorEmails }) =>
+    preceptorEmails.map((email) => ({ placementId: id, preceptorId: byEmail.get(email).id })),
+  );
+  await logReferenceChange(
+    context,
+    trx,
+    placements.map(({ studentId }) => studentId),
+    user,
+    "placements",
+  );
+  await insertRows(trx, "placements", placements, { replaceBy: ["id"] });
+  await clearPreceptors(
+    trx,
+    rows.map(({ id }) => id),
+  );
+  await insertRows(trx, "placementPreceptors", links);
+}
+
+/**
+ * Plans where students work, and who may sign for them there.
+ * @param {import("../import.service.js").ImportJob} job
+ * @returns {Promise<import("../import.service.js").Plan>}
+ */
+export async function planPlacements(job) {
+  const { trx, program, sheet, faults, dateOrder } = job;
+  const rows = readRows(sheet, formatOf(sheet, dateOrder), faults);
+  const people = await listPeople(trx, program.id);
+  const byEmail = new Map(people.map((person) => [person.email, person]));
+  for (const row of rows) {
+    for (const problem of problemsOf(row, byEmail)) faults.add(row.line, problem);
+  }
+  faults.assertNone();
+
+  const storedByKey = await storedPlacements(trx, people);
+  const changed = rows.flatMap((row) => {
+    const stored = storedByKey.get(keyOf(row));
+    const student = byEmail.get(row.studentEmail);
+    const about = { line: row.line, subject: student.name };
+    const change = describeChange(about, stored && wordsFor(stored), wordsFor(row));
+    return change ? [{ ...row, id: stored?.id ?? idFor(student, row), change }] : [];
+  });
+  return {
+    changes: changed.map(({ change }) => change),
+    counts: { unchanged: rows.length - changed.length },
+    save: () => savePlacements(job, changed, byEmail),
+  };
+}

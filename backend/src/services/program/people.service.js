@@ -1,0 +1,83 @@
+import { assertNoProblems, RuleError } from "@practicum-logbook/domain";
+import { writeTransaction } from "../../db/database.js";
+import {
+  findPeopleByEmail,
+  listPeople,
+  listPinHolders,
+  revokeAccess,
+  updateLogin,
+} from "../../db/people.queries.js";
+import { deletePin } from "../../db/pins.queries.js";
+import { findProgram } from "../../db/program.queries.js";
+import { listStudentsOfPreceptors } from "../../db/reference.queries.js";
+import { invitationMail, movedLoginMail } from "./invitations.js";
+import { logReferenceChange } from "../audit/trail.service.js";
+import { queueMail } from "../messaging/outbox.service.js";
+import { notFound } from "../../utils/refusal.js";
+import { utcStamp } from "../../utils/time.js";
+
+/** @typedef {import("../../context.js").Context} Context */
+/** @typedef {import("../auth/session.service.js").User} User */
+
+/**
+ * A person as the staff API shows them.
+ * @param {import("../../db/people.queries.js").Person} person
+ * @returns {object}
+ */
+export function showPerson({ programId: _programId, disabledAt, ...person }) {
+  return { ...person, active: !disabledAt };
+}
+
+/**
+ * Everyone in the caller's program, by name.
+ * @param {Context} context
+ * @param {User} user
+ * @returns {Promise<{ people: object[] }>}
+ */
+export async function readPeople({ db }, { programId }) {
+  const pinHolders = new Set(await listPinHolders(db, programId));
+  const people = await listPeople(db, programId);
+  return { people: people.map((person) => ({ ...showPerson(person), hasPin: pinHolders.has(person.id) })) };
+}
+
+/**
+ * Corrects a person's address, or switches their login off or on. Either way, whoever was signed in is
+ * signed out. A mistyped address may have reached a stranger, so a correction also removes the PIN.
+ * @param {Context} context
+ * @param {User} user
+ * @param {string} id
+ * @param {{ email?: string, active?: boolean }} change
+ * @returns {Promise<object>} the person
+ */
+export function changeLogin(context, user, id, change) {
+  return writeTransaction(context.db, async (trx) => {
+    const program = await findProgram(trx, user.programId, { lock: true });
+    const [person] = await listPeople(trx, program.id, { id });
+    if (!person) throw notFound("person");
+    const { email = person.email, active = !person.disabledAt } = change;
+    const isMoved = email !== person.email;
+    if (!isMoved && active === !person.disabledAt) return showPerson(person);
+    if (id === user.id) {
+      throw new RuleError(
+        "own_login",
+        "A slip would lock you out, so ask another coordinator to change your login.",
+      );
+    }
+    if (isMoved && (await findPeopleByEmail(trx, [email])).size > 0) {
+      assertNoProblems("address_taken", { email: "Someone else already has a login with that address." });
+    }
+
+    const isStudent = person.role === "student";
+    const studentIds = isStudent ? [id] : await listStudentsOfPreceptors(trx, [id]);
+    await logReferenceChange(context, trx, studentIds, user, isStudent ? "login" : "preceptors");
+    const login = { email, disabledAt: active ? null : (person.disabledAt ?? utcStamp(context.clock.now())) };
+    await updateLogin(trx, id, login);
+    await revokeAccess(trx, id);
+    if (isMoved) {
+      await deletePin(trx, id);
+      const welcome = active ? [invitationMail(context, program, { ...person, email })] : [];
+      await queueMail(context, trx, [movedLoginMail(program, person, user), ...welcome]);
+    }
+    return showPerson({ ...person, ...login });
+  });
+}

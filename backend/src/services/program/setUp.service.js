@@ -1,0 +1,30 @@
+import { RuleError } from "@practicum-logbook/domain";
+import { insertRows } from "../../db/bulk.js";
+import { writeTransaction } from "../../db/database.js";
+import { findPeopleByEmail } from "../../db/people.queries.js";
+import { newServerId } from "../../utils/crypto.js";
+import { invitationMail } from "./invitations.js";
+import { queueMail } from "../messaging/outbox.service.js";
+
+/**
+ * Makes a program and its first coordinator, who imports everyone else. They are invited by mail if the
+ * server's address is known.
+ * @param {import("../../context.js").Context} context
+ * @param {{ name: string, disciplineName: string, timeZone: string }} program
+ * @param {{ name: string, email: string }} person
+ * @returns {Promise<void>}
+ * @throws {RuleError} if the address has a login already
+ */
+export function createProgram(context, program, person) {
+  return writeTransaction(context.db, async (trx) => {
+    if ((await findPeopleByEmail(trx, [person.email])).size > 0) {
+      throw new RuleError("exists", `${person.email} has a login already. Nothing was changed.`);
+    }
+    const programId = newServerId();
+    const coordinator = { id: newServerId(), programId, role: "coordinator", ...person };
+    await insertRows(trx, "programs", [{ id: programId, ...program }]);
+    await insertRows(trx, "users", [coordinator]);
+    if (context.settings.publicUrl)
+      await queueMail(context, trx, [invitationMail(context, program, coordinator)]);
+  });
+}

@@ -1,0 +1,121 @@
+import { relinkPhotos } from "../../db/files.queries.js";
+import { deleteRecords, saveRecords } from "../../db/records.queries.js";
+import { insertSignOffs } from "../../db/signOffs.queries.js";
+import { contentHashOf, sha256Hex } from "../../utils/crypto.js";
+import { openLog } from "../audit/trail.service.js";
+import { deliverMessages } from "../messaging/mailbox.service.js";
+
+/** @typedef {import("../../db/records.queries.js").StoredRecord} StoredRecord */
+/** @typedef {Awaited<ReturnType<typeof openChangeSet>>} ChangeSet */
+
+const photosOf = ({ photoIds = [] }) => photoIds;
+
+async function savePhotoLinks(trx, touched) {
+  const byStudent = new Map();
+  for (const { record, storedPhotos, namedPhotos, removed } of touched) {
+    const after = removed ? [] : photosOf(record.copy);
+    const dropped = namedPhotos.filter((id) => !after.includes(id));
+    if (dropped.length === 0 && storedPhotos.join() === after.join()) continue;
+    const { id: recordId, studentId } = record.copy;
+    if (!byStudent.has(studentId)) byStudent.set(studentId, []);
+    byStudent.get(studentId).push({ recordId, dropped, after });
+  }
+  for (const [studentId, changes] of byStudent) await relinkPhotos(trx, studentId, changes);
+}
+
+/**
+ * Locks some students and gathers changes to their records in memory, so that however many there are,
+ * `save` stores them in a few statements. Every change to a record goes through here, and so into the log.
+ * @param {import("../../context.js").Context} context
+ * @param {import("../../db/database.js").Database} trx
+ * @param {Iterable<string>} studentIds
+ * @param {import("../audit/trail.service.js").Actor} actor
+ */
+export async function openChangeSet(context, trx, studentIds, actor) {
+  const log = await openLog(context, trx, studentIds, actor);
+  const touched = new Map();
+  const deletions = [];
+  const signOffs = [];
+  const messages = [];
+
+  function touch(record) {
+    const { id, revision } = record.copy;
+    const photos = photosOf(record.copy);
+    if (!touched.has(id))
+      touched.set(id, { record, isNew: revision === 0, storedPhotos: photos, namedPhotos: [] });
+    // Those of every revision, since one push may add a photo and drop it again.
+    touched.get(id).namedPhotos.push(...photos);
+    return touched.get(id);
+  }
+
+  /** Logs an event about a record as it now stands. */
+  function note({ recordType, copy, json }, { action, changeId, at, detail, actorId }) {
+    const { id: recordId, studentId, revision } = copy;
+    const contentHash = contentHashOf(recordType, copy);
+    return log.append({
+      studentId,
+      action,
+      recordType,
+      recordId,
+      revision,
+      contentHash,
+      copyHash: sha256Hex(json),
+      changeId,
+      at,
+      detail,
+      actorId,
+    });
+  }
+
+  return {
+    log,
+    note,
+    addSignOff: (signOff) => signOffs.push(signOff),
+    addMessage: (message) => messages.push(message),
+
+    /**
+     * Makes a record's next revision. A new status joins its history.
+     * @param {StoredRecord} record at revision 0 if it is new
+     * @param {object} fields of the server copy
+     * @param {{ action: string, actorName: string, at?: string, signOffId?: string }} event and any other
+     *   fields for the log
+     */
+    revise(record, fields, event) {
+      touch(record);
+      const before = record.copy;
+      // Object.assign is several times faster here than spreading into a literal.
+      const copy = Object.assign({}, before, fields, {
+        revision: before.revision + 1,
+        updatedAt: log.serverAt,
+      });
+      if (copy.status !== before.status) {
+        const { at = log.serverAt, actorName, signOffId } = event;
+        copy.history = [...before.history, { status: copy.status, at, actorName, signOffId }];
+        if (copy.status === "submitted") record.submittedAt = log.serverAt;
+      }
+      record.copy = copy;
+      record.json = JSON.stringify(copy);
+      record.seq = note(record, event).seq;
+    },
+
+    /** Deletes a record. Only its hash stays, in the log. */
+    remove(record, event) {
+      touch(record).removed = true;
+      const { seq, recordId, recordType, studentId } = note(record, event);
+      deletions.push({ recordId, recordType, studentId, seq });
+    },
+
+    async save() {
+      const kept = [...touched.values()].filter(({ removed }) => !removed);
+      await saveRecords(trx, {
+        added: kept.filter(({ isNew }) => isNew).map(({ record }) => record),
+        changed: kept.filter(({ isNew }) => !isNew).map(({ record }) => record),
+      });
+      await deleteRecords(trx, deletions);
+      await savePhotoLinks(trx, touched.values());
+      await insertSignOffs(trx, signOffs);
+      await deliverMessages(context, trx, log, messages);
+      await log.save();
+    },
+  };
+}

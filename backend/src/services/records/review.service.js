@@ -1,0 +1,121 @@
+import { groupBy, subjectOf } from "@practicum-logbook/domain";
+import { writeTransaction } from "../../db/database.js";
+import { listFeedback } from "../../db/messages.queries.js";
+import { findVisibleRecords } from "../../db/records.queries.js";
+import { findNamesFor, listWaiting } from "../../db/review.queries.js";
+import { openChangeSet } from "./changeSet.js";
+import { newServerId } from "../../utils/crypto.js";
+import { decide, scoreIn } from "../signOff/decision.js";
+import { notFound } from "../../utils/refusal.js";
+import { accepted, conflict, refused } from "./results.js";
+
+/** @typedef {import("../../context.js").Context} Context */
+/** @typedef {import("../auth/session.service.js").User} User */
+/** @typedef {import("../../db/records.queries.js").StoredRecord} StoredRecord */
+
+/**
+ * Server copies with the names that a page of the site shows beside them.
+ * @param {import("../../db/database.js").Database} db
+ * @param {StoredRecord[]} records
+ * @returns {Promise<object[]>}
+ */
+export async function withNames(db, records) {
+  const copies = records.map(({ copy }) => copy);
+  const { students, placements, skills } = await findNamesFor(db, copies);
+  return records.map(({ recordType, copy }) => {
+    const skill = skills.get(copy.skillId);
+    return {
+      ...copy,
+      studentName: students.get(copy.studentId).name,
+      siteName: placements.get(copy.placementId).siteName,
+      ...(recordType === "entry" && { skillCode: skill?.code ?? null, skillTitle: skill?.title ?? null }),
+    };
+  });
+}
+
+/**
+ * The feedback written about some records, oldest first.
+ * @param {import("../../db/database.js").Database} db
+ * @param {{ id: string }[]} copies
+ * @returns {Promise<Map<string, object[]>>} by record id, for those that have any
+ */
+export async function feedbackByRecord(db, copies) {
+  const ids = copies.map(({ id }) => id);
+  return groupBy(await listFeedback(db, ids), (message) => subjectOf(message).recordId);
+}
+
+/**
+ * A page of what waits for the caller's decision.
+ * @param {Context} context
+ * @param {User} staff
+ * @param {Parameters<typeof listWaiting>[2]} page
+ * @returns {Promise<{ entries: object[], shifts: object[], next: string | null }>}
+ */
+export async function listForReview({ db }, staff, page) {
+  const found = await listWaiting(db, staff, { ...page, limit: page.limit + 1 });
+  const records = found.slice(0, page.limit);
+  const feedback = await feedbackByRecord(
+    db,
+    records.map(({ copy }) => copy),
+  );
+
+  const lists = { entry: [], shift: [] };
+  (await withNames(db, records)).forEach((item, at) => {
+    const { recordType, submittedAt } = records[at];
+    const suggestedScore = scoreIn(records[at], "verified").score;
+    lists[recordType].push({ ...item, submittedAt, suggestedScore, feedback: feedback.get(item.id) ?? [] });
+  });
+  const last = found.length > page.limit && records.at(-1);
+  const next = last ? [last.submittedAt, last.seq, last.copy.id].join("~") : null;
+  return { entries: lists.entry, shifts: lists.shift, next };
+}
+
+/**
+ * Changes records that a member of staff may see, in one transaction with their students locked.
+ * @template T
+ * @param {Context} context
+ * @param {User} staff
+ * @param {string[]} recordIds
+ * @param {(records: Map<string, StoredRecord>, changes: import("./changeSet.js").ChangeSet, trx: object) => T} work
+ * @returns {Promise<T>}
+ */
+export function changeVisibleRecords(context, staff, recordIds, work) {
+  return writeTransaction(context.db, async (trx) => {
+    const seen = (await findVisibleRecords(trx, staff, recordIds)).map(({ copy }) => copy);
+    const changes = await openChangeSet(context, trx, new Set(seen.map(({ studentId }) => studentId)), staff);
+    // Read again under the locks: a record may have changed, or become a draft, while we waited for them.
+    const records = await findVisibleRecords(trx, staff, new Set(seen.map(({ id }) => id)));
+    const outcome = await work(new Map(records.map((record) => [record.copy.id, record])), changes, trx);
+    await changes.save();
+    return outcome;
+  });
+}
+
+/**
+ * Approves or rejects records online, each only if it is still as the caller read it.
+ * @param {Context} context
+ * @param {User} staff
+ * @param {{ items: { recordType: string, recordId: string, revision: number }[], decision: string, comment: string }} request
+ * @returns {Promise<{ results: object[] }>}
+ */
+export function signOffOnline(context, staff, { items, decision, comment }) {
+  const recordIds = items.map(({ recordId }) => recordId);
+  return changeVisibleRecords(context, staff, recordIds, (records, changes) => {
+    const verdict = {
+      preceptor: staff,
+      channel: "online",
+      decision,
+      comment,
+      signedAt: changes.log.serverAt,
+    };
+    const take = ({ recordType, recordId, revision }) => {
+      const record = records.get(recordId);
+      if (record?.recordType !== recordType) return refused(notFound(recordType));
+      if (record.copy.revision !== revision || record.copy.status !== "submitted")
+        return conflict(record.copy);
+      decide(changes, record, { id: newServerId(), ...verdict, signatureId: null, sittingPublic: null });
+      return accepted(record.copy.revision, record.copy);
+    };
+    return { results: items.map((item) => ({ id: item.recordId, ...take(item) })) };
+  });
+}

@@ -1,0 +1,64 @@
+import { setImmediate as letOthersRun } from "node:timers/promises";
+import { REPORTS } from "@practicum-logbook/domain";
+import { stringify } from "csv-stringify/sync";
+import { listPeople } from "../../db/people.queries.js";
+import { findProgram, listPlacementsOf } from "../../db/program.queries.js";
+import { listSkills } from "../../db/reference.queries.js";
+import { ROWS_OF } from "./rows.js";
+
+// Text is always quoted, so that no spreadsheet splits it at a semicolon, tab or line break,
+// and is marked as text wherever it would be run as a formula.
+const CSV = { record_delimiter: "windows", quoted_string: true, escape_formulas: true };
+
+const byId = (things) => new Map(things.map((thing) => [thing.id, thing]));
+
+async function* sourcesOf(db, programId, { cohortId, studentId, placementId, siteName, ...limits }) {
+  const program = await findProgram(db, programId);
+  const skills = byId(await listSkills(db, programId));
+  for (const student of await listPeople(db, programId, { role: "student", cohortId, id: studentId })) {
+    const placements = await listPlacementsOf(db, [student.id]);
+    const selection = { ...limits, studentId: student.id };
+    if (placementId || siteName) {
+      selection.placementIds = placements
+        .filter(
+          (placement) =>
+            placement.id === (placementId ?? placement.id) &&
+            placement.siteName === (siteName ?? placement.siteName),
+        )
+        .map(({ id }) => id);
+      if (selection.placementIds.length === 0) continue;
+    }
+    yield { db, program, skills, student, placements: byId(placements), selection };
+  }
+}
+
+/**
+ * Writes a report as CSV, a piece at a time, so that its size doesn't show in the server's memory.
+ * @param {import("../../context.js").Context} context
+ * @param {import("../auth/session.service.js").User} user
+ * @param {keyof REPORTS} name
+ * @param {{ columns?: string[] } & Record<string, string>} query the report's filters; all columns unless some are chosen
+ * @returns {AsyncIterable<string>}
+ */
+export async function* writeReport(
+  { db },
+  user,
+  name,
+  { columns = Object.keys(REPORTS[name].columns), ...filters },
+) {
+  // Without the byte-order mark, Excel garbles accents.
+  yield stringify([columns.map((column) => REPORTS[name].columns[column])], { ...CSV, bom: true });
+  for await (const source of sourcesOf(db, user.programId, filters)) {
+    const { name: student, email, cohortName: cohort } = source.student;
+    const whose = { student, email, cohort };
+    for await (const rows of ROWS_OF[name](source)) {
+      if (rows.length > 0)
+        yield stringify(
+          rows.map((row) => columns.map((column) => whose[column] ?? row[column])),
+          CSV,
+        );
+      // SQLite answers without leaving the event loop, so other requests would wait for the whole report.
+      await letOthersRun();
+    }
+  }
+}

@@ -1,0 +1,73 @@
+import { listPeople } from "../../db/people.queries.js";
+import { listPlacementsOf } from "../../db/program.queries.js";
+import { listSkills } from "../../db/reference.queries.js";
+import { pageStudentEvents, pageStudentRecords } from "../../db/studentRecords.queries.js";
+import { readStandings } from "./progress.service.js";
+import { notFound } from "../../utils/refusal.js";
+import { feedbackByRecord, withNames } from "../records/review.service.js";
+
+/** @typedef {import("../../context.js").Context} Context */
+/** @typedef {import("../auth/session.service.js").User} User */
+
+const PAGE_SIZE = 50;
+// One more than a page tells whether there is another.
+const NEWEST_PAGE = { limit: PAGE_SIZE + 1, newestFirst: true };
+
+async function findStudent(db, { programId }, id) {
+  const [student] = await listPeople(db, programId, { id, role: "student" });
+  if (!student) throw notFound("student");
+  return student;
+}
+
+const nextAfter = (rows, cursorOf) => (rows.length > PAGE_SIZE ? cursorOf(rows[PAGE_SIZE - 1]) : null);
+
+/**
+ * One student's standing, with their count for each skill and their placements.
+ * @param {Context} context
+ * @param {User} user
+ * @param {string} studentId
+ * @returns {Promise<object>}
+ */
+export async function readStudent({ db }, user, studentId) {
+  const { programId } = user;
+  const student = await findStudent(db, user, studentId);
+  const standingOf = await readStandings(db, { programId, studentId }, await listSkills(db, programId));
+  return { ...standingOf(student), placements: await listPlacementsOf(db, [studentId]) };
+}
+
+/**
+ * A page of a student's entries or shifts, latest first: server copies, with names and feedback.
+ * @param {Context} context
+ * @param {User} user
+ * @param {import("../../db/studentRecords.queries.js").Selection} selection
+ * @param {{ startMs: number, id: string }} [after]
+ * @returns {Promise<{ records: object[], next: string | null }>}
+ */
+export async function readStudentRecords({ db }, user, selection, after) {
+  await findStudent(db, user, selection.studentId);
+  const rows = await pageStudentRecords(db, selection, { ...NEWEST_PAGE, after });
+  const { recordType } = selection;
+  const records = await withNames(
+    db,
+    rows.slice(0, PAGE_SIZE).map(({ copy }) => ({ recordType, copy: JSON.parse(copy) })),
+  );
+  const feedback = await feedbackByRecord(db, records);
+  return {
+    records: records.map((record) => ({ ...record, feedback: feedback.get(record.id) ?? [] })),
+    next: nextAfter(rows, ({ startMs, id }) => `${startMs}.${id}`),
+  };
+}
+
+/**
+ * A page of a student's audit trail, latest first.
+ * @param {Context} context
+ * @param {User} user
+ * @param {string} studentId
+ * @param {{ seq: number }} [after]
+ * @returns {Promise<{ events: object[], next: string | null }>}
+ */
+export async function readStudentEvents({ db }, user, studentId, after) {
+  await findStudent(db, user, studentId);
+  const rows = await pageStudentEvents(db, studentId, { ...NEWEST_PAGE, after });
+  return { events: rows.slice(0, PAGE_SIZE), next: nextAfter(rows, ({ seq }) => String(seq)) };
+}

@@ -1,0 +1,139 @@
+import { parsePinProof, RuleError, subjectOf } from "@practicum-logbook/domain";
+import { findStoredFileIds, SIGNATURE } from "../../db/files.queries.js";
+import { lockPins, updatePinFailures } from "../../db/pins.queries.js";
+import { listPreceptorAssignments } from "../../db/reference.queries.js";
+import { findSpoiledSittings, findUsedSignOffIds } from "../../db/signOffs.queries.js";
+import { contentHashOf } from "../../utils/crypto.js";
+import { decide, fileSignOff } from "./decision.js";
+import { countFailure, lockedUntil, predatesPin } from "./pinLock.js";
+import { notFound } from "../../utils/refusal.js";
+import { accepted, conflict, pinFailed, refused } from "../records/results.js";
+import { proofReader } from "./proofs.js";
+
+async function loadFacts(trx, studentId, signOffs) {
+  const each = (pick) => signOffs.map(pick);
+  const assignments = await listPreceptorAssignments(trx, studentId);
+  const named = new Set(each(({ preceptorId }) => preceptorId));
+  // Holding the PINs' locks is what keeps parallel requests within the day's five failures.
+  const pins = await lockPins(
+    trx,
+    assignments.map(({ id }) => id).filter((id) => named.has(id)),
+  );
+  const sittings = each(({ pinProof }) => parsePinProof(pinProof).sittingPublic);
+  const spoiled = await findSpoiledSittings(trx, studentId, sittings);
+  const signatureIds = each(({ signatureId }) => signatureId);
+  const ids = each(({ id }) => id);
+  return {
+    assignments,
+    pins: new Map(pins.map((pin) => [pin.preceptorId, pin])),
+    spoiled: new Map(
+      spoiled.map(({ sittingPublic, failure }) => [sittingPublic, failure ?? "sitting_disowned"]),
+    ),
+    signatures: await findStoredFileIds(trx, studentId, signatureIds, SIGNATURE),
+    usedIds: new Set(await findUsedSignOffIds(trx, ids)),
+  };
+}
+
+function ownRecord({ student, records }, signOff) {
+  const { recordType, recordId } = subjectOf(signOff);
+  const record = records.get(recordId);
+  if (record?.copy.studentId !== student.id || record.recordType !== recordType) throw notFound(recordType);
+  return record;
+}
+
+/** Finds a sign-off's preceptor and PIN, or throws the reason to refuse it. */
+function signerOf(signOff, record, { assignments, pins, signatures }) {
+  const preceptor = assignments.find(
+    ({ id, placementId }) => id === signOff.preceptorId && placementId === record.copy.placementId,
+  );
+  if (!preceptor) throw new RuleError("unknown_preceptor", "That preceptor is not listed on this placement.");
+  const pin = pins.get(preceptor.id);
+  if (!pin?.verifier) throw new RuleError("no_pin", `${preceptor.name} has not set a sign-off PIN yet.`);
+  if (!signatures.has(signOff.signatureId)) {
+    throw new RuleError("signature_missing", "The signature has not reached the server yet.");
+  }
+  return { preceptor, pin };
+}
+
+const pinLocked = ({ name }) =>
+  new RuleError(
+    "pin_locked",
+    `${name}'s PIN is locked for today after five wrong tries. This sign-off will be checked tomorrow.`,
+  );
+
+/**
+ * Loads what is needed to check a push's sign-offs, by the steps in docs/sign-off.md.
+ * @param {import("../../context.js").Context} context
+ * @param {import("../../db/database.js").Database} trx
+ * @param {import("../sync/push.service.js").Push} push
+ * @param {object[]} signOffs
+ */
+export async function openDeviceSignOffs({ secrets }, trx, push, signOffs) {
+  const { student, changes } = push;
+  const { now } = changes.log;
+  const facts = await loadFacts(trx, student.id, signOffs);
+  const readProof = proofReader(secrets.pinKeys());
+  const failedPins = new Set();
+
+  async function findFailure(signOff, { pin, preceptor }, sittingPublic, isProvedBy) {
+    if (facts.spoiled.has(sittingPublic)) return facts.spoiled.get(sittingPublic);
+    if (predatesPin(pin, signOff.signedAt)) return "pin_changed";
+    if (lockedUntil(pin, now)) throw pinLocked(preceptor);
+    if (await isProvedBy(secrets.unseal(pin.verifier), signOff)) return null;
+    countFailure(pin, now, student.timeZone);
+    failedPins.add(pin);
+    return "wrong_pin";
+  }
+
+  async function check({ id: changeId, at, record: signOff }, record) {
+    const signer = signerOf(signOff, record, facts);
+    const proof = parsePinProof(signOff.pinProof);
+    const isProvedBy = await readProof(proof);
+    if (record.copy.status !== "submitted" || facts.usedIds.has(signOff.id)) return conflict(record.copy);
+    if (contentHashOf(record.recordType, record.copy) !== signOff.contentHash) return conflict(record.copy);
+
+    const { sittingPublic } = proof;
+    const failure = await findFailure(signOff, signer, sittingPublic, isProvedBy);
+    const { id, decision, comment, signedAt, signatureId } = signOff;
+    const verdict = {
+      id,
+      preceptor: signer.preceptor,
+      channel: "device",
+      decision,
+      comment,
+      signedAt,
+      signatureId,
+      sittingPublic,
+    };
+    facts.usedIds.add(id);
+    if (failure) {
+      facts.spoiled.set(sittingPublic, failure);
+      fileSignOff(changes, record, verdict, failure);
+      changes.note(record, { action: "pin_failed", detail: failure, changeId, at });
+      return pinFailed(failure, record.copy.revision, record.copy);
+    }
+    decide(changes, record, verdict, changeId);
+    if (decision === "reject") push.calendar.release(record.copy.id);
+    return accepted(record.copy.revision, record.copy);
+  }
+
+  return {
+    /** Checks one sign-off, and gives its result. It throws a `RuleError` if the record isn't the student's. */
+    async take(change) {
+      const record = ownRecord(push, change.record);
+      try {
+        return await check(change, record);
+      } catch (error) {
+        if (!(error instanceof RuleError)) throw error;
+        // Some refusals never end. The copy lets the phone stop waiting once the record is decided online.
+        return refused(error, record.copy.status === "submitted" ? undefined : record.copy);
+      }
+    },
+
+    /** Stores the failures, and gives the ids of the preceptors whom they locked. */
+    async save() {
+      await updatePinFailures(trx, [...failedPins]);
+      return [...failedPins].filter((pin) => lockedUntil(pin, now)).map(({ preceptorId }) => preceptorId);
+    },
+  };
+}

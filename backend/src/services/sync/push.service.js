@@ -1,0 +1,155 @@
+import { RuleError } from "@practicum-logbook/domain";
+import { writeTransaction } from "../../db/database.js";
+import { findEventsByChange } from "../../db/log.queries.js";
+import { findDeletions, findRecords } from "../../db/records.queries.js";
+import { loadAssignments } from "../program/assignments.js";
+import { assertMayChange } from "./changeLimit.js";
+import { openChangeSet } from "../records/changeSet.js";
+import { newServerId } from "../../utils/crypto.js";
+import { noteSync } from "./lastSync.js";
+import { locateMark, markOf } from "../audit/trail.service.js";
+import { announceLocks } from "../signOff/pin.service.js";
+import { notFound } from "../../utils/refusal.js";
+import { accepted, pinFailed, refused } from "../records/results.js";
+import { utcStamp } from "../../utils/time.js";
+import { openDeviceSignOffs } from "../signOff/deviceSignOffs.js";
+import { readItem } from "./items.js";
+import { openReadMarks } from "./readMarks.js";
+import { deleteRecord, writeRecord } from "./recordChanges.js";
+import { openShiftCalendar } from "../records/shiftCalendar.js";
+
+// A push loads all that its items touch, takes them one by one in memory, and stores the outcome together.
+
+/** @typedef {import("../../context.js").Context} Context */
+/** @typedef {import("../auth/session.service.js").User} User */
+
+/**
+ * @typedef {object} Push the state of one request
+ * @property {User} student
+ * @property {import("../records/changeSet.js").ChangeSet} changes
+ * @property {Map<string, object>} earlier events by change id
+ * @property {Map<string, import("../../db/records.queries.js").StoredRecord>} records by id, anyone's
+ * @property {Map<string, string>} deletedBy the student of each deleted id
+ * @property {Map<string, number>} bases the revision that this request has left each record at
+ * @property {Set<string>} blocked records whose later items must wait
+ * @property {import("../program/assignments.js").Assignments} assignments
+ * @property {Awaited<ReturnType<typeof openShiftCalendar>>} calendar
+ * @property {Awaited<ReturnType<typeof openReadMarks>>} readMarks
+ * @property {Awaited<ReturnType<typeof openDeviceSignOffs>>} [signOffs]
+ */
+
+const WAITING = { code: "waiting", message: "This waits for an earlier change to the same record." };
+
+async function loadPush(context, trx, student, changes, items) {
+  const contentsOf = (recordType) =>
+    items.filter(({ change }) => change?.recordType === recordType).map(({ change }) => change.record);
+  const changeIds = items.map(({ id }) => id);
+  const events = await findEventsByChange(trx, student.id, changeIds);
+  const recordIds = new Set([...items, ...events].map(({ recordId }) => recordId).filter(Boolean));
+  const records = await findRecords(trx, recordIds);
+  const deletions = await findDeletions(trx, recordIds);
+  const messageIds = contentsOf("message").map(({ id }) => id);
+  const push = {
+    student,
+    changes,
+    earlier: new Map(events.map((event) => [event.changeId, event])),
+    records: new Map(records.map((record) => [record.copy.id, record])),
+    deletedBy: new Map(deletions.map(({ recordId, studentId }) => [recordId, studentId])),
+    bases: new Map(),
+    blocked: new Set(),
+    assignments: await loadAssignments(trx, student.id, student.programId),
+    calendar: await openShiftCalendar(trx, student.id, contentsOf("shift"), changes.log.now),
+    readMarks: await openReadMarks(trx, changes.log, student.id, messageIds),
+  };
+  const signOffs = contentsOf("signOff");
+  if (signOffs.length > 0) push.signOffs = await openDeviceSignOffs(context, trx, push, signOffs);
+  return push;
+}
+
+function replay({ records, bases }, { action, recordId, revision, detail }) {
+  const copy = records.get(recordId)?.copy ?? null;
+  if (action === "pin_failed") return pinFailed(detail, revision, copy);
+  if (revision !== null) bases.set(recordId, revision);
+  return accepted(revision, action === "sign" ? copy : undefined);
+}
+
+function apply(push, { change, fault, recordId }) {
+  if (push.blocked.has(recordId)) return refused(WAITING);
+  if (fault) return refused(fault);
+  if (change.recordType === "message") return push.readMarks.take(change);
+  if (change.recordType === "signOff") return push.signOffs.take(change);
+  const base = push.bases.get(recordId) ?? change.revision;
+  return (change.action === "delete" ? deleteRecord : writeRecord)(push, change, base);
+}
+
+async function take(push, item) {
+  const event = push.earlier.get(item.id) ?? push.changes.log.eventOfChange(item.id);
+  if (event) return replay(push, event);
+  let outcome;
+  try {
+    outcome = await apply(push, item);
+  } catch (error) {
+    if (!(error instanceof RuleError)) throw error;
+    outcome = refused(error);
+  }
+  const { recordId } = item;
+  if (recordId && outcome.result === "accepted" && outcome.revision)
+    push.bases.set(recordId, outcome.revision);
+  if (recordId && ["conflict", "refused"].includes(outcome.result)) push.blocked.add(recordId);
+  return outcome;
+}
+
+// A sign-off can send a message, and an edit clears an instructor's score. The phone learns those by pulling.
+function isForeseeable({ signOffs, records }) {
+  return !signOffs && ![...records.values()].some(({ scoredBy }) => scoredBy);
+}
+
+/**
+ * Takes a student's changes in order, in one transaction. A phone that had pulled everything gets a new
+ * cursor too, so that it need not download what it has just sent.
+ * @param {Context} context
+ * @param {User} student
+ * @param {unknown[]} rawItems
+ * @param {{ head?: string, since?: string }} [marks] the client's latest `head` and cursor
+ * @returns {Promise<{ results: object[], head: string, cursor?: string } | { reset: true, head: string }>}
+ */
+export async function pushChanges(context, student, rawItems, { head: knownHead, since } = {}) {
+  const items = rawItems.map(readItem);
+  const { reply, lockedIds = [] } = await writeTransaction(context.db, async (trx) => {
+    const changes = await openChangeSet(context, trx, [student.id], student);
+    const head = changes.log.headOf(student.id);
+    if ((await locateMark(trx, head, knownHead)) === null)
+      return { reply: { reset: true, head: markOf(head) } };
+    await assertMayChange(context, trx, head);
+
+    const push = await loadPush(context, trx, student, changes, items);
+    const skipsEcho = since === markOf(head) && isForeseeable(push);
+    const results = [];
+    for (const item of items) results.push({ id: item.id, ...(await take(push, item)) });
+    await changes.save();
+    await push.readMarks.save();
+    await noteSync(trx, student, changes.log.now);
+    const marks = {
+      head: markOf(head),
+      ...(skipsEcho && { cursor: markOf(head), serverTime: changes.log.serverAt }),
+    };
+    return { reply: { results, ...marks }, lockedIds: await push.signOffs?.save() };
+  });
+  if (lockedIds.length > 0) await announceLocks(context, lockedIds);
+  return reply;
+}
+
+/**
+ * Deletes one draft, as a push of that one item would.
+ * @param {Context} context
+ * @param {User} student
+ * @param {{ recordType: string, id: string, changeId?: string, revision?: number, at?: string, head?: string }} request
+ * @returns {Promise<object>} the item's result with `head`, or a reset
+ */
+export async function deleteDraft(context, student, { recordType, id, changeId, revision, at, head }) {
+  const change = { id: changeId ?? newServerId(), at: at ?? utcStamp(context.clock.now()) };
+  const item = { ...change, recordType, action: "delete", revision, record: { id } };
+  const { results, ...reply } = await pushChanges(context, student, [item], { head });
+  if (results?.[0].error?.code === "not_found") throw notFound(recordType);
+  return { ...results?.[0], ...reply };
+}

@@ -1,0 +1,76 @@
+import { findPinFailures } from "../../db/pins.queries.js";
+import {
+  findProfile,
+  listPlacements,
+  listPreceptorAssignments,
+  listSkills,
+} from "../../db/reference.queries.js";
+import { lockedUntil } from "../signOff/pinLock.js";
+
+/** @typedef {import("../../context.js").Context} Context */
+
+const programOf = ({ programId, programName, disciplineName }) => ({
+  id: programId,
+  name: programName,
+  disciplineName,
+});
+
+function preceptorsOf(assignments, now) {
+  const preceptors = new Map();
+  for (const { id, name, role, placementId, ...pin } of assignments) {
+    if (!preceptors.has(id)) {
+      const state = { hasPin: pin.failures !== null, lockedUntil: lockedUntil(pin, now) };
+      preceptors.set(id, { id, name, role, placementIds: [], ...state });
+    }
+    preceptors.get(id).placementIds.push(placementId);
+  }
+  return [...preceptors.values()];
+}
+
+/**
+ * Everything that the program assigns to a student.
+ * @param {Context} context
+ * @param {import("../../db/database.js").Database} db
+ * @param {string} studentId
+ * @returns {Promise<object>}
+ */
+export async function loadReference({ clock, secrets }, db, studentId) {
+  const row = await findProfile(db, studentId);
+  const { programName, disciplineName, skillListVersion, ...profile } = row;
+  const preceptors = preceptorsOf(await listPreceptorAssignments(db, studentId), clock.now());
+  const placements = (await listPlacements(db, studentId)).map((placement) => ({
+    ...placement,
+    preceptorIds: preceptors
+      .filter(({ placementIds }) => placementIds.includes(placement.id))
+      .map(({ id }) => id),
+  }));
+  const { id, publicKey } = secrets.pinKeys().find(({ current }) => current);
+  return {
+    profile: { ...profile, program: programOf(row) },
+    placements,
+    preceptors,
+    skills: await listSkills(db, profile.programId),
+    skillListVersion,
+    pinKey: { id, publicKey },
+  };
+}
+
+/**
+ * Who a member of staff is, and the state of their PIN.
+ * @param {Context} context
+ * @param {import("../auth/session.service.js").User} user
+ * @returns {Promise<object>}
+ */
+export async function describeStaff({ db, clock }, { id, name, email, role, timeZone }) {
+  const program = { ...programOf(await findProfile(db, id)), timeZone };
+  const pin = await findPinFailures(db, id);
+  return {
+    id,
+    name,
+    email,
+    role,
+    program,
+    hasPin: Boolean(pin),
+    lockedUntil: lockedUntil(pin ?? {}, clock.now()),
+  };
+}

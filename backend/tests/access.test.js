@@ -1,0 +1,215 @@
+import { beforeAll, expect, test } from "vitest";
+import { aClass, addStaff, useServer } from "../testing/fixture.js";
+import { call, signIn } from "../testing/server.js";
+import {
+  aPhoto,
+  changeOf,
+  entryOf,
+  formOf,
+  pull,
+  push,
+  shiftOf,
+  signed,
+  store,
+  upload,
+} from "../testing/work.js";
+import { createApp } from "../src/app.js";
+
+// Every route is aimed at one student's work by four outsiders. Each must get the status in its row, learn
+// nothing of that work, and change none of it.
+
+const server = useServer();
+const SECRET = "Only the owner and their own staff may read this.";
+const OUTSIDERS = [
+  "nobody",
+  "another student",
+  "a preceptor of another placement",
+  "staff of another program",
+];
+
+const OPEN = [
+  "GET /",
+  "GET /{*link}",
+  "GET /health",
+  "GET /.well-known/apple-app-site-association",
+  "GET /.well-known/assetlinks.json",
+  "POST /auth/code",
+  "POST /auth/passkey/options",
+  "POST /auth/verify",
+  "POST /auth/refresh",
+];
+
+const ANY_LOGIN = [401, 200, 200, 200];
+const STUDENT = [401, 200, 403, 403];
+const OWNER = [401, 404, 403, 403];
+const STAFF = [401, 403, 200, 200];
+const FACULTY = [401, 403, 403, 200];
+const THEIR_STAFF = [401, 403, 404, 404];
+const THEIR_FACULTY = [401, 403, 403, 404];
+
+/** Each row is a route, the statuses for `OUTSIDERS`, and how to aim it. */
+const TABLE = [
+  ["POST /auth/sign-out", ANY_LOGIN],
+  ["POST /auth/passkey/register/options", ANY_LOGIN],
+  ["POST /auth/passkey/register", [401, 400, 400, 400]],
+  ["DELETE /auth/passkeys", ANY_LOGIN],
+  ["POST /devices", ANY_LOGIN, () => ({ body: { pushToken: "ExponentPushToken[a]", platform: "ios" } })],
+  [
+    "POST /sync/push",
+    STUDENT,
+    ({ draft, entry, unsent }) => ({ body: { items: [changeOf(draft, 1), changeOf(entry), unsent] } }),
+  ],
+  ["GET /sync/pull", STUDENT, ({ cursor }) => ({ query: `since=${cursor}` })],
+  ["DELETE /entries/:id", OWNER, ({ draft }) => ({ id: draft.id })],
+  ["DELETE /shifts/:id", OWNER, ({ shift }) => ({ id: shift.id })],
+  ["POST /files", STUDENT, () => ({ body: formOf(aPhoto()) })],
+  ["POST /files/missing", STUDENT, ({ entry }) => ({ body: { ids: entry.photoIds } })],
+  ["GET /files/:id", [401, 404, 404, 404], ({ entry }) => ({ id: entry.photoIds[0] })],
+  ["GET /staff/me", STAFF],
+  ["PUT /staff/pin", STAFF, () => ({ body: { pin: "730518" } })],
+  ["GET /staff/review", STAFF, ({ owner }) => ({ query: `studentId=${owner.id}` })],
+  ["GET /staff/sign-offs", STAFF],
+  [
+    "POST /staff/sign-offs",
+    STAFF,
+    ({ entry }) => ({
+      body: { items: [{ recordType: "entry", recordId: entry.id, revision: 1 }], decision: "approve" },
+    }),
+  ],
+  ["POST /staff/sign-offs/:id/disown", THEIR_STAFF, ({ approval }) => ({ id: approval.id })],
+  [
+    "PATCH /staff/entries/:id",
+    THEIR_FACULTY,
+    ({ entry }) => ({ id: entry.id, body: { revision: 1, score: 1 } }),
+  ],
+  [
+    "POST /staff/messages",
+    THEIR_STAFF,
+    ({ entry }) => ({ body: { title: "Hi", body: "Hi", entryId: entry.id } }),
+  ],
+  ["GET /staff/messages", FACULTY],
+  ["GET /staff/audit/check", THEIR_FACULTY, ({ owner }) => ({ query: `studentId=${owner.id}` })],
+  ["GET /staff/program", FACULTY],
+  ["GET /staff/skill-lists/:version", FACULTY, () => ({ id: 1 })],
+  ["GET /staff/progress", FACULTY, ({ owner }) => ({ query: `cohortId=${owner.profile.cohortId}` })],
+  ["GET /staff/students/:id", THEIR_FACULTY, ({ owner }) => ({ id: owner.id })],
+  ["GET /staff/students/:id/records", THEIR_FACULTY, ({ owner }) => ({ id: owner.id })],
+  ["GET /staff/students/:id/events", THEIR_FACULTY, ({ owner }) => ({ id: owner.id })],
+  ...["entries", "progress", "attendance", "audit"].map((id) => [
+    "GET /staff/reports/:name",
+    FACULTY,
+    ({ owner }) => ({ id, query: `studentId=${owner.id}` }),
+  ]),
+  ["GET /staff/people", FACULTY],
+  ["PATCH /staff/people/:id", THEIR_FACULTY, ({ owner }) => ({ id: owner.id, body: { active: false } })],
+  ["DELETE /staff/placements/:id", THEIR_FACULTY, ({ owner }) => ({ id: owner.placements[0].id })],
+  [
+    "POST /staff/imports/:kind",
+    [401, 403, 403, 400],
+    ({ owner }) => ({ id: "students", body: `name,email,cohort\nTaken Over,${owner.email},Year 1` }),
+  ],
+];
+
+let target, outsiders, instructor;
+beforeAll(async () => {
+  const { student: owner, classmate, preceptor } = await aClass(server);
+  const photoIds = await upload(owner, aPhoto());
+  const [entry, draft, verified, shift] = await store(
+    owner,
+    entryOf(owner, { narrative: SECRET, photoIds }),
+    entryOf(owner, { narrative: SECRET, status: "draft" }),
+    entryOf(owner, { narrative: SECRET }),
+    shiftOf(owner, 9, 1, { absenceReason: SECRET, status: "draft" }),
+  );
+  const approval = await signed(owner, preceptor, verified, { comment: SECRET });
+  await push(owner, approval);
+  const unsent = await signed(owner, preceptor, entry);
+
+  const elsewhere = await addStaff(server, owner, "preceptor");
+  await server.context
+    .db("placementPreceptors")
+    .insert({ placementId: classmate.placements[0].id, preceptorId: elsewhere.id });
+  outsiders = [null, classmate, elsewhere, (await aClass(server)).coordinator];
+  instructor = await addStaff(server, owner, "instructor");
+  target = { owner, entry, draft, shift, approval, unsent, cursor: (await pull(owner)).cursor };
+});
+
+function aimed(route, aim = () => ({})) {
+  const { id, query = "", body } = aim(target);
+  return [`${route.replace(/:\w+/, id)}?${query}`, body];
+}
+
+function routesIn({ stack }) {
+  return stack.flatMap(({ route, handle }) => {
+    if (route) return Object.keys(route.methods).map((method) => `${method.toUpperCase()} ${route.path}`);
+    return handle.stack ? routesIn(handle) : [];
+  });
+}
+
+test("the table has every route", () => {
+  const listed = [...OPEN, ...TABLE.map(([route]) => route)];
+  expect(new Set(routesIn(createApp(server.context).router))).toEqual(new Set(listed));
+});
+
+test.each(TABLE.map(([route, statuses, aim]) => ({ route, statuses, aim })))(
+  "$route keeps outsiders out",
+  async ({ route, statuses, aim }) => {
+    const { owner, cursor } = target;
+    for (const [at, outsider] of outsiders.entries()) {
+      const [address, body] = aimed(route, aim);
+      const caller =
+        outsider && route === "POST /auth/sign-out" ? await signIn(server, outsider.email) : outsider;
+
+      const { status, bytes } = await call(server, address, { body, token: caller?.sessionToken });
+
+      expect(status, OUTSIDERS[at]).toBe(statuses[at]);
+      for (const secret of [SECRET, owner.id, owner.placements[0].id])
+        expect(String(bytes)).not.toContain(secret);
+    }
+    expect((await pull(owner, cursor)).head).toBe(cursor);
+  },
+);
+
+test.each(["GET /staff/people", "PATCH /staff/people/:id", "POST /staff/imports/:kind"])(
+  "%s is for coordinators, not instructors",
+  async (route) => {
+    const [, , aim] = TABLE.find(([listed]) => listed === route);
+    expect((await instructor.call(...aimed(route, aim))).status).toBe(403);
+  },
+);
+
+test("no route answers nonsense with a 500", async () => {
+  const { student, coordinator } = await aClass(server);
+  const fields = [
+    "id",
+    "email",
+    "code",
+    "deviceId",
+    "items",
+    "ids",
+    "pin",
+    "title",
+    "entryId",
+    "revision",
+    "passkey",
+  ];
+  const parameters = ["after", "since", "head", "limit", "studentId", "cohortId", "type", "from", "revision"];
+  const routes = [...OPEN, ...TABLE.map(([route]) => route)].filter((route) => !/sign-out|link}/.test(route));
+  for (const route of routes) {
+    const caller = route.includes("/staff/") ? coordinator : student;
+    for (const junk of ["\u0000", 1e30, [{}], null]) {
+      const value = encodeURIComponent(junk);
+      const body = route.startsWith("GET")
+        ? undefined
+        : Object.fromEntries(fields.map((name) => [name, junk]));
+      for (const query of [
+        "",
+        parameters.map((name) => `${name}=${value}`).join("&"),
+        "after=1&after=2&head=1&head=2",
+      ]) {
+        const { status } = await caller.call(`${route.replace(/:\w+/, value)}?${query}`, body);
+        expect(status, `${route} with ${value}`).toBeLessThan(500);
+      }
+    }
+  }
+});
