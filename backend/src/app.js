@@ -5,9 +5,8 @@ import helmet from "helmet";
 import morgan from "morgan";
 import { accountLimit } from "./middleware/accountLimit.js";
 import { answerErrors, unknownRoute } from "./middleware/envelope.js";
+import { jsonBody } from "./middleware/jsonBody.js";
 import { BULK_ROUTES, ROUTES } from "./routes/index.js";
-
-const SMALL_BODY = "128kb";
 
 // The query is left out: it can hold an address or a search.
 const requestLine = (tokens, request, response) =>
@@ -31,6 +30,7 @@ export function createApp(context, { before = [] } = {}) {
   // No API reply may be cached, so hashing it for an ETag would be wasted.
   app.set("etag", false);
   app.locals.accountLimit = accountLimit(context);
+  app.locals.bytesInFlight = new Map();
   app.use(
     morgan(requestLine, { stream: { write: (line) => logger.info(line.trimEnd()) } }),
     helmet(),
@@ -42,7 +42,7 @@ export function createApp(context, { before = [] } = {}) {
     }),
     ...before,
     ...BULK_ROUTES.map((routes) => routes(context)),
-    express.json({ limit: SMALL_BODY }),
+    jsonBody(),
     ...ROUTES.map((routes) => routes(context)),
     unknownRoute,
     answerErrors(context),

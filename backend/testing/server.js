@@ -95,14 +95,14 @@ export async function startTestServer({ clock, logger, ...options } = {}) {
 
 /**
  * Starts the same server in a process of its own.
- * @param {{ dataDir?: string, port?: number, environment?: object }} [options]
+ * @param {{ dataDir?: string, port?: number, environment?: object, execArgv?: string[] }} [options]
  * @returns {Promise<{ url: string, dataDir: string, pid: number, kill: (signal?: string) => Promise<void> }>}
  *   `kill` resolves once the process has gone
  */
-export async function spawnTestServer(options = {}) {
+export async function spawnTestServer({ execArgv = [], ...options } = {}) {
   const environment = await environmentFor(options);
   const child = fork(new URL("serverProcess.js", import.meta.url), [JSON.stringify(environment)], {
-    execArgv: [],
+    execArgv,
   });
   const exited = once(child, "exit");
   const [url] = await Promise.race([once(child, "message"), exited.then(() => [])]);

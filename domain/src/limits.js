@@ -17,6 +17,11 @@ export const LIMITS = {
   pushItems: 500,
   pushBytes: 10 * MB,
   pullRecords: 2000,
+  pullBytes: 2 * MB,
+  jsonBytes: 128 * KB,
+  jsonDepth: 16,
+  jsonValues: 200_000,
+  bytesInFlight: 64 * MB,
   fileLookups: 1000,
   pinFailuresPerDay: 5,
 };

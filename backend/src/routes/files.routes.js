@@ -3,6 +3,7 @@ import { Router } from "express";
 import { z } from "zod";
 import { allow } from "../middleware/auth.js";
 import { reply } from "../middleware/envelope.js";
+import { largeCall } from "../middleware/largeCall.js";
 import { upload } from "../middleware/upload.js";
 import { findMissingFiles, readFile, storeFiles } from "../services/records/files.service.js";
 import { assertAtMost, bodyOf, headSchema, idOf, queryOf } from "./input.js";
@@ -20,11 +21,14 @@ export function fileRoutes(context) {
     .post(
       "/files",
       student,
-      upload,
-      reply((request) => {
-        const uploads = (request.files ?? []).map(({ buffer }) => buffer);
-        return storeFiles(context, request.user, uploads, queryOf(headSchema, request).head);
-      }),
+      largeCall(
+        LIMITS.uploadBytes,
+        upload,
+        reply((request) => {
+          const uploads = (request.files ?? []).map(({ buffer }) => buffer);
+          return storeFiles(context, request.user, uploads, queryOf(headSchema, request).head);
+        }),
+      ),
     )
     .post(
       "/files/missing",

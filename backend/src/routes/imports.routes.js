@@ -10,6 +10,7 @@ import express, { Router } from "express";
 import { z } from "zod";
 import { allow } from "../middleware/auth.js";
 import { reply } from "../middleware/envelope.js";
+import { largeCall } from "../middleware/largeCall.js";
 import { importSheet } from "../services/program/import.service.js";
 
 // Strict, or a mistyped `dryRun` would import for real.
@@ -27,12 +28,15 @@ export function importRoutes(context) {
   return Router().post(
     "/staff/imports/:kind",
     allow(context, COORDINATORS),
-    express.raw({ type: () => true, limit: IMPORT_LIMITS.bytes }),
-    reply((request) => {
-      if (request.is("multipart"))
-        throw new RuleError("invalid", "Send the CSV file itself as the body, not a form.");
-      const { user, params, query, body = Buffer.alloc(0) } = request;
-      return importSheet(context, user, params.kind, body, parseOrRefuse(optionsSchema, query));
-    }),
+    largeCall(
+      IMPORT_LIMITS.bytes,
+      express.raw({ type: () => true, limit: IMPORT_LIMITS.bytes }),
+      reply((request) => {
+        if (request.is("multipart"))
+          throw new RuleError("invalid", "Send the CSV file itself as the body, not a form.");
+        const { user, params, query, body = Buffer.alloc(0) } = request;
+        return importSheet(context, user, params.kind, body, parseOrRefuse(optionsSchema, query));
+      }),
+    ),
   );
 }

@@ -2,6 +2,7 @@ import { pipeline } from "node:stream/promises";
 import {
   dateSchema,
   FACULTY,
+  MB,
   REPORTS,
   serverIdSchema,
   STAFF_STATUSES,
@@ -10,9 +11,13 @@ import {
 import { Router } from "express";
 import { z } from "zod";
 import { allow } from "../middleware/auth.js";
+import { largeCall } from "../middleware/largeCall.js";
 import { notFound } from "../utils/refusal.js";
 import { writeReport } from "../services/reports/report.service.js";
 import { queryOf } from "./input.js";
+
+// A report has no limit of its own. It is written a page at a time, and counts as this much while it is.
+const REPORT_BYTES = 8 * MB;
 
 const FILTERS = {
   cohortId: serverIdSchema,
@@ -40,15 +45,19 @@ function querySchemaOf({ filters, columns }) {
  * @returns {Router}
  */
 export function reportRoutes(context) {
-  return Router().get("/staff/reports/:name", allow(context, FACULTY), async (request, response) => {
-    const { name } = request.params;
-    if (!Object.hasOwn(REPORTS, name)) throw notFound("report");
-    const query = queryOf(querySchemaOf(REPORTS[name]), request);
-    try {
-      await pipeline(writeReport(context, request.user, name, query), response.attachment(`${name}.csv`));
-    } catch (error) {
-      // Cancelling a download is no fault.
-      if (error.code !== "ERR_STREAM_PREMATURE_CLOSE") throw error;
-    }
-  });
+  return Router().get(
+    "/staff/reports/:name",
+    allow(context, FACULTY),
+    largeCall(REPORT_BYTES, async (request, response) => {
+      const { name } = request.params;
+      if (!Object.hasOwn(REPORTS, name)) throw notFound("report");
+      const query = queryOf(querySchemaOf(REPORTS[name]), request);
+      try {
+        await pipeline(writeReport(context, request.user, name, query), response.attachment(`${name}.csv`));
+      } catch (error) {
+        // Cancelling a download is no fault.
+        if (error.code !== "ERR_STREAM_PREMATURE_CLOSE") throw error;
+      }
+    }),
+  );
 }

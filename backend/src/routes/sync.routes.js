@@ -1,8 +1,10 @@
 import { clientIdSchema, LIMITS, revisionSchema, stampSchema, STUDENTS } from "@practicum-logbook/domain";
-import express, { Router } from "express";
+import { Router } from "express";
 import { z } from "zod";
 import { allow } from "../middleware/auth.js";
 import { reply, replyWithJson } from "../middleware/envelope.js";
+import { jsonBody } from "../middleware/jsonBody.js";
+import { largeCall } from "../middleware/largeCall.js";
 import { pullChanges } from "../services/sync/pull.service.js";
 import { deleteDraft, pushChanges } from "../services/sync/push.service.js";
 import { assertAtMost, bodyOf, headSchema, limitSchema, queryOf } from "./input.js";
@@ -37,17 +39,23 @@ export function syncRoutes(context) {
     .post(
       "/sync/push",
       student,
-      express.json({ limit: LIMITS.pushBytes }),
-      reply((request) => {
-        assertAtMost(request.body?.items, LIMITS.pushItems);
-        const { items } = bodyOf(pushSchema, request);
-        return pushChanges(context, request.user, items, queryOf(marksSchema, request));
-      }),
+      largeCall(
+        LIMITS.pushBytes,
+        jsonBody(LIMITS.pushBytes),
+        reply((request) => {
+          assertAtMost(request.body?.items, LIMITS.pushItems);
+          const { items } = bodyOf(pushSchema, request);
+          return pushChanges(context, request.user, items, queryOf(marksSchema, request));
+        }),
+      ),
     )
     .get(
       "/sync/pull",
       student,
-      replyWithJson((request) => pullChanges(context, request.user, queryOf(pullSchema, request))),
+      largeCall(
+        LIMITS.pullBytes,
+        replyWithJson((request) => pullChanges(context, request.user, queryOf(pullSchema, request))),
+      ),
     )
     .delete("/entries/:id", student, deleting("entry"))
     .delete("/shifts/:id", student, deleting("shift"));

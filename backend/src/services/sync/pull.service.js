@@ -1,3 +1,4 @@
+import { LIMITS } from "@practicum-logbook/domain";
 import { readTransaction } from "../../db/database.js";
 import { findEventHash, findHead } from "../../db/log.queries.js";
 import { listMessagesSince } from "../../db/messages.queries.js";
@@ -11,7 +12,6 @@ import { utcStamp } from "../../utils/time.js";
 
 /** @typedef {{ seq: number, list: string, json: string }} Change `list` is where it goes in the reply */
 
-const PAGE_CHARACTERS = 2 * 1024 * 1024;
 const RECORDS_PER_READ = 500;
 const LIST_OF = { entry: "entries", shift: "shifts" };
 
@@ -19,7 +19,7 @@ const LIST_OF = { entry: "entries", shift: "shifts" };
 async function readRecords(trx, studentId, since, limit) {
   const changes = [];
   let characters = 0;
-  while (changes.length < limit && characters <= PAGE_CHARACTERS) {
+  while (changes.length < limit && characters <= LIMITS.pullBytes) {
     const wanted = Math.min(RECORDS_PER_READ, limit - changes.length);
     const rows = await listRecordsSince(trx, studentId, changes.at(-1)?.seq ?? since, wanted);
     for (const { seq, recordType, copy } of rows) {
@@ -41,7 +41,7 @@ async function readPage(trx, studentId, since, limit) {
   ].sort((one, other) => one.seq - other.seq);
   let characters = 0;
   const end = changes.findIndex(
-    ({ json }, at) => at === limit || (characters += json.length) > PAGE_CHARACTERS,
+    ({ json }, at) => at === limit || (characters += json.length) > LIMITS.pullBytes,
   );
   return end === -1 ? { changes, more: false } : { changes: changes.slice(0, Math.max(end, 1)), more: true };
 }
