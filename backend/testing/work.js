@@ -120,6 +120,9 @@ export function deletionOf(record, revision) {
   return changeOf(record, revision, { action: "delete", record: { id: record.id } });
 }
 
+/** The push item that takes a submission back. */
+export const withdrawalOf = (record, revision) => ({ ...deletionOf(record, revision), action: "withdraw" });
+
 /** Signs some records in one sitting, and gives the push items. */
 export function signEach(sign, records, fields) {
   return Promise.all(records.map(async (record) => signOffItem(await sign(record, fields))));

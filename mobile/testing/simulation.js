@@ -13,11 +13,12 @@ import { allShifts, pendingCount } from "./student.js";
  * @property {Set<string>} signedRight marks approved on a phone with the right PIN
  * @property {Set<string>} approvedOnline
  * @property {Set<string>} overruled marks that were rejected, disowned or withdrawn, so need not end as verified
+ * @property {Set<string>} takenBack
  * @property {number} conflicts those that the student had to settle, overlapping shifts included
- * @property {boolean} disturbed staff edited an entry or undid a rejection, or the server was restored
+ * @property {boolean} disturbed staff edited an entry or undid a rejection, a decision raced a take-back, or the server was restored
  */
 
-const MARK_SETS = ["kept", "submitted", "signedRight", "approvedOnline", "overruled"];
+const MARK_SETS = ["kept", "submitted", "signedRight", "approvedOnline", "overruled", "takenBack"];
 
 /**
  * The shifts that hold their time on the server.

@@ -149,6 +149,24 @@ export const EVENTS = {
     }
     if (rightPin) ledger[verdict.decision ? "overruled" : "signedRight"].add(markOf(record));
   },
+  async takeBack({ ledger }, device, dice) {
+    const record = await pickOnPhone(device, dice, "submitted");
+    if (!record) return;
+    await takeBackSubmission(device.phone, record.id);
+    ledger.submitted.delete(markOf(record));
+    ledger.takenBack.add(markOf(record));
+    // A sign-off on the other phone may now come too late.
+    ledger.overruled.add(markOf(record));
+  },
+  // Whichever reaches the server first wins: the take-back, or a decision online or on the other phone.
+  async raceTakeBack(world, device, dice) {
+    const other = world.devices.find((one) => one !== device) ?? device;
+    await EVENTS.log(world, device, { ...dice, flag: true });
+    for (const each of [device, other]) await EVENTS.sync(world, each);
+    await EVENTS.takeBack(world, device, dice);
+    await EVENTS[oneOf(["decideOnline", "sign", "takeBack"], dice.pick >> 2)](world, other, dice);
+    for (const each of dice.pick & 2 ? [device, other] : [other, device]) await EVENTS.sync(world, each);
+  },
   async rejectAndSync(world, device, dice) {
     await EVENTS.sign(world, device, { ...dice, pick: dice.pick - (dice.pick % 6) + 2, flag: false });
     await EVENTS.sync(world, device);
@@ -188,7 +206,16 @@ export const EVENTS = {
     syncThrough(world, device, failingOnce(NETWORKS.answering(500, ""), pick % 3)),
   editWhileSyncing: (world, device, dice) => whileSyncing("edit", world, device, dice),
   actWhileSyncing(world, device, dice) {
-    const names = ["submit", "delete", "sign", "resolve", "decideOnline", "giveIn", "startOrEndShift"];
+    const names = [
+      "submit",
+      "delete",
+      "sign",
+      "resolve",
+      "decideOnline",
+      "giveIn",
+      "startOrEndShift",
+      "takeBack",
+    ];
     return whileSyncing(oneOf(names, dice.pick), world, device, dice);
   },
   restoreWhileSyncing: (world, device, dice) => whileSyncing("restore", world, device, dice),
@@ -204,6 +231,8 @@ export const EVENTS = {
     if (!record) return;
     await world.program.decide(record.id, dice.flag ? "approve" : "reject");
     world.ledger[dice.flag ? "approvedOnline" : "overruled"].add(markOf(record));
+    // The student may have gone on from a take-back that the server has yet to hear of.
+    world.ledger.disturbed ||= world.ledger.takenBack.has(markOf(record));
   },
   async correctOnline(world, _device, { pick }) {
     const entry = await pickOnServer(world, { kind: "entry", pick }, "submitted");

@@ -36,11 +36,18 @@ const deletionSchema = z.object({
   record: z.object({ id: clientIdSchema }),
 });
 
+const withdrawalSchema = deletionSchema.extend({ action: z.literal("withdraw"), revision: revisionSchema });
+
+const BY_ACTION = new Map([
+  ["delete", deletionSchema],
+  ["withdraw", withdrawalSchema],
+]);
+
 /**
  * The schema for one item of a push. Items are parsed one by one, so that a bad one fails alone.
  * @param {unknown} item
  * @returns {z.ZodType}
  */
 export function pushItemSchemaFor(item) {
-  return item?.action === "delete" ? deletionSchema : writeSchema;
+  return BY_ACTION.get(item?.action) ?? writeSchema;
 }

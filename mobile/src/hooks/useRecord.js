@@ -39,6 +39,9 @@ export const useSubmitRecord = () => useLogbookAction(submitRecord);
 /** `run(ids)` submits the drafts that are ready, and gives the problems of the rest. */
 export const useSubmitRecords = () => useLogbookAction(submitRecords);
 
+/** `run(id)` turns a submission back into a draft. */
+export const useTakeBack = () => useLogbookAction(takeBackSubmission);
+
 /** `run(id)` deletes a draft. */
 export const useDeleteRecord = () => useLogbookAction(deleteRecord);
 

@@ -45,9 +45,10 @@ export async function queueChange(tx, phone, change) {
  * @param {object} change.content
  * @param {"draft" | "submitted"} change.status
  * @param {string} [change.at] when the student did it, if not now
+ * @param {"withdraw"} [change.action] for a change that sends no content
  * @returns {Promise<object>} the record
  */
-export async function changeRecord(tx, phone, { recordType, previous, content, status, at }) {
+export async function changeRecord(tx, phone, { recordType, previous, content, status, at, action }) {
   const updatedAt = at ?? toStamp(phone.clock.now());
   const before = previous ?? { revision: 0, signOffs: [], history: [] };
   const snapshot = { ...contentOf(recordType, content), status };
@@ -60,10 +61,10 @@ export async function changeRecord(tx, phone, { recordType, previous, content, s
   await queueChange(tx, phone, {
     recordType,
     recordId: record.id,
-    action: status === "submitted" ? "submit" : draftAction,
+    action: action ?? (status === "submitted" ? "submit" : draftAction),
     at: updatedAt,
     revision: record.revision,
-    snapshot,
+    snapshot: action ? { id: record.id } : snapshot,
   });
   if (recordType === "entry") {
     const added = record.photoIds.filter((id) => !previous?.photoIds.includes(id));
@@ -115,7 +116,36 @@ export async function attachSignOff(tx, phone, record, signOff) {
  */
 export async function dropRefusedChanges(tx, recordId) {
   const items = await itemsFor(tx, recordId);
-  if (!items[0]?.refused) return [];
+  if (!isReplaceable(items)) return [];
   await removeItems(tx, items);
   return items;
+}
+
+/**
+ * Tells whether a record's queued changes are refused, and a later one may stand in for them.
+ * None can for a take-back, since the server takes no edit of what it holds as submitted.
+ * @param {import("../db/queue.js").QueueItem[]} items
+ * @returns {boolean}
+ */
+export const isReplaceable = ([first]) => Boolean(first?.refused) && first.action !== "withdraw";
+
+/**
+ * Queues a draft in place of a submission that was both refused and taken back, in either order.
+ * The server has nothing to withdraw.
+ * @param {Sql} tx
+ * @param {string} recordId
+ * @returns {Promise<boolean>} whether there was one
+ */
+export async function skipRefusedSubmission(tx, recordId) {
+  const items = await itemsFor(tx, recordId);
+  const at = items.map(({ action }) => action).lastIndexOf("withdraw");
+  const submission = items.filter(({ action }, place) => place < at && action === "submit").at(-1);
+  if (!submission || !isReplaceable(items)) return false;
+
+  const [withdrawal, ...later] = items.slice(at);
+  await removeItems(tx, items);
+  const draft = { ...JSON.parse(submission.snapshot), status: "draft" };
+  await enqueue(tx, { ...withdrawal, action: "edit", snapshot: draft });
+  for (const item of later) await enqueue(tx, { ...item, snapshot: JSON.parse(item.snapshot) });
+  return true;
 }

@@ -38,7 +38,7 @@ export function getRejectionToAnswer({ db }, id) {
  * @param {string} id
  * @returns {Promise<object | null>} the record with `recordType`, `syncState`, `title`, `skill`, `placement`,
  *   `timeline`, `rejection` (the sign-off that it has yet to answer, verified or not), `notice`,
- *   `waiting` (see `waitingState`), and `can`: `{ edit, submit, delete, sign }`
+ *   `waiting` (see `waitingState`), and `can`: `{ edit, submit, delete, sign, takeBack }`
  */
 export function getRecord({ db }, id) {
   return db.read(async (tx) => {
@@ -53,7 +53,7 @@ export function getRecord({ db }, id) {
       rejection: await rejectionToAnswer(tx, record),
       notice: await findNotice(tx, id),
       waiting: await waitingState(tx, id),
-      can: Object.fromEntries(["edit", "submit", "delete", "sign"].map(may)),
+      can: Object.fromEntries(["edit", "submit", "delete", "sign", "takeBack"].map(may)),
     };
   });
 }

@@ -33,7 +33,7 @@ export async function openShiftCalendar(trx, studentId, shifts, now) {
       add(shift);
     },
 
-    /** Frees the time of a shift that was rejected. */
+    /** Frees the time of a shift that was rejected or taken back. */
     release: (shiftId) => standing.delete(shiftId),
   };
 }

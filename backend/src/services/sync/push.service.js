@@ -15,7 +15,7 @@ import { utcStamp } from "../../utils/time.js";
 import { openDeviceSignOffs } from "../signOff/deviceSignOffs.js";
 import { readItem } from "./items.js";
 import { openReadMarks } from "./readMarks.js";
-import { deleteRecord, writeRecord } from "./recordChanges.js";
+import { deleteRecord, withdrawRecord, writeRecord } from "./recordChanges.js";
 import { openShiftCalendar } from "../records/shiftCalendar.js";
 
 // A push loads all that its items touch, takes them one by one in memory, and stores the outcome together.
@@ -38,6 +38,7 @@ import { openShiftCalendar } from "../records/shiftCalendar.js";
  * @property {Awaited<ReturnType<typeof openDeviceSignOffs>>} [signOffs]
  */
 
+const RECORD_STEPS = { delete: deleteRecord, withdraw: withdrawRecord };
 const WAITING = { code: "waiting", message: "This waits for an earlier change to the same record." };
 
 async function loadPush(context, trx, student, changes, items) {
@@ -79,7 +80,7 @@ function apply(push, { change, fault, recordId }) {
   if (change.recordType === "message") return push.readMarks.take(change);
   if (change.recordType === "signOff") return push.signOffs.take(change);
   const base = push.bases.get(recordId) ?? change.revision;
-  return (change.action === "delete" ? deleteRecord : writeRecord)(push, change, base);
+  return (RECORD_STEPS[change.action] ?? writeRecord)(push, change, base);
 }
 
 async function take(push, item) {

@@ -1,6 +1,7 @@
-import { allows, RuleError, STATUSES } from "@practicum-logbook/domain";
+import { allows, nextStatus, RuleError, STATUSES } from "@practicum-logbook/domain";
 import { assertAcceptable } from "../program/assignments.js";
 import { accepted, conflict, refused } from "../records/results.js";
+import { scoreIn } from "../signOff/decision.js";
 
 /** @typedef {import("./push.service.js").Push} Push */
 
@@ -57,6 +58,33 @@ export function writeRecord(push, change, base) {
     at: change.at,
   });
   records.set(content.id, record);
+  return accepted(record.copy.revision);
+}
+
+/**
+ * Turns a student's submission back into a draft.
+ * @param {Push} push
+ * @param {object} change
+ * @param {number} base the revision that the student saw
+ * @returns {object} its result
+ * @throws {RuleError} if it is refused
+ */
+export function withdrawRecord(push, change, base) {
+  const record = ownRecord(push, change);
+  if (push.deletedBy.has(change.record.id)) return conflict(null);
+  if (!record) throw idTaken();
+  const { copy } = record;
+  if (base !== copy.revision) return conflict(copy);
+  if (!allows(copy.status, "takeBack")) return locked(copy, "Only a submission can be taken back.");
+
+  record.scoredBy = null;
+  const status = nextStatus(copy.status, "takeBack");
+  push.changes.revise(
+    record,
+    { status, ...scoreIn(record, status) },
+    { action: "withdraw", actorName: push.student.name, changeId: change.id, at: change.at },
+  );
+  push.calendar.release(copy.id);
   return accepted(record.copy.revision);
 }
 

@@ -1,11 +1,42 @@
 import { router } from "expo-router";
 import { useState } from "react";
-import { Banner, Button, ButtonRow, ErrorBanner, grow } from "@/components/ui";
-import { useDeleteRecord, useSubmitRecord } from "@/hooks/useRecord";
+import { Banner, Button, ButtonRow, ConfirmDialog, ErrorBanner, grow } from "@/components/ui";
+import { useDeleteRecord, useSubmitRecord, useTakeBack } from "@/hooks/useRecord";
 import { ConfirmAndLeave } from "./ConfirmAndLeave";
 import { editRoute, signOffRoute } from "./routes";
 
-function DeleteButton({ id }) {
+const DELETE_WARNING = "It is removed from this phone and from your program's server. This can't be undone.";
+const REJECTION_STAYS = "Its rejection stays in your record, where your program can read what was rejected.";
+
+function TakeBackButton({ id }) {
+  const takeBack = useTakeBack();
+  const [asking, setAsking] = useState(false);
+
+  function close() {
+    setAsking(false);
+    takeBack.clearError();
+  }
+
+  return (
+    <>
+      <Button variant="secondary" title="Take back" onPress={() => setAsking(true)} style={grow} />
+      {asking && (
+        <ConfirmDialog
+          title="Take this back?"
+          message="It becomes a draft that you can change or delete. If a preceptor decides on it before this phone syncs, their decision stands."
+          confirmTitle="Take back"
+          busy={takeBack.pending}
+          error={takeBack.error}
+          onConfirm={async () => (await takeBack.run(id)).ok && close()}
+          onCancel={close}
+        />
+      )}
+    </>
+  );
+}
+
+function DeleteButton({ record: { id, signOffs } }) {
+  const wasRejected = signOffs.some(({ decision }) => decision === "reject");
   const remove = useDeleteRecord();
   const [asking, setAsking] = useState(false);
 
@@ -15,7 +46,7 @@ function DeleteButton({ id }) {
       {asking && (
         <ConfirmAndLeave
           title="Delete this draft?"
-          message="It is removed from this phone and from your program's server. This can't be undone."
+          message={wasRejected ? `${DELETE_WARNING} ${REJECTION_STAYS}` : DELETE_WARNING}
           confirmTitle="Delete"
           action={remove}
           id={id}
@@ -47,7 +78,8 @@ export function RecordActions({ record }) {
     <>
       <SubmitFailure error={submit.error} />
       <ButtonRow>
-        {can.delete && <DeleteButton id={id} />}
+        {can.delete && <DeleteButton record={record} />}
+        {can.takeBack && <TakeBackButton id={id} />}
         {can.edit && (
           <Button
             variant={canSubmit || record.correctedCopyId ? "secondary" : "primary"}

@@ -4,7 +4,7 @@ import { advanceRevisions } from "../../db/records.js";
 import { keepServerCopies } from "../../db/serverCopies.js";
 import { markSignatures } from "../../db/signatures.js";
 import { forgetSignOffs } from "../../db/signOffs.js";
-import { audit } from "../change.js";
+import { audit, skipRefusedSubmission } from "../change.js";
 import { reconcile } from "./reconcile.js";
 import { afterFailure } from "./retry.js";
 import { applyFreedCopies, forgetSpentSignOffs } from "./serverCopy.js";
@@ -66,6 +66,11 @@ async function holdRefused(tx, refused, now) {
       false,
     );
   }
+  const held = [];
+  for (const { item } of refused) {
+    if (!(await skipRefusedSubmission(tx, item.recordId))) held.push(item.recordId);
+  }
+  return held;
 }
 
 /**
@@ -83,12 +88,12 @@ export async function applyResults(tx, phone, batch, results) {
   await settleDone(tx, having("accepted", "pin_failed"));
   await discardFailedSignOffs(tx, having("pin_failed"));
   await forgetSpentSignOffs(tx, answers.filter(({ record }) => record).map(copyFrom));
-  await holdRefused(tx, having("refused"), phone.clock.now());
+  const held = await holdRefused(tx, having("refused"), phone.clock.now());
   for (const answer of having("conflict")) {
-    await reconcile(tx, phone, copyFrom(answer), { signOffOnly: answer.item.itemType === "signOff" });
+    await reconcile(tx, phone, copyFrom(answer), { turnedDown: answer.item });
   }
   await applyFreedCopies(tx);
 
   await audit(tx, phone, { recordType: "student", recordId: phone.studentId, action: "sync" });
-  return having("refused").map(({ item }) => item.recordId);
+  return held;
 }

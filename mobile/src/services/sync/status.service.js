@@ -4,6 +4,7 @@ import { itemsFor } from "../../db/queue.js";
 import { conflictIds, findConflict } from "../../db/serverCopies.js";
 import { summariseUnsent, unsentPage } from "../../db/unsent.js";
 import { removeUploads, uploadsFor } from "../../db/uploads.js";
+import { isReplaceable } from "../change.js";
 import { titledRecordsOf } from "../describe.js";
 
 /** @typedef {import("../phone.js").Phone} Phone */
@@ -17,13 +18,19 @@ import { titledRecordsOf } from "../describe.js";
  * @property {number | null} retryAt
  * @property {boolean} failing it has failed 10 times, and shows the error badge
  * @property {boolean} refused the server answered, and will not take it as it is
- * @property {boolean} canTakeBack offer `takeBackSubmission`
+ * @property {boolean} canTakeBack the submission is refused: offer `takeBackSubmission`
  * @property {boolean} canWithdraw offer `withdrawSignOff`
  * @property {boolean} canSkipPhotos offer `skipFailedPhotos`
  */
 
 const CLOCK_TOLERANCE = 5 * MINUTE;
-const ACTION_NAMES = { create: "draft", edit: "draft", submit: "submission", delete: "deletion" };
+const ACTION_NAMES = {
+  create: "draft",
+  edit: "draft",
+  submit: "submission",
+  withdraw: "take-back",
+  delete: "deletion",
+};
 
 function describeUnsent(items, uploads) {
   const latest = items.filter(({ action }) => action !== "sign").at(-1);
@@ -59,7 +66,7 @@ export async function waitingState(tx, recordId) {
     retryAt,
     failing: attempts >= ATTEMPTS_BEFORE_ERROR_BADGE,
     refused,
-    canTakeBack: refused && items.some(({ action }) => action === "submit"),
+    canTakeBack: refused && isReplaceable(items) && items.some(({ action }) => action === "submit"),
     canWithdraw: refused && first.action === "sign",
     canSkipPhotos: items.length === 0 && attempts > 0,
   };

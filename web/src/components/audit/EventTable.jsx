@@ -16,6 +16,7 @@ const VERBS = {
   create: "Drafted",
   edit: "Changed",
   submit: "Submitted",
+  withdraw: "Took back",
   delete: "Deleted",
   pin_failed: "Failed a PIN check on",
   disown: "Disowned a sign-off on",
