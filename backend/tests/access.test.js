@@ -68,6 +68,7 @@ const TABLE = [
   ["GET /staff/me", STAFF],
   ["PUT /staff/pin", STAFF, () => ({ body: { pin: "730518" } })],
   ["GET /staff/review", STAFF, ({ owner }) => ({ query: `studentId=${owner.id}` })],
+  ["GET /staff/review/choices", STAFF],
   ["GET /staff/sign-offs", STAFF],
   [
     "POST /staff/sign-offs",

@@ -18,7 +18,7 @@ test("a broadcast reaches its own program's students and nobody else", async () 
 
   expect(data.recipients).toBe(2);
   expect((await pull(student)).messages).toMatchObject([
-    { id: data.id, kind: "broadcast", ...NOTE, readAt: null },
+    { id: data.id, kind: "broadcast", ...NOTE, authorName: coordinator.name, readAt: null },
   ]);
   expect(await countsOf(classmate, outsider)).toEqual([1, 0]);
 });
@@ -35,14 +35,30 @@ test("a broadcast can go to one cohort, but not to another program's", async () 
   ).toBe(404);
 });
 
-test("a broadcast to a site type leaves out students whose placement there is over", async () => {
+test.each([
+  ["is over", { endDate: "2020-01-01" }],
+  ["has yet to start", { startDate: "2098-09-01", endDate: "2098-12-01" }],
+])("a broadcast to a site type leaves out students whose placement there %s", async (_, dates) => {
   const { student, classmate, coordinator } = await aClass(server);
-  await server.context.db("placements").where({ studentId: classmate.id }).update({ endDate: "2020-01-01" });
+  await server.context.db("placements").where({ studentId: classmate.id }).update(dates);
 
   expect((await send(coordinator, { siteType: "pharmacy" })).data.recipients).toBe(0);
   await send(coordinator, { siteType: "hospital" });
 
   expect(await countsOf(student, classmate)).toEqual([1, 0]);
+});
+
+test("the list of broadcasts keeps whom each was for", async () => {
+  const { student, coordinator } = await aClass(server);
+  const { cohortId, cohortName } = student.profile;
+  await send(coordinator);
+  server.clock.advance(1000);
+  await send(coordinator, { cohortId, siteType: "hospital" });
+
+  expect((await coordinator.ask("GET /staff/messages")).messages.map(({ audience }) => audience)).toEqual([
+    { cohortName, siteType: "hospital" },
+    { cohortName: null, siteType: null },
+  ]);
 });
 
 test("instructors may broadcast; preceptors and students may not", async () => {

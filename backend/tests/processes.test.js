@@ -39,6 +39,19 @@ test("a push that reaches both at once is stored once", async () => {
   expect(await coordinator.ask("GET /staff/audit/check")).toMatchObject({ events: 20, broken: [] });
 });
 
+test("a broadcast that reaches both at once under one key is sent once", async () => {
+  const { student, coordinator } = await aClass(servers[0]);
+  const message = { title: "Hello", body: "All." };
+
+  const replies = await times(8, (turn) =>
+    via(turn, coordinator).call("POST /staff/messages", message, { "Idempotency-Key": "hello" }),
+  );
+
+  const { messages } = await pull(student);
+  expect(messages).toHaveLength(1);
+  expect(replies.map(({ data }) => data)).toEqual(Array(8).fill({ id: messages[0].id, recipients: 2 }));
+});
+
 test("a phone that pulls while both take writes misses nothing", async () => {
   const { student, preceptor } = await aClass(servers[0]);
   let writing = true;

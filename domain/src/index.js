@@ -7,6 +7,7 @@ export * from "./groupBy.js";
 export * from "./ids.js";
 export * from "./imports.js";
 export * from "./limits.js";
+export * from "./message.js";
 export * from "./pin.js";
 export * from "./pinProof.js";
 export * from "./placement.js";

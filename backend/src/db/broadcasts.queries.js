@@ -1,18 +1,18 @@
 /** @typedef {import("./database.js").Database} Database */
 
 /**
- * Tells whether a program has a cohort.
+ * The name of one of a program's cohorts.
  * @param {Database} db
  * @param {string} programId
  * @param {string} cohortId
- * @returns {Promise<boolean>}
+ * @returns {Promise<string | undefined>}
  */
-export async function hasCohort(db, programId, cohortId) {
-  return Boolean(await db("cohorts").where({ programId, id: cohortId }).first("id"));
+export async function findCohortName(db, programId, cohortId) {
+  return (await db("cohorts").where({ programId, id: cohortId }).first("name"))?.name;
 }
 
 /**
- * The students whom a broadcast reaches. A site type means a placement of that type that hasn't ended.
+ * The students whom a broadcast reaches. A site type means a placement of that type that runs today.
  * @param {Database} db
  * @param {{ programId: string, cohortId: string | null, siteType: string | null }} audience
  * @param {string} today
@@ -25,6 +25,7 @@ export function listAudience(db, { programId, cohortId, siteType }, today) {
     students.whereExists(
       db("placements")
         .where({ studentId: db.ref("users.id"), siteType })
+        .where("startDate", "<=", today)
         .where("endDate", ">=", today),
     );
   }
@@ -38,16 +39,17 @@ export function listAudience(db, { programId, cohortId, siteType }, today) {
  * @param {number} limit
  * @returns {Promise<object[]>}
  */
-export function listBroadcasts(db, programId, limit) {
+export async function listBroadcasts(db, programId, limit) {
   const countOf = (column) =>
     db("messageRecipients")
       .where({ messageId: db.ref("messages.id") })
       .count(column);
-  return db("messages")
+  const rows = await db("messages")
     .join("users", "users.id", "authorId")
     .where({ "messages.programId": programId, kind: "broadcast" })
     .orderBy("sentAt", "desc")
     .limit(limit)
-    .select("messages.id", "title", "body", "sentAt", "users.name as authorName")
+    .select("messages.id", "title", "body", "sentAt", "audience", "users.name as authorName")
     .select(countOf("studentId").as("recipients"), countOf("readAt").as("read"));
+  return rows.map((row) => ({ ...row, audience: JSON.parse(row.audience) }));
 }

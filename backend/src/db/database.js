@@ -85,13 +85,15 @@ function postgresConfig(connectionString) {
 
 /**
  * Runs work that writes, all or nothing. It may be run again, so it must change nothing but the database.
- * On PostgreSQL, lock students (through the log) before any other row.
+ * On PostgreSQL, lock students (through the log) before any other row but a request's key.
+ * Given a transaction, the work becomes part of it.
  * @template T
  * @param {Database} db
  * @param {(trx: Database) => Promise<T>} work
  * @returns {Promise<T>}
  */
 export function writeTransaction(db, work) {
+  if (db.isTransaction) return work(db);
   if (!isPostgres(db)) return inSharedCommit(db, work);
   return retrying(
     ({ code }) => WORTH_RETRYING.has(code),

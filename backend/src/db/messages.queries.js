@@ -3,6 +3,7 @@ import { among, insertRows, updateRows } from "./bulk.js";
 /** @typedef {import("./database.js").Database} Database */
 
 const MESSAGE = ["id", "kind", "title", "body", "entryId", "shiftId", "signOffId", "sentAt"];
+const WITH_AUTHOR = [...MESSAGE.map((column) => `messages.${column}`), "users.name as authorName"];
 
 /**
  * Stores messages and who gets them.
@@ -26,11 +27,12 @@ export async function insertMessages(trx, messages, recipients) {
 export function listMessagesSince(db, studentId, afterSeq, limit) {
   return db("messageRecipients")
     .join("messages", "messages.id", "messageId")
+    .join("users", "users.id", "authorId")
     .where({ studentId })
     .where("seq", ">", afterSeq)
     .orderBy("seq")
     .limit(limit)
-    .select(...MESSAGE, "readAt", "seq");
+    .select(...WITH_AUTHOR, "readAt", "seq");
 }
 
 /**
@@ -68,5 +70,5 @@ export function listFeedback(db, recordIds) {
     .where(among(db, "entryId", recordIds))
     .orWhere(among(db, "shiftId", recordIds))
     .orderBy("sentAt")
-    .select(...MESSAGE.map((column) => `messages.${column}`), "users.name as authorName");
+    .select(WITH_AUTHOR);
 }

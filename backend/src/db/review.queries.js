@@ -5,6 +5,9 @@ import { fromRow, visibleRecords } from "./records.queries.js";
 
 const QUEUE_ORDER = ["submittedAt", "seq", "records.id"];
 
+// A literal, so that the index of waiting records applies.
+const waitingFor = (db, staff) => visibleRecords(db, staff).whereRaw("status = 'submitted'");
+
 /**
  * A page of the submitted records that a member of staff may decide, longest waiting first.
  * @param {Database} db
@@ -13,17 +16,25 @@ const QUEUE_ORDER = ["submittedAt", "seq", "records.id"];
  * @param {string} [page.studentId]
  * @param {string} [page.placementId]
  * @param {string} [page.cohortId]
+ * @param {string} [page.siteName]
+ * @param {string} [page.skillId]
+ * @param {string} [page.from] the first date, as the student wrote it
+ * @param {string} [page.to] the last
  * @param {string} [page.type] a type of entry, or "shift"
  * @param {[string, number, string]} [page.after] a `submittedAt`, `seq` and id
  * @param {number} page.limit
  * @returns {Promise<import("./records.queries.js").StoredRecord[]>}
  */
-export async function listWaiting(db, staff, { studentId, placementId, cohortId, type, after, limit }) {
-  // A literal, so that the index of waiting records applies.
-  const query = visibleRecords(db, staff).whereRaw("status = 'submitted'");
+export async function listWaiting(db, staff, page) {
+  const { studentId, placementId, cohortId, siteName, skillId, from, to, type, after, limit } = page;
+  const query = waitingFor(db, staff);
   if (studentId) query.where({ studentId });
   if (placementId) query.where({ placementId });
   if (cohortId) query.whereIn("studentId", db("users").where({ cohortId }).select("id"));
+  if (siteName) query.whereIn("placementId", db("placements").where({ siteName }).select("id"));
+  if (skillId) query.where({ skillId });
+  if (from) query.where("date", ">=", from);
+  if (to) query.where("date", "<=", to);
   if (type) query.where(type === "shift" ? { recordType: type } : { type });
   if (after) query.whereRaw("(??, ??, ??) > (?, ?, ?)", [...QUEUE_ORDER, ...after]);
   const rows = await query
@@ -31,6 +42,22 @@ export async function listWaiting(db, staff, { studentId, placementId, cohortId,
     .limit(limit)
     .select("recordType", "seq", "submittedAt", "scoredBy", "copy");
   return rows.map(fromRow);
+}
+
+/**
+ * The students, sites and skills of all that waits for a member of staff.
+ * @param {Database} db
+ * @param {{ id: string, role: string, programId: string }} staff
+ * @returns {Promise<{ students: object[], siteNames: string[], skills: object[] }>}
+ */
+export async function findWaitingChoices(db, staff) {
+  const named = (table, field) => db(table).whereIn("id", waitingFor(db, staff).select(field));
+  const sites = await named("placements", "placementId").distinct("siteName").orderBy("siteName");
+  return {
+    students: await named("users", "studentId").orderBy("name").select("id", "name"),
+    siteNames: sites.map(({ siteName }) => siteName),
+    skills: await named("skills", "skillId").orderBy("code").select("id", "code", "title"),
+  };
 }
 
 /**

@@ -1,28 +1,22 @@
 import {
   clientIdSchema,
   FACULTY,
-  LIMITS,
+  messageTextSchema,
   oneOf,
   orNull,
   parseOrRefuse,
   serverIdSchema,
   SITE_TYPES,
   STAFF,
-  textSchema,
 } from "@practicum-logbook/domain";
 import { Router } from "express";
-import { z } from "zod";
 import { allow } from "../middleware/auth.js";
 import { reply } from "../middleware/envelope.js";
+import { replyOnce } from "../middleware/replyOnce.js";
 import { readBroadcasts, sendMessage } from "../services/messaging/message.service.js";
 
-const requiredText = (name, limit) =>
-  textSchema(name, limit).refine((text) => text.trim(), `${name} is empty.`);
-
-const messageSchema = z
-  .object({
-    title: requiredText("The title", LIMITS.messageTitleLength),
-    body: requiredText("The message", LIMITS.messageBodyLength),
+const messageSchema = messageTextSchema
+  .extend({
     cohortId: orNull(serverIdSchema),
     siteType: orNull(oneOf(SITE_TYPES)),
     entryId: orNull(clientIdSchema),
@@ -44,7 +38,9 @@ export function messageRoutes(context) {
     .post(
       "/staff/messages",
       allow(context, STAFF),
-      reply(({ user, body }) => sendMessage(context, user, parseOrRefuse(messageSchema, body))),
+      replyOnce(context, ({ user, body }, once) =>
+        sendMessage(once, user, parseOrRefuse(messageSchema, body)),
+      ),
     )
     .get(
       "/staff/messages",

@@ -1,7 +1,7 @@
 import { COORDINATORS } from "@practicum-logbook/domain";
 import { Router } from "express";
 import { allow } from "../middleware/auth.js";
-import { reply } from "../middleware/envelope.js";
+import { replyOnce } from "../middleware/replyOnce.js";
 import { removePlacement } from "../services/program/placement.service.js";
 import { idOf } from "./input.js";
 
@@ -14,6 +14,6 @@ export function placementRoutes(context) {
   return Router().delete(
     "/staff/placements/:id",
     allow(context, COORDINATORS),
-    reply((request) => removePlacement(context, request.user, idOf("placement", request))),
+    replyOnce(context, (request, once) => removePlacement(once, request.user, idOf("placement", request))),
   );
 }

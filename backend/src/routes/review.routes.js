@@ -1,5 +1,6 @@
 import {
   CONTENT_FIELDS,
+  dateSchema,
   ENTRY_TYPES,
   entryContentSchema,
   FACULTY,
@@ -10,15 +11,17 @@ import {
   serverIdSchema,
   STAFF,
   stampSchema,
+  textSchema,
   verdictSchema,
 } from "@practicum-logbook/domain";
 import { Router } from "express";
 import { z } from "zod";
 import { allow } from "../middleware/auth.js";
 import { reply } from "../middleware/envelope.js";
+import { replyOnce } from "../middleware/replyOnce.js";
 import { correctEntry } from "../services/records/correction.service.js";
 import { disownSignOff, listSignedInMyName } from "../services/signOff/ownSignOffs.service.js";
-import { listForReview, signOffOnline } from "../services/records/review.service.js";
+import { listForReview, listReviewChoices, signOffOnline } from "../services/records/review.service.js";
 import { assertAtMost, bodyOf, idOf, limitSchema, queryOf } from "./input.js";
 
 const optionalId = serverIdSchema.optional();
@@ -37,6 +40,10 @@ const reviewSchema = pageSchema(stampSchema, z.coerce.number().pipe(revisionSche
   studentId: optionalId,
   placementId: optionalId,
   cohortId: optionalId,
+  skillId: optionalId,
+  siteName: textSchema("The site's name", 200).optional(),
+  from: dateSchema.optional(),
+  to: dateSchema.optional(),
   type: z.enum([...Object.keys(ENTRY_TYPES), "shift"]).optional(),
 });
 const ownSignOffsSchema = pageSchema(stampSchema, serverIdSchema);
@@ -73,12 +80,17 @@ export function reviewRoutes(context) {
       staff,
       reply((request) => listForReview(context, request.user, queryOf(reviewSchema, request))),
     )
+    .get(
+      "/staff/review/choices",
+      staff,
+      reply(({ user }) => listReviewChoices(context, user)),
+    )
     .post(
       "/staff/sign-offs",
       staff,
-      reply((request) => {
+      replyOnce(context, (request, once) => {
         assertAtMost(request.body?.items, LIMITS.pushItems);
-        return signOffOnline(context, request.user, bodyOf(onlineSignOffSchema, request));
+        return signOffOnline(once, request.user, bodyOf(onlineSignOffSchema, request));
       }),
     )
     .get(
@@ -94,8 +106,8 @@ export function reviewRoutes(context) {
     .patch(
       "/staff/entries/:id",
       allow(context, FACULTY),
-      reply((request) =>
-        correctEntry(context, request.user, idOf("entry", request), bodyOf(correctionSchema, request)),
+      replyOnce(context, (request, once) =>
+        correctEntry(once, request.user, idOf("entry", request), bodyOf(correctionSchema, request)),
       ),
     );
 }

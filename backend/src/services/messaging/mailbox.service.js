@@ -8,6 +8,7 @@ import { queuePush } from "./outbox.service.js";
  * @property {"broadcast" | "feedback"} kind
  * @property {{ id: string, programId: string }} author
  * @property {string[]} studentIds who gets it, each once
+ * @property {{ cohortName: string | null, siteType: string | null }} [audience] how a broadcast was addressed
  * @property {string} title
  * @property {string} body
  * @property {{ recordType: "entry" | "shift", recordId: string }} [about]
@@ -26,7 +27,8 @@ export async function deliverMessages(context, trx, log, newMessages) {
   if (newMessages.length === 0) return [];
   const recipients = [];
   const pushes = [];
-  const messages = newMessages.map(({ kind, author, studentIds, title, body, about, signOffId = null }) => {
+  const messages = newMessages.map((message) => {
+    const { kind, author, studentIds, title, body, about, signOffId = null } = message;
     const id = newServerId();
     const contentHash = sha256Hex(JSON.stringify([title, body]));
     const event = { action: "send", recordType: "message", recordId: id, contentHash, detail: kind };
@@ -36,7 +38,8 @@ export async function deliverMessages(context, trx, log, newMessages) {
     }
     const link = about ? linkTo(about.recordType, about.recordId) : { entryId: null, shiftId: null };
     const from = { programId: author.programId, authorId: author.id };
-    return { id, ...from, kind, title, body, ...link, signOffId, sentAt: log.serverAt };
+    const audience = message.audience ? JSON.stringify(message.audience) : null;
+    return { id, ...from, kind, title, body, ...link, audience, signOffId, sentAt: log.serverAt };
   });
   await insertMessages(trx, messages, recipients);
   await queuePush(context, trx, pushes);

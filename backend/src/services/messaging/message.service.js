@@ -1,6 +1,6 @@
 import { TZDate } from "@date-fns/tz";
 import { subjectOf, toStamp, writtenDate } from "@practicum-logbook/domain";
-import { hasCohort, listAudience, listBroadcasts } from "../../db/broadcasts.queries.js";
+import { findCohortName, listAudience, listBroadcasts } from "../../db/broadcasts.queries.js";
 import { writeTransaction } from "../../db/database.js";
 import { findVisibleRecords } from "../../db/records.queries.js";
 import { openLog } from "../audit/trail.service.js";
@@ -22,9 +22,11 @@ async function addressBroadcast({ clock }, trx, { role, programId, timeZone }, {
   if (role === "preceptor") {
     throw new Refusal("forbidden", "forbidden", "Only an instructor or a coordinator can send a broadcast.");
   }
-  if (cohortId && !(await hasCohort(trx, programId, cohortId))) throw notFound("cohort");
+  const cohortName = cohortId ? await findCohortName(trx, programId, cohortId) : null;
+  if (cohortName === undefined) throw notFound("cohort");
   const today = writtenDate(toStamp(new TZDate(clock.now(), timeZone)));
-  return { kind: "broadcast", studentIds: await listAudience(trx, { programId, cohortId, siteType }, today) };
+  const studentIds = await listAudience(trx, { programId, cohortId, siteType }, today);
+  return { kind: "broadcast", studentIds, audience: { cohortName, siteType } };
 }
 
 /**

@@ -2,7 +2,7 @@ import { groupBy, subjectOf } from "@practicum-logbook/domain";
 import { writeTransaction } from "../../db/database.js";
 import { listFeedback } from "../../db/messages.queries.js";
 import { findVisibleRecords } from "../../db/records.queries.js";
-import { findNamesFor, listWaiting } from "../../db/review.queries.js";
+import { findNamesFor, findWaitingChoices, listWaiting } from "../../db/review.queries.js";
 import { openChangeSet } from "./changeSet.js";
 import { newServerId } from "../../utils/crypto.js";
 import { decide, scoreIn } from "../signOff/decision.js";
@@ -68,6 +68,16 @@ export async function listForReview({ db }, staff, page) {
   const last = found.length > page.limit && records.at(-1);
   const next = last ? [last.submittedAt, last.seq, last.copy.id].join("~") : null;
   return { entries: lists.entry, shifts: lists.shift, next };
+}
+
+/**
+ * What the caller can filter their review by, on whichever page it is.
+ * @param {Context} context
+ * @param {User} staff
+ * @returns {ReturnType<typeof findWaitingChoices>}
+ */
+export function listReviewChoices({ db }, staff) {
+  return findWaitingChoices(db, staff);
 }
 
 /**
