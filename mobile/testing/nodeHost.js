@@ -4,6 +4,7 @@ import { pathToFileURL } from "node:url";
 import { testCrypto } from "@practicum-logbook/domain/testing";
 import axios from "axios";
 import Database from "better-sqlite3";
+import { gzipBody } from "../src/device/gzipBody.web.js";
 
 // A phone's hardware under Node: real SQLite, real files and real HTTP, in a folder of its own.
 
@@ -58,6 +59,7 @@ export function createNodeHost({ folder, serverUrl, clock = Date }) {
     pinKeys: null,
     crypto: testCrypto,
     http: axios.create({ proxy: false, maxRedirects: 0 }),
+    gzipBody,
     secrets: {
       get: async (key) => keychain.get(key) ?? null,
       set: async (key, value) => void keychain.set(key, value),

@@ -2,6 +2,7 @@ import axios from "axios";
 import { CryptoDigestAlgorithm, digest, getRandomValues } from "expo-crypto";
 import { Platform } from "react-native";
 import { openFiles } from "./files";
+import { gzipBody } from "./gzipBody";
 import { secrets } from "./secrets";
 import { settings } from "./settings";
 import { sqlite } from "./sqlite";
@@ -12,6 +13,7 @@ export const host = {
   pinKeys: settings.pinKeys,
   platform: Platform.OS,
   http: axios.create(),
+  gzipBody,
   clock: { now: () => Date.now() },
   crypto: {
     sha256: async (bytes) => new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes)),

@@ -21,9 +21,9 @@ export function createStudentApi(host, studentId) {
   const closing = new AbortController();
   let renewal = null;
 
-  async function sendOnce(request) {
+  async function sendOnce({ signals = [], ...request }) {
     if (closing.signal.aborted) throw new ApiError("signed_out");
-    return callServer(host, { ...request, signal: closing.signal });
+    return callServer(host, { ...request, signals: [closing.signal, ...signals] });
   }
 
   // A network that drops one request, such as a long upload, fails just as no network does. Taken for
@@ -32,7 +32,7 @@ export function createStudentApi(host, studentId) {
     try {
       return await sendOnce(request);
     } catch (error) {
-      if (error.kind !== "offline") throw error;
+      if (error.kind !== "offline" || request.signals?.some(({ aborted }) => aborted)) throw error;
       const [{ status }] = await Promise.allSettled([sendOnce(PROBE)]);
       throw status === "fulfilled" ? new ApiError("cut") : error;
     }

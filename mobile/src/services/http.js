@@ -1,4 +1,5 @@
 import { failureSchema } from "@practicum-logbook/domain";
+import { startStallTimer } from "./stallTimer.js";
 
 const TIMEOUT_MS = 30_000;
 
@@ -42,33 +43,42 @@ function failureOf({ status, headers }, body) {
   return new ApiError("refused", { status, retryAfter, ...failure.data.error });
 }
 
-async function send({ http, serverUrl }, { token, signal, timeout = TIMEOUT_MS, ...request }) {
-  // Our own timer, because on Android axios reports its timeout as a lost connection.
+const GZIPPED_JSON = { "Content-Type": "application/json", "Content-Encoding": "gzip" };
+
+async function send(host, { token, signals = [], timeout = TIMEOUT_MS, compress, ...request }) {
+  // Our own timer: axios's limits the whole call, however well it is going.
   const controller = new AbortController();
   const abort = () => controller.abort();
-  const timer = setTimeout(abort, timeout);
-  signal?.addEventListener("abort", abort);
+  const isCalledOff = () => signals.some(({ aborted }) => aborted);
+  const timer = startStallTimer(timeout, abort);
+  for (const signal of signals) signal.addEventListener("abort", abort);
+  if (isCalledOff()) abort();
   try {
-    return await http.request({
+    return await host.http.request({
       ...request,
-      baseURL: serverUrl,
-      headers: token ? { Authorization: `Bearer ${token}` } : {},
+      ...timer.listeners,
+      ...(compress && { transformRequest: (data) => host.gzipBody(JSON.stringify(data)) }),
+      baseURL: host.serverUrl,
+      headers: { ...(token && { Authorization: `Bearer ${token}` }), ...(compress && GZIPPED_JSON) },
       signal: controller.signal,
       validateStatus: null,
     });
   } catch (error) {
     if (!error.isAxiosError) throw error;
-    throw new ApiError(controller.signal.aborted && !signal?.aborted ? "timeout" : "offline");
+    throw new ApiError(controller.signal.aborted && !isCalledOff() ? "timeout" : "offline");
   } finally {
-    clearTimeout(timer);
-    signal?.removeEventListener("abort", abort);
+    timer.stop();
+    for (const signal of signals) signal.removeEventListener("abort", abort);
   }
 }
 
 /**
  * Makes one call to the server.
  * @param {import("./phone.js").Host} host
- * @param {object} request axios's `method`, `url`, `params` and `data`, with `token`, `signal` and `timeout`
+ * @param {object} request axios's `method`, `url`, `params` and `data`, with `token`
+ * @param {AbortSignal[]} [request.signals] any of them calls it off
+ * @param {number} [request.timeout] how many milliseconds it may go without progress
+ * @param {boolean} [request.compress] sends `data` as gzipped JSON
  * @param {import("zod").ZodType} [request.reply] the shape of the reply's data; left out to fetch a file's bytes
  * @returns {Promise<any>}
  * @throws {ApiError}

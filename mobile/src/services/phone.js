@@ -6,6 +6,7 @@ import { createStudentApi } from "./api.service.js";
  * @property {string} serverUrl
  * @property {string} platform
  * @property {import("axios").AxiosInstance} http
+ * @property {(text: string) => string | ArrayBuffer} gzipBody
  * @property {{ id: string, publicKey: string }[] | null} pinKeys the keys built into a release
  * @property {{ now: () => number }} clock
  * @property {{ sha256: Function, randomBytes: Function }} crypto

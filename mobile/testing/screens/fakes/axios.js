@@ -1,6 +1,7 @@
 // axios on Node's HTTP, behind the phone's radio. FormData comes first, since axios notes the class as it loads.
 import { withFilesRead } from "./formData.js";
 import { Agent } from "node:http";
+import { gzipSync } from "node:zlib";
 import axios from "axios-on-node";
 import { hardware } from "../hardware.js";
 
@@ -15,7 +16,10 @@ axios.defaults.adapter = async (config) => {
     const page = { status: 200, data: "<html>Welcome to Guest Wi-Fi</html>", config, request: {} };
     return { ...page, headers: { "content-type": "text/html" } };
   }
-  return http({ ...config, data: withFilesRead(config.data) });
+  // React Native gzips a text body that has this header. On Android it drops the header from any other.
+  if (typeof config.data !== "string") config.headers.delete("Content-Encoding");
+  const isGzipped = config.headers.get("Content-Encoding") === "gzip";
+  return http({ ...config, data: isGzipped ? gzipSync(config.data) : withFilesRead(config.data) });
 };
 
 export * from "axios-on-node";
