@@ -1,7 +1,16 @@
-import { COUNTED_ENTRY, foldText, shiftHours, toStamp, writtenDate } from "@practicum-logbook/domain";
+import {
+  COUNTED_ENTRY,
+  foldText,
+  RuleError,
+  shiftHours,
+  toStamp,
+  writtenDate,
+} from "@practicum-logbook/domain";
 import { feedbackAbout } from "../../db/messages.js";
+import { readMeta } from "../../db/meta.js";
 import { printableIds } from "../../db/printable.js";
 import { findRecords, RECORD_TYPES } from "../../db/records.js";
+import { conflictIds } from "../../db/serverCopies.js";
 import { countedSkills } from "../../db/skills.js";
 import { withTitles } from "../describe.js";
 import { readReference } from "../reference.service.js";
@@ -35,6 +44,7 @@ async function forEachPage(db, placementId, take) {
 
 function tally({ hours, verifiedBySkill }, record) {
   const { recordType, status, role, skillId, placementId } = record;
+  if (record.syncState === "conflict") return;
   if (recordType === "shift" && status !== "rejected") {
     const total = hours.get(placementId) ?? { verified: 0, awaiting: 0 };
     total[status === "verified" ? "verified" : "awaiting"] += shiftHours(record);
@@ -56,9 +66,16 @@ function fileNameOf({ profile, onePlacement, madeAt }) {
  * @param {string | null} placementId `null` for every placement
  * @returns {Promise<{ html: string, fileName: string, missingSignatures: number }>} `missingSignatures` were
  *   drawn on another phone and could not be fetched; the page says so in their place
+ * @throws {RuleError} until the first download has ended, since part of a logbook would pass for the whole
  */
 export async function makeLogbookPdf(phone, placementId) {
   const { db, clock } = phone;
+  if (!(await db.read(readMeta)).downloaded) {
+    throw new RuleError(
+      "still_downloading",
+      "Your logbook is still downloading to this phone. Sync until it has finished, then make the PDF.",
+    );
+  }
   const { profile, placements } = await db.read((tx) => readReference(tx, clock.now()));
   const onePlacement = placements.find(({ id }) => id === placementId) ?? null;
   const siteNames = new Map(placements.map(({ id, siteName }) => [id, siteName]));
@@ -69,6 +86,7 @@ export async function makeLogbookPdf(phone, placementId) {
     placements: onePlacement ? [onePlacement] : placements,
     madeAt: toStamp(clock.now()),
     skills: await db.read(countedSkills),
+    conflictCount: (await db.read(conflictIds)).length,
     signatures: signatureBook.paths,
     hours: new Map(),
     verifiedBySkill: new Map(),

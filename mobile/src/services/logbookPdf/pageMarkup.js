@@ -1,4 +1,5 @@
 import {
+  countOf,
   describePlacementDates,
   formatCount,
   formatHours,
@@ -13,7 +14,11 @@ import { STYLESHEET } from "./stylesheet.js";
 
 const figure = (value) => markup`<td class="figure">${value}</td>`;
 
-function headerMarkup({ profile, onePlacement, madeAt }) {
+const conflictsMarkup = (count) =>
+  markup`<p><b>This logbook has ${countOf(count, "unsettled conflict")}.</b> Where the phone and the program hold
+    different copies of a record, it may be missing here or out of date, and its hours are not counted.</p>`;
+
+function headerMarkup({ profile, onePlacement, madeAt, conflictCount }) {
   const study = [profile.program.name, profile.cohortName, profile.email].filter(Boolean).join(" · ");
   return markup`<header>
     <p class="kicker">Practicum logbook · ${onePlacement?.siteName ?? "All placements"}</p>
@@ -21,6 +26,7 @@ function headerMarkup({ profile, onePlacement, madeAt }) {
     <p>${study}</p>
     <p class="muted">Made on the student's phone on ${fullStamp(madeAt)}. Drafts are left out, and only verified
       items count. The program's website holds the official record.</p>
+    ${conflictCount > 0 && conflictsMarkup(conflictCount)}
   </header>`;
 }
 

@@ -64,6 +64,11 @@ function remarkMarkup({ title, at, comment, signOff }, signatures) {
   </div>${signOff?.signatureId && !signOff.disownedAt && signatureMarkup(signOff, signatures)}</div>`;
 }
 
+function statusMarkup({ status, syncState }) {
+  if (syncState === "conflict") return markup`<span class="status">NOT VERIFIED · In conflict</span>`;
+  return markup`<span class="status ${status}">${status !== "verified" && "NOT VERIFIED · "}${STATUSES[status]}</span>`;
+}
+
 /**
  * One entry or shift, with its status, sign-offs and feedback.
  * @param {object} record with its `title`, `skill` and `feedback`
@@ -72,13 +77,12 @@ function remarkMarkup({ title, at, comment, signOff }, signatures) {
  * @returns {import("./markup.js").Markup}
  */
 export function recordMarkup(record, siteName, signatures) {
-  const { status } = record;
   const text = record.narrative ?? record.absenceReason ?? "";
   const remarks = timelineOf(record, record.feedback).filter(({ kind }) => kind !== "status");
   return markup`<article class="${text.length > MAY_BREAK_OVER && "long"}">
     <div class="heading row">
       <div><h3>${record.title}</h3><p class="muted">${factsOf(record, siteName).filter(Boolean).join(" · ")}</p></div>
-      <span class="status ${status}">${status !== "verified" && "NOT VERIFIED · "}${STATUSES[status]}</span>
+      ${statusMarkup(record)}
     </div>
     ${textMarkup(text)}
     ${remarks.reverse().map((remark) => remarkMarkup(remark, signatures))}
