@@ -32,7 +32,7 @@ export async function findSkill(tx, id) {
 }
 
 /**
- * Every skill in the program's order, with its `verifiedCount` and `awaitingCount`.
+ * Every skill in the program's order, with its `verifiedCount`, `awaitingCount` and whether it was ever `logged`.
  * @param {import("./connection.js").Sql} tx
  * @returns {Promise<object[]>}
  */
@@ -40,9 +40,10 @@ export async function countedSkills(tx) {
   const count = (statuses) =>
     `(SELECT count(*) FROM entries WHERE skillId = skills.id AND status IN (${statuses}) AND role = ?)`;
   const rows = await tx.all(
-    `SELECT ${FIELDS}, ${count("?")} AS verifiedCount, ${count("'submitted', 'signed_pending'")} AS awaitingCount
+    `SELECT ${FIELDS}, ${count("?")} AS verifiedCount, ${count("'submitted', 'signed_pending'")} AS awaitingCount,
+       EXISTS (SELECT 1 FROM entries WHERE skillId = skills.id) AS logged
      FROM skills ORDER BY position`,
     [COUNTED_ENTRY.status, COUNTED_ENTRY.role, COUNTED_ENTRY.role],
   );
-  return rows.map(fromRow);
+  return rows.map((row) => ({ ...fromRow(row), logged: Boolean(row.logged) }));
 }

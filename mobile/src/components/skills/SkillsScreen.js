@@ -9,7 +9,8 @@ import { SkillRow } from "./SkillRow";
 
 // One row for each skill, retired ones last in their category, so that even a long category is virtualised.
 function rowsOf(skills, search) {
-  const found = searchSkills(skills, search).sort((a, b) => a.retired - b.retired);
+  const listed = skills.filter(({ retired, logged }) => !retired || logged);
+  const found = searchSkills(listed, search).sort((a, b) => a.retired - b.retired);
   return groupByCategory(found).flatMap((group) =>
     group.skills.map((skill, at) => ({ skill, first: at === 0, last: at === group.skills.length - 1 })),
   );
@@ -60,7 +61,7 @@ function SkillList({ skills }) {
   );
 }
 
-/** The program's skill list by category, with the student's count for each. */
+/** The program's skill list by category, with the student's count for each. A retired skill stays if they logged it. */
 export function SkillsScreen() {
   return <QueryState query={useSkills()}>{({ skills }) => <SkillList skills={skills} />}</QueryState>;
 }

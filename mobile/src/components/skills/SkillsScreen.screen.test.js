@@ -1,4 +1,13 @@
-import { fill, launchSignedIn, newProgram, see, seeNo, tap } from "../../../testing/screens/index.js";
+import { replaceSkills } from "@/db/skills";
+import {
+  fill,
+  launchSignedIn,
+  newProgram,
+  openLogbook,
+  see,
+  seeNo,
+  tap,
+} from "../../../testing/screens/index.js";
 
 test("a skill is found by its code, and opens its count and entries", async () => {
   const program = await newProgram();
@@ -15,4 +24,19 @@ test("a skill is found by its code, and opens its count and entries", async () =
   await see("Log this skill");
   await see(`1/${skill.requiredCount}`);
   await see("Verified");
+});
+
+test("a retired skill is listed only if the student has logged it", async () => {
+  const program = await newProgram();
+  const student = await program.as(program.student);
+  const [logged, neverLogged, current] = student.skills;
+  await student.saveEntries([{ skillId: logged.id, status: "draft" }]);
+  await launchSignedIn(program, "/student/skills");
+  await see(neverLogged.title);
+
+  await openLogbook().db.transaction((tx) => replaceSkills(tx, [current]));
+
+  await seeNo(neverLogged.title);
+  await see(logged.title);
+  await see(current.title);
 });
