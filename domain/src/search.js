@@ -1,5 +1,6 @@
 /**
- * Drops letter case and accents, for searching.
+ * Drops letter case and accents, and makes the marks that keyboards curl or lengthen plain, for searching.
+ * The phone stores folded text, so a change here needs a migration there.
  * @param {string} text
  * @returns {string}
  */
@@ -7,6 +8,10 @@ export function foldText(text) {
   return text
     .normalize("NFD")
     .replace(/[\u0300-\u036f]/g, "")
+    .replace(/[‘’‚ʼ′]/g, "'")
+    .replace(/[“”„″]/g, '"')
+    .replace(/[‐‑‒–—−]/g, "-")
+    .replace(/…/g, "...")
     .toLowerCase();
 }
 

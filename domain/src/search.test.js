@@ -7,6 +7,8 @@ test.each([
   ["circulation", ["CI-01", "CI-02"]],
   ["meniere", ["NE-01"]],
   ["écg  lead", ["CI-02"]],
+  ["meniere’s", ["NE-01"]],
+  ["12–lead", ["CI-02"]],
   [".*", []],
   ["  ", ["CI-01", "CI-02", "NE-01"]],
 ])("searching skills for '%s' finds %j", (query, codes) => {

@@ -1,6 +1,6 @@
 import { CONTENT_FIELDS, foldText } from "@practicum-logbook/domain";
 import { CORRECTED_COPY_ID } from "./correctedCopies.js";
-import { readPage, REJECTED_ON_PHONE, syncStateOf } from "./sql.js";
+import { LIST, readPage, REJECTED_ON_PHONE, syncStateOf } from "./sql.js";
 
 /** How `records.js` stores an entry. */
 export const entryTable = {
@@ -16,29 +16,48 @@ export const entryTable = {
   },
 };
 
-const MATCHES_WORD = `(coalesce(foldedNarrative, narrative) LIKE ? ESCAPE '\\'
-  OR skillId IN (SELECT id FROM skills WHERE instr(searchText, ?)))`;
-
 const containing = (word) => `%${word.replace(/[\\%_]/g, "\\$&")}%`;
+
+/**
+ * @typedef {object} SearchTerm one word of a search
+ * @property {string} word folded
+ * @property {[string, string[]][]} named each field with those of its values that the word names
+ */
+
+function matching({ word, named }) {
+  const tests = [
+    "coalesce(foldedNarrative, narrative) LIKE ? ESCAPE '\\'",
+    "skillId IN (SELECT id FROM skills WHERE instr(searchText, ?))",
+    ...named.map(([column]) => `${column} IN ${LIST}`),
+  ];
+  const lists = named.map(([, values]) => JSON.stringify(values));
+  return { sql: `(${tests.join(" OR ")})`, params: [containing(word), word, ...lists] };
+}
 
 /**
  * One page of the Log, newest first. Rows hold only the start of the narrative.
  * @param {import("./connection.js").Sql} tx
- * @param {{ status?: string, type?: string, skillId?: string, words: string[] }} filter
+ * @param {{ id?: string, status?: string, type?: string, skillId?: string, terms: SearchTerm[] }} filter
  * @param {number} page
+ * @param {number} [size]
  * @returns {Promise<{ items: object[], more: boolean }>}
  */
-export function entryPage(tx, { status, type, skillId, words }, page) {
-  const exact = Object.entries({ status, type, skillId }).filter(([, value]) => value);
-  const conditions = [...exact.map(([column]) => `${column} = ?`), ...words.map(() => MATCHES_WORD)];
+export function entryPage(tx, { id, status, type, skillId, terms }, page, size) {
+  const exact = Object.entries({ id, status, type, skillId }).filter(([, value]) => value);
+  const conditions = [
+    ...exact.map(([column, value]) => ({ sql: `${column} = ?`, params: [value] })),
+    ...terms.map(matching),
+  ];
   return readPage(
     tx,
     `SELECT id, type, status, skillId, role, occurredAt, sortKey AS listedAt, score,
        substr(narrative, 1, 200) AS narrative, ${CORRECTED_COPY_ID}, ${REJECTED_ON_PHONE} AS sentBack,
        (SELECT title FROM skills WHERE id = skillId) AS skillTitle, ${syncStateOf("entries.id")}
-     FROM entries WHERE ${["true", ...conditions].join(" AND ")} ORDER BY sortKey DESC, rowid DESC`,
-    [...exact.map(([, value]) => value), ...words.flatMap((word) => [containing(word), word])],
+     FROM entries WHERE ${["true", ...conditions.map(({ sql }) => sql)].join(" AND ")}
+     ORDER BY sortKey DESC, rowid DESC`,
+    conditions.flatMap(({ params }) => params),
     page,
+    size,
   );
 }
 

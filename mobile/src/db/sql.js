@@ -31,10 +31,10 @@ export async function upsertRows(tx, table, columns, rows, { derived = {}, onUpd
  * @param {string} query with its `ORDER BY`
  * @param {unknown[]} params
  * @param {number} page from 0
+ * @param {number} [size]
  * @returns {Promise<{ items: object[], more: boolean }>}
  */
-export async function readPage(tx, query, params, page) {
-  const size = 40;
+export async function readPage(tx, query, params, page, size = 40) {
   const rows = await tx.all(`${query} LIMIT ? OFFSET ?`, [...params, size + 1, page * size]);
   return { items: rows.slice(0, size), more: rows.length > size };
 }

@@ -1,19 +1,37 @@
+import { keepPreviousData } from "@tanstack/react-query";
 import { useId, useState } from "react";
 import { getAttention } from "@/services/detail.service";
-import { findDuplicate, listEntries, openEntryForm } from "@/services/entry.service";
+import {
+  findDuplicate,
+  findUnfinishedEntries,
+  listDraftsToSubmit,
+  listEntries,
+  openEntryForm,
+} from "@/services/entry.service";
 import { listUnfinishedForms, saveForm } from "@/services/form.service";
 import { useLogbookPages, useLogbookQuery, useQuietAction } from "./useLogbook";
 
-/** The entries that match `{ status, type, skillId, search }`, a few pages at a time. */
+/** The entries that match `{ status, type, skillId, search }`, a page at a time. */
 export const useEntries = (filter) =>
   useLogbookPages(["entries", filter], (phone, page) => listEntries(phone, filter, page));
+
+/** The drafts that match a filter of the Log, and can be submitted together. */
+export const useDraftsToSubmit = (filter) =>
+  useLogbookQuery(["drafts", filter], (phone) => listDraftsToSubmit(phone, filter), { gcTime: 0 });
 
 /** What the student should look at: counts by status, conflicts and notices. */
 export const useAttention = () => useLogbookQuery(["attention"], getAttention);
 
-/** The forms that hold unsaved text. With `watch` off it stays as it is, so that typing elsewhere costs nothing. */
-export const useUnfinishedForms = (watch = true) =>
-  useLogbookQuery(["scratch", "list"], listUnfinishedForms, { enabled: watch });
+/**
+ * The forms that hold unsaved text: all, or the entries that match a `filter` of the Log. With `watch` off it
+ * stays as it is, so that typing elsewhere costs nothing.
+ */
+export const useUnfinishedForms = (watch, filter) =>
+  useLogbookQuery(
+    ["scratch", "list", filter],
+    (phone) => (filter ? findUnfinishedEntries(phone, filter) : listUnfinishedForms(phone)),
+    { enabled: watch, placeholderData: keepPreviousData },
+  );
 
 /** Opens the entry form once, from what `source` held at first. See `openEntryForm`. */
 export function useOpenedEntryForm(source) {

@@ -4,8 +4,9 @@ import { expect, test } from "vitest";
 import { logEntry, signOff, submitEntry } from "../../testing/student.js";
 import { signedInStudent } from "../../testing/world.js";
 import { getRecord } from "./detail.service.js";
-import { findDuplicate, listEntries, openEntryForm } from "./entry.service.js";
-import { saveForm } from "./form.service.js";
+import { findDuplicate, findUnfinishedEntries, listEntries, openEntryForm } from "./entry.service.js";
+import { autosaveForm, saveForm } from "./form.service.js";
+import { getReference } from "./reference.service.js";
 import { getSkills } from "./skill.service.js";
 import { sync } from "./sync/sync.service.js";
 
@@ -52,6 +53,48 @@ test("search ignores case and accents, looks in the skill, and takes % and _ as 
   expect(await idsOf(phone, { search: `${skill.code} satúration` })).toEqual([plain.id]);
   expect(await idsOf(phone, { search: "%" })).toEqual([plain.id]);
   expect(await idsOf(phone, { search: "s_t" })).toEqual([]);
+});
+
+test("search takes curled and plain marks as the same, whichever side has them", async () => {
+  const { phone } = await signedInStudent();
+  const curled = await logEntry(phone, { narrative: "She didn’t say “ow” — twice…" });
+  const plain = await logEntry(phone, { narrative: `He didn't say "ow" - twice...` });
+
+  for (const search of [`didn't "ow" - twice...`, "didn’t “ow” – twice…"]) {
+    expect(await idsOf(phone, { search })).toEqual([plain.id, curled.id]);
+  }
+});
+
+test("search finds an entry by its type, role, status and site, from the start of a word", async () => {
+  const { phone } = await signedInStudent();
+  const [{ siteName }] = (await getReference(phone)).placements;
+  const journal = await logEntry(phone, { type: "journal", skillId: null, role: null, placementId: null });
+  const assisted = await submitEntry(phone, { role: "assisted", narrative: "Left forearm" });
+
+  expect(await idsOf(phone, { search: "journal" })).toEqual([journal.id]);
+  for (const search of ["assist forearm", "submitted", siteName]) {
+    expect(await idsOf(phone, { search }), search).toEqual([assisted.id]);
+  }
+  expect(await idsOf(phone, { search: "sisted" })).toEqual([]);
+});
+
+test("a filter finds an unfinished entry exactly when it finds the same entry saved as a draft", async () => {
+  const { phone } = await signedInStudent();
+  const [skill] = (await getSkills(phone)).skills;
+  const form = await openEntryForm(phone, { skillId: skill.id });
+  const values = { ...form.values, role: "observed", narrative: "Renée didn’t wince" };
+  await autosaveForm(phone, { ...form, values });
+  await logEntry(phone, { skillId: skill.id, role: values.role, narrative: values.narrative });
+  const words = ["renee", "didn't", "observed", "assisted", "skill", "journal", "draft", "zebra", skill.code];
+  const filters = fc.record({
+    status: fc.constantFrom(null, "draft", "verified"),
+    type: fc.constantFrom(null, "journal", values.type),
+    search: fc.subarray(words, { maxLength: 2 }).map((some) => some.join(" ")),
+  });
+
+  for (const filter of fc.sample(filters, { seed: 12, numRuns: 150 })) {
+    expect(await findUnfinishedEntries(phone, filter)).toHaveLength((await idsOf(phone, filter)).length);
+  }
 });
 
 test("a blank form never claims a role; a repeat and a same-patient form copy what they should", async () => {

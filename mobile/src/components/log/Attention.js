@@ -1,39 +1,10 @@
 import { countOf, groupBy, isForgottenShift } from "@practicum-logbook/domain";
-import { router, useIsFocused } from "expo-router";
-import { useState } from "react";
+import { router } from "expo-router";
 import { conflictRoute, editRoute, NoticeBanner } from "@/components/record";
 import { Banner, ErrorBanner } from "@/components/ui";
-import { useAttention, useUnfinishedForms } from "@/hooks/useEntries";
+import { useAttention } from "@/hooks/useEntries";
 import { useNow } from "@/hooks/useNow";
-
-const UNFINISHED_SHOWN = 3;
-
-function UnfinishedForms() {
-  const forms = useUnfinishedForms(useIsFocused()).data ?? [];
-  const [showAll, setShowAll] = useState(false);
-  const shown = showAll ? forms : forms.slice(0, UNFINISHED_SHOWN);
-  return (
-    <>
-      {shown.map((form) => (
-        <Banner
-          key={form.id}
-          tone="warning"
-          icon="pencil"
-          title={`Unfinished: ${form.title}`}
-          onPress={() => router.navigate(editRoute(form))}
-        />
-      ))}
-      {shown.length < forms.length && (
-        <Banner
-          tone="warning"
-          icon="ellipsis-horizontal"
-          title={`Show ${forms.length - shown.length} more unfinished`}
-          onPress={() => setShowAll(true)}
-        />
-      )}
-    </>
-  );
-}
+import { UnfinishedForms } from "./UnfinishedForms";
 
 function ForgottenShift({ shift }) {
   if (!isForgottenShift(shift, useNow())) return null;

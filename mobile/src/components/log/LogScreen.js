@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useCallback, useState } from "react";
 import { EmptyState, FloatingButton } from "@/components/ui";
+import { useUnfinishedForms } from "@/hooks/useEntries";
 import { useSyncStatus } from "@/hooks/useOverview";
 import { Attention } from "./Attention";
 import { CameraRecovery } from "./CameraRecovery";
@@ -8,6 +9,13 @@ import { EntryList } from "./EntryList";
 import { FirstDownload } from "./FirstDownload";
 import { LogFilters, NO_FILTER } from "./LogFilters";
 import { SubmitDrafts } from "./SubmitDrafts";
+import { UnfinishedForms } from "./UnfinishedForms";
+
+function NoMatch({ filter }) {
+  const unfinished = useUnfinishedForms(false, filter).data;
+  if (unfinished?.length > 0) return null;
+  return <EmptyState icon="search" message="No entries match. Try other words, or another filter." />;
+}
 
 function EmptyLog() {
   if (!useSyncStatus().data?.downloaded) return null;
@@ -39,17 +47,15 @@ export function LogScreen() {
           <>
             <LogFilters key={resets} filter={filter} onChange={narrow} />
             <FirstDownload />
-            {filtered ? null : <Attention onShowRejected={() => narrow({ status: "rejected" })} />}
-            {filter.status === "draft" && <SubmitDrafts />}
+            {filtered ? (
+              <UnfinishedForms filter={filter} />
+            ) : (
+              <Attention onShowRejected={() => narrow({ status: "rejected" })} />
+            )}
+            {filter.status === "draft" && <SubmitDrafts filter={filter} />}
           </>
         }
-        empty={
-          filtered ? (
-            <EmptyState icon="search" message="No entries match. Try other words, or another filter." />
-          ) : (
-            <EmptyLog />
-          )
-        }
+        empty={filtered ? <NoMatch filter={filter} /> : <EmptyLog />}
       />
       <FloatingButton label="New entry" onPress={startEntry} />
     </>

@@ -1,14 +1,17 @@
 import { DAY, toStamp } from "@practicum-logbook/domain";
+import { listEntries } from "@/services/entry.service";
 import {
   fill,
   fireEvent,
   launchSignedIn,
   newProgram,
+  openLogbook,
   screen,
   see,
   seeNo,
   setNetwork,
   tap,
+  waitFor,
 } from "../../../testing/screens";
 
 const JOURNAL = { type: "journal", skillId: null, role: null, narrative: "A quiet night at the café." };
@@ -100,6 +103,39 @@ test("several drafts are submitted at once; an incomplete one says why not, and 
   expect(await see(JOURNAL_TITLE)).toBeOnTheScreen();
   await filterBy("All");
   expect(await see("Sign off 2 items")).toBeOnTheScreen();
+});
+
+test("submitting several leaves alone the drafts that the filter hides", async () => {
+  const narratives = ["Night one", "Night two", "Day shift"];
+  await launchWith(() => narratives.map((narrative) => ({ narrative, status: "draft" })));
+  await filterBy("Draft");
+  await fill("Search your log", "day");
+  await seeNo("Submit several drafts");
+  await fill("Search your log", "night");
+  await waitFor(() => expect(screen.getAllByText("Oxygen therapy")).toHaveLength(2));
+
+  await tap("Submit several drafts");
+  await tap("Submit 2 drafts");
+
+  await see(/^No entries match/);
+  const { items } = await listEntries(openLogbook(), { status: "draft" });
+  expect(items).toMatchObject([{ narrative: "Day shift" }]);
+});
+
+test("search finds an unfinished form", async () => {
+  await launchWith(() => [{}]);
+  await tap("New entry");
+  await tap("Journal");
+  await fill("Your reflection", "The airway trolley");
+  await tap("Back");
+
+  await fill("Search your log", "zebra");
+  await see(/^No entries match/);
+  await seeNo("Unfinished: The airway trolley");
+  await fill("Search your log", "trolley");
+
+  await see("Unfinished: The airway trolley");
+  await seeNo(/^No entries match/);
 });
 
 test("a new entry is in sight once it is saved, whatever the log was narrowed to", async () => {

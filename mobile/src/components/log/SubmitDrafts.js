@@ -3,8 +3,8 @@ import { useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { TYPE_ICONS } from "@/components/entry/entryLooks";
 import { Banner, Button, CheckRow, ErrorBanner, FieldError, QueryState, Sheet } from "@/components/ui";
-import { useAttention } from "@/hooks/useEntries";
-import { useRecordsWithStatus, useSubmitRecords } from "@/hooks/useRecord";
+import { useDraftsToSubmit } from "@/hooks/useEntries";
+import { useSubmitRecords } from "@/hooks/useRecord";
 import { space } from "@/theme";
 
 function DraftPicker({ drafts, onDone }) {
@@ -58,29 +58,21 @@ function DraftPicker({ drafts, onDone }) {
   );
 }
 
-function DraftSheet({ onClose }) {
-  const query = useRecordsWithStatus("draft");
-  return (
-    <Sheet title="Submit for sign-off" onClose={onClose}>
-      <QueryState query={query}>
-        {(records) => (
-          <DraftPicker drafts={records.filter(({ recordType }) => recordType === "entry")} onDone={onClose} />
-        )}
-      </QueryState>
-    </Sheet>
-  );
-}
-
-/** Offers to submit several drafts at once, when there are several. */
-export function SubmitDrafts() {
-  const several = useAttention().data?.draft.entries > 1;
+/** Offers to submit at once the drafts that the Log's `filter` shows, when there are several. */
+export function SubmitDrafts({ filter }) {
+  const query = useDraftsToSubmit(filter);
   const [open, setOpen] = useState(false);
+  const close = () => setOpen(false);
   return (
     <>
-      {several && (
+      {query.data?.length > 1 && (
         <Banner icon="checkmark-done" title="Submit several drafts" onPress={() => setOpen(true)} />
       )}
-      {open && <DraftSheet onClose={() => setOpen(false)} />}
+      {open && (
+        <Sheet title="Submit for sign-off" onClose={close}>
+          <QueryState query={query}>{(drafts) => <DraftPicker drafts={drafts} onDone={close} />}</QueryState>
+        </Sheet>
+      )}
     </>
   );
 }
