@@ -37,6 +37,18 @@ test("a repeated score is not taken for a stale one", async () => {
   expect(await score()).toMatchObject({ status: 200, data: first.data });
 });
 
+test("a repeated import reports what the first one did, and a dry run doesn't use the key", async () => {
+  const { coordinator } = await aClass(server);
+  const file = `Name,Email,Role\nDemo Newcomer,new.${coordinator.email},preceptor`;
+  const upload = async (query = "") =>
+    (await coordinator.call(`POST /staff/imports/staff${query}`, file, KEY)).data;
+
+  expect(await upload("?dryRun=true")).toMatchObject({ dryRun: true, added: 1 });
+  expect(await upload()).toMatchObject({ dryRun: false, added: 1 });
+  expect(await upload()).toMatchObject({ dryRun: false, added: 1 });
+  expect(await upload("?dryRun=true")).toMatchObject({ added: 0, unchanged: 1 });
+});
+
 test("a key is one person's, and a request with none is always new", async () => {
   const { student, coordinator } = await aClass(server);
   const first = await send(coordinator);
