@@ -80,6 +80,7 @@ test("a broadcast reaches the students, and an empty one is not sent", async ({ 
   await site.see("The message is empty.");
   await site.fill("Message", "Friday's lab is in room 4.");
   await site.press("Send");
+  await site.press("Send broadcast");
 
   await site.see("Sent to 2 students.");
   await site.see("Read by 0 of 2");

@@ -1,9 +1,10 @@
-import { countOf, SITE_TYPES } from "@practicum-logbook/domain";
+import { countOf, messageTextSchema, parseOrRefuse, SITE_TYPES } from "@practicum-logbook/domain";
+import { useMutation } from "@tanstack/react-query";
 import { Send } from "lucide-react";
 import { useState } from "react";
 import { Page } from "@/components/layout/Page";
 import { Prose } from "@/components/records/RecordContent";
-import { Button, Card, Field, Form, FormError, Loaded, Notice, Select } from "@/components/ui";
+import { Button, Card, Field, Form, FormDialog, Loaded, Notice, Select } from "@/components/ui";
 import { useApiChange, useApiQuery } from "@/hooks/useApi";
 import { call } from "@/services/api";
 import { optionsOf, when } from "@/utils/format";
@@ -13,6 +14,11 @@ const BLANK = { title: "", body: "", cohortId: "", siteType: "" };
 
 const broadcast = ({ title, body, ...audience }) =>
   call("post", "/staff/messages", { data: { title, body, ...withoutBlanks(audience) } });
+
+function describeAudience({ cohortName, siteType }) {
+  const students = cohortName ? `students in ${cohortName}` : "all students";
+  return siteType ? `${students} with a current placement of the kind ${SITE_TYPES[siteType]}` : students;
+}
 
 /** Sends a message to students across placements. */
 export function BroadcastPage() {
@@ -28,35 +34,66 @@ export function BroadcastPage() {
 
 function BroadcastForm({ cohorts }) {
   const [form, setForm] = useState(BLANK);
-  // A message that reached nobody stays in the form, to be sent to someone else.
-  const send = useApiChange(broadcast, ({ recipients }) => recipients > 0 && setForm(BLANK));
+  const [recipients, setRecipients] = useState(null);
+  const check = useMutation({
+    mutationFn: () => parseOrRefuse(messageTextSchema, form),
+    onMutate: () => setRecipients(null),
+  });
+  const finish = (reply) => {
+    setRecipients(reply.recipients);
+    // A message that reached nobody stays in the form, to be sent to someone else.
+    if (reply.recipients > 0) setForm(BLANK);
+    check.reset();
+  };
   const bind = (name) => ({
     value: form[name],
     onChange: (value) => setForm({ ...form, [name]: value }),
-    error: send.error?.fields?.[name],
+    error: check.error?.fields?.[name],
   });
-  const recipients = send.data?.recipients;
   return (
     <Card>
-      <Form onSubmit={() => send.mutate(form)}>
+      <Form onSubmit={check.mutate}>
         <div className="grid gap-3 sm:grid-cols-2">
           <Select label="Cohort" blank="All cohorts" options={optionsOf(cohorts)} {...bind("cohortId")} />
           <Select label="Placed at" blank="Any kind of site" options={SITE_TYPES} {...bind("siteType")} />
         </div>
         <Field label="Title" hint="It shows on lock screens." {...bind("title")} />
         <Field as="textarea" rows={5} label="Message" {...bind("body")} />
-        <FormError error={send.error} fields={Object.keys(BLANK)} />
         {recipients > 0 && <Notice tone="success">Sent to {countOf(recipients, "student")}.</Notice>}
         {recipients === 0 && (
           <Notice tone="warning">
             No student matches, so nobody got this. Choose another cohort or kind of site.
           </Notice>
         )}
-        <Button type="submit" icon={Send} busy={send.isPending}>
+        <Button type="submit" icon={Send}>
           Send
         </Button>
       </Form>
+      {check.isSuccess && (
+        <ConfirmDialog
+          form={form}
+          cohortName={optionsOf(cohorts)[form.cohortId]}
+          onSent={finish}
+          onClose={check.reset}
+        />
+      )}
     </Card>
+  );
+}
+
+function ConfirmDialog({ form, cohortName, onSent, onClose }) {
+  const send = useApiChange(() => broadcast(form), onSent);
+  return (
+    <FormDialog
+      title={`Send to ${describeAudience({ cohortName, siteType: form.siteType })}?`}
+      action="Send broadcast"
+      mutation={send}
+      onClose={onClose}
+    >
+      <p className="font-semibold">{form.title}</p>
+      <Prose>{form.body}</Prose>
+      <p className="text-sm text-muted">A broadcast can't be taken back.</p>
+    </FormDialog>
   );
 }
 
@@ -64,10 +101,11 @@ function Sent({ messages }) {
   return (
     <Card flush title="Sent">
       <ul className="divide-y divide-line">
-        {messages.map(({ id, title, body, sentAt, authorName, recipients, read }) => (
+        {messages.map(({ id, title, body, sentAt, audience, authorName, recipients, read }) => (
           <li key={id} className="space-y-1 p-4 sm:px-5">
             <h3 className="font-semibold">{title}</h3>
             <Prose>{body}</Prose>
+            {audience && <p className="text-sm text-label">To {describeAudience(audience)}</p>}
             <p className="text-sm text-muted">
               {authorName} · {when(sentAt)} · Read by {read} of {recipients}
             </p>

@@ -4,6 +4,7 @@ import { Page } from "@/components/layout/Page";
 import { Button, Card, Field, Form, FormError, Loaded, Notice } from "@/components/ui";
 import { useApiChange, useApiQuery } from "@/hooks/useApi";
 import { call } from "@/services/api";
+import { when } from "@/utils/format";
 
 const BLANK = { pin: "", again: "" };
 
@@ -19,11 +20,11 @@ export function PinPage() {
   const me = useApiQuery("/staff/me");
   const [form, setForm] = useState(BLANK);
   const save = useApiChange(savePin, () => setForm(BLANK));
+  const lockedUntil = me.data?.lockedUntil;
   const pinField = (name) => ({
     type: "password",
     inputMode: "numeric",
     autoComplete: "off",
-    maxLength: PIN_LENGTH,
     value: form[name],
     onChange: (value) => setForm({ ...form, [name]: value }),
     error: save.error?.fields?.[name],
@@ -43,7 +44,13 @@ export function PinPage() {
             </Button>
           }
         >
-          Your PIN is set. You can now sign on your students' phones.
+          Your PIN is set. {me.isSuccess && !lockedUntil && "You can now sign on your students' phones."}
+        </Notice>
+      )}
+      {lockedUntil && (
+        <Notice tone="warning">
+          After too many wrong PINs, signing on phones in your name is paused until {when(lockedUntil)}. A new
+          PIN does not end the pause. You can still sign here, under Review.
         </Notice>
       )}
       <Loaded query={me}>

@@ -3,9 +3,10 @@ import { useState } from "react";
 import { Page } from "@/components/layout/Page";
 import { DownloadReport } from "@/components/records/DownloadReport";
 import { StatusSelect } from "@/components/records/StatusSelect";
-import { Button, Card, Checkbox, Field, Loaded, Select, Tabs } from "@/components/ui";
+import { Button, Card, Checkbox, DateRange, Loaded, Notice, Select, Tabs } from "@/components/ui";
 import { useApiQuery } from "@/hooks/useApi";
 import { useFilters } from "@/hooks/useFilters";
+import { isSoundRange } from "@/utils/dates";
 import { optionsOf } from "@/utils/format";
 
 const ABOUT = {
@@ -21,14 +22,17 @@ const FILTERS = [...new Set(Object.values(REPORTS).flatMap(({ filters }) => filt
 export function ReportsPage() {
   const program = useApiQuery("/staff/program");
   const [values, setValues] = useFilters(["report", ...FILTERS]);
-  const [leftOut, setLeftOut] = useState([]);
+  const [leftOutOf, setLeftOutOf] = useState({});
   const name = Object.hasOwn(REPORTS, values.report) ? values.report : "entries";
   const { columns, filters } = REPORTS[name];
+  const leftOut = leftOutOf[name] ?? [];
+  const setLeftOut = (some) => setLeftOutOf({ ...leftOutOf, [name]: some });
   const chosen = Object.keys(columns).filter((column) => !leftOut.includes(column));
   const params = {
     ...Object.fromEntries(filters.map((filter) => [filter, values[filter]])),
     columns: chosen.join(),
   };
+  const hasDates = isSoundRange(values);
   const hasAll = chosen.length === Object.keys(columns).length;
   return (
     <Page title="Reports" lead="CSV files for a spreadsheet, or for an accreditor.">
@@ -62,7 +66,8 @@ export function ReportsPage() {
           ))}
         </div>
       </Card>
-      <DownloadReport name={name} params={params} disabled={chosen.length === 0} />
+      {!hasDates && <Notice tone="warning">Correct the dates above to download this report.</Notice>}
+      <DownloadReport name={name} params={params} disabled={chosen.length === 0 || !hasDates} />
     </Page>
   );
 }
@@ -89,8 +94,7 @@ function Filters({ offered, choices, values, onChange }) {
         options={optionsOf(students)}
         {...bind("studentId", everywhere)}
       />
-      <Field label="From" type="date" {...bind("from")} />
-      <Field label="To" type="date" {...bind("to")} />
+      <DateRange range={values} onChange={onChange} />
       {offered.includes("placementId") &&
         (studentId ? (
           <PlacementSelect studentId={studentId} {...bind("placementId")} />

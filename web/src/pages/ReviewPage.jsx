@@ -1,13 +1,15 @@
-import { countOf, ENTRY_TYPES } from "@practicum-logbook/domain";
 import { CheckCheck } from "lucide-react";
 import { useState } from "react";
 import { Page } from "@/components/layout/Page";
+import { ReviewFilters } from "@/components/review/ReviewFilters";
 import { ReviewList } from "@/components/review/ReviewList";
-import { Button, EmptyState, Loaded, Notice, Revealed, Select, ShowMore } from "@/components/ui";
+import { Undecided } from "@/components/review/Undecided";
+import { Button, EmptyState, Loaded, Notice, ShowMore } from "@/components/ui";
 import { useApiPages, useApiQuery } from "@/hooks/useApi";
 import { useFilters } from "@/hooks/useFilters";
+import { isSoundRange } from "@/utils/dates";
 
-const TYPES = { ...ENTRY_TYPES, shift: "Attendance" };
+const NO_FILTERS = { studentId: "", type: "", siteName: "", skillId: "", from: "", to: "" };
 
 const recordsIn = (data) =>
   (data?.pages ?? [])
@@ -16,70 +18,52 @@ const recordsIn = (data) =>
 
 /** What waits for the user's decision, oldest first. */
 export function ReviewPage() {
-  const [filters, setFilters] = useFilters(["studentId", "type"]);
-  const query = useApiPages("/staff/review", filters);
-  const unfiltered = useApiPages("/staff/review", { studentId: "", type: "" });
-  const [undecided, setUndecided] = useState([]);
-  const records = recordsIn(query.data);
-  const students = [...recordsIn(unfiltered.data), ...records].sort((a, b) =>
-    a.studentName.localeCompare(b.studentName),
+  const [filters, setFilters] = useFilters(Object.keys(NO_FILTERS));
+  const [undecided, setUndecided] = useState({ records: [] });
+  const isFiltered = Object.values(filters).some(Boolean);
+  return (
+    <Page title="Review" lead="Submitted work that waits for you, oldest first.">
+      <PinReminder />
+      <ReviewFilters filters={filters} isFiltered={isFiltered} onChange={setFilters} />
+      {undecided.records.length > 0 && <Undecided {...undecided} />}
+      {isSoundRange(filters) && (
+        <Waiting
+          filters={filters}
+          isFiltered={isFiltered}
+          onShowAll={() => setFilters(NO_FILTERS)}
+          onUndecided={setUndecided}
+        />
+      )}
+    </Page>
   );
-  const isFiltered = Boolean(filters.studentId || filters.type);
+}
+
+function Waiting({ filters, isFiltered, onShowAll, onUndecided }) {
+  const query = useApiPages("/staff/review", filters);
+  const records = recordsIn(query.data);
   const showAll = (
-    <Button variant="secondary" onClick={() => setFilters({ studentId: "", type: "" })}>
+    <Button variant="secondary" onClick={onShowAll}>
       Show everything
     </Button>
   );
   return (
-    <Page title="Review" lead="Submitted work that waits for you, oldest first.">
-      <PinReminder />
-      {records.length > 0 && (
-        <div className="grid grid-cols-2 gap-3">
-          <Select
-            label="Student"
-            blank="All students"
-            options={Object.fromEntries(
-              students.map(({ studentId, studentName }) => [studentId, studentName]),
-            )}
-            value={filters.studentId}
-            onChange={(studentId) => setFilters({ studentId })}
-          />
-          <Select
-            label="Type"
-            blank="All types"
-            options={TYPES}
-            value={filters.type}
-            onChange={(type) => setFilters({ type })}
-          />
-        </div>
-      )}
-      {undecided.length > 0 && (
-        <Revealed>
-          <Notice tone="warning">
-            {countOf(undecided.length, "item")} changed or had been decided since you read the list, so your
-            decision was not recorded for {undecided.length === 1 ? "it" : "them"}. What is below is up to
-            date.
-          </Notice>
-        </Revealed>
-      )}
-      <Loaded query={query}>
-        {() =>
-          records.length > 0 ? (
-            <ReviewList records={records} onUndecided={setUndecided}>
-              <ShowMore query={query} />
-            </ReviewList>
-          ) : (
-            <EmptyState
-              icon={CheckCheck}
-              title={isFiltered ? "Nothing like that is waiting" : "Nothing is waiting"}
-              action={isFiltered && showAll}
-            >
-              Work appears here when a student submits it and their phone syncs.
-            </EmptyState>
-          )
-        }
-      </Loaded>
-    </Page>
+    <Loaded query={query}>
+      {() =>
+        records.length > 0 ? (
+          <ReviewList records={records} onUndecided={onUndecided}>
+            <ShowMore query={query} />
+          </ReviewList>
+        ) : (
+          <EmptyState
+            icon={CheckCheck}
+            title={isFiltered ? "Nothing like that is waiting" : "Nothing is waiting"}
+            action={isFiltered && showAll}
+          >
+            Work appears here when a student submits it and their phone syncs.
+          </EmptyState>
+        )
+      }
+    </Loaded>
   );
 }
 

@@ -4,6 +4,7 @@ import { useState } from "react";
 import { Page } from "@/components/layout/Page";
 import { SignOffDetails } from "@/components/records/History";
 import { RecordPlace } from "@/components/records/RecordContent";
+import { RecordTools } from "@/components/records/RecordTools";
 import {
   Badge,
   Button,
@@ -80,6 +81,7 @@ function SignOffRow({ signOff, onDisown }) {
           </Button>
         )}
       </div>
+      {record && <RecordTools record={record} />}
     </li>
   );
 }

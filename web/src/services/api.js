@@ -1,5 +1,6 @@
 import axios from "axios";
 import { setSession, useSessionStore } from "@/store/session.store";
+import { sendOnce } from "./idempotency";
 
 const http = axios.create({ timeout: 60_000 });
 
@@ -58,26 +59,35 @@ async function sendSignedIn(request) {
   }
 }
 
-/**
- * Calls the API as whoever is signed in, refreshing the session once if it has lapsed.
- * @param {"get" | "post" | "put" | "patch" | "delete"} method
- * @param {string} url
- * @param {import("axios").AxiosRequestConfig} [options]
- * @returns {Promise<any>} the reply's `data`
- */
-export async function call(method, url, options) {
-  const reply = await sendSignedIn({ method, url, ...options });
+async function dataOf(request) {
+  const reply = await sendSignedIn(request);
   // A guest Wi-Fi's login page is a 200 too.
   if (!reply?.success) throw new ApiError(null, UNREACHABLE);
   return reply.data;
 }
 
 /**
+ * Calls the API as whoever is signed in, refreshing the session once if it has lapsed.
+ * A change that failed is safe to ask for again.
+ * @param {"get" | "post" | "put" | "patch" | "delete"} method
+ * @param {string} url
+ * @param {import("axios").AxiosRequestConfig} [options]
+ * @returns {Promise<any>} the reply's `data`
+ */
+export function call(method, url, options) {
+  const request = { method, url, ...options };
+  return method === "get" ? dataOf(request) : sendOnce(request, dataOf);
+}
+
+/**
  * Fetches a photo, signature or report.
  * @param {string} url
+ * @param {string} type how its media type starts. Any other reply, such as a Wi-Fi's login page, is a failure.
  * @param {object} [params]
  * @returns {Promise<Blob>}
  */
-export function fetchFile(url, params) {
-  return sendSignedIn({ url, params, responseType: "blob", timeout: 0 });
+export async function fetchFile(url, type, params) {
+  const file = await sendSignedIn({ url, params, responseType: "blob", timeout: 0 });
+  if (!file.type.startsWith(type)) throw new ApiError(null, UNREACHABLE);
+  return file;
 }

@@ -1,8 +1,7 @@
-import { emailSchema, codeSchema, newId, parseOrRefuse, RuleError } from "@practicum-logbook/domain";
+import { emailSchema, codeSchema, parseOrRefuse, RuleError } from "@practicum-logbook/domain";
 import { setSession } from "@/store/session.store";
+import { randomId } from "@/utils/randomId";
 import { call } from "./api";
-
-const randomBytes = (count) => crypto.getRandomValues(new Uint8Array(count));
 
 /**
  * Mails a sign-in code.
@@ -17,7 +16,7 @@ export function requestCode(email) {
  * @param {{ email: string, code: string, remember: boolean }} form
  */
 export async function signIn({ email, code, remember }) {
-  const data = { email, code: parseOrRefuse(codeSchema, code), deviceId: newId({ randomBytes }) };
+  const data = { email, code: parseOrRefuse(codeSchema, code), deviceId: randomId() };
   const { user, sessionToken, refreshToken } = await call("post", "/auth/verify", { data });
   if (user.role === "student") {
     await call("post", "/auth/sign-out", { headers: { Authorization: `Bearer ${sessionToken}` } });

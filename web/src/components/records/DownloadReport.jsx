@@ -9,7 +9,7 @@ import { withoutBlanks } from "@/utils/withoutBlanks";
 /** Downloads a report. One that is cut off on the way is reported, never saved as if it were whole. */
 export function DownloadReport({ name, params, ...rest }) {
   const download = useMutation({
-    mutationFn: () => fetchFile(`/staff/reports/${name}`, withoutBlanks(params)),
+    mutationFn: () => fetchFile(`/staff/reports/${name}`, "text/csv", withoutBlanks(params)),
     onSuccess: (blob) => saveFile(blob, `${name}-${writtenDate(toStamp(Date.now()))}.csv`),
   });
   return (

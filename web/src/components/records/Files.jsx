@@ -20,7 +20,7 @@ function useFile(id, read = (blob) => blob) {
   }, []);
   const { data, error, refetch } = useQuery({
     queryKey: ["file", id],
-    queryFn: () => fetchFile(`/files/${id}`).then(read),
+    queryFn: () => fetchFile(`/files/${id}`, "image/").then(read),
     enabled: isNear,
     staleTime: Infinity,
   });

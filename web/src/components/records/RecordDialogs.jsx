@@ -6,9 +6,9 @@ import { call } from "@/services/api";
 import { useUser } from "@/store/session.store";
 import { recordTitle } from "@/utils/records";
 
-/** Sends the student a note about a record, without deciding it. */
-export function FeedbackDialog({ record, onClose }) {
-  const [body, setBody] = useState("");
+/** Sends the student a note about a record, without deciding it. It starts as `text`. */
+export function FeedbackDialog({ record, text = "", onClose }) {
+  const [body, setBody] = useState(text);
   const title = `Feedback from ${useUser().name}`;
   const data = { title, body, ...linkTo(recordTypeOf(record), record.id) };
   const send = useDialogChange(() => call("post", "/staff/messages", { data }), "Feedback sent.", onClose);

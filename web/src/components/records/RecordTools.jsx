@@ -1,13 +1,12 @@
 import { FACULTY, recordTypeOf } from "@practicum-logbook/domain";
-import { useState } from "react";
-import { Button } from "@/components/ui";
+import { Button, useOpenDialog } from "@/components/ui";
 import { useUser } from "@/store/session.store";
 import { CorrectionDialog } from "./CorrectionDialog";
 import { FeedbackDialog, ScoreDialog } from "./RecordDialogs";
 
 /** What staff can do to a record short of deciding it. */
 export function RecordTools({ record }) {
-  const [dialog, setDialog] = useState(null);
+  const openDialog = useOpenDialog();
   const isMarker = FACULTY.includes(useUser().role) && recordTypeOf(record) === "entry";
   const tools = Object.entries({
     Feedback: FeedbackDialog,
@@ -20,12 +19,11 @@ export function RecordTools({ record }) {
         ([label, Component]) =>
           Component && (
             // The dialog keeps the revision that was read, so that a change made meanwhile is refused.
-            <Button key={label} variant="quiet" onClick={() => setDialog({ Component, record })}>
+            <Button key={label} variant="quiet" onClick={() => openDialog(Component, { record })}>
               {label}
             </Button>
           ),
       )}
-      {dialog && <dialog.Component record={dialog.record} onClose={() => setDialog(null)} />}
     </div>
   );
 }

@@ -1,9 +1,10 @@
-import { countOf, parseOrRefuse, recordTypeOf, verdictSchema } from "@practicum-logbook/domain";
+import { countOf, DECISIONS, parseOrRefuse, recordTypeOf, verdictSchema } from "@practicum-logbook/domain";
 import { useState } from "react";
 import { Field, FormDialog } from "@/components/ui";
 import { useApiChange } from "@/hooks/useApi";
 import { call } from "@/services/api";
 import { useUser } from "@/store/session.store";
+import { showToast } from "@/store/toast.store";
 import { recordTitle } from "@/utils/records";
 
 const WORDS = {
@@ -20,14 +21,21 @@ function decide(records, verdict) {
   return call("post", "/staff/sign-offs", { data: { items, ...parseOrRefuse(verdictSchema, verdict) } });
 }
 
-/** Confirms one decision on some records, as they stood when they were read. */
-export function DecisionDialog({ records, decision, onDecided, onClose }) {
+/**
+ * Confirms one decision on some records, as they stood when they were read.
+ * `onUndecided` is given those that it came too late for, and the comment.
+ */
+export function DecisionDialog({ records, decision, onUndecided, onClose }) {
   const { name } = useUser();
   const [comment, setComment] = useState("");
-  const sign = useApiChange(
-    () => decide(records, { decision, comment }),
-    ({ results }) => onDecided(results),
-  );
+  const finish = ({ results }) => {
+    const undecided = records.filter((_, at) => results[at].result !== "accepted");
+    const done = records.length - undecided.length;
+    if (done > 0) showToast(`${DECISIONS[decision]} ${countOf(done, "item")}.`);
+    onUndecided({ records: undecided, comment });
+    onClose();
+  };
+  const sign = useApiChange(() => decide(records, { decision, comment }), finish);
   const { verb, label, variant } = WORDS[decision];
   return (
     <FormDialog

@@ -1,27 +1,18 @@
-import { countOf, DECISIONS } from "@practicum-logbook/domain";
 import { useState } from "react";
-import { Button, Checkbox } from "@/components/ui";
-import { showToast } from "@/store/toast.store";
+import { Button, Checkbox, useOpenDialog } from "@/components/ui";
 import { DecisionDialog } from "./DecisionDialog";
 import { ReviewCard } from "./ReviewCard";
 
 // A record that changes after it was ticked is no longer ticked, so that nobody signs what they didn't read.
 const keyOf = ({ id, revision }) => `${id} ${revision}`;
 
-/** Records to decide, one at a time or many at once. `onUndecided` is given the results that were not accepted. */
+/** Records to decide, one at a time or many at once. `onUndecided` is the decision dialog's. */
 export function ReviewList({ records, onUndecided, children }) {
   const [ticked, setTicked] = useState(new Set());
-  const [deciding, setDeciding] = useState(null);
+  const openDialog = useOpenDialog();
   const chosen = records.filter((record) => ticked.has(keyOf(record)));
   const choose = (some) => setTicked(new Set(some.map(keyOf)));
-
-  const finish = (results) => {
-    const undecided = results.filter(({ result }) => result !== "accepted");
-    const done = results.length - undecided.length;
-    if (done > 0) showToast(`${DECISIONS[deciding.decision]} ${countOf(done, "item")}.`);
-    onUndecided(undecided);
-    setDeciding(null);
-  };
+  const decide = (decision, some) => openDialog(DecisionDialog, { decision, records: some, onUndecided });
 
   return (
     <>
@@ -34,7 +25,7 @@ export function ReviewList({ records, onUndecided, children }) {
             onChoose={(isOn) =>
               choose(isOn ? [...chosen, record] : chosen.filter((other) => other !== record))
             }
-            onDecide={(decision) => setDeciding({ decision, records: [record] })}
+            onDecide={(decision) => decide(decision, [record])}
           />
         ))}
       </ul>
@@ -47,21 +38,13 @@ export function ReviewList({ records, onUndecided, children }) {
         >
           All {records.length}
         </Checkbox>
-        <Button
-          variant="secondary"
-          disabled={chosen.length === 0}
-          onClick={() => setDeciding({ decision: "reject", records: chosen })}
-        >
+        <Button variant="secondary" disabled={chosen.length === 0} onClick={() => decide("reject", chosen)}>
           Reject {chosen.length}
         </Button>
-        <Button
-          disabled={chosen.length === 0}
-          onClick={() => setDeciding({ decision: "approve", records: chosen })}
-        >
+        <Button disabled={chosen.length === 0} onClick={() => decide("approve", chosen)}>
           Approve {chosen.length}
         </Button>
       </div>
-      {deciding && <DecisionDialog {...deciding} onDecided={finish} onClose={() => setDeciding(null)} />}
     </>
   );
 }

@@ -11,13 +11,25 @@ const VARIANTS = {
   quiet: "text-primary hover:bg-primary-tint",
 };
 
+// The second half of a double click must not repeat the first, or press whatever the first one opened.
+function ignoreSecondClick(event) {
+  if (event.detail < 2) return;
+  event.preventDefault();
+  event.stopPropagation();
+}
+
 /** A button, or with `to` a link that looks like one. While `busy` it can't be pressed again. */
 export function Button({ variant = "primary", icon, busy, disabled, to, className = "", children, ...rest }) {
   const Icon = busy ? LoaderCircle : icon;
   const Tag = to ? Link : "button";
   const own = to ? { to } : { type: "button", disabled: disabled || busy };
   return (
-    <Tag className={`${BASE} ${VARIANTS[variant]} ${className}`} {...own} {...rest}>
+    <Tag
+      className={`${BASE} ${VARIANTS[variant]} ${className}`}
+      onClickCapture={ignoreSecondClick}
+      {...own}
+      {...rest}
+    >
       {Icon && <Icon className={`size-[1.125rem] shrink-0 ${busy ? "animate-spin" : ""}`} aria-hidden />}
       {children}
     </Tag>
@@ -30,6 +42,7 @@ export function IconButton({ icon: Icon, label, ...rest }) {
     <button
       type="button"
       aria-label={label}
+      onClickCapture={ignoreSecondClick}
       className="grid size-11 shrink-0 place-items-center rounded-button text-label hover:bg-neutral-tint active:bg-line"
       {...rest}
     >

@@ -15,21 +15,11 @@ export function Dialog({ title, onClose, shape = "form", children }) {
     if (!dialog.current.open) dialog.current.showModal();
   }, []);
 
-  // The second half of a double click that opened the dialog must not answer it.
-  const clicked = useRef(false);
-  function ignoreStrayClick(event) {
-    if (event.detail < 2) clicked.current = true;
-    if (clicked.current) return;
-    event.preventDefault();
-    event.stopPropagation();
-  }
-
   return (
     <dialog
       ref={dialog}
       aria-labelledby={titleId}
       onClose={onClose}
-      onClickCapture={ignoreStrayClick}
       className={`bg-white text-ink shadow-xl backdrop:bg-ink/50 ${SHAPES[shape]}`}
     >
       <div className="flex items-center justify-between gap-2 py-2 pr-2 pl-5">

@@ -4,7 +4,7 @@ import { useId } from "react";
 const CONTROL =
   "block min-h-11 w-full min-w-0 rounded-input border border-muted/60 bg-white px-3 py-2 text-base placeholder:text-muted aria-invalid:border-danger disabled:bg-neutral-tint";
 
-/** A labelled input with its hint and error. `onChange` is given the new value. */
+/** A labelled input with its hint and error. `onChange` is given the new value, then the event. */
 export function Field({ as: Control = "input", label, hint, error, onChange, className = "", ...rest }) {
   const id = useId();
   const note = error ?? hint;
@@ -18,7 +18,7 @@ export function Field({ as: Control = "input", label, hint, error, onChange, cla
         className={CONTROL}
         aria-invalid={Boolean(error)}
         aria-describedby={note ? `${id}-note` : undefined}
-        onChange={(event) => onChange(event.target.value)}
+        onChange={(event) => onChange(event.target.value, event)}
         {...rest}
       />
       {note && (

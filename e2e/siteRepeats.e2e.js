@@ -1,0 +1,76 @@
+import { expect, test } from "./support/index.js";
+import { signInToSite } from "./support/site.js";
+
+const UNREACHABLE = "The server can't be reached.";
+
+// The server does the work, and the browser hears nothing.
+async function loseNextReply({ page }, path) {
+  let isLost = false;
+  await page.route(`**${path}`, async (route) => {
+    if (isLost || route.request().method() === "GET") return route.continue();
+    isLost = true;
+    await route.fetch();
+    return route.abort();
+  });
+}
+
+async function pressAgainAfterLoss(site, path, button) {
+  await loseNextReply(site, path);
+  await site.press(button);
+  await site.see(UNREACHABLE);
+  await site.press(button);
+}
+
+test("a broadcast is confirmed with its audience, and sent once though its reply is lost", async ({
+  openPage,
+  program,
+}) => {
+  const student = await program.as(program.student);
+  const audience = `students in ${student.profile.cohortName} with a current placement of the kind Hospital`;
+  const site = await signInToSite(await openPage(), program, program.coordinator, "/site/broadcast");
+  await site.choose("Cohort", student.profile.cohortName);
+  await site.choose("Placed at", "Hospital");
+  await site.fill("Message", "Use the north gate.");
+  await site.fill("Title", "Road closed");
+
+  await site.field("Title").press("Enter");
+  await site.see(`Send to ${audience}?`);
+  await site.inspect("broadcast-confirm");
+  await site.page.keyboard.press("Enter");
+  await site.page.getByRole("dialog").waitFor({ state: "detached" });
+  expect((await student.pull()).messages).toEqual([]);
+
+  await site.press("Send");
+  await pressAgainAfterLoss(site, "/staff/messages", "Send broadcast");
+
+  await site.see("Sent to 2 students.");
+  await site.page.getByRole("listitem").getByText(`To ${audience}`).waitFor();
+  expect((await student.pull()).messages).toHaveLength(1);
+});
+
+test("feedback and an approval whose replies are lost are each done once, and said to be", async ({
+  openPage,
+  program,
+}) => {
+  const student = await program.as(program.student);
+  await student.saveEntries([{}]);
+  const site = await signInToSite(await openPage(), program, program.preceptor, "/site/review");
+
+  await site.press("Feedback");
+  await site.fill("Your feedback", "Add the flow rate.");
+  await pressAgainAfterLoss(site, "/staff/messages", "Send feedback");
+  await site.see("Feedback sent.");
+  await site.press("Approve");
+  await pressAgainAfterLoss(site, "/staff/sign-offs", "Approve");
+  await site.see("Approved 1 item.");
+
+  expect(await site.page.getByText("not recorded").count()).toBe(0);
+  expect((await student.pull()).messages).toHaveLength(1);
+
+  // Words that were confirmed as sent are a new message the second time, also after deciding.
+  await site.goTo("Signed in my name");
+  await site.press("Feedback");
+  await site.fill("Your feedback", "Add the flow rate.");
+  await site.press("Send feedback");
+  await expect.poll(async () => (await student.pull()).messages).toHaveLength(2);
+});
