@@ -26,7 +26,7 @@ test("a broadcast is confirmed with its audience, and sent once though its reply
   program,
 }) => {
   const student = await program.as(program.student);
-  const audience = `students in ${student.profile.cohortName} with a current placement of the kind Hospital`;
+  const audience = `students in ${student.profile.cohortName} on hospital placements`;
   const site = await signInToSite(await openPage(), program, program.coordinator, "/site/broadcast");
   await site.choose("Cohort", student.profile.cohortName);
   await site.choose("Placed at", "Hospital");

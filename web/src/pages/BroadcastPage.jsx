@@ -17,7 +17,7 @@ const broadcast = ({ title, body, ...audience }) =>
 
 function describeAudience({ cohortName, siteType }) {
   const students = cohortName ? `students in ${cohortName}` : "all students";
-  return siteType ? `${students} with a current placement of the kind ${SITE_TYPES[siteType]}` : students;
+  return siteType ? `${students} on ${SITE_TYPES[siteType].toLowerCase()} placements` : students;
 }
 
 /** Sends a message to students across placements. */
@@ -55,7 +55,13 @@ function BroadcastForm({ cohorts }) {
       <Form onSubmit={check.mutate}>
         <div className="grid gap-3 sm:grid-cols-2">
           <Select label="Cohort" blank="All cohorts" options={optionsOf(cohorts)} {...bind("cohortId")} />
-          <Select label="Placed at" blank="Any kind of site" options={SITE_TYPES} {...bind("siteType")} />
+          <Select
+            label="Placed at"
+            blank="Any kind of site"
+            hint="Only placements that run today count."
+            options={SITE_TYPES}
+            {...bind("siteType")}
+          />
         </div>
         <Field label="Title" hint="It shows on lock screens." {...bind("title")} />
         <Field as="textarea" rows={5} label="Message" {...bind("body")} />
