@@ -64,6 +64,13 @@ const TABLE = [
   ["DELETE /shifts/:id", OWNER, ({ shift }) => ({ id: shift.id })],
   ["POST /files", STUDENT, () => ({ body: formOf(aPhoto()) })],
   ["POST /files/missing", STUDENT, ({ entry }) => ({ body: { ids: entry.photoIds } })],
+  ["POST /files/signatures", STUDENT, ({ entry }) => ({ body: { ids: entry.photoIds } })],
+  ["GET /files/:id/pieces", STUDENT, ({ entry }) => ({ id: entry.photoIds[0] })],
+  [
+    "POST /files/:id/pieces",
+    STUDENT,
+    ({ entry }) => ({ id: entry.photoIds[0], query: "offset=0&size=9000", body: formOf(aPhoto()) }),
+  ],
   ["GET /files/:id", [401, 404, 404, 404], ({ entry }) => ({ id: entry.photoIds[0] })],
   ["GET /staff/me", STAFF],
   ["PUT /staff/pin", STAFF, () => ({ body: { pin: "730518" } })],

@@ -17,11 +17,13 @@ export const LIMITS = {
   pushItems: 500,
   pushBytes: 10 * MB,
   pullRecords: 2000,
+  pullPagesAhead: 3,
   pullBytes: 2 * MB,
   jsonBytes: 128 * KB,
   jsonDepth: 16,
   jsonValues: 200_000,
   bytesInFlight: 64 * MB,
   fileLookups: 1000,
+  signatureFetches: 100,
   pinFailuresPerDay: 5,
 };

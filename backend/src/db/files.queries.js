@@ -57,6 +57,17 @@ export function findOwnFile(db, studentId, id) {
 }
 
 /**
+ * Those of some signatures that a student has stored.
+ * @param {Database} db
+ * @param {string} studentId
+ * @param {string[]} ids
+ * @returns {Promise<{ id: string, bytes: Buffer }[]>}
+ */
+export function findOwnSignatures(db, studentId, ids) {
+  return filesAmong(db, studentId, ids).where({ mimeType: SIGNATURE }).select("id", "bytes");
+}
+
+/**
  * A photo or signature on a record that a member of staff may see, or a signature made in their name.
  * @param {Database} db
  * @param {{ id: string, role: string, programId: string }} staff

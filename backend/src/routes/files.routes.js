@@ -5,10 +5,15 @@ import { allow } from "../middleware/auth.js";
 import { reply } from "../middleware/envelope.js";
 import { largeCall } from "../middleware/largeCall.js";
 import { upload } from "../middleware/upload.js";
-import { findMissingFiles, readFile, storeFiles } from "../services/records/files.service.js";
+import { findMissingFiles, readFile, readSignatures, storeFiles } from "../services/records/files.service.js";
+import { countReceived, storePiece } from "../services/records/pieces.service.js";
 import { assertAtMost, bodyOf, headSchema, idOf, queryOf } from "./input.js";
 
 const lookupSchema = z.object({ ids: z.array(hashSchema) });
+const bytesSchema = z.coerce.number().int().min(0).max(LIMITS.photoBytes);
+const pieceSchema = headSchema.extend({ offset: bytesSchema, size: bytesSchema });
+
+const partsOf = ({ files = [] }) => files.map(({ buffer }) => buffer);
 
 /**
  * Photos and signatures.
@@ -24,9 +29,36 @@ export function fileRoutes(context) {
       largeCall(
         LIMITS.uploadBytes,
         upload,
+        reply((request) =>
+          storeFiles(context, request.user, partsOf(request), queryOf(headSchema, request).head),
+        ),
+      ),
+    )
+    .get(
+      "/files/:id/pieces",
+      student,
+      reply((request) => countReceived(context, request.user, idOf("file", request))),
+    )
+    .post(
+      "/files/:id/pieces",
+      student,
+      largeCall(
+        LIMITS.uploadBytes,
+        upload,
         reply((request) => {
-          const uploads = (request.files ?? []).map(({ buffer }) => buffer);
-          return storeFiles(context, request.user, uploads, queryOf(headSchema, request).head);
+          const place = { ...queryOf(pieceSchema, request), id: idOf("file", request) };
+          return storePiece(context, request.user, place, partsOf(request));
+        }),
+      ),
+    )
+    .post(
+      "/files/signatures",
+      student,
+      largeCall(
+        LIMITS.signatureFetches * LIMITS.signatureBytes,
+        reply((request) => {
+          assertAtMost(request.body?.ids, LIMITS.signatureFetches);
+          return readSignatures(context, request.user, bodyOf(lookupSchema, request).ids);
         }),
       ),
     )

@@ -151,12 +151,22 @@ export const pushReplySchema = orReset({
 });
 export const deleteReplySchema = orReset(resultSchema.shape);
 export const uploadReplySchema = orReset({ files: z.array(z.object({ id: hashSchema })) });
+// `head` comes with a photo's last piece.
+export const pieceReplySchema = z.object({
+  received: z.int().min(0),
+  head: text.optional(),
+  reset: z.boolean().optional(),
+});
+export const signaturesReplySchema = z.object({
+  signatures: z.array(z.object({ id: hashSchema, svg: text })),
+});
 export const missingFilesReplySchema = z.object({ missing: z.array(hashSchema) });
 
 export const pullReplySchema = z.object({
   cursor: text,
   head: text,
   more: z.boolean(),
+  ahead: z.array(text).optional(),
   reset: z.boolean(),
   serverTime: text,
   skillListVersion: z.int(),

@@ -8,6 +8,7 @@ import { upsertRows } from "./sql.js";
  * @property {boolean} [restoring] the server was restored, and the phone has yet to pull all that it holds
  * @property {boolean} [downloaded] the first download has finished
  * @property {number} [pullLimit]
+ * @property {string} [photoBegun] the photo whose upload was last begun
  * @property {string} [lastSyncAt]
  * @property {number} [clockError] how far ahead of the server this phone's clock was, in milliseconds
  * @property {string} [lastPlacementId]

@@ -1,4 +1,4 @@
-import { LIST } from "./sql.js";
+import { LIST, upsertRows } from "./sql.js";
 
 /** @typedef {import("./connection.js").Sql} Sql */
 
@@ -13,6 +13,15 @@ export function putSignature(tx, { id, path, uploaded }) {
     Number(uploaded),
     path,
   ]);
+}
+
+/**
+ * Stores signatures that came from the server.
+ * @param {Sql} tx
+ * @param {{ id: string, path: string }[]} signatures
+ */
+export function keepFetchedSignatures(tx, signatures) {
+  return upsertRows(tx, "signatures", ["id", "path"], signatures, { derived: { uploaded: () => 1 } });
 }
 
 /**

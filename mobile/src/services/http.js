@@ -26,6 +26,13 @@ export class ApiError extends Error {
   }
 }
 
+/**
+ * Tells whether our server has no such call, as one of an older release may not.
+ * @param {Error} error from a call that names nothing that could be missing
+ * @returns {boolean}
+ */
+export const isUnknownRoute = ({ kind, status }) => kind === "refused" && status === 404;
+
 function readJson(text) {
   try {
     return JSON.parse(text);

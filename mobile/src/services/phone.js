@@ -51,7 +51,7 @@ export async function openPhone(host, studentId, deviceId) {
     clock: host.clock,
     crypto: host.crypto,
     pickedPhotos: new Set(),
-    runner: { running: null, next: null, swept: false },
+    runner: { running: null, next: null, givingWay: null, swept: false },
     onSyncState: () => {},
   };
 }

@@ -2,6 +2,7 @@ import { readSignaturePath, RuleError } from "@practicum-logbook/domain";
 import { writeTransaction } from "../../db/database.js";
 import {
   findOwnFile,
+  findOwnSignatures,
   findStoredFileIds,
   findVisibleFile,
   insertFiles,
@@ -79,6 +80,18 @@ export async function storeFiles(context, student, uploads, knownHead) {
 export async function findMissingFiles({ db }, student, ids) {
   const stored = await findStoredFileIds(db, student.id, ids);
   return { missing: ids.filter((id) => !stored.has(id)) };
+}
+
+/**
+ * Some of a student's signatures. An id that names none of theirs is left out.
+ * @param {Context} context
+ * @param {User} student
+ * @param {string[]} ids
+ * @returns {Promise<{ signatures: { id: string, svg: string }[] }>}
+ */
+export async function readSignatures({ db }, student, ids) {
+  const files = await findOwnSignatures(db, student.id, ids);
+  return { signatures: files.map(({ id, bytes }) => ({ id, svg: bytes.toString() })) };
 }
 
 /**

@@ -1,8 +1,7 @@
+import { LIMITS } from "@practicum-logbook/domain";
 import { signaturesAmong } from "../../db/printable.js";
-import { getSignaturePath } from "../file.service.js";
+import { fetchSignatures } from "../file.service.js";
 import { ApiError } from "../http.js";
-
-const FETCHED_AT_ONCE = 6;
 
 /**
  * Collects the signatures of the records being printed. Those drawn on another phone are fetched for as long
@@ -15,9 +14,9 @@ export function openSignatureBook(phone) {
   const paths = new Map();
   let reachable = true;
 
-  async function fetchOne(id) {
+  async function fetchSome(ids) {
     try {
-      paths.set(id, await getSignaturePath(phone, id));
+      for (const { id, path } of await fetchSignatures(phone, ids)) paths.set(id, path);
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       if (error.kind !== "refused") reachable = false;
@@ -33,8 +32,7 @@ export function openSignatureBook(phone) {
     for (const { id, path } of await phone.db.read((tx) => signaturesAmong(tx, ids))) paths.set(id, path);
 
     const missing = ids.filter((id) => !paths.get(id));
-    while (reachable && missing.length > 0)
-      await Promise.all(missing.splice(0, FETCHED_AT_ONCE).map(fetchOne));
+    while (reachable && missing.length > 0) await fetchSome(missing.splice(0, LIMITS.signatureFetches));
   }
 
   return { paths, collect };

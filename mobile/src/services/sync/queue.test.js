@@ -210,7 +210,7 @@ test("text never waits for photos, and calls during a run share one more run", a
   await later;
 
   const run = ["POST /sync/push", "POST /files"];
-  expect(device.requests.filter((line) => line.startsWith("POST"))).toEqual([...run, ...run]);
+  expect(device.requests.filter((line) => line.startsWith("POST"))).toEqual([...run, ...run, "POST /files"]);
 });
 
 test("a deleted draft's photo leaves the phone once nothing uses it", async () => {

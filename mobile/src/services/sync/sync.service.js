@@ -59,6 +59,7 @@ async function runOnce(phone, ignoreBackoff) {
 }
 
 function startRun(phone, ignoreBackoff) {
+  phone.runner.givingWay = new AbortController();
   phone.runner.running = runOnce(phone, ignoreBackoff).finally(() => (phone.runner.running = null));
   return phone.runner.running;
 }
@@ -81,5 +82,6 @@ export function sync(phone, { now = false } = {}) {
     }),
   };
   runner.next.now ||= now;
+  runner.givingWay.abort();
   return runner.next.done;
 }
