@@ -1,5 +1,6 @@
 import { IMPORT_LIMITS } from "@practicum-logbook/domain";
 import { beforeEach, describe, expect, test } from "vitest";
+import { faultsOf } from "../testing/curriculum.js";
 import { aClass, addStaff, useServer } from "../testing/fixture.js";
 import { call, signIn } from "../testing/server.js";
 import { decideOnline, pull, submitEntries } from "../testing/work.js";
@@ -23,7 +24,6 @@ const newAddress = () => `new${++serial}@example.org`;
 const send = (kind, lines, query = "") =>
   coordinator.call(`POST /staff/imports/${kind}${query}`, [HEADERS[kind], ...lines].join("\n"));
 const mailsTo = async (email) => (await call(server, `GET /demo/mail?to=${email}`)).data.mails;
-const faultsOf = ({ error }) => Object.fromEntries(error.rows.map(({ line, message }) => [line, message]));
 
 /** What the student's phone learns of a step, if it was up to date before. */
 async function referenceAfter(step, who = student) {
@@ -182,7 +182,7 @@ describe("skills", () => {
     },
   );
 
-  test.each(["0", "2.5", "-1", "five", '"1,000"'])("a required count of %s is refused", async (count) => {
+  test.each(["0", "2.5", "-1", "five", "1000"])("a required count of %s is refused", async (count) => {
     expect(faultsOf(await send("skills", [`A,First,One,${count}`]))[2]).toContain("not a whole number");
   });
 });

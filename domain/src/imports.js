@@ -3,13 +3,45 @@ import { MB } from "./limits.js";
 /** The most that one import takes. */
 export const IMPORT_LIMITS = { bytes: 2 * MB, rows: 10_000 };
 
-/** The spreadsheets that set up a program, in the order that a new program needs them. */
-export const IMPORT_COLUMNS = {
-  skills: ["code", "title", "category", "requiredCount"],
-  staff: ["name", "email", "role"],
-  students: ["name", "email", "cohort"],
-  placements: ["studentEmail", "siteName", "siteType", "startDate", "endDate", "preceptorEmails"],
+/**
+ * The spreadsheets that set up a program, in the order that they depend on each other. A file must have the
+ * columns that it `needs`. A cell with one of the `defaults` may be empty.
+ */
+export const IMPORT_SHEETS = {
+  skills: {
+    needs: ["code", "title", "category", "requiredCount"],
+    defaults: { elective: false, simulated: "no" },
+  },
+  lists: { needs: ["list", "code", "label", "on", "pick"], defaults: { ageBand: null }, mayBeEmpty: true },
+  forms: {
+    needs: ["form", "title", "on", "question", "label", "kind"],
+    defaults: { options: [], required: false, alertBelow: null, skills: [], categories: [] },
+    mayBeEmpty: true,
+  },
+  requirements: {
+    needs: ["code", "title", "counts", "minimum"],
+    defaults: {
+      group: null,
+      ...{ skills: [], categories: [], ageBands: [], siteTypes: [], forms: [], tags: [], roles: [] },
+      ...{ answer: null, simulated: null, maxSimulated: null },
+    },
+    mayBeEmpty: true,
+  },
+  staff: { needs: ["name", "email", "role"], defaults: {} },
+  students: { needs: ["name", "email", "cohort"], defaults: {} },
+  placements: {
+    needs: ["studentEmail", "siteName", "siteType", "startDate", "endDate", "preceptorEmails"],
+    defaults: { preceptorEmails: [], tags: [], simulated: false },
+  },
+  credits: { needs: ["studentEmail", "code", "amount", "reason"], defaults: { reason: "" } },
 };
+
+/**
+ * Every column of a sheet, those that it needs first.
+ * @param {{ needs: string[], defaults?: object }} sheet
+ * @returns {string[]}
+ */
+export const columnsOf = ({ needs, defaults = {} }) => [...new Set([...needs, ...Object.keys(defaults)])];
 
 /** How to read a date such as 03/04/2027. */
 export const DATE_ORDERS = { dmy: "Day first (31/03/2027)", mdy: "Month first (03/31/2027)" };

@@ -1,6 +1,7 @@
 export * from "./backoff.js";
 export * from "./content.js";
 export * from "./correction.js";
+export * from "./curriculum/index.js";
 export * from "./entry.js";
 export * from "./entryForm.js";
 export * from "./groupBy.js";

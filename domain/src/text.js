@@ -27,6 +27,18 @@ export function countOf(count, singular, plural = `${singular}s`) {
   return `${formatCount(count)} ${count === 1 ? singular : plural}`;
 }
 
+/**
+ * What a code or a name is matched by, so that retyping it in a word processor doesn't make it another.
+ * @param {string} name
+ * @returns {string}
+ */
+export function nameKey(name) {
+  return name
+    .toLowerCase()
+    .replace(/[‘’]/g, "'")
+    .replace(/\p{Pd}/gu, "-");
+}
+
 const HTML_ESCAPES = { "&": "&amp;", "<": "&lt;", ">": "&gt;", '"': "&quot;", "'": "&#39;" };
 
 /**

@@ -15,41 +15,15 @@ export function findProgram(db, id, { lock } = {}) {
 }
 
 /**
- * Keeps a version of the skill list, and makes it the program's current one.
- * @param {Database} trx
- * @param {{ programId: string, version: number, createdAt: string, createdBy: string, skills: object[] }} list
+ * A placement, from its row.
+ * @param {object} row
+ * @returns {object}
  */
-export async function insertSkillList(trx, list) {
-  await trx("skillListVersions").insert({ ...list, skills: JSON.stringify(list.skills) });
-  await trx("programs").where({ id: list.programId }).update({ skillListVersion: list.version });
-}
-
-/**
- * The versions of a program's skill list, newest first.
- * @param {Database} db
- * @param {string} programId
- * @returns {Promise<{ version: number, createdAt: string }[]>}
- */
-export function listSkillLists(db, programId) {
-  return db("skillListVersions")
-    .where({ programId })
-    .orderBy("version", "desc")
-    .select("version", "createdAt");
-}
-
-/**
- * One version of a program's skill list, as it stood.
- * @param {Database} db
- * @param {string} programId
- * @param {number} version
- * @returns {Promise<{ version: number, createdAt: string, skills: object[] } | undefined>}
- */
-export async function findSkillList(db, programId, version) {
-  const list = await db("skillListVersions")
-    .where({ programId, version })
-    .first("version", "createdAt", "skills");
-  return list && { ...list, skills: JSON.parse(list.skills) };
-}
+export const placementFrom = (row) => ({
+  ...row,
+  tags: JSON.parse(row.tags),
+  simulated: Boolean(row.simulated),
+});
 
 /**
  * Some students' placements, earliest first, each with its `preceptors`.
@@ -66,7 +40,8 @@ export async function listPlacementsOf(db, studentIds) {
     .select("placements.*", "preceptorId", "name");
   const placements = new Map();
   for (const { preceptorId, name, ...placement } of rows) {
-    if (!placements.has(placement.id)) placements.set(placement.id, { ...placement, preceptors: [] });
+    if (!placements.has(placement.id))
+      placements.set(placement.id, { ...placementFrom(placement), preceptors: [] });
     if (preceptorId) placements.get(placement.id).preceptors.push({ id: preceptorId, name });
   }
   return [...placements.values()];

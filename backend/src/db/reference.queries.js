@@ -1,4 +1,5 @@
 import { among } from "./bulk.js";
+import { placementFrom } from "./program.queries.js";
 
 /** @typedef {import("./database.js").Database} Database */
 
@@ -15,7 +16,7 @@ export function findProfile(db, userId) {
     .where("users.id", userId)
     .first(
       ...["users.id", "users.name", "email", "users.programId", "cohortId", "cohorts.name as cohortName"],
-      ...["programs.name as programName", "disciplineName", "skillListVersion"],
+      ...["programs.name as programName", "disciplineName"],
     );
 }
 
@@ -25,11 +26,12 @@ export function findProfile(db, userId) {
  * @param {string} studentId
  * @returns {Promise<object[]>}
  */
-export function listPlacements(db, studentId) {
-  return db("placements")
+export async function listPlacements(db, studentId) {
+  const rows = await db("placements")
     .where({ studentId })
     .orderBy(["startDate", "siteName"])
-    .select("id", "siteName", "siteType", "startDate", "endDate");
+    .select("id", "siteName", "siteType", "startDate", "endDate", "tags", "simulated");
+  return rows.map(placementFrom);
 }
 
 /**
@@ -61,28 +63,4 @@ export function listStudentsOfPreceptors(db, preceptorIds) {
     .where(among(db, "preceptorId", preceptorIds))
     .distinct()
     .pluck("studentId");
-}
-
-/**
- * A program's skills in list order, retired ones too.
- * @param {Database} db
- * @param {string} programId
- * @returns {Promise<object[]>}
- */
-export async function listSkills(db, programId) {
-  const rows = await db("skills")
-    .where({ programId })
-    .orderBy(["position", "code"])
-    .select("id", "code", "title", "category", "requiredCount", "version", "retiredAt");
-  return rows.map(({ retiredAt, ...skill }) => ({ ...skill, retired: retiredAt !== null }));
-}
-
-/**
- * The ids of a program's skills, retired ones too.
- * @param {Database} db
- * @param {string} programId
- * @returns {Promise<string[]>}
- */
-export function listSkillIds(db, programId) {
-  return db("skills").where({ programId }).pluck("id");
 }

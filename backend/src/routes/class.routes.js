@@ -10,7 +10,8 @@ import { z } from "zod";
 import { allow } from "../middleware/auth.js";
 import { reply } from "../middleware/envelope.js";
 import { checkAuditTrail } from "../services/audit/audit.service.js";
-import { readProgram, readSkillList } from "../services/program/program.service.js";
+import { readVersion } from "../services/program/curriculum.service.js";
+import { readProgram } from "../services/program/program.service.js";
 import { readClassProgress } from "../services/reports/progress.service.js";
 import { readStudent, readStudentEvents, readStudentRecords } from "../services/reports/student.service.js";
 import { idOf, queryOf } from "./input.js";
@@ -52,7 +53,7 @@ export function classRoutes(context) {
 
   get("/staff/program", ({ user }) => readProgram(context, user));
   get("/staff/skill-lists/:version", ({ user, params }) =>
-    readSkillList(context, user, parseOrRefuse(numberSchema("A version is a whole number."), params.version)),
+    readVersion(context, user, parseOrRefuse(numberSchema("A version is a whole number."), params.version)),
   );
   get("/staff/progress", (request) =>
     readClassProgress(context, request.user, queryOf(progressSchema, request)),

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { curriculumShape, placementRuleShape, skillRuleShape } from "../curriculum/schemas.js";
 import { DECISIONS, ENTRY_TYPES, STATUSES } from "../vocabulary.js";
 import {
   hashSchema,
@@ -97,6 +98,7 @@ export const referenceSchema = z.object({
       startDate: text,
       endDate: text,
       preceptorIds: z.array(text),
+      ...placementRuleShape,
     }),
   ),
   preceptors: z.array(
@@ -118,8 +120,10 @@ export const referenceSchema = z.object({
       requiredCount: z.int().min(1),
       version: z.int(),
       retired: z.boolean(),
+      ...skillRuleShape,
     }),
   ),
+  ...curriculumShape,
   skillListVersion: z.int(),
   pinKey: z.object({ id: text, publicKey: hashSchema }),
 });

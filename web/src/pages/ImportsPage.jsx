@@ -1,4 +1,4 @@
-import { formatCount, IMPORT_COLUMNS } from "@practicum-logbook/domain";
+import { columnsOf, CURRICULUM_KEYS, formatCount, IMPORT_SHEETS } from "@practicum-logbook/domain";
 import { Download } from "lucide-react";
 import { ImportForm } from "@/components/imports/ImportForm";
 import { SkillLists } from "@/components/imports/SkillLists";
@@ -9,18 +9,22 @@ import { useApiQuery } from "@/hooks/useApi";
 import { useFilters } from "@/hooks/useFilters";
 import { saveFile } from "@/utils/saveFile";
 
-const KINDS = Object.keys(IMPORT_COLUMNS);
+const KINDS = Object.keys(IMPORT_SHEETS);
 
 // The byte-order mark makes Excel save the filled-in template as UTF-8.
 const saveTemplate = (kind) =>
-  saveFile(new Blob([`\uFEFF${IMPORT_COLUMNS[kind].join()}\r\n`], { type: "text/csv" }), `${kind}.csv`);
+  saveFile(
+    new Blob([`\uFEFF${columnsOf(IMPORT_SHEETS[kind]).join()}\r\n`], { type: "text/csv" }),
+    `${kind}.csv`,
+  );
 
 /** Sets up or updates the program from spreadsheets. */
 export function ImportsPage() {
   const program = useApiQuery("/staff/program");
   const [filters, setFilters] = useFilters(["kind"]);
   const kind = KINDS.includes(filters.kind) ? filters.kind : KINDS[0];
-  const { title, about, example } = IMPORTS[kind];
+  const { title, about, example, next } = IMPORTS[kind];
+  const columns = columnsOf(IMPORT_SHEETS[kind]);
   return (
     <Page
       title="Imports"
@@ -46,17 +50,19 @@ export function ImportsPage() {
                 </Button>
               }
             >
-              <Table label="An example row" headings={IMPORT_COLUMNS[kind]}>
+              <Table label="An example row" headings={columns}>
                 <tr className="whitespace-nowrap">
-                  {example.map((cell) => (
-                    <td key={cell}>{cell}</td>
+                  {columns.map((column, at) => (
+                    <td key={column}>{example[at]}</td>
                   ))}
                 </tr>
               </Table>
               <p className="border-t border-line p-4 text-sm text-muted sm:px-5">{about}</p>
             </Card>
-            <ImportForm key={kind} kind={kind} nextKind={KINDS[KINDS.indexOf(kind) + 1]} />
-            {kind === "skills" && skillLists.length > 0 && <SkillLists versions={skillLists} />}
+            <ImportForm key={kind} kind={kind} nextKind={next} />
+            {kind in CURRICULUM_KEYS && skillLists.length > 0 && (
+              <SkillLists sheet={kind} versions={skillLists} />
+            )}
           </>
         )}
       </Loaded>

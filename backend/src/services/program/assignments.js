@@ -1,10 +1,11 @@
 import { assertSubmittable, RuleError } from "@practicum-logbook/domain";
-import { listPlacements, listSkillIds } from "../../db/reference.queries.js";
+import { findVersion, listSkillIds } from "../../db/curriculum.queries.js";
+import { listPlacements } from "../../db/reference.queries.js";
 
-/** @typedef {{ placements: Map<string, object>, skillIds: Set<string> }} Assignments */
+/** @typedef {{ placements: Map<string, object>, skillIds: Set<string>, tags: Set<string> }} Assignments */
 
 /**
- * The placements and skills that a student's records may name.
+ * The placements, skills and tags that a student's records may name.
  * @param {import("../../db/database.js").Database} db
  * @param {string} studentId
  * @param {string} programId
@@ -12,9 +13,11 @@ import { listPlacements, listSkillIds } from "../../db/reference.queries.js";
  */
 export async function loadAssignments(db, studentId, programId) {
   const placements = await listPlacements(db, studentId);
+  const { lists = [] } = (await findVersion(db, programId, { sheets: ["lists"] })) ?? {};
   return {
     placements: new Map(placements.map((placement) => [placement.id, placement])),
     skillIds: new Set(await listSkillIds(db, programId)),
+    tags: new Set(lists.filter(({ on }) => on !== "placement").map(({ code }) => code)),
   };
 }
 
@@ -24,7 +27,8 @@ export async function loadAssignments(db, studentId, programId) {
  * @param {object} record
  * @throws {RuleError}
  */
-export function assertAssigned({ placements, skillIds }, { placementId, skillId }) {
+export function assertAssigned({ placements, skillIds, tags }, record) {
+  const { placementId, skillId } = record;
   if (placementId && !placements.has(placementId)) {
     throw new RuleError(
       "unknown_placement",
@@ -33,6 +37,13 @@ export function assertAssigned({ placements, skillIds }, { placementId, skillId 
   }
   if (skillId && !skillIds.has(skillId)) {
     throw new RuleError("unknown_skill", "That skill is not on the program's list. Choose another.");
+  }
+  const unknown = record.tags?.find((code) => !tags.has(code));
+  if (unknown) {
+    throw new RuleError(
+      "unknown_tag",
+      `"${unknown}" is not on the program's lists. Take it off the entry, or ask your coordinator to import it.`,
+    );
   }
 }
 

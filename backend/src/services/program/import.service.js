@@ -1,11 +1,16 @@
-import { IMPORT_COLUMNS } from "@practicum-logbook/domain";
+import { IMPORT_SHEETS } from "@practicum-logbook/domain";
 import { readTransaction, writeTransaction } from "../../db/database.js";
 import { findProgram } from "../../db/program.queries.js";
+import { planCredits } from "./imports/credits.import.js";
+import { FORMS_SHEET } from "./imports/curriculum/forms.import.js";
+import { LISTS_SHEET } from "./imports/curriculum/lists.import.js";
+import { planCurriculum } from "./imports/curriculum/plan.js";
+import { REQUIREMENTS_SHEET } from "./imports/curriculum/requirements.import.js";
+import { SKILLS_SHEET } from "./imports/curriculum/skills.import.js";
 import { planStaff, planStudents } from "./imports/people.import.js";
 import { planPlacements } from "./imports/placements.import.js";
 import { collectFaults } from "./imports/rows.js";
 import { readSheet } from "./imports/sheet.js";
-import { planSkills } from "./imports/skills.import.js";
 import { notFound } from "../../utils/refusal.js";
 
 /**
@@ -15,6 +20,7 @@ import { notFound } from "../../utils/refusal.js";
  * @property {import("../auth/session.service.js").User} user
  * @property {{ id: string, name: string, skillListVersion: number }} program
  * @property {import("./imports/sheet.js").SheetRow[]} sheet
+ * @property {object} defaults what an empty cell means, for the columns that may have one
  * @property {import("./imports/rows.js").Faults} faults
  * @property {"dmy" | "mdy"} [dateOrder]
  */
@@ -26,7 +32,16 @@ import { notFound } from "../../utils/refusal.js";
  * @property {() => Promise<void>} save
  */
 
-const PLANNERS = { skills: planSkills, staff: planStaff, students: planStudents, placements: planPlacements };
+const PLANNERS = {
+  skills: (job) => planCurriculum(SKILLS_SHEET, job),
+  lists: (job) => planCurriculum(LISTS_SHEET, job),
+  forms: (job) => planCurriculum(FORMS_SHEET, job),
+  requirements: (job) => planCurriculum(REQUIREMENTS_SHEET, job),
+  staff: planStaff,
+  students: planStudents,
+  placements: planPlacements,
+  credits: planCredits,
+};
 
 /**
  * Imports a spreadsheet into the coordinator's program: every row, or none.
@@ -39,10 +54,11 @@ const PLANNERS = { skills: planSkills, staff: planStaff, students: planStudents,
  */
 export function importSheet(context, user, kind, bytes, { dryRun = false, dateOrder } = {}) {
   if (!Object.hasOwn(PLANNERS, kind)) throw notFound("kind of import");
-  const sheet = readSheet(bytes, IMPORT_COLUMNS[kind]);
+  const sheet = readSheet(bytes, IMPORT_SHEETS[kind]);
+  const { defaults } = IMPORT_SHEETS[kind];
   return (dryRun ? readTransaction : writeTransaction)(context.db, async (trx) => {
     const program = await findProgram(trx, user.programId, { lock: !dryRun });
-    const job = { context, trx, user, program, sheet, faults: collectFaults(), dateOrder };
+    const job = { context, trx, user, program, sheet, defaults, faults: collectFaults(), dateOrder };
     const { changes, counts, save } = await PLANNERS[kind](job);
     if (!dryRun && changes.length > 0) await save();
     const count = (wanted) => changes.filter(({ action }) => action === wanted).length;

@@ -1,7 +1,8 @@
+import { CURRICULUM_KEYS } from "@practicum-logbook/domain";
+import { listCredits, listVersions } from "../../db/curriculum.queries.js";
 import { listCohorts, listPeople } from "../../db/people.queries.js";
-import { findSkillList, listPlacementsOf, listSkillLists } from "../../db/program.queries.js";
-import { listSkills } from "../../db/reference.queries.js";
-import { notFound } from "../../utils/refusal.js";
+import { listPlacementsOf } from "../../db/program.queries.js";
+import { inUse, loadCurriculum } from "./curriculum.service.js";
 
 /** @typedef {import("../../context.js").Context} Context */
 /** @typedef {import("../auth/session.service.js").User} User */
@@ -15,34 +16,22 @@ import { notFound } from "../../utils/refusal.js";
 export async function readProgram({ db }, { programId }) {
   const people = await listPeople(db, programId);
   const students = people.filter(({ role }) => role === "student");
-  const placements = await listPlacementsOf(
-    db,
-    students.map(({ id }) => id),
-  );
-  const skills = await listSkills(db, programId);
+  const studentIds = students.map(({ id }) => id);
+  const placements = await listPlacementsOf(db, studentIds);
+  const curriculum = await loadCurriculum(db, programId);
   return {
     counts: {
-      skills: skills.filter(({ retired }) => !retired).length,
+      ...Object.fromEntries(
+        Object.keys(CURRICULUM_KEYS).map((name) => [name, inUse(curriculum[name]).length]),
+      ),
       staff: people.length - students.length,
       students: students.length,
       placements: placements.length,
+      credits: (await listCredits(db, studentIds)).length,
     },
     cohorts: await listCohorts(db, programId),
     students: students.map(({ id, name, cohortId }) => ({ id, name, cohortId })),
     siteNames: [...new Set(placements.map(({ siteName }) => siteName))].sort(),
-    skillLists: await listSkillLists(db, programId),
+    skillLists: await listVersions(db, programId),
   };
-}
-
-/**
- * The skill list as it stood in one version.
- * @param {Context} context
- * @param {User} user
- * @param {number} version
- * @returns {Promise<object>}
- */
-export async function readSkillList({ db }, { programId }, version) {
-  const list = await findSkillList(db, programId, version);
-  if (!list) throw notFound("version of the skill list");
-  return list;
 }

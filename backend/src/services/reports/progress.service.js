@@ -1,7 +1,7 @@
 import { groupBy, groupByCategory, overallProgress } from "@practicum-logbook/domain";
 import { readTransaction } from "../../db/database.js";
 import { listPeople } from "../../db/people.queries.js";
-import { listSkills } from "../../db/reference.queries.js";
+import { listSkills } from "../../db/curriculum.queries.js";
 import { tallyHours, tallySkills, tallyWaiting } from "../../db/tallies.queries.js";
 import { showPerson } from "../program/people.service.js";
 

@@ -3,7 +3,7 @@ import { REPORTS } from "@practicum-logbook/domain";
 import { stringify } from "csv-stringify/sync";
 import { listPeople } from "../../db/people.queries.js";
 import { findProgram, listPlacementsOf } from "../../db/program.queries.js";
-import { listSkills } from "../../db/reference.queries.js";
+import { listSkills } from "../../db/curriculum.queries.js";
 import { ROWS_OF } from "./rows.js";
 
 // Text is always quoted, so that no spreadsheet splits it at a semicolon, tab or line break,

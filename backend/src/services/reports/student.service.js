@@ -1,6 +1,6 @@
 import { listPeople } from "../../db/people.queries.js";
 import { listPlacementsOf } from "../../db/program.queries.js";
-import { listSkills } from "../../db/reference.queries.js";
+import { listSkills } from "../../db/curriculum.queries.js";
 import { pageStudentEvents, pageStudentRecords } from "../../db/studentRecords.queries.js";
 import { readStandings } from "./progress.service.js";
 import { notFound } from "../../utils/refusal.js";

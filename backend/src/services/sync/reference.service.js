@@ -1,10 +1,7 @@
+import { listCredits } from "../../db/curriculum.queries.js";
 import { findPinFailures } from "../../db/pins.queries.js";
-import {
-  findProfile,
-  listPlacements,
-  listPreceptorAssignments,
-  listSkills,
-} from "../../db/reference.queries.js";
+import { findProfile, listPlacements, listPreceptorAssignments } from "../../db/reference.queries.js";
+import { loadCurriculum } from "../program/curriculum.service.js";
 import { lockedUntil } from "../signOff/pinLock.js";
 
 /** @typedef {import("../../context.js").Context} Context */
@@ -36,7 +33,7 @@ function preceptorsOf(assignments, now) {
  */
 export async function loadReference({ clock, secrets }, db, studentId) {
   const row = await findProfile(db, studentId);
-  const { programName, disciplineName, skillListVersion, ...profile } = row;
+  const { programName, disciplineName, ...profile } = row;
   const preceptors = preceptorsOf(await listPreceptorAssignments(db, studentId), clock.now());
   const placements = (await listPlacements(db, studentId)).map((placement) => ({
     ...placement,
@@ -49,8 +46,12 @@ export async function loadReference({ clock, secrets }, db, studentId) {
     profile: { ...profile, program: programOf(row) },
     placements,
     preceptors,
-    skills: await listSkills(db, profile.programId),
-    skillListVersion,
+    ...(await loadCurriculum(db, profile.programId)),
+    credits: (await listCredits(db, [studentId])).map(({ code, amount, reason }) => ({
+      code,
+      amount,
+      reason,
+    })),
     pinKey: { id, publicKey },
   };
 }

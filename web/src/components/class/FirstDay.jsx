@@ -1,4 +1,3 @@
-import { IMPORT_COLUMNS } from "@practicum-logbook/domain";
 import { Check, Hourglass } from "lucide-react";
 import { Button, Card, EmptyState, TONES } from "@/components/ui";
 import { useUser } from "@/store/session.store";
@@ -19,7 +18,7 @@ export function FirstDay({ counts }) {
       </EmptyState>
     );
   }
-  const kinds = Object.keys(IMPORT_COLUMNS);
+  const kinds = Object.keys(STEPS);
   // The coordinator is on the staff from the start.
   const isDone = (kind) => counts[kind] > (kind === "staff" ? 1 : 0);
   const next = kinds.find((kind) => !isDone(kind));

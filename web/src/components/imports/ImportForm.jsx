@@ -97,8 +97,8 @@ function Preview({ plan, busy, onApply }) {
     <>
       {plan.retired > 0 && (
         <Notice tone="warning">
-          This file leaves out {countOf(plan.retired, "skill")}, which will be retired and stop counting
-          towards progress.
+          This file retires {countOf(plan.retired, "row")}, which will no longer be offered or counted.
+          Records that name {plan.retired === 1 ? "it" : "them"} are kept.
         </Notice>
       )}
       <Card

@@ -1,14 +1,15 @@
-import { IMPORT_COLUMNS } from "@practicum-logbook/domain";
+import { CURRICULUM_KEYS, describeRequirement, IMPORT_SHEETS } from "@practicum-logbook/domain";
 import { useState } from "react";
 import { Button, Card, Dialog, Loaded, Table } from "@/components/ui";
+import { IMPORTS } from "@/config/imports";
 import { useApiQuery } from "@/hooks/useApi";
 import { when } from "@/utils/format";
 
-/** Every version of the skill list, so that an accreditor can see which applied when. */
-export function SkillLists({ versions }) {
+/** Every version of one of the curriculum's sheets, so that an accreditor can see which applied when. */
+export function SkillLists({ sheet, versions }) {
   const [shown, setShown] = useState(null);
   return (
-    <Card flush title="Versions of the skill list">
+    <Card flush title="Versions of the curriculum">
       <ul className="divide-y divide-line">
         {versions.map(({ version, createdAt }) => (
           <li key={version} className="flex items-center justify-between py-1 pr-4 sm:pr-5 sm:pl-1">
@@ -19,23 +20,26 @@ export function SkillLists({ versions }) {
           </li>
         ))}
       </ul>
-      {shown && <SkillList version={shown} onClose={() => setShown(null)} />}
+      {shown && <SkillList sheet={sheet} version={shown} onClose={() => setShown(null)} />}
     </Card>
   );
 }
 
-function SkillList({ version, onClose }) {
+function SkillList({ sheet, version, onClose }) {
   const query = useApiQuery(`/staff/skill-lists/${version}`);
-  const columns = IMPORT_COLUMNS.skills;
+  const { title } = IMPORTS[sheet];
+  const columns = sheet === "requirements" ? ["code", "title", "needs"] : IMPORT_SHEETS[sheet].needs;
   return (
-    <Dialog title={`Skill list, version ${version}`} shape="wide" onClose={onClose}>
+    <Dialog title={`${title}, version ${version}`} shape="wide" onClose={onClose}>
       <Loaded query={query}>
-        {({ skills }) => (
-          <Table label="Skills" headings={columns}>
-            {skills.map((skill) => (
-              <tr key={skill.code}>
+        {(curriculum) => (
+          <Table label={title} headings={columns}>
+            {curriculum[sheet].map((row) => (
+              <tr key={row[CURRICULUM_KEYS[sheet]]}>
                 {columns.map((column) => (
-                  <td key={column}>{skill[column]}</td>
+                  <td key={column}>
+                    {column === "needs" ? describeRequirement(row, curriculum) : row[column]}
+                  </td>
                 ))}
               </tr>
             ))}

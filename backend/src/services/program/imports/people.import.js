@@ -1,4 +1,4 @@
-import { STAFF_ROLES } from "@practicum-logbook/domain";
+import { nameKey, STAFF_ROLES } from "@practicum-logbook/domain";
 import { insertRows } from "../../../db/bulk.js";
 import { findPeopleByEmail, listCohorts } from "../../../db/people.queries.js";
 import { listStudentsOfPreceptors } from "../../../db/reference.queries.js";
@@ -6,7 +6,7 @@ import { newServerId } from "../../../utils/crypto.js";
 import { invitationMail } from "../invitations.js";
 import { logReferenceChange } from "../../audit/trail.service.js";
 import { queueMail } from "../../messaging/outbox.service.js";
-import { choiceCell, emailCell, nameKey, textCell } from "./cells.js";
+import { choiceCell, emailCell, textCell } from "./cells.js";
 import { describeChange, readRows } from "./rows.js";
 
 /** @typedef {import("../import.service.js").ImportJob} ImportJob */
@@ -101,7 +101,7 @@ function planFor(job, rows, newCohorts = []) {
  * @returns {Promise<Plan>}
  */
 export async function planStaff(job) {
-  const rows = readRows(job.sheet, formatWith({ role: choiceCell(STAFF_ROLES) }), job.faults);
+  const rows = readRows(job, formatWith({ role: choiceCell(STAFF_ROLES) }));
   return planFor(job, await matchPeople(job, rows));
 }
 
@@ -111,8 +111,8 @@ export async function planStaff(job) {
  * @returns {Promise<Plan>}
  */
 export async function planStudents(job) {
-  const { trx, program, sheet, faults } = job;
-  const rows = readRows(sheet, formatWith({ cohort: textCell(120) }), faults);
+  const { trx, program } = job;
+  const rows = readRows(job, formatWith({ cohort: textCell(120) }));
   const students = await matchPeople(
     job,
     rows.map((row) => ({ ...row, role: "student" })),

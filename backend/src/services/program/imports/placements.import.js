@@ -1,12 +1,20 @@
-import { describePlacementDates, formatDate, newId, SITE_TYPES } from "@practicum-logbook/domain";
+import {
+  describePlacementDates,
+  formatDate,
+  groupBy,
+  nameKey,
+  newId,
+  SITE_TYPES,
+} from "@practicum-logbook/domain";
 import { insertRows } from "../../../db/bulk.js";
 import { listPeople } from "../../../db/people.queries.js";
 import { clearPreceptors, listPlacementsOf } from "../../../db/program.queries.js";
 import { nodeCrypto } from "../../../utils/crypto.js";
 import { logReferenceChange } from "../../audit/trail.service.js";
-import { choiceCell, emailCell, emailsCell, nameKey, textCell } from "./cells.js";
+import { loadCurriculum } from "../curriculum.service.js";
+import { choiceCell, codeCell, emailCell, emailsCell, severalCell, textCell, yesNoCell } from "./cells.js";
 import { dateReader } from "./dates.js";
-import { describeChange, readRows } from "./rows.js";
+import { describeChange, notAStudent, readRows } from "./rows.js";
 
 const keyOf = ({ studentEmail, siteName, startDate }) => `${studentEmail} ${startDate} ${nameKey(siteName)}`;
 
@@ -27,8 +35,9 @@ function formatOf(sheet, dateOrder) {
       startDate: dateCell,
       endDate: dateCell,
       preceptorEmails: emailsCell,
+      tags: severalCell(codeCell),
+      simulated: yesNoCell,
     },
-    optional: ["preceptorEmails"],
     keyOf,
     keyName: "student, site and start date",
   };
@@ -39,9 +48,7 @@ function problemsOf({ studentEmail, startDate, endDate, preceptorEmails = [] }, 
     .filter((email) => !byEmail.has(email) || byEmail.get(email).role === "student")
     .map((email) => `${email} is not on this program's staff. Check the address, or import the staff first.`);
   if (studentEmail && byEmail.get(studentEmail)?.role !== "student") {
-    problems.unshift(
-      `${studentEmail} is not a student here. Check the address, or import the students first.`,
-    );
+    problems.unshift(notAStudent(studentEmail));
   }
   if (endDate < startDate) {
     problems.push(`It ends on ${formatDate(endDate)}, before it starts on ${formatDate(startDate)}.`);
@@ -49,10 +56,32 @@ function problemsOf({ studentEmail, startDate, endDate, preceptorEmails = [] }, 
   return problems;
 }
 
-const wordsFor = ({ siteName, siteType, preceptorEmails, ...dates }) => ({
+/** A row's tags as their list spells them. A retired one may stay where it is, so that old files still import. */
+function tagsOf({ line, tags }, stored, choices, faults) {
+  const picked = tags.flatMap((code) => {
+    const choice = choices.get(nameKey(code));
+    if (choice && (!choice.retired || stored?.tags.includes(choice.code))) return choice;
+    faults.add(line, `No list for placements has the code "${code}". Check it, or import the lists first.`);
+    return [];
+  });
+  const distinct = [...new Set(picked)];
+  for (const [list, ofList] of groupBy(distinct, ({ list }) => list)) {
+    if (ofList[0].pick === "one" && ofList.length > 1) faults.add(line, `${list} takes one code. Keep one.`);
+  }
+  return distinct.map(({ code }) => code).sort();
+}
+
+async function placementChoices(trx, program) {
+  const { lists } = await loadCurriculum(trx, program.id);
+  return new Map(lists.filter(({ on }) => on === "placement").map((row) => [nameKey(row.code), row]));
+}
+
+const wordsFor = ({ siteName, siteType, preceptorEmails, tags, simulated, ...dates }) => ({
   Site: `${siteName} (${siteType})`,
   Dates: describePlacementDates(dates),
   Preceptors: preceptorEmails.join(", ") || "none",
+  Tags: tags.join("; ") || null,
+  Simulated: simulated ? "yes" : null,
 });
 
 /** The program's placements in the shape of the file's rows, by their key. */
@@ -67,14 +96,18 @@ async function storedPlacements(trx, people) {
 }
 
 async function savePlacements({ context, trx, user }, rows, byEmail) {
-  const placements = rows.map(({ id, studentEmail, siteName, siteType, startDate, endDate }) => ({
-    id,
-    studentId: byEmail.get(studentEmail).id,
-    siteName,
-    siteType,
-    startDate,
-    endDate,
-  }));
+  const placements = rows.map(
+    ({ id, studentEmail, siteName, siteType, startDate, endDate, tags, simulated }) => ({
+      id,
+      studentId: byEmail.get(studentEmail).id,
+      siteName,
+      siteType,
+      startDate,
+      endDate,
+      tags: JSON.stringify(tags),
+      simulated: Number(simulated),
+    }),
+  );
   const links = rows.flatMap(({ id, preceptorEmails }) =>
     preceptorEmails.map((email) => ({ placementId: id, preceptorId: byEmail.get(email).id })),
   );
@@ -100,17 +133,20 @@ async function savePlacements({ context, trx, user }, rows, byEmail) {
  */
 export async function planPlacements(job) {
   const { trx, program, sheet, faults, dateOrder } = job;
-  const rows = readRows(sheet, formatOf(sheet, dateOrder), faults);
+  const read = readRows(job, formatOf(sheet, dateOrder));
   const people = await listPeople(trx, program.id);
   const byEmail = new Map(people.map((person) => [person.email, person]));
-  for (const row of rows) {
+  const storedByKey = await storedPlacements(trx, people);
+  const choices = await placementChoices(trx, program);
+  const rows = read.map((row) => {
+    const stored = faults.has(row.line) ? undefined : storedByKey.get(keyOf(row));
     for (const problem of problemsOf(row, byEmail)) faults.add(row.line, problem);
-  }
+    const tags = row.tags && { tags: tagsOf(row, stored, choices, faults) };
+    return { ...job.defaults, ...stored, ...row, ...tags, stored };
+  });
   faults.assertNone();
 
-  const storedByKey = await storedPlacements(trx, people);
-  const changed = rows.flatMap((row) => {
-    const stored = storedByKey.get(keyOf(row));
+  const changed = rows.flatMap(({ stored, ...row }) => {
     const student = byEmail.get(row.studentEmail);
     const about = { line: row.line, subject: student.name };
     const change = describeChange(about, stored && wordsFor(stored), wordsFor(row));

@@ -13,6 +13,7 @@ export function collectFaults() {
   const byLine = new Map();
   let ambiguousDates = false;
   return {
+    /** `line` is `null` for what the file lacks. */
     add(line, message, { ambiguous } = {}) {
       byLine.set(line, byLine.has(line) ? `${byLine.get(line)} ${message}` : message);
       ambiguousDates ||= Boolean(ambiguous);
@@ -25,7 +26,9 @@ export function collectFaults() {
       const rows = [...byLine].map(([line, message]) => ({ line, message })).sort((a, b) => a.line - b.line);
       const summary = [
         `Nothing was imported: ${countOf(rows.length, "line needs", "lines need")} mending.`,
-        ...rows.slice(0, LINES_IN_MESSAGE).map(({ line, message }) => `Line ${line}: ${message}`),
+        ...rows
+          .slice(0, LINES_IN_MESSAGE)
+          .map(({ line, message }) => (line ? `Line ${line}: ${message}` : message)),
       ];
       throw new Refusal("invalid", "bad_rows", summary.join("\n"), { rows, ambiguousDates });
     },
@@ -35,12 +38,14 @@ export function collectFaults() {
 const quoted = (text) =>
   `"${text.length > QUOTED_LENGTH ? `${text.slice(0, QUOTED_LENGTH).toWellFormed()}…` : text}"`;
 
-function readCells({ line, cells }, readers, optional, faults) {
+function readCells({ line, cells }, readers, { defaults, faults }) {
   const values = {};
   for (const [column, read] of Object.entries(readers)) {
     const text = cells[column];
-    if (text === "" && !optional.includes(column)) {
-      faults.add(line, `${column} is empty.`);
+    if (text === undefined) continue;
+    if (text === "") {
+      if (column in defaults) values[column] = defaults[column];
+      else faults.add(line, `${column} is empty.`);
       continue;
     }
     const reading = FORMULA_ERROR.test(text)
@@ -54,16 +59,15 @@ function readCells({ line, cells }, readers, optional, faults) {
 
 /**
  * Turns a sheet's rows into values. A row that repeats an earlier one exactly is dropped.
- * @param {import("./sheet.js").SheetRow[]} sheet
+ * @param {import("../import.service.js").ImportJob} job
  * @param {object} format
  * @param {Record<string, import("./cells.js").CellReader>} format.readers
- * @param {string[]} [format.optional] the columns that may be empty
  * @param {(values: object) => string} format.keyOf what two rows may not share
  * @param {string} format.keyName
- * @param {Faults} faults
- * @returns {object[]} each row's `line` and values; a value that couldn't be read is missing
+ * @returns {object[]} each row's `line` and values; one that couldn't be read, or has no column, is missing
  */
-export function readRows(sheet, { readers, optional = [], keyOf, keyName }, faults) {
+export function readRows(job, { readers, keyOf, keyName }) {
+  const { sheet, faults } = job;
   const firstByKey = new Map();
   return sheet.flatMap((row) => {
     const { line, problem } = row;
@@ -71,7 +75,7 @@ export function readRows(sheet, { readers, optional = [], keyOf, keyName }, faul
       faults.add(line, problem);
       return [];
     }
-    const values = readCells(row, readers, optional, faults);
+    const values = readCells(row, readers, job);
     if (faults.has(line)) return [{ line, ...values }];
     const first = firstByKey.get(keyOf(values));
     if (!first) {
@@ -91,13 +95,21 @@ export function readRows(sheet, { readers, optional = [], keyOf, keyName }, faul
 /**
  * How a row would change what is stored, for the preview.
  * @param {{ line: number, subject: string }} row
- * @param {Record<string, string | number> | undefined} before words for each detail, if it is stored already
- * @param {Record<string, string | number>} after
+ * @param {Record<string, string | number | null> | undefined} before words for each detail, if it is stored already
+ * @param {Record<string, string | number | null>} after
  * @returns {{ line: number, action: "add" | "update", subject: string, details: string[] } | null}
  */
 export function describeChange(row, before, after) {
   const details = Object.entries(after)
-    .filter(([name, value]) => value !== before?.[name])
-    .map(([name, value]) => (before ? `${name}: ${before[name]} → ${value}` : `${name}: ${value}`));
+    .filter(([name, value]) => value !== (before?.[name] ?? null))
+    .map(([name, value]) => `${name}: ${before ? `${before[name] ?? "none"} → ` : ""}${value ?? "none"}`);
   return details.length > 0 ? { ...row, action: before ? "update" : "add", details } : null;
 }
+
+/**
+ * The fault of a row that names a student whom the program doesn't have.
+ * @param {string} email
+ * @returns {string}
+ */
+export const notAStudent = (email) =>
+  `${email} is not a student here. Check the address, or import the students first.`;

@@ -1,6 +1,6 @@
 import { isUtf8 } from "node:buffer";
 import { stripVTControlCharacters } from "node:util";
-import { foldText, formatCount, IMPORT_LIMITS, RuleError } from "@practicum-logbook/domain";
+import { columnsOf, foldText, formatCount, IMPORT_LIMITS, RuleError } from "@practicum-logbook/domain";
 import { CsvError, parse } from "csv-parse/sync";
 
 const DELIMITERS = [",", ";", "\t", "|"];
@@ -97,13 +97,14 @@ function placesOf(column, headings) {
 }
 
 /** The row near the top that names the most of our columns, and the delimiter under which it does. */
-function findHeader(text, columns) {
-  let best = { missing: columns };
+function findHeader(text, format) {
+  const columns = columnsOf(format);
+  let best = { missing: format.needs };
   for (const delimiter of DELIMITERS) {
     eachRecord(text, { delimiter, to_line: HEADER_SEARCH_LINES }, (cells, line) => {
       const headings = cells.map(bareText);
       const places = Object.fromEntries(columns.map((column) => [column, placesOf(column, headings)]));
-      const missing = columns.filter((column) => places[column].length === 0);
+      const missing = format.needs.filter((column) => places[column].length === 0);
       if (missing.length < best.missing.length) best = { delimiter, line, cells, places, missing };
     });
   }
@@ -114,12 +115,14 @@ function assertUsable({ line, places, missing }, columns) {
   const cure = `The header row needs these columns: ${columns.join(", ")}.`;
   if (!line) throw unreadable(`No header row was found. ${cure}`);
   if (missing.length > 0) throw unreadable(`Line ${line} has no column for ${missing.join(", ")}. ${cure}`);
-  const doubled = columns.find((column) => places[column].length > 1);
+  const doubled = Object.keys(places).find((column) => places[column].length > 1);
   if (doubled) throw unreadable(`Line ${line} has two ${doubled} columns. Remove or rename one of them.`);
 }
 
 function toRow(cells, line, header) {
-  const named = Object.entries(header.places).map(([column, [place]]) => [column, cells[place] ?? ""]);
+  const named = Object.entries(header.places).flatMap(([column, places]) =>
+    places.map((place) => [column, cells[place] ?? ""]),
+  );
   const row = { line, cells: Object.fromEntries(named) };
   if (cells.slice(header.cells.length).some(Boolean)) {
     row.problem = `This row has more cells than the header. Put double quotes around any value that holds "${header.delimiter}".`;
@@ -130,14 +133,14 @@ function toRow(cells, line, header) {
 /**
  * Reads a spreadsheet saved as CSV, however it was laid out.
  * @param {Buffer} bytes
- * @param {string[]} columns the columns that it must have; others are ignored
- * @returns {SheetRow[]} at least one
+ * @param {{ needs: string[], defaults?: object, mayBeEmpty?: boolean }} format other columns are ignored
+ * @returns {SheetRow[]} with a cell for each of our columns that the file has
  * @throws {RuleError} if the file as a whole can't be read
  */
-export function readSheet(bytes, columns) {
+export function readSheet(bytes, format) {
   const text = boundedText(decode(bytes));
-  const header = findHeader(text, columns);
-  assertUsable(header, columns);
+  const header = findHeader(text, format);
+  assertUsable(header, format.needs);
 
   const rows = [];
   const brokenLine = eachRecord(text, { delimiter: header.delimiter }, (cells, line) => {
@@ -148,6 +151,8 @@ export function readSheet(bytes, columns) {
   if (brokenLine) {
     rows.push({ line: brokenLine, cells: {}, problem: 'A double quote (") opens here and is never closed.' });
   }
-  if (rows.length === 0) throw unreadable("This file has a header and no rows. Add a row under the header.");
+  if (rows.length === 0 && !format.mayBeEmpty) {
+    throw unreadable("This file has a header and no rows. Add a row under the header.");
+  }
   return rows;
 }

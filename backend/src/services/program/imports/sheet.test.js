@@ -6,7 +6,7 @@ import { readSheet } from "./sheet.js";
 
 const COLUMNS = ["name", "email", "cohort"];
 const ZOE = { name: "Zoë O'Neil", email: "zoe@example.org", cohort: "Year 2" };
-const read = (text) => readSheet(Buffer.from(text), COLUMNS);
+const read = (text) => readSheet(Buffer.from(text), { needs: COLUMNS });
 
 test.each([
   [
@@ -55,7 +55,7 @@ test.each(["C", 'C "Cee" C'])("a quote that is never closed is named by its line
 
 test.each(["latin1", "utf16le"])("a file saved as %s is refused with the cure", (encoding) => {
   const bytes = Buffer.from("name,email,cohort\nZoë,zoe@example.org,1", encoding);
-  expect(() => readSheet(bytes, COLUMNS)).toThrow(/not UTF-8.*"CSV UTF-8"/);
+  expect(() => readSheet(bytes, { needs: COLUMNS })).toThrow(/not UTF-8.*"CSV UTF-8"/);
 });
 
 test.each([
