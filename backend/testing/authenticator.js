@@ -6,14 +6,14 @@ const FLAGS = { present: 0x01, verified: 0x04, hasKey: 0x40 };
 const text = (bytes) => Buffer.from(bytes).toString("base64url");
 const bytesOf = (base64url) => new Uint8Array(Buffer.from(base64url, "base64url"));
 
-function coseKey(publicKey) {
+function coseKey(publicKey, keyFields) {
   const { x, y } = publicKey.export({ format: "jwk" });
-  const es256 = { 1: 2, 3: -7, "-1": 1, "-2": bytesOf(x), "-3": bytesOf(y) };
+  const es256 = { 1: 2, 3: -7, "-1": 1, "-2": bytesOf(x), "-3": bytesOf(y), ...keyFields };
   return isoCBOR.encode(new Map(Object.entries(es256).map(([label, value]) => [Number(label), value])));
 }
 
-/** A passkey in software, in place of a phone's. */
-export function anAuthenticator(origin) {
+/** A passkey in software, in place of a phone's. `keyFields` replace those of its public key. */
+export function anAuthenticator(origin, keyFields) {
   const { privateKey, publicKey } = generateKeyPairSync("ec", { namedCurve: "P-256" });
   const id = randomBytes(16);
   const credential = (response) => ({ id: text(id), rawId: text(id), type: "public-key", response });
@@ -27,7 +27,7 @@ export function anAuthenticator(origin) {
         Buffer.alloc(16),
         Buffer.from([0, id.length]),
         id,
-        coseKey(publicKey),
+        coseKey(publicKey, keyFields),
       ];
       const fields = {
         fmt: "none",

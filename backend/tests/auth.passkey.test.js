@@ -1,7 +1,7 @@
 import { MINUTE } from "@practicum-logbook/domain";
 import { beforeEach, expect, test } from "vitest";
 import { anAuthenticator } from "../testing/authenticator.js";
-import { call } from "../testing/client.js";
+import { call, mailsTo } from "../testing/client.js";
 import { aClass, useServer } from "../testing/fixture.js";
 
 const ORIGIN = "https://logbook.example.org";
@@ -66,7 +66,7 @@ test("an answer for another site, login, key or moment signs nobody in", async (
     [student, authenticator.get(await optionsFor(classmate))],
     [classmate, authenticator.get(await optionsFor(classmate))],
     [student, { ...anAuthenticator(ORIGIN).get(await optionsFor(student)), id, rawId }],
-    [student, { id, response: {} }],
+    [student, authenticator.get({ ...(await optionsFor(student)), challenge: { length: 1 } })],
   ];
 
   for (const [user, passkey] of attempts)
@@ -79,6 +79,38 @@ test("another login's passkey, or one with a certificate chain, can't be enrolle
   expect(await enrol(classmate, authenticator)).toBe(400);
   expect(await enrol(classmate, anAuthenticator(ORIGIN), withChain)).toBe(400);
   expect((await optionsFor(classmate)).allowCredentials).toEqual([]);
+});
+
+test("the owner is mailed when a passkey is added, and not when one is turned down", async () => {
+  await enrol(classmate, authenticator);
+  const aboutPasskeys = async ({ email }) =>
+    (await mailsTo(server, email)).filter(({ subject }) => subject.includes("passkey"));
+
+  expect(await aboutPasskeys(student)).toMatchObject([
+    { text: expect.stringContaining("ask your coordinator") },
+  ]);
+  expect(await aboutPasskeys(classmate)).toEqual([]);
+});
+
+test("a length in place of a passkey's text is refused by its field's name", async () => {
+  const passkey = { id: "a", response: { attestationObject: { length: 30_000_000 } } };
+
+  const { status, error } = await student.call("POST /auth/passkey/register", { passkey });
+
+  expect(status).toBe(400);
+  expect(Object.keys(error.fields)).toContain("passkey.response.attestationObject");
+});
+
+test("a number in place of a key's bytes can't be enrolled", async () => {
+  expect(await enrol(classmate, anAuthenticator(ORIGIN, { "-2": 300_000_000 }))).toBe(400);
+  expect(await enrol(classmate, anAuthenticator(ORIGIN, { 1: 3, 3: -257, "-1": 300_000_000 }))).toBe(400);
+});
+
+test.each([
+  ["RSA", { 1: 3, 3: -257, "-1": new Uint8Array(256), "-2": Uint8Array.of(1, 0, 1) }],
+  ["Ed25519", { 1: 1, 3: -8, "-1": 6 }],
+])("an %s key can be enrolled", async (_, keyFields) => {
+  expect(await enrol(classmate, anAuthenticator(ORIGIN, keyFields))).toBe(200);
 });
 
 test("removed passkeys stop working", async () => {

@@ -1,7 +1,7 @@
 import { DAY, MINUTE, referenceSchema, signInReplySchema } from "@practicum-logbook/domain";
 import jwt from "jsonwebtoken";
 import { beforeEach, describe, expect, test } from "vitest";
-import { call, createProgram, mailedCode, signIn } from "../testing/client.js";
+import { call, createProgram, mailedCode, mailsTo, signIn } from "../testing/client.js";
 import { useServer } from "../testing/fixture.js";
 
 const server = useServer();
@@ -15,7 +15,7 @@ beforeEach(async () => {
   email = program.students[0].email;
 });
 
-const verify = (code) => post("/auth/verify", { email, code, deviceId: "phone" });
+const verify = (code, deviceId = "phone") => post("/auth/verify", { email, code, deviceId });
 const refresh = (refreshToken) => post("/auth/refresh", { refreshToken });
 const pullWith = (token) => statusOf(call(server, "GET /sync/pull", { token }));
 const guessAtOnce = (code, times) =>
@@ -35,6 +35,21 @@ describe("signing in with a code", () => {
     expect(referenceSchema.parse(data).placements[0].preceptorIds).toEqual(
       program.preceptors.map(({ id }) => id),
     );
+    await pullWith(data.sessionToken);
+    expect(await statusOf(verify(code))).toBe(401);
+  });
+
+  test.each([
+    ["a call", ({ sessionToken }) => pullWith(sessionToken)],
+    ["a refresh", ({ refreshToken }) => statusOf(refresh(refreshToken))],
+    ["signing out", ({ sessionToken: token }) => statusOf(call(server, "POST /auth/sign-out", { token }))],
+  ])("a lost reply leaves the code to that device alone, until %s shows that one arrived", async (_, use) => {
+    const code = await mailedCode(server, email);
+    await post("/demo/faults", { path: "/auth/verify", fault: "lost_reply" });
+    await expect(verify(code)).rejects.toThrow("fetch failed");
+
+    expect(await statusOf(verify(code, "another phone"))).toBe(401);
+    expect(await use((await verify(code)).data)).toBe(200);
     expect(await statusOf(verify(code))).toBe(401);
   });
 
@@ -62,15 +77,15 @@ describe("signing in with a code", () => {
     expect(await statusOf(verify(undefined))).toBe(400);
   });
 
-  test("a code ends after 10 minutes, or with the next code", async () => {
+  test("a code ends after 10 minutes, and not with the next code or its use", async () => {
     const expired = await mailedCode(server, email);
     server.clock.advance(10 * MINUTE);
     expect(await statusOf(verify(expired))).toBe(401);
 
-    const replaced = await mailedCode(server, email);
-    const latest = await mailedCode(server, email);
+    const codes = [];
+    while (codes.length < 3) codes.push(await mailedCode(server, email));
     server.clock.advance(9 * MINUTE);
-    expect([await statusOf(verify(replaced)), await statusOf(verify(latest))]).toEqual([401, 200]);
+    for (const at of [1, 0, 2]) expect(await pullWith((await verify(codes[at])).data.sessionToken)).toBe(200);
   });
 
   test("a code survives four wrong tries and dies at five", async () => {
@@ -93,7 +108,7 @@ describe("signing in with a code", () => {
     expect(await statusOf(post("/auth/code", { email }))).toBe(200);
   });
 
-  test("ten wrong tries stop codes for a day, and guesses sent at once get no more", async () => {
+  test("ten wrong tries stop short codes for a day, and guesses sent at once get no more", async () => {
     await guessAtOnce(await mailedCode(server, email), 20);
     await guessAtOnce(await mailedCode(server, email), 3);
     const code = await mailedCode(server, email);
@@ -101,9 +116,23 @@ describe("signing in with a code", () => {
     expect((await guessAtOnce(code, 6)).sort()).toEqual([401, 401, 429, 429, 429, 429]);
     expect(await statusOf(verify(code))).toBe(429);
     server.clock.advance(DAY - 5 * MINUTE);
-    expect(await statusOf(post("/auth/code", { email }))).toBe(429);
+    expect((await post("/auth/code", { email })).data).toEqual({ digits: 20 });
     server.clock.advance(5 * MINUTE);
-    expect(await statusOf(verify(await mailedCode(server, email)))).toBe(200);
+    expect((await post("/auth/code", { email })).data).toEqual({ digits: 6 });
+    expect(await statusOf(verify((await mailsTo(server, email))[0].code))).toBe(200);
+  });
+
+  test("past ten wrong tries the owner gets a long code, which no number of guesses ends", async () => {
+    for (const tries of [5, 5]) await guessAtOnce(await mailedCode(server, email), tries);
+    const code = await mailedCode(server, email);
+    const [{ text }] = await mailsTo(server, email);
+
+    await guessAtOnce(code, 20);
+    const guesses = await Promise.all(Array.from({ length: 20 }, () => statusOf(verify("0".repeat(20)))));
+
+    expect(code).toMatch(/^\d{20}$/);
+    expect(new Set(guesses)).toEqual(new Set([401]));
+    expect(await statusOf(verify(/(\d{4} ){4}\d{4}/.exec(text)[0]))).toBe(200);
   });
 });
 
@@ -144,12 +173,40 @@ describe("staying signed in", () => {
     expect(await pullWith(staying.sessionToken)).toBe(200);
   });
 
-  test("a login that is switched off stops at once", async () => {
+  test("an expired session token can still sign out, which ends its refresh token", async () => {
+    const phone = await signIn(server, email);
+    server.clock.advance(2 * DAY);
+
+    expect(await statusOf(phone.call("POST /auth/sign-out"))).toBe(200);
+
+    expect(await statusOf(refresh(phone.refreshToken))).toBe(401);
+  });
+
+  test("a late sign-out leaves notifications on for a later sign-in on that phone", async () => {
+    const earlier = await signIn(server, email);
+    server.clock.advance(DAY);
+    const later = await signIn(server, email);
+    await later.ask("POST /devices", { pushToken: "ExponentPushToken[late]", platform: "ios" });
+    const devices = () => server.context.db("devices").where({ userId: later.user.id });
+
+    await earlier.ask("POST /auth/sign-out");
+    expect(await devices()).toHaveLength(1);
+    await later.ask("POST /auth/sign-out");
+    expect(await devices()).toHaveLength(0);
+  });
+
+  test("a login that is switched off stops at once, and is told why", async () => {
     const { sessionToken, refreshToken, user } = await signIn(server, email);
     await server.context.db("users").where({ id: user.id }).update({ disabledAt: "2027-01-01T00:00:00Z" });
 
     expect([await pullWith(sessionToken), await statusOf(refresh(refreshToken))]).toEqual([401, 401]);
-    expect(await statusOf(post("/auth/code", { email }))).toBe(404);
+    expect(await post("/auth/code", { email })).toMatchObject({
+      status: 404,
+      error: {
+        code: "unknown_account",
+        message: expect.stringMatching(/^Your program has switched this login off/),
+      },
+    });
   });
 
   test("a token that the server did not sign opens nothing", async () => {
@@ -161,6 +218,7 @@ describe("staying signed in", () => {
       refreshToken,
     ]) {
       expect(await pullWith(token)).toBe(401);
+      expect(await statusOf(call(server, "POST /auth/sign-out", { token }))).toBe(401);
     }
   });
 });

@@ -1,3 +1,5 @@
+import { DAY } from "./time.js";
+
 const KB = 1024;
 export const MB = 1024 * KB;
 
@@ -27,3 +29,9 @@ export const LIMITS = {
   signatureFetches: 100,
   pinFailuresPerDay: 5,
 };
+
+/** A sign-in code is short, unless its login has had too many wrong guesses. */
+export const CODE_DIGITS = { short: 6, long: 20 };
+
+/** How long a session lasts after its tokens were last renewed. */
+export const SESSION_LIFE = 30 * DAY;

@@ -1,13 +1,13 @@
 /** @typedef {import("./database.js").Database} Database */
 
 /**
- * The login at an address, unless it is switched off.
+ * The login at an address.
  * @param {Database} db
  * @param {string} email in lower case
- * @returns {Promise<{ id: string, name: string, email: string, role: string } | undefined>}
+ * @returns {Promise<{ id: string, name: string, email: string, role: string, disabledAt: string | null } | undefined>}
  */
 export function findAccount(db, email) {
-  return db("users").where({ email }).whereNull("disabledAt").first("id", "name", "email", "role");
+  return db("users").where({ email }).first("id", "name", "email", "role", "disabledAt");
 }
 
 /**

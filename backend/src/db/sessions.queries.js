@@ -16,14 +16,14 @@ export function findSessionUser(db, sessionId) {
     .whereNull("disabledAt")
     .first(
       ...["users.id", "users.name", "email", "role", "programId", "timeZone", "skillListVersion"],
-      ...["sessions.id as sessionId", "deviceId", "lastSyncAt", "logSeq", "logHash"],
+      ...["sessions.id as sessionId", "deviceId", "codeHash", "lastSyncAt", "logSeq", "logHash"],
     );
 }
 
 /**
  * Stores a new session, and forgets that user's expired ones.
  * @param {Database} trx
- * @param {{ id: string, userId: string, deviceId: string, expiresAt: number }} session
+ * @param {{ id: string, userId: string, deviceId: string, codeHash: string | null, expiresAt: number }} session
  * @param {number} now
  */
 export async function insertSession(trx, session, now) {
@@ -65,6 +65,17 @@ export async function renewRefreshToken(trx, { hash, sessionId, parentHash }, ex
   await others()
     .where((ended) => ended.where({ hash: parentHash }).orWhereNotIn("hash", newest))
     .delete();
+}
+
+/**
+ * Tells whether a session's user has signed in on its device again since it was last renewed.
+ * @param {Database} db
+ * @param {{ sessionId: string, userId: string, deviceId: string }} session
+ * @returns {Promise<boolean>}
+ */
+export async function isSuperseded(db, { sessionId, userId, deviceId }) {
+  const ends = db("sessions").where({ id: sessionId }).select("expiresAt");
+  return Boolean(await db("sessions").where({ userId, deviceId }).where("expiresAt", ">", ends).first("id"));
 }
 
 /**

@@ -1,33 +1,59 @@
 /** @typedef {import("./database.js").Database} Database */
-/** @typedef {{ userId: string, codeHash: string, wrongTries: number, expiresAt: number }} Code */
 
 /**
- * Stores a user's one code, in place of any other.
+ * @typedef {object} Code
+ * @property {string} userId
+ * @property {string} codeHash
+ * @property {number | null} triesLeft `null` if it is too long to guess
+ * @property {string | null} deviceId the device that has signed in with it
+ * @property {number} expiresAt
+ */
+
+/**
+ * Stores a new code, and forgets that user's expired ones.
  * @param {Database} trx
  * @param {Code} code
+ * @param {number} now
  */
-export async function saveCode(trx, code) {
-  await trx("signInCodes").insert(code).onConflict("userId").merge();
+export async function insertCode(trx, code, now) {
+  await trx("signInCodes").where({ userId: code.userId }).where("expiresAt", "<=", now).delete();
+  await trx("signInCodes").insert(code).onConflict(["userId", "codeHash"]).merge();
 }
 
 /**
- * A user's code, unless it has expired.
+ * The codes with which a user can sign in on a device.
  * @param {Database} db
  * @param {string} userId
+ * @param {string} deviceId
  * @param {number} now
- * @returns {Promise<Code | undefined>}
+ * @returns {Promise<Code[]>}
  */
-export function findCode(db, userId, now) {
-  return db("signInCodes").where({ userId }).where("expiresAt", ">", now).first();
+export function listCodes(db, userId, deviceId, now) {
+  return db("signInCodes")
+    .where({ userId })
+    .where("expiresAt", ">", now)
+    .where((open) => open.whereNull("triesLeft").orWhere("triesLeft", ">", 0))
+    .where((free) => free.whereNull("deviceId").orWhere({ deviceId }));
 }
 
 /**
- * Ends a user's code.
+ * Changes a code, if it is still there.
  * @param {Database} trx
- * @param {string} userId
+ * @param {Code} code
+ * @param {Partial<Code>} change
  */
-export async function deleteCode(trx, userId) {
-  await trx("signInCodes").where({ userId }).delete();
+export async function updateCode(trx, { userId, codeHash }, change) {
+  await trx("signInCodes").where({ userId, codeHash }).update(change);
+}
+
+/**
+ * Ends the code that started a session.
+ * @param {Database} trx
+ * @param {{ sessionId: string, userId: string, codeHash: string }} session
+ */
+export async function spendCode(trx, { sessionId, userId, codeHash }) {
+  await trx("sessions").where({ id: sessionId }).update({ codeHash: null });
+  await trx("signInCodes").where({ userId, codeHash }).delete();
 }
 
 /**

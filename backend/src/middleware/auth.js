@@ -2,6 +2,13 @@ import { Refusal } from "../utils/refusal.js";
 import { authenticate } from "../services/auth/session.service.js";
 
 /**
+ * The session token that a request carries.
+ * @param {import("express").Request} request
+ * @returns {string | undefined}
+ */
+export const tokenOf = (request) => /^Bearer (\S+)$/i.exec(request.get("Authorization") ?? "")?.[1];
+
+/**
  * Lets through signed-in users in some roles, as `request.user`, within the app's one limit for each account.
  * @param {import("../context.js").Context} context
  * @param {string[]} roles
@@ -9,8 +16,7 @@ import { authenticate } from "../services/auth/session.service.js";
  */
 export function allow(context, roles) {
   return async (request, response, next) => {
-    const [, sessionToken] = /^Bearer (\S+)$/i.exec(request.get("Authorization") ?? "") ?? [];
-    request.user = await authenticate(context, sessionToken);
+    request.user = await authenticate(context, tokenOf(request));
     if (!roles.includes(request.user.role)) {
       throw new Refusal("forbidden", "forbidden", "Your role in the program does not allow this.");
     }

@@ -2,23 +2,35 @@ import { codeSchema, emailSchema, EVERYONE, textSchema } from "@practicum-logboo
 import { Router } from "express";
 import { z } from "zod";
 import { addressLimit } from "../middleware/addressLimit.js";
-import { allow } from "../middleware/auth.js";
+import { allow, tokenOf } from "../middleware/auth.js";
 import { reply } from "../middleware/envelope.js";
 import { enrolPasskey, passkeyEnrolOptions, removePasskeys } from "../services/auth/passkey.service.js";
 import { refreshSession, signOut } from "../services/auth/session.service.js";
 import { offerPasskey, sendCode, signIn } from "../services/auth/signIn.service.js";
 import { bodyOf } from "./input.js";
 
-const passkeySchema = z.looseObject({
-  id: z.string(),
-  response: z.looseObject({ transports: z.array(z.string().max(20)).max(10).nullish() }),
+// Only what is named here goes on to the WebAuthn library, which trusts the types that it is given.
+const encoded = z.string().max(8192);
+const passkeyWith = (fields) =>
+  z.object({
+    id: encoded,
+    rawId: encoded,
+    type: z.literal("public-key"),
+    response: z.object({ clientDataJSON: encoded, ...fields }),
+  });
+const enrolmentSchema = z.object({
+  passkey: passkeyWith({
+    attestationObject: encoded,
+    transports: z.array(z.string().max(20)).max(10).nullish(),
+  }),
 });
+const answerSchema = passkeyWith({ authenticatorData: encoded, signature: encoded });
 const addressSchema = z.object({ email: emailSchema });
 const proofSchema = addressSchema
   .extend({
     deviceId: textSchema("The device id", 128).min(1),
     code: codeSchema.nullish(),
-    passkey: passkeySchema.nullish(),
+    passkey: answerSchema.nullish(),
   })
   .refine(({ code, passkey }) => !code !== !passkey, "Send either a code or a passkey.");
 const refreshSchema = z.object({ refreshToken: z.string() });
@@ -53,8 +65,7 @@ export function authRoutes(context) {
     )
     .post(
       "/auth/sign-out",
-      signedIn,
-      reply(({ user }) => signOut(context, user)),
+      reply((request) => signOut(context, tokenOf(request))),
     )
     .post(
       "/auth/passkey/register/options",
@@ -64,10 +75,7 @@ export function authRoutes(context) {
     .post(
       "/auth/passkey/register",
       signedIn,
-      reply((request) => {
-        const { passkey } = bodyOf(z.object({ passkey: passkeySchema }), request);
-        return enrolPasskey(context, request.user, passkey);
-      }),
+      reply((request) => enrolPasskey(context, request.user, bodyOf(enrolmentSchema, request).passkey)),
     )
     .delete(
       "/auth/passkeys",

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { CODE_DIGITS } from "../limits.js";
 import { assertNoProblems } from "../ruleError.js";
 import { formatCount, textLength } from "../text.js";
 
@@ -25,10 +26,12 @@ export const emailSchema = z
   .max(254, "That e-mail address is too long.")
   .pipe(z.email("Enter a whole e-mail address, such as name@example.org."));
 
+const ENTER_CODE = "Enter every digit of the code from the e-mail.";
+
 export const codeSchema = z
-  .string("Enter the 6-digit code from the e-mail.")
-  .trim()
-  .regex(/^\d{6}$/, "Enter the 6-digit code from the e-mail.");
+  .string(ENTER_CODE)
+  .overwrite((code) => code.replace(/\s/g, ""))
+  .refine((code) => /^\d+$/.test(code) && Object.values(CODE_DIGITS).includes(code.length), ENTER_CODE);
 
 /**
  * One of the keys of a vocabulary map.

@@ -18,7 +18,7 @@ test("an unknown address, a wrong code and a server that is down each get their 
   await expect(requestCode(host, "nobody@example.org")).rejects.toThrow(
     "Your program has not created this login",
   );
-  await expect(signIn(host, { email, code: "12" })).rejects.toThrow("6-digit code");
+  await expect(signIn(host, { email, code: "12" })).rejects.toThrow("every digit of the code");
   await expect(signIn(host, { email, code: "000000" })).rejects.toMatchObject({
     kind: "refused",
     status: 401,

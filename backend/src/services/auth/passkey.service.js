@@ -5,7 +5,6 @@ import {
   verifyAuthenticationResponse,
   verifyRegistrationResponse,
 } from "@simplewebauthn/server";
-import { decodeAttestationObject } from "@simplewebauthn/server/helpers";
 import { writeTransaction } from "../../db/database.js";
 import {
   deletePasskeys,
@@ -16,6 +15,8 @@ import {
   updatePasskeyCounter,
 } from "../../db/passkeys.queries.js";
 import { Refusal } from "../../utils/refusal.js";
+import { queueMail } from "../messaging/outbox.service.js";
+import { assertTypedAnswer, assertTypedEnrolment } from "./passkeyContents.js";
 
 /** @typedef {import("../../context.js").Context} Context */
 /** @typedef {{ id: string, name: string, email: string }} Account */
@@ -57,13 +58,15 @@ async function verifiedOrNull({ logger }, verify) {
   }
 }
 
-// We ask for no attestation. To check a certificate chain, the library would fetch addresses written in it.
-function carriesCertificates({ response }) {
-  const attestation = decodeAttestationObject(Buffer.from(response.attestationObject, "base64url"));
-  return (
-    !["none", "packed"].includes(attestation.get("fmt")) || Boolean(attestation.get("attStmt").get("x5c"))
-  );
-}
+const addedMail = ({ name, email }) => ({
+  to: email,
+  subject: "A passkey was added to your Practicum Logbook login",
+  text:
+    `Hello ${name},\n\n` +
+    `A passkey was added to the login for ${email}. Whoever holds it can sign in without a code.\n\n` +
+    "If that was you, you need do nothing. If not, ask your coordinator to switch your login off and on " +
+    "again, which removes every passkey and signs every device out.\n",
+});
 
 /**
  * Starts enrolling a passkey for a signed-in user.
@@ -89,20 +92,23 @@ export async function passkeyEnrolOptions(context, user) {
 }
 
 /**
- * Finishes enrolling a passkey.
+ * Finishes enrolling a passkey, and tells the owner by mail in case someone else did it.
  * @param {Context} context
  * @param {Account} user
  * @param {object} response what the authenticator made
  */
 export async function enrolPasskey(context, user, response) {
   const outcome = await verifiedOrNull(context, () => {
-    if (carriesCertificates(response)) throw new Error("It carries an attestation that was not asked for.");
+    assertTypedEnrolment(response);
     return verifyRegistrationResponse({ response, ...expectations(context, user.id, "enrol") });
   });
   const { credential } = outcome?.registrationInfo ?? {};
-  if (!credential || !(await insertPasskey(context.db, user.id, credential, context.clock.now()))) {
-    throw new RuleError("bad_passkey", "The passkey could not be added. Try again.");
-  }
+  await writeTransaction(context.db, async (trx) => {
+    if (!credential || !(await insertPasskey(trx, user.id, credential, context.clock.now()))) {
+      throw new RuleError("bad_passkey", "The passkey could not be added. Try again.");
+    }
+    await queueMail(context, trx, [addedMail(user)]);
+  });
 }
 
 /**
@@ -137,8 +143,14 @@ export async function passkeySignInOptions(context, account) {
  */
 export async function checkPasskey(context, account, response) {
   const credential = (await listPasskeys(context.db, account.id)).find(({ id }) => id === response.id);
-  const verify = () =>
-    verifyAuthenticationResponse({ response, credential, ...expectations(context, account.id, "signIn") });
+  const verify = () => {
+    assertTypedAnswer(response, credential);
+    return verifyAuthenticationResponse({
+      response,
+      credential,
+      ...expectations(context, account.id, "signIn"),
+    });
+  };
   const outcome = credential && (await verifiedOrNull(context, verify));
   if (!outcome) {
     throw new Refusal(

@@ -1,5 +1,5 @@
 import { randomBytes } from "node:crypto";
-import { DAY, MINUTE } from "@practicum-logbook/domain";
+import { MINUTE, SESSION_LIFE } from "@practicum-logbook/domain";
 import jwt from "jsonwebtoken";
 import { writeTransaction } from "../../db/database.js";
 import { dropDevice } from "../../db/devices.queries.js";
@@ -9,8 +9,10 @@ import {
   findSessionUser,
   insertRefreshToken,
   insertSession,
+  isSuperseded,
   renewRefreshToken,
 } from "../../db/sessions.queries.js";
+import { spendCode } from "../../db/signIn.queries.js";
 import { newServerId, sha256Hex } from "../../utils/crypto.js";
 import { Refusal } from "../../utils/refusal.js";
 
@@ -30,7 +32,6 @@ import { Refusal } from "../../utils/refusal.js";
  */
 
 const SESSION_TOKEN_LIFE = 15 * MINUTE;
-const REFRESH_TOKEN_LIFE = 30 * DAY;
 const ALGORITHM = "HS256";
 
 const seconds = (ms) => Math.floor(ms / 1000);
@@ -39,7 +40,7 @@ const signedOut = () => new Refusal("unauthenticated", "unauthenticated", "Sign 
 async function issueTokens({ clock, secrets }, trx, sessionId, parentHash) {
   const now = clock.now();
   const refreshToken = randomBytes(32).toString("base64url");
-  const expiresAt = now + REFRESH_TOKEN_LIFE;
+  const expiresAt = now + SESSION_LIFE;
   await insertRefreshToken(trx, { hash: sha256Hex(refreshToken), sessionId, parentHash, expiresAt });
   const sessionToken = jwt.sign({ sid: sessionId, iat: seconds(now) }, secrets.sessionKey, {
     algorithm: ALGORITHM,
@@ -53,24 +54,32 @@ async function issueTokens({ clock, secrets }, trx, sessionId, parentHash) {
  * Starts a session for a user who has proved who they are.
  * @param {Context} context
  * @param {import("../../db/database.js").Database} trx
- * @param {string} userId
- * @param {string} deviceId
+ * @param {{ userId: string, deviceId: string, codeHash: string | null }} signIn
  * @returns {Promise<Tokens>}
  */
-export async function startSession(context, trx, userId, deviceId) {
+export async function startSession(context, trx, signIn) {
   const now = context.clock.now();
   const id = newServerId();
-  await insertSession(trx, { id, userId, deviceId, expiresAt: now + REFRESH_TOKEN_LIFE }, now);
+  await insertSession(trx, { id, ...signIn, expiresAt: now + SESSION_LIFE }, now);
   return issueTokens(context, trx, id, null);
 }
 
-function sessionIdIn({ clock, secrets }, sessionToken) {
+function sessionIdIn({ clock, secrets }, sessionToken, ignoreExpiration = false) {
   try {
-    const checks = { algorithms: [ALGORITHM], clockTimestamp: seconds(clock.now()) };
+    const checks = { algorithms: [ALGORITHM], clockTimestamp: seconds(clock.now()), ignoreExpiration };
     return jwt.verify(sessionToken, secrets.sessionKey, checks).sid;
   } catch {
     throw signedOut();
   }
+}
+
+// A session's first use shows that the reply to its sign-in arrived, so its code is no longer needed.
+async function userOf(db, sessionId, write) {
+  const found = await findSessionUser(db, sessionId);
+  if (!found) throw signedOut();
+  const { codeHash, ...user } = found;
+  if (codeHash) await write((trx) => spendCode(trx, { sessionId, userId: user.id, codeHash }));
+  return user;
 }
 
 /**
@@ -81,9 +90,8 @@ function sessionIdIn({ clock, secrets }, sessionToken) {
  * @throws {Refusal} unless the token is valid
  */
 export async function authenticate(context, sessionToken) {
-  const user = await findSessionUser(context.db, sessionIdIn(context, sessionToken));
-  if (!user) throw signedOut();
-  return user;
+  const { db } = context;
+  return userOf(db, sessionIdIn(context, sessionToken), (work) => writeTransaction(db, work));
 }
 
 /**
@@ -98,21 +106,25 @@ export function refreshSession(context, refreshToken) {
     const token = await findRefreshToken(trx, sha256Hex(refreshToken), now);
     if (!token) throw signedOut();
     // Renewing locks the session, so a sign-out at the same moment is seen by the check after it.
-    await renewRefreshToken(trx, token, now + REFRESH_TOKEN_LIFE);
-    if (!(await findSessionUser(trx, token.sessionId))) throw signedOut();
+    await renewRefreshToken(trx, token, now + SESSION_LIFE);
+    await userOf(trx, token.sessionId, (work) => work(trx));
     return issueTokens(context, trx, token.sessionId, token.hash);
   });
 }
 
 /**
- * Ends the caller's session and stops notifications to that device.
+ * Ends a session and stops notifications to its device. Its token may have expired, so a device that signs
+ * out with no signal can finish later without keeping a token that opens anything.
  * @param {Context} context
- * @param {User} user
- * @returns {Promise<void>}
+ * @param {string | undefined} sessionToken
+ * @throws {Refusal} if the session has ended already
  */
-export function signOut({ db }, { id, sessionId, deviceId }) {
-  return writeTransaction(db, async (trx) => {
+export async function signOut(context, sessionToken) {
+  const sessionId = sessionIdIn(context, sessionToken, true);
+  await writeTransaction(context.db, async (trx) => {
+    const { id: userId, deviceId } = await userOf(trx, sessionId, (work) => work(trx));
+    const isBack = await isSuperseded(trx, { sessionId, userId, deviceId });
     await deleteSession(trx, sessionId);
-    await dropDevice(trx, { userId: id, deviceId });
+    if (!isBack) await dropDevice(trx, { userId, deviceId });
   });
 }
