@@ -23,6 +23,7 @@ export * from "./schemas/requests.js";
 export * from "./score.js";
 export * from "./search.js";
 export * from "./shift.js";
+export * from "./shiftTimes.js";
 export * from "./signature.js";
 export * from "./status.js";
 export * from "./submission.js";

@@ -36,19 +36,25 @@ export function placementDateProblem(stamp, placement) {
 }
 
 /**
- * The placement that a student is most likely at: one running today, else the last to end, else the next.
- * Among several that run today, the one used last wins, then the one that began last.
+ * Where a student is placed on a day.
  * @param {Placement[]} placements
  * @param {string} today `YYYY-MM-DD`
  * @param {string | null} [lastUsedId]
- * @returns {Placement | null}
+ * @returns {{ runningPlacements: Placement[], currentPlacement: Placement | null,
+ *   likelyPlacement: Placement | null }} the current one runs today: of several, the one used last, then the one
+ *   that began last. The likely one is for a new form: the current one, else the last to end, else the next.
  */
-export function currentPlacement(placements, today, lastUsedId = null) {
+export function placementsOn(placements, today, lastUsedId = null) {
   const byStart = [...placements].sort((a, b) => a.startDate.localeCompare(b.startDate));
   const begun = byStart.filter(({ startDate }) => startDate <= today);
   const running = begun.filter(({ endDate }) => today <= endDate);
+  const current = running.find(({ id }) => id === lastUsedId) ?? running.at(-1) ?? null;
   const lastToEnd = begun.sort((a, b) => a.endDate.localeCompare(b.endDate)).at(-1);
-  return running.find(({ id }) => id === lastUsedId) ?? running.at(-1) ?? lastToEnd ?? byStart[0] ?? null;
+  return {
+    runningPlacements: running,
+    currentPlacement: current,
+    likelyPlacement: current ?? lastToEnd ?? byStart[0] ?? null,
+  };
 }
 
 /**

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { currentPlacement } from "./index.js";
+import { placementsOn } from "./index.js";
 
 const PLACEMENTS = [
   { id: "ambulance", startDate: "2027-06-01", endDate: "2027-06-30" },
@@ -8,16 +8,27 @@ const PLACEMENTS = [
 ];
 
 test.each([
-  ["the next one, before any has begun", "2027-01-10", null, "hospital"],
   ["the one that begins today", "2027-03-01", null, "hospital"],
   ["the one that began last, of two that run", "2027-03-31", null, "pharmacy"],
   ["the one used last, of two that run", "2027-03-20", "hospital", "hospital"],
   ["not the one used last, once that has ended", "2027-04-01", "pharmacy", "hospital"],
-  ["the last to end, between placements", "2027-05-10", null, "hospital"],
 ])("the current placement is %s", (_case, today, lastUsedId, id) => {
-  expect(currentPlacement(PLACEMENTS, today, lastUsedId).id).toBe(id);
+  expect(placementsOn(PLACEMENTS, today, lastUsedId)).toMatchObject({
+    currentPlacement: { id },
+    likelyPlacement: { id },
+  });
 });
 
-test("a student with no placements has no current one", () => {
-  expect(currentPlacement([], "2027-03-01")).toBeNull();
+test.each([
+  ["before any has begun, and a form offers the next", "2027-01-10"],
+  ["between placements, and a form offers the last to end", "2027-05-10"],
+])("none is current %s", (_case, today) => {
+  expect(placementsOn(PLACEMENTS, today)).toMatchObject({
+    currentPlacement: null,
+    likelyPlacement: { id: "hospital" },
+  });
+});
+
+test("a student with no placements has no likely one", () => {
+  expect(placementsOn([], "2027-03-01").likelyPlacement).toBeNull();
 });

@@ -1,10 +1,9 @@
-import { addDays } from "date-fns/addDays";
 import { areIntervalsOverlapping } from "date-fns/areIntervalsOverlapping";
 import { differenceInMilliseconds } from "date-fns/differenceInMilliseconds";
-import { parseISO } from "date-fns/parseISO";
 import { isTooFarAhead } from "./entry.js";
 import { placementProblems } from "./placement.js";
-import { formatDate, HOUR, stampAt, toStamp, writtenDate, writtenTime } from "./time.js";
+import { describeShiftTimes } from "./shiftTimes.js";
+import { formatDate, HOUR } from "./time.js";
 
 /** @typedef {{ id?: string, start: string, end: string | null, absenceReason?: string | null }} Shift */
 
@@ -40,42 +39,13 @@ export function shiftTitle(shift) {
 }
 
 /**
- * A shift's times as written: "07:10 to 15:20".
- * @param {Shift} shift
- * @returns {string}
- */
-export function describeShiftTimes({ start, end }) {
-  return end ? `${writtenTime(start)} to ${writtenTime(end)}` : `From ${writtenTime(start)}`;
-}
-
-/**
- * Tells whether a shift ends on another written date than it starts.
- * @param {Shift} shift
- * @returns {boolean}
- */
-export function isOvernight({ start, end }) {
-  return Boolean(end) && writtenDate(end) !== writtenDate(start);
-}
-
-/**
- * Turns a form's date and times into stamps. An end earlier than the start means the next day.
- * @param {string} date `YYYY-MM-DD`
- * @param {string} startTime `HH:mm`
- * @param {string} endTime `HH:mm`
- * @returns {{ start: string, end: string }}
- */
-export function shiftSpan(date, startTime, endTime) {
-  const endDate = endTime < startTime ? writtenDate(toStamp(addDays(parseISO(date), 1))) : date;
-  return { start: stampAt(date, startTime), end: stampAt(endDate, endTime) };
-}
-
-/**
  * Tells whether a shift is long enough, over 16 hours, to ask the student before saving it.
+ * An absence counts no hours, so it is never too long.
  * @param {Shift} shift
  * @returns {boolean}
  */
 export function isLongShift(shift) {
-  return Boolean(shift.end) && elapsed(shift) > 16 * HOUR;
+  return Boolean(shift.end) && !shift.absenceReason && elapsed(shift) > 16 * HOUR;
 }
 
 /**
@@ -100,20 +70,35 @@ export function shiftInterval(shift, now) {
 }
 
 /**
- * Says which of the other shifts this one overlaps. Shifts that only touch don't overlap.
+ * Finds another shift that this one overlaps. Shifts that only touch don't overlap. An absence counts no hours,
+ * so it can overlap only another absence: a student who comes in after all can still log the shift.
+ * @param {Shift} shift
+ * @param {Shift[]} others
+ * @param {number} now
+ * @returns {Shift | null}
+ */
+export function overlappedShift(shift, others, now) {
+  const interval = shiftInterval(shift, now);
+  const overlaps = (other) =>
+    other.id !== shift.id &&
+    !other.absenceReason === !shift.absenceReason &&
+    areIntervalsOverlapping(interval, shiftInterval(other, now));
+  return others.find(overlaps) ?? null;
+}
+
+/**
+ * Says which of the other shifts this one overlaps.
  * @param {Shift} shift
  * @param {Shift[]} others
  * @param {number} now
  * @returns {Record<string, string>}
  */
 export function overlapProblems(shift, others, now) {
-  const interval = shiftInterval(shift, now);
-  const clash = others.find(
-    (other) => other.id !== shift.id && areIntervalsOverlapping(interval, shiftInterval(other, now)),
-  );
-  if (!clash) return {};
-  const times = describeShiftTimes(clash).toLowerCase();
-  return { start: `This overlaps your shift on ${formatDate(clash.start)}, ${times}.` };
+  const other = overlappedShift(shift, others, now);
+  if (!other) return {};
+  const kind = other.absenceReason ? "absence" : "shift";
+  const times = describeShiftTimes(other).replace(/^./, (first) => first.toLowerCase());
+  return { start: `This overlaps your ${kind} on ${formatDate(other.start)}, ${times}.` };
 }
 
 /**

@@ -80,6 +80,16 @@ describe("overlaps", () => {
     expect(overlapProblems({ ...aShift("09:00", "17:00"), id: day.id }, [day], LATER)).toEqual({});
   });
 
+  test("an absence overlaps only another absence", () => {
+    const absence = aShift("00:00", "00:00", { absenceReason: "Exam" });
+
+    expect(overlapProblems(day, [absence], LATER)).toEqual({});
+    expect(overlapProblems(absence, [day], LATER)).toEqual({});
+    expect(overlapProblems({ ...day, absenceReason: "Unwell" }, [absence], LATER)).toEqual({
+      start: "This overlaps your absence on 2 March 2027, whole day.",
+    });
+  });
+
   test("an open shift runs until now", () => {
     const open = [openFrom("08:00")];
 
@@ -120,7 +130,7 @@ test("only a shift left open for over 24 hours is forgotten", () => {
 describe("submitting", () => {
   test.each([
     ["an open shift", openFrom("08:00"), LATER, "end"],
-    ["a shift of no length", aShift("08:00", "08:00"), LATER, "end"],
+    ["a shift of no length", shiftSpan("2027-03-02", "08:00", "08:00", 0), LATER, "end"],
     ["hours not yet worked", aShift("08:00", "16:00"), timeOf("14:59"), "end"],
     ["a shift outside the placement", shiftSpan("2027-04-01", "08:00", "16:00"), LATER, "start"],
   ])("%s is refused", (_case, shift, now, field) => {

@@ -16,6 +16,9 @@ export const shiftTable = {
 const SUMMARY = `SELECT id, placementId, start, "end", absenceReason, status, hours,
   ${REJECTED_ON_PHONE} AS sentBack, ${syncStateOf("shifts.id")} FROM shifts`;
 
+// A rejected shift gives up its time and its hours until it is corrected, as it does on the server.
+const STANDS = `status != 'rejected' AND NOT ${REJECTED_ON_PHONE}`;
+
 /**
  * One page of shifts, newest first.
  * @param {import("./connection.js").Sql} tx
@@ -38,22 +41,29 @@ export async function findOpenShift(tx) {
 }
 
 /**
- * The shifts that may overlap a span of time.
+ * The shifts that hold their time, and may overlap a span of it.
  * @param {import("./connection.js").Sql} tx
  * @param {{ start: number, end: number }} interval
  * @returns {Promise<object[]>}
  */
 export function shiftsAround(tx, { start, end }) {
-  return tx.all(`${SUMMARY} WHERE (endAt >= ? OR endAt IS NULL) AND +startAt <= ?`, [start, end]);
+  return tx.all(`${SUMMARY} WHERE (endAt >= ? OR endAt IS NULL) AND +startAt <= ? AND ${STANDS}`, [
+    start,
+    end,
+  ]);
 }
 
 /**
- * Hours for each placement. A rejected shift counts for nothing until it is corrected.
+ * Hours for each placement. A draft counts once it has ended, since until then it is only a plan.
  * @param {import("./connection.js").Sql} tx
+ * @param {number} now
  * @returns {Promise<{ placementId: string, hours: number, verifiedHours: number }[]>}
  */
-export function hoursByPlacement(tx) {
-  return tx.all(`
+export function hoursByPlacement(tx, now) {
+  return tx.all(
+    `
     SELECT placementId, total(hours) AS hours, total(hours) FILTER (WHERE status = 'verified') AS verifiedHours
-    FROM shifts WHERE status != 'rejected' GROUP BY placementId`);
+    FROM shifts WHERE ${STANDS} AND (status != 'draft' OR endAt <= ?) GROUP BY placementId`,
+    [now],
+  );
 }

@@ -1,14 +1,20 @@
+import { MINUTE } from "@practicum-logbook/domain";
+import { keepPreviousData } from "@tanstack/react-query";
 import { useId } from "react";
 import { endShift, getAttendance, listShifts, openShiftForm, startShift } from "@/services/shift.service";
 import { useLogbookAction, useLogbookPages, useLogbookQuery } from "./useLogbook";
+import { useNow } from "./useNow";
 
-/** The `openShift`, and the `totals` of hours at each placement. */
-export const useAttendance = () => useLogbookQuery(["attendance"], getAttendance);
+/** The `openShift`, any shift `inTheWay`, and the `totals` of hours at each placement, as of this minute. */
+export const useAttendance = () =>
+  useLogbookQuery(["attendance", Math.floor(useNow() / MINUTE)], getAttendance, {
+    placeholderData: keepPreviousData,
+  });
 
 /** Shifts, newest first, a few pages at a time. */
 export const useShifts = () => useLogbookPages(["shifts"], listShifts);
 
-/** `run()` starts a shift now. */
+/** `run(placementId)` starts a shift now. */
 export const useStartShift = () => useLogbookAction(startShift);
 
 /** `run({ confirmedLong })` ends the open shift now. */

@@ -49,11 +49,11 @@ export function openEntryForm({ db, clock, crypto }, source = {}) {
   return db.read(async (tx) => {
     const resumed = source.id && (await resumeForm(tx, source.id));
     if (resumed) return resumed;
-    const { currentPlacement } = await readReference(tx, clock.now());
+    const { likelyPlacement } = await readReference(tx, clock.now());
     const id = newId(crypto);
     const values = {
       id,
-      placementId: currentPlacement?.id ?? null,
+      placementId: likelyPlacement?.id ?? null,
       type: "skill_demonstration",
       skillId: source.skillId ?? null,
       occurredAt: toStamp(clock.now()),

@@ -9,7 +9,6 @@ import {
   toStamp,
 } from "@practicum-logbook/domain";
 import { findRejectedOriginalId, idForCopyOf } from "../db/correctedCopies.js";
-import { writeMeta } from "../db/meta.js";
 import { leaveNotice } from "../db/notices.js";
 import { itemsFor } from "../db/queue.js";
 import { findRecord } from "../db/records.js";
@@ -19,6 +18,7 @@ import { changeRecord, dropRefusedChanges } from "./change.js";
 import { withTitles } from "./describe.js";
 import { releasePhotos } from "./photo.service.js";
 import { assertAllowed, requireRecord } from "./record.service.js";
+import { notePlacementUsed } from "./reference.service.js";
 
 /** @typedef {import("./phone.js").Phone} Phone */
 
@@ -140,7 +140,7 @@ export async function storeForm(tx, phone, { recordType, values, base }, status)
   if (unchanged && (previous.status === status || !editable)) return previous;
 
   await assertAllowed(tx, recordType, content, status, phone.clock.now());
-  if (!base && content.placementId) await writeMeta(tx, { lastPlacementId: content.placementId });
+  if (!base) await notePlacementUsed(tx, content, phone.clock.now());
   const change = { recordType, previous, content, status };
   const asOpened = previous
     ? editable && (unchanged || (base && sameContent(recordType, previous, base)))

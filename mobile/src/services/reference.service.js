@@ -1,8 +1,10 @@
-import { currentPlacement, toStamp, writtenDate } from "@practicum-logbook/domain";
+import { placementsOn, toStamp, writtenDate } from "@practicum-logbook/domain";
 import { readMeta, writeMeta } from "../db/meta.js";
 import { replaceSkills } from "../db/skills.js";
 
 /** @typedef {import("../db/connection.js").Sql} Sql */
+
+const dateOf = (moment) => writtenDate(toStamp(moment));
 
 /**
  * Stores all that the program assigns to the student.
@@ -19,12 +21,24 @@ export async function storeReference(tx, { skills, ...reference }) {
  * @param {Sql} tx
  * @param {number} now
  * @returns {Promise<{ profile: object, placements: object[], preceptors: object[], pinKey: object,
- *   currentPlacement: object | null }>}
+ *   runningPlacements: object[], currentPlacement: object | null, likelyPlacement: object | null }>}
  */
 export async function readReference(tx, now) {
   const { reference, lastPlacementId } = await readMeta(tx);
-  const today = writtenDate(toStamp(now));
-  return { ...reference, currentPlacement: currentPlacement(reference.placements, today, lastPlacementId) };
+  return { ...reference, ...placementsOn(reference.placements, dateOf(now), lastPlacementId) };
+}
+
+/**
+ * Remembers where the student is, if a new record is of today. Catching up on another day says nothing of that.
+ * @param {Sql} tx
+ * @param {{ placementId: string | null, occurredAt?: string | null, start?: string }} record
+ * @param {number} now
+ */
+export async function notePlacementUsed(tx, { placementId, occurredAt, start }, now) {
+  const stamp = occurredAt ?? start;
+  if (placementId && stamp && writtenDate(stamp) === dateOf(now)) {
+    await writeMeta(tx, { lastPlacementId: placementId });
+  }
 }
 
 /**

@@ -57,13 +57,18 @@ const ShiftRow = memo(function ShiftRow({ shift, siteName, today }) {
   );
 });
 
-function Attendance({ openShift, totals }) {
+function Attendance({ openShift, inTheWay, totals, refetch }) {
   const today = useToday();
   const siteOf = (shift) =>
     totals.find(({ placement }) => placement.id === shift?.placementId)?.placement.siteName;
   const header = (
     <View style={styles.header}>
-      <ShiftClock openShift={openShift} siteName={siteOf(openShift)} />
+      <ShiftClock
+        openShift={openShift}
+        inTheWay={inTheWay}
+        onOverlap={refetch}
+        siteName={siteOf(openShift)}
+      />
       <Totals totals={totals} />
       <View style={styles.listTop}>
         <SectionLabel>Shifts</SectionLabel>
@@ -89,7 +94,12 @@ function Attendance({ openShift, totals }) {
 
 /** The shift clock, the hours at each placement, and every shift. */
 export function AttendanceScreen() {
-  return <QueryState query={useAttendance()}>{(attendance) => <Attendance {...attendance} />}</QueryState>;
+  const query = useAttendance();
+  return (
+    <QueryState query={query}>
+      {(attendance) => <Attendance {...attendance} refetch={query.refetch} />}
+    </QueryState>
+  );
 }
 
 const styles = StyleSheet.create({

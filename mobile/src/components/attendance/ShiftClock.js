@@ -1,30 +1,58 @@
 import { formatWhen, isForgottenShift } from "@practicum-logbook/domain";
 import { router } from "expo-router";
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import { editRoute } from "@/components/record";
-import { Banner, Button, Card, ErrorBanner, ListRow } from "@/components/ui";
+import { Banner, Button, Card, ErrorBanner, ListRow, SelectField } from "@/components/ui";
 import { useNow } from "@/hooks/useNow";
 import { useReference } from "@/hooks/useOverview";
 import { useEndShift, useStartShift } from "@/hooks/useShifts";
 import { space } from "@/theme";
 import { LongShiftDialog } from "./LongShiftDialog";
+import { ShiftInTheWay } from "./ShiftInTheWay";
 
 const DOUBLE_TAP_MS = 500;
 
-function OffShift({ once }) {
+// These are shown from the state that they describe, so that none outlives it.
+const SHOWN_OTHERWISE = ["overlap", "forgotten_shift", "long_shift"];
+const failureOf = ({ error }) => (SHOWN_OTHERWISE.includes(error?.code) ? null : error);
+
+function OffShift({ blocked, once }) {
   const start = useStartShift();
-  const placement = useReference().data?.currentPlacement;
+  const { runningPlacements = [], currentPlacement } = useReference().data ?? {};
+  const [chosenId, setChosenId] = useState(null);
+  const placement = runningPlacements.find(({ id }) => id === chosenId) ?? currentPlacement;
+  const hasChoice = runningPlacements.length > 1;
   return (
     <Card style={styles.card}>
-      <ListRow plain icon="time-outline" tone="neutral" title="Not on shift" subtitle={placement?.siteName} />
-      <ErrorBanner error={start.error} />
-      <Button icon="play" title="Start shift" busy={start.pending} onPress={() => once(start.run)} />
+      <ListRow
+        plain
+        icon="time-outline"
+        tone="neutral"
+        title="Not on shift"
+        subtitle={hasChoice ? undefined : placement?.siteName}
+      />
+      {hasChoice && (
+        <SelectField
+          label="Start at"
+          options={runningPlacements.map(({ id, siteName }) => ({ value: id, label: siteName }))}
+          value={placement.id}
+          onChange={setChosenId}
+        />
+      )}
+      <ErrorBanner error={failureOf(start)} />
+      <Button
+        icon="play"
+        title="Start shift"
+        busy={start.pending}
+        disabled={blocked}
+        onPress={() => once(() => start.run(placement?.id))}
+      />
     </Card>
   );
 }
 
-function OnShift({ shift, siteName, once }) {
+function OnShift({ shift, siteName, blocked, once }) {
   const end = useEndShift();
   const now = useNow();
   const since = formatWhen(shift.start, now);
@@ -55,8 +83,14 @@ function OnShift({ shift, siteName, once }) {
         title="On shift"
         subtitle={[since, siteName].filter(Boolean).join(" · ")}
       />
-      {!tooLong && <ErrorBanner error={end.error} />}
-      <Button icon="stop" title="End shift" busy={end.pending} onPress={() => once(end.run)} />
+      <ErrorBanner error={failureOf(end)} />
+      <Button
+        icon="stop"
+        title="End shift"
+        busy={end.pending}
+        disabled={blocked}
+        onPress={() => once(end.run)}
+      />
       {tooLong && (
         <LongShiftDialog onConfirm={() => end.run({ confirmedLong: true })} onCancel={typeTheEnd} />
       )}
@@ -64,18 +98,31 @@ function OnShift({ shift, siteName, once }) {
   );
 }
 
-/** Starts or ends a shift in one tap, or asks for the end of one that was left open. */
-export function ShiftClock({ openShift, siteName }) {
+/**
+ * Starts or ends a shift in one tap, or asks for the end of one that was left open.
+ * `onOverlap` is called if a tap meets a shift that `inTheWay` does not name yet.
+ */
+export function ShiftClock({ openShift, siteName, inTheWay, onOverlap }) {
   const lastTap = useRef(-Infinity);
 
   // Each button takes the other's place at once, so a double tap would start a shift and end it.
-  function once(action) {
+  async function once(action) {
     const gap = Math.abs(Date.now() - lastTap.current);
     lastTap.current = Date.now();
-    if (gap > DOUBLE_TAP_MS) action();
+    if (gap > DOUBLE_TAP_MS && (await action()).error?.code === "overlap") onOverlap();
   }
 
-  return openShift ? <OnShift shift={openShift} siteName={siteName} once={once} /> : <OffShift once={once} />;
+  const button = { once, blocked: Boolean(inTheWay) };
+  return (
+    <>
+      {openShift ? (
+        <OnShift key={openShift.id} shift={openShift} siteName={siteName} {...button} />
+      ) : (
+        <OffShift {...button} />
+      )}
+      <ShiftInTheWay other={inTheWay} openShift={openShift} />
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,58 +1,65 @@
-import {
-  formatHours,
-  inZoneOf,
-  isOvernight,
-  shiftHours,
-  shiftSpan,
-  stampAt,
-  writtenDate,
-  writtenTime,
-} from "@practicum-logbook/domain";
+import { daysBetween, formatHours, shiftHours, writtenDate } from "@practicum-logbook/domain";
 import { useController } from "react-hook-form";
 import { PlacementField } from "@/components/record";
-import { DateField, Field, FieldRow, half, TextField, TimeField } from "@/components/ui";
+import { CheckRow, DateField, Field, FieldRow, half, TextField, TimeField } from "@/components/ui";
 
 function lengthOf(shift) {
-  if (!shift.end) return "An end earlier than the start means the next day.";
+  if (!shift.end) return "An end no later than the start means the next day.";
   const hours = formatHours(shiftHours(shift));
-  return isOvernight(shift) ? `${hours}, ending the next day` : hours;
+  return daysBetween(shift.start, shift.end) === 1 ? `${hours}, ending the next day` : hours;
 }
 
-/** The fields of a shift. The form holds its two stamps, and shows them as a date and two times. */
-export function ShiftFields() {
+function Times({ shift, typed, change, error }) {
+  return (
+    <Field error={error} hint={lengthOf(shift)}>
+      <FieldRow>
+        <TimeField label="Start" value={typed.from} onChange={(from) => change({ from })} style={half} />
+        <TimeField label="End" value={typed.to} onChange={(to) => change({ to })} style={half} />
+      </FieldRow>
+      {shift.end && (
+        <DateField
+          label="End date"
+          value={writtenDate(shift.end)}
+          onChange={(date) => change({ days: daysBetween(shift.start, date) })}
+        />
+      )}
+    </Field>
+  );
+}
+
+/** The fields of a shift. `typed` and `change` are from `useShiftTimes`. */
+export function ShiftFields({ typed, change }) {
   const start = useController({ name: "start" });
   const end = useController({ name: "end" });
   const reason = useController({ name: "absenceReason" });
   const shift = { start: start.field.value, end: end.field.value, absenceReason: reason.field.value?.trim() };
-  const shown = {
-    date: writtenDate(shift.start),
-    from: writtenTime(shift.start),
-    to: shift.end && writtenTime(shift.end),
-  };
-
-  const change = (part) => (value) => {
-    const { date, from, to } = { ...shown, [part]: value };
-    const span = to ? shiftSpan(date, from, to) : { start: stampAt(date, from), end: null };
-    start.field.onChange(inZoneOf(shift.start, span.start));
-    end.field.onChange(span.end && inZoneOf(shift.start, span.end));
-  };
+  const timesError = (start.fieldState.error ?? end.fieldState.error)?.message;
 
   return (
     <>
-      <DateField label="Date" value={shown.date} onChange={change("date")} />
-      <Field error={(start.fieldState.error ?? end.fieldState.error)?.message} hint={lengthOf(shift)}>
-        <FieldRow>
-          <TimeField label="Start" value={shown.from} onChange={change("from")} style={half} />
-          <TimeField label="End" value={shown.to} onChange={change("to")} style={half} />
-        </FieldRow>
-      </Field>
+      <DateField
+        label="Date"
+        value={writtenDate(shift.start)}
+        onChange={(date) => change({ date })}
+        error={typed.wholeDay ? timesError : undefined}
+      />
+      <CheckRow
+        plain
+        title="Absent for the whole day"
+        checked={typed.wholeDay}
+        onChange={(wholeDay) => change({ wholeDay })}
+      />
+      {!typed.wholeDay && <Times shift={shift} typed={typed} change={change} error={timesError} />}
       <PlacementField />
       <TextField
         multiline
         label="Absence reason"
-        hint="Leave this empty if you attended. An absence counts no hours."
+        hint={`${typed.wholeDay ? "" : "Leave this empty if you attended. "}An absence counts no hours.`}
         value={reason.field.value ?? ""}
-        onChangeText={reason.field.onChange}
+        onChangeText={(text) => {
+          reason.field.onChange(text);
+          change();
+        }}
         error={reason.fieldState.error?.message}
       />
     </>

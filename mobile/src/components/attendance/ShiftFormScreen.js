@@ -6,6 +6,7 @@ import { goBack, Screen } from "@/components/ui";
 import { useRejection } from "@/hooks/useRecord";
 import { useRecordForm } from "@/hooks/useRecordForm";
 import { useOpenedShiftForm } from "@/hooks/useShifts";
+import { useShiftTimes } from "@/hooks/useShiftTimes";
 import { LongShiftDialog } from "./LongShiftDialog";
 import { ShiftFields } from "./ShiftFields";
 
@@ -19,6 +20,7 @@ const titleOf = (editing) => (editing ? "Edit shift" : "Add a shift");
 
 function ShiftForm({ form }) {
   const { fields, autosave, save, error } = useRecordForm(form, RULES);
+  const times = useShiftTimes(form, fields);
   const rejection = useRejection(form.values.id).data;
   const [unconfirmed, setUnconfirmed] = useState(null);
 
@@ -32,7 +34,9 @@ function ShiftForm({ form }) {
     // Only the shift that the student is on may be without an end.
     const staysOpen = form.base?.end === null && !shift.absenceReason;
     if (!shift.end && !staysOpen) fields.setError("end", { message: "Choose the end time." });
-    else if (isLongShift(shift)) setUnconfirmed(status);
+    else if (times.typed.wholeDay && !shift.absenceReason) {
+      fields.setError("absenceReason", { message: "Say why you are absent." });
+    } else if (isLongShift(shift)) setUnconfirmed(status);
     else await saveAndLeave(status);
   }
 
@@ -44,7 +48,7 @@ function ShiftForm({ form }) {
     >
       <RejectionBanner rejection={rejection} />
       <FormProvider {...fields}>
-        <ShiftFields />
+        <ShiftFields {...times} />
       </FormProvider>
       {unconfirmed && (
         <LongShiftDialog onConfirm={() => saveAndLeave(unconfirmed)} onCancel={() => setUnconfirmed(null)} />

@@ -3,6 +3,9 @@ import { ProgressRing, TopBar, TopBarTitle } from "@/components/ui";
 import { useReference, useSkills } from "@/hooks/useOverview";
 import { SyncBadge } from "./SyncBadge";
 
+const placeOf = ({ currentPlacement, placements }) =>
+  currentPlacement?.siteName ?? (placements.length > 0 ? "No placement today" : "No placement yet");
+
 /** The header that all five tabs share: overall progress, the current placement and the sync badge. */
 export function HomeHeader() {
   const reference = useReference().data;
@@ -12,7 +15,7 @@ export function HomeHeader() {
       <ProgressRing label="Skills complete" percent={progress?.percent ?? 0} />
       <TopBarTitle
         variant="heading"
-        title={reference ? (reference.currentPlacement?.siteName ?? "No placement yet") : "Logbook"}
+        title={reference ? placeOf(reference) : "Logbook"}
         subtitle={progress && `${progress.completed} of ${countOf(progress.total, "skill")} complete`}
       />
       <SyncBadge />

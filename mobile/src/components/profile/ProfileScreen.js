@@ -50,7 +50,7 @@ function Placements({ placements, currentPlacement }) {
             title={siteName}
             subtitle={`${SITE_TYPES[siteType]}\n${describePlacementDates(dates)}`}
           >
-            {placements.length > 1 && id === currentPlacement.id && <Badge tone="primary" label="Current" />}
+            {placements.length > 1 && id === currentPlacement?.id && <Badge tone="primary" label="Current" />}
           </ListRow>
         </Fragment>
       ))}
