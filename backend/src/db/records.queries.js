@@ -135,6 +135,20 @@ export function listRecordsSince(db, studentId, afterSeq, limit) {
 }
 
 /**
+ * How many bytes each of the copies that `listRecordsSince` would give takes.
+ * @param {Database} db
+ * @param {string} studentId
+ * @param {number} afterSeq
+ * @param {number} limit
+ * @returns {Promise<{ seq: number, size: number }[]>}
+ */
+export function listRecordSizesSince(db, studentId, afterSeq, limit) {
+  return listRecordsSince(db, studentId, afterSeq, limit)
+    .clearSelect()
+    .select("seq", { size: db.raw("octet_length(??)", ["copy"]) });
+}
+
+/**
  * A page of a student's records as they are stored, with every column, in the order of their changes.
  * @param {Database} db
  * @param {string} studentId

@@ -13,6 +13,7 @@ const pushSchema = z.object({ items: z.array(z.unknown()) });
 const marksSchema = headSchema.extend({ since: z.string().optional() });
 const pullSchema = marksSchema.extend({
   limit: limitSchema(LIMITS.pullRecords),
+  ahead: z.coerce.number().int().min(0).max(LIMITS.pullPagesAhead).default(0),
 });
 const deleteSchema = headSchema.extend({
   changeId: clientIdSchema.optional(),

@@ -231,7 +231,7 @@ test("a first download that is cut resumes where it stopped", async () => {
   const other = await program.addPhone({ synced: false });
   const pulled = [];
   other.network = async (request, send) => {
-    request.params.limit = 2;
+    Object.assign(request.params, { limit: 2, ahead: 0 });
     if (other.requests.filter((line) => line === "GET /sync/pull").length === 2) return NETWORKS.offline();
     const reply = await send();
     pulled.push(...JSON.parse(reply.data).data.entries);
