@@ -102,6 +102,7 @@ const TABLE = [
   ["GET /staff/progress", FACULTY, ({ owner }) => ({ query: `cohortId=${owner.profile.cohortId}` })],
   ["GET /staff/students/:id", THEIR_FACULTY, ({ owner }) => ({ id: owner.id })],
   ["GET /staff/students/:id/records", THEIR_FACULTY, ({ owner }) => ({ id: owner.id })],
+  ["GET /staff/students/:id/rejections", THEIR_FACULTY, ({ owner }) => ({ id: owner.id })],
   ["GET /staff/students/:id/events", THEIR_FACULTY, ({ owner }) => ({ id: owner.id })],
   ...["entries", "progress", "attendance", "audit"].map((id) => [
     "GET /staff/reports/:name",

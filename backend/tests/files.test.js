@@ -14,6 +14,7 @@ import {
   store,
   submitEntries,
   upload,
+  withdrawalOf,
 } from "../testing/work.js";
 import { sha256Hex } from "../src/utils/crypto.js";
 
@@ -98,7 +99,7 @@ test("photos that fill a student's storage leave room for signatures", async () 
   expect((await student.call("POST /files", formOf(aPhoto()))).error.code).toBe("storage_full");
 });
 
-test("staff see a photo only while it is on a record that they may see", async () => {
+test("staff see a photo only on a record that they may see, or once it was signed", async () => {
   const { student, classmate, preceptor, coordinator } = await aClass(server);
   const outsiders = [
     classmate,
@@ -115,9 +116,13 @@ test("staff see a photo only while it is on a record that they may see", async (
   await push(student, changeOf({ ...draft, status: "submitted" }, 1));
   expect(await seenBy([preceptor, coordinator, ...outsiders])).toEqual([200, 200, 404, 404, 404]);
 
-  await decideOnline(preceptor, [{ ...draft, revision: 2 }], "reject", "Blurred.");
-  await push(student, changeOf(draft, 3));
+  await push(student, withdrawalOf(draft, 2));
   expect(await seenBy([preceptor, coordinator])).toEqual([404, 404]);
+
+  await push(student, changeOf({ ...draft, status: "submitted" }, 3));
+  await decideOnline(preceptor, [{ ...draft, revision: 4 }], "reject", "Blurred.");
+  await push(student, changeOf(draft, 5));
+  expect(await seenBy([preceptor, coordinator, ...outsiders])).toEqual([200, 200, 404, 404, 404]);
 });
 
 test("a signature is shown with its record, and to the preceptor it names even if it failed", async () => {

@@ -178,11 +178,15 @@ describe("forgery", () => {
     const shown = entryOf(student);
     const signOff = await (await sitWith(student, preceptor))(shown);
     const [forged] = await store(student, { ...shown, [field]: makeValue() });
-    const moved = { ...signOff, entryId: forged.id };
-    const rehashed = { ...moved, contentHash: await hashContent(nodeCrypto, "entry", student.id, forged) };
+    const moved = { ...signOff, id: newServerId(), entryId: forged.id };
+    const rehashed = {
+      ...signOff,
+      entryId: forged.id,
+      contentHash: await hashContent(nodeCrypto, "entry", student.id, forged),
+    };
 
-    expect(outcomes(await push(student, signOffItem(moved)))).toEqual(["conflict"]);
     expect(outcomes(await push(student, signOffItem(rehashed)))).toEqual(["wrong_pin"]);
+    expect(outcomes(await push(student, signOffItem(moved)))).toEqual(["conflict"]);
     expect(await copyOf(student, forged)).toMatchObject({ status: "submitted" });
   });
 

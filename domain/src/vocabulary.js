@@ -29,6 +29,17 @@ export const STATUSES = {
 
 export const DECISIONS = { approve: "Approved", reject: "Rejected" };
 
+/** A sign-off that came after its record had moved on, and whose PIN was not found wrong. */
+export const LATE_SIGN_OFFS = { too_late: "Too late", unchecked: "Too late, PIN not checked" };
+
+/** Why a sign-off did not count. */
+export const SIGN_OFF_FAILURES = {
+  wrong_pin: "Wrong PIN",
+  pin_changed: "Old PIN",
+  sitting_disowned: "Disowned",
+  ...LATE_SIGN_OFFS,
+};
+
 export const SITE_TYPES = {
   hospital: "Hospital",
   pharmacy: "Pharmacy",

@@ -1,3 +1,5 @@
+import { signOffsWithContent } from "./signedContents.queries.js";
+
 /** @typedef {import("./database.js").Database} Database */
 
 /**
@@ -40,17 +42,16 @@ export function listMailedStaff(db, programId) {
 }
 
 /**
- * The sign-offs, failed ones too, that were checked in a period. It reads no text that a student wrote.
+ * The sign-offs, failed ones too, that were checked in a period, with what was signed.
+ * It reads no text that a student wrote.
  * @param {Database} db
  * @param {string} programId
  * @param {{ from: string, until: string }} period
  * @returns {Promise<object[]>}
  */
 export function listCheckedSignOffs(db, programId, { from, until }) {
-  return db("signOffs")
-    .join("users", "users.id", "signOffs.studentId")
-    .leftJoin("records", (join) => join.on("records.id", "recordId").andOnVal("status", "<>", "draft"))
-    .leftJoin("skills", "skills.id", "records.skillId")
+  return signOffsWithContent(db)
+    .leftJoin("skills", "skills.id", "signedContents.skillId")
     .whereIn("preceptorId", staffOf(db, programId).select("id"))
     .where("checkedAt", ">", from)
     .where("checkedAt", "<=", until)

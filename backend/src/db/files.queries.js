@@ -1,10 +1,13 @@
 import { among, insertRows } from "./bulk.js";
 import { isVisible } from "./records.queries.js";
+import { visibleSignOffs } from "./signOffs.queries.js";
 
 /** @typedef {import("./database.js").Database} Database */
 
 export const PHOTO = "image/jpeg";
 export const SIGNATURE = "image/svg+xml";
+
+const SIGNED_KEY = ["recordId", "contentHash", "studentId"];
 
 const filesAmong = (db, studentId, ids) =>
   db("files")
@@ -68,7 +71,7 @@ export function findOwnSignatures(db, studentId, ids) {
 }
 
 /**
- * A photo or signature on a record that a member of staff may see, or a signature made in their name.
+ * A photo or signature on a record or a sign-off that a member of staff may see.
  * @param {Database} db
  * @param {{ id: string, role: string, programId: string }} staff
  * @param {string} id
@@ -79,21 +82,29 @@ export function findVisibleFile(db, staff, id) {
     .where({ fileId: id })
     .whereExists(isVisible(db, staff, "recordPhotos.recordId"))
     .select("studentId")
-    .unionAll(
+    .unionAll([
       db("signOffs")
         .where({ signatureId: id })
-        .where((seen) =>
-          seen
-            .where("signOffs.preceptorId", staff.id)
-            .orWhereExists(isVisible(db, staff, "signOffs.recordId")),
+        .whereExists(isVisible(db, staff, "signOffs.recordId"))
+        .select("studentId"),
+      visibleSignOffs(db, staff).where({ signatureId: id }).select("studentId"),
+      db("signedPhotos")
+        .where({ fileId: id })
+        .whereExists(
+          visibleSignOffs(db, staff)
+            .where(
+              Object.fromEntries(SIGNED_KEY.map((key) => [`signOffs.${key}`, db.ref(`signedPhotos.${key}`)])),
+            )
+            .select("signOffs.id"),
         )
         .select("studentId"),
-    );
+    ]);
   return db("files").where({ id }).whereIn("studentId", owners).first("mimeType", "bytes");
 }
 
 /**
- * Stores which photos some of a student's entries now use, and removes the photos that none uses any more.
+ * Stores which photos some of a student's entries now use, and removes the photos that none uses any more,
+ * unless somebody signed them.
  * @param {Database} trx
  * @param {string} studentId
  * @param {{ recordId: string, dropped: string[], after: string[] }[]} changes
@@ -112,5 +123,6 @@ export async function relinkPhotos(trx, studentId, changes) {
   await filesAmong(trx, studentId, droppedIds)
     .where({ mimeType: PHOTO })
     .whereNotExists(trx("recordPhotos").where({ fileId: trx.ref("files.id"), studentId }))
+    .whereNotExists(trx("signedPhotos").where({ fileId: trx.ref("files.id"), studentId }))
     .delete();
 }

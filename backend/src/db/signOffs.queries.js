@@ -1,4 +1,6 @@
+import { FACULTY, LATE_SIGN_OFFS } from "@practicum-logbook/domain";
 import { among, insertRows } from "./bulk.js";
+import { signOffsWithContent } from "./signedContents.queries.js";
 
 /** @typedef {import("./database.js").Database} Database */
 
@@ -25,7 +27,7 @@ export function findUsedSignOffIds(db, ids) {
 }
 
 /**
- * The failed and disowned sign-offs in some of a student's sittings.
+ * The sign-offs that failed their check or were disowned, in some of a student's sittings.
  * @param {Database} db
  * @param {string} studentId
  * @param {string[]} sittingPublics
@@ -35,7 +37,9 @@ export function findSpoiledSittings(db, studentId, sittingPublics) {
   return db("signOffs")
     .where({ studentId })
     .where(among(db, "sittingPublic", sittingPublics))
-    .where((spoiled) => spoiled.whereNotNull("failure").orWhereNotNull("disownedAt"))
+    .where((spoiled) =>
+      spoiled.whereNotIn("failure", Object.keys(LATE_SIGN_OFFS)).orWhereNotNull("disownedAt"),
+    )
     .distinct("sittingPublic", "failure");
 }
 
@@ -60,22 +64,55 @@ export async function markDisowned(trx, id, disownedAt) {
   await trx("signOffs").where({ id }).update({ disownedAt });
 }
 
-/**
- * A page of the sign-offs made in a preceptor's name, newest first.
- * @param {Database} db
- * @param {string} preceptorId
- * @param {{ after?: [string, string], limit: number }} page `after` is a `checkedAt` and an id
- * @returns {Promise<object[]>}
- */
-export function listOwnSignOffs(db, preceptorId, { after, limit }) {
-  const query = db("signOffs").join("users", "users.id", "studentId").where({ preceptorId });
+/** @typedef {{ after?: [string, string], limit: number }} Page `after` is a `checkedAt` and an id */
+
+function pageSignOffs(db, { after, limit }) {
+  const query = signOffsWithContent(db).join("users as signers", "signers.id", "preceptorId");
   if (after) query.whereRaw('("checkedAt", "signOffs"."id") < (?, ?)', after);
   return query
     .orderBy("checkedAt", "desc")
     .orderBy("signOffs.id", "desc")
     .limit(limit)
     .select(
-      ...["signOffs.id", "studentId", "users.name as studentName", "recordType", "recordId", "channel"],
-      ...["decision", "comment", "signedAt", "signatureId", "failure", "checkedAt", "disownedAt"],
+      ...["id", "studentId", "recordType", "recordId"].map((column) => `signOffs.${column}`),
+      ...["users.name as studentName", "signers.name as preceptorName", "channel", "decision", "comment"],
+      ...["signedAt", "signatureId", "failure", "checkedAt", "disownedAt", "content"],
     );
+}
+
+/**
+ * A page of the sign-offs made in a preceptor's name, newest first, with their `content` as JSON.
+ * @param {Database} db
+ * @param {string} preceptorId
+ * @param {Page} page
+ * @returns {Promise<object[]>}
+ */
+export function listOwnSignOffs(db, preceptorId, page) {
+  return pageSignOffs(db, page).where({ preceptorId });
+}
+
+/**
+ * The same, of a student's rejections and of their sign-offs that did not count.
+ * @param {Database} db
+ * @param {string} studentId
+ * @param {Page} page
+ * @returns {Promise<object[]>}
+ */
+export function listRejections(db, studentId, page) {
+  // Spelled out, so that the partial index `sign_offs_not_approvals` applies.
+  return pageSignOffs(db, page)
+    .where("signOffs.studentId", studentId)
+    .whereRaw("(decision = 'reject' or failure is not null)");
+}
+
+/**
+ * The start of a query over the sign-offs that a member of staff may see whatever became of their records:
+ * their own, and for faculty all in their program.
+ * @param {Database} db
+ * @param {{ id: string, role: string, programId: string }} staff
+ * @returns {import("knex").Knex.QueryBuilder}
+ */
+export function visibleSignOffs(db, { id, role, programId }) {
+  const query = db("signOffs").join("users", "users.id", "signOffs.studentId");
+  return query.where(FACULTY.includes(role) ? { programId } : { preceptorId: id });
 }

@@ -4,6 +4,7 @@ import {
   recordTypeSchema,
   serverIdSchema,
   STAFF_STATUSES,
+  stampSchema,
 } from "@practicum-logbook/domain";
 import { Router } from "express";
 import { z } from "zod";
@@ -13,7 +14,12 @@ import { checkAuditTrail } from "../services/audit/audit.service.js";
 import { readVersion } from "../services/program/curriculum.service.js";
 import { readProgram } from "../services/program/program.service.js";
 import { readClassProgress } from "../services/reports/progress.service.js";
-import { readStudent, readStudentEvents, readStudentRecords } from "../services/reports/student.service.js";
+import {
+  readStudent,
+  readStudentEvents,
+  readStudentRecords,
+  readStudentRejections,
+} from "../services/reports/student.service.js";
 import { idOf, queryOf } from "./input.js";
 
 const BAD_CURSOR = "Pass the last page's `next` as `after`.";
@@ -28,6 +34,14 @@ const auditSchema = z.object({ studentId: serverIdSchema.optional(), after: serv
 const eventsSchema = z.object({
   after: numberSchema(BAD_CURSOR)
     .transform((seq) => ({ seq }))
+    .optional(),
+});
+
+const rejectionsSchema = z.object({
+  after: z
+    .string()
+    .transform((cursor) => cursor.split("~"))
+    .pipe(z.tuple([stampSchema, serverIdSchema], BAD_CURSOR))
     .optional(),
 });
 
@@ -68,6 +82,14 @@ export function classRoutes(context) {
       after,
     );
   });
+  get("/staff/students/:id/rejections", (request) =>
+    readStudentRejections(
+      context,
+      request.user,
+      idOf("student", request),
+      queryOf(rejectionsSchema, request).after,
+    ),
+  );
   get("/staff/students/:id/events", (request) =>
     readStudentEvents(context, request.user, idOf("student", request), queryOf(eventsSchema, request).after),
   );

@@ -2,16 +2,24 @@ import { formatHours } from "@practicum-logbook/domain";
 import { useParams } from "react-router";
 import { StudentPlacements, StudentSkills } from "@/components/class/StudentDetails";
 import { StudentRecords } from "@/components/class/StudentRecords";
+import { StudentRejections } from "@/components/class/StudentRejections";
 import { Page } from "@/components/layout/Page";
 import { Button, Loaded, Tabs } from "@/components/ui";
 import { useApiQuery } from "@/hooks/useApi";
 import { useFilters } from "@/hooks/useFilters";
 import { when } from "@/utils/format";
 
-const TABS = { entry: "Entries", shift: "Attendance", skills: "Skills", placements: "Placements" };
+const TABS = {
+  entry: "Entries",
+  shift: "Attendance",
+  rejections: "Rejections",
+  skills: "Skills",
+  placements: "Placements",
+};
 const PANELS = {
   entry: StudentRecords,
   shift: StudentRecords,
+  rejections: StudentRejections,
   skills: StudentSkills,
   placements: StudentPlacements,
 };

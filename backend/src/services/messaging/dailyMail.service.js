@@ -1,5 +1,14 @@
 import { TZDate } from "@date-fns/tz";
-import { countOf, DAY, DECISIONS, ENTRY_TYPES, formatDate, groupBy, MINUTE } from "@practicum-logbook/domain";
+import {
+  countOf,
+  DAY,
+  DECISIONS,
+  ENTRY_TYPES,
+  formatDate,
+  groupBy,
+  LATE_SIGN_OFFS,
+  MINUTE,
+} from "@practicum-logbook/domain";
 import { setHours } from "date-fns/setHours";
 import { startOfDay } from "date-fns/startOfDay";
 import { subDays } from "date-fns/subDays";
@@ -42,9 +51,10 @@ function section(heading, lines, advice, link) {
 function composeMail({ settings }, program, person, signOffs = [], waiting = []) {
   const [reviewLink, signedLink] = ["review", "signed"].map((page) => `${settings.publicUrl}/site/${page}`);
   const signed = signOffs.filter(({ failure }) => !failure);
-  const failed = signOffs.filter(({ failure }) => failure);
+  const late = signOffs.filter(({ failure }) => failure in LATE_SIGN_OFFS);
+  const failed = signOffs.filter(({ failure }) => failure && !(failure in LATE_SIGN_OFFS));
   const waitingCount = waiting.reduce((sum, { count }) => sum + count, 0);
-  const tally = { signed: signed.length, failed: failed.length, waiting: waitingCount };
+  const tally = { signed: signed.length, failed: failed.length, late: late.length, waiting: waitingCount };
   const summary = Object.entries(tally).flatMap(([word, count]) => (count > 0 ? [`${count} ${word}`] : []));
   if (summary.length === 0) return [];
 
@@ -61,6 +71,12 @@ function composeMail({ settings }, program, person, signOffs = [], waiting = [])
       failed.map(describeRecord),
       "These did not count. If it was you, sign them online. If it was not, tell the coordinator.",
       reviewLink,
+    ),
+    ...section(
+      "Sign-offs in your name that arrived after the record had changed",
+      late.map(describeSignOff),
+      "These decided nothing. If one was not yours, change your PIN:",
+      signedLink,
     ),
     ...section(
       "Waiting for sign-off",

@@ -1,5 +1,6 @@
 import { relinkPhotos } from "../../db/files.queries.js";
 import { deleteRecords, saveRecords } from "../../db/records.queries.js";
+import { keepSignedContents } from "../../db/signedContents.queries.js";
 import { insertSignOffs } from "../../db/signOffs.queries.js";
 import { contentHashOf, sha256Hex } from "../../utils/crypto.js";
 import { openLog } from "../audit/trail.service.js";
@@ -36,6 +37,7 @@ export async function openChangeSet(context, trx, studentIds, actor) {
   const touched = new Map();
   const deletions = [];
   const signOffs = [];
+  const signedContents = [];
   const messages = [];
 
   function touch(record) {
@@ -71,6 +73,7 @@ export async function openChangeSet(context, trx, studentIds, actor) {
     log,
     note,
     addSignOff: (signOff) => signOffs.push(signOff),
+    keepSigned: (signed) => signedContents.push(signed),
     addMessage: (message) => messages.push(message),
 
     /**
@@ -98,7 +101,7 @@ export async function openChangeSet(context, trx, studentIds, actor) {
       record.seq = note(record, event).seq;
     },
 
-    /** Deletes a record. Only its hash stays, in the log. */
+    /** Deletes a record. Only its hash stays, in the log, and whatever of it was signed. */
     remove(record, event) {
       touch(record).removed = true;
       const { seq, recordId, recordType, studentId } = note(record, event);
@@ -112,6 +115,8 @@ export async function openChangeSet(context, trx, studentIds, actor) {
         changed: kept.filter(({ isNew }) => !isNew).map(({ record }) => record),
       });
       await deleteRecords(trx, deletions);
+      // First, since this is what saves a signed photo that the same push goes on to drop.
+      await keepSignedContents(trx, signedContents);
       await savePhotoLinks(trx, touched.values());
       await insertSignOffs(trx, signOffs);
       await deliverMessages(context, trx, log, messages);

@@ -27,7 +27,8 @@ export async function withNames(db, records) {
     return {
       ...copy,
       studentName: students.get(copy.studentId).name,
-      siteName: placements.get(copy.placementId).siteName,
+      // What was signed can outlive its placement.
+      siteName: placements.get(copy.placementId)?.siteName ?? null,
       ...(recordType === "entry" && { skillCode: skill?.code ?? null, skillTitle: skill?.title ?? null }),
     };
   });

@@ -1,10 +1,12 @@
 import { listPeople } from "../../db/people.queries.js";
 import { listPlacementsOf } from "../../db/program.queries.js";
 import { listSkills } from "../../db/curriculum.queries.js";
+import { listRejections } from "../../db/signOffs.queries.js";
 import { pageStudentEvents, pageStudentRecords } from "../../db/studentRecords.queries.js";
 import { readStandings } from "./progress.service.js";
 import { notFound } from "../../utils/refusal.js";
 import { feedbackByRecord, withNames } from "../records/review.service.js";
+import { readSignOffPage } from "../signOff/signOffPages.js";
 
 /** @typedef {import("../../context.js").Context} Context */
 /** @typedef {import("../auth/session.service.js").User} User */
@@ -56,6 +58,19 @@ export async function readStudentRecords({ db }, user, selection, after) {
     records: records.map((record) => ({ ...record, feedback: feedback.get(record.id) ?? [] })),
     next: nextAfter(rows, ({ startMs, id }) => `${startMs}.${id}`),
   };
+}
+
+/**
+ * A page of a student's rejections, and of the sign-offs that did not count, whatever became of their records.
+ * @param {Context} context
+ * @param {User} user
+ * @param {string} studentId
+ * @param {[string, string]} [after]
+ * @returns {ReturnType<typeof readSignOffPage>}
+ */
+export async function readStudentRejections({ db }, user, studentId, after) {
+  await findStudent(db, user, studentId);
+  return readSignOffPage(db, (page) => listRejections(db, studentId, page), { after, limit: PAGE_SIZE });
 }
 
 /**

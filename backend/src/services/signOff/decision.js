@@ -28,20 +28,31 @@ export function scoreIn({ recordType, scoredBy, copy }, status) {
 }
 
 /**
- * Keeps a sign-off for its preceptor to see, whether or not it counted.
+ * Keeps a sign-off, whether or not it counted, and the record's content if that is what was signed.
  * @param {import("../records/changeSet.js").ChangeSet} changes
- * @param {StoredRecord} record
+ * @param {{ recordType: string, copy: object, isDeleted?: boolean }} record a deleted one's `copy` has only
+ *   `id` and `studentId`
  * @param {Verdict} verdict
  * @param {string | null} failure
+ * @param {string} [signedHash] the hash of what was signed, if the record may have moved on from it
  */
-export function fileSignOff(changes, { recordType, copy }, { preceptor, ...verdict }, failure) {
+export function fileSignOff(
+  changes,
+  { recordType, copy, isDeleted },
+  { preceptor, ...verdict },
+  failure,
+  signedHash,
+) {
+  const storedHash = isDeleted ? null : contentHashOf(recordType, copy);
+  const contentHash = signedHash ?? storedHash;
+  if (contentHash === storedHash) changes.keepSigned({ recordType, contentHash, copy });
   changes.addSignOff({
     ...verdict,
     preceptorId: preceptor.id,
     studentId: copy.studentId,
     recordType,
     recordId: copy.id,
-    contentHash: contentHashOf(recordType, copy),
+    contentHash,
     failure,
     checkedAt: changes.log.serverAt,
   });

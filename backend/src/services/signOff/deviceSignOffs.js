@@ -1,4 +1,4 @@
-import { parsePinProof, RuleError, subjectOf } from "@practicum-logbook/domain";
+import { LATE_SIGN_OFFS, parsePinProof, RuleError, subjectOf } from "@practicum-logbook/domain";
 import { findStoredFileIds, SIGNATURE } from "../../db/files.queries.js";
 import { lockPins, updatePinFailures } from "../../db/pins.queries.js";
 import { listPreceptorAssignments } from "../../db/reference.queries.js";
@@ -34,17 +34,27 @@ async function loadFacts(trx, studentId, signOffs) {
   };
 }
 
-function ownRecord({ student, records }, signOff) {
+function ownRecord({ student, records, deletedBy }, signOff) {
   const { recordType, recordId } = subjectOf(signOff);
+  if (deletedBy.get(recordId) === student.id) {
+    return { recordType, copy: { id: recordId, studentId: student.id }, isDeleted: true };
+  }
   const record = records.get(recordId);
   if (record?.copy.studentId !== student.id || record.recordType !== recordType) throw notFound(recordType);
   return record;
 }
 
+const hasMovedOn = ({ recordType, copy }, { contentHash }) =>
+  copy.status !== "submitted" || contentHashOf(recordType, copy) !== contentHash;
+
+const conflictWith = ({ copy, isDeleted }) => conflict(isDeleted ? null : copy);
+
 /** Finds a sign-off's preceptor and PIN, or throws the reason to refuse it. */
-function signerOf(signOff, record, { assignments, pins, signatures }) {
+function signerOf(signOff, record, isLate, { assignments, pins, signatures }) {
+  // A record that has moved on may since have been given another placement.
   const preceptor = assignments.find(
-    ({ id, placementId }) => id === signOff.preceptorId && placementId === record.copy.placementId,
+    ({ id, placementId }) =>
+      id === signOff.preceptorId && (isLate || placementId === record.copy.placementId),
   );
   if (!preceptor) throw new RuleError("unknown_preceptor", "That preceptor is not listed on this placement.");
   const pin = pins.get(preceptor.id);
@@ -75,25 +85,34 @@ export async function openDeviceSignOffs({ secrets }, trx, push, signOffs) {
   const readProof = proofReader(secrets.pinKeys());
   const failedPins = new Set();
 
-  async function findFailure(signOff, { pin, preceptor }, sittingPublic, isProvedBy) {
+  async function findFailure(signOff, { pin }, sittingPublic, isProvedBy) {
     if (facts.spoiled.has(sittingPublic)) return facts.spoiled.get(sittingPublic);
     if (predatesPin(pin, signOff.signedAt)) return "pin_changed";
-    if (lockedUntil(pin, now)) throw pinLocked(preceptor);
+    if (lockedUntil(pin, now)) return "unchecked";
     if (await isProvedBy(secrets.unseal(pin.verifier), signOff)) return null;
     countFailure(pin, now, student.timeZone);
     failedPins.add(pin);
     return "wrong_pin";
   }
 
+  // The answer is the same whatever the PIN was. The event has no change id, so a repeat is not taken for a replay.
+  function fileLate(record, verdict, failure, { at, signedHash }) {
+    const subject = { studentId: student.id, recordType: record.recordType, recordId: record.copy.id };
+    fileSignOff(changes, record, verdict, failure, signedHash);
+    changes.log.append({ ...subject, action: "sign_late", detail: failure, at });
+    return conflictWith(record);
+  }
+
   async function check({ id: changeId, at, record: signOff }, record) {
-    const signer = signerOf(signOff, record, facts);
+    const isLate = hasMovedOn(record, signOff);
+    const signer = signerOf(signOff, record, isLate, facts);
     const proof = parsePinProof(signOff.pinProof);
     const isProvedBy = await readProof(proof);
-    if (record.copy.status !== "submitted" || facts.usedIds.has(signOff.id)) return conflict(record.copy);
-    if (contentHashOf(record.recordType, record.copy) !== signOff.contentHash) return conflict(record.copy);
+    if (facts.usedIds.has(signOff.id)) return conflictWith(record);
 
     const { sittingPublic } = proof;
     const failure = await findFailure(signOff, signer, sittingPublic, isProvedBy);
+    if (failure === "unchecked" && !isLate) throw pinLocked(signer.preceptor);
     const { id, decision, comment, signedAt, signatureId } = signOff;
     const verdict = {
       id,
@@ -106,8 +125,10 @@ export async function openDeviceSignOffs({ secrets }, trx, push, signOffs) {
       sittingPublic,
     };
     facts.usedIds.add(id);
+    if (failure && !(failure in LATE_SIGN_OFFS)) facts.spoiled.set(sittingPublic, failure);
+    if (isLate)
+      return fileLate(record, verdict, failure ?? "too_late", { at, signedHash: signOff.contentHash });
     if (failure) {
-      facts.spoiled.set(sittingPublic, failure);
       fileSignOff(changes, record, verdict, failure);
       changes.note(record, { action: "pin_failed", detail: failure, changeId, at });
       return pinFailed(failure, record.copy.revision, record.copy);
@@ -125,6 +146,7 @@ export async function openDeviceSignOffs({ secrets }, trx, push, signOffs) {
         return await check(change, record);
       } catch (error) {
         if (!(error instanceof RuleError)) throw error;
+        if (record.isDeleted) return conflictWith(record);
         // Some refusals never end. The copy lets the phone stop waiting once the record is decided online.
         return refused(error, record.copy.status === "submitted" ? undefined : record.copy);
       }

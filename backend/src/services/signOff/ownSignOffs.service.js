@@ -6,27 +6,30 @@ import { openChangeSet } from "../records/changeSet.js";
 import { scoreIn } from "./decision.js";
 import { notFound, Refusal } from "../../utils/refusal.js";
 import { withNames } from "../records/review.service.js";
+import { readSignOffPage } from "./signOffPages.js";
 
 /** @typedef {import("../../context.js").Context} Context */
 /** @typedef {import("../auth/session.service.js").User} User */
 
 /**
- * A page of what was signed in the caller's name, failures included. Each has its `record` if the caller
- * may still see it.
+ * A page of what was signed in the caller's name, failures included. Each has what was `signed`, and its
+ * `record` as it is now if the caller may still see that.
  * @param {Context} context
  * @param {User} staff
  * @param {{ after?: [string, string], limit: number }} page
  * @returns {Promise<{ signOffs: object[], next: string | null }>}
  */
-export async function listSignedInMyName({ db }, staff, { after, limit }) {
-  const found = await listOwnSignOffs(db, staff.id, { after, limit: limit + 1 });
-  const signOffs = found.slice(0, limit);
+export async function listSignedInMyName({ db }, staff, page) {
+  const { signOffs, next } = await readSignOffPage(
+    db,
+    (wanted) => listOwnSignOffs(db, staff.id, wanted),
+    page,
+  );
   const records = await findVisibleRecords(db, staff, new Set(signOffs.map(({ recordId }) => recordId)));
   const copies = new Map((await withNames(db, records)).map((copy) => [copy.id, copy]));
-  const last = found.length > limit && signOffs.at(-1);
   return {
     signOffs: signOffs.map((signOff) => ({ ...signOff, record: copies.get(signOff.recordId) ?? null })),
-    next: last ? [last.checkedAt, last.id].join("~") : null,
+    next,
   };
 }
 
@@ -64,7 +67,11 @@ export function disownSignOff(context, staff, signOffId) {
     const signOff = await findOwnSignOff(trx, staff.id, signOffId);
     if (!signOff) throw notFound("sign-off");
     if (signOff.failure) {
-      throw new Refusal("conflict", "never_counted", "That sign-off failed its check, so it never counted.");
+      throw new Refusal(
+        "conflict",
+        "never_counted",
+        "That sign-off failed its check or came too late, so it never counted.",
+      );
     }
     const { studentId, recordType, recordId } = signOff;
     const changes = await openChangeSet(context, trx, [studentId], staff);

@@ -19,6 +19,7 @@ const VERBS = {
   withdraw: "Took back",
   delete: "Deleted",
   pin_failed: "Failed a PIN check on",
+  sign_late: "Sent a late sign-off on",
   disown: "Disowned a sign-off on",
   upload: "Uploaded",
   send: "Sent",

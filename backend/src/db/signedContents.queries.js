@@ -1,0 +1,53 @@
+import { contentOf, writtenDate } from "@practicum-logbook/domain";
+import { among, insertRows } from "./bulk.js";
+
+// What signers decided on, kept whatever becomes of the record. A sign-off finds its content by its record
+// and `contentHash`. Apart from the record itself, these two tables are the only place that holds it.
+
+/** @typedef {import("./database.js").Database} Database */
+/** @typedef {{ recordType: "entry" | "shift", contentHash: string, copy: object }} Signed */
+
+function toRow({ recordType, contentHash, copy }) {
+  const when = copy.occurredAt ?? copy.start;
+  return {
+    recordId: copy.id,
+    contentHash,
+    recordType,
+    studentId: copy.studentId,
+    type: copy.type ?? null,
+    skillId: copy.skillId ?? null,
+    date: when ? writtenDate(when) : null,
+    content: JSON.stringify(contentOf(recordType, copy)),
+  };
+}
+
+const photoRows = ({ contentHash, copy: { id: recordId, studentId, photoIds } }) =>
+  [...new Set(photoIds)].map((fileId) => ({ recordId, contentHash, fileId, studentId }));
+
+/**
+ * Keeps contents, and holds on to their photos. One that is kept already is left as it is.
+ * @param {Database} trx
+ * @param {Signed[]} signed
+ */
+export async function keepSignedContents(trx, signed) {
+  if (signed.length === 0) return;
+  const fresh = new Map(signed.map((one) => [one.contentHash, one]));
+  const recordIds = signed.map(({ copy }) => copy.id);
+  const kept = await trx("signedContents")
+    .where(among(trx, "recordId", recordIds))
+    .pluck("contentHash");
+  for (const contentHash of kept) fresh.delete(contentHash);
+  await insertRows(trx, "signedContents", [...fresh.values()].map(toRow));
+  await insertRows(trx, "signedPhotos", [...fresh.values()].flatMap(photoRows));
+}
+
+/**
+ * The start of a query for sign-offs with their student's name, and their content where it is known.
+ * @param {Database} db
+ * @returns {import("knex").Knex.QueryBuilder}
+ */
+export function signOffsWithContent(db) {
+  const shared = ["recordId", "contentHash", "recordType", "studentId"];
+  const on = Object.fromEntries(shared.map((column) => [`signedContents.${column}`, `signOffs.${column}`]));
+  return db("signOffs").join("users", "users.id", "signOffs.studentId").leftJoin("signedContents", on);
+}
