@@ -11,6 +11,17 @@ import { DECISIONS, STATUSES } from "./vocabulary.js";
  * @property {object} [signOff]
  */
 
+/**
+ * The time to show for a sign-off. It can't have been made after the server checked it, whatever a phone's clock said.
+ * @param {{ signedAt: string, checkedAt?: string, verified?: boolean | null }} signOff
+ * @param {{ updatedAt?: string }} [record] its last change stands in where a copy holds no time of checking
+ * @returns {string}
+ */
+export function shownSignedAt({ signedAt, checkedAt, verified }, record) {
+  const latest = checkedAt ?? (verified ? record?.updatedAt : null);
+  return Date.parse(latest) < Date.parse(signedAt) ? latest : signedAt;
+}
+
 function signOffEvent(signOff) {
   const title = `${DECISIONS[signOff.decision]} by ${signOff.preceptorName}`;
   return {
@@ -42,16 +53,17 @@ const feedbackEvent = ({ title, body, sentAt }) => ({
 /**
  * One story of a record, newest first: its status changes, sign-offs and feedback.
  * Status changes keep the order in which they were stored, since a phone's clock may be wrong.
- * @param {{ history: object[], signOffs: object[] }} record
+ * @param {{ history: object[], signOffs: object[], updatedAt: string }} record
  * @param {object[]} [messages] the feedback about it; those that repeat a sign-off's comment are left out
  * @returns {TimelineEvent[]}
  */
-export function timelineOf({ history, signOffs }, messages = []) {
-  const events = history.flatMap((change) => {
-    const signOff = signOffs.find(({ id }) => id === change.signOffId);
-    if (!signOff) return [statusEvent(change)];
+export function timelineOf(record, messages = []) {
+  const events = record.history.flatMap((change) => {
+    const stored = record.signOffs.find(({ id }) => id === change.signOffId);
+    if (!stored) return [statusEvent(change)];
+    const signOff = { ...stored, signedAt: shownSignedAt(stored, record) };
     return change.status === "verified"
-      ? [signOffEvent(signOff), statusEvent(change)]
+      ? [signOffEvent(signOff), statusEvent({ ...change, at: signOff.signedAt })]
       : [signOffEvent(signOff)];
   });
   for (const message of messages.filter(({ signOffId }) => !signOffId)) {

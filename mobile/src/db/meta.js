@@ -10,7 +10,7 @@ import { upsertRows } from "./sql.js";
  * @property {number} [pullLimit]
  * @property {string} [photoBegun] the photo whose upload was last begun
  * @property {string} [lastSyncAt]
- * @property {number} [clockError] how far ahead of the server this phone's clock was, in milliseconds
+ * @property {import("../services/clock.js").ClockCheck} [clockCheck]
  * @property {string} [lastPlacementId]
  * @property {{ preceptorId: string, at: number }} [lastSigner]
  */

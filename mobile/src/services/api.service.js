@@ -66,7 +66,9 @@ export function createStudentApi(host, studentId) {
   return {
     async call(request) {
       let tokens = await currentTokens();
-      if (host.clock.now() - tokens.receivedAt > RENEW_AFTER) tokens = await renew(tokens, request.timeout);
+      // A token from the future means that the clock was set back, and its true age is unknown.
+      if (Math.abs(host.clock.now() - tokens.receivedAt) > RENEW_AFTER)
+        tokens = await renew(tokens, request.timeout);
       try {
         return await send({ ...request, token: tokens.sessionToken });
       } catch (error) {

@@ -1,5 +1,7 @@
 import { openDatabase } from "../db/connection.js";
+import { readMeta } from "../db/meta.js";
 import { createStudentApi } from "./api.service.js";
+import { correctedClock } from "./clock.js";
 
 /**
  * @typedef {object} Host what a device gives the services: see `device/host.js`
@@ -8,7 +10,7 @@ import { createStudentApi } from "./api.service.js";
  * @property {import("axios").AxiosInstance} http
  * @property {(text: string) => string | ArrayBuffer} gzipBody
  * @property {{ id: string, publicKey: string }[] | null} pinKeys the keys built into a release
- * @property {{ now: () => number }} clock
+ * @property {{ now: () => number }} clock the device's own, for measuring waits
  * @property {{ sha256: Function, randomBytes: Function }} crypto
  * @property {{ get: Function, set: Function, remove: Function }} secrets
  * @property {{ open: Function, remove: Function }} sqlite
@@ -23,7 +25,7 @@ import { createStudentApi } from "./api.service.js";
  * @property {import("../db/connection.js").Database} db
  * @property {object} files the student's own photo folder
  * @property {ReturnType<typeof createStudentApi>} api
- * @property {Host["clock"]} clock
+ * @property {import("./clock.js").Clock} clock for dating what people do
  * @property {Host["crypto"]} crypto
  * @property {Set<string>} pickedPhotos photos picked since the app started, which a form may hold unsaved
  * @property {object} runner the state of the one sync that may run
@@ -41,14 +43,17 @@ const photoFolder = (studentId) => `logbook-${studentId}`;
  * @returns {Promise<Phone>}
  */
 export async function openPhone(host, studentId, deviceId) {
+  const db = await openDatabase(host.sqlite, databaseName(studentId));
+  const clock = correctedClock(host.clock, (await db.read(readMeta)).clockCheck);
+  const api = createStudentApi(host, studentId);
   return {
     host,
     studentId,
     deviceId,
-    db: await openDatabase(host.sqlite, databaseName(studentId)),
+    db,
     files: host.openFiles(photoFolder(studentId)),
-    api: createStudentApi(host, studentId),
-    clock: host.clock,
+    api: { ...api, call: (request) => clock.checkDuring(() => api.call(request)) },
+    clock,
     crypto: host.crypto,
     pickedPhotos: new Set(),
     runner: { running: null, next: null, givingWay: null, swept: false },

@@ -44,26 +44,25 @@ function sendItems(phone, batch, marks) {
 }
 
 async function sendBatch(phone, batch, marks) {
-  const askedAt = phone.clock.now();
   const isLoneDelete = batch.length === 1 && batch[0].action === "delete";
   const sent = isLoneDelete ? sendDelete(phone, batch[0], marks) : sendItems(phone, batch, marks);
   const reply = await unlessReset(phone, await sent);
   if (!batch.every(({ id }, at) => reply.results[at]?.id === id)) throw new ApiError("stranger");
   return phone.db.transaction(async (tx) => {
     const caughtUp = Boolean(reply.cursor);
-    await (caughtUp ? notePosition(tx, phone, reply, askedAt) : writeMeta(tx, { head: reply.head }));
+    await (caughtUp ? notePosition(tx, phone, reply) : writeMeta(tx, { head: reply.head }));
     return { caughtUp, held: await applyResults(tx, phone, batch, reply.results) };
   });
 }
 
 const callsForHalving = (error) => othersMayGetThrough(error) || mayBeTooLong(error);
 
-function countFailedBatch({ db, clock }, batch, error) {
+function countFailedBatch({ db, host }, batch, error) {
   const batchLimit = callsForHalving(error) ? Math.ceil(batch.length / 2) : null;
   const failures = batch.map((item) => ({
     seq: item.seq,
     batchLimit,
-    ...afterFailure(item, error, clock.now()),
+    ...afterFailure(item, error, host.clock.now()),
   }));
   return db.transaction((tx) => storeItemFailures(tx, failures));
 }
@@ -83,9 +82,9 @@ export async function push(phone, run) {
     const { batch, marks } = await phone.db.transaction((tx) => claimBatch(tx, line, run), null);
     if (batch.length === 0) break;
     try {
-      const startedAt = phone.clock.now();
+      const startedAt = phone.host.clock.now();
       const sent = await sendBatch(phone, batch, marks);
-      noteDelivery(line, phone.clock.now() - startedAt);
+      noteDelivery(line, phone.host.clock.now() - startedAt);
       caughtUp = sent.caughtUp;
       for (const recordId of sent.held) line.held.add(recordId);
     } catch (error) {

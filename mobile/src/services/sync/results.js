@@ -88,7 +88,7 @@ export async function applyResults(tx, phone, batch, results) {
   await settleDone(tx, having("accepted", "pin_failed"));
   await discardFailedSignOffs(tx, having("pin_failed"));
   await forgetSpentSignOffs(tx, answers.filter(({ record }) => record).map(copyFrom));
-  const held = await holdRefused(tx, having("refused"), phone.clock.now());
+  const held = await holdRefused(tx, having("refused"), phone.host.clock.now());
   for (const answer of having("conflict")) {
     await reconcile(tx, phone, copyFrom(answer), { turnedDown: answer.item });
   }

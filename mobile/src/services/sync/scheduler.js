@@ -9,8 +9,8 @@ const REGULAR_MS = 15 * MINUTE;
 const AFTER_PROBLEM_MS = MINUTE;
 
 // A retry may have fallen due while the run was busy with other things.
-async function delayAfter({ db, clock }, { problem }, startedAt) {
-  const now = clock.now();
+async function delayAfter({ db, host }, { problem }, startedAt) {
+  const now = host.clock.now();
   const { retryAt, unsent } = await db.read(async (tx) => ({
     retryAt: await nextRetryAt(tx, startedAt),
     unsent: (await summariseUnsent(tx)).count,
@@ -37,7 +37,7 @@ export function startScheduler(phone, onError) {
     let delay = AFTER_PROBLEM_MS;
     try {
       seenSeq = await phone.db.read(newestSeq);
-      const startedAt = phone.clock.now();
+      const startedAt = phone.host.clock.now();
       const outcome = await sync(phone, options);
       if (!stopped) delay = await delayAfter(phone, outcome, startedAt);
     } catch (error) {

@@ -63,10 +63,10 @@ async function sendPieces(phone, photo, start) {
   let length = bounds.least;
   let isMoving = false;
   while (reply.received < photo.bytes.length) {
-    const startedAt = phone.clock.now();
+    const startedAt = phone.host.clock.now();
     try {
       reply = await sendPiece(phone, photo, reply.received, length);
-      length = pacedSize(length, phone.clock.now() - startedAt, bounds);
+      length = pacedSize(length, phone.host.clock.now() - startedAt, bounds);
       isMoving = true;
     } catch (error) {
       if (!mayBeTooLong(error) || !isMoving) throw error;

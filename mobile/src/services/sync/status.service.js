@@ -79,9 +79,9 @@ export async function waitingState(tx, recordId) {
  *   downloaded: boolean, restoring: boolean, clockError: number }>} `downloaded` is false until the first
  *   download ends; `clockError` is how far ahead the phone's clock is in milliseconds, or 0 if it is about right
  */
-export function getSyncStatus({ db }) {
+export function getSyncStatus({ db, clock }) {
   return db.read(async (tx) => {
-    const { lastSyncAt = null, downloaded = false, restoring = false, clockError = 0 } = await readMeta(tx);
+    const { lastSyncAt = null, downloaded = false, restoring = false } = await readMeta(tx);
     const { count, mostAttempts } = await summariseUnsent(tx);
     return {
       pendingCount: count,
@@ -90,7 +90,7 @@ export function getSyncStatus({ db }) {
       lastSyncAt,
       downloaded,
       restoring,
-      clockError: Math.abs(clockError) > CLOCK_TOLERANCE ? clockError : 0,
+      clockError: Math.abs(clock.error()) > CLOCK_TOLERANCE ? clock.error() : 0,
     };
   });
 }

@@ -40,7 +40,7 @@ async function syncRounds(phone, run) {
 }
 
 async function runOnce(phone, ignoreBackoff) {
-  const run = { mayTry: (work) => ignoreBackoff || isDue(work, phone.clock.now()), problem: null };
+  const run = { mayTry: (work) => ignoreBackoff || isDue(work, phone.host.clock.now()), problem: null };
   const outcome = () => ({
     problem: run.problem && { kind: run.problem.kind, message: run.problem.message },
   });

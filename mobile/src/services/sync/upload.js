@@ -60,7 +60,7 @@ export async function uploadSignatures(phone, run) {
       if (!countsAsAttempt(error)) throw error;
       const failures = items
         .filter(({ signatureId }) => group.includes(signatureId))
-        .map((item) => ({ seq: item.seq, ...afterFailure(item, error, phone.clock.now()) }));
+        .map((item) => ({ seq: item.seq, ...afterFailure(item, error, phone.host.clock.now()) }));
       await phone.db.transaction((tx) => storeItemFailures(tx, failures));
       run.problem = error;
       if (!othersMayGetThrough(error)) return;
@@ -74,9 +74,9 @@ async function readIfIntact({ files, crypto }, photoId) {
   return bytes && (await hashHex(crypto, bytes)) === photoId ? bytes : null;
 }
 
-function countFailedUpload({ db, clock }, upload, error) {
+function countFailedUpload({ db, host }, upload, error) {
   return db.transaction((tx) =>
-    storeUploadFailure(tx, { ...upload, ...afterFailure(upload, error, clock.now()) }),
+    storeUploadFailure(tx, { ...upload, ...afterFailure(upload, error, host.clock.now()) }),
   );
 }
 

@@ -1,4 +1,4 @@
-import { timelineOf } from "@practicum-logbook/domain";
+import { shownSignedAt, timelineOf } from "@practicum-logbook/domain";
 import { when } from "@/utils/format";
 import { Signature } from "./Files";
 import { Prose } from "./RecordContent";
@@ -6,11 +6,12 @@ import { Prose } from "./RecordContent";
 const CHANNELS = { device: "on the student's phone", online: "online" };
 
 /** When and where a sign-off was made, with its comment and signature. */
-export function SignOffDetails({ signOff: { signedAt, channel, comment, signatureId } }) {
+export function SignOffDetails({ signOff }) {
+  const { channel, comment, signatureId } = signOff;
   return (
     <>
       <p className="text-muted">
-        Signed {CHANNELS[channel]}: {when(signedAt)}
+        Signed {CHANNELS[channel]}: {when(shownSignedAt(signOff))}
       </p>
       {comment && <Prose>{comment}</Prose>}
       {signatureId && <Signature id={signatureId} />}
