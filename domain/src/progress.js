@@ -3,7 +3,7 @@ import { groupBy } from "./groupBy.js";
 /** Only entries with these values count towards a skill. Queries take them from here. */
 export const COUNTED_ENTRY = { status: "verified", role: "performed" };
 
-/** @typedef {{ requiredCount: number, verifiedCount: number, retired?: boolean }} CountedSkill */
+/** @typedef {{ requiredCount: number, verifiedCount: number, retired?: boolean, elective?: boolean }} CountedSkill */
 
 /**
  * How far along one skill is.
@@ -19,14 +19,17 @@ export function skillProgress({ verifiedCount, requiredCount }) {
 }
 
 /**
- * Completed skills out of all that are not retired, rounded down to a whole percent.
+ * Complete skills and met requirements, out of all that a student must do, rounded down to a whole percent.
  * @param {CountedSkill[]} skills
+ * @param {{ met: boolean }[]} [requirements]
  * @returns {{ completed: number, total: number, percent: number }}
  */
-export function overallProgress(skills) {
-  const current = skills.filter((skill) => !skill.retired);
-  const total = current.length;
-  const completed = current.filter((skill) => skillProgress(skill).complete).length;
+export function overallProgress(skills, requirements = []) {
+  const mandatory = skills.filter(({ retired, elective }) => !retired && !elective);
+  const total = mandatory.length + requirements.length;
+  const completed =
+    mandatory.filter((skill) => skillProgress(skill).complete).length +
+    requirements.filter(({ met }) => met).length;
   return { completed, total, percent: total === 0 ? 0 : Math.floor((completed * 100) / total) };
 }
 

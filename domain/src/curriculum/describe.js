@@ -1,8 +1,7 @@
 import { countOf, formatCount } from "../text.js";
 import { AGE_BANDS, SITE_TYPES } from "../vocabulary.js";
+import { rolesOf, simulationOf } from "./rules.js";
 import { COUNTABLES, SIMULATION_RULES } from "./vocabulary.js";
-
-const USUAL_ROLES = { entries: ["performed"], patients: ["assisted", "performed"] };
 
 const either = (words) => [words.slice(0, -1).join(", "), words.at(-1)].filter(Boolean).join(" or ");
 const clause = (lead, words) => words.length > 0 && `${lead} ${either(words)}`;
@@ -15,11 +14,12 @@ function answerClause({ question, level }, forms) {
   return `rated at least ${level}${options[level - 1] ? ` (${options[level - 1]})` : ""} for "${label}"`;
 }
 
-function simulationClause({ counts, simulated, maxSimulated }) {
-  const rule = SIMULATION_RULES[simulated ?? "no"];
+function simulationClause(requirement) {
+  const { counts, maxSimulated } = requirement;
   if (maxSimulated !== null) return `at most ${formatCount(maxSimulated)} of them simulated`;
   if (counts === "skills") return null;
-  return simulated === "yes" ? rule : `${rule} only`;
+  const simulated = simulationOf(requirement);
+  return `${SIMULATION_RULES[simulated]}${simulated === "yes" ? "" : " only"}`;
 }
 
 /**
@@ -29,7 +29,7 @@ function simulationClause({ counts, simulated, maxSimulated }) {
  * @returns {string} such as "2 patients, tagged Toddler or Infant, that the student performed, live only."
  */
 export function describeRequirement(requirement, { skills, lists, forms }) {
-  const { counts, minimum, roles, answer } = requirement;
+  const { counts, minimum, answer } = requirement;
   const labelOf = wordsBy(lists, "code", "label");
   const clauses = [
     countOf(minimum, ...(COUNTABLES[counts]?.nouns ?? [counts, counts])),
@@ -46,7 +46,7 @@ export function describeRequirement(requirement, { skills, lists, forms }) {
     ),
     requirement.tags.length > 0 &&
       `tagged ${requirement.tags.map((codes) => either(codes.map(labelOf))).join(" and also ")}`,
-    clause("where the student", roles.length > 0 ? roles : (USUAL_ROLES[counts] ?? [])),
+    clause("where the student", rolesOf(requirement).filter(Boolean)),
     answer && answerClause(answer, forms),
     simulationClause(requirement),
   ];

@@ -1,2 +1,6 @@
+export * from "./advice.js";
 export * from "./describe.js";
+export { coversSkill } from "./rules.js";
+export * from "./standing.js";
 export * from "./vocabulary.js";
+export * from "./work.js";

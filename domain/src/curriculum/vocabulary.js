@@ -16,15 +16,28 @@ export const CURRICULUM_KEYS = { skills: "code", lists: "code", forms: "question
 
 const SETTING = ["siteTypes", "tags", "simulated"];
 
-/** What a requirement can count: the words for it, and the filters that it takes. */
+/**
+ * What a requirement can count: the words for it, the filters that it takes, the kind of record that it is
+ * about, and the roles that count unless it names some (`undefined` is no role).
+ */
 export const COUNTABLES = {
   entries: {
     nouns: ["successful skill entry", "successful skill entries"],
     filters: ["skills", "categories", "ageBands", "roles", "answer", ...SETTING],
+    roles: ["performed"],
   },
-  patients: { nouns: ["patient", "patients"], filters: ["ageBands", "roles", ...SETTING] },
+  patients: {
+    nouns: ["patient", "patients"],
+    filters: ["ageBands", "roles", ...SETTING],
+    kind: "patient_contact",
+    roles: ["assisted", "performed", undefined],
+  },
   skills: { nouns: ["complete skill", "complete skills"], filters: ["skills", "categories"] },
-  hours: { nouns: ["hour", "hours"], filters: SETTING },
-  journals: { nouns: ["journal", "journals"], filters: SETTING },
-  evaluations: { nouns: ["evaluation", "evaluations"], filters: ["forms", "answer", ...SETTING] },
+  hours: { nouns: ["hour", "hours"], filters: SETTING, kind: "shift" },
+  journals: { nouns: ["journal", "journals"], filters: SETTING, kind: "journal" },
+  evaluations: {
+    nouns: ["evaluation", "evaluations"],
+    filters: ["forms", "answer", ...SETTING],
+    kind: "evaluation",
+  },
 };

@@ -1,0 +1,128 @@
+import { overallProgress } from "../progress.js";
+import { nameKey } from "../text.js";
+import { compileRules, coversSkill, isSimulated, missOf, NO_SETTING } from "./rules.js";
+
+// The one place where work is counted, for the phone, the PDF, the site and reports. Databases only gather it.
+
+/** @typedef {import("./work.js").WorkGroup} WorkGroup */
+
+/**
+ * @typedef {object} Logbook what one student has to show
+ * @property {{ id: string, siteType: string, tags: string[], simulated: boolean }[]} placements
+ * @property {{ code: string, amount: number }[]} credits
+ * @property {Iterable<WorkGroup>} verified
+ * @property {Iterable<WorkGroup>} [waiting] work that would count if it were approved
+ */
+
+/**
+ * @typedef {object} Standing
+ * @property {object[]} skills each with `verifiedCount` (credit included), `credit`, `attemptCount` and
+ *   `awaitingCount`
+ * @property {object[]} requirements those in use, each with `value` (credit included), `credit`, `met` and `awaiting`
+ * @property {number} hours of verified shifts
+ * @property {number} awaitingHours
+ * @property {number} completed
+ * @property {number} total
+ * @property {number} percent
+ */
+
+const blankSums = (size) => ({
+  live: new Float64Array(size),
+  simulated: new Float64Array(size),
+  attempts: new Float64Array(size),
+  hours: 0,
+});
+
+function addWork(sums, { rulesFor }, settings, groups, isWaiting) {
+  for (const { placementId, total, work } of groups) {
+    const setting = settings.get(placementId) ?? NO_SETTING;
+    const amount = total * (work.hours ?? 1);
+    const amounts = isSimulated(work, setting) ? sums.simulated : sums.live;
+    if (work.hours) sums.hours += amount;
+    for (const rule of rulesFor(work)) {
+      const miss = missOf(rule, work, setting, isWaiting);
+      if (miss === null) amounts[rule.at] += amount;
+      if (miss === null || miss === "unsuccessful") sums.attempts[rule.at] += total * (work.attempts ?? 1);
+    }
+  }
+}
+
+// A skill that is complete only thanks to simulated entries is a simulated one.
+function completeSkills(requirement, skillRules, sums, credits) {
+  const complete = { live: 0, simulated: 0 };
+  for (const { of: skill, at } of skillRules) {
+    if (skill.retired || !coversSkill(requirement, skill)) continue;
+    const live = sums.live[at] + credits[at];
+    if (live >= skill.requiredCount) complete.live += 1;
+    else if (live + sums.simulated[at] >= skill.requiredCount) complete.simulated += 1;
+  }
+  return complete;
+}
+
+function valuesOf({ skillRules, requirementRules }, sums, credits) {
+  return [...skillRules, ...requirementRules].map(({ of, at, counts }) => {
+    const { live, simulated } =
+      counts === "skills"
+        ? completeSkills(of, skillRules, sums, credits)
+        : { live: sums.live[at], simulated: sums.simulated[at] };
+    return credits[at] + live + Math.min(simulated, of.maxSimulated ?? Infinity);
+  });
+}
+
+/**
+ * Prepares a curriculum once, to count any number of students against it.
+ * @param {{ skills: object[], requirements: object[] }} curriculum
+ * @returns {(logbook: Logbook) => Standing}
+ */
+export function createCounter(curriculum) {
+  const rules = compileRules(curriculum);
+  const all = [...rules.skillRules, ...rules.requirementRules];
+  // A requirement in use comes last, so it wins over a retired skill that once had its code.
+  const placeOfCode = new Map(all.map(({ of, at }) => [nameKey(of.code), at]));
+
+  return ({ placements, credits: given, verified, waiting }) => {
+    const settings = new Map(placements.map((placement) => [placement.id, placement]));
+    const credits = new Float64Array(all.length);
+    for (const { code, amount } of given) {
+      if (placeOfCode.has(nameKey(code))) credits[placeOfCode.get(nameKey(code))] = amount;
+    }
+    const sums = blankSums(all.length);
+    addWork(sums, rules, settings, verified, false);
+    const { hours } = sums;
+    const attempts = sums.attempts.slice();
+    const values = valuesOf(rules, sums, credits);
+    if (waiting) addWork(sums, rules, settings, waiting, true);
+    const hopes = waiting ? valuesOf(rules, sums, credits) : values;
+
+    const skills = rules.skillRules.map(({ of, at }) => ({
+      ...of,
+      verifiedCount: values[at],
+      credit: credits[at],
+      attemptCount: attempts[at],
+      awaitingCount: hopes[at] - values[at],
+    }));
+    const requirements = rules.requirementRules.map(({ of, at }) => ({
+      ...of,
+      value: values[at],
+      credit: credits[at],
+      met: values[at] >= of.minimum,
+      awaiting: hopes[at] - values[at],
+    }));
+    return {
+      skills,
+      requirements,
+      hours,
+      awaitingHours: sums.hours - hours,
+      ...overallProgress(skills, requirements),
+    };
+  };
+}
+
+/**
+ * The share of a skill's attempts that succeeded, credit aside, rounded down to a whole percent.
+ * @param {{ verifiedCount: number, credit: number, attemptCount: number }} skill
+ * @returns {number | null} `null` if it was never attempted
+ */
+export function successRate({ verifiedCount, credit, attemptCount }) {
+  return attemptCount > 0 ? Math.floor(((verifiedCount - credit) * 100) / attemptCount) : null;
+}
