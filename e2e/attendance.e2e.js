@@ -165,15 +165,18 @@ test("an absence and a rejected shift add no hours, and the rejection can be ans
 test("a shift that passes 24 hours while the app is away asks for its end on return", async ({
   phone,
   program,
+  server,
 }) => {
   // Noon, so that the day doesn't turn and redraw the screen by itself.
   const noon = Date.parse(stampAt(daysAgo(1), "12:00"));
+  server.clock.set(noon);
   await phone.page.clock.setFixedTime(noon);
   const start = toStamp(noon - 23 * HOUR);
   await (await program.as(program.student)).saveShifts([{ start, end: null, status: "draft" }]);
   await openAttendance(phone);
   await phone.see("On shift");
 
+  server.clock.advance(2 * HOUR);
   await phone.page.clock.setFixedTime(noon + 2 * HOUR);
   await phone.page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
 

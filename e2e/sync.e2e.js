@@ -101,8 +101,8 @@ test("a phone whose clock is wrong says so, and can take back the submission tha
   program,
   server,
 }) => {
-  server.clock.advance(-3 * DAY);
   await phone.signIn();
+  server.clock.advance(-3 * DAY);
   await phone.tap("New entry");
   await phone.tap("Journal");
   await phone.fill("Your reflection", "Dated by a wrong clock");

@@ -18,12 +18,13 @@ const PLAIN_DAY = new Date(new Date().getFullYear(), 0, 15);
  * @param {object} props
  * @param {"date" | "time"} props.mode
  * @param {string | null} props.value `YYYY-MM-DD` or `HH:mm`; empty if none is chosen yet
+ * @param {() => number} props.now gives the time that an empty picker starts from
  * @param {(value: string) => void} props.onChange
  * @param {string} props.label its name for screen readers
  */
-export function DateTimePicker({ mode, value, onChange, label }) {
+export function DateTimePicker({ mode, value, now, onChange, label }) {
   const { stored, shown, prompt } = MODES[mode];
-  const moment = value ? parse(value, stored, PLAIN_DAY) : new Date();
+  const moment = value ? parse(value, stored, PLAIN_DAY) : new Date(now());
   const choose = (chosen) => onChange(format(chosen, stored));
   const picker = { mode, value: moment, onValueChange: (_event, chosen) => choose(chosen) };
 

@@ -1,17 +1,28 @@
 import { MINUTE } from "@practicum-logbook/domain";
-import { useEffect, useState } from "react";
+import { startOfMinute } from "date-fns/startOfMinute";
+import { useSyncExternalStore } from "react";
 import { onForegroundChange } from "@/device/appState";
+import { currentTime } from "@/store/clock";
+import { useSyncStore } from "@/store/sync.store";
+
+// Timers stop while the app is away, and a sync may correct the clock.
+function watchClock(onChange) {
+  let timer;
+  function tick() {
+    clearTimeout(timer);
+    timer = setTimeout(tick, MINUTE - (currentTime() % MINUTE));
+    onChange();
+  }
+  const watchers = [onForegroundChange(tick), useSyncStore.subscribe(tick), () => clearTimeout(timer)];
+  tick();
+  return () => watchers.forEach((stop) => stop());
+}
 
 /**
- * The time, read each minute and whenever the app comes back. Use it only in small components.
+ * The start of the present minute, or other unit. The component renders again as that turns.
+ * @param {(moment: number) => Date} [startOfUnit]
  * @returns {number}
  */
-export function useNow() {
-  const [now, setNow] = useState(Date.now);
-  useEffect(() => onForegroundChange(() => setNow(Date.now())), []);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), MINUTE);
-    return () => clearInterval(timer);
-  }, []);
-  return now;
+export function useNow(startOfUnit = startOfMinute) {
+  return useSyncExternalStore(watchClock, () => startOfUnit(currentTime()).getTime());
 }

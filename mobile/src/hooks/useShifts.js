@@ -1,4 +1,3 @@
-import { MINUTE } from "@practicum-logbook/domain";
 import { keepPreviousData } from "@tanstack/react-query";
 import { useId } from "react";
 import { endShift, getAttendance, listShifts, openShiftForm, startShift } from "@/services/shift.service";
@@ -7,7 +6,7 @@ import { useNow } from "./useNow";
 
 /** The `openShift`, any shift `inTheWay`, and the `totals` of hours at each placement, as of this minute. */
 export const useAttendance = () =>
-  useLogbookQuery(["attendance", Math.floor(useNow() / MINUTE)], getAttendance, {
+  useLogbookQuery(["attendance", useNow()], getAttendance, {
     placeholderData: keepPreviousData,
   });
 

@@ -24,6 +24,7 @@ import {
 } from "@/components/ui";
 import { useReference } from "@/hooks/useOverview";
 import { useToday } from "@/hooks/useToday";
+import { currentTime } from "@/store/clock";
 
 function WhenSheet({ stamp, onChange, onClose }) {
   const date = writtenDate(stamp);
@@ -36,7 +37,12 @@ function WhenSheet({ stamp, onChange, onClose }) {
         <TimeField label="Time" value={time} onChange={(hour) => choose(date, hour)} style={half} />
       </FieldRow>
       <ButtonRow>
-        <Button variant="secondary" title="Now" onPress={() => onChange(toStamp(Date.now()))} style={grow} />
+        <Button
+          variant="secondary"
+          title="Now"
+          onPress={() => onChange(toStamp(currentTime()))}
+          style={grow}
+        />
         <Button title="Done" onPress={onClose} style={grow} />
       </ButtonRow>
     </Sheet>
@@ -69,7 +75,7 @@ export function WhenAndWhere() {
       </FieldRow>
       {open && (
         <WhenSheet
-          stamp={stamp ?? toStamp(Date.now())}
+          stamp={stamp ?? toStamp(currentTime())}
           onChange={when.field.onChange}
           onClose={() => setOpen(false)}
         />

@@ -5,6 +5,7 @@ import { TYPE_ICONS } from "@/components/entry/entryLooks";
 import { Banner, Button, CheckRow, ErrorBanner, FieldError, QueryState, Sheet } from "@/components/ui";
 import { useDraftsToSubmit } from "@/hooks/useEntries";
 import { useSubmitRecords } from "@/hooks/useRecord";
+import { currentTime } from "@/store/clock";
 import { space } from "@/theme";
 
 function DraftPicker({ drafts, onDone }) {
@@ -33,7 +34,7 @@ function DraftPicker({ drafts, onDone }) {
             plain
             icon={TYPE_ICONS[draft.type]}
             title={draft.title}
-            subtitle={draft.occurredAt && formatWhen(draft.occurredAt, Date.now())}
+            subtitle={draft.occurredAt && formatWhen(draft.occurredAt, currentTime())}
             checked={isTicked(draft)}
             onChange={(checked) => setTicks({ ...ticks, [draft.id]: checked })}
           >

@@ -18,6 +18,7 @@ import {
 import { useOpenedMessage } from "@/hooks/useMessages";
 import { useRecord } from "@/hooks/useRecord";
 import { useSyncNow, useSyncReport } from "@/hooks/useSync";
+import { currentTime } from "@/store/clock";
 import { MESSAGE_KINDS } from "./messageLooks";
 
 function NotHereYet() {
@@ -41,7 +42,7 @@ function Letter({ message }) {
       <Text variant="heading" role="heading" aria-level={2}>
         {message.title}
       </Text>
-      <Text variant="caption">{formatWhen(readerStamp(message.sentAt), Date.now())}</Text>
+      <Text variant="caption">{formatWhen(readerStamp(message.sentAt), currentTime())}</Text>
       <Divider />
       <Text selectable>{message.body}</Text>
     </Card>

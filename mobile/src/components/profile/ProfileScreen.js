@@ -21,6 +21,7 @@ import { passkeysAvailable } from "@/device/passkeys";
 import { settings } from "@/device/settings";
 import { useReference } from "@/hooks/useOverview";
 import { useSyncReport } from "@/hooks/useSync";
+import { currentTime } from "@/store/clock";
 import { colors } from "@/theme";
 import { PasskeyCard } from "./PasskeyCard";
 import { SignOutButton } from "./SignOutButton";
@@ -66,7 +67,7 @@ function Sync() {
       <ListRow
         plain
         title="See what is waiting"
-        subtitle={describeLastSync(status.lastSyncAt, Date.now())}
+        subtitle={describeLastSync(status.lastSyncAt, currentTime())}
         onPress={() => router.push("/student/sync")}
       />
       <SyncButton status={status} />

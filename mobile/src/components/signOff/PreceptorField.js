@@ -2,6 +2,7 @@ import { formatWhen } from "@practicum-logbook/domain";
 import { useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { Banner, Button, Chip, ChipGroup, Field, Sheet, Text } from "@/components/ui";
+import { currentTime } from "@/store/clock";
 import { space } from "@/theme";
 
 function OtherWaysSheet({ onClose }) {
@@ -25,7 +26,7 @@ function Standing({ preceptors, chosen }) {
   }
   const locks = preceptors
     .filter(({ lockedUntil }) => lockedUntil)
-    .map(({ name, lockedUntil }) => `${name} is locked until ${formatWhen(lockedUntil, Date.now())}.`);
+    .map(({ name, lockedUntil }) => `${name} is locked until ${formatWhen(lockedUntil, currentTime())}.`);
   return (
     <>
       {locks.length > 0 && (

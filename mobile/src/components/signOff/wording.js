@@ -6,6 +6,7 @@ import {
   formatDay,
   formatWhen,
 } from "@practicum-logbook/domain";
+import { currentTime } from "@/store/clock";
 
 /**
  * The facts of an entry or shift on one line: "Performed · Today, 09:40 · 65 and over".
@@ -14,7 +15,7 @@ import {
  * @returns {string}
  */
 export function summaryOf(record, { brief = false } = {}) {
-  const now = Date.now();
+  const now = currentTime();
   if (record.recordType === "shift") return `${formatDay(record.start, now)} · ${describeShiftTimes(record)}`;
   const type = record.type !== "skill_demonstration" && ENTRY_TYPES[record.type];
   const when = record.occurredAt && formatWhen(record.occurredAt, now);

@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { SyncRemedies, detailRoute } from "@/components/record";
 import { Badge, Card, Divider, EmptyState, ListRow, PagedList, Screen, Text } from "@/components/ui";
 import { useSyncReport, useWaitingList } from "@/hooks/useSync";
+import { currentTime } from "@/store/clock";
 import { colors } from "@/theme";
 import { SyncButton, SyncSummary } from "./SyncSummary";
 import { describeAttempts, describeLastSync } from "./syncWords";
@@ -18,7 +19,7 @@ function WaitingRow({ id, record, waiting }) {
         icon={inConflict ? "git-compare-outline" : "cloud-upload-outline"}
         tone={inConflict || failing ? "danger" : calmTone}
         title={record?.title ?? "A deleted draft"}
-        subtitle={[what, stamp && formatWhen(stamp, Date.now())].filter(Boolean).join(" · ")}
+        subtitle={[what, stamp && formatWhen(stamp, currentTime())].filter(Boolean).join(" · ")}
         onPress={record ? () => router.push(detailRoute(record)) : undefined}
       >
         {inConflict && <Badge tone="danger" label="Conflict: choose a copy" />}
@@ -42,7 +43,7 @@ export function SyncScreen() {
   return (
     <Screen
       title="Waiting to sync"
-      subtitle={describeLastSync(status.lastSyncAt, Date.now())}
+      subtitle={describeLastSync(status.lastSyncAt, currentTime())}
       scroll={false}
       footer={<SyncButton status={status} />}
     >

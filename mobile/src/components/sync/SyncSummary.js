@@ -14,7 +14,7 @@ export function SyncSummary({ status }) {
           tone="warning"
           icon="time-outline"
           title={describeClockError(status.clockError)}
-          message="New entries and sign-offs take their time from it. Turn on automatic date and time in the phone's settings."
+          message="The app allows for that in new entries and sign-offs. Turn on automatic date and time in the phone's settings, then sync."
         />
       )}
     </>

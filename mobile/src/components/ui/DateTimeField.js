@@ -1,10 +1,11 @@
 import { DateTimePicker } from "@/device/dateTimePicker";
+import { currentTime } from "@/store/clock";
 import { Field } from "./Field";
 
 function PickerField({ mode, label, value, onChange, ...field }) {
   return (
     <Field label={label} {...field}>
-      <DateTimePicker mode={mode} label={label} value={value} onChange={onChange} />
+      <DateTimePicker mode={mode} label={label} value={value} now={currentTime} onChange={onChange} />
     </Field>
   );
 }

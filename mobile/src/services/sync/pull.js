@@ -37,7 +37,7 @@ async function storePage(tx, phone, page) {
   await receiveCopies(tx, phone, copiesIn(page), restoring);
   if (restoring) await resendReadMarks(tx, phone, page.messages);
   await putMessages(tx, page.messages);
-  await notePosition(tx, phone, page, page.askedAt);
+  await notePosition(tx, phone, page);
   if (page.more) await writeMeta(tx, { pullLimit: page.pullLimit });
   return { restoring };
 }
