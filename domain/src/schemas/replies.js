@@ -76,6 +76,7 @@ const messageSchema = z.object({
   shiftId: optionalText,
   // Set when the message carries a sign-off's comment.
   signOffId: optionalText,
+  authorName: optionalText,
   sentAt: text,
   readAt: optionalText,
 });

@@ -2,7 +2,18 @@ import { LIST, readPage, upsertRows } from "./sql.js";
 
 /** @typedef {import("./connection.js").Sql} Sql */
 
-const FIELDS = ["id", "kind", "title", "body", "entryId", "shiftId", "signOffId", "sentAt", "readAt"];
+const FIELDS = [
+  "id",
+  "kind",
+  "title",
+  "body",
+  "entryId",
+  "shiftId",
+  "signOffId",
+  "authorName",
+  "sentAt",
+  "readAt",
+];
 
 /**
  * Stores messages. One that has been read stays read.

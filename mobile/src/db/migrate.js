@@ -1,9 +1,10 @@
 import { RuleError } from "@practicum-logbook/domain";
 import logbook from "./migrations/001-logbook.js";
 import plainMarks from "./migrations/002-plain-marks.js";
+import messageSenders from "./migrations/003-message-senders.js";
 
 // A released migration never changes. A new format is a new file at the end of this list.
-const MIGRATIONS = [logbook, plainMarks];
+const MIGRATIONS = [logbook, plainMarks, messageSenders];
 
 /**
  * Runs the migrations that a database has not had, each in a transaction of its own.
