@@ -41,6 +41,18 @@ test("an entry's row says what was done and who signed it, at the time as it was
   ]);
 });
 
+test("a sign-off dated in the future is kept as sent, and reported at the time of its check", async () => {
+  const signedAt = toStamp(Date.now() + 1000 * DAY);
+  const [entry] = await submitEntries(student, 1);
+  await push(student, await signed(student, preceptor, entry, { signedAt }));
+
+  const [signOff] = (await pull(student)).entries[0].signOffs;
+  const [row] = await rowsOf("entries");
+
+  expect(signOff).toMatchObject({ signedAt, checkedAt: expect.stringMatching(/Z$/) });
+  expect([daysAgo(1), daysAgo(0), daysAgo(-1)]).toContain(writtenDate(row["Signed at"]));
+});
+
 test("a disowned sign-off is not reported as a signature", async () => {
   const [{ record }] = await decideOnline(preceptor, await submitEntries(student, 1));
   await preceptor.ask(`POST /staff/sign-offs/${record.signOffs[0].id}/disown`);

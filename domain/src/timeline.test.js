@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { openRejection, timelineOf } from "./index.js";
+import { openRejection, shownSignedAt, timelineOf } from "./index.js";
 
 const at = (time) => `2027-03-02T${time}:00+11:00`;
 const change = (status, time, signOffId) => ({ status, at: at(time), signOffId });
@@ -76,4 +76,13 @@ test("a rejection stays open through editing, until the entry is submitted again
 
 test("a rejection that was disowned while the student was editing needs no answer", () => {
   expect(openRejection({ ...after(3), signOffs: [{ ...REJECTION, disownedAt: at("19:00") }] })).toBeNull();
+});
+
+test.each([
+  ["as written, if that was before its check", { checkedAt: at("16:00"), verified: true }, "15:00"],
+  ["at its check, if it says later", { checkedAt: at("13:00"), verified: true }, "13:00"],
+  ["no later than its record's last change, if the check's time was not kept", { verified: true }, "14:00"],
+  ["as written, until it is checked", { verified: null }, "15:00"],
+])("a sign-off is shown %s", (_case, fields, time) => {
+  expect(shownSignedAt({ ...APPROVAL, ...fields }, { updatedAt: at("14:00") })).toBe(at(time));
 });

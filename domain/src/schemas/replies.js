@@ -35,6 +35,7 @@ const serverFields = {
       decision: oneOf(DECISIONS),
       comment: text,
       signedAt: text,
+      checkedAt: text.optional(),
       signatureId: orNull(hashSchema),
       channel: z.enum(["device", "online"]),
       verified: z.boolean(),

@@ -73,6 +73,7 @@ export function decide(changes, record, verdict, changeId) {
     ...shown,
     preceptorId: preceptor.id,
     preceptorName: preceptor.name,
+    checkedAt: changes.log.serverAt,
     verified: true,
     disownedAt: null,
   };
