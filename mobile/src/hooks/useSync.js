@@ -3,7 +3,12 @@ import { onForegroundChange } from "@/device/appState";
 import { scheduleBackgroundTask } from "@/device/backgroundTask";
 import { onComingOnline } from "@/device/network";
 import { onNotificationReceived } from "@/device/notifications";
-import { getConflict, keepServerCopy, resubmitMine } from "@/services/sync/conflict.service";
+import {
+  getConflict,
+  keepServerCopy,
+  lostByResubmitting,
+  resubmitMine,
+} from "@/services/sync/conflict.service";
 import { startScheduler } from "@/services/sync/scheduler";
 import { listWaiting } from "@/services/sync/status.service";
 import { sync } from "@/services/sync/sync.service";
@@ -64,6 +69,9 @@ export const useConflict = (id) => useLogbookQuery(["conflict", id], (phone) => 
 
 /** Settles a conflict by dropping the phone's changes. */
 export const useKeepServerCopy = (id) => useLogbookAction((phone) => keepServerCopy(phone, id));
+
+/** The value of `run` is what resubmitting would lose. It is asked on a tap, since a photo may have just arrived. */
+export const useLostByResubmitting = (id) => useLogbookAction((phone) => lostByResubmitting(phone, id));
 
 /** Settles a conflict by sending the phone's copy. The value of `run` is the id that it then has. */
 export const useResubmitMine = (id) => useLogbookAction((phone) => resubmitMine(phone, id));

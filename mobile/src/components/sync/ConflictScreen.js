@@ -1,4 +1,4 @@
-import { CONTENT_FIELDS, STATUSES } from "@practicum-logbook/domain";
+import { CONTENT_FIELDS, STATUSES, countOf } from "@practicum-logbook/domain";
 import { router } from "expo-router";
 import { useState } from "react";
 import { detailRoute } from "@/components/record";
@@ -17,7 +17,7 @@ import {
   goBack,
   grow,
 } from "@/components/ui";
-import { useConflict, useKeepServerCopy, useResubmitMine } from "@/hooks/useSync";
+import { useConflict, useKeepServerCopy, useLostByResubmitting, useResubmitMine } from "@/hooks/useSync";
 import { colors } from "@/theme";
 import { CONFLICT_FIELDS } from "./conflictFields";
 import { CopyCard, CopyFields } from "./CopyCard";
@@ -64,10 +64,23 @@ function Copies({ conflict }) {
   );
 }
 
+function describeLosses({ signers, photoIds }) {
+  return [
+    photoIds.length > 0 &&
+      `${countOf(photoIds.length, "photo")} from another phone can't be sent from this one, and will be left out.`,
+    signers.length > 0 &&
+      `The sign-off by ${signers.join(" and ")} can't go with it, so it will have to be signed again.`,
+  ]
+    .filter(Boolean)
+    .join(" ");
+}
+
 function Choices({ id, conflict }) {
   const keep = useKeepServerCopy(id);
   const resubmit = useResubmitMine(id);
+  const losses = useLostByResubmitting(id);
   const [confirming, setConfirming] = useState(false);
+  const [warning, setWarning] = useState("");
 
   async function keepTheirs() {
     if (!(await keep.run()).ok) return;
@@ -83,9 +96,17 @@ function Choices({ id, conflict }) {
     else router.replace(detailRoute({ recordType: conflict.mine.recordType, id: newId }));
   }
 
+  async function warnOrResubmit() {
+    const { ok, value } = await losses.run();
+    if (!ok) return;
+    const lost = describeLosses(value);
+    if (lost) setWarning(lost);
+    else await resubmitMine();
+  }
+
   return (
     <>
-      <ErrorBanner error={resubmit.error} />
+      <ErrorBanner error={losses.error ?? resubmit.error} />
       <ButtonRow>
         <Button
           variant="secondary"
@@ -93,8 +114,25 @@ function Choices({ id, conflict }) {
           onPress={() => setConfirming(true)}
           style={grow}
         />
-        <Button title="Resubmit mine" busy={resubmit.pending} onPress={resubmitMine} style={grow} />
+        <Button
+          title="Resubmit mine"
+          busy={losses.pending || resubmit.pending}
+          onPress={warnOrResubmit}
+          style={grow}
+        />
       </ButtonRow>
+      {warning ? (
+        <ConfirmDialog
+          destructive
+          title="Not all of it can be kept"
+          message={warning}
+          confirmTitle="Resubmit anyway"
+          busy={resubmit.pending}
+          error={resubmit.error}
+          onConfirm={resubmitMine}
+          onCancel={() => setWarning("")}
+        />
+      ) : null}
       {confirming && (
         <ConfirmDialog
           destructive

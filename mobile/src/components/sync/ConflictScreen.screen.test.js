@@ -1,5 +1,6 @@
 import { saveForm } from "@/services/form.service";
 import { openShiftForm } from "@/services/shift.service";
+import { signOff } from "../../../testing/student.js";
 import {
   launchSignedIn,
   newProgram,
@@ -116,4 +117,18 @@ test("a shift in conflict is compared and settled in the same way", async () => 
   await syncNow();
 
   expect((await tablet.pull()).shifts).toMatchObject([{ absenceReason: "Unwell" }]);
+});
+
+test("resubmitting asks first when it would drop a sign-off", async () => {
+  await openConflict(async (entry) => {
+    await saveEntry({ id: entry.id, status: "submitted" });
+    await signOff(openLogbook(), [entry.id], program.preceptor);
+    await tablet.saveEntries([{ ...entry, status: "submitted", narrative: "Right arm" }]);
+  });
+
+  await tap("Resubmit mine");
+
+  await see(/^The sign-off by Demo Preceptor 1 can't go with it/);
+  await tap("Resubmit anyway");
+  await see("Submit for sign-off");
 });
