@@ -1,7 +1,8 @@
 import { COUNTED_ENTRY, skillSearchText } from "@practicum-logbook/domain";
-import { upsertRows } from "./sql.js";
+import { REJECTED_ON_PHONE, upsertRows } from "./sql.js";
 
 const FIELDS = ["id", "code", "title", "category", "requiredCount", "version", "retired"];
+const AWAITING = `status IN ('submitted', 'signed_pending') AND NOT ${REJECTED_ON_PHONE}`;
 
 const fromRow = (row) => ({ ...row, retired: Boolean(row.retired) });
 
@@ -37,10 +38,10 @@ export async function findSkill(tx, id) {
  * @returns {Promise<object[]>}
  */
 export async function countedSkills(tx) {
-  const count = (statuses) =>
-    `(SELECT count(*) FROM entries WHERE skillId = skills.id AND status IN (${statuses}) AND role = ?)`;
+  const count = (condition) =>
+    `(SELECT count(*) FROM entries WHERE skillId = skills.id AND ${condition} AND role = ?)`;
   const rows = await tx.all(
-    `SELECT ${FIELDS}, ${count("?")} AS verifiedCount, ${count("'submitted', 'signed_pending'")} AS awaitingCount,
+    `SELECT ${FIELDS}, ${count("status = ?")} AS verifiedCount, ${count(AWAITING)} AS awaitingCount,
        EXISTS (SELECT 1 FROM entries WHERE skillId = skills.id) AS logged
      FROM skills ORDER BY position`,
     [COUNTED_ENTRY.status, COUNTED_ENTRY.role, COUNTED_ENTRY.role],

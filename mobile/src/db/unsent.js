@@ -1,39 +1,35 @@
 import { readPage } from "./sql.js";
 
-// Questions about all that has yet to reach the server: queued changes, photos and conflicts.
+// Questions about all that the server is not known to hold: queued changes, photos, conflicts, and records
+// that a restore has put in doubt. The badge, the waiting list and signing out all count from here.
 
 /** @typedef {import("./connection.js").Sql} Sql */
 
 // A read mark is queued too, but it is no work that the student could lose.
 const UNSENT = `
-  SELECT recordId, recordType, attempts, seq AS place FROM queue WHERE recordType != 'message'
-  UNION ALL SELECT recordId, 'entry', attempts, NULL FROM uploads WHERE NOT mayBeSent
-  UNION ALL SELECT recordId, recordType, 0, 0 FROM server_copies WHERE inConflict`;
+  SELECT recordId, recordType, attempts, refused, seq AS place FROM queue WHERE recordType != 'message'
+  UNION ALL SELECT recordId, 'entry', attempts, 0, NULL FROM uploads
+  UNION ALL SELECT recordId, recordType, 0, 0, NULL FROM unconfirmed
+  UNION ALL SELECT recordId, recordType, 0, 0, 0 FROM server_copies WHERE inConflict`;
 
 /**
- * Counts the records that have something unsent.
+ * Counts the records that have something unsent, and those of them that stand refused.
  * @param {Sql} tx
- * @returns {Promise<{ count: number, mostAttempts: number }>}
+ * @returns {Promise<{ count: number, refusedCount: number, mostAttempts: number }>}
  */
 export function summariseUnsent(tx) {
-  return tx.get(
-    `SELECT count(DISTINCT recordId) AS count, coalesce(max(attempts), 0) AS mostAttempts FROM (${UNSENT})`,
-  );
+  return tx.get(`
+    SELECT count(DISTINCT recordId) AS count, count(DISTINCT recordId) FILTER (WHERE refused) AS refusedCount,
+      coalesce(max(attempts), 0) AS mostAttempts
+    FROM (${UNSENT})`);
 }
 
 /**
- * Counts the records that the server is not known to hold whole: the unsent ones, and those that a
- * restore has put in doubt.
+ * Counts the records that signing out could lose.
  * @param {Sql} tx
  * @returns {Promise<number>}
  */
-export async function countUnsafe(tx) {
-  const { count } = await tx.get(`
-    SELECT count(*) AS count FROM (
-      SELECT recordId FROM (${UNSENT}) UNION SELECT recordId FROM uploads UNION SELECT recordId FROM unconfirmed
-    )`);
-  return count;
-}
+export const countUnsafe = async (tx) => (await summariseUnsent(tx)).count;
 
 /**
  * One page of the records that have something unsent, the most troubled first.

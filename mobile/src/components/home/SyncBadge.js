@@ -8,9 +8,9 @@ import { useToday } from "@/hooks/useToday";
 import { useSyncStore } from "@/store/sync.store";
 import { BAR_TEXT_SCALE, radius, space, tones } from "@/theme";
 
-function lookOf({ pendingCount, conflictCount, failing }, { running, signedOut }) {
+function lookOf({ pendingCount, conflictCount, refusedCount, failing }, { running, signedOut }) {
   const waiting = `${formatCount(pendingCount)} waiting`;
-  if (failing || conflictCount > 0)
+  if (failing || conflictCount + refusedCount > 0)
     return { tone: "danger", icon: "alert-circle", says: `${waiting}, needs attention` };
   if (signedOut) return { tone: "warning", icon: "lock-closed-outline", says: `${waiting}, sign in to sync` };
   if (pendingCount > 0)

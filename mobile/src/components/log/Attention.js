@@ -1,9 +1,11 @@
 import { countOf, groupBy, isForgottenShift } from "@practicum-logbook/domain";
 import { router } from "expo-router";
 import { conflictRoute, editRoute, NoticeBanner } from "@/components/record";
+import { describeRefusals } from "@/components/sync/syncWords";
 import { Banner, ErrorBanner } from "@/components/ui";
 import { useAttention } from "@/hooks/useEntries";
 import { useNow } from "@/hooks/useNow";
+import { useSyncStatus } from "@/hooks/useOverview";
 import { UnfinishedForms } from "./UnfinishedForms";
 
 function ForgottenShift({ shift }) {
@@ -18,6 +20,14 @@ function ForgottenShift({ shift }) {
   );
 }
 
+function Refusals() {
+  const count = useSyncStatus().data?.refusedCount;
+  if (!count) return null;
+  return (
+    <Banner tone="danger" title={describeRefusals(count)} onPress={() => router.navigate("/student/sync")} />
+  );
+}
+
 /** What the student should act on, the most urgent first. */
 export function Attention({ onShowRejected }) {
   const { data, error } = useAttention();
@@ -26,9 +36,10 @@ export function Attention({ onShowRejected }) {
   const signable = submitted.entries + submitted.shifts;
   return (
     <>
-      {[...groupBy(notices, ({ message }) => message)].map(([message, alike]) => (
-        <NoticeBanner key={message} notices={alike} />
+      {[...groupBy(notices, ({ kind, code }) => `${kind} ${code}`)].map(([reason, alike]) => (
+        <NoticeBanner key={reason} notices={alike} />
       ))}
+      <Refusals />
       {conflictIds.length > 0 && (
         <Banner
           tone="danger"

@@ -15,6 +15,13 @@ function downloading({ received, restoring }) {
 }
 
 /**
+ * "Your program did not accept 2 items".
+ * @param {number} count
+ * @returns {string}
+ */
+export const describeRefusals = (count) => `Your program did not accept ${countOf(count, "item")}`;
+
+/**
  * Says how syncing stands, most pressing thing first.
  * @param {object} status from `useSyncReport`
  * @returns {{ tone: string, icon: string, title: string, message: string }}
@@ -41,6 +48,15 @@ export function summariseSync(status) {
     const title = `${countOf(conflictCount, "item needs", "items need")} your choice`;
     return state("danger", "git-compare-outline", title, "Both copies are kept until you choose.");
   }
+  if (status.refusedCount > 0) {
+    return state(
+      "danger",
+      "alert-circle-outline",
+      describeRefusals(status.refusedCount),
+      `${safe}. The list of what is waiting says why.`,
+    );
+  }
+  if (!downloaded || restoring) return downloading(status);
   if (pendingCount > 0) {
     return state("primary", "cloud-upload-outline", `${countOf(pendingCount, "item")} to send`, `${safe}.`);
   }
