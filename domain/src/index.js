@@ -30,5 +30,6 @@ export * from "./submission.js";
 export * from "./text.js";
 export * from "./time.js";
 export * from "./timeline.js";
+export * from "./verdicts.js";
 export * from "./vocabulary.js";
 export * from "./zone.js";

@@ -1,19 +1,22 @@
-import { PIN_LENGTH } from "@practicum-logbook/domain";
+import { openingVerdict, PIN_LENGTH } from "@practicum-logbook/domain";
 import { useCallback, useEffect, useState } from "react";
 import { onForegroundChange } from "@/device/appState";
 import { tick } from "@/device/haptics";
 import { openSitting, signSitting, sittingProblems } from "@/services/signOff.service";
-import { canCheckPin, checkSitting } from "@/services/sittingCheck.service";
+import { canCheckPin, checkSitting, sittingOutcome } from "@/services/sittingCheck.service";
 import { useLogbookAction, useLogbookQuery } from "./useLogbook";
 
-const APPROVAL = { decision: "approve", comment: "" };
 const NO_PIN = { pin: "", repeat: "" };
-const WRONG_PIN = "That PIN was not accepted. Type it again. Your decisions and signature are kept.";
 const DIFFERENT_PINS = "The two PINs were different. Type your PIN again.";
 
 /** What a preceptor is asked to sign. A sync doesn't change it under their eyes. */
 export function useSitting(ids) {
   return useLogbookQuery(["sitting", ids], (phone) => openSitting(phone, ids), { readOnce: true });
+}
+
+/** What has become of the sitting that signed some records. It follows each sync. */
+export function useSittingOutcome(ids) {
+  return useLogbookQuery(["sittingOutcome", ids], (phone) => sittingOutcome(phone, ids), { gcTime: 0 });
 }
 
 // Unlike the records, the preceptors follow each sync, which may bring a lock or a first PIN.
@@ -33,8 +36,8 @@ function usePins() {
 /**
  * A preceptor's decisions, PIN and signature, from the first tap until the server's answer.
  * @param {ReturnType<typeof useSitting>} query with at least one record in its data
- * @param {{ onProblem: (field: string) => void, onSigned: (outcome: object) => void }} listeners
- *   `field` is the first key of `problems`; `outcome` is that of `checkSitting`, with `preceptor` and `verdicts`
+ * @param {{ onProblem: (field: string) => void, onSigned: (signed: object) => void }} listeners
+ *   `field` is the first key of `problems`; `signed` has `preceptor`, `verdicts` and `checkSitting`'s `outcome`
  */
 export function useSittingForm(query, { onProblem, onSigned }) {
   const { records, preselectedId } = query.data;
@@ -47,7 +50,10 @@ export function useSittingForm(query, { onProblem, onSigned }) {
   const [problems, setProblems] = useState({});
 
   const preceptor = preceptors.find(({ id }) => id === preceptorId) ?? null;
-  const verdicts = records.map((record) => ({ record, ...APPROVAL, ...decided[record.id] }));
+  const verdicts = records.map((record) => ({
+    record,
+    ...(decided[record.id] ?? openingVerdict(record, preceptorId)),
+  }));
   // With nobody to check it, one slip would undo many items after the preceptor has gone.
   const needsRepeat = (connected) => records.length > 1 && !connected;
 
@@ -60,9 +66,9 @@ export function useSittingForm(query, { onProblem, onSigned }) {
     onProblem(Object.keys(found)[0]);
   }
 
-  async function showSetback({ kind, message }) {
+  async function showSetback({ code, message }) {
     await query.refetch();
-    report(kind === "pin_failed" ? { pin: WRONG_PIN } : { records: message });
+    report({ [code === "wrong_pin" ? "pin" : "records"]: message });
   }
 
   const signing = useLogbookAction(async (phone) => {
@@ -86,7 +92,7 @@ export function useSittingForm(query, { onProblem, onSigned }) {
     const outcome = await checkSitting(phone, ids, { connected }).finally(() => setPins(NO_PIN));
     if (outcome.setback) return showSetback(outcome.setback);
     tick();
-    return onSigned({ ...outcome, preceptor, verdicts });
+    return onSigned({ outcome, preceptor, verdicts });
   });
 
   return {
@@ -102,18 +108,18 @@ export function useSittingForm(query, { onProblem, onSigned }) {
     begun: strokes.length > 0 || Object.keys(decided).length > 0,
 
     decide: useCallback(
-      (id, change) => {
-        setDecided((all) => ({ ...all, [id]: { ...all[id], ...change } }));
-        settle(`comment.${id}`);
+      (id, verdict) => {
+        setDecided((all) => ({ ...all, [id]: verdict }));
+        settle(`verdict.${id}`);
       },
       [settle],
     ),
     choosePreceptor(id) {
-      // Someone else takes over from a locked preceptor, and must not sign with their signature.
-      if (preceptor?.lockedUntil) {
+      // Whoever takes over must not sign with the first one's signature or PIN.
+      if (preceptorId && id !== preceptorId) {
         setStrokes([]);
         setPins(NO_PIN);
-        settle("pin");
+        ["pin", "repeat"].forEach(settle);
       }
       setPreceptorId(id);
       settle("preceptor");

@@ -90,3 +90,12 @@ test.each([0, 1])("a correction to item %i is never hidden behind a wrong PIN", 
 
   expect(setback).toMatchObject({ kind: "sign_off_dropped", recordId: ids[at] });
 });
+
+test("a wrong PIN is never called verified because everything was approved online first", async () => {
+  const { phone, program, ids } = await withTwoSubmitted();
+  for (const id of ids) await program.decide(id, "approve");
+
+  const outcome = await signAndCheck(phone, ids, mistyping(program.preceptor));
+
+  expect(outcome).toMatchObject({ checked: false, setback: { kind: "sign_off_dropped" } });
+});

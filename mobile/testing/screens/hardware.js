@@ -19,6 +19,8 @@ const fresh = () => ({
   lastNotificationResponse: null,
   backgroundTaskScheduled: false,
   ticks: 0,
+  /** Screenshots and recordings come out blank. */
+  windowIsSecure: false,
   /** The HTML of each page printed or made into a PDF, and the URI of each file shared. */
   printed: [],
   shared: [],

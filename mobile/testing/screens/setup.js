@@ -2,7 +2,7 @@ import "./fakes/axios.js";
 import "react-native-gesture-handler/jestSetup";
 import { runInThisContext } from "node:vm";
 import { configure } from "@testing-library/react-native";
-import { AppState, NativeModules } from "react-native";
+import { AppState, BackHandler, NativeModules } from "react-native";
 import { androidPicker } from "./fakes/androidPicker.js";
 import { subscribe } from "./hardware.js";
 
@@ -15,6 +15,7 @@ jest.mock("expo-image-picker", () => require("./fakes/modules.js").imagePicker);
 jest.mock("expo-network", () => require("./fakes/modules.js").network);
 jest.mock("expo-notifications", () => require("./fakes/modules.js").notifications);
 jest.mock("expo-print", () => require("./fakes/modules.js").print);
+jest.mock("expo-screen-capture", () => require("./fakes/modules.js").screenCapture);
 jest.mock("expo-secure-store", () => require("./fakes/modules.js").secureStore);
 jest.mock("expo-sharing", () => require("./fakes/modules.js").sharing);
 jest.mock("expo-task-manager", () => require("./fakes/modules.js").taskManager);
@@ -46,6 +47,7 @@ globalThis.setTimeout = (run, delay, ...rest) => {
 
 AppState.currentState = "active";
 AppState.addEventListener = (event, listener) => subscribe(`app ${event}`, listener);
+BackHandler.addEventListener = (_event, listener) => subscribe("back", listener);
 
 configure({ asyncUtilTimeout: 15_000 });
 process.env.EXPO_ROUTER_IMPORT_MODE = "sync";

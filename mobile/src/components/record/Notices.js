@@ -6,6 +6,7 @@ import { useDismissNotices } from "@/hooks/useRecord";
 import { editRoute, signOffRoute } from "./routes";
 
 const NAMED_AT_MOST = 3;
+const UNDOES_A_SIGN_OFF = ["pin_failed", "sign_off_dropped"];
 
 function namesOf(notices) {
   const titles = notices.map(({ record }) => record?.title ?? "A deleted item");
@@ -14,14 +15,16 @@ function namesOf(notices) {
 }
 
 /**
- * Tells the student one thing that happened to some records, until it is dismissed.
- * @param {{ notices: object[] }} props notices with the same message, each with its titled `record`
+ * Tells the student one thing that happened to some records, until it is dismissed or they move on.
+ * @param {{ notices: object[] }} props notices of one kind and code, each with its titled `record`
  */
 export function NoticeBanner({ notices }) {
   const dismiss = useDismissNotices();
   const { kind, message } = notices[0];
   const failed = kind === "pin_failed";
-  const signable = notices.filter(({ record }) => failed && record?.status === "submitted");
+  const signable = notices.filter(
+    ({ record }) => UNDOES_A_SIGN_OFF.includes(kind) && record?.status === "submitted",
+  );
   const idsOf = (some) => some.map(({ recordId }) => recordId);
   return (
     <Banner

@@ -2,13 +2,13 @@ import { DECISIONS, STATUSES } from "@practicum-logbook/domain";
 import { useEffect } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { Badge, Banner, Button, goBack, IconTile, Screen, Text } from "@/components/ui";
+import { useSittingOutcome } from "@/hooks/useSitting";
 import { colors, space } from "@/theme";
 import { tallyOf } from "./wording";
 
 const TITLE = "Hand the phone back";
 
-/** Thanks the preceptor, and says whether their PIN has been checked. It shows nothing of the logbook. */
-export function HandBack({ outcome: { preceptor, verdicts, checked, refusal } }) {
+function Thanks({ preceptor, verdicts, outcome: { checked, refusal } }) {
   useEffect(() => AccessibilityInfo.announceForAccessibility(`Signed. ${TITLE}`), []);
   return (
     <Screen
@@ -45,11 +45,29 @@ export function HandBack({ outcome: { preceptor, verdicts, checked, refusal } })
         <Text variant="caption" style={styles.centred}>
           {checked
             ? "The program's website has your decisions."
-            : "Your decisions are saved on this phone. Your PIN is checked when it next has a signal."}
+            : "Your decisions are saved on this phone. Your PIN is checked when it next syncs."}
         </Text>
       )}
     </Screen>
   );
+}
+
+function NotSigned({ setback, onSignAgain }) {
+  return (
+    <Screen leave="close" title="Not signed" footer={<Button title="Sign again" onPress={onSignAgain} />}>
+      <Banner tone="danger" role="alert" message={setback.message} />
+    </Screen>
+  );
+}
+
+/**
+ * Thanks the preceptor and says whether their PIN has been checked, which may change while they look.
+ * It shows nothing of the logbook.
+ */
+export function HandBack({ preceptor, verdicts, outcome: atFirst, onSignAgain }) {
+  const outcome = useSittingOutcome(verdicts.map(({ record }) => record.id)).data ?? atFirst;
+  if (outcome.setback) return <NotSigned setback={outcome.setback} onSignAgain={onSignAgain} />;
+  return <Thanks preceptor={preceptor} verdicts={verdicts} outcome={outcome} />;
 }
 
 const styles = StyleSheet.create({

@@ -7,8 +7,8 @@ import { chosenBox, colors, inputBox, space } from "@/theme";
 const PLACES = Array.from({ length: PIN_LENGTH }, (_, place) => place);
 
 /**
- * Six boxes that fill with dots. One invisible input lies over them, so a digit is never shown, not even
- * for the moment that phones usually allow.
+ * Six boxes that fill with dots. The input lies behind them and takes their touches, so a digit is never shown,
+ * not even for the moment that phones usually allow. Transparent text would not do: Android draws it black.
  * @param {{ label: string, value: string, onChange: (pin: string) => void, error?: string,
  *   hint?: string, autoFocus?: boolean }} props
  */
@@ -26,15 +26,7 @@ export function PinField({ label, value, onChange, error, hint, autoFocus }) {
 
   return (
     <Field label={label} error={error} hint={hint}>
-      <View style={styles.boxes}>
-        {PLACES.map((place) => (
-          <View
-            key={place}
-            style={[styles.box, error && styles.invalid, focused && place === next && chosenBox]}
-          >
-            {place < value.length && <View style={styles.dot} />}
-          </View>
-        ))}
+      <View style={styles.frame}>
         <TextInput
           ref={input}
           autoFocus={autoFocus}
@@ -55,16 +47,26 @@ export function PinField({ label, value, onChange, error, hint, autoFocus }) {
           caretHidden
           style={styles.input}
         />
+        <View style={styles.boxes}>
+          {PLACES.map((place) => (
+            <View
+              key={place}
+              style={[styles.box, error && styles.invalid, focused && place === next && chosenBox]}
+            >
+              {place < value.length && <View style={styles.dot} />}
+            </View>
+          ))}
+        </View>
       </View>
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  boxes: { flexDirection: "row", gap: space.sm },
+  frame: { overflow: "hidden" },
+  boxes: { flexDirection: "row", gap: space.sm, backgroundColor: colors.page, pointerEvents: "none" },
   box: { ...inputBox, flex: 1, paddingHorizontal: 0, alignItems: "center", justifyContent: "center" },
   invalid: { borderColor: colors.danger },
   dot: { width: 14, height: 14, borderRadius: 7, backgroundColor: colors.text },
-  // iOS sends no touches to a view that is fainter than this.
-  input: { ...StyleSheet.absoluteFill, opacity: 0.02, color: "transparent", fontSize: 16 },
+  input: { ...StyleSheet.absoluteFill, fontSize: 16 },
 });

@@ -17,6 +17,12 @@ const VERBS = { approve: "Approve", reject: "Reject" };
 const ITEMS_IN_SIGHT = 2;
 const ITEMS_DRAWN_FIRST = 6;
 
+function actionOf(verdicts, preceptor) {
+  const undecided = verdicts.filter(({ decision }) => !decision).length;
+  if (undecided > 0) return `Decide ${undecided} more to sign`;
+  return tallyOf(verdicts, VERBS) + (preceptor ? ` as ${preceptor.name}` : "");
+}
+
 // The button is always in sight, but in a long sitting the field at fault may not be.
 function useScrollToField() {
   const scroll = useRef(null);
@@ -62,7 +68,6 @@ export function SittingForm({ query, onSigned }) {
   const { verdicts, preceptor, problems, signing } = form;
   // A long sitting opens at once, and the rest of its items follow the first frame.
   const drawn = useDeferredValue(Infinity, ITEMS_DRAWN_FIRST);
-  const action = tallyOf(verdicts, VERBS) + (preceptor ? ` as ${preceptor.name}` : "");
 
   return (
     <Screen
@@ -74,7 +79,7 @@ export function SittingForm({ query, onSigned }) {
         <>
           <ErrorBanner error={signing.error} />
           <Button
-            title={signing.pending ? "Signing…" : action}
+            title={signing.pending ? "Signing…" : actionOf(verdicts, preceptor)}
             busy={signing.pending}
             onPress={() => signing.run()}
           />
@@ -91,7 +96,7 @@ export function SittingForm({ query, onSigned }) {
           <Text variant="caption">Check each item, then sign once at the end.</Text>
         )}
         {verdicts.slice(0, drawn).map((verdict) => {
-          const field = `comment.${verdict.record.id}`;
+          const field = `verdict.${verdict.record.id}`;
           return (
             <View key={field} {...anchor(field)}>
               <VerdictCard {...verdict} error={problems[field]} onDecide={form.decide} />
@@ -117,7 +122,7 @@ export function SittingForm({ query, onSigned }) {
             <PinField
               autoFocus
               label="Your PIN again"
-              hint="There is no signal to check it now, so this catches a slip."
+              hint="It can't be checked now, so this catches a slip."
               value={form.repeat}
               onChange={form.typeRepeat}
               error={problems.repeat}

@@ -1,8 +1,5 @@
-import { SIGNATURE_STROKES } from "@practicum-logbook/domain/testing";
-import { act } from "@testing-library/react-native";
-import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { queryClient } from "@/store/queryClient";
-import { PIN_FIELD, preceptorOf } from "../../../../e2e/support/signing.js";
+import { PIN_FIELD } from "../../../../e2e/support/signing.js";
 import {
   fill,
   hardware,
@@ -11,27 +8,10 @@ import {
   screen,
   see,
   setAppState,
-  setNetwork,
   syncNow,
   tap,
-  visit,
 } from "../../../testing/screens/index.js";
-
-const drawSignature = () =>
-  act(async () => fireGestureHandler(getByGestureTestId("signature"), SIGNATURE_STROKES[0]));
-
-async function openSitting(entryFields, network = "online") {
-  const program = await newProgram();
-  const student = await program.as(program.student);
-  const entries = await student.saveEntries(entryFields);
-  await launchSignedIn(program);
-  await setNetwork(network);
-  await visit("/student/sign-off");
-  await tap(/Hand over/);
-  const preceptor = await preceptorOf(program);
-  await tap(preceptor.name);
-  return { program, student, entries, preceptor };
-}
+import { drawSignature, openSitting } from "../../../testing/screens/sitting.js";
 
 test("a preceptor rejects with a ready-made comment, and the phone ticks", async () => {
   const { student, preceptor } = await openSitting([{}]);

@@ -1,7 +1,8 @@
+import { earlierVerdicts } from "@practicum-logbook/domain";
 import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { PhotoStrip } from "@/components/record";
-import { Button, Card, Chip, ChipGroup, Field, grow, Input, Segmented, Text } from "@/components/ui";
+import { Banner, Button, Card, Chip, ChipGroup, Field, grow, Input, Segmented, Text } from "@/components/ui";
 import { space } from "@/theme";
 import { phrasesFor } from "./phrases";
 import { summaryOf } from "./wording";
@@ -33,6 +34,20 @@ function Narrative({ text }) {
   );
 }
 
+function EarlierVerdicts({ record }) {
+  return earlierVerdicts(record)
+    .filter(({ comment }) => comment)
+    .map(({ id, title, decision, comment }) => (
+      <Banner
+        key={id}
+        tone={decision === "reject" ? "danger" : "neutral"}
+        icon="chatbubble-ellipses-outline"
+        title={title}
+        message={comment}
+      />
+    ));
+}
+
 function CommentBox({ record, decision, comment, error, onChange }) {
   const label = decision === "reject" ? "Why are you rejecting this?" : "Your comment";
   const unused = phrasesFor(record, decision).filter((phrase) => !comment.includes(phrase));
@@ -59,19 +74,20 @@ function CommentBox({ record, decision, comment, error, onChange }) {
 /** One entry or shift, read-only, with the preceptor's decision and comment. */
 export const VerdictCard = memo(function VerdictCard({ record, decision, comment, error, onDecide }) {
   const [opened, setOpened] = useState(false);
-  const commenting = opened || decision === "reject" || comment !== "";
+  const commenting = decision && (opened || decision === "reject" || comment !== "");
   const text = (record.narrative ?? record.absenceReason ?? "").trim();
 
   // A phrase that suited one decision would be wrong under the other. Typed words stay.
   function choose(next) {
     if (next === decision) return;
-    const typed = phrasesFor(record, decision).reduce((rest, phrase) => rest.replace(phrase, ""), comment);
+    const unsuited = phrasesFor(record, next === "approve" ? "reject" : "approve");
+    const typed = unsuited.reduce((rest, phrase) => rest.replace(phrase, ""), comment);
     onDecide(record.id, { decision: next, comment: typed.trim() });
   }
 
   function write(words) {
     setOpened(true);
-    onDecide(record.id, { comment: words });
+    onDecide(record.id, { decision, comment: words });
   }
 
   return (
@@ -84,10 +100,15 @@ export const VerdictCard = memo(function VerdictCard({ record, decision, comment
       </View>
       {text ? <Narrative text={text} /> : null}
       {record.photoIds && <PhotoStrip photoIds={record.photoIds} />}
-      <View style={styles.decision}>
-        <Segmented label="Decision" options={CHOICES} value={decision} onChange={choose} style={grow} />
-        {!commenting && <Button variant="link" title="Comment" onPress={() => setOpened(true)} />}
-      </View>
+      <EarlierVerdicts record={record} />
+      <Field error={decision ? undefined : error}>
+        <View style={styles.decision}>
+          <Segmented label="Decision" options={CHOICES} value={decision} onChange={choose} style={grow} />
+          {decision && !commenting && (
+            <Button variant="link" title="Comment" onPress={() => setOpened(true)} />
+          )}
+        </View>
+      </Field>
       {commenting && (
         <CommentBox record={record} decision={decision} comment={comment} error={error} onChange={write} />
       )}

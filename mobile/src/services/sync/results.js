@@ -1,6 +1,6 @@
 import { leaveNotice } from "../../db/notices.js";
 import { removeItems, storeItemFailures } from "../../db/queue.js";
-import { advanceRevisions } from "../../db/records.js";
+import { advanceRevisions, findRecord } from "../../db/records.js";
 import { keepServerCopies } from "../../db/serverCopies.js";
 import { markSignatures } from "../../db/signatures.js";
 import { forgetSignOffs } from "../../db/signOffs.js";
@@ -9,7 +9,9 @@ import { reconcile } from "./reconcile.js";
 import { afterFailure } from "./retry.js";
 import { applyFreedCopies, forgetSpentSignOffs } from "./serverCopy.js";
 
-const PIN_FAILED = "The PIN was not accepted, so this is not signed. Have it signed again, here or online.";
+const PIN_FAILED = {
+  message: "The PIN was not accepted, so this is not signed. Have it signed again, here or online.",
+};
 const REFUSED = { message: "Your program's server did not take this." };
 
 function outcomeOf({ itemType }, { result, error, record }) {
@@ -41,13 +43,11 @@ async function settleDone(tx, done) {
   await keepServerCopies(tx, done.filter(({ record }) => record).map(copyFrom), { inConflict: false });
 }
 
-async function discardFailedSignOffs(tx, failed) {
-  await forgetSignOffs(
-    tx,
-    failed.map(({ item }) => item),
-  );
+// The news may come so late that its record has been decided online, and needs no signing again.
+async function tellOfFailedPins(tx, failed) {
   for (const { item, error } of failed) {
-    await leaveNotice(tx, { ...item, kind: "pin_failed", message: error?.message ?? PIN_FAILED });
+    if ((await findRecord(tx, item.recordId))?.status !== "submitted") continue;
+    await leaveNotice(tx, { ...item, kind: "pin_failed", ...(error ?? PIN_FAILED) });
   }
 }
 
@@ -86,13 +86,17 @@ export async function applyResults(tx, phone, batch, results) {
   const having = (...outcomes) => answers.filter(({ outcome }) => outcomes.includes(outcome));
 
   await settleDone(tx, having("accepted", "pin_failed"));
-  await discardFailedSignOffs(tx, having("pin_failed"));
+  await forgetSignOffs(
+    tx,
+    having("pin_failed").map(({ item }) => item),
+  );
   await forgetSpentSignOffs(tx, answers.filter(({ record }) => record).map(copyFrom));
   const held = await holdRefused(tx, having("refused"), phone.host.clock.now());
   for (const answer of having("conflict")) {
     await reconcile(tx, phone, copyFrom(answer), { turnedDown: answer.item });
   }
   await applyFreedCopies(tx);
+  await tellOfFailedPins(tx, having("pin_failed"));
 
   await audit(tx, phone, { recordType: "student", recordId: phone.studentId, action: "sync" });
   return held;

@@ -69,6 +69,11 @@ export const haptics = {
   notificationAsync: async () => void (hardware.ticks += 1),
 };
 
+export const screenCapture = {
+  preventScreenCaptureAsync: async () => void (hardware.windowIsSecure = true),
+  allowScreenCaptureAsync: async () => void (hardware.windowIsSecure = false),
+};
+
 export const print = {
   printAsync: async ({ html }) => void hardware.printed.push(html),
   async printToFileAsync({ html }) {

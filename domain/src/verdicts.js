@@ -1,0 +1,41 @@
+import { DECISIONS } from "./vocabulary.js";
+
+/**
+ * @typedef {object} Judged an entry or shift, with what has been said of it
+ * @property {object[]} signOffs
+ * @property {object[]} unconfirmed each signer's latest verdict, if it never counted, as after a wrong PIN
+ */
+
+/**
+ * What the next signer of a record must be shown: its latest rejection, and every unconfirmed verdict.
+ * @param {Judged} record
+ * @returns {object[]} the verdicts, each with a `title`
+ */
+export function earlierVerdicts({ signOffs, unconfirmed }) {
+  const titled = (mark) => (verdict) => ({
+    ...verdict,
+    title: `${DECISIONS[verdict.decision]} by ${verdict.preceptorName}${mark}`,
+  });
+  const rejections = signOffs.filter(({ decision, disownedAt }) => decision === "reject" && !disownedAt);
+  return [...rejections.slice(-1).map(titled("")), ...unconfirmed.map(titled(" (unconfirmed)"))];
+}
+
+/**
+ * Tells whether anyone has rejected a record, even if that was never confirmed.
+ * @param {Judged} record
+ * @returns {boolean}
+ */
+export const wasRejected = (record) => earlierVerdicts(record).some(({ decision }) => decision === "reject");
+
+/**
+ * What a signer's form starts with: their own unconfirmed words, if the record still says what they read.
+ * A record that was rejected before never starts as approved.
+ * @param {Judged} record each of `unconfirmed` has `outdated` set if the record has changed since
+ * @param {string | null} preceptorId
+ * @returns {{ decision: "approve" | "reject" | null, comment: string }}
+ */
+export function openingVerdict(record, preceptorId) {
+  const own = record.unconfirmed.find((verdict) => verdict.preceptorId === preceptorId && !verdict.outdated);
+  const { decision = "approve", comment = "" } = own ?? {};
+  return { decision: decision === "approve" && wasRejected(record) ? null : decision, comment };
+}
