@@ -6,6 +6,7 @@ const REQUIRED_BY_TYPE = {
   skill_demonstration: { skillId: "Choose a skill.", role: "Choose your role." },
   patient_contact: { patientAgeBand: "Choose an age band.", patientSex: "Choose the patient's sex." },
   journal: { narrative: "Write something before you submit this journal." },
+  evaluation: {},
 };
 
 /**

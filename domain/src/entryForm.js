@@ -1,4 +1,7 @@
-const NOT_IN_A_JOURNAL = { skillId: null, role: null, patientAgeBand: null, patientSex: null };
+import { isSet } from "./content.js";
+import { KINDS } from "./kinds/index.js";
+
+const FIELDS = Object.entries(KINDS.entry.fields);
 
 /**
  * An entry as it is saved. A form remembers what was chosen under another type, but a journal has no skill,
@@ -7,7 +10,10 @@ const NOT_IN_A_JOURNAL = { skillId: null, role: null, patientAgeBand: null, pati
  * @returns {object}
  */
 export function withFieldsOfItsType(values) {
-  return values.type === "journal" ? { ...values, ...NOT_IN_A_JOURNAL } : values;
+  const strays = FIELDS.filter(
+    ([name, field]) => field.types && !field.types.includes(values.type) && isSet(field, values[name]),
+  );
+  return { ...values, ...Object.fromEntries(strays.map(([name, { unset }]) => [name, unset])) };
 }
 
 /**
@@ -16,6 +22,6 @@ export function withFieldsOfItsType(values) {
  * @returns {boolean}
  */
 export function isBlankEntry(values) {
-  const chosen = Object.keys(NOT_IN_A_JOURNAL).some((field) => values[field]);
-  return !chosen && values.narrative.trim() === "" && values.photoIds.length === 0;
+  const typed = { ...values, narrative: values.narrative.trim() };
+  return FIELDS.every(([name, field]) => field.isPreset || !isSet(field, typed[name]));
 }

@@ -1,5 +1,6 @@
 import { bytesToHex, concatBytes, hexToBytes, utf8ToBytes } from "@noble/hashes/utils.js";
-import { CONTENT_FIELDS } from "./content.js";
+import { laterFieldsOf } from "./content.js";
+import { KINDS } from "./kinds/index.js";
 
 // The formulas of docs/sign-off.md. Phone and server each pass in their own SHA-256 and X25519.
 
@@ -10,6 +11,10 @@ const PROOF = /^v1\.([\w-]{1,64})\.([0-9a-f]{64})\.([0-9a-f]{64})$/;
 const SHA256_BLOCK_BYTES = 64;
 
 const jsonBytes = (value) => utf8ToBytes(JSON.stringify(value));
+
+// What came after format 1 is one more element, and only if there is any, so older hashes stay as they were.
+// `<` compares UTF-16 code units, which no locale changes.
+const ifAny = (pairs) => (pairs.length > 0 ? [pairs.sort(([one], [other]) => (one < other ? -1 : 1))] : []);
 
 // RFC 2104 over the given digest, because the phone's crypto module has no HMAC.
 async function hmac(crypto, key, message) {
@@ -47,8 +52,9 @@ export function hashPin(crypto, preceptorId, pin) {
  * @returns {string}
  */
 export function signedContent(recordType, studentId, record) {
-  const content = CONTENT_FIELDS[recordType].map((field) => record[field]);
-  return JSON.stringify([recordType, record.id, studentId, ...content]);
+  const content = KINDS[recordType].hashedFirst.map((field) => record[field]);
+  const later = ifAny(laterFieldsOf(recordType, record));
+  return JSON.stringify([recordType, record.id, studentId, ...content, ...later]);
 }
 
 /**
@@ -96,6 +102,7 @@ export async function signOffMac(crypto, sittingKey, pinHash, signOff) {
     signedAt,
     signatureId,
     contentHash,
+    ...ifAny(Object.entries(signOff.answers ?? {})),
   ]);
   return bytesToHex(await hmac(crypto, sittingKey, message));
 }

@@ -10,11 +10,12 @@ import {
   hashHex,
   hashPin,
   parsePinProof,
+  signedContent,
   signOffMac,
 } from "./index.js";
 
 const vectors = JSON.parse(readFileSync(new URL("../testing/pinProofVectors.json", import.meta.url), "utf8"));
-const { pinKey, pinHash, sittingPublic } = vectors;
+const { pinKey, pinHash, sittingPublic, format2 } = vectors;
 const sittingKey = Buffer.from(vectors.key, "hex");
 
 // The DER headers that wrap a raw X25519 key (RFC 8410).
@@ -80,6 +81,18 @@ describe.each(vectors.cases)(
     );
   },
 );
+
+test.each(format2.cases)("the worked example of $name gives its hash and proof", async (example) => {
+  const { recordType, record, signOff } = example;
+  const proof = parsePinProof(example.pinProof);
+  const shared = agree(format2.serverSecret, proof.sittingPublic);
+  const key = await deriveSittingKey(testCrypto, shared, proof.sittingPublic, format2.pinKey.publicKey);
+  const hash = await hashPin(testCrypto, signOff.preceptorId, format2.pin);
+
+  expect(signedContent(recordType, record.studentId, record)).toBe(example.signedContent);
+  expect(await hashContent(testCrypto, recordType, record.studentId, record)).toBe(signOff.contentHash);
+  expect(await signOffMac(testCrypto, key, hash, signOff)).toBe(proof.mac);
+});
 
 test("the MAC is a standard HMAC, also over a long comment and a digest that answers later", async () => {
   const signOff = { ...vectors.cases[0].signOff, comment: "Très bien 👍 ".repeat(150) };

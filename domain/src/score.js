@@ -12,10 +12,10 @@ function promptnessPoints(delay) {
 /**
  * Scores how well an entry was kept, from 50 to 100. It is no judgement of clinical skill.
  * @param {object} entry with the `history` and `signOffs` of its server copy
- * @returns {number | null} `null` for a journal, which only an instructor scores
+ * @returns {number | null} `null` for a journal or an evaluation, which only an instructor scores
  */
 export function automaticScore(entry) {
-  if (entry.type === "journal") return null;
+  if (["journal", "evaluation"].includes(entry.type)) return null;
   // The student's own time of logging counts, so that days with no signal cost nothing.
   const loggedAt = entry.history[0].at;
   const wasRejected = entry.signOffs.some(({ decision, disownedAt }) => decision === "reject" && !disownedAt);

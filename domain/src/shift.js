@@ -3,20 +3,23 @@ import { differenceInMilliseconds } from "date-fns/differenceInMilliseconds";
 import { isTooFarAhead } from "./entry.js";
 import { placementProblems } from "./placement.js";
 import { describeShiftTimes } from "./shiftTimes.js";
-import { formatDate, HOUR } from "./time.js";
+import { formatDate, HOUR, MINUTE } from "./time.js";
 
-/** @typedef {{ id?: string, start: string, end: string | null, absenceReason?: string | null }} Shift */
+/**
+ * @typedef {{ id?: string, start: string, end: string | null, absenceReason?: string | null,
+ *   breakMinutes?: number | null }} Shift
+ */
 
 const elapsed = ({ start, end }) => differenceInMilliseconds(Date.parse(end), Date.parse(start));
 
 /**
- * Hours attended: real elapsed time to the nearest quarter, halves up. An absence or open shift counts 0.
+ * Hours attended: real elapsed time less breaks, to the nearest quarter, halves up. An absence or open shift counts 0.
  * @param {Shift} shift
  * @returns {number}
  */
 export function shiftHours(shift) {
   if (!shift.end || shift.absenceReason) return 0;
-  return Math.round(elapsed(shift) / (HOUR / 4)) / 4;
+  return Math.round((elapsed(shift) - (shift.breakMinutes ?? 0) * MINUTE) / (HOUR / 4)) / 4;
 }
 
 /**

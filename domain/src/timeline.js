@@ -1,3 +1,4 @@
+import { answerFacts } from "./answers.js";
 import { readerStamp } from "./time.js";
 import { DECISIONS, STATUSES } from "./vocabulary.js";
 
@@ -9,6 +10,7 @@ import { DECISIONS, STATUSES } from "./vocabulary.js";
  * @property {string | null} status the status that it led to, if any
  * @property {string} comment
  * @property {object} [signOff]
+ * @property {ReturnType<typeof answerFacts>} [answers] the sign-off's
  */
 
 /**
@@ -22,7 +24,7 @@ export function shownSignedAt({ signedAt, checkedAt, verified }, record) {
   return Date.parse(latest) < Date.parse(signedAt) ? latest : signedAt;
 }
 
-function signOffEvent(signOff) {
+function signOffEvent(signOff, questions) {
   const title = `${DECISIONS[signOff.decision]} by ${signOff.preceptorName}`;
   return {
     kind: "signOff",
@@ -31,6 +33,7 @@ function signOffEvent(signOff) {
     status: signOff.decision === "reject" ? "rejected" : "signed_pending",
     comment: signOff.comment,
     signOff,
+    answers: answerFacts(signOff, questions),
   };
 }
 
@@ -53,7 +56,7 @@ const feedbackEvent = ({ title, body, sentAt }) => ({
 /**
  * One story of a record, newest first: its status changes, sign-offs and feedback.
  * Status changes keep the order in which they were stored, since a phone's clock may be wrong.
- * @param {{ history: object[], signOffs: object[], updatedAt: string }} record
+ * @param {{ history: object[], signOffs: object[], updatedAt: string, questions?: object[] }} record
  * @param {object[]} [messages] the feedback about it; those that repeat a sign-off's comment are left out
  * @returns {TimelineEvent[]}
  */
@@ -62,9 +65,10 @@ export function timelineOf(record, messages = []) {
     const stored = record.signOffs.find(({ id }) => id === change.signOffId);
     if (!stored) return [statusEvent(change)];
     const signOff = { ...stored, signedAt: shownSignedAt(stored, record) };
+    const decision = signOffEvent(signOff, record.questions);
     return change.status === "verified"
-      ? [signOffEvent(signOff), statusEvent({ ...change, at: signOff.signedAt })]
-      : [signOffEvent(signOff)];
+      ? [decision, statusEvent({ ...change, at: signOff.signedAt })]
+      : [decision];
   });
   for (const message of messages.filter(({ signOffId }) => !signOffId)) {
     const later = events.findIndex(({ at }) => Date.parse(at) > Date.parse(message.sentAt));

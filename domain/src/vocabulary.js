@@ -4,6 +4,7 @@ export const ENTRY_TYPES = {
   skill_demonstration: "Skill demonstration",
   patient_contact: "Patient contact",
   journal: "Journal",
+  evaluation: "Evaluation",
 };
 
 export const ENTRY_ROLES = { observed: "Observed", assisted: "Assisted", performed: "Performed" };

@@ -28,6 +28,35 @@ export function anEntry(fields) {
   };
 }
 
+/** For each kind of record, a value in every field. A new field needs one here, and is then tested everywhere. */
+export const EVERY_FIELD = {
+  entry: {
+    type: "patient_contact",
+    formCode: "midpoint",
+    skillId: "skill-1",
+    role: "assisted",
+    simulated: true,
+    attempts: 3,
+    unsuccessful: true,
+    occurredAt: "2027-03-02T09:40:00+11:00",
+    placementId: "placement-1",
+    patientAgeBand: "child",
+    patientSex: "male",
+    tags: ["trauma", "toddler"],
+    contactId: "C".repeat(21),
+    correctsId: "O".repeat(21),
+    narrative: "Splinted the left forearm.",
+    photoIds: ["a".repeat(64)],
+  },
+  shift: {
+    start: "2027-03-02T07:00:00+11:00",
+    end: "2027-03-02T19:30:00+11:00",
+    breakMinutes: 60,
+    placementId: "placement-1",
+    absenceReason: "Unwell.",
+  },
+};
+
 /** The strokes of a believable signature. */
 export const SIGNATURE_STROKES = [
   Array.from({ length: 40 }, (_, at) => ({ x: 60 + at * 12, y: 120 + Math.round(50 * Math.sin(at)) })),

@@ -64,6 +64,19 @@ export const textSchema = (name, limit) =>
       `${name} holds a broken character. Retype the part you pasted.`,
     );
 
+/** The code of one of a program's tags, forms or questions. */
+export const curriculumCodeSchema = textSchema("A code", 100).min(1, "A code can't be empty.");
+
+/**
+ * A list that is refused for its length before any item is read, however many there are.
+ * @param {z.ZodType} itemSchema
+ * @param {number} limit
+ * @param {string} tooMany the message
+ * @returns {z.ZodType}
+ */
+export const listSchema = (itemSchema, limit, tooMany) =>
+  z.custom((list) => !Array.isArray(list) || list.length <= limit, tooMany).pipe(z.array(itemSchema));
+
 /**
  * Parses a value, reporting its faults as a broken rule.
  * @param {z.ZodType} schema

@@ -1,7 +1,10 @@
 import { z } from "zod";
+import { answersSchema } from "../answers.js";
+import { forEachKind } from "../kinds/index.js";
 import { LIMITS } from "../limits.js";
+import { mapValues } from "../mapValues.js";
 import { parsePinProof } from "../pinProof.js";
-import { AGE_BANDS, DECISIONS, ENTRY_ROLES, ENTRY_TYPES, SEXES } from "../vocabulary.js";
+import { DECISIONS } from "../vocabulary.js";
 import {
   clientIdSchema,
   hashSchema,
@@ -12,38 +15,27 @@ import {
   textSchema,
 } from "./fields.js";
 
-// What a student's device may write. These check shape and length only, so an incomplete draft passes.
+/**
+ * A field's schema, given that of a value which is set.
+ * @param {import("../kinds/index.js").Field} field
+ * @param {z.ZodType} schema
+ * @returns {z.ZodType} it fills in format 1's fields, and leaves an unset later one as it came
+ */
+export function orUnset({ format, unset }, schema) {
+  if (format > 1) return schema.nullish();
+  if (unset === undefined) return schema;
+  return unset === null ? orNull(schema) : schema.default(unset);
+}
 
-export const entryContentSchema = z.object({
-  id: clientIdSchema,
-  placementId: orNull(serverIdSchema),
-  type: oneOf(ENTRY_TYPES),
-  skillId: orNull(serverIdSchema),
-  occurredAt: orNull(stampSchema),
-  role: orNull(oneOf(ENTRY_ROLES)),
-  patientAgeBand: orNull(oneOf(AGE_BANDS)),
-  patientSex: orNull(oneOf(SEXES)),
-  narrative: textSchema("The narrative", LIMITS.narrativeLength).default(""),
-  photoIds: z
-    .array(hashSchema)
-    .max(LIMITS.photosPerEntry, `An entry takes at most ${LIMITS.photosPerEntry} photos.`)
-    .default([]),
-});
+/** What a student's device may write. These check shape and length only, so an incomplete draft passes. */
+export const CONTENT_SCHEMAS = forEachKind(({ fields, rules }) =>
+  rules.reduce(
+    (schema, { holds, ...fault }) => schema.refine(holds, fault),
+    z.object({ id: clientIdSchema, ...mapValues(fields, (field) => orUnset(field, field.schema)) }),
+  ),
+);
 
-export const shiftContentSchema = z
-  .object({
-    id: clientIdSchema,
-    placementId: orNull(serverIdSchema),
-    start: stampSchema,
-    end: orNull(stampSchema),
-    absenceReason: orNull(textSchema("The reason", LIMITS.absenceReasonLength)),
-  })
-  .refine(({ start, end }) => !end || !(Date.parse(end) < Date.parse(start)), {
-    path: ["end"],
-    error: "The end must be after the start.",
-  });
-
-export const CONTENT_SCHEMAS = { entry: entryContentSchema, shift: shiftContentSchema };
+export const { entry: entryContentSchema, shift: shiftContentSchema } = CONTENT_SCHEMAS;
 
 /** A preceptor's verdict, on the phone or online. Add fields with `safeExtend`, which keeps its rule. */
 export const verdictSchema = z
@@ -62,6 +54,7 @@ export const signOffSchema = verdictSchema
     entryId: orNull(clientIdSchema),
     shiftId: orNull(clientIdSchema),
     preceptorId: serverIdSchema,
+    answers: answersSchema,
     signedAt: stampSchema,
     signatureId: hashSchema,
     contentHash: hashSchema,

@@ -1,6 +1,8 @@
 import { z } from "zod";
 import { curriculumShape, placementRuleShape, skillRuleShape } from "../curriculum/schemas.js";
-import { DECISIONS, ENTRY_TYPES, STATUSES } from "../vocabulary.js";
+import { KINDS } from "../kinds/index.js";
+import { mapValues } from "../mapValues.js";
+import { DECISIONS, STATUSES } from "../vocabulary.js";
 import {
   hashSchema,
   oneOf,
@@ -10,6 +12,7 @@ import {
   scoreSchema,
   serverIdSchema,
 } from "./fields.js";
+import { orUnset } from "./records.js";
 
 // What a client accepts from the server. Content was checked on its way in, so only its shape is here.
 
@@ -23,7 +26,6 @@ export const failureSchema = z.object({
 
 const serverFields = {
   id: text,
-  placementId: optionalText,
   status: oneOf(STATUSES),
   revision: revisionSchema,
   updatedAt: text,
@@ -34,6 +36,7 @@ const serverFields = {
       preceptorName: text,
       decision: oneOf(DECISIONS),
       comment: text,
+      answers: z.record(text, z.union([z.number(), z.boolean(), text])).nullish(),
       signedAt: text,
       checkedAt: text.optional(),
       signatureId: orNull(hashSchema),
@@ -48,25 +51,19 @@ const serverFields = {
   ),
 };
 
-export const entryCopySchema = z.object({
-  ...serverFields,
-  type: oneOf(ENTRY_TYPES),
-  skillId: optionalText,
-  occurredAt: optionalText,
-  role: optionalText,
-  patientAgeBand: optionalText,
-  patientSex: optionalText,
-  narrative: text,
-  photoIds: z.array(hashSchema),
-  score: orNull(scoreSchema),
-});
+function anyValueLike(unset) {
+  if (Array.isArray(unset)) return z.array(text);
+  return { boolean: z.boolean(), number: z.number() }[typeof unset] ?? text;
+}
 
-const shiftCopySchema = z.object({
-  ...serverFields,
-  start: text,
-  end: optionalText,
-  absenceReason: optionalText,
-});
+const copySchemaOf = ({ fields }) =>
+  z.object({
+    ...serverFields,
+    ...mapValues(fields, (field) => orUnset(field, field.received ?? anyValueLike(field.unset))),
+  });
+
+export const entryCopySchema = copySchemaOf(KINDS.entry).extend({ score: orNull(scoreSchema) });
+const shiftCopySchema = copySchemaOf(KINDS.shift);
 
 const messageSchema = z.object({
   id: text,

@@ -1,11 +1,11 @@
-import { CONTENT_FIELDS, foldText } from "@practicum-logbook/domain";
+import { KINDS, foldText } from "@practicum-logbook/domain";
 import { CORRECTED_COPY_ID } from "./correctedCopies.js";
 import { LIST, readPage, REJECTED_ON_PHONE, syncStateOf } from "./sql.js";
 
 /** How `records.js` stores an entry. */
 export const entryTable = {
   name: "entries",
-  fields: [...CONTENT_FIELDS.entry, "score"],
+  fields: [...KINDS.entry.hashedFirst, "score"],
   jsonFields: ["photoIds"],
   lookedUp: [CORRECTED_COPY_ID],
   derived: {

@@ -1,10 +1,10 @@
-import { CONTENT_FIELDS, shiftHours } from "@practicum-logbook/domain";
+import { KINDS, shiftHours } from "@practicum-logbook/domain";
 import { readPage, REJECTED_ON_PHONE, syncStateOf } from "./sql.js";
 
 /** How `records.js` stores a shift. */
 export const shiftTable = {
   name: "shifts",
-  fields: CONTENT_FIELDS.shift,
+  fields: KINDS.shift.hashedFirst,
   jsonFields: [],
   derived: {
     startAt: ({ start }) => Date.parse(start),

@@ -3,12 +3,13 @@ import { useController } from "react-hook-form";
 import { Field, FieldRow, half, optionsOf, Segmented, SelectField } from "@/components/ui";
 import { SHORT_TYPES } from "./entryLooks";
 
+// An evaluation needs a form to be chosen, which this screen does not ask for.
+const TYPE_OPTIONS = optionsOf(SHORT_TYPES).filter(({ value }) => value !== "evaluation");
+
 /** Which of the three kinds of entry this is. */
 export function TypeField() {
   const { field } = useController({ name: "type" });
-  return (
-    <Segmented label="Type" options={optionsOf(SHORT_TYPES)} value={field.value} onChange={field.onChange} />
-  );
+  return <Segmented label="Type" options={TYPE_OPTIONS} value={field.value} onChange={field.onChange} />;
 }
 
 /** The student's part in it. Where it is `optional`, a second tap clears it. */

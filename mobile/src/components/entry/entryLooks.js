@@ -7,4 +7,5 @@ export const TYPE_ICONS = {
   skill_demonstration: "medkit-outline",
   patient_contact: "people-outline",
   journal: "journal-outline",
+  evaluation: "clipboard-outline",
 };

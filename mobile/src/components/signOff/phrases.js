@@ -15,6 +15,10 @@ const PHRASES = {
     approve: ["A thoughtful reflection.", "Let's talk about this."],
     reject: ["Needs more detail.", "Say what you would do differently.", "Remove the patient's details."],
   },
+  evaluation: {
+    approve: ["On track.", "Let's talk about this."],
+    reject: ["Ask me again when we have met."],
+  },
   shift: {
     approve: ["Punctual and prepared.", "Worked well with the team."],
     reject: ["The times are wrong.", "The date is wrong.", "I did not supervise this shift."],

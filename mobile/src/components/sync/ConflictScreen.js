@@ -1,4 +1,4 @@
-import { CONTENT_FIELDS, STATUSES, countOf } from "@practicum-logbook/domain";
+import { KINDS, STATUSES, countOf } from "@practicum-logbook/domain";
 import { router } from "expo-router";
 import { useState } from "react";
 import { detailRoute } from "@/components/record";
@@ -31,7 +31,7 @@ function explain({ theirs, becomesNewDraft }) {
 
 function Copies({ conflict }) {
   const { mine, theirs, differences } = conflict;
-  const alike = CONTENT_FIELDS[mine.recordType].filter(
+  const alike = KINDS[mine.recordType].hashedFirst.filter(
     (field) => !differences.includes(field) && CONFLICT_FIELDS[field].read(mine),
   );
   return (

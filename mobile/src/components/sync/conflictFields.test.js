@@ -1,10 +1,12 @@
-import { CONTENT_FIELDS } from "@practicum-logbook/domain";
+import { KINDS } from "@practicum-logbook/domain";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { CONFLICT_FIELDS, markWords } from "./conflictFields.js";
 
 test("every field that can differ can be shown", () => {
-  expect(new Set(Object.keys(CONFLICT_FIELDS))).toEqual(new Set(Object.values(CONTENT_FIELDS).flat()));
+  expect(new Set(Object.keys(CONFLICT_FIELDS))).toEqual(
+    new Set(Object.values(KINDS).flatMap(({ hashedFirst }) => hashedFirst)),
+  );
 });
 
 test("only the words that the other copy lacks are marked", () => {

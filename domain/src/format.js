@@ -1,0 +1,26 @@
+import { ANSWERS_FORMAT, answersOf } from "./answers.js";
+import { isSet } from "./content.js";
+import { forEachKind } from "./kinds/index.js";
+
+/** The newest record format that this code knows. */
+export const RECORD_FORMAT = 2;
+
+const MAY_RAISE_FORMAT = forEachKind(({ fields }) =>
+  Object.entries(fields).filter(([, { format, valueFormats }]) => format > 1 || valueFormats),
+);
+
+/**
+ * The oldest format that can hold all that a record says. An entry's or shift's sign-offs don't raise it.
+ * @param {string} recordType "entry", "shift", or another type of push item
+ * @param {object} record
+ * @returns {number}
+ */
+export function formatOf(recordType, record) {
+  if (recordType === "signOff") return answersOf(record) ? ANSWERS_FORMAT : 1;
+  let newest = 1;
+  for (const [name, field] of MAY_RAISE_FORMAT[recordType] ?? []) {
+    const value = record[name];
+    if (isSet(field, value)) newest = Math.max(newest, field.valueFormats?.[value] ?? field.format);
+  }
+  return newest;
+}
