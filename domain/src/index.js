@@ -16,6 +16,7 @@ export * from "./limits.js";
 export * from "./mapValues.js";
 export * from "./message.js";
 export * from "./names.js";
+export * from "./packing.js";
 export * from "./pin.js";
 export * from "./pinProof.js";
 export * from "./placement.js";

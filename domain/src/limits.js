@@ -17,6 +17,7 @@ export const LIMITS = {
   uploadFiles: 50,
   uploadBytes: 25 * MB,
   pushItems: 500,
+  packedItems: 1000,
   pushBytes: 10 * MB,
   pullRecords: 2000,
   pullPagesAhead: 3,

@@ -1,4 +1,13 @@
-import { clientIdSchema, LIMITS, revisionSchema, stampSchema, STUDENTS } from "@practicum-logbook/domain";
+import {
+  clientIdSchema,
+  LIMITS,
+  packedItemsSchema,
+  receiptText,
+  unpackItems,
+  revisionSchema,
+  stampSchema,
+  STUDENTS,
+} from "@practicum-logbook/domain";
 import { Router } from "express";
 import { z } from "zod";
 import { allow } from "../middleware/auth.js";
@@ -7,9 +16,11 @@ import { jsonBody } from "../middleware/jsonBody.js";
 import { largeCall } from "../middleware/largeCall.js";
 import { pullChanges } from "../services/sync/pull.service.js";
 import { deleteDraft, pushChanges } from "../services/sync/push.service.js";
+import { sha256Hex } from "../utils/crypto.js";
 import { assertAtMost, bodyOf, headSchema, limitSchema, queryOf } from "./input.js";
 
 const pushSchema = z.object({ items: z.array(z.unknown()) });
+const packedSchema = z.object({ packed: packedItemsSchema });
 const marksSchema = headSchema.extend({ since: z.string().optional() });
 const pullSchema = marksSchema.extend({
   limit: limitSchema(LIMITS.pullRecords),
@@ -20,6 +31,26 @@ const deleteSchema = headSchema.extend({
   revision: z.coerce.number().pipe(revisionSchema).optional(),
   at: stampSchema.optional(),
 });
+
+function itemsOf(request) {
+  assertAtMost(request.body?.items, LIMITS.pushItems);
+  return bodyOf(pushSchema, request).items;
+}
+
+function packedItemsOf(request) {
+  assertAtMost(request.body.packed.changes?.rows, LIMITS.packedItems);
+  return unpackItems(bodyOf(packedSchema, request).packed);
+}
+
+// The ids, which don't compress, would be nearly all of a long reply.
+function withReceipt({ results, ...answer }) {
+  if (!results) return answer;
+  return {
+    ...answer,
+    results: results.map((result) => ({ ...result, id: undefined })),
+    receipt: sha256Hex(receiptText(results)),
+  };
+}
 
 /**
  * A student's push, pull and delete.
@@ -43,10 +74,12 @@ export function syncRoutes(context) {
       largeCall(
         LIMITS.pushBytes,
         jsonBody(LIMITS.pushBytes),
-        reply((request) => {
-          assertAtMost(request.body?.items, LIMITS.pushItems);
-          const { items } = bodyOf(pushSchema, request);
-          return pushChanges(context, request.user, items, queryOf(marksSchema, request));
+        reply(async (request) => {
+          const send = (items) => pushChanges(context, request.user, items, queryOf(marksSchema, request));
+          const answer = request.body?.packed
+            ? withReceipt(await send(packedItemsOf(request)))
+            : await send(itemsOf(request));
+          return answer.reset ? answer : { ...answer, takesPacked: true };
         }),
       ),
     )

@@ -147,10 +147,16 @@ const orReset = (shape) =>
   z.union([z.object({ reset: z.literal(true) }), z.object({ ...shape, head: text })]);
 
 // `cursor` and `serverTime` come when a pull would bring the caller nothing but what it has just pushed.
-export const pushReplySchema = orReset({
-  results: z.array(resultSchema),
+const pushFields = {
+  takesPacked: z.boolean().optional(),
   cursor: text.nullish(),
   serverTime: text.nullish(),
+};
+export const pushReplySchema = orReset({ ...pushFields, results: z.array(resultSchema) });
+export const packedReplySchema = orReset({
+  ...pushFields,
+  results: z.array(resultSchema.omit({ id: true })),
+  receipt: hashSchema,
 });
 export const deleteReplySchema = orReset(resultSchema.shape);
 export const uploadReplySchema = orReset({ files: z.array(z.object({ id: hashSchema })) });

@@ -9,14 +9,15 @@ import { pacedSize } from "./pace.js";
  * @property {number} afterSeq
  * @property {Set<string>} held records with an item that may not go now, so that their later items keep their order
  * @property {number} characters how much the next batch may hold
- * @property {boolean} recovered the last batch went through, so what earlier failures left in `batchLimit` is
+ * @property {boolean} mayPack the server takes packed pushes, which may hold more items
+ * @property {boolean} recovered a batch went through, so what earlier failures left in `batchLimit` is
  *   set aside
  * @property {boolean} keepsLimits setting it aside was tried in this run, and failed
  */
 
 // The first is about 100 entries, or 4 seconds at 50 kbit/s. The largest stays well inside the server's limit,
 // since a character is at most 3 bytes of UTF-8.
-const CHARACTERS = { least: 64 * 1024, most: LIMITS.pushBytes / 5 };
+const CHARACTERS = { least: 64 * 1024, most: LIMITS.pushBytes / 5, aimMs: 10_000 };
 
 /**
  * The head of the queue, on a link of unknown width.
@@ -26,6 +27,7 @@ export const startOfLine = () => ({
   afterSeq: 0,
   held: new Set(),
   characters: CHARACTERS.least,
+  mayPack: false,
   recovered: false,
   keepsLimits: false,
 });
@@ -39,7 +41,7 @@ export const startOfLine = () => ({
  */
 export async function nextBatch(tx, line, run) {
   const batch = [];
-  let limit = LIMITS.pushItems;
+  let limit = line.mayPack ? LIMITS.packedItems : LIMITS.pushItems;
   let characters = 0;
   while (batch.length < limit) {
     const items = await itemsAfter(tx, line.afterSeq, limit - batch.length);
@@ -62,9 +64,11 @@ export async function nextBatch(tx, line, run) {
 /**
  * Lets the next batch grow, after one that went through.
  * @param {Line} line
+ * @param {{ takesPacked?: boolean }} reply
  * @param {number} elapsed how many milliseconds it took
  */
-export function noteDelivery(line, elapsed) {
+export function noteDelivery(line, { takesPacked = false }, elapsed) {
+  line.mayPack = takesPacked;
   line.recovered = true;
   line.characters = pacedSize(line.characters, elapsed, CHARACTERS);
 }

@@ -1,17 +1,14 @@
-import { deleteReplySchema, pushReplySchema } from "@practicum-logbook/domain";
 import { readMeta, writeMeta } from "../../db/meta.js";
 import { clearRefusals, storeItemFailures } from "../../db/queue.js";
-import { ApiError } from "../http.js";
 import { nextBatch, noteDelivery, outgrewLimits, startOfLine } from "./batches.js";
 import { notePosition } from "./position.js";
-import { unlessReset } from "./restore.js";
 import { applyResults } from "./results.js";
 import { afterFailure, countsAsAttempt, mayBeTooLong, othersMayGetThrough } from "./retry.js";
+import { sendItems } from "./sendItems.js";
 
 /** @typedef {import("../phone.js").Phone} Phone */
 
 const FAILED_BATCHES_PER_RUN = 3;
-const DELETE_PATHS = { entry: "/entries", shift: "/shifts" };
 
 // From here until its result is stored, the server may hold the batch, so none of it can be taken back.
 async function claimBatch(tx, line, run) {
@@ -23,31 +20,10 @@ async function claimBatch(tx, line, run) {
   return { batch, marks: { head, since: cursor } };
 }
 
-async function sendDelete(phone, { id, recordType, recordId, revision, at }, { head }) {
-  const url = `${DELETE_PATHS[recordType]}/${recordId}`;
-  const params = { changeId: id, revision, at, head };
-  const reply = await phone.api.call({ method: "DELETE", url, params, reply: deleteReplySchema });
-  return { ...reply, results: [reply] };
-}
-
-function sendItems(phone, batch, marks) {
-  const items = batch.map(({ id, itemType, action, at, revision, snapshot }) => ({
-    id,
-    recordType: itemType,
-    action,
-    at,
-    revision,
-    record: JSON.parse(snapshot),
-  }));
-  const request = { method: "POST", url: "/sync/push", params: marks, data: { items }, compress: true };
-  return phone.api.call({ ...request, reply: pushReplySchema });
-}
-
-async function sendBatch(phone, batch, marks) {
-  const isLoneDelete = batch.length === 1 && batch[0].action === "delete";
-  const sent = isLoneDelete ? sendDelete(phone, batch[0], marks) : sendItems(phone, batch, marks);
-  const reply = await unlessReset(phone, await sent);
-  if (!batch.every(({ id }, at) => reply.results[at]?.id === id)) throw new ApiError("stranger");
+async function sendBatch(phone, line, batch, marks) {
+  const startedAt = phone.host.clock.now();
+  const reply = await sendItems(phone, batch, marks, line.mayPack);
+  noteDelivery(line, reply, phone.host.clock.now() - startedAt);
   return phone.db.transaction(async (tx) => {
     const caughtUp = Boolean(reply.cursor);
     await (caughtUp ? notePosition(tx, phone, reply) : writeMeta(tx, { head: reply.head }));
@@ -82,9 +58,7 @@ export async function push(phone, run) {
     const { batch, marks } = await phone.db.transaction((tx) => claimBatch(tx, line, run), null);
     if (batch.length === 0) break;
     try {
-      const startedAt = phone.host.clock.now();
-      const sent = await sendBatch(phone, batch, marks);
-      noteDelivery(line, phone.host.clock.now() - startedAt);
+      const sent = await sendBatch(phone, line, batch, marks);
       caughtUp = sent.caughtUp;
       for (const recordId of sent.held) line.held.add(recordId);
     } catch (error) {

@@ -11,7 +11,7 @@ import { mayBeTooLong } from "./retry.js";
 
 const PHOTO = "image/jpeg";
 // The least takes under 3 seconds at 50 kbit/s.
-const PIECE_BYTES = { least: 16 * 1024, most: LIMITS.photoBytes };
+const PIECE_BYTES = { least: 16 * 1024, most: LIMITS.photoBytes, aimMs: 5000 };
 // One name serves every piece, so that a kill leaves at most one behind.
 const PIECE_NAME = "upload.piece";
 
