@@ -1,6 +1,7 @@
 import {
   COUNTED_ENTRY,
   foldText,
+  openRejection,
   RuleError,
   shiftHours,
   toStamp,
@@ -45,7 +46,7 @@ async function forEachPage(db, placementId, take) {
 function tally({ hours, verifiedBySkill }, record) {
   const { recordType, status, role, skillId, placementId } = record;
   if (record.syncState === "conflict") return;
-  if (recordType === "shift" && status !== "rejected") {
+  if (recordType === "shift" && status !== "rejected" && !openRejection(record)) {
     const total = hours.get(placementId) ?? { verified: 0, awaiting: 0 };
     total[status === "verified" ? "verified" : "awaiting"] += shiftHours(record);
     hours.set(placementId, total);

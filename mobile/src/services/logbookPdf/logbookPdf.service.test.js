@@ -160,3 +160,12 @@ test("a record in conflict is printed as that, and its hours are not counted", a
   expect(articlesIn(html)).toEqual([expect.stringContaining("NOT VERIFIED · In conflict")]);
   expect(html).not.toContain("Submitted");
 });
+
+test("a shift that was sent back on the phone is not among the hours that await sign-off", async () => {
+  const { phone, program } = await signedInStudent();
+  await workedShift(phone, 3, 5);
+  const { id } = await workedShift(phone, 2, 8);
+  await signOff(phone, [id], program.preceptor, { decision: "reject", comment: "The date is wrong." });
+
+  expect(wordsIn(await htmlOf(phone))).toContain(" 5 h 0 h ");
+});

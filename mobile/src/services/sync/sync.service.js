@@ -1,6 +1,7 @@
 import { readMeta } from "../../db/meta.js";
 import { ApiError } from "../http.js";
 import { sweepPhotos } from "../photo.service.js";
+import { noteSynced } from "./position.js";
 import { pull } from "./pull.js";
 import { push } from "./push.js";
 import { ServerRestored } from "./restore.js";
@@ -47,6 +48,7 @@ async function runOnce(phone, ignoreBackoff) {
   phone.onSyncState({ running: true });
   try {
     await syncRounds(phone, run);
+    await phone.db.transaction((tx) => noteSynced(tx, phone), "syncStatus");
     if (!phone.runner.swept) await sweepPhotos(phone);
     phone.runner.swept = true;
   } catch (error) {
