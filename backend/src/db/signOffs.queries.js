@@ -106,6 +106,29 @@ export function listRejections(db, studentId, page) {
 }
 
 /**
+ * All that was signed on some records, whether or not it counted, oldest first.
+ * @param {Database} db
+ * @param {string[]} recordIds
+ * @returns {Promise<object[]>}
+ */
+export function listSignOffsOn(db, recordIds) {
+  return db("signOffs")
+    .join("users", "users.id", "preceptorId")
+    .where(among(db, "recordId", recordIds))
+    .orderBy(["checkedAt", "signedAt"])
+    .select(
+      "signOffs.id",
+      "recordId",
+      "preceptorId",
+      "users.name as preceptorName",
+      "decision",
+      "comment",
+      "checkedAt",
+      "failure",
+    );
+}
+
+/**
  * The start of a query over the sign-offs that a member of staff may see whatever became of their records:
  * their own, and for faculty all in their program.
  * @param {Database} db

@@ -3,6 +3,7 @@ import { writeTransaction } from "../../db/database.js";
 import { listFeedback } from "../../db/messages.queries.js";
 import { findVisibleRecords } from "../../db/records.queries.js";
 import { findNamesFor, findWaitingChoices, listWaiting } from "../../db/review.queries.js";
+import { listSignOffsOn } from "../../db/signOffs.queries.js";
 import { openChangeSet } from "./changeSet.js";
 import { newServerId } from "../../utils/crypto.js";
 import { decide, scoreIn } from "../signOff/decision.js";
@@ -45,6 +46,17 @@ export async function feedbackByRecord(db, copies) {
   return groupBy(await listFeedback(db, ids), (message) => subjectOf(message).recordId);
 }
 
+// Each signer's last word on a record, if it never counted. What they have disowned was not their word.
+async function unconfirmedByRecord(db, copies) {
+  const signOffs = await listSignOffsOn(
+    db,
+    copies.map(({ id }) => id),
+  );
+  const latest = new Map(signOffs.map((signOff) => [`${signOff.recordId} ${signOff.preceptorId}`, signOff]));
+  const unconfirmed = [...latest.values()].filter(({ failure }) => failure && failure !== "sitting_disowned");
+  return groupBy(unconfirmed, ({ recordId }) => recordId);
+}
+
 /**
  * A page of what waits for the caller's decision.
  * @param {Context} context
@@ -55,16 +67,21 @@ export async function feedbackByRecord(db, copies) {
 export async function listForReview({ db }, staff, page) {
   const found = await listWaiting(db, staff, { ...page, limit: page.limit + 1 });
   const records = found.slice(0, page.limit);
-  const feedback = await feedbackByRecord(
-    db,
-    records.map(({ copy }) => copy),
-  );
+  const copies = records.map(({ copy }) => copy);
+  const feedback = await feedbackByRecord(db, copies);
+  const unconfirmed = await unconfirmedByRecord(db, copies);
 
   const lists = { entry: [], shift: [] };
   (await withNames(db, records)).forEach((item, at) => {
     const { recordType, submittedAt } = records[at];
     const suggestedScore = scoreIn(records[at], "verified").score;
-    lists[recordType].push({ ...item, submittedAt, suggestedScore, feedback: feedback.get(item.id) ?? [] });
+    lists[recordType].push({
+      ...item,
+      submittedAt,
+      suggestedScore,
+      feedback: feedback.get(item.id) ?? [],
+      unconfirmed: unconfirmed.get(item.id) ?? [],
+    });
   });
   const last = found.length > page.limit && records.at(-1);
   const next = last ? [last.submittedAt, last.seq, last.copy.id].join("~") : null;

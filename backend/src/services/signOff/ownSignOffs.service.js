@@ -54,9 +54,22 @@ async function withoutSignOff(trx, record, signOffId, { now, serverAt: disownedA
   return { status, signOffs, ...scoreIn({ ...record, copy: { ...record.copy, signOffs } }, status) };
 }
 
+function newsOfDisowning(staff, { recordType, copy }) {
+  const next = copy.status === "submitted" ? " It is waiting to be signed again." : "";
+  return {
+    kind: "feedback",
+    author: staff,
+    studentIds: [copy.studentId],
+    title: `Sign-off disowned by ${staff.name}`,
+    body: `${staff.name} says that they did not sign this ${recordType}, so that sign-off no longer counts.${next}`,
+    about: { recordType, recordId: copy.id },
+  };
+}
+
 /**
  * Takes a preceptor's word that they did not make a sign-off. Its record waits for a decision again, unless
- * that would count a shift's hours twice, and nothing more from its sitting will count. Saying it twice changes nothing.
+ * that would count a shift's hours twice, and nothing more from its sitting will count. The student is told.
+ * Saying it twice changes nothing.
  * @param {Context} context
  * @param {User} staff
  * @param {string} signOffId
@@ -81,8 +94,10 @@ export function disownSignOff(context, staff, signOffId) {
     const { serverAt } = changes.log;
     const event = { action: "disown", detail: signOffId, actorName: staff.name };
     const [record] = await findRecords(trx, [recordId]);
-    if (record) changes.revise(record, await withoutSignOff(trx, record, signOffId, changes.log), event);
-    else changes.log.append({ ...event, studentId, recordType, recordId });
+    if (record) {
+      changes.revise(record, await withoutSignOff(trx, record, signOffId, changes.log), event);
+      changes.addMessage(newsOfDisowning(staff, record));
+    } else changes.log.append({ ...event, studentId, recordType, recordId });
     await markDisowned(trx, signOffId, serverAt);
     await changes.save();
     return { disownedAt: serverAt };

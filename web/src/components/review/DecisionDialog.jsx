@@ -1,6 +1,13 @@
-import { countOf, DECISIONS, parseOrRefuse, recordTypeOf, verdictSchema } from "@practicum-logbook/domain";
+import {
+  countOf,
+  DECISIONS,
+  parseOrRefuse,
+  recordTypeOf,
+  verdictSchema,
+  wasRejected,
+} from "@practicum-logbook/domain";
 import { useState } from "react";
-import { Field, FormDialog } from "@/components/ui";
+import { Field, FormDialog, Notice } from "@/components/ui";
 import { useApiChange } from "@/hooks/useApi";
 import { call } from "@/services/api";
 import { useUser } from "@/store/session.store";
@@ -21,13 +28,20 @@ function decide(records, verdict) {
   return call("post", "/staff/sign-offs", { data: { items, ...parseOrRefuse(verdictSchema, verdict) } });
 }
 
+// One comment goes to every item, so only a lone item starts with the words that a failed PIN left unsent.
+function ownComment([record, ...others], signerId, decision) {
+  const own = record.unconfirmed.find((said) => said.preceptorId === signerId && said.decision === decision);
+  return own && others.length === 0 ? own.comment : "";
+}
+
 /**
  * Confirms one decision on some records, as they stood when they were read.
  * `onUndecided` is given those that it came too late for, and the comment.
  */
 export function DecisionDialog({ records, decision, onUndecided, onClose }) {
-  const { name } = useUser();
-  const [comment, setComment] = useState("");
+  const { id, name } = useUser();
+  const [comment, setComment] = useState(() => ownComment(records, id, decision));
+  const rejected = decision === "approve" ? records.filter(wasRejected) : [];
   const finish = ({ results }) => {
     const undecided = records.filter((_, at) => results[at].result !== "accepted");
     const done = records.length - undecided.length;
@@ -46,6 +60,9 @@ export function DecisionDialog({ records, decision, onUndecided, onClose }) {
       mutation={sign}
       onClose={onClose}
     >
+      {rejected.length > 0 && (
+        <Notice tone="warning">{countOf(rejected.length, "item was", "items were")} rejected before.</Notice>
+      )}
       <ul
         tabIndex={0}
         aria-label="Items"
@@ -54,6 +71,7 @@ export function DecisionDialog({ records, decision, onUndecided, onClose }) {
         {records.map((record) => (
           <li key={record.id}>
             <b className="font-semibold">{record.studentName}</b>: {recordTitle(record)}
+            {rejected.includes(record) && <b className="font-semibold"> (rejected before)</b>}
           </li>
         ))}
       </ul>

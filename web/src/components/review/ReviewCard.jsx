@@ -4,6 +4,7 @@ import { RecordContent, RecordPlace } from "@/components/records/RecordContent";
 import { RecordTools } from "@/components/records/RecordTools";
 import { Button, Checkbox } from "@/components/ui";
 import { recordTitle } from "@/utils/records";
+import { Unconfirmed } from "./Unconfirmed";
 
 /** One record that waits for a decision. */
 export function ReviewCard({ record, isChosen, onChoose, onDecide }) {
@@ -20,6 +21,7 @@ export function ReviewCard({ record, isChosen, onChoose, onDecide }) {
         </span>
       </Checkbox>
       <RecordContent record={record} />
+      <Unconfirmed record={record} />
       {hasPast && <History record={record} />}
       <div className="flex flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <RecordTools record={record} />

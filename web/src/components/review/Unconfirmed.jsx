@@ -1,0 +1,19 @@
+import { earlierVerdicts, SIGN_OFF_FAILURES } from "@practicum-logbook/domain";
+import { Prose } from "@/components/records/RecordContent";
+import { Notice } from "@/components/ui";
+import { when } from "@/utils/format";
+
+/** What was said of a waiting record on the student's phone, in sign-offs that did not count. */
+export function Unconfirmed({ record }) {
+  return earlierVerdicts(record)
+    .filter(({ failure }) => failure)
+    .map(({ id, title, decision, comment, failure, checkedAt }) => (
+      <Notice key={id} tone={decision === "reject" ? "warning" : "info"}>
+        <b className="font-semibold">{title}</b>
+        <p className="text-sm">
+          Entered on the student's phone. {SIGN_OFF_FAILURES[failure]}: {when(checkedAt)}
+        </p>
+        {comment && <Prose>{comment}</Prose>}
+      </Notice>
+    ));
+}
