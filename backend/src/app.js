@@ -5,6 +5,7 @@ import helmet from "helmet";
 import morgan from "morgan";
 import { accountLimit } from "./middleware/accountLimit.js";
 import { answerErrors, unknownRoute } from "./middleware/envelope.js";
+import { exchangeFormats } from "./middleware/format.js";
 import { jsonBody } from "./middleware/jsonBody.js";
 import { BULK_ROUTES, ROUTES } from "./routes/index.js";
 
@@ -40,6 +41,7 @@ export function createApp(context, { before = [] } = {}) {
       chunkSize: 256 * 1024,
       brotli: { chunkSize: 256 * 1024, params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
     }),
+    exchangeFormats,
     ...before,
     ...BULK_ROUTES.map((routes) => routes(context)),
     jsonBody(),

@@ -1,3 +1,5 @@
+import { FORMAT_HEADER, RECORD_FORMAT } from "@practicum-logbook/domain";
+
 /** @typedef {{ url: string }} Server */
 /** @typedef {{ status: number, headers: Headers, bytes: Buffer, data?: any, error?: object }} Reply */
 
@@ -16,6 +18,7 @@ export async function call({ url }, route, { body, token, headers } = {}) {
     body: isJson ? JSON.stringify(body) : body,
     redirect: "manual",
     headers: {
+      [FORMAT_HEADER]: RECORD_FORMAT,
       ...(isJson && { "Content-Type": "application/json" }),
       ...(token && { Authorization: `Bearer ${token}` }),
       ...headers,

@@ -5,6 +5,20 @@ import { forEachKind } from "./kinds/index.js";
 /** The newest record format that this code knows. */
 export const RECORD_FORMAT = 2;
 
+/** The header in which each call and each reply names its sender's format. */
+export const FORMAT_HEADER = "Logbook-Format";
+
+const WITHDRAW_FORMAT = 2;
+
+/**
+ * Reads a `Logbook-Format` header.
+ * @param {string | undefined} header
+ * @returns {number | null} 1 if there is none, and `null` if it is malformed
+ */
+export function readFormat(header = "1") {
+  return /^[1-9]\d{0,5}$/.test(header) ? Number(header) : null;
+}
+
 const MAY_RAISE_FORMAT = forEachKind(({ fields }) =>
   Object.entries(fields).filter(([, { format, valueFormats }]) => format > 1 || valueFormats),
 );
@@ -23,4 +37,13 @@ export function formatOf(recordType, record) {
     if (isSet(field, value)) newest = Math.max(newest, field.valueFormats?.[value] ?? field.format);
   }
   return newest;
+}
+
+/**
+ * The oldest format in which a server takes a push item whole.
+ * @param {{ recordType: string, action: string, record: object }} item
+ * @returns {number}
+ */
+export function formatToTake({ recordType, action, record }) {
+  return action === "withdraw" ? WITHDRAW_FORMAT : formatOf(recordType, record);
 }

@@ -8,6 +8,7 @@ const STATUS_OF_KIND = {
   missing: 404,
   conflict: 409,
   tooLarge: 413,
+  tooOld: 426,
   tooOften: 429,
 };
 

@@ -64,6 +64,7 @@ export function syncRoutes(context) {
       deleteDraft(context, request.user, {
         ...queryOf(deleteSchema, request),
         recordType,
+        format: request.format,
         id: request.params.id,
       }),
     );
@@ -75,7 +76,11 @@ export function syncRoutes(context) {
         LIMITS.pushBytes,
         jsonBody(LIMITS.pushBytes),
         reply(async (request) => {
-          const send = (items) => pushChanges(context, request.user, items, queryOf(marksSchema, request));
+          const send = (items) =>
+            pushChanges(context, request.user, items, {
+              ...queryOf(marksSchema, request),
+              format: request.format,
+            });
           const answer = request.body?.packed
             ? withReceipt(await send(packedItemsOf(request)))
             : await send(itemsOf(request));
@@ -88,7 +93,9 @@ export function syncRoutes(context) {
       student,
       largeCall(
         LIMITS.pullBytes,
-        replyWithJson((request) => pullChanges(context, request.user, queryOf(pullSchema, request))),
+        replyWithJson((request) =>
+          pullChanges(context, request.user, { ...queryOf(pullSchema, request), format: request.format }),
+        ),
       ),
     )
     .delete("/entries/:id", student, deleting("entry"))

@@ -1,7 +1,7 @@
 import { RuleError } from "@practicum-logbook/domain";
 
 /**
- * @typedef {"invalid" | "unauthenticated" | "forbidden" | "missing" | "conflict" | "tooLarge" | "tooOften"} Kind
+ * @typedef {"invalid" | "unauthenticated" | "forbidden" | "missing" | "conflict" | "tooLarge" | "tooOld" | "tooOften"} Kind
  */
 
 /** A request that is turned down. A plain `RuleError` counts as one of the kind `invalid`. */
@@ -25,6 +25,17 @@ export class Refusal extends RuleError {
  * @returns {Refusal}
  */
 export const notFound = (thing) => new Refusal("missing", "not_found", `That ${thing} was not found.`);
+
+/**
+ * The answer to an app that would have to read or change a record of a later format than its own.
+ * @returns {Refusal}
+ */
+export const appTooOld = () =>
+  new Refusal(
+    "tooOld",
+    "app_too_old",
+    "Update the app. Your logbook has something from a newer version. You can keep logging meanwhile.",
+  );
 
 /**
  * The answer to too many tries.

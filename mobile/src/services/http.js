@@ -1,7 +1,9 @@
-import { failureSchema } from "@practicum-logbook/domain";
+import { failureSchema, FORMAT_HEADER, readFormat, RECORD_FORMAT } from "@practicum-logbook/domain";
 import { startStallTimer } from "./stallTimer.js";
 
 const TIMEOUT_MS = 30_000;
+// axios gives the names of a reply's headers in lower case.
+const FORMAT_KEY = FORMAT_HEADER.toLowerCase();
 
 const MESSAGES = {
   offline: "Can't reach your program's server. Check your connection and try again.",
@@ -9,6 +11,8 @@ const MESSAGES = {
   timeout: "Your program's server took too long to answer.",
   stranger:
     "Something other than your program's server answered. If this Wi-Fi has a login page, sign in there.",
+  unreadable:
+    "Your program's server sent an answer that this app can't read. Update the app, and tell your coordinator if it goes on.",
   unavailable: "Your program's server is not available right now.",
   signed_out: "Sign in again to sync. Your logbook is safe on this phone.",
 };
@@ -16,8 +20,8 @@ const MESSAGES = {
 /** A call that brought no usable answer. Its message is fit to show. */
 export class ApiError extends Error {
   /**
-   * @param {"offline" | "cut" | "timeout" | "stranger" | "unavailable" | "signed_out" | "refused"} kind
-   *   only `refused` is known to come from our server
+   * @param {"offline" | "cut" | "timeout" | "stranger" | "unavailable" | "signed_out" | "refused" | "outdated"
+   *   | "unreadable"} kind only the last three are known to come from our server
    * @param {{ status?: number, code?: string, message?: string, retryAfter?: number }} [details]
    */
   constructor(kind, { status, code = kind, message = MESSAGES[kind], retryAfter = 0 } = {}) {
@@ -45,9 +49,17 @@ function readJson(text) {
 // Hospital Wi-Fi may answer anything, a 401 or 404 included. Only our own envelope is believed.
 function failureOf({ status, headers }, body) {
   const failure = failureSchema.safeParse(body);
-  if (!failure.success) return new ApiError(status >= 500 ? "unavailable" : "stranger", { status });
+  if (!failure.success) {
+    const isOurs = FORMAT_KEY in headers || (body?.success === true && body.data instanceof Object);
+    return new ApiError(status >= 500 ? "unavailable" : isOurs ? "unreadable" : "stranger", { status });
+  }
+  const { error } = failure.data;
   const retryAfter = (Number(headers["retry-after"]) || 0) * 1000;
-  return new ApiError("refused", { status, retryAfter, ...failure.data.error });
+  return new ApiError(error.code === "app_too_old" ? "outdated" : "refused", {
+    status,
+    retryAfter,
+    ...error,
+  });
 }
 
 const GZIPPED_JSON = { "Content-Type": "application/json", "Content-Encoding": "gzip" };
@@ -66,7 +78,11 @@ async function send(host, { token, signals = [], timeout = TIMEOUT_MS, compress,
       ...timer.listeners,
       ...(compress && { transformRequest: (data) => host.gzipBody(JSON.stringify(data)) }),
       baseURL: host.serverUrl,
-      headers: { ...(token && { Authorization: `Bearer ${token}` }), ...(compress && GZIPPED_JSON) },
+      headers: {
+        [FORMAT_HEADER]: String(RECORD_FORMAT),
+        ...(token && { Authorization: `Bearer ${token}` }),
+        ...(compress && GZIPPED_JSON),
+      },
       signal: controller.signal,
       validateStatus: null,
     });
@@ -87,15 +103,17 @@ async function send(host, { token, signals = [], timeout = TIMEOUT_MS, compress,
  * @param {number} [request.timeout] how many milliseconds it may go without progress
  * @param {boolean} [request.compress] sends `data` as gzipped JSON
  * @param {import("zod").ZodType} [request.reply] the shape of the reply's data; left out to fetch a file's bytes
+ * @param {boolean} [request.withFormat] adds `serverFormat` to the data
  * @returns {Promise<any>}
  * @throws {ApiError}
  */
-export async function callServer(host, { reply, ...request }) {
+export async function callServer(host, { reply, withFormat, ...request }) {
   const response = await send(host, { ...request, responseType: reply ? "text" : "arraybuffer" });
   if (!reply && response.status === 200) return new Uint8Array(response.data);
   const body = readJson(reply ? response.data : new TextDecoder().decode(response.data));
   if (response.status !== 200 || body?.success !== true) throw failureOf(response, body);
   const parsed = reply.safeParse(body.data);
-  if (!parsed.success) throw new ApiError("stranger");
-  return parsed.data;
+  if (!parsed.success) throw failureOf(response, body);
+  if (!withFormat) return parsed.data;
+  return { ...parsed.data, serverFormat: readFormat(response.headers[FORMAT_KEY]) ?? 1 };
 }

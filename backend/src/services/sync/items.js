@@ -1,4 +1,11 @@
-import { parseOrRefuse, pushItemSchemaFor, RuleError, subjectOf } from "@practicum-logbook/domain";
+import {
+  FORMAT_HEADER,
+  formatOf,
+  parseOrRefuse,
+  pushItemSchemaFor,
+  RuleError,
+  subjectOf,
+} from "@practicum-logbook/domain";
 
 /**
  * @typedef {object} PushItem
@@ -20,17 +27,25 @@ function recordIdOf(item) {
   return idOrNull(item?.recordType === "signOff" ? subjectOf(record)?.recordId : record.id);
 }
 
+function parseItem(item, format) {
+  const change = parseOrRefuse(pushItemSchemaFor(item), item);
+  const needed = formatOf(change.recordType, change.record);
+  if (needed <= format) return change;
+  throw new RuleError("invalid", `This item needs the header ${FORMAT_HEADER}: ${needed}.`);
+}
+
 /**
  * Parses one item of a push. A malformed one fails alone, and still holds back its record's later items.
  * @param {any} item
+ * @param {number} format the caller's
  * @returns {PushItem}
  */
-export function readItem(item) {
+export function readItem(item, format) {
   const id = idOrNull(item?.id) ?? "";
   const recordId = recordIdOf(item);
   if (Array.isArray(item?.record?.photoIds)) item.record.photoIds.splice(PHOTO_IDS_READ);
   try {
-    return { id, recordId, change: parseOrRefuse(pushItemSchemaFor(item), item) };
+    return { id, recordId, change: parseItem(item, format) };
   } catch (fault) {
     if (!(fault instanceof RuleError)) throw fault;
     return { id, recordId, fault };

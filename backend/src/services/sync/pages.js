@@ -1,8 +1,9 @@
-import { LIMITS } from "@practicum-logbook/domain";
+import { formatOf, LIMITS, RECORD_FORMAT } from "@practicum-logbook/domain";
 import { listMessagesSince } from "../../db/messages.queries.js";
 import { listDeletionsSince, listRecordSizesSince, listRecordsSince } from "../../db/records.queries.js";
+import { appTooOld } from "../../utils/refusal.js";
 
-// Server copies are stored as JSON, so a page is joined from text and nothing is parsed.
+// Server copies are stored as JSON, so a page is joined from text. It is parsed only for an older app.
 
 /** @typedef {{ list: string, json: string }} Change `list` is where it goes in the reply */
 
@@ -37,20 +38,27 @@ function splitIntoPages(items, limit) {
   return pages;
 }
 
+function assertReadable(records, format) {
+  const isNewer = ({ recordType, copy }) => formatOf(recordType, JSON.parse(copy)) > format;
+  if (format < RECORD_FORMAT && records.some(isNewer)) throw appTooOld();
+}
+
 /**
  * Reads the page of a student's changes that follows a point in their log.
  * @param {import("../../db/database.js").Database} trx
  * @param {string} studentId
  * @param {number} since
- * @param {{ limit: number, ahead: number }} request `ahead` is how many of the next pages to measure too
+ * @param {{ limit: number, ahead: number, format: number }} request `ahead` is how many of the next pages to
+ *   measure too, and `format` is the caller's
  * @returns {Promise<{ changes: Change[], ends: number[] }>} where in the log this page and those end; the last
  *   page of all has no end
  */
-export async function readPage(trx, studentId, since, { limit, ahead }) {
+export async function readPage(trx, studentId, since, { limit, ahead, format }) {
   // Each source gives more than those pages hold if it has more, so what is left over shows that there is another.
   const pages = splitIntoPages(await outline(trx, studentId, since, (ahead + 1) * limit + 1), limit);
   const others = pages[0].map(({ change }) => change).filter(Boolean);
   const records = await listRecordsSince(trx, studentId, since, pages[0].length - others.length);
+  assertReadable(records, format);
   return {
     changes: [
       ...records.map(({ recordType, copy }) => ({ list: LIST_OF[recordType], json: copy })),

@@ -28,7 +28,7 @@ async function pullPage(context, trx, student, { since: cursor, head: knownHead,
  * What has changed for a student since a cursor, a page at a time.
  * @param {import("../../context.js").Context} context
  * @param {import("../auth/session.service.js").User} student with the end of their log as it was a moment ago
- * @param {{ since?: string, head?: string, limit: number, ahead: number }} request
+ * @param {{ since?: string, head?: string, limit: number, ahead: number, format: number }} request
  * @returns {Promise<string>} the reply, as JSON
  */
 export async function pullChanges(context, student, request) {

@@ -1,4 +1,4 @@
-import { RuleError } from "@practicum-logbook/domain";
+import { formatOf, RECORD_FORMAT, RuleError } from "@practicum-logbook/domain";
 import { writeTransaction } from "../../db/database.js";
 import { findEventsByChange } from "../../db/log.queries.js";
 import { findDeletions, findRecords } from "../../db/records.queries.js";
@@ -9,7 +9,7 @@ import { newServerId } from "../../utils/crypto.js";
 import { noteSync } from "./lastSync.js";
 import { locateMark, markOf } from "../audit/trail.service.js";
 import { announceLocks } from "../signOff/pin.service.js";
-import { notFound } from "../../utils/refusal.js";
+import { appTooOld, notFound } from "../../utils/refusal.js";
 import { accepted, pinFailed, refused } from "../records/results.js";
 import { utcStamp } from "../../utils/time.js";
 import { openDeviceSignOffs } from "../signOff/deviceSignOffs.js";
@@ -26,6 +26,7 @@ import { openShiftCalendar } from "../records/shiftCalendar.js";
 /**
  * @typedef {object} Push the state of one request
  * @property {User} student
+ * @property {number} format the caller's
  * @property {import("../records/changeSet.js").ChangeSet} changes
  * @property {Map<string, object>} earlier events by change id
  * @property {Map<string, import("../../db/records.queries.js").StoredRecord>} records by id, anyone's
@@ -41,7 +42,7 @@ import { openShiftCalendar } from "../records/shiftCalendar.js";
 const RECORD_STEPS = { delete: deleteRecord, withdraw: withdrawRecord };
 const WAITING = { code: "waiting", message: "This waits for an earlier change to the same record." };
 
-async function loadPush(context, trx, student, changes, items) {
+async function loadPush(context, trx, student, changes, items, format) {
   const contentsOf = (recordType) =>
     items.filter(({ change }) => change?.recordType === recordType).map(({ change }) => change.record);
   const changeIds = items.map(({ id }) => id);
@@ -52,6 +53,7 @@ async function loadPush(context, trx, student, changes, items) {
   const messageIds = contentsOf("message").map(({ id }) => id);
   const push = {
     student,
+    format,
     changes,
     earlier: new Map(events.map((event) => [event.changeId, event])),
     records: new Map(records.map((record) => [record.copy.id, record])),
@@ -67,8 +69,16 @@ async function loadPush(context, trx, student, changes, items) {
   return push;
 }
 
-function replay({ records, bases }, { action, recordId, revision, detail }) {
-  const copy = records.get(recordId)?.copy ?? null;
+// Another student's record gets the answer that it always does, whatever its format.
+function isNewerThanCaller({ student, records, format }, recordId) {
+  const { recordType, copy } = records.get(recordId) ?? {};
+  return copy?.studentId === student.id && formatOf(recordType, copy) > format;
+}
+
+// A change that was taken is answered as taken, even if the caller can no longer read its record.
+function replay(push, { action, recordId, revision, detail }) {
+  const { records, bases } = push;
+  const copy = isNewerThanCaller(push, recordId) ? undefined : (records.get(recordId)?.copy ?? null);
   if (action === "pin_failed") return pinFailed(detail, revision, copy);
   if (revision !== null) bases.set(recordId, revision);
   return accepted(revision, action === "sign" ? copy : undefined);
@@ -77,6 +87,7 @@ function replay({ records, bases }, { action, recordId, revision, detail }) {
 function apply(push, { change, fault, recordId }) {
   if (push.blocked.has(recordId)) return refused(WAITING);
   if (fault) return refused(fault);
+  if (isNewerThanCaller(push, recordId)) return refused(appTooOld());
   if (change.recordType === "message") return push.readMarks.take(change);
   if (change.recordType === "signOff") return push.signOffs.take(change);
   const base = push.bases.get(recordId) ?? change.revision;
@@ -111,11 +122,16 @@ function isForeseeable({ signOffs, records }) {
  * @param {Context} context
  * @param {User} student
  * @param {unknown[]} rawItems
- * @param {{ head?: string, since?: string }} [marks] the client's latest `head` and cursor
+ * @param {{ head?: string, since?: string, format?: number }} [caller] its latest `head`, cursor and format
  * @returns {Promise<{ results: object[], head: string, cursor?: string } | { reset: true, head: string }>}
  */
-export async function pushChanges(context, student, rawItems, { head: knownHead, since } = {}) {
-  const items = rawItems.map(readItem);
+export async function pushChanges(
+  context,
+  student,
+  rawItems,
+  { head: knownHead, since, format = RECORD_FORMAT } = {},
+) {
+  const items = rawItems.map((item) => readItem(item, format));
   const { reply, lockedIds = [] } = await writeTransaction(context.db, async (trx) => {
     const changes = await openChangeSet(context, trx, [student.id], student);
     const head = changes.log.headOf(student.id);
@@ -123,7 +139,7 @@ export async function pushChanges(context, student, rawItems, { head: knownHead,
       return { reply: { reset: true, head: markOf(head) } };
     await assertMayChange(context, trx, head);
 
-    const push = await loadPush(context, trx, student, changes, items);
+    const push = await loadPush(context, trx, student, changes, items, format);
     const skipsEcho = since === markOf(head) && isForeseeable(push);
     const results = [];
     for (const item of items) results.push({ id: item.id, ...(await take(push, item)) });
@@ -144,13 +160,14 @@ export async function pushChanges(context, student, rawItems, { head: knownHead,
  * Deletes one draft, as a push of that one item would.
  * @param {Context} context
  * @param {User} student
- * @param {{ recordType: string, id: string, changeId?: string, revision?: number, at?: string, head?: string }} request
+ * @param {{ recordType: string, id: string, changeId?: string, revision?: number, at?: string, head?: string,
+ *   format: number }} request
  * @returns {Promise<object>} the item's result with `head`, or a reset
  */
-export async function deleteDraft(context, student, { recordType, id, changeId, revision, at, head }) {
+export async function deleteDraft(context, student, { recordType, id, changeId, revision, at, ...caller }) {
   const change = { id: changeId ?? newServerId(), at: at ?? utcStamp(context.clock.now()) };
   const item = { ...change, recordType, action: "delete", revision, record: { id } };
-  const { results, ...reply } = await pushChanges(context, student, [item], { head });
+  const { results, ...reply } = await pushChanges(context, student, [item], caller);
   if (results?.[0].error?.code === "not_found") throw notFound(recordType);
   return { ...results?.[0], ...reply };
 }
