@@ -8,7 +8,7 @@ import { requestCode, signIn } from "@/services/session.service";
 /** Signs staff in with a mailed code. */
 export function SignInPage() {
   const [email, setEmail] = useState("");
-  // A mail app's own browser has to be closed to read the code, and asking again would end that code.
+  // A mail app's own browser has to be closed to read the code, so people come back with one.
   const send = useMutation({
     mutationFn: ({ hasCode }) => (hasCode ? parseOrRefuse(emailSchema, email) : requestCode(email)),
   });
@@ -59,7 +59,7 @@ function CodeForm({ email, onBack }) {
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        hint={`We sent 6 digits to ${email.trim()}.`}
+        hint={`We sent it to ${email.trim()}.`}
         value={code}
         onChange={setCode}
         error={enter.error?.message}

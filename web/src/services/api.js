@@ -19,7 +19,13 @@ class ApiError extends Error {
   }
 }
 
-async function send(request, token) {
+/**
+ * Makes one call with a given token, whoever is signed in.
+ * @param {import("axios").AxiosRequestConfig} request
+ * @param {string} [token]
+ * @returns {Promise<any>} the reply's body
+ */
+export async function send(request, token) {
   const headers = { ...request.headers, ...(token && { Authorization: `Bearer ${token}` }) };
   try {
     return (await http({ ...request, headers })).data;

@@ -1,7 +1,11 @@
 import { emailSchema, codeSchema, parseOrRefuse, RuleError } from "@practicum-logbook/domain";
-import { setSession } from "@/store/session.store";
+import { setSession, useSessionStore } from "@/store/session.store";
 import { randomId } from "@/utils/randomId";
 import { call } from "./api";
+import { endSession } from "./signOuts";
+
+// After a lost reply, a code works again only for the device that sent it.
+const deviceId = randomId();
 
 /**
  * Mails a sign-in code.
@@ -16,16 +20,18 @@ export function requestCode(email) {
  * @param {{ email: string, code: string, remember: boolean }} form
  */
 export async function signIn({ email, code, remember }) {
-  const data = { email, code: parseOrRefuse(codeSchema, code), deviceId: randomId() };
+  const data = { email, code: parseOrRefuse(codeSchema, code), deviceId };
   const { user, sessionToken, refreshToken } = await call("post", "/auth/verify", { data });
   if (user.role === "student") {
-    await call("post", "/auth/sign-out", { headers: { Authorization: `Bearer ${sessionToken}` } });
+    await endSession(sessionToken);
     throw new RuleError("student", "This site is for staff. Students sign in to the Practicum Logbook app.");
   }
   setSession({ user, sessionToken, refreshToken, remember });
 }
 
-/** Ends the session on the server, and in this browser even if the server can't be reached. */
+/** Ends the session in this browser at once, and on the server as soon as that can be reached. */
 export function signOut() {
-  return call("post", "/auth/sign-out").finally(() => setSession(null));
+  const ended = endSession(useSessionStore.getState().session.sessionToken);
+  setSession(null);
+  return ended;
 }

@@ -18,6 +18,16 @@ export function setSession(session) {
   useSessionStore.setState({ session });
 }
 
+/**
+ * Takes the server's word for the signed-in user's name and role.
+ * @param {{ id: string, name: string, role: string }} latest
+ */
+export function updateUser({ id, name, role }) {
+  const { session } = useSessionStore.getState();
+  if (session?.user.id !== id || (session.user.name === name && session.user.role === role)) return;
+  setSession({ ...session, user: { ...session.user, name, role } });
+}
+
 /** The signed-in user. */
 export const useUser = () => useSessionStore((state) => state.session?.user);
 

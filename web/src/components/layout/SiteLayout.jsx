@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { Outlet, ScrollRestoration } from "react-router";
 import { Dialog, Toast } from "@/components/ui";
+import { useFreshUser, useUnfinishedSignOuts } from "@/hooks/useSession";
 import { SignInPage } from "@/pages/SignInPage";
 import { useUser } from "@/store/session.store";
 import { Brand } from "./Brand";
@@ -10,10 +11,12 @@ import { TopBar } from "./TopBar";
 /** The frame around every page. Sign-in takes its place at the same address, so that a mailed link survives it. */
 export function SiteLayout() {
   const user = useUser();
+  useUnfinishedSignOuts();
   return user ? <Frame key={user.id} /> : <SignInPage />;
 }
 
 function Frame() {
+  useFreshUser();
   const [isMenuOpen, setMenuOpen] = useState(false);
   const closeMenu = () => setMenuOpen(false);
   return (

@@ -2,12 +2,15 @@ import { Compass, TriangleAlert } from "lucide-react";
 import { matchPath, Navigate, Outlet, useLocation } from "react-router";
 import { Button, EmptyState } from "@/components/ui";
 import { pagesFor } from "@/config/navigation";
+import { useApiQuery } from "@/hooks/useApi";
 import { useUser } from "@/store/session.store";
 import { Page } from "./Page";
 
-/** Opens the first page of the user's role. */
+/** Opens the first page of the user's role, which may have changed since they signed in. */
 export function Home() {
-  return <Navigate to={pagesFor(useUser().role)[0].path} replace />;
+  const user = useUser();
+  const { data: me = user, isPending } = useApiQuery("/staff/me");
+  return isPending ? null : <Navigate to={pagesFor(me.role)[0].path} replace />;
 }
 
 /** Shows a page only to the roles that it is for. The server checks again. */
