@@ -130,13 +130,40 @@ test("signing out with unsynced work needs a typed word, and leaves nothing behi
   await phone.tap("Delete and sign out");
 
   await phone.see("Send me a code");
-  await expect.poll(async () => (await storedIn(phone.page)).secrets).toEqual(["phone.device-id"]);
+  const secrets = async () => (await storedIn(phone.page)).secrets.sort();
+  await expect.poll(secrets).toEqual(["phone.device-id", "phone.owed-sign-outs"]);
   const after = await storedIn(phone.page);
   expect([
     after.folders,
     after.databases.includes("SQLite format"),
     after.databases.includes("private"),
   ]).toEqual([[], false, false]);
+  await phone.goOnline();
+  await expect.poll(secrets).toEqual(["phone.device-id"]);
+});
+
+test("a long code fits its field, and an ended session makes signing out need the typed word", async ({
+  phone,
+  program,
+  server,
+}) => {
+  await program.guessTooOften(program.student);
+  await phone.open();
+  await phone.fill("Program e-mail", program.student.email);
+  const code = await program.codeMailedBy(program.student, () => phone.tap("Send me a code"));
+  await phone.fill("20-digit code", code.slice(0, -1));
+  await phone.screenshot("sign-in-long-code");
+  await phone.fill("20-digit code", code);
+  await phone.see(/^Synced /);
+  await letSessionRunOut(phone, server);
+  await phone.tap("Close");
+
+  await phone.openTab("Profile");
+  await phone.tap("Sign out");
+
+  await phone.see("This may be your only copy");
+  await phone.screenshot("sign-out-ended");
+  expect(await phone.control("Delete and sign out").isDisabled()).toBe(true);
 });
 
 test("after 30 days away the logbook still works, and syncs once the student signs in again", async ({

@@ -27,7 +27,9 @@ test("a changed role reaches an open session at its next page, and after a reloa
 
 test("signing out with no connection ends the session when it returns", async ({ openPage, program }) => {
   const site = await signInToSite(await openPage(), program, program.preceptor);
-  const { refreshToken } = await site.page.evaluate(() => JSON.parse(Object.values(sessionStorage).find((text) => text.includes("refreshToken"))));
+  const { refreshToken } = await site.page.evaluate(() =>
+    JSON.parse(Object.values(sessionStorage).find((text) => text.includes("refreshToken"))),
+  );
   await site.page.context().setOffline(true);
   await site.press("Sign out");
   await site.field("E-mail address").waitFor();

@@ -1,7 +1,7 @@
 // The other side of a screen test: a new program, driven over the public API. The Jest tests use it too.
 import { contentOf, DAY, HOUR, LIMITS, newId, recordTypeOf, toStamp } from "@practicum-logbook/domain";
 import { testCrypto } from "@practicum-logbook/domain/testing";
-import { ask, createProgram as createPeople, mailsTo, signIn } from "../../backend/testing/client.js";
+import { ask, call, createProgram as createPeople, mailsTo, signIn } from "../../backend/testing/client.js";
 
 function assertAccepted(results) {
   const failed = results.find(({ result }) => result !== "accepted");
@@ -126,6 +126,15 @@ export async function createProgram(url) {
     ask: (route, body) => ask(server, route, body),
     mailsTo: ({ email }) => mailsTo(server, email),
     codeMailedBy: (person, step) => codeMailedBy(server, person, step),
+    /** Has a stranger make ten wrong guesses at a person's code. */
+    async guessTooOften({ email }) {
+      for (let guesses = 0; guesses < 10; guesses += 1) {
+        if (guesses % 5 === 0) await ask(server, "POST /auth/code", { email });
+        const [{ code }] = await mailsTo(server, email);
+        const body = { email, deviceId: "stranger", code: code === "000000" ? "000001" : "000000" };
+        await call(server, "POST /auth/verify", { body });
+      }
+    },
     /** What Expo's push service has been given for a push token, newest first. */
     pushesTo: async (token) => (await ask(server, `GET /demo/pushes?to=${encodeURIComponent(token)}`)).pushes,
     /** Acts as one of the people: all that `signIn` gives (`user`, `skills`, `ask`, …), and their actions. */

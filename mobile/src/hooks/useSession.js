@@ -1,13 +1,18 @@
+import { MINUTE } from "@practicum-logbook/domain";
 import { router, useSegments } from "expo-router";
 import { useEffect, useRef, useState } from "react";
+import { onForegroundChange } from "@/device/appState";
 import { host } from "@/device/host";
+import { onComingOnline } from "@/device/network";
 import { dismissNotifications } from "@/device/notifications";
 import { assertPasskey, createPasskey } from "@/device/passkeys";
 import { becomeSoleWindow } from "@/device/soleWindow";
-import { enrolPasskey, passkeySignInOptions, requestCode, unsyncedWork } from "@/services/session.service";
+import { enrolPasskey, passkeySignInOptions, requestCode } from "@/services/session.service";
+import { checkSignOut } from "@/services/signOutCheck.service";
+import { finishSignOuts } from "@/services/signOuts";
 import { beginSession, endSession, startSession, useSessionStore } from "@/store/session.store";
 import { useSyncStore } from "@/store/sync.store";
-import { useLogbookAction, useLogbookQuery } from "./useLogbook";
+import { useLogbookAction } from "./useLogbook";
 
 /**
  * Opens the last student's logbook as the app starts.
@@ -74,8 +79,23 @@ export function useSignIn() {
 /** Adds a passkey. The value of `run` says whether the student went through with it. */
 export const useEnrolPasskey = () => useLogbookAction((phone) => enrolPasskey(phone, createPasskey));
 
-/** What signing out now would lose. */
-export const useUnsyncedWork = () => useLogbookQuery(["unsyncedWork"], unsyncedWork, { gcTime: 0 });
+/** Finds what signing out now could lose, as the value of `run`. */
+export const useSignOutCheck = () => useLogbookAction(checkSignOut);
+
+/** Finishes sign-outs that were made with no signal, whenever the signal may be back. */
+export function useOwedSignOuts() {
+  const hasStarted = useSessionStore(({ status }) => status === "signedIn" || status === "signedOut");
+
+  useEffect(() => {
+    if (!hasStarted) return undefined;
+    // The secure store may be locked. They stay owed until the next try.
+    const finish = () => finishSignOuts(host).catch((error) => console.warn(error.message));
+    finish();
+    const timer = setInterval(finish, MINUTE);
+    const stops = [() => clearInterval(timer), onComingOnline(finish), onForegroundChange(finish)];
+    return () => stops.forEach((stop) => stop());
+  }, [hasStarted]);
+}
 
 /** Signs out and wipes the logbook: `run({ discardUnsynced })`. */
 export function useSignOut() {

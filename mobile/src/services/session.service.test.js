@@ -8,6 +8,7 @@ import { openEntryForm } from "./entry.service.js";
 import { autosaveForm } from "./form.service.js";
 import { addPhoto } from "./photo.service.js";
 import { requestCode, signIn, signOut } from "./session.service.js";
+import { finishSignOuts } from "./signOuts.js";
 import { sync } from "./sync/sync.service.js";
 
 test("an unknown address, a wrong code and a server that is down each get their own message", async () => {
@@ -81,7 +82,7 @@ test("signing out with unsaved text needs confirming, then wipes everything, off
   await signOut(phone, { discardUnsynced: true });
 
   expect(readdirSync(device.host.folder)).toEqual([]);
-  expect([...device.host.keychain.keys()]).toEqual(["device-id"]);
+  expect([...device.host.keychain.keys()]).toEqual(["device-id", "owed-sign-outs"]);
 });
 
 test("a wipe that is cut short is finished at the next start", async () => {
@@ -118,5 +119,6 @@ test("a new install starts signed out, even if the secure store outlived the old
     rmSync(`${device.host.folder}/${name}`, { recursive: true });
 
   expect(await device.restart()).toBeNull();
+  await finishSignOuts(device.host);
   expect([...device.host.keychain.keys()]).toEqual(["device-id"]);
 });

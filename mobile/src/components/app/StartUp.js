@@ -2,7 +2,7 @@ import Ionicons from "@expo/vector-icons/Ionicons";
 import { useFonts } from "expo-font";
 import { hide as hideSplash } from "expo-splash-screen";
 import { useEffect } from "react";
-import { useStartUp } from "@/hooks/useSession";
+import { useOwedSignOuts, useStartUp } from "@/hooks/useSession";
 import { Interruption } from "./Interruption";
 
 /** Keeps the splash up until the icons and the logbook are ready, then shows `children` or what is wrong. */
@@ -10,6 +10,7 @@ export function StartUp({ children }) {
   // The app can be used without its icons, so a font that fails doesn't stop it.
   const [iconsLoaded, iconsError] = useFonts(Ionicons.font);
   const { status, error, retry } = useStartUp();
+  useOwedSignOuts();
   const settled = status !== "starting" && (iconsLoaded || Boolean(iconsError));
 
   useEffect(() => {

@@ -14,7 +14,9 @@ export function AddressStep({ signIn, firstEmail, onCodeSent }) {
   const unknown = signIn.error?.code === "unknown_account";
 
   const sendCode = handleSubmit(async (values) => {
-    if ((await signIn.run("sendCode", values)).ok) onCodeSent(values.email);
+    const { ok, value, error } = await signIn.run("sendCode", values);
+    // When too many were asked for, those that were sent still work.
+    if (ok || error?.code === "too_many_tries") onCodeSent({ ...values, ...value });
   });
 
   return (

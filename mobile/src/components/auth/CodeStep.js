@@ -1,4 +1,4 @@
-import { codeSchema } from "@practicum-logbook/domain";
+import { CODE_DIGITS } from "@practicum-logbook/domain";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { Banner, Button, ButtonRow, ErrorBanner, Text, TextField, grow } from "@/components/ui";
@@ -6,8 +6,9 @@ import { colors } from "@/theme";
 
 const isAboutTheCode = (error) => error?.status === 401 || Boolean(error?.fields?.code);
 
-/** Takes the mailed code, and signs in as soon as its last digit is there. */
-export function CodeStep({ signIn, email, onChangeAddress }) {
+/** Takes the mailed code, and signs in as soon as its last digit is there. `firstDigits` is its length, if known. */
+export function CodeStep({ signIn, email, firstDigits, onChangeAddress }) {
+  const [length, setLength] = useState(firstDigits);
   const [code, setCode] = useState("");
   const [sentAgain, setSentAgain] = useState(false);
   const wrongCode = isAboutTheCode(signIn.error);
@@ -19,17 +20,19 @@ export function CodeStep({ signIn, email, onChangeAddress }) {
 
   function type(text) {
     // A pasted code may come with spaces around it or inside it.
-    const digits = text.replace(/\D/g, "").slice(0, 6);
+    const digits = text.replace(/\D/g, "").slice(0, CODE_DIGITS.long);
     if (digits === code) return;
     signIn.clearError();
     setCode(digits);
-    if (codeSchema.safeParse(digits).success) submit(digits);
+    if ([length, CODE_DIGITS.long].includes(digits.length)) submit(digits);
   }
 
   async function sendAgain() {
-    const { ok } = await signIn.run("sendCode", { email });
+    const { ok, value } = await signIn.run("sendCode", { email });
     setSentAgain(ok);
-    if (ok) setCode("");
+    if (!ok) return;
+    setLength(value.digits);
+    setCode("");
   }
 
   return (
@@ -39,7 +42,7 @@ export function CodeStep({ signIn, email, onChangeAddress }) {
         <Text variant="strong">{email}</Text>
       </Text>
       <TextField
-        label="6-digit code"
+        label={length ? `${length}-digit code` : "Code"}
         hint="It lasts 10 minutes."
         value={code}
         error={wrongCode ? signIn.error.message : undefined}
@@ -48,10 +51,12 @@ export function CodeStep({ signIn, email, onChangeAddress }) {
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        style={styles.digits}
+        style={[styles.digits, Math.max(length ?? 0, code.length) > CODE_DIGITS.short && styles.long]}
       />
       <ErrorBanner error={wrongCode ? null : signIn.error} />
-      {sentAgain && <Banner tone="success" role="alert" message="A new code is on its way. Use that one." />}
+      {sentAgain && (
+        <Banner tone="success" role="alert" message="A new code is on its way. Use whichever comes first." />
+      )}
       <Button title="Sign in" busy={signIn.running === "code"} onPress={() => submit(code)} />
       <ButtonRow>
         <Button
@@ -75,4 +80,5 @@ const styles = StyleSheet.create({
     textAlign: "center",
     fontVariant: ["tabular-nums"],
   },
+  long: { fontSize: 18, letterSpacing: 1 },
 });

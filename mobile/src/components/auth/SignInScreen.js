@@ -24,12 +24,17 @@ function SignInCard({ firstEmail = "" }) {
   return (
     <Card style={styles.card}>
       {address.codeSent ? (
-        <CodeStep signIn={signIn} email={address.email} onChangeAddress={changeAddress} />
+        <CodeStep
+          signIn={signIn}
+          email={address.email}
+          firstDigits={address.digits}
+          onChangeAddress={changeAddress}
+        />
       ) : (
         <AddressStep
           signIn={signIn}
           firstEmail={address.email}
-          onCodeSent={(email) => setAddress({ email, codeSent: true })}
+          onCodeSent={(sent) => setAddress({ ...sent, codeSent: true })}
         />
       )}
     </Card>

@@ -77,6 +77,31 @@ test("a wrong code is explained, and a new one can be sent", async () => {
   await see(/^Synced /);
 });
 
+test("after a stranger's guesses, the long code is typed to its end and signs in", async () => {
+  await program.guessTooOften(program.student);
+  await launchApp();
+  const code = await codeFor(program.student);
+
+  await fill("20-digit code", code.slice(0, 6));
+  await fill("20-digit code", code);
+
+  await see(/^Synced /);
+});
+
+test("when too many codes were asked for, one that was sent can still be entered", async () => {
+  const { email } = program.student;
+  const code = await program.codeMailedBy({ email }, () => program.ask("POST /auth/code", { email }));
+  for (let more = 0; more < 4; more += 1) await program.ask("POST /auth/code", { email });
+  await launchApp();
+
+  await askForCode(email);
+  await see(/Use one that was sent/);
+  await fill("Code", code);
+  await tap("Sign in");
+
+  await see(/^Synced /);
+});
+
 test("a preceptor is sent to the website", async () => {
   await launchApp();
 

@@ -1,5 +1,6 @@
 import { Paths } from "expo-file-system";
 import { addPhoto } from "@/services/photo.service";
+import { removeTokens } from "@/services/tokens";
 import { version } from "../../../package.json";
 import {
   fill,
@@ -77,6 +78,21 @@ test("with unsynced work, signing out needs a typed word, and then wipes everyth
   expect(screen.getByRole("button", { name: "Delete and sign out" })).toBeDisabled();
   await fill("Type DELETE to confirm", "DELETE");
   await tap("Delete and sign out");
+  await waitFor(() => expect([...hardware.keychain.keys()]).toEqual(["device-id", "owed-sign-outs"]));
 
+  await setNetwork("online");
   await expectWiped();
+});
+
+test("if the session ends, even while the dialog is open, signing out needs the typed word", async () => {
+  await see("Up to date");
+  await tap("Sign out");
+  await see(/Your program has all of it/);
+  await removeTokens(openLogbook().host, openLogbook().studentId);
+
+  await tap("Sign out");
+
+  await see(/^Your session has ended, so this phone can't tell/);
+  expect(screen.queryByText(/has all of it/)).toBeNull();
+  expect(screen.getByRole("button", { name: "Delete and sign out" })).toBeDisabled();
 });

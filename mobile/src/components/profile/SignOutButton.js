@@ -1,58 +1,74 @@
 import { countOf } from "@practicum-logbook/domain";
 import { useState } from "react";
-import { Button, ConfirmDialog } from "@/components/ui";
-import { useSignOut, useUnsyncedWork } from "@/hooks/useSession";
+import { Button, ConfirmDialog, ErrorBanner } from "@/components/ui";
+import { useSignOut, useSignOutCheck } from "@/hooks/useSession";
 
-const ALL_SYNCED = {
-  title: "Sign out?",
-  message:
-    "Your logbook is removed from this phone. Your program has all of it, so it comes back when you sign in.",
-  confirmTitle: "Sign out",
+const ASSURANCES = {
+  confirmed: "Your program has all of it, so it comes back when you sign in.",
+  unchecked: "Your program had all of it at the last sync, but can't be reached now to make sure.",
+};
+const DOUBTS = {
+  signedOut: "Your session has ended, so this phone can't tell what your program holds.",
+  restored: "Your program's server was restored from a backup, and may have lost some of your work.",
 };
 
-function warningFor({ unsent, unfinished }) {
-  const losses = [
+function wordingOf({ unsent, unfinished, server, mayLoseWork }) {
+  if (!mayLoseWork) {
+    const message = `Your logbook is removed from this phone. ${ASSURANCES[server]}`;
+    return { title: "Sign out?", message, confirmTitle: "Sign out" };
+  }
+  const sentences = [
     unsent > 0 && `${countOf(unsent, "item has", "items have")} not reached your program.`,
     unfinished > 0 && `${countOf(unfinished, "form has", "forms have")} text that you have not saved.`,
-  ].filter(Boolean);
-  if (losses.length === 0) return null;
+    DOUBTS[server],
+    "Signing out deletes for good whatever is only on this phone.",
+    `To keep it, cancel and ${server === "signedOut" ? "sign in again" : "sync"} first.`,
+  ];
   return {
-    title: "You have unsynced work",
-    message: `${losses.join(" ")} Signing out deletes this work for good. To keep it, cancel and sync first.`,
+    title: unsent + unfinished > 0 ? "You have unsynced work" : "This may be your only copy",
+    message: sentences.filter(Boolean).join(" "),
     confirmTitle: "Delete and sign out",
     typedWord: "DELETE",
   };
 }
 
-function SignOutDialog({ onCancel }) {
-  const work = useUnsyncedWork();
-  const signOut = useSignOut();
-  if (work.isPending) return null;
-  const warning = work.data && warningFor(work.data);
-  return (
-    <ConfirmDialog
-      destructive
-      {...(warning ?? ALL_SYNCED)}
-      busy={signOut.pending}
-      error={signOut.error ?? work.error}
-      onConfirm={() => signOut.run({ discardUnsynced: Boolean(warning) })}
-      onCancel={onCancel}
-    />
-  );
-}
-
-/** Signs out after asking. If work would be lost, the student must type a word to agree. */
+/** Signs out after asking. If work could be lost, the student must type a word to agree. */
 export function SignOutButton() {
-  const [asking, setAsking] = useState(false);
+  const [found, setFound] = useState(null);
+  const check = useSignOutCheck();
+  const signOut = useSignOut();
+
+  async function ask() {
+    signOut.clearError();
+    const { ok, value } = await check.run();
+    if (ok) setFound(value);
+  }
+
+  async function confirm() {
+    const { error } = await signOut.run({ discardUnsynced: found.mayLoseWork });
+    if (error?.code === "unsynced_work") await ask();
+  }
+
   return (
     <>
+      <ErrorBanner error={check.error} />
       <Button
         variant="dangerOutline"
         icon="log-out-outline"
         title="Sign out"
-        onPress={() => setAsking(true)}
+        busy={check.pending}
+        onPress={ask}
       />
-      {asking && <SignOutDialog onCancel={() => setAsking(false)} />}
+      {found && (
+        <ConfirmDialog
+          destructive
+          {...wordingOf(found)}
+          busy={signOut.pending || check.pending}
+          error={signOut.error}
+          onConfirm={confirm}
+          onCancel={() => setFound(null)}
+        />
+      )}
     </>
   );
 }
