@@ -7,6 +7,17 @@ const AXE = readFileSync(createRequire(import.meta.url).resolve("axe-core/axe.mi
 const WCAG = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
 const SCREENSHOTS = process.env.SCREENSHOT_DIR || path.join(import.meta.dirname, "../screenshots");
 
+// Tests click faster than any finger, which the app would take for double taps. This dates each click a
+// second after the last, unless it is the second half of a double click.
+function clickAtHumanPace() {
+  let time = 0;
+  function redate(click) {
+    time += click.detail > 1 ? 150 : 1000;
+    Object.defineProperty(click, "timeStamp", { value: time });
+  }
+  window.addEventListener("click", redate, { capture: true });
+}
+
 /**
  * Opens a page in a browser profile of its own, and collects its uncaught errors and blocked resources.
  * @param {import("playwright-core").Browser} browser
@@ -21,6 +32,7 @@ export async function openWatchedPage(browser, options, errors) {
   context.on("console", (message) => {
     if (message.text().includes("Content Security Policy")) errors.push(message.text());
   });
+  await context.addInitScript(clickAtHumanPace);
   return context.newPage();
 }
 

@@ -6,7 +6,6 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { hideWhenCovered } from "@/components/app/covering";
-import { ignoreStrayClicks } from "@/components/app/strayClicks";
 import { STACK_OPTIONS } from "@/components/app/stackOptions";
 import { StartUp } from "@/components/app/StartUp";
 import { useAccess } from "@/hooks/useSession";
@@ -15,7 +14,6 @@ import { queryClient } from "@/store/queryClient";
 export { CrashScreen as ErrorBoundary } from "@/components/app/CrashScreen";
 
 preventAutoHideAsync();
-ignoreStrayClicks();
 
 function GuardedStack() {
   const { signedIn, expired } = useAccess();

@@ -41,8 +41,13 @@ afterEach(() => jest.restoreAllMocks());
 test("a shift is started, outlasts a double tap and is ended, then deleted from its own screen", async () => {
   const start = Date.now();
   const now = jest.spyOn(Date, "now").mockReturnValue(start);
-  await tap(/Start shift/);
-  await tap(/End shift/);
+  for (const [name, timeStamp] of [
+    [/Start shift/, 0],
+    [/End shift/, 200],
+  ]) {
+    const touch = { timeStamp, nativeEvent: { pageX: 200, pageY: 200 } };
+    fireEvent.press(await screen.findByRole("button", { name }), touch);
+  }
 
   now.mockReturnValue(start + HOUR);
   await tap(/End shift/);

@@ -1,6 +1,6 @@
 import { formatWhen, isForgottenShift } from "@practicum-logbook/domain";
 import { router } from "expo-router";
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { editRoute } from "@/components/record";
 import { Banner, Button, Card, ErrorBanner, ListRow, SelectField } from "@/components/ui";
@@ -11,13 +11,11 @@ import { space } from "@/theme";
 import { LongShiftDialog } from "./LongShiftDialog";
 import { ShiftInTheWay } from "./ShiftInTheWay";
 
-const DOUBLE_TAP_MS = 500;
-
 // These are shown from the state that they describe, so that none outlives it.
 const SHOWN_OTHERWISE = ["overlap", "forgotten_shift", "long_shift"];
 const failureOf = ({ error }) => (SHOWN_OTHERWISE.includes(error?.code) ? null : error);
 
-function OffShift({ blocked, once }) {
+function OffShift({ blocked, attempt }) {
   const start = useStartShift();
   const { runningPlacements = [], currentPlacement } = useReference().data ?? {};
   const [chosenId, setChosenId] = useState(null);
@@ -46,13 +44,13 @@ function OffShift({ blocked, once }) {
         title="Start shift"
         busy={start.pending}
         disabled={blocked}
-        onPress={() => once(() => start.run(placement?.id))}
+        onPress={() => attempt(() => start.run(placement?.id))}
       />
     </Card>
   );
 }
 
-function OnShift({ shift, siteName, blocked, once }) {
+function OnShift({ shift, siteName, blocked, attempt }) {
   const end = useEndShift();
   const now = useNow();
   const since = formatWhen(shift.start, now);
@@ -89,7 +87,7 @@ function OnShift({ shift, siteName, blocked, once }) {
         title="End shift"
         busy={end.pending}
         disabled={blocked}
-        onPress={() => once(end.run)}
+        onPress={() => attempt(end.run)}
       />
       {tooLong && (
         <LongShiftDialog onConfirm={() => end.run({ confirmedLong: true })} onCancel={typeTheEnd} />
@@ -103,16 +101,11 @@ function OnShift({ shift, siteName, blocked, once }) {
  * `onOverlap` is called if a tap meets a shift that `inTheWay` does not name yet.
  */
 export function ShiftClock({ openShift, siteName, inTheWay, onOverlap }) {
-  const lastTap = useRef(-Infinity);
-
-  // Each button takes the other's place at once, so a double tap would start a shift and end it.
-  async function once(action) {
-    const gap = Math.abs(Date.now() - lastTap.current);
-    lastTap.current = Date.now();
-    if (gap > DOUBLE_TAP_MS && (await action()).error?.code === "overlap") onOverlap();
+  async function attempt(action) {
+    if ((await action()).error?.code === "overlap") onOverlap();
   }
 
-  const button = { once, blocked: Boolean(inTheWay) };
+  const button = { attempt, blocked: Boolean(inTheWay) };
   return (
     <>
       {openShift ? (

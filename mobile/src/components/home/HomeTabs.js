@@ -2,7 +2,7 @@ import { Tabs } from "expo-router/js-tabs";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { hideWhenCovered } from "@/components/app/covering";
-import { Icon, Text } from "@/components/ui";
+import { Icon, Text, Touchable } from "@/components/ui";
 import { useUnreadCount } from "@/hooks/useOverview";
 import { colors, tones } from "@/theme";
 import { HomeHeader } from "./HomeHeader";
@@ -33,6 +33,11 @@ function TabLabel({ title, color, unread }) {
   );
 }
 
+// Without its link and its own press effects, a tab is one of the kit's buttons.
+function tabButton({ href, android_ripple, hoverEffect, pressOpacity, ...props }) {
+  return <Touchable {...props} />;
+}
+
 function tabOptions({ title, icon }, unread) {
   return {
     title,
@@ -56,6 +61,7 @@ export function HomeTabs() {
         screenOptions={{
           headerShown: false,
           sceneStyle: styles.home,
+          tabBarButton: tabButton,
           tabBarActiveTintColor: colors.primary,
           tabBarInactiveTintColor: colors.muted,
           tabBarLabelPosition: "below-icon",
