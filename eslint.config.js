@@ -52,7 +52,12 @@ export default [
   {
     files: ["mobile/**"],
     languageOptions: {
-      globals: { ...globals["shared-node-browser"], __DEV__: "readonly", process: "readonly" },
+      globals: {
+        ...globals["shared-node-browser"],
+        __DEV__: "readonly",
+        requestAnimationFrame: "readonly",
+        process: "readonly",
+      },
     },
   },
   {

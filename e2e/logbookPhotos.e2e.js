@@ -88,6 +88,88 @@ test("a file that is no picture is refused, and the text stays", async ({ phone 
 
   await pick(phone, { name: "notes.jpg", mimeType: "image/jpeg", buffer: Buffer.from("Not a picture.") });
 
-  await phone.see(/can't be opened as a picture/);
+  await phone.expectInSight(/can't be opened as a picture/);
   expect(await phone.field("Your reflection").inputValue()).toBe("The airway trolley");
+});
+
+test("a transparent picture is laid on white", async ({ phone }) => {
+  await startJournal(phone);
+  const base64 = await phone.page.evaluate(() => {
+    const canvas = Object.assign(document.createElement("canvas"), { width: 1999, height: 1001 });
+    const pen = canvas.getContext("2d");
+    pen.fillStyle = "red";
+    pen.fillRect(0, 0, 1000, 500);
+    return canvas.toDataURL("image/png").split(",")[1];
+  });
+
+  await pick(phone, { name: "chart.png", mimeType: "image/png", buffer: Buffer.from(base64, "base64") });
+
+  await phone.tap("View photo 1");
+  const shown = phone.page.getByRole("dialog").getByRole("img", { name: "photo 1" });
+  const corners = await shown.evaluate(async (image) => {
+    await image.decode();
+    const pen = document.createElement("canvas").getContext("2d");
+    pen.drawImage(image, 0, 0, 100, 100);
+    const colourAt = (at) => [...pen.getImageData(at, at, 1, 1).data].map((part) => Math.round(part / 255));
+    return [10, 90].map(colourAt);
+  });
+  expect(corners).toEqual([
+    [1, 0, 0, 1],
+    [1, 1, 1, 1],
+  ]);
+});
+
+/** Opens the photo picker, and gives the step that chooses a picture in it. */
+async function openPicker(phone) {
+  const buffer = await phone.page.screenshot({ type: "jpeg" });
+  const opened = phone.page.waitForEvent("filechooser");
+  await phone.tap("Photos");
+  const chooser = await opened;
+  return () => chooser.setFiles({ name: "photo.jpg", mimeType: "image/jpeg", buffer });
+}
+
+test("an entry can't be saved without a photo that is still on its way", async ({ phone }) => {
+  await phone.signIn();
+  await phone.tap("New entry");
+
+  const choose = await openPicker(phone);
+
+  await expect.poll(() => phone.control("Submit for sign-off").isDisabled()).toBe(true);
+  expect(await phone.control("Save draft").isDisabled()).toBe(true);
+  await choose();
+  await phone.tap("Save draft");
+  await phone.tap(/^Skill demonstration .*Draft/);
+  await phone.control("View photo 1").waitFor();
+});
+
+/** Asks for a photo, leaves the form, opens it again and writes on. Gives the step that chooses the photo. */
+async function reopenWhilePicking(phone) {
+  await startJournal(phone);
+  const choose = await openPicker(phone);
+  await phone.tap("Back");
+  await phone.tap("Unfinished: The airway trolley");
+  await phone.fill("Your reflection", "The airway trolley again");
+  return choose;
+}
+
+test("a late photo joins its form that was opened again and edited", async ({ phone }) => {
+  const choose = await reopenWhilePicking(phone);
+  expect(await phone.control("Save draft").isDisabled()).toBe(true);
+
+  await choose();
+
+  await phone.tap("Save draft");
+  await phone.tap(/^The airway trolley again/);
+  await phone.control("View photo 1").waitFor();
+});
+
+test("a late photo is kept with the latest text of a form that was left", async ({ phone }) => {
+  const choose = await reopenWhilePicking(phone);
+  await phone.tap("Back");
+
+  await choose();
+
+  await phone.tap("Unfinished: The airway trolley again");
+  await phone.control("Remove photo 1").waitFor();
+  expect(await phone.field("Your reflection").inputValue()).toBe("The airway trolley again");
 });

@@ -17,6 +17,18 @@ export function discardTemporaryFile(uri) {
   removeIfThere(new File(uri));
 }
 
+/**
+ * Puts a picture in the cache, for the manipulator to read. Pass it to `discardTemporaryFile` afterwards.
+ * @param {Uint8Array} bytes
+ * @returns {string} its URI
+ */
+export function writeTemporaryFile(bytes) {
+  const file = new File(Paths.cache, "ImageManipulator", `drawn-${Date.now()}`);
+  file.create({ intermediates: true, overwrite: true });
+  file.write(bytes);
+  return file.uri;
+}
+
 // Where our libraries put pictures and PDFs. The rest of the cache is the system's and Expo's.
 const CACHE_FOLDERS = ["ImagePicker", "ImageManipulator", "Print"];
 

@@ -7,6 +7,13 @@ export function discardTemporaryFile(uri) {
 }
 
 /**
+ * Holds a picture in memory, for the manipulator to read. Pass it to `discardTemporaryFile` afterwards.
+ * @param {Uint8Array} bytes
+ * @returns {string} its URI
+ */
+export const writeTemporaryFile = (bytes) => URL.createObjectURL(new Blob([bytes]));
+
+/**
  * A folder of files, kept in the browser's cache storage so that it outlives a reload.
  * @param {string} folderName
  */

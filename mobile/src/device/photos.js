@@ -1,43 +1,77 @@
 import { LIMITS, RuleError } from "@practicum-logbook/domain";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
-import { discardTemporaryFile } from "./files";
+import { discardTemporaryFile, writeTemporaryFile } from "./files";
+import { hasTransparency, onWhite } from "./transparency";
 
-const JPEG = { format: SaveFormat.JPEG, compress: 0.8, base64: true };
+const JPEG = { format: SaveFormat.JPEG, compress: 0.8 };
+const PNG = { format: SaveFormat.PNG };
 
-function unreadable(cause) {
-  const message = "That file can't be opened as a picture. Choose a photo, or take a new one.";
-  return Object.assign(new RuleError("not_a_picture", message), { cause });
-}
+// Decoding in JavaScript is slow, so transparency is looked for in a copy of this size.
+const THUMBNAIL_PIXELS = 200;
 
-/** Drawing the pixels afresh turns the picture upright and leaves all of its metadata behind. */
-async function redraw(uri) {
-  const context = ImageManipulator.manipulate(uri);
-  let image = await context.renderAsync();
-  // The picker's own width and height may be those from before the turn.
-  const longSide = image.width >= image.height ? "width" : "height";
-  if (image[longSide] > LIMITS.photoPixels) {
-    image.release();
-    image = await context.resize({ [longSide]: LIMITS.photoPixels }).renderAsync();
-  }
-  const saved = await image.saveAsync(JPEG);
-  image.release();
-  context.release();
+/**
+ * @typedef {object} Picked
+ * @property {Uint8Array[]} photos upright JPEGs of a limited size, with no metadata
+ * @property {number} unreadable how many files were no picture
+ * @property {number} surplus how many there was no room for
+ */
+
+async function encode(context, options) {
+  const image = await context.renderAsync();
+  const saved = await image.saveAsync({ ...options, base64: true }).finally(() => image.release());
   discardTemporaryFile(saved.uri);
   return Uint8Array.from(atob(saved.base64), (character) => character.charCodeAt(0));
 }
 
-async function cleanCopies(assets, limit) {
+async function shrink(context, pixels) {
+  // The picker's own width and height may be those from before the turn.
+  const image = await context.renderAsync();
+  const { width, height } = image;
+  image.release();
+  const scale = pixels / Math.max(width, height);
+  const scaled = (side) => Math.max(1, Math.round(side * scale));
+  if (scale < 1) context.resize({ width: scaled(width), height: scaled(height) });
+}
+
+// Each step of a context works on the result of the one before.
+async function withPicture(uri, work) {
+  const context = ImageManipulator.manipulate(uri);
   try {
-    const photos = [];
-    // One at a time: a camera's picture takes about 50 MB once decoded.
-    for (const { uri } of assets.slice(0, limit)) photos.push(await redraw(uri));
-    return photos;
-  } catch (cause) {
-    throw unreadable(cause);
+    await shrink(context, LIMITS.photoPixels);
+    return await work(context);
   } finally {
-    for (const { uri } of assets) discardTemporaryFile(uri);
+    context.release();
   }
+}
+
+/** Drawing the pixels afresh turns the picture upright and leaves all of its metadata behind. */
+async function redraw(uri) {
+  const solid = await withPicture(uri, async (context) => {
+    const jpeg = await encode(context, JPEG);
+    await shrink(context, THUMBNAIL_PIXELS);
+    return hasTransparency(await encode(context, PNG)) ? null : jpeg;
+  });
+  if (solid) return solid;
+  const flattened = writeTemporaryFile(onWhite(await withPicture(uri, (context) => encode(context, PNG))));
+  return withPicture(flattened, (context) => encode(context, JPEG)).finally(() =>
+    discardTemporaryFile(flattened),
+  );
+}
+
+async function cleanCopies(assets, limit) {
+  const picked = { photos: [], unreadable: 0, surplus: 0 };
+  // One at a time: a camera's picture takes about 50 MB once decoded.
+  for (const { uri } of assets) {
+    try {
+      if (picked.photos.length < limit) picked.photos.push(await redraw(uri));
+      else picked.surplus += 1;
+    } catch {
+      picked.unreadable += 1;
+    }
+    discardTemporaryFile(uri);
+  }
+  return picked;
 }
 
 async function takePhoto() {
@@ -52,23 +86,26 @@ async function takePhoto() {
 // The system's picker needs no permission: the app sees only what was chosen.
 function choosePhotos(limit) {
   const options = { mediaTypes: "images", allowsMultipleSelection: limit > 1, selectionLimit: limit };
-  return ImagePicker.launchImageLibraryAsync(options).catch((cause) => Promise.reject(unreadable(cause)));
+  return ImagePicker.launchImageLibraryAsync(options).catch((cause) => {
+    const message = "What you chose can't be opened as a picture. Choose photos only, or take a new one.";
+    throw Object.assign(new RuleError("not_a_picture", message), { cause });
+  });
 }
 
 /**
- * Asks for photos, and gives them back as upright JPEGs of a limited size with no metadata.
+ * Asks for photos. A file that is no picture costs none of the others.
  * @param {{ source: "camera" | "library", limit: number }} request `limit` is 1 or more
- * @returns {Promise<{ denied: boolean, photos: Uint8Array[] }>} no photos if the student backed out
- * @throws {RuleError} if a file is no picture
+ * @returns {Promise<Picked & { denied: boolean }>} no photos if the student backed out
+ * @throws {RuleError} if the system's picker refuses what was chosen
  */
 export async function pickPhotos({ source, limit }) {
   const result = await (source === "camera" ? takePhoto() : choosePhotos(limit));
-  return { denied: !result, photos: await cleanCopies(result?.assets ?? [], limit) };
+  return { denied: !result, ...(await cleanCopies(result?.assets ?? [], limit)) };
 }
 
 /**
  * The photos that were being picked when Android killed the app behind the camera, if any.
- * @returns {Promise<Uint8Array[]>}
+ * @returns {Promise<Picked>}
  */
 export async function recoverPickedPhotos() {
   const result = await ImagePicker.getPendingResultAsync();

@@ -11,19 +11,20 @@ function createKeeper(phone, form, isBlank, report) {
 
   async function attempt(write) {
     behind = false;
-    if (finished) return;
+    if (finished) return false;
     try {
       await write();
       report({ kept: true, error: null });
     } catch (error) {
       report({ kept: false, error });
     }
+    return true;
   }
 
   const keepNow = (values = latest) =>
     attempt(() => autosaveForm(phone, { ...form, values: (latest = values) }));
 
-  // A form that was only looked at writes nothing: a late photo may have been kept since it opened.
+  // A form that was only looked at writes nothing.
   const flush = () => latest && latest !== form.values && keepNow();
 
   return {
@@ -59,10 +60,11 @@ function createKeeper(phone, form, isBlank, report) {
  * app goes to the background or the screen closes.
  * @param {import("@/services/form.service").Form} form as it was opened
  * @param {(values: object) => boolean} [isBlank] tells a new form that is not worth coming back to
- * @returns {{ keep: (values: object) => void, keepNow: (values: object) => Promise<void>,
+ * @returns {{ keep: (values: object) => void, keepNow: (values: object) => Promise<boolean>,
  *   finish: (save: () => Promise<{ ok: boolean }>) => Promise<object>, discard: object, kept: boolean,
  *   error: Error | null }} call `keep` on each change, and save through `finish`, which ends the autosaving if
- *   the save works; `discard` is an action that throws the text away
+ *   the save works; `keepNow` gives false once it has ended;
+ *   `discard` is an action that throws the text away
  */
 export function useAutosave(form, isBlank = () => false) {
   const phone = usePhone();

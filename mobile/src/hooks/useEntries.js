@@ -15,6 +15,13 @@ import { useLogbookPages, useLogbookQuery, useQuietAction } from "./useLogbook";
 export const useEntries = (filter) =>
   useLogbookPages(["entries", filter], (phone, page) => listEntries(phone, filter, page));
 
+/** One entry as the Log lists it; `null` if it is gone. Without an id it reads nothing. */
+export const useListedEntry = (id) =>
+  useLogbookQuery(["listedEntry", id], async (phone) => (await listEntries(phone, { id })).items[0] ?? null, {
+    enabled: Boolean(id),
+    gcTime: 0,
+  });
+
 /** The drafts that match a filter of the Log, and can be submitted together. */
 export const useDraftsToSubmit = (filter) =>
   useLogbookQuery(["drafts", filter], (phone) => listDraftsToSubmit(phone, filter), { gcTime: 0 });

@@ -5,8 +5,6 @@ import { useSessionStore } from "@/store/session.store";
 
 // The ways in which a feature's hooks reach the services.
 
-const PAGES_IN_MEMORY = 5;
-
 // react-query pairs rows by position, so one new row on top would make every row look changed.
 function keepingUnchangedRows(before, after) {
   if (replaceEqualDeep(before, after) === before) return before;
@@ -44,8 +42,7 @@ export function useLogbookQuery(queryKey, read, { readOnce = false, enabled = tr
 }
 
 /**
- * Reads a long list a page at a time, keeping only a few pages. Call `fetchNextPage` near the end of the list
- * and `fetchPreviousPage` near its start.
+ * Reads a long list a page at a time, for the kit's `List`.
  * @param {unknown[]} queryKey
  * @param {(phone: object, page: number) => Promise<{ items: object[], more: boolean }>} readPage
  * @returns {import("@tanstack/react-query").UseInfiniteQueryResult}
@@ -58,8 +55,6 @@ export function useLogbookPages(queryKey, readPage) {
     enabled: Boolean(phone),
     initialPageParam: 0,
     getNextPageParam: ({ more }, _pages, page) => (more ? page + 1 : null),
-    getPreviousPageParam: (_first, _pages, page) => (page > 0 ? page - 1 : null),
-    maxPages: PAGES_IN_MEMORY,
     meta: { isList: true },
     structuralSharing: keepingUnchangedRows,
     placeholderData: keepPreviousData,

@@ -1,34 +1,98 @@
-import { LIMITS } from "@practicum-logbook/domain";
+import { countOf, LIMITS } from "@practicum-logbook/domain";
+import { useCallback, useEffect } from "react";
 import { pickPhotos, recoverPickedPhotos } from "@/device/photos";
 import { openEntryForm } from "@/services/entry.service";
 import { autosaveForm, listUnfinishedForms } from "@/services/form.service";
 import { addPhoto } from "@/services/photo.service";
-import { useLogbookAction, useLogbookQuery } from "./useLogbook";
+import { pickOf, setPick, usePicksStore } from "@/store/picks.store";
+import { useLogbookQuery, usePhone } from "./useLogbook";
 
-async function withPhotos(phone, photoIds, photos) {
-  const ids = new Set(photoIds);
+const MOST = LIMITS.photosPerEntry;
+
+const joined = (photoIds, more) => [...new Set([...photoIds, ...more])];
+
+/** Keeps what fits beside the photos that a form `has`, and says what became of the rest. */
+async function keepPicked(phone, has, { photos, unreadable, surplus }) {
+  const problems = new Set();
+  const photoIds = [];
+  let leftOut = surplus;
   for (const bytes of photos) {
-    if (ids.size < LIMITS.photosPerEntry) ids.add(await addPhoto(phone, bytes));
+    try {
+      if (joined(has, photoIds).length < MOST) photoIds.push(await addPhoto(phone, bytes));
+      else leftOut += 1;
+    } catch (error) {
+      problems.add(error.message);
+    }
   }
-  return [...ids];
+  if (joined(has, photoIds).length < has.length + photoIds.length)
+    problems.add("That photo is already here.");
+  if (unreadable > 0) {
+    problems.add(
+      `${countOf(unreadable, "file")} can't be opened as a picture. Choose a photo, or take a new one.`,
+    );
+  }
+  if (leftOut > 0)
+    problems.add(`An entry holds ${MOST} photos, so ${countOf(leftOut, "photo")} could not be added.`);
+  return { photoIds, problem: [...problems].join(" ") };
 }
 
-/** `run(source, photoIds)` asks the camera or library for more photos, and gives `{ denied, photoIds }`. */
-export function usePhotoPicker() {
-  return useLogbookAction(async (phone, source, photoIds) => {
-    const { denied, photos } = await pickPhotos({ source, limit: LIMITS.photosPerEntry - photoIds.length });
-    return { denied, photoIds: await withPhotos(phone, photoIds, photos) };
-  });
+/**
+ * Adds photos to a form. They reach it even if it is left, or opened again, before they arrive.
+ * @param {import("react-hook-form").UseFormReturn} fields
+ * @param {(values: object) => Promise<boolean>} keepNow from `useAutosave`
+ * @returns {import("@/store/picks.store").Pick & { run: (source: "camera" | "library") => Promise<void> }}
+ */
+export function usePhotoPicker({ getValues, setValue }, keepNow) {
+  const phone = usePhone();
+  const id = getValues("id");
+  const pick = usePicksStore((picks) => picks[id]);
+
+  const receive = useCallback(
+    (photoIds) => {
+      setValue("photoIds", joined(getValues("photoIds"), photoIds));
+      return keepNow(getValues());
+    },
+    [getValues, setValue, keepNow],
+  );
+
+  useEffect(() => {
+    const earlier = pickOf(id);
+    if (earlier?.pending) setPick(id, { ...earlier, receive });
+    // They may have arrived after this form read its values.
+    else if (earlier?.photoIds?.length > 0) receive(earlier.photoIds);
+    return () => {
+      if (!pickOf(id)?.pending) setPick(id, undefined);
+    };
+  }, [id, receive]);
+
+  async function run(source) {
+    if (pickOf(id)?.pending) return;
+    setPick(id, { pending: true, receive });
+    // The app may be ended behind the camera.
+    await keepNow(getValues());
+    try {
+      const has = getValues("photoIds");
+      const { denied, ...picked } = await pickPhotos({ source, limit: MOST - has.length });
+      const { photoIds, problem } = await keepPicked(phone, has, picked);
+      const wanted = photoIds.length === 0 || (await pickOf(id).receive(photoIds));
+      setPick(id, wanted ? { denied, problem, photoIds } : undefined);
+    } catch (error) {
+      setPick(id, { problem: error.message });
+    }
+  }
+
+  return { ...pick, run };
 }
 
 async function recoverIntoLastForm(phone) {
-  const photos = await recoverPickedPhotos();
-  if (photos.length === 0) return null;
+  const picked = await recoverPickedPhotos();
+  if (picked.photos.length + picked.unreadable === 0) return null;
   const last = (await listUnfinishedForms(phone)).find(({ recordType }) => recordType === "entry");
-  const form = await openEntryForm(phone, { id: last?.id });
-  const photoIds = await withPhotos(phone, form.values.photoIds, photos);
-  await autosaveForm(phone, { ...form, values: { ...form.values, photoIds } });
-  return form.values.id;
+  const { values, ...form } = await openEntryForm(phone, { id: last?.id });
+  const { photoIds, problem } = await keepPicked(phone, values.photoIds, picked);
+  await autosaveForm(phone, { ...form, values: { ...values, photoIds: joined(values.photoIds, photoIds) } });
+  setPick(values.id, { problem });
+  return values.id;
 }
 
 /**

@@ -1,27 +1,29 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { CONTENT_SCHEMAS } from "@practicum-logbook/domain";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useAutosave } from "./useAutosave";
 import { useSaveForm } from "./useEntries";
+
+const NOTHING_TO_SAVE = { message: "There is nothing to save yet. Fill something in, or go back." };
 
 /**
  * Runs the form of an entry or shift: its fields, its autosave and its saving.
  * @param {import("@/services/form.service").Form} form as it was opened
  * @param {object} rules those of its type, in an object that keeps its identity
- * @param {(values: object) => boolean} rules.isBlank tells a new form that is not worth coming back to
+ * @param {(values: object) => boolean} rules.isBlank tells a new form that is not worth saving or coming back to
  * @param {(values: object) => object} rules.tidy turns what was typed into what is saved
  * @param {string[]} rules.bearsOnOthers fields whose change can put right what was wrong with another
  * @returns {{ fields: import("react-hook-form").UseFormReturn, autosave: object,
- *   error: Error | null, save: (status: string) => Promise<{ record?: object, faulty: string[] }> }}
- *   `error` is a failure that is no field's fault; `faulty` names the fields
- *   that stopped a save
+ *   error: Error | null, save: (status: string) => Promise<{ record?: object }> }}
+ *   `error` is a failure that is no field's fault
  */
 export function useRecordForm(form, { isBlank, tidy, bearsOnOthers }) {
   const resolver = zodResolver(CONTENT_SCHEMAS[form.recordType]);
   const fields = useForm({ defaultValues: form.values, resolver, mode: "onChange" });
   const autosave = useAutosave(form, isBlank);
   const saveForm = useSaveForm();
+  const [refusedAsBlank, setRefusedAsBlank] = useState(false);
 
   const { subscribe, trigger } = fields;
   const { keep } = autosave;
@@ -31,6 +33,7 @@ export function useRecordForm(form, { isBlank, tidy, bearsOnOthers }) {
         formState: { values: true },
         callback({ values, name }) {
           keep({ ...values });
+          setRefusedAsBlank(false);
           if (bearsOnOthers.includes(name)) trigger();
         },
       }),
@@ -40,6 +43,10 @@ export function useRecordForm(form, { isBlank, tidy, bearsOnOthers }) {
   async function save(status) {
     const typed = { ...fields.getValues() };
     const values = tidy(typed);
+    // Submitting goes on, to name each thing that is missing.
+    const blankDraft = status === "draft" && !form.base && isBlank(values);
+    setRefusedAsBlank(blankDraft);
+    if (blankDraft) return {};
     const { value: record, error } = await autosave.finish(() => saveForm.run({ ...form, values }, status));
     // A field that has changed since the tap is no longer the one at fault.
     const problems = Object.entries(error?.fields ?? {}).filter(
@@ -47,14 +54,15 @@ export function useRecordForm(form, { isBlank, tidy, bearsOnOthers }) {
     );
     if (error) fields.clearErrors();
     for (const [name, message] of problems) fields.setError(name, { message });
-    return { record, faulty: problems.map(([name]) => name) };
+    return { record };
   }
 
   const besideFields = Object.keys(saveForm.error?.fields ?? {}).length > 0;
+  const saveError = besideFields ? null : saveForm.error;
   return {
     fields,
     autosave,
     save,
-    error: (besideFields ? null : saveForm.error) ?? autosave.error,
+    error: refusedAsBlank ? NOTHING_TO_SAVE : (saveError ?? autosave.error),
   };
 }

@@ -8,8 +8,8 @@ import {
   Card,
   Divider,
   EmptyState,
+  List,
   ListRow,
-  PagedList,
   QueryState,
   SectionLabel,
   Text,
@@ -83,7 +83,7 @@ function Attendance({ openShift, inTheWay, totals, refetch }) {
     </View>
   );
   return (
-    <PagedList
+    <List
       pages={useShifts()}
       header={header}
       renderRow={(shift) => <ShiftRow shift={shift} siteName={siteOf(shift)} today={today} />}

@@ -2,7 +2,7 @@ import { isLongShift } from "@practicum-logbook/domain";
 import { useState } from "react";
 import { FormProvider } from "react-hook-form";
 import { DiscardButton, RejectionBanner, SaveButtons, UnopenedForm } from "@/components/record";
-import { goBack, Screen } from "@/components/ui";
+import { FormScreen, goBack } from "@/components/ui";
 import { useRejection } from "@/hooks/useRecord";
 import { useRecordForm } from "@/hooks/useRecordForm";
 import { useOpenedShiftForm } from "@/hooks/useShifts";
@@ -41,7 +41,7 @@ function ShiftForm({ form }) {
   }
 
   return (
-    <Screen
+    <FormScreen
       title={titleOf(form.base)}
       action={<DiscardButton autosave={autosave} />}
       footer={<SaveButtons error={error} onSave={check} />}
@@ -53,7 +53,7 @@ function ShiftForm({ form }) {
       {unconfirmed && (
         <LongShiftDialog onConfirm={() => saveAndLeave(unconfirmed)} onCancel={() => setUnconfirmed(null)} />
       )}
-    </Screen>
+    </FormScreen>
   );
 }
 

@@ -173,12 +173,37 @@ test("an entry takes three photos, and one can be removed", async () => {
 
   await tap("Photos");
   await screen.findByLabelText("View photo 3");
+  await see("An entry holds 3 photos, so 1 photo could not be added.");
   await seeNo("Camera");
   await tap("Remove photo 2");
   await see("Camera");
   await tap("Save draft");
 
   expect((await onlyEntry()).photoIds).toHaveLength(2);
+});
+
+test("a broken file and a repeat are named, and the good photos picked with them are kept", async () => {
+  await openNewEntry("Journal");
+  hardware.photos = [aJpeg(1), Uint8Array.of(1, 2, 3), aJpeg(2), aJpeg(1)];
+
+  await tap("Photos");
+
+  await see(/^That photo is already here\. 1 file can't be opened as a picture/);
+  await tap("Save draft");
+  expect((await onlyEntry()).photoIds).toHaveLength(2);
+});
+
+test("an untouched form saves no draft, and says why", async () => {
+  await openNewEntry("Skill");
+
+  await tap("Save draft");
+
+  await see(/^There is nothing to save yet/);
+  expect((await listEntries(openLogbook())).items).toEqual([]);
+  await tap("Performed");
+  await seeNo(/^There is nothing to save yet/);
+  await tap("Save draft");
+  expect(await onlyEntry()).toMatchObject({ role: "performed" });
 });
 
 test("with the camera denied, the entry shows a hint and saves without photos", async () => {

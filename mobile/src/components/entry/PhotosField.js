@@ -1,5 +1,4 @@
 import { LIMITS } from "@practicum-logbook/domain";
-import { useState } from "react";
 import { useController } from "react-hook-form";
 import { Linking } from "react-native";
 import { PhotoStrip } from "@/components/record";
@@ -7,26 +6,14 @@ import { Banner, Button, ButtonRow, Field, half } from "@/components/ui";
 
 /**
  * The entry's photos.
- * @param {{ picker: object, keepForm: () => Promise<void> }} props `picker` is from `usePhotoPicker`
+ * @param {{ picker: object }} props `picker` is from `usePhotoPicker`
  */
-export function PhotosField({ picker, keepForm }) {
+export function PhotosField({ picker }) {
   const { field } = useController({ name: "photoIds" });
-  const [denied, setDenied] = useState(false);
-
-  async function pick(source) {
-    // The app may be ended behind the camera.
-    await keepForm();
-    const { ok, value } = await picker.run(source, field.value);
-    if (!ok) return;
-    setDenied(value.denied);
-    field.onChange(value.photoIds);
-    // The form may have been left meanwhile, and then nothing else would keep the photo.
-    await keepForm();
-  }
 
   return (
     <Field
-      error={picker.error?.message}
+      error={picker.problem}
       hint={`Up to ${LIMITS.photosPerEntry} photos. Never show a patient or their details.`}
     >
       <PhotoStrip
@@ -43,7 +30,7 @@ export function PhotosField({ picker, keepForm }) {
             icon="camera-outline"
             title="Camera"
             busy={picker.pending}
-            onPress={() => pick("camera")}
+            onPress={() => picker.run("camera")}
             style={half}
           />
           <Button
@@ -52,12 +39,12 @@ export function PhotosField({ picker, keepForm }) {
             icon="images-outline"
             title="Photos"
             busy={picker.pending}
-            onPress={() => pick("library")}
+            onPress={() => picker.run("library")}
             style={half}
           />
         </ButtonRow>
       )}
-      {denied && (
+      {picker.denied && (
         <Banner
           tone="warning"
           role="alert"

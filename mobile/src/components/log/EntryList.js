@@ -1,12 +1,13 @@
 import { ENTRY_ROLES, formatDay, writtenDate, writtenTime } from "@practicum-logbook/domain";
-import { router } from "expo-router";
-import { memo } from "react";
-import { StyleSheet } from "react-native";
+import { router, useFocusEffect } from "expo-router";
+import { memo, useCallback, useEffect, useRef } from "react";
+import { StyleSheet, View } from "react-native";
 import { SHORT_TYPES, TYPE_ICONS } from "@/components/entry/entryLooks";
 import { detailRoute, RecordBadges } from "@/components/record";
-import { ListRow, PagedList, SectionLabel } from "@/components/ui";
-import { useEntries } from "@/hooks/useEntries";
+import { List, ListRow, SectionLabel } from "@/components/ui";
+import { useEntries, useListedEntry } from "@/hooks/useEntries";
 import { useToday } from "@/hooks/useToday";
+import { noteJustSaved, useLogStore } from "@/store/log.store";
 import { space } from "@/theme";
 
 function entrySummary({ title, type, role, occurredAt }) {
@@ -15,10 +16,10 @@ function entrySummary({ title, type, role, occurredAt }) {
     .join(" · ");
 }
 
-const EntryRow = memo(function EntryRow({ entry, startsDay, today }) {
+const EntryRow = memo(function EntryRow({ entry, heading }) {
   return (
     <>
-      {startsDay && <SectionLabel style={styles.day}>{formatDay(entry.listedAt, today)}</SectionLabel>}
+      {heading && <SectionLabel style={styles.day}>{heading}</SectionLabel>}
       <ListRow
         icon={TYPE_ICONS[entry.type]}
         title={entry.title}
@@ -31,21 +32,52 @@ const EntryRow = memo(function EntryRow({ entry, startsDay, today }) {
   );
 });
 
+const forgetOnLeaving = () => () => noteJustSaved(null);
+
 /**
- * Entries, newest first and grouped by day. It scrolls by itself, so put what goes above it in `header`.
- * @param {{ filter: { status?: string, type?: string, skillId?: string, search?: string },
- *   header?: React.ReactNode, empty: React.ReactNode }} props
+ * Entries, newest first and grouped by day. One that was just saved stands above the rest, since its own day may
+ * be far down. The list scrolls by itself, so put what goes above it in `header`, or under that one in `prompts`.
+ * @param {{ filter: import("@/services/entry.service").LogFilter, header?: React.ReactNode,
+ *   prompts?: React.ReactNode, empty: React.ReactNode }} props
  */
-export function EntryList({ filter, header, empty }) {
+export function EntryList({ filter, header, prompts, empty }) {
   const pages = useEntries(filter);
   const today = useToday();
+  const list = useRef(null);
+  const justSavedId = useLogStore((log) => log.justSavedId);
+  const justSaved = useListedEntry(justSavedId).data;
+  const isAnother = useCallback(({ id }) => id !== justSavedId, [justSavedId]);
+
+  useFocusEffect(forgetOnLeaving);
+  useEffect(() => {
+    if (justSavedId) list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [justSavedId]);
 
   function renderRow(entry, before) {
     const startsDay = !before || writtenDate(before.listedAt) !== writtenDate(entry.listedAt);
-    return <EntryRow entry={entry} startsDay={startsDay} today={today} />;
+    return <EntryRow entry={entry} heading={startsDay && formatDay(entry.listedAt, today)} />;
   }
 
-  return <PagedList pages={pages} renderRow={renderRow} header={header} empty={empty} />;
+  return (
+    <List
+      ref={list}
+      pages={pages}
+      shows={isAnother}
+      renderRow={renderRow}
+      header={
+        <>
+          {header}
+          {justSaved && (
+            <View>
+              <EntryRow entry={justSaved} heading={`Just saved · ${formatDay(justSaved.listedAt, today)}`} />
+            </View>
+          )}
+          {prompts}
+        </>
+      }
+      empty={justSavedId && justSaved !== null ? null : empty}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,8 +1,9 @@
 import { router } from "expo-router";
-import { useCallback, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { EmptyState, FloatingButton } from "@/components/ui";
 import { useUnfinishedForms } from "@/hooks/useEntries";
 import { useSyncStatus } from "@/hooks/useOverview";
+import { noteJustSaved, useLogStore } from "@/store/log.store";
 import { Attention } from "./Attention";
 import { CameraRecovery } from "./CameraRecovery";
 import { EntryList } from "./EntryList";
@@ -25,27 +26,33 @@ function EmptyLog() {
 /** The Log: every entry, with filters, and above them whatever the student should act on. */
 export function LogScreen() {
   const [filter, setFilter] = useState(NO_FILTER);
-  const narrow = useCallback((change) => setFilter((current) => ({ ...current, ...change })), []);
   const filtered = Object.values(filter).some(Boolean);
   const [resets, setResets] = useState(0);
 
-  function startEntry() {
-    // A filter could hide the new entry, as if it had not been saved.
-    if (filtered) {
+  const narrow = useCallback((change) => {
+    // It stands above the list whatever the filter, so a new filter lets it go.
+    if (Object.values(change).some(Boolean)) noteJustSaved(null);
+    setFilter((current) => ({ ...current, ...change }));
+  }, []);
+
+  // A new entry is shown with the whole Log, not above the results of an earlier search.
+  useEffect(() => {
+    if (!filtered) return undefined;
+    return useLogStore.subscribe(({ justSavedId }) => {
+      if (!justSavedId) return;
       setFilter(NO_FILTER);
-      setResets(resets + 1);
-    }
-    router.navigate("/student/entry/edit");
-  }
+      setResets((count) => count + 1);
+    });
+  }, [filtered]);
 
   return (
     <>
       <CameraRecovery />
       <EntryList
         filter={filter}
-        header={
+        header={<LogFilters key={resets} filter={filter} onChange={narrow} />}
+        prompts={
           <>
-            <LogFilters key={resets} filter={filter} onChange={narrow} />
             <FirstDownload />
             {filtered ? (
               <UnfinishedForms filter={filter} />
@@ -57,7 +64,7 @@ export function LogScreen() {
         }
         empty={filtered ? <NoMatch filter={filter} /> : <EmptyLog />}
       />
-      <FloatingButton label="New entry" onPress={startEntry} />
+      <FloatingButton label="New entry" onPress={() => router.navigate("/student/entry/edit")} />
     </>
   );
 }

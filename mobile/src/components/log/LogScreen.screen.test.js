@@ -151,3 +151,19 @@ test("a new entry is in sight once it is saved, whatever the log was narrowed to
   await see("Oxygen therapy");
   expect(await screen.findByRole("button", { name: "Fresh thoughts" })).toBeOnTheScreen();
 });
+
+test("an entry logged again from a filtered log is shown once, first, until the log is narrowed", async () => {
+  await launchWith(() => [{ narrative: "Venturi mask" }]);
+  await fill("Search your log", "venturi");
+  await seeNo("Sign off 1 item");
+  await tap(/Oxygen therapy/);
+  await tap("Log again");
+
+  await tap("Save draft");
+
+  await see("Just saved · Today");
+  await see("Sign off 1 item");
+  await waitFor(() => expect(screen.getAllByText("Oxygen therapy")).toHaveLength(2));
+  await filterBy("Submitted");
+  await seeNo(/^Just saved/);
+});

@@ -2,7 +2,7 @@ import { formatWhen, readerStamp } from "@practicum-logbook/domain";
 import { router } from "expo-router";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { Card, EmptyState, IconTile, PagedList, Text, Touchable } from "@/components/ui";
+import { Card, EmptyState, IconTile, List, Text, Touchable } from "@/components/ui";
 import { useMessages } from "@/hooks/useMessages";
 import { useToday } from "@/hooks/useToday";
 import { colors, space } from "@/theme";
@@ -38,7 +38,7 @@ const MessageRow = memo(function MessageRow({ message, today }) {
 export function MessagesScreen() {
   const today = useToday();
   return (
-    <PagedList
+    <List
       pages={useMessages()}
       renderRow={(message) => <MessageRow message={message} today={today} />}
       empty={

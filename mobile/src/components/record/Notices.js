@@ -55,7 +55,7 @@ export function NoticeBanner({ notices }) {
 }
 
 /** What a preceptor said in rejecting a record. It shows nothing without a `rejection`. */
-export function RejectionBanner({ rejection, onLayout }) {
+export function RejectionBanner({ rejection }) {
   if (!rejection) return null;
   return (
     <Banner
@@ -63,7 +63,6 @@ export function RejectionBanner({ rejection, onLayout }) {
       icon="chatbubble-ellipses-outline"
       title={`Feedback from ${rejection.preceptorName}`}
       message={rejection.comment}
-      onLayout={onLayout}
     />
   );
 }

@@ -1,15 +1,19 @@
 import { useState } from "react";
-import { Button, ButtonRow, ErrorBanner, grow } from "@/components/ui";
+import { Keyboard } from "react-native";
+import { Button, ButtonRow, ErrorBanner, grow, useFormErrors } from "@/components/ui";
 
-/** The footer of an entry's or shift's form. `onSave` gets "draft" or "submitted", and is waited for. */
+/** The footer of an entry's or shift's `FormScreen`. `onSave` gets "draft" or "submitted", and is waited for. */
 export function SaveButtons({ error, disabled, onSave }) {
   const [saving, setSaving] = useState(null);
+  const errors = useFormErrors();
 
   async function save(status) {
     if (saving) return;
     setSaving(status);
     await onSave(status);
     setSaving(null);
+    Keyboard.dismiss();
+    errors.showFirst();
   }
 
   return (

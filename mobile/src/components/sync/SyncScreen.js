@@ -1,7 +1,7 @@
 import { formatWhen } from "@practicum-logbook/domain";
 import { router } from "expo-router";
 import { SyncRemedies, detailRoute } from "@/components/record";
-import { Badge, Card, Divider, EmptyState, ListRow, PagedList, Screen, Text } from "@/components/ui";
+import { Badge, Card, Divider, EmptyState, List, ListRow, Screen, Text } from "@/components/ui";
 import { useSyncReport, useWaitingList } from "@/hooks/useSync";
 import { currentTime } from "@/store/clock";
 import { colors } from "@/theme";
@@ -47,7 +47,7 @@ export function SyncScreen() {
       scroll={false}
       footer={<SyncButton status={status} />}
     >
-      <PagedList
+      <List
         pages={useWaitingList()}
         renderRow={(item) => <WaitingRow {...item} />}
         header={<SyncSummary status={status} />}

@@ -1,14 +1,19 @@
+import { useEffect, useRef } from "react";
 import { PixelRatio, StyleSheet, View } from "react-native";
 import { colors, space } from "@/theme";
+import { useFormErrors } from "./errorsInSight";
 import { Text } from "./Text";
 import { useAnnouncement } from "./useAnnouncement";
 
 /** What is wrong with a field, read out as it appears. It shows nothing without a `message`. */
 export function FieldError({ message }) {
   useAnnouncement(message);
+  const text = useRef(null);
+  const errors = useFormErrors();
+  useEffect(() => (message ? errors?.add(text.current) : undefined), [errors, message]);
   if (!message) return null;
   return (
-    <Text variant="caption" role="alert" color={colors.danger}>
+    <Text ref={text} variant="caption" role="alert" color={colors.danger}>
       {message}
     </Text>
   );

@@ -5,6 +5,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboa
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BAR_TEXT_SCALE, colors, space } from "@/theme";
 import { IconButton } from "./Button";
+import { FormErrors, watchErrors } from "./errorsInSight";
 import { Text } from "./Text";
 
 /** Goes back, or to the Log when this screen was opened by a link or a reload. */
@@ -103,6 +104,16 @@ export function Screen(props) {
       )}
       {footer ? <Footer onHeight={setFooterHeight}>{footer}</Footer> : null}
     </View>
+  );
+}
+
+/** A `Screen` for a form, which scrolls to a field's error that would be out of sight. */
+export function FormScreen(props) {
+  const [errors] = useState(watchErrors);
+  return (
+    <FormErrors value={errors}>
+      <Screen {...props} scrollProps={{ ref: errors.scrollView }} />
+    </FormErrors>
   );
 }
 

@@ -3,6 +3,7 @@ import { Buffer } from "node:buffer";
 import { createHash, randomFillSync, randomUUID } from "node:crypto";
 import { File, Paths } from "expo-file-system";
 import { Platform } from "react-native";
+import UPNG from "upng-js";
 import { hardware, subscribe, systemEvents } from "../hardware.js";
 
 function cacheFile(folder, bytes) {
@@ -45,19 +46,24 @@ export const imagePicker = {
   getPendingResultAsync: async () => (hardware.pendingPhotos.length ? pick(hardware.pendingPhotos) : null),
 };
 
-// It passes a JPEG through unchanged. The browser tests cover the real re-encoding.
+const SOLID_PNG = new Uint8Array(UPNG.encode([new Uint8Array(4 * 20 * 20).fill(255).buffer], 20, 20, 0));
+const FORMAT_BY_FIRST_BYTE = { 0xff: "jpeg", 0x89: "png", 0x42: "bmp" };
+
+// It passes a picture's bytes through, but for the PNG of one that is none. The browser tests cover real encoding.
 export const imageManipulator = {
-  SaveFormat: { JPEG: "jpeg" },
+  SaveFormat: { JPEG: "jpeg", PNG: "png" },
   ImageManipulator: {
     manipulate: (uri) => ({
       release() {},
+      resize() {},
       async renderAsync() {
         const bytes = await new File(uri).bytes();
-        if (bytes[0] !== 0xff || bytes[1] !== 0xd8) throw new Error("Could not load the image");
-        const saveAsync = async () => ({
-          uri: cacheFile("ImageManipulator", bytes),
-          base64: Buffer.from(bytes).toString("base64"),
-        });
+        const source = FORMAT_BY_FIRST_BYTE[bytes[0]];
+        if (!source) throw new Error("Could not load the image");
+        async function saveAsync({ format }) {
+          const saved = format === "png" && source !== "png" ? SOLID_PNG : bytes;
+          return { uri: cacheFile("ImageManipulator", saved), base64: Buffer.from(saved).toString("base64") };
+        }
         return { width: 800, height: 600, release() {}, saveAsync };
       },
     }),
