@@ -1,4 +1,6 @@
 import fs from "node:fs";
+import { parse } from "csv-parse/sync";
+import { store } from "./work.js";
 
 const PARAMEDIC = new URL("../../docs/examples/paramedic/", import.meta.url);
 
@@ -27,3 +29,22 @@ export const PARAMEDIC_SHEETS = Object.fromEntries(
 /** The message for each line of a refused import. */
 export const faultsOf = ({ error }) =>
   Object.fromEntries(error.rows.map(({ line, message }) => [line, message]));
+
+/** Submits records and approves them online. One that has `answers` is approved with them. */
+export async function verify(student, staff, ...records) {
+  await store(student, ...records.map(({ answers: _answers, ...record }) => record));
+  const items = records.map(({ id, start, answers }) => ({
+    recordType: start ? "shift" : "entry",
+    recordId: id,
+    revision: 1,
+    answers,
+  }));
+  const { results } = await staff.ask("POST /staff/sign-offs", { items, decision: "approve" });
+  const failed = results.find(({ result }) => result !== "accepted");
+  if (failed) throw new Error(`Not verified: ${JSON.stringify(failed)}`);
+}
+
+/** A report's rows, by their headings. */
+export async function reportRows(staff, path) {
+  return parse((await staff.call(`GET /staff/reports/${path}`)).bytes, { bom: true, columns: true });
+}

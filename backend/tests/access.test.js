@@ -100,11 +100,24 @@ const TABLE = [
   ["GET /staff/program", FACULTY],
   ["GET /staff/skill-lists/:version", FACULTY, () => ({ id: 1 })],
   ["GET /staff/progress", FACULTY, ({ owner }) => ({ query: `cohortId=${owner.profile.cohortId}` })],
+  ["GET /staff/attention", FACULTY, ({ owner }) => ({ query: `cohortId=${owner.profile.cohortId}` })],
+  ["GET /staff/accreditation", FACULTY, ({ owner }) => ({ query: `cohortId=${owner.profile.cohortId}` })],
   ["GET /staff/students/:id", THEIR_FACULTY, ({ owner }) => ({ id: owner.id })],
+  [
+    "POST /staff/students/:id/completion",
+    THEIR_FACULTY,
+    ({ owner }) => ({ id: owner.id, body: { reason: "Done." } }),
+  ],
+  ["DELETE /staff/students/:id/completion", THEIR_FACULTY, ({ owner }) => ({ id: owner.id })],
+  [
+    "PATCH /staff/cohorts/:id",
+    THEIR_FACULTY,
+    ({ owner }) => ({ id: owner.profile.cohortId, body: { skillListVersion: 1 } }),
+  ],
   ["GET /staff/students/:id/records", THEIR_FACULTY, ({ owner }) => ({ id: owner.id })],
   ["GET /staff/students/:id/rejections", THEIR_FACULTY, ({ owner }) => ({ id: owner.id })],
   ["GET /staff/students/:id/events", THEIR_FACULTY, ({ owner }) => ({ id: owner.id })],
-  ...["entries", "progress", "attendance", "audit"].map((id) => [
+  ...["entries", "progress", "requirements", "attendance", "audit"].map((id) => [
     "GET /staff/reports/:name",
     FACULTY,
     ({ owner }) => ({ id, query: `studentId=${owner.id}` }),

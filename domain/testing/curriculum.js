@@ -115,7 +115,7 @@ const entry = fc
     simulated,
     signOffs: [{ decision: "approve", answers }],
   }));
-const shifts = fc.array(fc.tuple(placementId, upTo(48, 5), oneOf([0])), { maxLength: 4 }).map((plans) =>
+const shifts = fc.array(fc.tuple(placementId, upTo(48, 5), oneOf([0, 60])), { maxLength: 4 }).map((plans) =>
   plans.map(([placementId, quarters, breakMinutes], day) => {
     const start = Date.UTC(2026, 2, day + 1, 7);
     const [from, to] = [start, start + (quarters * HOUR) / 4].map((moment) => new Date(moment).toISOString());

@@ -83,6 +83,42 @@ export async function findVersion(db, programId, { version, sheets = SHEETS } = 
 }
 
 /**
+ * A column for a query of `users` and `programs`: the version that applies to each user. That is the one they
+ * finished on, else the one their cohort is kept on, else the latest.
+ * @param {Database} db
+ * @returns {import("knex").Knex.Raw}
+ */
+export const versionOfUser = (db) =>
+  db.raw(`coalesce(
+    (select "skillListVersion" from completions where "studentId" = users.id),
+    (select "skillListVersion" from cohorts as kept where kept.id = users."cohortId"),
+    programs."skillListVersion") as "skillListVersion"`);
+
+/**
+ * The version that applies to each of some students.
+ * @param {Database} db
+ * @param {string[]} studentIds
+ * @returns {Promise<Map<string, number>>}
+ */
+export async function findStudentVersions(db, studentIds) {
+  const rows = await db("users")
+    .join("programs", "programs.id", "programId")
+    .where(among(db, "users.id", studentIds))
+    .select("users.id", versionOfUser(db));
+  return new Map(rows.map(({ id, skillListVersion }) => [id, skillListVersion]));
+}
+
+/**
+ * Keeps a cohort on a version.
+ * @param {Database} trx
+ * @param {string} id
+ * @param {number | null} skillListVersion `null` follows the latest
+ */
+export async function setCohortVersion(trx, id, skillListVersion) {
+  await trx("cohorts").where({ id }).update({ skillListVersion });
+}
+
+/**
  * Some students' credit for work that is not in their logbooks.
  * @param {Database} db
  * @param {Iterable<string>} studentIds

@@ -55,10 +55,10 @@ export async function findPeopleByEmail(db, emails) {
  * A program's cohorts, by name.
  * @param {Database} db
  * @param {string} programId
- * @returns {Promise<{ id: string, name: string }[]>}
+ * @returns {Promise<{ id: string, name: string, skillListVersion: number | null }[]>} the version that each is kept on
  */
 export async function listCohorts(db, programId) {
-  return (await db("cohorts").where({ programId }).select("id", "name")).sort(byName);
+  return (await db("cohorts").where({ programId }).select("id", "name", "skillListVersion")).sort(byName);
 }
 
 /**

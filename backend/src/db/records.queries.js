@@ -1,4 +1,4 @@
-import { shiftHours, writtenDate } from "@practicum-logbook/domain";
+import { workOf, writtenDate } from "@practicum-logbook/domain";
 import { among, insertRows, updateRows } from "./bulk.js";
 
 /** @typedef {import("./database.js").Database} Database */
@@ -35,11 +35,10 @@ function toRow({ recordType, programId, seq, submittedAt, scoredBy, copy, json }
     placementId: copy.placementId,
     type: copy.type ?? null,
     skillId: copy.skillId ?? null,
-    role: copy.role ?? null,
     date: when ? writtenDate(when) : null,
     startMs: when ? Date.parse(when) : null,
     endMs: copy.end ? Date.parse(copy.end) : null,
-    hours: recordType === "shift" ? shiftHours(copy) : null,
+    work: copy.status === "verified" ? JSON.stringify(workOf(recordType, copy)) : null,
     submittedAt,
     scoredBy,
     copy: json,

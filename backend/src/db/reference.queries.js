@@ -1,4 +1,5 @@
 import { among } from "./bulk.js";
+import { versionOfUser } from "./curriculum.queries.js";
 import { placementFrom } from "./program.queries.js";
 
 /** @typedef {import("./database.js").Database} Database */
@@ -16,7 +17,7 @@ export function findProfile(db, userId) {
     .where("users.id", userId)
     .first(
       ...["users.id", "users.name", "email", "users.programId", "cohortId", "cohorts.name as cohortName"],
-      ...["programs.name as programName", "disciplineName"],
+      ...["programs.name as programName", "disciplineName", versionOfUser(db)],
     );
 }
 

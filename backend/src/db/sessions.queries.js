@@ -1,3 +1,5 @@
+import { versionOfUser } from "./curriculum.queries.js";
+
 /** @typedef {import("./database.js").Database} Database */
 
 const TOKENS_PER_SESSION = 50;
@@ -15,7 +17,7 @@ export function findSessionUser(db, sessionId) {
     .where("sessions.id", sessionId)
     .whereNull("disabledAt")
     .first(
-      ...["users.id", "users.name", "email", "role", "programId", "timeZone", "skillListVersion"],
+      ...["users.id", "users.name", "email", "role", "programId", "timeZone", versionOfUser(db)],
       ...["sessions.id as sessionId", "deviceId", "codeHash", "lastSyncAt", "logSeq", "logHash"],
     );
 }

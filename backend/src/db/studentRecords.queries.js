@@ -1,4 +1,3 @@
-import { COUNTED_ENTRY } from "@practicum-logbook/domain";
 import { among } from "./bulk.js";
 
 /** @typedef {import("./database.js").Database} Database */
@@ -35,20 +34,6 @@ export function pageStudentRecords(db, selection, { after, limit, newestFirst })
   const query = selected(db, selection);
   if (after) query.whereRaw(`("startMs", id) ${beyond} (?, ?)`, [after.startMs, after.id]);
   return query.orderBy("startMs", order).orderBy("id", order).limit(limit).select("id", "startMs", "copy");
-}
-
-/**
- * How many of a selection's entries count towards each skill.
- * @param {Database} db
- * @param {Selection} selection
- * @returns {Promise<{ skillId: string, total: number }[]>}
- */
-export function tallySelection(db, selection) {
-  return selected(db, selection)
-    .where(COUNTED_ENTRY)
-    .groupBy("skillId")
-    .select("skillId")
-    .count("* as total");
 }
 
 // A plain hash confirms a guess at what was hashed, so staff get one only of what they could read. A student's

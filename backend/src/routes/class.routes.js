@@ -13,9 +13,7 @@ import { reply } from "../middleware/envelope.js";
 import { checkAuditTrail } from "../services/audit/audit.service.js";
 import { readVersion } from "../services/program/curriculum.service.js";
 import { readProgram } from "../services/program/program.service.js";
-import { readClassProgress } from "../services/reports/progress.service.js";
 import {
-  readStudent,
   readStudentEvents,
   readStudentRecords,
   readStudentRejections,
@@ -29,7 +27,6 @@ const numberSchema = (message) =>
     .string()
     .regex(/^\d{1,9}$/, message)
     .transform(Number);
-const progressSchema = z.object({ cohortId: serverIdSchema.optional() });
 const auditSchema = z.object({ studentId: serverIdSchema.optional(), after: serverIdSchema.optional() });
 const eventsSchema = z.object({
   after: numberSchema(BAD_CURSOR)
@@ -57,7 +54,7 @@ const recordsSchema = z.object({
 });
 
 /**
- * What instructors and coordinators read: the program, the class, one student's record, and the audit trail.
+ * What instructors and coordinators read: the program, one student's records, and the audit trail.
  * @param {import("../context.js").Context} context
  * @returns {Router}
  */
@@ -69,10 +66,6 @@ export function classRoutes(context) {
   get("/staff/skill-lists/:version", ({ user, params }) =>
     readVersion(context, user, parseOrRefuse(numberSchema("A version is a whole number."), params.version)),
   );
-  get("/staff/progress", (request) =>
-    readClassProgress(context, request.user, queryOf(progressSchema, request)),
-  );
-  get("/staff/students/:id", (request) => readStudent(context, request.user, idOf("student", request)));
   get("/staff/students/:id/records", (request) => {
     const { after, ...filters } = queryOf(recordsSchema, request);
     return readStudentRecords(

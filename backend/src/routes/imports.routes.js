@@ -17,6 +17,7 @@ import { importSheet } from "../services/program/import.service.js";
 // Strict, or a mistyped `dryRun` would import for real.
 const optionsSchema = z.strictObject({
   dryRun: z.stringbool().optional(),
+  keepCohorts: z.stringbool().optional(),
   dateOrder: oneOf(DATE_ORDERS).optional(),
 });
 

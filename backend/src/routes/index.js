@@ -12,6 +12,7 @@ import { peopleRoutes } from "./people.routes.js";
 import { placementRoutes } from "./placements.routes.js";
 import { reportRoutes } from "./reports.routes.js";
 import { reviewRoutes } from "./review.routes.js";
+import { standingRoutes } from "./standing.routes.js";
 import { syncRoutes } from "./sync.routes.js";
 
 // Each makes a router from the context. Routers spell out whole paths, and guard each route with `allow`.
@@ -27,6 +28,7 @@ export const ROUTES = [
   reviewRoutes,
   appLinkRoutes,
   classRoutes,
+  standingRoutes,
   peopleRoutes,
   placementRoutes,
   reportRoutes,

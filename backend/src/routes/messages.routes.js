@@ -19,13 +19,14 @@ const messageSchema = messageTextSchema
   .extend({
     cohortId: orNull(serverIdSchema),
     siteType: orNull(oneOf(SITE_TYPES)),
+    studentId: orNull(serverIdSchema),
     entryId: orNull(clientIdSchema),
     shiftId: orNull(clientIdSchema),
   })
   .refine(
-    ({ cohortId, siteType, entryId, shiftId }) =>
-      [cohortId ?? siteType, entryId, shiftId].filter(Boolean).length <= 1,
-    "A message is feedback on one entry or shift, or a broadcast, and can't be both.",
+    ({ cohortId, siteType, studentId, entryId, shiftId }) =>
+      [cohortId ?? siteType, studentId, entryId, shiftId].filter(Boolean).length <= 1,
+    "A message is about one entry or shift, or for one student, or a broadcast. Choose one.",
   );
 
 /**

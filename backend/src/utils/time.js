@@ -1,4 +1,5 @@
 import { TZDate } from "@date-fns/tz";
+import { toStamp, writtenDate } from "@practicum-logbook/domain";
 import { addDays } from "date-fns/addDays";
 import { startOfDay } from "date-fns/startOfDay";
 
@@ -17,3 +18,11 @@ export const utcStamp = (moment) => new Date(moment).toISOString();
  */
 export const nextMidnight = (moment, timeZone) =>
   startOfDay(addDays(new TZDate(moment, timeZone), 1)).getTime();
+
+/**
+ * The date in a time zone at a moment.
+ * @param {string} timeZone
+ * @param {number} moment
+ * @returns {string}
+ */
+export const todayIn = (timeZone, moment) => writtenDate(toStamp(new TZDate(moment, timeZone)));

@@ -1,3 +1,4 @@
+import { goalsOf } from "./goals.js";
 import { compileRules, coversSkill, missOf, NO_SETTING, simulationOf } from "./rules.js";
 
 // What the counting means for a student: what a record goes towards, and what to look for next.
@@ -58,19 +59,15 @@ function fitsPlacement({ siteTypes = [], tags = [], ...rule }, placement, ownCod
  * @param {import("./standing.js").Standing} standing
  * @param {{ code: string, on: string }[]} lists
  * @param {object} placement
- * @returns {{ code: string, title: string, counts?: string, left: number }[]} at most three
+ * @returns {(import("./goals.js").Goal & { left: number })[]} at most three
  */
-export function lookOutFor({ skills, requirements }, lists, placement) {
+export function lookOutFor(standing, lists, placement) {
   const ownCodes = new Set(lists.filter(({ on }) => on !== "placement").map(({ code }) => code));
-  const goals = [
-    ...requirements.map((of) => ({ of, needed: of.minimum, done: of.value + of.awaiting })),
-    ...skills
-      .filter(({ retired, elective }) => !retired && !elective)
-      .map((of) => ({ of, needed: of.requiredCount, done: of.verifiedCount + of.awaitingCount })),
-  ];
-  return goals
-    .filter(({ of, needed, done }) => done < needed && fitsPlacement(of, placement, ownCodes))
-    .sort((one, other) => one.done / one.needed - other.done / other.needed)
-    .slice(0, LOOK_OUT_COUNT)
-    .map(({ of: { code, title, counts }, needed, done }) => ({ code, title, counts, left: needed - done }));
+  return goalsOf(standing)
+    .map((goal) => ({ ...goal, left: goal.shortfall - goal.awaiting }))
+    .filter(
+      ({ left, skill, requirement }) => left > 0 && fitsPlacement(skill ?? requirement, placement, ownCodes),
+    )
+    .sort((one, other) => other.left / other.minimum - one.left / one.minimum)
+    .slice(0, LOOK_OUT_COUNT);
 }

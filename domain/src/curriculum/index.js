@@ -1,5 +1,7 @@
 export * from "./advice.js";
+export * from "./attention.js";
 export * from "./describe.js";
+export * from "./goals.js";
 export { coversSkill } from "./rules.js";
 export * from "./standing.js";
 export * from "./vocabulary.js";

@@ -56,5 +56,9 @@ export const curriculumShape = {
     maxSimulated: orNull(z.number()),
     retired: z.boolean(),
   }),
+  // Set once the student has finished. Their standing is then this one, whatever the records say.
+  completion: orNull(
+    z.object({ completedAt: text, attestedBy: text, standing: z.record(text, z.unknown()) }),
+  ),
   credits: rowsOf({ code: text, amount: z.number(), reason: text }),
 };

@@ -11,6 +11,8 @@ export const FORM_OCCASIONS = { shift: "Each shift", skill: "Each skill", interv
 
 export const QUESTION_KINDS = { scale: "Scale", yesno: "Yes or no", text: "Text" };
 
+export const STUDENT_STATES = { current: "Current", finished: "Finished", withdrawn: "Withdrawn" };
+
 /** The sheets that make one version of a curriculum, and the column that identifies a row of each. */
 export const CURRICULUM_KEYS = { skills: "code", lists: "code", forms: "question", requirements: "code" };
 

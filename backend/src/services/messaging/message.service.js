@@ -1,8 +1,9 @@
-import { TZDate } from "@date-fns/tz";
-import { subjectOf, toStamp, writtenDate } from "@practicum-logbook/domain";
+import { subjectOf } from "@practicum-logbook/domain";
 import { findCohortName, listAudience, listBroadcasts } from "../../db/broadcasts.queries.js";
 import { writeTransaction } from "../../db/database.js";
 import { findVisibleRecords } from "../../db/records.queries.js";
+import { todayIn } from "../../utils/time.js";
+import { findStudent } from "../program/people.service.js";
 import { openLog } from "../audit/trail.service.js";
 import { deliverMessages } from "./mailbox.service.js";
 import { notFound, Refusal } from "../../utils/refusal.js";
@@ -18,22 +19,24 @@ async function addressFeedback(trx, user, about) {
   return { kind: "feedback", about, studentIds: [record.copy.studentId] };
 }
 
-async function addressBroadcast({ clock }, trx, { role, programId, timeZone }, { cohortId, siteType }) {
+async function addressStudents({ clock }, trx, user, { studentId, cohortId, siteType }) {
+  const { role, programId, timeZone } = user;
   if (role === "preceptor") {
-    throw new Refusal("forbidden", "forbidden", "Only an instructor or a coordinator can send a broadcast.");
+    throw new Refusal("forbidden", "forbidden", "A preceptor can send only feedback on an entry or a shift.");
   }
+  if (studentId) return { kind: "feedback", studentIds: [(await findStudent(trx, user, studentId)).id] };
   const cohortName = cohortId ? await findCohortName(trx, programId, cohortId) : null;
   if (cohortName === undefined) throw notFound("cohort");
-  const today = writtenDate(toStamp(new TZDate(clock.now(), timeZone)));
+  const today = todayIn(timeZone, clock.now());
   const studentIds = await listAudience(trx, { programId, cohortId, siteType }, today);
   return { kind: "broadcast", studentIds, audience: { cohortName, siteType } };
 }
 
 /**
- * Sends feedback on an entry or shift to its student, or else a broadcast.
+ * Sends feedback on an entry or shift to its student, a message to one student, or else a broadcast.
  * @param {Context} context
  * @param {User} user
- * @param {object} message `title` and `body`, with `entryId` or `shiftId`, or any of `cohortId` and `siteType`
+ * @param {object} message `title` and `body`, with `entryId`, `shiftId` or `studentId`, or any of `cohortId` and `siteType`
  * @returns {Promise<{ id: string, recipients: number }>}
  */
 export function sendMessage(context, user, { title, body, ...audience }) {
@@ -41,7 +44,7 @@ export function sendMessage(context, user, { title, body, ...audience }) {
     const about = subjectOf(audience);
     const address = await (about
       ? addressFeedback(trx, user, about)
-      : addressBroadcast(context, trx, user, audience));
+      : addressStudents(context, trx, user, audience));
     const log = await openLog(context, trx, address.studentIds, user);
     const [{ id }] = await deliverMessages(context, trx, log, [{ ...address, author: user, title, body }]);
     await log.save();

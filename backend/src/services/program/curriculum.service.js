@@ -20,16 +20,36 @@ const NO_VERSION = { version: 0, lists: [], forms: [], requirements: [] };
  */
 export const inUse = (rows) => rows.filter(({ retired }) => !retired);
 
+// Rows that came later are there as retired, since a student may have logged them before being kept back.
+function asKept(latest, kept, key, defaults) {
+  const latestByKey = new Map(latest.map((row) => [row[key], row]));
+  const keptKeys = new Set(kept.map((row) => row[key]));
+  return [
+    ...kept.map((row) => ({ ...latestByKey.get(row[key]), ...defaults, retired: false, ...row })),
+    ...latest.filter((row) => !keptKeys.has(row[key])).map((row) => ({ ...row, retired: true })),
+  ];
+}
+
 /**
- * The latest version of a program's curriculum.
+ * A program's curriculum.
  * @param {import("../../db/database.js").Database} db
  * @param {string} programId
+ * @param {number} [version] the latest, if left out
  * @returns {Promise<Curriculum>}
  */
-export async function loadCurriculum(db, programId) {
-  const latest = await findVersion(db, programId, { sheets: ["lists", "forms", "requirements"] });
-  const { version: skillListVersion, lists, forms, requirements } = latest ?? NO_VERSION;
-  return { skillListVersion, skills: await listSkills(db, programId), lists, forms, requirements };
+export async function loadCurriculum(db, programId, version) {
+  const found = await findVersion(db, programId, { sheets: ["lists", "forms", "requirements"] });
+  const { version: latest, lists, forms, requirements } = found ?? NO_VERSION;
+  const skills = await listSkills(db, programId);
+  if ((version ?? latest) === latest) return { skillListVersion: latest, skills, lists, forms, requirements };
+  const kept = version === 0 ? { ...NO_VERSION, skills: [] } : await findVersion(db, programId, { version });
+  return {
+    skillListVersion: version,
+    skills: asKept(skills, kept.skills, "id", IMPORT_SHEETS.skills.defaults),
+    lists: asKept(lists, kept.lists, "code"),
+    forms: asKept(forms, kept.forms, "question"),
+    requirements: kept.requirements,
+  };
 }
 
 /**

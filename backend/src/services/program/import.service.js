@@ -23,12 +23,13 @@ import { notFound } from "../../utils/refusal.js";
  * @property {object} defaults what an empty cell means, for the columns that may have one
  * @property {import("./imports/rows.js").Faults} faults
  * @property {"dmy" | "mdy"} [dateOrder]
+ * @property {boolean} [keepCohorts] keep on today's version the cohorts in which someone would lose something
  */
 
 /**
  * @typedef {object} Plan what a file would do. Making it writes nothing, and throws if any line is bad.
  * @property {{ line: number | null, action: "add" | "update" | "retire", subject: string, details: string[] }[]} changes
- * @property {{ unchanged: number, invited?: number, skillListVersion?: number }} counts
+ * @property {{ unchanged: number, invited?: number, skillListVersion?: number, losing?: object }} counts
  * @property {() => Promise<void>} save
  */
 
@@ -49,16 +50,16 @@ const PLANNERS = {
  * @param {import("../auth/session.service.js").User} user
  * @param {string} kind
  * @param {Buffer} bytes
- * @param {{ dryRun?: boolean, dateOrder?: "dmy" | "mdy" }} [options] a dry run only reports
+ * @param {{ dryRun?: boolean, dateOrder?: "dmy" | "mdy", keepCohorts?: boolean }} [options] a dry run only reports
  * @returns {Promise<object>} the counts, and each change
  */
-export function importSheet(context, user, kind, bytes, { dryRun = false, dateOrder } = {}) {
+export function importSheet(context, user, kind, bytes, { dryRun = false, ...choices } = {}) {
   if (!Object.hasOwn(PLANNERS, kind)) throw notFound("kind of import");
   const sheet = readSheet(bytes, IMPORT_SHEETS[kind]);
   const { defaults } = IMPORT_SHEETS[kind];
   return (dryRun ? readTransaction : writeTransaction)(context.db, async (trx) => {
     const program = await findProgram(trx, user.programId, { lock: !dryRun });
-    const job = { context, trx, user, program, sheet, defaults, faults: collectFaults(), dateOrder };
+    const job = { context, trx, user, program, sheet, defaults, faults: collectFaults(), ...choices };
     const { changes, counts, save } = await PLANNERS[kind](job);
     if (!dryRun && changes.length > 0) await save();
     const count = (wanted) => changes.filter(({ action }) => action === wanted).length;

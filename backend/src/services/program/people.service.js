@@ -29,6 +29,19 @@ export function showPerson({ programId: _programId, disabledAt, ...person }) {
 }
 
 /**
+ * One of the students of the caller's program.
+ * @param {import("../../db/database.js").Database} db
+ * @param {User} user
+ * @param {string} id
+ * @returns {Promise<import("../../db/people.queries.js").Person>}
+ */
+export async function findStudent(db, { programId }, id) {
+  const [student] = await listPeople(db, programId, { id, role: "student" });
+  if (!student) throw notFound("student");
+  return student;
+}
+
+/**
  * Everyone in the caller's program, by name.
  * @param {Context} context
  * @param {User} user

@@ -1,70 +1,81 @@
-import { groupBy, groupByCategory, overallProgress } from "@practicum-logbook/domain";
+import { groupBy, overallProgress } from "@practicum-logbook/domain";
 import { readTransaction } from "../../db/database.js";
-import { listPeople } from "../../db/people.queries.js";
-import { listSkills } from "../../db/curriculum.queries.js";
-import { tallyHours, tallySkills, tallyWaiting } from "../../db/tallies.queries.js";
+import { tallyWaiting } from "../../db/tallies.queries.js";
+import { inUse, loadCurriculum } from "../program/curriculum.service.js";
 import { showPerson } from "../program/people.service.js";
+import { listStudents, readStandings } from "./standings.js";
 
-/**
- * Skills with one student's count for each.
- * @param {object[]} skills
- * @param {{ skillId: string, total: number }[]} [tallies]
- * @returns {object[]}
- */
-export function countedSkills(skills, tallies = []) {
-  const totals = new Map(tallies.map(({ skillId, total }) => [skillId, total]));
-  return skills.map((skill) => ({ ...skill, verifiedCount: totals.get(skill.id) ?? 0 }));
+const byCategory = (skills) => groupBy(inUse(skills), ({ category }) => category);
+
+const categoryProgress = (skills = []) => ({
+  ...overallProgress(skills),
+  verified: skills.reduce((sum, { verifiedCount, credit }) => sum + verifiedCount - credit, 0),
+});
+
+/** The grid's columns. Cohorts may be on different versions, so it has those of each. */
+async function columnsOf(db, programId, versions) {
+  const categories = new Map();
+  const requirements = new Map();
+  for (const version of versions) {
+    const curriculum = await loadCurriculum(db, programId, version);
+    for (const [name, skills] of byCategory(curriculum.skills)) {
+      if (!categories.has(name))
+        categories.set(name, { name, total: skills.filter(({ elective }) => !elective).length });
+    }
+    for (const { code, title, group } of inUse(curriculum.requirements)) {
+      if (!requirements.has(code)) requirements.set(code, { code, title, group });
+    }
+  }
+  return { categories: [...categories.values()], requirements: [...requirements.values()] };
 }
 
-/**
- * Reads the tallies of a program or one student, and gives a function that sums up a student.
- * @param {import("../../db/database.js").Database} db
- * @param {import("../../db/tallies.queries.js").Scope} scope
- * @param {object[]} skills
- * @returns {Promise<(student: import("../../db/people.queries.js").Person) => object>}
- */
-export async function readStandings(db, scope, skills) {
-  const tallies = groupBy(await tallySkills(db, scope), ({ studentId }) => studentId);
-  const hours = await tallyHours(db, scope);
-  const waiting = await tallyWaiting(db, scope);
-  return (student) => {
-    const counted = countedSkills(skills, tallies.get(student.id));
-    return {
-      ...showPerson(student),
-      ...overallProgress(counted),
-      hours: hours.get(student.id) ?? 0,
-      waiting: waiting.get(student.id) ?? 0,
-      skills: counted,
-    };
+// Only the figures are kept, since a whole class's standings would be large.
+function cellsOf({ skills, requirements }) {
+  return {
+    categories: new Map([...byCategory(skills)].map(([name, alike]) => [name, categoryProgress(alike)])),
+    requirements: new Map(
+      requirements.map(({ code, value, minimum, met }) => [code, { value, minimum, met }]),
+    ),
   };
 }
 
-const categoryProgress = ({ skills }) => ({
-  ...overallProgress(skills),
-  verified: skills.reduce((sum, { verifiedCount }) => sum + verifiedCount, 0),
-});
-
 /**
- * The class at a glance. Each student's `categories` are in the order of the reply's own.
+ * The class at a glance. Each student's `categories` and `requirements` are in the order of the reply's own.
  * @param {import("../../context.js").Context} context
  * @param {import("../auth/session.service.js").User} user
- * @param {{ cohortId?: string }} filters
- * @returns {Promise<{ categories: object[], students: object[] }>}
+ * @param {{ cohortId?: string, state: string }} filters
+ * @returns {Promise<{ categories: object[], requirements: object[], students: object[] }>}
  */
-export function readClassProgress({ db }, { programId }, { cohortId }) {
+export function readClassProgress({ db }, { programId, skillListVersion: latest }, { cohortId, state }) {
   return readTransaction(db, async (trx) => {
-    const inUse = (await listSkills(trx, programId)).filter(({ retired }) => !retired);
-    const students = await listPeople(trx, programId, { role: "student", cohortId });
-    const standingOf = await readStandings(trx, { programId }, inUse);
+    const students = await listStudents(trx, programId, [state], cohortId);
+    const tallies = await tallyWaiting(
+      trx,
+      students.map(({ id }) => id),
+    );
+    const waiting = new Map(tallies.map(({ studentId, total }) => [studentId, total]));
+    const rows = [];
+    for await (const { student, standing } of readStandings(trx, programId, students)) {
+      const { completed, total, percent, hours, skillListVersion } = standing;
+      const figures = {
+        completed,
+        total,
+        percent,
+        hours,
+        skillListVersion,
+        waiting: waiting.get(student.id) ?? 0,
+      };
+      rows.push({ ...showPerson(student), ...figures, ...cellsOf(standing) });
+    }
+    const versions = [...new Set(rows.map(({ skillListVersion }) => skillListVersion))].sort((a, b) => b - a);
+    const columns = await columnsOf(trx, programId, versions.length > 0 ? versions : [latest]);
     return {
-      categories: groupByCategory(inUse).map(({ category, skills }) => ({
-        name: category,
-        total: skills.length,
+      ...columns,
+      students: rows.map((row) => ({
+        ...row,
+        categories: columns.categories.map(({ name }) => row.categories.get(name) ?? categoryProgress()),
+        requirements: columns.requirements.map(({ code }) => row.requirements.get(code) ?? null),
       })),
-      students: students.map((student) => {
-        const { skills, ...standing } = standingOf(student);
-        return { ...standing, categories: groupByCategory(skills).map(categoryProgress) };
-      }),
     };
   });
 }

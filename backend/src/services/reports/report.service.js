@@ -5,6 +5,7 @@ import { listPeople } from "../../db/people.queries.js";
 import { findProgram, listPlacementsOf } from "../../db/program.queries.js";
 import { listSkills } from "../../db/curriculum.queries.js";
 import { ROWS_OF } from "./rows.js";
+import { openCounters } from "./standings.js";
 
 // Text is always quoted, so that no spreadsheet splits it at a semicolon, tab or line break,
 // and is marked as text wherever it would be run as a formula.
@@ -15,6 +16,7 @@ const byId = (things) => new Map(things.map((thing) => [thing.id, thing]));
 async function* sourcesOf(db, programId, { cohortId, studentId, placementId, siteName, ...limits }) {
   const program = await findProgram(db, programId);
   const skills = byId(await listSkills(db, programId));
+  const count = openCounters(db, programId);
   for (const student of await listPeople(db, programId, { role: "student", cohortId, id: studentId })) {
     const placements = await listPlacementsOf(db, [student.id]);
     const selection = { ...limits, studentId: student.id };
@@ -28,7 +30,7 @@ async function* sourcesOf(db, programId, { cohortId, studentId, placementId, sit
         .map(({ id }) => id);
       if (selection.placementIds.length === 0) continue;
     }
-    yield { db, program, skills, student, placements: byId(placements), selection };
+    yield { db, program, count, skills, student, placements: byId(placements), selection };
   }
 }
 

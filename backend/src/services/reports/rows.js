@@ -4,25 +4,24 @@ import {
   ENTRY_ROLES,
   ENTRY_TYPES,
   MINUTE,
-  overallProgress,
   SEXES,
   shiftHours,
   shownSignedAt,
   SITE_TYPES,
-  skillProgress,
-  skillsOnRecord,
   STATUSES,
   writtenDate,
   writtenTime,
 } from "@practicum-logbook/domain";
-import { pageStudentEvents, pageStudentRecords, tallySelection } from "../../db/studentRecords.queries.js";
-import { countedSkills } from "./progress.service.js";
+import { pageStudentEvents, pageStudentRecords } from "../../db/studentRecords.queries.js";
+import { progressRows, requirementRows } from "./standingRows.js";
 import { utcStamp } from "../../utils/time.js";
 
 /**
  * @typedef {object} Source one student's part of a report
  * @property {import("../../db/database.js").Database} db
- * @property {{ timeZone: string, skillListVersion: number }} program
+ * @property {{ timeZone: string }} program
+ * @property {import("../../db/people.queries.js").Person} student
+ * @property {ReturnType<typeof import("./standings.js").openCounters>} count
  * @property {Map<string, object>} skills by id
  * @property {Map<string, object>} placements by id
  * @property {Omit<import("../../db/studentRecords.queries.js").Selection, "recordType">} selection
@@ -34,7 +33,6 @@ const PAGE_SIZE = 100;
 const LAST_MOMENT = Date.parse("9999-12-31T23:59:59.999Z");
 const CHANNELS = { device: "Student's phone", online: "Online" };
 
-const yesOrNo = (isSo) => (isSo ? "Yes" : "No");
 const asWritten = (stamp) => `${writtenDate(stamp)} ${writtenTime(stamp)}`;
 
 /** A phone's time stays as it was written. The server's, which is in UTC, moves to the program's zone. */
@@ -102,25 +100,6 @@ async function* recordRows(source, recordType, ownCells) {
   }
 }
 
-async function* progressRows({ db, program, skills, selection }) {
-  const counted = countedSkills(
-    [...skills.values()],
-    await tallySelection(db, { ...selection, recordType: "entry" }),
-  );
-  const { percent } = overallProgress(counted);
-  yield skillsOnRecord(counted).map((skill) => ({
-    category: skill.category,
-    skillCode: skill.code,
-    skill: skill.title,
-    required: skill.requiredCount,
-    verified: skill.verifiedCount,
-    complete: yesOrNo(skillProgress(skill).complete),
-    retired: yesOrNo(skill.retired),
-    overallPercent: percent,
-    skillListVersion: program.skillListVersion,
-  }));
-}
-
 /** The moment at which a date, or one some days later, begins in the program's zone. */
 function dayStart(date, timeZone, daysLater = 0) {
   const [year, month, day] = date.split("-").map(Number);
@@ -143,5 +122,6 @@ export const ROWS_OF = {
   entries: (source) => recordRows(source, "entry", entryCells),
   attendance: (source) => recordRows(source, "shift", shiftCells),
   progress: progressRows,
+  requirements: requirementRows,
   audit: auditRows,
 };

@@ -1,10 +1,6 @@
-import { listPeople } from "../../db/people.queries.js";
-import { listPlacementsOf } from "../../db/program.queries.js";
-import { listSkills } from "../../db/curriculum.queries.js";
 import { listRejections } from "../../db/signOffs.queries.js";
 import { pageStudentEvents, pageStudentRecords } from "../../db/studentRecords.queries.js";
-import { readStandings } from "./progress.service.js";
-import { notFound } from "../../utils/refusal.js";
+import { findStudent } from "../program/people.service.js";
 import { feedbackByRecord, withNames } from "../records/review.service.js";
 import { readSignOffPage } from "../signOff/signOffPages.js";
 
@@ -15,27 +11,7 @@ const PAGE_SIZE = 50;
 // One more than a page tells whether there is another.
 const NEWEST_PAGE = { limit: PAGE_SIZE + 1, newestFirst: true };
 
-async function findStudent(db, { programId }, id) {
-  const [student] = await listPeople(db, programId, { id, role: "student" });
-  if (!student) throw notFound("student");
-  return student;
-}
-
 const nextAfter = (rows, cursorOf) => (rows.length > PAGE_SIZE ? cursorOf(rows[PAGE_SIZE - 1]) : null);
-
-/**
- * One student's standing, with their count for each skill and their placements.
- * @param {Context} context
- * @param {User} user
- * @param {string} studentId
- * @returns {Promise<object>}
- */
-export async function readStudent({ db }, user, studentId) {
-  const { programId } = user;
-  const student = await findStudent(db, user, studentId);
-  const standingOf = await readStandings(db, { programId, studentId }, await listSkills(db, programId));
-  return { ...standingOf(student), placements: await listPlacementsOf(db, [studentId]) };
-}
 
 /**
  * A page of a student's entries or shifts, latest first: server copies, with names and feedback.

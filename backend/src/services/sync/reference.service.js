@@ -1,3 +1,4 @@
+import { findCompletions } from "../../db/completions.queries.js";
 import { listCredits } from "../../db/curriculum.queries.js";
 import { findPinFailures } from "../../db/pins.queries.js";
 import { findProfile, listPlacements, listPreceptorAssignments } from "../../db/reference.queries.js";
@@ -24,6 +25,19 @@ function preceptorsOf(assignments, now) {
   return [...preceptors.values()];
 }
 
+async function completionOf(db, studentId) {
+  const completion = (await findCompletions(db, [studentId])).get(studentId);
+  if (!completion) return null;
+  const { completedAt, attestedBy } = completion.attestation;
+  const {
+    placements: _placements,
+    credits: _credits,
+    signers: _signers,
+    ...standing
+  } = completion.transcript;
+  return { completedAt, attestedBy, standing };
+}
+
 /**
  * Everything that the program assigns to a student.
  * @param {Context} context
@@ -33,7 +47,7 @@ function preceptorsOf(assignments, now) {
  */
 export async function loadReference({ clock, secrets }, db, studentId) {
   const row = await findProfile(db, studentId);
-  const { programName, disciplineName, ...profile } = row;
+  const { programName, disciplineName, skillListVersion, ...profile } = row;
   const preceptors = preceptorsOf(await listPreceptorAssignments(db, studentId), clock.now());
   const placements = (await listPlacements(db, studentId)).map((placement) => ({
     ...placement,
@@ -46,12 +60,13 @@ export async function loadReference({ clock, secrets }, db, studentId) {
     profile: { ...profile, program: programOf(row) },
     placements,
     preceptors,
-    ...(await loadCurriculum(db, profile.programId)),
+    ...(await loadCurriculum(db, profile.programId, skillListVersion)),
     credits: (await listCredits(db, [studentId])).map(({ code, amount, reason }) => ({
       code,
       amount,
       reason,
     })),
+    completion: await completionOf(db, studentId),
     pinKey: { id, publicKey },
   };
 }

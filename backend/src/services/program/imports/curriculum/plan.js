@@ -3,6 +3,7 @@ import { insertVersion } from "../../../../db/curriculum.queries.js";
 import { listPeople } from "../../../../db/people.queries.js";
 import { utcStamp } from "../../../../utils/time.js";
 import { logReferenceChange } from "../../../audit/trail.service.js";
+import { findLosses, keepCohort } from "../../cohort.service.js";
 import { inUse, loadCurriculum } from "../../curriculum.service.js";
 import { describeChange, readRows } from "../rows.js";
 import { resolveReferences } from "./references.js";
@@ -54,7 +55,7 @@ async function saveVersion({ context, trx, user, program }, curriculum, createdA
  * @returns {Promise<import("../../import.service.js").Plan>}
  */
 export async function planCurriculum({ name, readers, identify, settle, wordsFor, save }, job) {
-  const { context, trx, program, faults } = job;
+  const { context, trx, user, program, faults } = job;
   const keyName = CURRICULUM_KEYS[name];
   const keyOf = (row) => nameKey(row[keyName]);
   const before = await loadCurriculum(trx, program.id);
@@ -95,13 +96,17 @@ export async function planCurriculum({ name, readers, identify, settle, wordsFor
     changes.push({ line: null, action: "update", subject: "The order of the list", details: [] });
   }
   after.skillListVersion += Math.min(changes.length, 1);
+  const losing = await findLosses(trx, program.id, before, after);
   return {
     changes,
-    counts: { unchanged: rows.length - changed.length, skillListVersion: after.skillListVersion },
+    counts: { unchanged: rows.length - changed.length, skillListVersion: after.skillListVersion, losing },
     async save() {
       const createdAt = utcStamp(context.clock.now());
       await saveVersion(job, after, createdAt);
       await save?.(job, { rows, changed, retired, version: after.skillListVersion, createdAt });
+      for (const { id } of job.keepCohorts ? losing.cohorts : []) {
+        await keepCohort({ ...context, db: trx }, user, id, before.skillListVersion);
+      }
     },
   };
 }

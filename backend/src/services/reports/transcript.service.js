@@ -1,0 +1,107 @@
+import { RuleError } from "@practicum-logbook/domain";
+import { deleteCompletion, insertCompletion } from "../../db/completions.queries.js";
+import { readTransaction, writeTransaction } from "../../db/database.js";
+import { tallySigners, tallyWaiting } from "../../db/tallies.queries.js";
+import { Refusal } from "../../utils/refusal.js";
+import { logReferenceChange, openLog } from "../audit/trail.service.js";
+import { findStudent, showPerson } from "../program/people.service.js";
+import { openCounters, readLogbooks } from "./standings.js";
+
+/** @typedef {import("../../context.js").Context} Context */
+/** @typedef {import("../auth/session.service.js").User} User */
+
+async function writeTranscript(trx, { student, version, logbook }) {
+  const count = openCounters(trx, student.programId);
+  const placements = [];
+  for (const placement of logbook.placements) {
+    const verified = logbook.verified.filter(({ placementId }) => placementId === placement.id);
+    placements.push({ ...placement, hours: (await count(version, { ...logbook, verified })).hours });
+  }
+  return {
+    ...(await count(version, logbook)),
+    placements,
+    credits: logbook.credits.map(({ code, amount, reason }) => ({ code, amount, reason })),
+    signers: await tallySigners(trx, student.id),
+  };
+}
+
+async function readLogbook(trx, student) {
+  return (await readLogbooks(trx, [student]).next()).value;
+}
+
+/**
+ * One student's standing, with all that a transcript shows. Once they have finished it no longer changes.
+ * @param {Context} context
+ * @param {User} user
+ * @param {string} studentId
+ * @returns {Promise<object>}
+ */
+export function readStudent({ db }, user, studentId) {
+  return readTransaction(db, async (trx) => {
+    const student = await findStudent(trx, user, studentId);
+    const read = await readLogbook(trx, student);
+    const [waiting] = await tallyWaiting(trx, [studentId]);
+    return {
+      ...showPerson(student),
+      ...(read.completion?.transcript ?? (await writeTranscript(trx, read))),
+      waiting: waiting?.total ?? 0,
+      completion: read.completion?.attestation ?? null,
+    };
+  });
+}
+
+/**
+ * Records that a student has finished, and freezes their standing.
+ * @param {Context} context
+ * @param {User} user
+ * @param {string} studentId
+ * @param {string} reason needed only if something is unmet
+ * @returns {Promise<object>} the attestation
+ */
+export function completeStudent(context, user, studentId, reason) {
+  return writeTransaction(context.db, async (trx) => {
+    const student = await findStudent(trx, user, studentId);
+    const log = await openLog(context, trx, [studentId], user);
+    const read = await readLogbook(trx, student);
+    if (read.completion) {
+      throw new Refusal(
+        "conflict",
+        "conflict",
+        `${student.name} has finished already. Reopen the record first.`,
+      );
+    }
+    const transcript = await writeTranscript(trx, read);
+    const unmet = transcript.total - transcript.completed;
+    if (unmet > 0 && !reason) {
+      const message = `${unmet} of ${transcript.total} skills and requirements are unmet. Say why ${student.name} may finish.`;
+      throw new RuleError("reason_needed", message, { reason: message });
+    }
+    const detail = `finished on version ${read.version}, with ${transcript.completed} of ${transcript.total} met`;
+    const { seq, hash } = log.append({ studentId, action: "edit", recordType: "reference", detail });
+    await log.save();
+    const attestation = {
+      completedAt: log.serverAt,
+      attestedBy: user.name,
+      reason: reason || null,
+      skillListVersion: read.version,
+      head: { seq, hash },
+    };
+    await insertCompletion(trx, studentId, { attestation, transcript });
+    return attestation;
+  });
+}
+
+/**
+ * Reopens a finished student's record, so that it is counted afresh.
+ * @param {Context} context
+ * @param {User} user
+ * @param {string} studentId
+ */
+export async function reopenStudent(context, user, studentId) {
+  await writeTransaction(context.db, async (trx) => {
+    await findStudent(trx, user, studentId);
+    if (await deleteCompletion(trx, studentId)) {
+      await logReferenceChange(context, trx, [studentId], user, "reopened after finishing");
+    }
+  });
+}

@@ -1,0 +1,86 @@
+import { placementsOn } from "../placement.js";
+import { DAY, formatDate } from "../time.js";
+import { goalsOf } from "./goals.js";
+
+const DAYS = { sync: 7, log: 14, wait: 7, pace: 14 };
+
+/**
+ * @typedef {object} Activity
+ * @property {import("./standing.js").Standing} standing
+ * @property {{ id: string, startDate: string, endDate: string }[]} placements
+ * @property {string | null} lastSyncAt
+ * @property {number} lastLoggedAt when their latest submitted record happened; 0 if there is none
+ * @property {string | null} waitingSince
+ */
+
+const dayNumber = (date) => Date.parse(date) / DAY;
+const daysSince = (moment, now) => Math.floor((now - moment) / DAY);
+
+// Days on which two placements run count once.
+function placedDays(placements, lastDay) {
+  const spans = placements.map(({ startDate, endDate }) => [startDate, endDate].map(dayNumber));
+  let [days, counted] = [0, -Infinity];
+  for (const [start, end] of spans.sort(([one], [other]) => one - other)) {
+    days += Math.max(0, Math.min(end, lastDay) - Math.max(start - 1, counted));
+    counted = Math.max(counted, end);
+  }
+  return days;
+}
+
+function silence({ placements, lastSyncAt, lastLoggedAt }, { now, today }) {
+  const [first] = placementsOn(placements, today).runningPlacements;
+  if (!first) return [];
+  const began = Date.parse(first.startDate);
+  const unsynced = daysSince(lastSyncAt ? Date.parse(lastSyncAt) : began, now);
+  const unlogged = daysSince(Math.max(lastLoggedAt, began), now);
+  return [
+    unsynced >= DAYS.sync && {
+      code: "no_sync",
+      message: lastSyncAt ? `Has not synced for ${unsynced} days.` : "Has never synced.",
+    },
+    unlogged >= DAYS.log && {
+      code: "no_work",
+      message: `Has submitted nothing from the last ${unlogged} days.`,
+    },
+  ];
+}
+
+function waiting({ waitingSince }, { now }) {
+  const since = waitingSince ? Date.parse(waitingSince) : now;
+  const message = `Has work that has waited ${daysSince(since, now)} days for a decision.`;
+  return [now - since > DAYS.wait * DAY && { code: "waiting", message }];
+}
+
+// The pace is of all the work together, since some requirements can be met only at a later placement.
+function pace({ standing, placements }, { today }) {
+  const goals = goalsOf(standing).filter(({ elective }) => !elective);
+  const [gone, all] = [dayNumber(today) - 1, Infinity].map((lastDay) => placedDays(placements, lastDay));
+  if (gone < DAYS.pace || standing.completed === standing.total) return [];
+  const share = (amountOf) =>
+    goals.reduce((sum, goal) => sum + Math.min(1, amountOf(goal) / goal.minimum), 0) / goals.length;
+  const credited = share(({ credit }) => credit);
+  const expected = credited + ((share(({ value }) => value) - credited) * all) / gone;
+  if (expected >= 1) return [];
+  const end = formatDate(
+    placements
+      .map(({ endDate }) => endDate)
+      .sort()
+      .at(-1),
+  );
+  const percent = Math.floor(expected * 100);
+  const message =
+    gone === all
+      ? `Had done about ${percent}% of the work when their last placement ended, on ${end}.`
+      : `At this pace will have done about ${percent}% of the work when their last placement ends, on ${end}.`;
+  return [{ code: "pace", message }];
+}
+
+/**
+ * Why faculty should look at a student, if they should.
+ * @param {Activity} activity
+ * @param {{ now: number, today: string }} moment `today` in the program's time zone
+ * @returns {{ code: string, message: string }[]}
+ */
+export function attentionReasons(activity, moment) {
+  return [silence, waiting, pace].flatMap((reasonsFor) => reasonsFor(activity, moment)).filter(Boolean);
+}

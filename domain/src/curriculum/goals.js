@@ -1,0 +1,62 @@
+import { nameKey } from "../text.js";
+
+/** @typedef {import("./standing.js").Standing} Standing */
+
+/**
+ * @typedef {object} Goal a requirement or a skill, in the terms that they share
+ * @property {string} code
+ * @property {string} title
+ * @property {string | null} group
+ * @property {number} minimum
+ * @property {number} value
+ * @property {number} credit
+ * @property {number} awaiting
+ * @property {number} shortfall always 0 for an elective
+ * @property {boolean} elective
+ * @property {object} [skill]
+ * @property {object} [requirement]
+ */
+
+/**
+ * A standing's requirements, then its skills that are in use, as one list.
+ * @param {Standing} standing
+ * @returns {Goal[]}
+ */
+export function goalsOf({ skills, requirements }) {
+  const goals = [
+    ...requirements.map((requirement) => {
+      const { code, title, group, minimum, value, credit, awaiting } = requirement;
+      return { code, title, group, minimum, value, credit, awaiting, elective: false, requirement };
+    }),
+    ...skills
+      .filter(({ retired }) => !retired)
+      .map((skill) => ({
+        code: skill.code,
+        title: skill.title,
+        group: skill.category,
+        minimum: skill.requiredCount,
+        value: skill.verifiedCount,
+        credit: skill.credit,
+        awaiting: skill.awaitingCount,
+        elective: skill.elective,
+        skill,
+      })),
+  ];
+  for (const goal of goals) goal.shortfall = goal.elective ? 0 : Math.max(0, goal.minimum - goal.value);
+  return goals;
+}
+
+/**
+ * Tells whether a change of curriculum takes away something complete: a skill, a requirement, or the whole.
+ * @param {Standing} before
+ * @param {Standing} after
+ * @returns {boolean}
+ */
+export function losesCompleted(before, after) {
+  const completeIn = (standing) =>
+    goalsOf(standing).flatMap(({ code, value, minimum }) => (value >= minimum ? nameKey(code) : []));
+  const kept = new Set(completeIn(after));
+  return (
+    completeIn(before).some((code) => !kept.has(code)) || (before.percent === 100 && after.percent < 100)
+  );
+}
