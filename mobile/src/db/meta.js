@@ -7,6 +7,8 @@ import { upsertRows } from "./sql.js";
  * @property {string | null} [head]
  * @property {boolean} [restoring] the server was restored, and the phone has yet to pull all that it holds
  * @property {boolean} [downloaded] the first download has finished
+ * @property {number} [appFormat] the record format of the app that pulled up to `cursor`
+ * @property {number} [serverFormat] the one that the server last named
  * @property {number} [pullLimit]
  * @property {string} [photoBegun] the photo whose upload was last begun
  * @property {string} [lastSyncAt]

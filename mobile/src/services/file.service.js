@@ -41,7 +41,7 @@ export async function filesMissingOnServer({ api }, ids) {
 
 async function keepSignatures({ db }, files) {
   const signatures = files.map(({ id, svg }) => ({ id, path: readSignaturePath(svg) }));
-  if (signatures.some(({ path }) => !path)) throw new ApiError("stranger");
+  if (signatures.some(({ path }) => !path)) throw new ApiError("unreadable");
   await db.transaction((tx) => keepFetchedSignatures(tx, signatures), null);
   return signatures;
 }
@@ -68,7 +68,7 @@ async function downloadSignatures(phone, ids) {
     const request = { method: "POST", url: "/files/signatures", data: { ids }, reply: signaturesReplySchema };
     const { signatures } = await phone.api.call(request);
     for (const { id, svg } of signatures)
-      if ((await hashHex(phone.crypto, utf8ToBytes(svg))) !== id) throw new ApiError("stranger");
+      if ((await hashHex(phone.crypto, utf8ToBytes(svg))) !== id) throw new ApiError("unreadable");
     return signatures;
   } catch (error) {
     if (!isUnknownRoute(error)) throw error;

@@ -71,7 +71,8 @@ export function SyncProblem({ id, waiting }) {
       />
     );
   }
-  if (!waiting?.refused && !waiting?.failing && !waiting?.canSkipPhotos) return null;
+  if (!waiting?.refused && !waiting?.awaitsUpgrade && !waiting?.failing && !waiting?.canSkipPhotos)
+    return null;
   return (
     <Banner
       tone={waiting.failing ? "danger" : "warning"}

@@ -41,6 +41,11 @@ export function summariseSync(status) {
       `${safe}. ${next} when the signal is back.`,
     );
   }
+  if (problem?.kind === "outdated") {
+    const message =
+      "Your logbook has something that this version can't read. You can keep logging, and nothing is lost.";
+    return state("warning", "arrow-up-circle-outline", "Update the app", message);
+  }
   if (running && (!downloaded || restoring)) return downloading(status);
   if (running) return state("primary", "sync-outline", "Syncing", "You can keep working meanwhile.");
   if (problem) return state("warning", "warning-outline", "The last sync did not finish", problem.message);

@@ -1,5 +1,6 @@
 import { LIMITS } from "@practicum-logbook/domain";
 import { itemsAfter } from "../../db/queue.js";
+import { awaitedFormatOf } from "./formats.js";
 import { pacedSize } from "./pace.js";
 
 /** @typedef {import("../../db/queue.js").QueueItem} QueueItem */
@@ -8,6 +9,7 @@ import { pacedSize } from "./pace.js";
  * @typedef {object} Line how far one run has gone through the queue, and what it has learned of the link
  * @property {number} afterSeq
  * @property {Set<string>} held records with an item that may not go now, so that their later items keep their order
+ * @property {number} awaitedFormat the oldest format that an item was held back for, or `Infinity`
  * @property {number} characters how much the next batch may hold
  * @property {boolean} mayPack the server takes packed pushes, which may hold more items
  * @property {boolean} recovered a batch went through, so what earlier failures left in `batchLimit` is
@@ -26,6 +28,7 @@ const CHARACTERS = { least: 64 * 1024, most: LIMITS.pushBytes / 5, aimMs: 10_000
 export const startOfLine = () => ({
   afterSeq: 0,
   held: new Set(),
+  awaitedFormat: Infinity,
   characters: CHARACTERS.least,
   mayPack: false,
   recovered: false,
@@ -37,9 +40,10 @@ export const startOfLine = () => ({
  * @param {import("../../db/connection.js").Sql} tx
  * @param {Line} line
  * @param {import("./sync.service.js").Run} run
+ * @param {number} serverFormat
  * @returns {Promise<QueueItem[]>}
  */
-export async function nextBatch(tx, line, run) {
+export async function nextBatch(tx, line, run, serverFormat) {
   const batch = [];
   let limit = line.mayPack ? LIMITS.packedItems : LIMITS.pushItems;
   let characters = 0;
@@ -47,7 +51,9 @@ export async function nextBatch(tx, line, run) {
     const items = await itemsAfter(tx, line.afterSeq, limit - batch.length);
     if (items.length === 0) break;
     for (const item of items) {
-      if (line.held.has(item.recordId) || item.awaitsSignature || !run.mayTry(item)) {
+      const awaited = awaitedFormatOf(item, serverFormat);
+      if (awaited) line.awaitedFormat = Math.min(line.awaitedFormat, awaited);
+      if (awaited || line.held.has(item.recordId) || item.awaitsSignature || !run.mayTry(item)) {
         line.held.add(item.recordId);
       } else {
         if (!line.recovered || line.keepsLimits) limit = Math.min(limit, item.batchLimit ?? limit);

@@ -167,7 +167,7 @@ test("the clock is days off, then jumps back: order and retries hold, and the ap
 
 test.each([
   [200, "<html>Accept the terms to go online</html>"],
-  [200, '{"success":true,"data":{"results":[],"head":"x"}}'],
+  [200, '{"success":true}'],
   [401, "<html>Log in</html>"],
   [404, '{"error":"not found"}'],
 ])("hospital Wi-Fi answers %i %s: nothing is marked sent, and nobody is signed out", async (status, body) => {

@@ -28,6 +28,7 @@ export async function fetchPage(
       url: "/sync/pull",
       params,
       reply: pullReplySchema,
+      withFormat: true,
       signals,
     });
     const isQuick = host.clock.now() - askedAt < QUICK_PAGE_MS;

@@ -6,10 +6,16 @@ import { summariseUnsent } from "../../db/unsent.js";
  * Stores how far along the server's log a reply has brought the phone, and how the two clocks compare.
  * @param {import("../../db/connection.js").Sql} tx
  * @param {import("../phone.js").Phone} phone
- * @param {{ cursor: string, head: string, more?: boolean }} reply
+ * @param {{ cursor: string, head: string, serverFormat: number, more?: boolean }} reply
  */
-export function notePosition(tx, { clock }, { cursor, head, more }) {
-  return writeMeta(tx, { cursor, head, clockCheck: clock.lastCheck(), ...(!more && { downloaded: true }) });
+export function notePosition(tx, { clock }, { cursor, head, serverFormat, more }) {
+  return writeMeta(tx, {
+    cursor,
+    head,
+    serverFormat,
+    clockCheck: clock.lastCheck(),
+    ...(!more && { downloaded: true }),
+  });
 }
 
 /**

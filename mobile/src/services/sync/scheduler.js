@@ -7,6 +7,7 @@ const AFTER_CHANGE_MS = 2000;
 const REGULAR_MS = 15 * MINUTE;
 // The system doesn't always say when the signal is back, so with work waiting the app looks for itself.
 const AFTER_PROBLEM_MS = MINUTE;
+const NEEDS_THE_STUDENT = ["signed_out", "outdated"];
 
 // A retry may have fallen due while the run was busy with other things.
 async function delayAfter({ db, host }, { problem }, startedAt) {
@@ -15,7 +16,8 @@ async function delayAfter({ db, host }, { problem }, startedAt) {
     retryAt: await nextRetryAt(tx, startedAt),
     unsent: (await summariseUnsent(tx)).count,
   }));
-  const lookAgain = problem && (problem.kind === "offline" ? unsent > 0 : problem.kind !== "signed_out");
+  const lookAgain =
+    problem && (problem.kind === "offline" ? unsent > 0 : !NEEDS_THE_STUDENT.includes(problem.kind));
   return Math.min(lookAgain ? AFTER_PROBLEM_MS : REGULAR_MS, retryAt ? Math.max(retryAt - now, 0) : Infinity);
 }
 

@@ -35,7 +35,7 @@ export async function sendFiles(phone, files, mimeType, signals) {
   const names = files.map(({ name }) => name);
   const reply = await postParts(phone, names, mimeType, { url: "/files", reply: uploadReplySchema, signals });
   if (!files.every(({ id }) => reply.files.some((stored) => stored.id === id)))
-    throw new ApiError("stranger");
+    throw new ApiError("unreadable");
   return reply;
 }
 
@@ -49,7 +49,7 @@ async function sendPiece(phone, photo, offset, length) {
   try {
     const params = { offset, size: photo.bytes.length };
     const reply = await postParts(phone, [PIECE_NAME], PHOTO, { ...callForPieces(photo), params });
-    if (reply.received === offset) throw new ApiError("stranger");
+    if (reply.received === offset) throw new ApiError("unreadable");
     return reply;
   } finally {
     await phone.files.remove(PIECE_NAME);

@@ -19,7 +19,13 @@ const PACKED_FROM = 20;
 async function sendDelete(phone, { id, recordType, recordId, revision, at }, { head }) {
   const url = `${DELETE_PATHS[recordType]}/${recordId}`;
   const params = { changeId: id, revision, at, head };
-  const reply = await phone.api.call({ method: "DELETE", url, params, reply: deleteReplySchema });
+  const reply = await phone.api.call({
+    method: "DELETE",
+    url,
+    params,
+    reply: deleteReplySchema,
+    withFormat: true,
+  });
   return { ...reply, results: [reply] };
 }
 
@@ -33,13 +39,21 @@ const pushItemOf = ({ id, itemType, action, at, revision, snapshot }) => ({
 });
 
 const post = ({ api }, marks, data, reply) =>
-  api.call({ method: "POST", url: "/sync/push", params: marks, data, reply, compress: true });
+  api.call({
+    method: "POST",
+    url: "/sync/push",
+    params: marks,
+    data,
+    reply,
+    compress: true,
+    withFormat: true,
+  });
 
 async function sendPacked(phone, batch, marks) {
   const sent = post(phone, marks, { packed: packItems(batch.map(pushItemOf)) }, packedReplySchema);
   const reply = await unlessReset(phone, await sent);
   const receipt = await hashHex(phone.crypto, utf8ToBytes(receiptText(batch)));
-  if (reply.receipt !== receipt || reply.results.length !== batch.length) throw new ApiError("stranger");
+  if (reply.receipt !== receipt || reply.results.length !== batch.length) throw new ApiError("unreadable");
   return reply;
 }
 
@@ -49,7 +63,7 @@ async function sendPlain(phone, batch, marks) {
     ? sendDelete(phone, batch[0], marks)
     : post(phone, marks, { items: batch.map(pushItemOf) }, pushReplySchema);
   const reply = await unlessReset(phone, await sent);
-  if (!batch.every(({ id }, at) => reply.results[at]?.id === id)) throw new ApiError("stranger");
+  if (!batch.every(({ id }, at) => reply.results[at]?.id === id)) throw new ApiError("unreadable");
   return reply;
 }
 

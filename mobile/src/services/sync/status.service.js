@@ -6,6 +6,7 @@ import { summariseUnsent, unsentPage } from "../../db/unsent.js";
 import { removeUploads, uploadsFor } from "../../db/uploads.js";
 import { isReplaceable } from "../change.js";
 import { titledRecordsOf } from "../describe.js";
+import { awaitedFormatOf } from "./formats.js";
 
 /** @typedef {import("../phone.js").Phone} Phone */
 
@@ -18,6 +19,7 @@ import { titledRecordsOf } from "../describe.js";
  * @property {number | null} retryAt
  * @property {boolean} failing it has failed 10 times, and shows the error badge
  * @property {boolean} refused the server answered, and will not take it as it is
+ * @property {boolean} awaitsUpgrade the server is too old to take it
  * @property {boolean} canTakeBack the submission is refused: offer `takeBackSubmission`
  * @property {boolean} canWithdraw offer `withdrawSignOff`
  * @property {boolean} canSkipPhotos offer `skipFailedPhotos`
@@ -26,6 +28,8 @@ import { titledRecordsOf } from "../describe.js";
 const CLOCK_TOLERANCE = 5 * MINUTE;
 // Nothing of the record is known to be unsent, but the server has yet to say that it has it all.
 const IN_DOUBT = { what: "A check that it arrived" };
+const AWAITS_UPGRADE =
+  "This waits for your program to upgrade its server. It is safe on this phone until then.";
 const ACTION_NAMES = {
   create: "draft",
   edit: "draft",
@@ -60,10 +64,14 @@ export async function waitingState(tx, recordId) {
   const first = items[0] ?? uploads.find(({ attempts }) => attempts > 0);
   const { attempts = 0, lastError = null, retryAt = null } = inConflict ? {} : (first ?? {});
   const refused = !inConflict && Boolean(first?.refused);
+  // Until the server has named its format, nothing is known to wait for it.
+  const { serverFormat = Infinity } = await readMeta(tx);
+  const awaitsUpgrade = !inConflict && items.length > 0 && awaitedFormatOf(items[0], serverFormat) !== null;
   return {
     what: describeUnsent(items, uploads),
     inConflict,
-    reason: lastError,
+    reason: awaitsUpgrade ? AWAITS_UPGRADE : lastError,
+    awaitsUpgrade,
     attempts,
     retryAt,
     failing: attempts >= ATTEMPTS_BEFORE_ERROR_BADGE,

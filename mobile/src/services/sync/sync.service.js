@@ -2,6 +2,7 @@ import { readMeta } from "../../db/meta.js";
 import { ApiError } from "../http.js";
 import { sweepPhotos } from "../photo.service.js";
 import { noteSynced } from "./position.js";
+import { rewindIfUpdated } from "./formats.js";
 import { pull } from "./pull.js";
 import { push } from "./push.js";
 import { ServerRestored } from "./restore.js";
@@ -21,11 +22,23 @@ import { uploadPhotos, uploadSignatures } from "./upload.js";
 // Each round after the first answers one restore of the server.
 const MOST_ROUNDS = 3;
 
-async function syncRound(phone, run) {
-  if ((await phone.db.read(readMeta)).restoring) await pull(phone);
-  await uploadSignatures(phone, run);
-  const { caughtUp } = await push(phone, run);
+// Tells whether the server has since named a format that lets some held items go.
+async function exchange(phone, run) {
+  const { caughtUp, awaitedFormat } = await push(phone, run);
   if (!caughtUp && (await pull(phone)).wasReset) throw new ServerRestored();
+  return awaitedFormat !== Infinity && awaitedFormat <= (await phone.db.read(readMeta)).serverFormat;
+}
+
+async function syncRound(phone, run) {
+  if ((await rewindIfUpdated(phone)).restoring) await pull(phone);
+  await uploadSignatures(phone, run);
+  try {
+    if (await exchange(phone, run)) await exchange(phone, run);
+  } catch (error) {
+    // An app that is too old to pull can still send all that it has.
+    if (error.kind === "outdated") await uploadPhotos(phone, run);
+    throw error;
+  }
   await uploadPhotos(phone, run);
 }
 
