@@ -192,7 +192,7 @@ test("over-long text and a date outside the placement are explained, and the tex
 });
 
 test("on a small phone, an error low on the form is scrolled clear of the footer", async ({ openPhone }) => {
-  const phone = await openPhone({ viewport: { width: 320, height: 568 } });
+  const phone = await openPhone({ viewport: { width: 320, height: 440 } });
   await phone.signIn();
   await startDemonstration(phone);
 
