@@ -39,7 +39,7 @@ export default [
     files: [
       "*.js",
       "**/*.cjs",
-      "{backend,bench,e2e,fixtures,scripts}/**",
+      "{backend,bench,compat,e2e,fixtures,scripts}/**",
       "{mobile,web}/*.config.js",
       ...TESTS,
     ],

@@ -1,6 +1,6 @@
 import { placementProblems } from "./placement.js";
 import { HOUR } from "./time.js";
-import { AGE_BANDS, ENTRY_TYPES, SEXES } from "./vocabulary.js";
+import { AGE_BANDS, ENTRY_TYPES, inWords, SEXES } from "./vocabulary.js";
 
 const REQUIRED_BY_TYPE = {
   skill_demonstration: { skillId: "Choose a skill.", role: "Choose your role." },
@@ -81,7 +81,7 @@ const END_OF_OPENING = /\n|(?<=[.?!])(?<!\b(?:Dr|Mrs?|Ms|Prof|St|e\.g|i\.e)\.|^\
  * @returns {string}
  */
 export function entryTitle({ type, narrative }, skillTitle) {
-  if (type !== "journal") return skillTitle ?? ENTRY_TYPES[type];
+  if (type !== "journal") return skillTitle ?? inWords(ENTRY_TYPES, type);
   const characters = [...narrative.trim().split(END_OF_OPENING, 1)[0].trim()];
   const title = characters.slice(0, TITLE_LENGTH).join("");
   return characters.length > TITLE_LENGTH ? `${title}…` : title || ENTRY_TYPES.journal;

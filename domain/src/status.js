@@ -1,5 +1,5 @@
 import { RuleError } from "./ruleError.js";
-import { STATUSES } from "./vocabulary.js";
+import { inWords, STATUSES } from "./vocabulary.js";
 
 const TRANSITIONS = {
   draft: { edit: "draft", submit: "submitted", delete: null },
@@ -14,13 +14,13 @@ const TRANSITIONS = {
  */
 
 /**
- * Tells whether an entry or shift in this status may take a step.
+ * Tells whether an entry or shift in this status may take a step. An unknown status allows none.
  * @param {string} status
  * @param {Step} step
  * @returns {boolean}
  */
 export function allows(status, step) {
-  return step in TRANSITIONS[status];
+  return step in (TRANSITIONS[status] ?? {});
 }
 
 /**
@@ -35,6 +35,6 @@ export function nextStatus(status, step) {
   const message =
     step === "delete"
       ? "Only a draft can be deleted."
-      : `This can't be done to an item that is ${STATUSES[status].toLowerCase()}.`;
+      : `This can't be done to an item that is ${inWords(STATUSES, status).toLowerCase()}.`;
   throw new RuleError("locked", message);
 }

@@ -1,6 +1,6 @@
 import { answerFacts } from "./answers.js";
 import { readerStamp } from "./time.js";
-import { DECISIONS, STATUSES } from "./vocabulary.js";
+import { DECISIONS, inWords, STATUSES } from "./vocabulary.js";
 
 /**
  * @typedef {object} TimelineEvent
@@ -25,7 +25,7 @@ export function shownSignedAt({ signedAt, checkedAt, verified }, record) {
 }
 
 function signOffEvent(signOff, questions) {
-  const title = `${DECISIONS[signOff.decision]} by ${signOff.preceptorName}`;
+  const title = `${inWords(DECISIONS, signOff.decision)} by ${signOff.preceptorName}`;
   return {
     kind: "signOff",
     title: signOff.disownedAt ? `${title} (disowned)` : title,
@@ -39,7 +39,7 @@ function signOffEvent(signOff, questions) {
 
 const statusEvent = ({ status, at }) => ({
   kind: "status",
-  title: STATUSES[status],
+  title: inWords(STATUSES, status),
   at,
   status,
   comment: "",

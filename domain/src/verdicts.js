@@ -1,4 +1,4 @@
-import { DECISIONS } from "./vocabulary.js";
+import { DECISIONS, inWords } from "./vocabulary.js";
 
 /**
  * @typedef {object} Judged an entry or shift, with what has been said of it
@@ -14,7 +14,7 @@ import { DECISIONS } from "./vocabulary.js";
 export function earlierVerdicts({ signOffs, unconfirmed }) {
   const titled = (mark) => (verdict) => ({
     ...verdict,
-    title: `${DECISIONS[verdict.decision]} by ${verdict.preceptorName}${mark}`,
+    title: `${inWords(DECISIONS, verdict.decision)} by ${verdict.preceptorName}${mark}`,
   });
   const rejections = signOffs.filter(({ decision, disownedAt }) => decision === "reject" && !disownedAt);
   return [...rejections.slice(-1).map(titled("")), ...unconfirmed.map(titled(" (unconfirmed)"))];

@@ -53,3 +53,11 @@ export const SITE_TYPES = {
 export const STAFF_ROLES = { preceptor: "Preceptor", instructor: "Instructor", coordinator: "Coordinator" };
 
 export const UNKNOWN_ACCOUNT_MESSAGE = "Your program has not created this login";
+
+/**
+ * The words for a value. One that a later server brought is shown as it came.
+ * @param {Record<string, string>} vocabulary
+ * @param {string} value
+ * @returns {string}
+ */
+export const inWords = (vocabulary, value) => vocabulary[value] ?? value.replaceAll("_", " ");

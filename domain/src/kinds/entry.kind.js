@@ -44,7 +44,6 @@ export const entryKind = {
     type: {
       format: 1,
       ...choice("Type", ENTRY_TYPES),
-      received: oneOf(ENTRY_TYPES),
       valueFormats: { evaluation: 2 },
       isPreset: true,
     },

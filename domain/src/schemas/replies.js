@@ -2,19 +2,11 @@ import { z } from "zod";
 import { curriculumShape, placementRuleShape, skillRuleShape } from "../curriculum/schemas.js";
 import { KINDS } from "../kinds/index.js";
 import { mapValues } from "../mapValues.js";
-import { DECISIONS, STATUSES } from "../vocabulary.js";
-import {
-  hashSchema,
-  oneOf,
-  orNull,
-  recordTypeSchema,
-  revisionSchema,
-  scoreSchema,
-  serverIdSchema,
-} from "./fields.js";
+import { hashSchema, orNull, revisionSchema, scoreSchema, serverIdSchema } from "./fields.js";
 import { orUnset } from "./records.js";
 
 // What a client accepts from the server. Content was checked on its way in, so only its shape is here.
+// A later server may bring new values, and refusing one would fail every pull from then on.
 
 const text = z.string();
 const optionalText = orNull(text);
@@ -26,7 +18,7 @@ export const failureSchema = z.object({
 
 const serverFields = {
   id: text,
-  status: oneOf(STATUSES),
+  status: text,
   revision: revisionSchema,
   updatedAt: text,
   signOffs: z.array(
@@ -34,21 +26,19 @@ const serverFields = {
       id: text,
       preceptorId: text,
       preceptorName: text,
-      decision: oneOf(DECISIONS),
+      decision: text,
       comment: text,
       answers: z.record(text, z.union([z.number(), z.boolean(), text])).nullish(),
       signedAt: text,
       checkedAt: text.optional(),
       signatureId: orNull(hashSchema),
-      channel: z.enum(["device", "online"]),
+      channel: text,
       verified: z.boolean(),
       disownedAt: optionalText,
     }),
   ),
   // `signOffId` marks the change that a sign-off's decision caused.
-  history: z.array(
-    z.object({ status: oneOf(STATUSES), at: text, actorName: text, signOffId: text.nullish() }),
-  ),
+  history: z.array(z.object({ status: text, at: text, actorName: text, signOffId: text.nullish() })),
 };
 
 function anyValueLike(unset) {
@@ -67,7 +57,7 @@ const shiftCopySchema = copySchemaOf(KINDS.shift);
 
 const messageSchema = z.object({
   id: text,
-  kind: z.enum(["broadcast", "feedback"]),
+  kind: text,
   title: text,
   body: text,
   entryId: optionalText,
@@ -182,6 +172,6 @@ export const pullReplySchema = z.object({
   entries: z.array(entryCopySchema),
   shifts: z.array(shiftCopySchema),
   messages: z.array(messageSchema),
-  deleted: z.array(z.object({ recordType: recordTypeSchema, recordId: text })),
+  deleted: z.array(z.object({ recordType: text, recordId: text })),
   reference: referenceSchema.nullable(),
 });

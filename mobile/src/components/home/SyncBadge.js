@@ -8,11 +8,14 @@ import { useToday } from "@/hooks/useToday";
 import { useSyncStore } from "@/store/sync.store";
 import { BAR_TEXT_SCALE, radius, space, tones } from "@/theme";
 
-function lookOf({ pendingCount, conflictCount, refusedCount, failing }, { running, signedOut }) {
+function lookOf({ pendingCount, conflictCount, refusedCount, failing }, { running, problemKind }) {
   const waiting = `${formatCount(pendingCount)} waiting`;
   if (failing || conflictCount + refusedCount > 0)
     return { tone: "danger", icon: "alert-circle", says: `${waiting}, needs attention` };
-  if (signedOut) return { tone: "warning", icon: "lock-closed-outline", says: `${waiting}, sign in to sync` };
+  if (problemKind === "outdated")
+    return { tone: "warning", icon: "arrow-up-circle-outline", says: `${waiting}, update the app` };
+  if (problemKind === "signed_out")
+    return { tone: "warning", icon: "lock-closed-outline", says: `${waiting}, sign in to sync` };
   if (pendingCount > 0)
     return { tone: "primary", icon: running ? "sync" : "cloud-upload-outline", says: waiting };
   return { tone: "neutral", icon: running ? "sync" : "cloud-done-outline", says: "nothing waiting" };
@@ -29,11 +32,11 @@ function lastSyncText(lastSyncAt, today) {
 export function SyncBadge() {
   const { data: status } = useSyncStatus();
   const running = useSyncStore((sync) => sync.running);
-  const signedOut = useSyncStore((sync) => sync.problem?.kind === "signed_out");
+  const problemKind = useSyncStore((sync) => sync.problem?.kind);
   const today = useToday();
   if (!status) return null;
 
-  const { tone, icon, says } = lookOf(status, { running, signedOut });
+  const { tone, icon, says } = lookOf(status, { running, problemKind });
   const { text, tint, accent, border } = tones[tone];
   return (
     <View style={styles.badge}>

@@ -1,4 +1,4 @@
-import { KINDS, STATUSES, countOf } from "@practicum-logbook/domain";
+import { countOf, inWords, KINDS, STATUSES } from "@practicum-logbook/domain";
 import { router } from "expo-router";
 import { useState } from "react";
 import { detailRoute } from "@/components/record";
@@ -25,7 +25,7 @@ import { CopyCard, CopyFields } from "./CopyCard";
 function explain({ theirs, becomesNewDraft }) {
   if (!theirs) return "It was deleted somewhere else. If you resubmit yours, it becomes a new draft.";
   if (!becomesNewDraft) return "It was also changed somewhere else. The differences are marked.";
-  const status = STATUSES[theirs.status].toLowerCase();
+  const status = inWords(STATUSES, theirs.status).toLowerCase();
   return `The server's copy is already ${status} and can't be replaced. If you resubmit yours, it becomes a new draft beside it.`;
 }
 

@@ -29,7 +29,7 @@ function WaitingRow({ id, record, waiting }) {
         <>
           <Divider />
           <Text color={failing ? colors.danger : colors.label}>{reason}</Text>
-          <Text variant="caption">{describeAttempts(waiting, Date.now())}</Text>
+          {waiting.attempts > 0 && <Text variant="caption">{describeAttempts(waiting, Date.now())}</Text>}
           <SyncRemedies id={id} waiting={waiting} />
         </>
       ) : null}

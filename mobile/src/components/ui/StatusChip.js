@@ -1,4 +1,4 @@
-import { STATUSES } from "@practicum-logbook/domain";
+import { inWords, STATUSES } from "@practicum-logbook/domain";
 import { StyleSheet } from "react-native";
 import { radius, space, statusTones, tones } from "@/theme";
 import { Text } from "./Text";
@@ -18,7 +18,7 @@ export function Badge({ label, tone = "neutral" }) {
 
 /** The status of an entry or shift, as a word and a colour. */
 export function StatusChip({ status }) {
-  return <Badge label={STATUSES[status]} tone={statusTones[status]} />;
+  return <Badge label={inWords(STATUSES, status)} tone={statusTones[status]} />;
 }
 
 const styles = StyleSheet.create({
