@@ -67,6 +67,19 @@ export function fieldFact(record, name, now) {
 }
 
 /**
+ * One field as a spreadsheet wants it: a number as a number, a link as its id, and anything else in words.
+ * @param {object} record as for `factsOf`
+ * @param {string} name
+ * @returns {string | number | null}
+ */
+export function fieldCell(record, name) {
+  const field = KINDS[record.recordType].fields[name];
+  const value = record[name] ?? field.unset;
+  if (value === null || typeof value === "number" || field.isLink) return value;
+  return (field.words ?? String)(value, record, wordingAt()) || null;
+}
+
+/**
  * The facts that fit on a line, joined: "Performed · 2 attempts · Today, 09:40".
  * @param {Fact[]} facts
  * @returns {string}

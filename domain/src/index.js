@@ -1,6 +1,7 @@
 export * from "./answers.js";
 export * from "./backoff.js";
 export * from "./content.js";
+export * from "./copyFamilies.js";
 export * from "./correction.js";
 export * from "./curriculum/index.js";
 export * from "./entry.js";

@@ -1,3 +1,6 @@
+import { LATER_FIELDS } from "./content.js";
+import { KINDS } from "./kinds/index.js";
+
 const STUDENT = { student: "Student", email: "E-mail", cohort: "Cohort" };
 const PLACEMENT = { site: "Site", siteType: "Site type" };
 const DECISION = {
@@ -7,6 +10,12 @@ const DECISION = {
   channel: "Signed where",
   comment: "Comment",
 };
+
+// Last, so that a spreadsheet which goes by the earlier columns' places keeps working.
+const laterColumns = (recordType) => ({
+  answers: "Answers",
+  ...Object.fromEntries(LATER_FIELDS[recordType].map((name) => [name, KINDS[recordType].fields[name].label])),
+});
 
 const BY_STUDENT = ["cohortId", "studentId"];
 const BY_PLACEMENT = ["placementId", "siteName"];
@@ -33,6 +42,7 @@ export const REPORTS = {
       score: "Score",
       ...DECISION,
       recordId: "Record id",
+      ...laterColumns("entry"),
     },
   },
   progress: {
@@ -85,6 +95,7 @@ export const REPORTS = {
       absenceReason: "Absence reason",
       ...DECISION,
       recordId: "Record id",
+      ...laterColumns("shift"),
     },
   },
   audit: {

@@ -119,6 +119,17 @@ export async function setCohortVersion(trx, id, skillListVersion) {
 }
 
 /**
+ * The rows that say what a program's tags, forms and questions are called, retired ones too.
+ * @param {Database} db
+ * @param {string} programId
+ * @returns {Promise<{ lists?: object[], forms?: object[] }>}
+ */
+export async function findLabels(db, programId) {
+  const { lists, forms } = (await findVersion(db, programId, { sheets: ["lists", "forms"] })) ?? {};
+  return { lists, forms };
+}
+
+/**
  * Some students' credit for work that is not in their logbooks.
  * @param {Database} db
  * @param {Iterable<string>} studentIds

@@ -10,11 +10,12 @@ import { among, insertRows, updateRows } from "./bulk.js";
  * @property {number} seq
  * @property {string | null} submittedAt
  * @property {string | null} scoredBy
+ * @property {string | null} [earlierCorrectsId] the original of a corrected copy made before `correctsId` existed
  * @property {object} copy the server copy
  * @property {string} json `copy` as it is stored, which is what the log vouches for
  */
 
-const STORED = ["recordType", "programId", "seq", "submittedAt", "scoredBy", "copy"];
+const STORED = ["recordType", "programId", "seq", "submittedAt", "scoredBy", "earlierCorrectsId", "copy"];
 
 /**
  * Reads a row of `records`.
@@ -35,6 +36,7 @@ function toRow({ recordType, programId, seq, submittedAt, scoredBy, copy, json }
     placementId: copy.placementId,
     type: copy.type ?? null,
     skillId: copy.skillId ?? null,
+    correctsId: copy.correctsId ?? null,
     date: when ? writtenDate(when) : null,
     startMs: when ? Date.parse(when) : null,
     endMs: copy.end ? Date.parse(copy.end) : null,

@@ -75,8 +75,12 @@ export async function findNamesFor(db, copies) {
     return new Map(rows.map((row) => [row.id, row]));
   };
   return {
-    students: await lookUp("users", "studentId", ["name"]),
+    students: await lookUp("users", "studentId", ["name", "programId"]),
     placements: await lookUp("placements", "placementId", ["siteName"]),
-    skills: await lookUp("skills", "skillId", ["code", "title"]),
+    skills: await lookUp("skills", "skillId", [
+      "code",
+      "title",
+      { retired: db.raw('"retiredAt" is not null') },
+    ]),
   };
 }

@@ -76,7 +76,7 @@ function pageSignOffs(db, { after, limit }) {
     .select(
       ...["id", "studentId", "recordType", "recordId"].map((column) => `signOffs.${column}`),
       ...["users.name as studentName", "signers.name as preceptorName", "channel", "decision", "comment"],
-      ...["signedAt", "signatureId", "failure", "checkedAt", "disownedAt", "content"],
+      ...["signedAt", "signatureId", "failure", "checkedAt", "disownedAt", "answers", "content"],
     );
 }
 

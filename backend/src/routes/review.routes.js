@@ -1,4 +1,5 @@
 import {
+  answersSchema,
   CONTENT_FIELDS,
   dateSchema,
   ENTRY_TYPES,
@@ -50,7 +51,14 @@ const ownSignOffsSchema = pageSchema(stampSchema, serverIdSchema);
 
 const onlineSignOffSchema = verdictSchema.safeExtend({
   items: z
-    .array(z.object({ recordType: recordTypeSchema, recordId: serverIdSchema, revision: revisionSchema }))
+    .array(
+      z.object({
+        recordType: recordTypeSchema,
+        recordId: serverIdSchema,
+        revision: revisionSchema,
+        answers: answersSchema,
+      }),
+    )
     .min(1, "Choose at least one item."),
 });
 

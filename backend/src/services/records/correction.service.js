@@ -1,14 +1,32 @@
-import { assertNoProblems, correctionProblems, differingFields, RuleError } from "@practicum-logbook/domain";
+import {
+  assertNoProblems,
+  contentOf,
+  correctionProblems,
+  differingFields,
+  formatOf,
+  KINDS,
+  RuleError,
+} from "@practicum-logbook/domain";
 import { assertAssigned, loadAssignments } from "../program/assignments.js";
 import { scoreIn } from "../signOff/decision.js";
 import { notFound, Refusal } from "../../utils/refusal.js";
 import { changeVisibleRecords } from "./review.service.js";
 
-async function assertCorrectable(trx, { programId, copy }, corrected, now) {
+async function assertCorrectable(trx, { programId, copy }, corrected, changed, now) {
   if (copy.status === "verified") throw new RuleError("locked", "A verified entry takes only a score.");
   // Naming another photo would let staff open one that belongs to a draft.
   if (!corrected.photoIds.every((id) => copy.photoIds.includes(id))) {
     throw new RuleError("invalid", "A correction can remove photos, but not add them.");
+  }
+  if (changed.some((field) => KINDS.entry.fields[field].isLink)) {
+    throw new RuleError("invalid", "A correction can't change which entries this one is linked to.");
+  }
+  // The student's app may be too old to show the field, and would then stop syncing.
+  if (formatOf("entry", corrected) > formatOf("entry", copy)) {
+    throw new RuleError(
+      "invalid",
+      "The student's app may not be able to show that. Ask them to add it instead.",
+    );
   }
   const assignments = await loadAssignments(trx, copy.studentId, programId);
   assertAssigned(assignments, corrected);
@@ -33,9 +51,9 @@ export function correctEntry(context, staff, entryId, { revision, score, ...fiel
       throw new Refusal("conflict", "conflict", "This entry has changed since you read it. Load it again.");
     }
 
-    const corrected = { ...copy, ...fields };
+    const corrected = { ...copy, ...contentOf("entry", { ...copy, ...fields }) };
     const changed = differingFields("entry", copy, corrected);
-    if (changed.length > 0) await assertCorrectable(trx, record, corrected, changes.log.now);
+    if (changed.length > 0) await assertCorrectable(trx, record, corrected, changed, changes.log.now);
     if (score !== undefined) {
       record.scoredBy = score === null ? null : staff.id;
       corrected.score = scoreIn({ ...record, copy: { ...corrected, score } }, copy.status).score;

@@ -1,4 +1,4 @@
-import { groupBy, subjectOf } from "@practicum-logbook/domain";
+import { filledIn, groupBy, namesOf, subjectOf } from "@practicum-logbook/domain";
 import { writeTransaction } from "../../db/database.js";
 import { listFeedback } from "../../db/messages.queries.js";
 import { findVisibleRecords } from "../../db/records.queries.js";
@@ -9,30 +9,49 @@ import { newServerId } from "../../utils/crypto.js";
 import { decide, scoreIn } from "../signOff/decision.js";
 import { notFound } from "../../utils/refusal.js";
 import { accepted, conflict, refused } from "./results.js";
+import { findLabels } from "../../db/curriculum.queries.js";
+import { CORRECTED, openCorrectedCopies } from "./correctedCopies.js";
 
 /** @typedef {import("../../context.js").Context} Context */
 /** @typedef {import("../auth/session.service.js").User} User */
 /** @typedef {import("../../db/records.queries.js").StoredRecord} StoredRecord */
 
+const COPIES_SHOWN = 5;
+
 /**
- * Server copies with the names that a page of the site shows beside them.
+ * Server copies as the site shows them: with their `recordType`, every field, and their names.
  * @param {import("../../db/database.js").Database} db
- * @param {StoredRecord[]} records
+ * @param {(StoredRecord & { signOffs?: object[] })[]} records of one program. `signOffs` are those whose questions
+ *   to name, if not the copy's own.
  * @returns {Promise<object[]>}
  */
 export async function withNames(db, records) {
+  if (records.length === 0) return [];
   const copies = records.map(({ copy }) => copy);
   const { students, placements, skills } = await findNamesFor(db, copies);
-  return records.map(({ recordType, copy }) => {
-    const skill = skills.get(copy.skillId);
+  const labels = await findLabels(db, students.get(copies[0].studentId).programId);
+  return records.map(({ recordType, copy, signOffs = copy.signOffs }) => {
+    const known = { ...labels, placement: placements.get(copy.placementId), skill: skills.get(copy.skillId) };
     return {
-      ...copy,
+      ...filledIn(recordType, copy),
+      recordType,
       studentName: students.get(copy.studentId).name,
-      // What was signed can outlive its placement.
-      siteName: placements.get(copy.placementId)?.siteName ?? null,
-      ...(recordType === "entry" && { skillCode: skill?.code ?? null, skillTitle: skill?.title ?? null }),
+      ...namesOf({ ...copy, recordType, signOffs }, known),
     };
   });
+}
+
+const studentsOf = (records) => new Set(Array.from(records, ({ copy }) => copy.studentId));
+
+// For each entry that has any, its other copies that the caller may see.
+async function otherCopies(db, staff, records) {
+  const families = (await openCorrectedCopies(db, studentsOf(records))).families();
+  const linked = records.map(({ copy }) => copy.id).filter((id) => families.has(id));
+  const memberIds = [...new Set(linked.map((id) => families.get(id)))].flat().map(({ id }) => id);
+  const visible = await withNames(db, await findVisibleRecords(db, staff, memberIds));
+  const byFamily = groupBy(visible, ({ id }) => families.get(id));
+  const othersThan = (ownId) => byFamily.get(families.get(ownId))?.filter(({ id }) => id !== ownId) ?? [];
+  return new Map(linked.map((id) => [id, othersThan(id).slice(0, COPIES_SHOWN)]));
 }
 
 /**
@@ -70,6 +89,7 @@ export async function listForReview({ db }, staff, page) {
   const copies = records.map(({ copy }) => copy);
   const feedback = await feedbackByRecord(db, copies);
   const unconfirmed = await unconfirmedByRecord(db, copies);
+  const others = await otherCopies(db, staff, records);
 
   const lists = { entry: [], shift: [] };
   (await withNames(db, records)).forEach((item, at) => {
@@ -77,6 +97,7 @@ export async function listForReview({ db }, staff, page) {
     const suggestedScore = scoreIn(records[at], "verified").score;
     lists[recordType].push({
       ...item,
+      ...(recordType === "entry" && { copies: others.get(item.id) ?? [] }),
       submittedAt,
       suggestedScore,
       feedback: feedback.get(item.id) ?? [],
@@ -123,12 +144,13 @@ export function changeVisibleRecords(context, staff, recordIds, work) {
  * Approves or rejects records online, each only if it is still as the caller read it.
  * @param {Context} context
  * @param {User} staff
- * @param {{ items: { recordType: string, recordId: string, revision: number }[], decision: string, comment: string }} request
+ * @param {{ items: { recordType: string, recordId: string, revision: number, answers?: object }[], decision: string, comment: string }} request
  * @returns {Promise<{ results: object[] }>}
  */
 export function signOffOnline(context, staff, { items, decision, comment }) {
   const recordIds = items.map(({ recordId }) => recordId);
-  return changeVisibleRecords(context, staff, recordIds, (records, changes) => {
+  return changeVisibleRecords(context, staff, recordIds, async (records, changes, trx) => {
+    const copies = await openCorrectedCopies(trx, studentsOf(records.values()), records);
     const verdict = {
       preceptor: staff,
       channel: "online",
@@ -136,12 +158,19 @@ export function signOffOnline(context, staff, { items, decision, comment }) {
       comment,
       signedAt: changes.log.serverAt,
     };
-    const take = ({ recordType, recordId, revision }) => {
+    const take = ({ recordType, recordId, revision, answers }) => {
       const record = records.get(recordId);
       if (record?.recordType !== recordType) return refused(notFound(recordType));
       if (record.copy.revision !== revision || record.copy.status !== "submitted")
         return conflict(record.copy);
-      decide(changes, record, { id: newServerId(), ...verdict, signatureId: null, sittingPublic: null });
+      if (copies.wouldCountTwice(record, decision)) return refused(CORRECTED);
+      decide(changes, record, {
+        id: newServerId(),
+        ...verdict,
+        answers,
+        signatureId: null,
+        sittingPublic: null,
+      });
       return accepted(record.copy.revision, record.copy);
     };
     return { results: items.map((item) => ({ id: item.recordId, ...take(item) })) };

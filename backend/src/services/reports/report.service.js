@@ -3,7 +3,7 @@ import { REPORTS } from "@practicum-logbook/domain";
 import { stringify } from "csv-stringify/sync";
 import { listPeople } from "../../db/people.queries.js";
 import { findProgram, listPlacementsOf } from "../../db/program.queries.js";
-import { listSkills } from "../../db/curriculum.queries.js";
+import { findLabels, listSkills } from "../../db/curriculum.queries.js";
 import { ROWS_OF } from "./rows.js";
 import { openCounters } from "./standings.js";
 
@@ -15,6 +15,7 @@ const byId = (things) => new Map(things.map((thing) => [thing.id, thing]));
 
 async function* sourcesOf(db, programId, { cohortId, studentId, placementId, siteName, ...limits }) {
   const program = await findProgram(db, programId);
+  const labels = await findLabels(db, programId);
   const skills = byId(await listSkills(db, programId));
   const count = openCounters(db, programId);
   for (const student of await listPeople(db, programId, { role: "student", cohortId, id: studentId })) {
@@ -30,7 +31,7 @@ async function* sourcesOf(db, programId, { cohortId, studentId, placementId, sit
         .map(({ id }) => id);
       if (selection.placementIds.length === 0) continue;
     }
-    yield { db, program, count, skills, student, placements: byId(placements), selection };
+    yield { db, program, labels, count, skills, student, placements: byId(placements), selection };
   }
 }
 

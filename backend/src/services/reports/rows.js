@@ -1,10 +1,10 @@
 import { TZDate, tzOffset } from "@date-fns/tz";
 import {
-  AGE_BANDS,
-  ENTRY_ROLES,
-  ENTRY_TYPES,
+  answerFacts,
+  fieldCell,
+  LATER_FIELDS,
   MINUTE,
-  SEXES,
+  namesOf,
   shiftHours,
   shownSignedAt,
   SITE_TYPES,
@@ -22,6 +22,7 @@ import { utcStamp } from "../../utils/time.js";
  * @property {{ timeZone: string }} program
  * @property {import("../../db/people.queries.js").Person} student
  * @property {ReturnType<typeof import("./standings.js").openCounters>} count
+ * @property {{ lists?: object[], forms?: object[] }} labels
  * @property {Map<string, object>} skills by id
  * @property {Map<string, object>} placements by id
  * @property {Omit<import("../../db/studentRecords.queries.js").Selection, "recordType">} selection
@@ -65,18 +66,23 @@ function recordCells(record, { placements, program }) {
     channel: CHANNELS[signOff?.channel],
     comment: signOff?.comment,
     recordId: record.id,
+    answers:
+      signOff?.answers &&
+      answerFacts(signOff, record.questions)
+        .map(({ label, words }) => `${label}: ${words}`)
+        .join("; "),
   };
 }
 
 const entryCells = (entry, { skills }) => ({
   date: writtenDate(entry.occurredAt),
   time: writtenTime(entry.occurredAt),
-  type: ENTRY_TYPES[entry.type],
+  type: fieldCell(entry, "type"),
   skillCode: skills.get(entry.skillId)?.code,
   skill: skills.get(entry.skillId)?.title,
-  role: ENTRY_ROLES[entry.role],
-  patientAge: AGE_BANDS[entry.patientAgeBand],
-  patientSex: SEXES[entry.patientSex],
+  role: fieldCell(entry, "role"),
+  patientAge: fieldCell(entry, "patientAgeBand"),
+  patientSex: fieldCell(entry, "patientSex"),
   narrative: entry.narrative,
   photos: entry.photoIds.length,
   score: entry.score,
@@ -95,7 +101,11 @@ async function* recordRows(source, recordType, ownCells) {
   for await (const rows of pagesOf((page) => pageStudentRecords(source.db, selection, page))) {
     yield rows.map(({ copy }) => {
       const record = JSON.parse(copy);
-      return Object.assign(ownCells(record, source), recordCells(record, source));
+      record.recordType = recordType;
+      Object.assign(record, namesOf(record, source.labels));
+      const cells = Object.assign(ownCells(record, source), recordCells(record, source));
+      for (const name of LATER_FIELDS[recordType]) cells[name] = fieldCell(record, name);
+      return cells;
     });
   }
 }

@@ -9,6 +9,7 @@ import { countFailure, lockedUntil, predatesPin } from "./pinLock.js";
 import { notFound } from "../../utils/refusal.js";
 import { accepted, conflict, pinFailed, refused } from "../records/results.js";
 import { proofReader } from "./proofs.js";
+import { CORRECTED } from "../records/correctedCopies.js";
 
 async function loadFacts(trx, studentId, signOffs) {
   const each = (pick) => signOffs.map(pick);
@@ -109,17 +110,19 @@ export async function openDeviceSignOffs({ secrets }, trx, push, signOffs) {
     const proof = parsePinProof(signOff.pinProof);
     const isProvedBy = await readProof(proof);
     if (facts.usedIds.has(signOff.id)) return conflictWith(record);
+    if (!isLate && push.copies.wouldCountTwice(record, signOff.decision)) return refused(CORRECTED);
 
     const { sittingPublic } = proof;
     const failure = await findFailure(signOff, signer, sittingPublic, isProvedBy);
     if (failure === "unchecked" && !isLate) throw pinLocked(signer.preceptor);
-    const { id, decision, comment, signedAt, signatureId } = signOff;
+    const { id, decision, comment, answers, signedAt, signatureId } = signOff;
     const verdict = {
       id,
       preceptor: signer.preceptor,
       channel: "device",
       decision,
       comment,
+      answers,
       signedAt,
       signatureId,
       sittingPublic,

@@ -10,16 +10,17 @@ import { withNames } from "../records/review.service.js";
  */
 export async function readSignOffPage(db, list, { after, limit }) {
   const found = await list({ after, limit: limit + 1 });
-  const rows = found.slice(0, limit);
+  const rows = found.slice(0, limit).map((row) => ({ ...row, answers: JSON.parse(row.answers) ?? {} }));
   const known = rows.filter(({ content }) => content);
   const named = await withNames(
     db,
-    known.map(({ recordType, studentId, content }) => ({
+    known.map(({ recordType, studentId, content, answers }) => ({
       recordType,
       copy: { ...JSON.parse(content), studentId },
+      signOffs: [{ answers }],
     })),
   );
-  const contents = new Map(known.map(({ id, recordType }, at) => [id, { ...named[at], recordType }]));
+  const contents = new Map(known.map(({ id }, at) => [id, named[at]]));
   const last = found.length > limit && rows.at(-1);
   return {
     signOffs: rows.map(({ content: _json, ...signOff }) => ({

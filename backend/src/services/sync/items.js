@@ -16,8 +16,6 @@ import {
  */
 
 const ID = /^[\w-]{1,64}$/;
-// Enough to be over the limit. The schema would otherwise report on each of a million bad photo ids.
-const PHOTO_IDS_READ = 10;
 
 const idOrNull = (value) => (typeof value === "string" && ID.test(value) ? value : null);
 
@@ -43,7 +41,6 @@ function parseItem(item, format) {
 export function readItem(item, format) {
   const id = idOrNull(item?.id) ?? "";
   const recordId = recordIdOf(item);
-  if (Array.isArray(item?.record?.photoIds)) item.record.photoIds.splice(PHOTO_IDS_READ);
   try {
     return { id, recordId, change: parseItem(item, format) };
   } catch (fault) {

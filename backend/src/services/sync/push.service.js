@@ -17,6 +17,7 @@ import { readItem } from "./items.js";
 import { openReadMarks } from "./readMarks.js";
 import { deleteRecord, withdrawRecord, writeRecord } from "./recordChanges.js";
 import { openShiftCalendar } from "../records/shiftCalendar.js";
+import { openCorrectedCopies } from "../records/correctedCopies.js";
 
 // A push loads all that its items touch, takes them one by one in memory, and stores the outcome together.
 
@@ -36,6 +37,7 @@ import { openShiftCalendar } from "../records/shiftCalendar.js";
  * @property {import("../program/assignments.js").Assignments} assignments
  * @property {Awaited<ReturnType<typeof openShiftCalendar>>} calendar
  * @property {Awaited<ReturnType<typeof openReadMarks>>} readMarks
+ * @property {Awaited<ReturnType<typeof openCorrectedCopies>>} [copies]
  * @property {Awaited<ReturnType<typeof openDeviceSignOffs>>} [signOffs]
  */
 
@@ -65,7 +67,11 @@ async function loadPush(context, trx, student, changes, items, format) {
     readMarks: await openReadMarks(trx, changes.log, student.id, messageIds),
   };
   const signOffs = contentsOf("signOff");
-  if (signOffs.length > 0) push.signOffs = await openDeviceSignOffs(context, trx, push, signOffs);
+  if (signOffs.length > 0) {
+    const originalIds = contentsOf("entry").flatMap(({ correctsId }) => correctsId ?? []);
+    push.copies = await openCorrectedCopies(trx, [student.id], push.records, originalIds);
+    push.signOffs = await openDeviceSignOffs(context, trx, push, signOffs);
+  }
   return push;
 }
 

@@ -1,4 +1,4 @@
-import { allows, nextStatus, RuleError, STATUSES } from "@practicum-logbook/domain";
+import { allows, contentOf, nextStatus, RuleError, STATUSES } from "@practicum-logbook/domain";
 import { assertAcceptable } from "../program/assignments.js";
 import { accepted, conflict, refused } from "../records/results.js";
 import { scoreIn } from "../signOff/decision.js";
@@ -50,8 +50,10 @@ export function writeRecord(push, change, base) {
   const record = stored ?? blankRecord(student, recordType, content.id);
   // An instructor's score was for the words that the student is replacing.
   record.scoredBy = null;
-  if (recordType === "entry") content.score = null;
-  changes.revise(record, content, {
+  const fields = contentOf(recordType, content);
+  fields.status = content.status;
+  if (recordType === "entry") fields.score = null;
+  changes.revise(record, fields, {
     action: stored || step === "submit" ? step : "create",
     actorName: student.name,
     changeId: change.id,
