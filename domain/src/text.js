@@ -17,6 +17,15 @@ export function formatCount(count) {
 }
 
 /**
+ * Writes an amount that may have a part, such as hours: "2,300", "1,164.5".
+ * @param {number} amount
+ * @returns {string}
+ */
+export function formatAmount(amount) {
+  return String(amount).replace(/^\d+/, formatCount);
+}
+
+/**
  * Writes a count with its noun: "1 item", "3 entries".
  * @param {number} count
  * @param {string} singular

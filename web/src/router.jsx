@@ -1,6 +1,8 @@
 import { createBrowserRouter } from "react-router";
 import { Gate, Home, PageFailure, PageNotFound } from "./components/layout/guards";
 import { SiteLayout } from "./components/layout/SiteLayout";
+import { AccreditationPage } from "./pages/AccreditationPage";
+import { AttentionPage } from "./pages/AttentionPage";
 import { AuditPage } from "./pages/AuditPage";
 import { BroadcastPage } from "./pages/BroadcastPage";
 import { ClassPage } from "./pages/ClassPage";
@@ -11,12 +13,16 @@ import { ReportsPage } from "./pages/ReportsPage";
 import { ReviewPage } from "./pages/ReviewPage";
 import { SignedPage } from "./pages/SignedPage";
 import { StudentPage } from "./pages/StudentPage";
+import { TranscriptPage } from "./pages/TranscriptPage";
 
 const pages = [
   { path: "class", Component: ClassPage },
   { path: "class/:studentId", Component: StudentPage },
+  { path: "class/:studentId/transcript", Component: TranscriptPage },
+  { path: "attention", Component: AttentionPage },
   { path: "review", Component: ReviewPage },
   { path: "reports", Component: ReportsPage },
+  { path: "reports/accreditation", Component: AccreditationPage },
   { path: "audit", Component: AuditPage },
   { path: "broadcast", Component: BroadcastPage },
   { path: "people", Component: PeoplePage },

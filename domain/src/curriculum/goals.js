@@ -20,16 +20,17 @@ import { nameKey } from "../text.js";
 /**
  * A standing's requirements, then its skills that are in use, as one list.
  * @param {Standing} standing
+ * @param {{ withRetired?: boolean }} [options] to add the retired skills that have a count
  * @returns {Goal[]}
  */
-export function goalsOf({ skills, requirements }) {
+export function goalsOf({ skills, requirements }, { withRetired = false } = {}) {
   const goals = [
     ...requirements.map((requirement) => {
       const { code, title, group, minimum, value, credit, awaiting } = requirement;
       return { code, title, group, minimum, value, credit, awaiting, elective: false, requirement };
     }),
     ...skills
-      .filter(({ retired }) => !retired)
+      .filter(({ retired, verifiedCount }) => !retired || (withRetired && verifiedCount > 0))
       .map((skill) => ({
         code: skill.code,
         title: skill.title,

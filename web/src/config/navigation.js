@@ -3,6 +3,7 @@ import {
   ClipboardCheck,
   FileDown,
   FileUp,
+  Flag,
   Grid3x3,
   KeyRound,
   Megaphone,
@@ -14,6 +15,7 @@ import {
 /** The site's pages, in the sidebar's order. A role's first page is its home. */
 const PAGES = [
   { path: "/class", label: "Class", icon: Grid3x3, roles: FACULTY },
+  { path: "/attention", label: "Needs attention", icon: Flag, roles: FACULTY },
   { path: "/review", label: "Review", icon: ClipboardCheck, roles: STAFF },
   { path: "/reports", label: "Reports", icon: FileDown, roles: FACULTY },
   { path: "/audit", label: "Audit trail", icon: ShieldCheck, roles: FACULTY },

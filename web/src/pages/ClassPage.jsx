@@ -1,12 +1,13 @@
-import { searchPeople } from "@practicum-logbook/domain";
+import { searchPeople, STUDENT_STATES } from "@practicum-logbook/domain";
 import { SearchX } from "lucide-react";
 import { ClassGrid } from "@/components/class/ClassGrid";
+import { CohortSelect } from "@/components/class/CohortSelect";
 import { FirstDay } from "@/components/class/FirstDay";
+import { gridColumns, requirementGroups } from "@/components/class/gridColumns";
 import { Page } from "@/components/layout/Page";
-import { EmptyState, Field, Loaded, Select } from "@/components/ui";
+import { EmptyState, Field, Loaded, Select, Tabs } from "@/components/ui";
 import { useApiQuery } from "@/hooks/useApi";
 import { useFilters } from "@/hooks/useFilters";
-import { optionsOf } from "@/utils/format";
 
 const ORDERS = {
   progress: { words: "Least progress", compare: (a, b) => a.percent - b.percent },
@@ -18,21 +19,20 @@ const ORDERS = {
   },
 };
 const ORDER_OPTIONS = Object.fromEntries(Object.entries(ORDERS).map(([order, { words }]) => [order, words]));
+const FILTERS = ["search", "cohortId", "state", "order", "group"];
 
 /** The class at a glance. */
 export function ClassPage() {
   const program = useApiQuery("/staff/program");
   return (
-    <Page
-      title="Class"
-      width="full"
-      lead="Skills completed in each category, and the verified entries that count towards them."
-    >
+    <Page title="Class" width="full" lead="What each student has completed. Only verified work counts.">
       <Loaded query={program}>
-        {({ counts, cohorts }) => (
+        {({ counts }) => (
           <>
-            {(counts.skills === 0 || counts.placements === 0) && <FirstDay counts={counts} />}
-            {counts.students > 0 && <Students cohorts={cohorts} />}
+            {(counts.skills + counts.requirements === 0 || counts.placements === 0) && (
+              <FirstDay counts={counts} />
+            )}
+            {counts.students > 0 && <Students />}
           </>
         )}
       </Loaded>
@@ -40,29 +40,28 @@ export function ClassPage() {
   );
 }
 
-function Students({ cohorts }) {
-  const [{ search, cohortId, order }, setFilters] = useFilters(["search", "cohortId", "order"]);
-  const progress = useApiQuery("/staff/progress", { cohortId });
+function Students() {
+  const [{ search, cohortId, state, order, group }, setFilters] = useFilters(FILTERS);
+  const progress = useApiQuery("/staff/progress", { cohortId, state });
   const arrange = (students) => {
     const found = searchPeople(students, search);
     return ORDERS[order]?.compare ? found.sort(ORDERS[order].compare) : found;
   };
   return (
     <>
-      <div className="grid max-w-3xl grid-cols-2 gap-3 sm:grid-cols-3">
+      <div className="grid max-w-4xl grid-cols-2 gap-3 sm:grid-cols-4">
         <Field
           label="Find a student"
           type="search"
-          className="max-sm:col-span-2"
           defaultValue={search}
           onChange={(value) => setFilters({ search: value })}
         />
+        <CohortSelect value={cohortId} onChange={(value) => setFilters({ cohortId: value })} />
         <Select
-          label="Cohort"
-          blank="All cohorts"
-          options={optionsOf(cohorts)}
-          value={cohortId}
-          onChange={(value) => setFilters({ cohortId: value })}
+          label="Students"
+          options={STUDENT_STATES}
+          value={state || "current"}
+          onChange={(value) => setFilters({ state: value })}
         />
         <Select
           label="Sort by"
@@ -73,13 +72,24 @@ function Students({ cohorts }) {
         />
       </div>
       <Loaded query={progress}>
-        {({ categories, students }) => {
+        {({ students, ...columns }) => {
+          const groups = [...requirementGroups(columns.requirements).keys()];
           const shown = arrange(students);
           return shown.length > 0 ? (
-            <ClassGrid categories={categories} students={shown} />
+            <>
+              {groups.length > 0 && (
+                <Tabs
+                  label="Columns"
+                  options={{ "": "Overview", ...Object.fromEntries(groups.map((name) => [name, name])) }}
+                  value={groups.includes(group) ? group : ""}
+                  onChange={(value) => setFilters({ group: value })}
+                />
+              )}
+              <ClassGrid columns={gridColumns(columns, group)} students={shown} />
+            </>
           ) : (
             <EmptyState icon={SearchX} title="No student matches">
-              Try another spelling, or another cohort.
+              Try another spelling or cohort, or look among those who have finished or withdrawn.
             </EmptyState>
           );
         }}

@@ -1,5 +1,6 @@
 import { columnsOf, CURRICULUM_KEYS, formatCount, IMPORT_SHEETS } from "@practicum-logbook/domain";
 import { Download } from "lucide-react";
+import { CohortVersions } from "@/components/imports/CohortVersions";
 import { ImportForm } from "@/components/imports/ImportForm";
 import { SkillLists } from "@/components/imports/SkillLists";
 import { Page } from "@/components/layout/Page";
@@ -31,7 +32,7 @@ export function ImportsPage() {
       lead="Save a spreadsheet as CSV and choose it here. You see what will change before anything does."
     >
       <Loaded query={program}>
-        {({ counts, skillLists }) => (
+        {({ counts, cohorts, skillLists }) => (
           <>
             <Tabs
               label="What to import"
@@ -62,6 +63,9 @@ export function ImportsPage() {
             <ImportForm key={kind} kind={kind} nextKind={next} />
             {kind in CURRICULUM_KEYS && skillLists.length > 0 && (
               <SkillLists sheet={kind} versions={skillLists} />
+            )}
+            {kind in CURRICULUM_KEYS && skillLists.length > 1 && cohorts.length > 0 && (
+              <CohortVersions cohorts={cohorts} versions={skillLists} />
             )}
           </>
         )}

@@ -12,6 +12,8 @@ import { optionsOf } from "@/utils/format";
 const ABOUT = {
   entries: "One row for each entry, with who signed it. Drafts are never included.",
   progress: "One row for each student and skill. Dates and placement limit which entries are counted.",
+  requirements:
+    "One row for each student and each requirement or skill, with any shortfall and success rate.",
   attendance: "One row for each shift or absence, with its hours.",
   audit: "One row for each change: who made it, when, and on which device.",
 };
@@ -32,10 +34,18 @@ export function ReportsPage() {
     ...Object.fromEntries(filters.map((filter) => [filter, values[filter]])),
     columns: chosen.join(),
   };
-  const hasDates = isSoundRange(values);
+  const hasDates = !filters.includes("from") || isSoundRange(values);
   const hasAll = chosen.length === Object.keys(columns).length;
   return (
-    <Page title="Reports" lead="CSV files for a spreadsheet, or for an accreditor.">
+    <Page
+      title="Reports"
+      lead="CSV files for a spreadsheet, or for an accreditor."
+      action={
+        <Button variant="secondary" to="accreditation">
+          Table for an accreditor
+        </Button>
+      }
+    >
       <Tabs label="Report" options={NAMES} value={name} onChange={(report) => setValues({ report })} />
       <Loaded query={program}>
         {(choices) => (
@@ -94,7 +104,7 @@ function Filters({ offered, choices, values, onChange }) {
         options={optionsOf(students)}
         {...bind("studentId", everywhere)}
       />
-      <DateRange range={values} onChange={onChange} />
+      {offered.includes("from") && <DateRange range={values} onChange={onChange} />}
       {offered.includes("placementId") &&
         (studentId ? (
           <PlacementSelect studentId={studentId} {...bind("placementId")} />

@@ -1,10 +1,12 @@
 import { formatHours } from "@practicum-logbook/domain";
 import { useParams } from "react-router";
-import { StudentPlacements, StudentSkills } from "@/components/class/StudentDetails";
+import { StudentRequirements, StudentSkills } from "@/components/class/GoalTables";
+import { MessageDialog } from "@/components/class/MessageDialog";
+import { StudentPlacements } from "@/components/class/StudentDetails";
 import { StudentRecords } from "@/components/class/StudentRecords";
 import { StudentRejections } from "@/components/class/StudentRejections";
 import { Page } from "@/components/layout/Page";
-import { Button, Loaded, Tabs } from "@/components/ui";
+import { Button, Figures, Loaded, Tabs, useOpenDialog } from "@/components/ui";
 import { useApiQuery } from "@/hooks/useApi";
 import { useFilters } from "@/hooks/useFilters";
 import { when } from "@/utils/format";
@@ -14,6 +16,7 @@ const TABS = {
   shift: "Attendance",
   rejections: "Rejections",
   skills: "Skills",
+  requirements: "Requirements",
   placements: "Placements",
 };
 const PANELS = {
@@ -21,6 +24,7 @@ const PANELS = {
   shift: StudentRecords,
   rejections: StudentRejections,
   skills: StudentSkills,
+  requirements: StudentRequirements,
   placements: StudentPlacements,
 };
 
@@ -32,18 +36,47 @@ export function StudentPage() {
 
 function Student({ student }) {
   const [filters, setFilters] = useFilters(["tab"]);
-  const tab = Object.hasOwn(TABS, filters.tab) ? filters.tab : "entry";
+  const { requirements: _requirements, ...usualTabs } = TABS;
+  const hasRequirements = student.requirements.length > 0;
+  const tabs = hasRequirements ? TABS : usualTabs;
+  const tab = Object.hasOwn(tabs, filters.tab) ? filters.tab : "entry";
   const Panel = PANELS[tab];
-  const { id, name, email, cohortName, completed, total, percent, hours, waiting, lastSyncAt } = student;
+  const { name, email, cohortName, completion, completed, total, percent, hours, waiting, lastSyncAt } =
+    student;
   const figures = {
-    "Skills complete": `${completed} of ${total} (${percent}%)`,
+    [hasRequirements ? "Skills and requirements met" : "Skills complete"]:
+      `${completed} of ${total} (${percent}%)`,
     "Verified hours": formatHours(hours),
     Waiting: waiting,
     "Last sync": lastSyncAt ? when(lastSyncAt) : "Never",
   };
-  const links = (
+  const lead = [cohortName, email, completion && "Finished"].filter(Boolean).join(" · ");
+  return (
+    <Page title={name} lead={lead} action={<Actions student={student} />}>
+      <Figures figures={figures} />
+      <Tabs
+        label="Part of the record"
+        options={tabs}
+        value={tab}
+        onChange={(value) => setFilters({ tab: value })}
+      />
+      <Panel key={tab} student={student} recordType={tab} />
+    </Page>
+  );
+}
+
+function Actions({ student }) {
+  const open = useOpenDialog();
+  const { id, waiting } = student;
+  return (
     <div className="flex flex-wrap gap-2">
       {waiting > 0 && <Button to={`/review?studentId=${id}`}>Review {waiting}</Button>}
+      <Button variant="secondary" onClick={() => open(MessageDialog, { student })}>
+        Message
+      </Button>
+      <Button variant="secondary" to="transcript">
+        Transcript
+      </Button>
       <Button variant="secondary" to={`/reports?studentId=${id}`}>
         Reports
       </Button>
@@ -51,24 +84,5 @@ function Student({ student }) {
         Audit trail
       </Button>
     </div>
-  );
-  return (
-    <Page title={name} lead={[cohortName, email].filter(Boolean).join(" · ")} action={links}>
-      <dl className="grid grid-cols-2 gap-4 rounded-card border border-line bg-white p-4 sm:grid-cols-4 sm:px-5">
-        {Object.entries(figures).map(([label, figure]) => (
-          <div key={label}>
-            <dt className="text-sm text-muted">{label}</dt>
-            <dd className="text-lg font-bold">{figure}</dd>
-          </div>
-        ))}
-      </dl>
-      <Tabs
-        label="Part of the record"
-        options={TABS}
-        value={tab}
-        onChange={(value) => setFilters({ tab: value })}
-      />
-      <Panel key={tab} student={student} recordType={tab} />
-    </Page>
   );
 }

@@ -1,4 +1,4 @@
-import { formatWhen, readerStamp } from "@practicum-logbook/domain";
+import { formatDate, formatWhen, readerStamp, writtenDate } from "@practicum-logbook/domain";
 
 /**
  * Names a time, whether a phone or the server wrote it: "Today, 09:40".
@@ -7,6 +7,15 @@ import { formatWhen, readerStamp } from "@practicum-logbook/domain";
  */
 export function when(stamp) {
   return formatWhen(readerStamp(stamp), Date.now());
+}
+
+/**
+ * Names the day of a time in full, for what is printed: "2 March 2027".
+ * @param {string} stamp
+ * @returns {string}
+ */
+export function day(stamp) {
+  return formatDate(writtenDate(readerStamp(stamp)));
 }
 
 /**

@@ -4,6 +4,7 @@ import { listStudents, readStandings } from "./standings.js";
 
 function addStudent(row, { id, name }, { value, shortfall, skill }) {
   row.students += 1;
+  if (value >= row.minimum) row.met += 1;
   row.lowest = Math.min(row.lowest, value);
   row.sum += value;
   if (shortfall > 0) row.short.push({ id, name, shortfall });
@@ -21,6 +22,7 @@ function blankRow({ code, title, group, minimum, elective, skill }) {
     minimum,
     elective,
     students: 0,
+    met: 0,
     lowest: Infinity,
     sum: 0,
     short: [],

@@ -8,22 +8,22 @@ import { when } from "@/utils/format";
 const FIRST_ROWS = 100;
 
 const STAGES = [
-  { words: "Not started", tone: "neutral", holds: ({ verified }) => verified === 0 },
-  { words: "Under half", tone: "warning", holds: ({ percent }) => percent < 50 },
-  { words: "Half or more", tone: "info", holds: ({ percent }) => percent < 100 },
+  { words: "Not started", tone: "neutral", holds: ({ isStarted }) => !isStarted },
+  { words: "Under half", tone: "warning", holds: ({ fraction }) => fraction < 0.5 },
+  { words: "Half or more", tone: "info", holds: ({ fraction }) => fraction < 1 },
   { words: "Complete", tone: "success", holds: () => true },
 ];
 
-/** Students against skill categories. */
-export function ClassGrid({ categories, students }) {
+/** Students against some of `gridColumns`. */
+export function ClassGrid({ columns, students }) {
   const [showsAll, setShowsAll] = useState(false);
   const head = (
     <>
       <th className="sticky left-0 align-bottom">Student</th>
       <th className="align-bottom">Overall</th>
-      {categories.map(({ name }) => (
-        <th key={name} className="w-24 px-1! text-center align-bottom">
-          {name}
+      {columns.map(({ heading }, at) => (
+        <th key={at} className="w-24 px-1! text-center align-bottom">
+          {heading}
         </th>
       ))}
       <th className="text-right align-bottom">Verified hours</th>
@@ -35,7 +35,7 @@ export function ClassGrid({ categories, students }) {
     <Card flush>
       <Table label="Progress by student" head={head} className="max-h-[75dvh]">
         {(showsAll ? students : students.slice(0, FIRST_ROWS)).map((student) => (
-          <StudentRow key={student.id} student={student} />
+          <StudentRow key={student.id} student={student} columns={columns} />
         ))}
       </Table>
       <div className="flex flex-wrap items-center gap-2 border-t border-line px-4 py-3 sm:px-5">
@@ -55,8 +55,8 @@ export function ClassGrid({ categories, students }) {
   );
 }
 
-function StudentRow({ student }) {
-  const { id, name, cohortName, active, percent, categories, hours, waiting, lastSyncAt } = student;
+function StudentRow({ student, columns }) {
+  const { id, name, cohortName, active, percent, hours, waiting, lastSyncAt } = student;
   const navigate = useNavigate();
   const openRecord = ({ target }) => target.closest("a") || navigate(id);
   return (
@@ -68,21 +68,25 @@ function StudentRow({ student }) {
         <span className="block text-xs text-muted">{active ? cohortName : "Login switched off"}</span>
       </th>
       <td className="font-bold">{percent}%</td>
-      {categories.map((category, at) => (
-        <td key={at} className="px-1!">
-          <span
-            className={`block min-w-18 rounded-badge px-1 py-1 text-center font-semibold ${TONES[STAGES.find(({ holds }) => holds(category)).tone]}`}
-          >
-            {category.completed}/{category.total}
-            <span className="block text-xs font-normal whitespace-nowrap">
-              {countOf(category.verified, "entry", "entries")}
-            </span>
-          </span>
-        </td>
+      {columns.map(({ cellOf }, at) => (
+        <Cell key={at} cell={cellOf(student)} />
       ))}
       <td className="text-right whitespace-nowrap">{formatHours(hours)}</td>
       <td className={`text-center ${waiting ? "font-bold" : "text-muted"}`}>{waiting}</td>
       <td className="min-w-24 text-xs text-muted">{lastSyncAt ? when(lastSyncAt) : "Never"}</td>
     </tr>
+  );
+}
+
+function Cell({ cell }) {
+  if (!cell) return <td className="px-1! text-center text-xs text-muted">Not asked</td>;
+  const { tone } = STAGES.find(({ holds }) => holds(cell));
+  return (
+    <td className="px-1!">
+      <span className={`block min-w-18 rounded-badge px-1 py-1 text-center font-semibold ${TONES[tone]}`}>
+        {cell.figure}
+        <span className="block text-xs font-normal whitespace-nowrap">{cell.note}</span>
+      </span>
+    </td>
   );
 }

@@ -12,10 +12,10 @@ import { useApiChange } from "@/hooks/useApi";
 import { call } from "@/services/api";
 import { BadRows, Changes, summaryOf } from "./ImportTables";
 
-const upload = ({ kind, bytes, dateOrder }, dryRun) =>
+const upload = ({ kind, bytes, dateOrder, keepCohorts }, dryRun) =>
   call("post", `/staff/imports/${kind}`, {
     data: bytes,
-    params: { dryRun, dateOrder: dateOrder || undefined },
+    params: { dryRun, keepCohorts, dateOrder: dateOrder || undefined },
     headers: { "Content-Type": "text/csv" },
   });
 
@@ -60,7 +60,7 @@ export function ImportForm({ kind, nextKind }) {
           <Preview
             plan={preview.data.plan}
             busy={apply.isPending}
-            onApply={() => apply.mutate(preview.data.request)}
+            onApply={(choices) => apply.mutate({ ...preview.data.request, ...choices })}
           />
         </Revealed>
       )}
@@ -101,12 +101,15 @@ function Preview({ plan, busy, onApply }) {
           Records that name {plan.retired === 1 ? "it" : "them"} are kept.
         </Notice>
       )}
+      {plan.losing?.students > 0 && (
+        <Losses {...plan.losing} busy={busy} onKeep={() => onApply({ keepCohorts: true })} />
+      )}
       <Card
         flush
         title="What will change"
         hint={summaryOf(plan)}
         action={
-          <Button busy={busy} onClick={onApply}>
+          <Button busy={busy} onClick={() => onApply({})}>
             Import
           </Button>
         }
@@ -114,6 +117,20 @@ function Preview({ plan, busy, onApply }) {
         <Changes changes={plan.changes} />
       </Card>
     </>
+  );
+}
+
+function Losses({ students, cohorts, busy, onKeep }) {
+  const action = (
+    <Button variant="secondary" busy={busy} onClick={onKeep}>
+      Import for the others only
+    </Button>
+  );
+  return (
+    <Notice tone="warning" action={action}>
+      {countOf(students, "student")} would lose something that they had completed. You can keep{" "}
+      {cohorts.map(({ name }) => name).join(", ")} on today's version.
+    </Notice>
   );
 }
 

@@ -20,8 +20,8 @@ function Frame() {
   const [isMenuOpen, setMenuOpen] = useState(false);
   const closeMenu = () => setMenuOpen(false);
   return (
-    <div className="lg:pl-64">
-      <aside className="fixed inset-y-0 left-0 hidden w-64 overflow-y-auto border-r border-line bg-white px-3 lg:block">
+    <div className="not-print:lg:pl-64">
+      <aside className="fixed inset-y-0 left-0 hidden w-64 overflow-y-auto border-r border-line bg-white px-3 not-print:lg:block">
         <div className="mb-3 flex h-16 items-center px-2">
           <Brand />
         </div>

@@ -9,7 +9,7 @@ export function TopBar({ onOpenMenu }) {
   const user = useUser();
   const program = useApiQuery("/staff/me").data?.program;
   return (
-    <header className="sticky top-0 z-30 flex h-16 items-center gap-2 border-b border-line bg-white pr-4 pl-2 lg:px-8">
+    <header className="sticky top-0 z-30 flex h-16 items-center gap-2 border-b border-line bg-white pr-4 pl-2 lg:px-8 print:hidden">
       <span className="lg:hidden">
         <IconButton icon={Menu} label="Menu" onClick={onOpenMenu} />
       </span>

@@ -1,0 +1,86 @@
+import { countOf, formatAmount } from "@practicum-logbook/domain";
+import { Users } from "lucide-react";
+import { CohortSelect } from "@/components/class/CohortSelect";
+import { Page } from "@/components/layout/Page";
+import { DownloadReport } from "@/components/records/DownloadReport";
+import { Card, EmptyState, Loaded, PrintButton, Table } from "@/components/ui";
+import { useApiQuery } from "@/hooks/useApi";
+import { useFilters } from "@/hooks/useFilters";
+import { day } from "@/utils/format";
+
+const HEADINGS = [
+  "Requirement or skill",
+  "Minimum",
+  "Met by",
+  "Lowest",
+  "Mean",
+  "Success",
+  "Short, and by how much",
+];
+
+/** A cohort against every requirement and skill, on one table that prints. */
+export function AccreditationPage() {
+  const [{ cohortId }, setFilters] = useFilters(["cohortId"]);
+  const query = useApiQuery("/staff/accreditation", { cohortId });
+  const cohort = useApiQuery("/staff/program").data?.cohorts.find(({ id }) => id === cohortId);
+  const programName = useApiQuery("/staff/me").data?.program.name;
+  return (
+    <Page
+      title={`${cohort?.name ?? "All cohorts"} against every requirement`}
+      lead={programName}
+      width="full"
+    >
+      <div className="flex flex-wrap items-end gap-3 print:hidden">
+        <CohortSelect
+          className="w-64"
+          value={cohortId}
+          onChange={(value) => setFilters({ cohortId: value })}
+        />
+        <PrintButton />
+        <DownloadReport name="requirements" params={{ cohortId }} variant="secondary" />
+      </div>
+      <Loaded query={query}>
+        {({ students, versions, rows }) =>
+          students === 0 ? (
+            <EmptyState icon={Users} title="No current or finished student">
+              Choose another cohort.
+            </EmptyState>
+          ) : (
+            <Card
+              flush
+              title={`${countOf(students, "student")}, on ${day(new Date(query.dataUpdatedAt).toISOString())}`}
+              hint={`Verified work and credit, under version ${versions.join(" and ")} of the curriculum. Withdrawn students are left out.`}
+            >
+              <Table label="Requirements and skills" headings={HEADINGS}>
+                {rows.map((row) => (
+                  <GoalRow key={`${row.minimum} ${row.code}`} {...row} />
+                ))}
+              </Table>
+            </Card>
+          )
+        }
+      </Loaded>
+    </Page>
+  );
+}
+
+function GoalRow({ code, title, elective, minimum, met, students, lowest, mean, successRate, short }) {
+  return (
+    <tr className="break-inside-avoid align-baseline tabular-nums">
+      <td className="min-w-48">
+        <span className="text-muted">{code}</span> {title}
+        {elective && <span className="text-muted"> (elective)</span>}
+      </td>
+      <td>{formatAmount(minimum)}</td>
+      <td className="font-semibold whitespace-nowrap">
+        {met} of {students}
+      </td>
+      <td>{formatAmount(lowest)}</td>
+      <td>{formatAmount(mean)}</td>
+      <td>{successRate === null ? "" : `${successRate}%`}</td>
+      <td className="min-w-48 text-xs">
+        {short.map(({ name, shortfall }) => `${name} ${formatAmount(shortfall)}`).join(", ")}
+      </td>
+    </tr>
+  );
+}
