@@ -78,6 +78,16 @@ test("a disowned rejection does not bring back a shift whose hours have been cla
   ]);
 });
 
+test("a disowned rejection brings back a shift whose time only an absence has claimed", async () => {
+  const shifts = await store(student, shiftOf(student, 30, 22));
+  const [{ record }] = await decideOnline(preceptor, shifts, "reject", "You were not here.");
+  await store(student, shiftOf(student, 29, 22, { absenceReason: "Unwell" }));
+
+  await preceptor.ask(`POST /staff/sign-offs/${record.signOffs[0].id}/disown`);
+
+  expect(await rowsOf("attendance")).toMatchObject([{ Hours: "8", Status: "Submitted" }, { Hours: "0" }]);
+});
+
 test("a spreadsheet reads accents, quotes and line breaks, and runs no formula", async () => {
   const formulas = ["=1+1", "+1", "-1", "@SUM(A1)", "\t=1"];
   const plain = 'Zoë said "ouch",\nthen; =rested';

@@ -1,4 +1,4 @@
-import { allows, nextStatus, shiftInterval } from "@practicum-logbook/domain";
+import { allows, nextStatus, overlappedShift, shiftInterval } from "@practicum-logbook/domain";
 import { writeTransaction } from "../../db/database.js";
 import { findRecords, findVisibleRecords, listStandingShifts } from "../../db/records.queries.js";
 import { findOwnSignOff, listOwnSignOffs, markDisowned } from "../../db/signOffs.queries.js";
@@ -36,7 +36,8 @@ export async function listSignedInMyName({ db }, staff, page) {
 // A rejected shift gives up its time, so another may have been submitted for it since.
 async function isReplacedShift(trx, { recordType, copy }, now) {
   if (recordType !== "shift" || copy.status !== "rejected") return false;
-  return (await listStandingShifts(trx, copy.studentId, shiftInterval(copy, now))).length > 0;
+  const standing = await listStandingShifts(trx, copy.studentId, shiftInterval(copy, now));
+  return Boolean(overlappedShift(copy, standing, now));
 }
 
 async function statusWithout(trx, record, signOffId, now) {

@@ -21,7 +21,7 @@ export function ShiftInTheWay({ other, openShift }) {
   const today = useToday();
   if (!other) return null;
   const { title, advice } = wordsFor(other, openShift);
-  const message = `${formatDay(other.start, today)} · ${describeShiftTimes(other)}. ${advice}`;
+  const message = `The other: ${formatDay(other.start, today)} · ${describeShiftTimes(other)}. ${advice}`;
   return (
     <Banner tone="warning" title={title} message={message}>
       <ButtonRow>
