@@ -1,14 +1,12 @@
 import { contentOf, LATER_FIELDS } from "@practicum-logbook/domain";
 import { parse } from "csv-parse/sync";
 import { beforeEach, expect, test } from "vitest";
-import { EVERY_FIELD } from "../../domain/testing/index.js";
+import { laterValues } from "../../domain/testing/index.js";
 import { importSheets } from "../testing/curriculum.js";
 import { aClass, useServer } from "../testing/fixture.js";
 import { changeOf, copyOf, entryOf, outcomes, push, shiftOf, signed, store } from "../testing/work.js";
 
 const server = useServer();
-const laterValues = (recordType) =>
-  Object.fromEntries(LATER_FIELDS[recordType].map((name) => [name, EVERY_FIELD[recordType][name]]));
 
 let student, preceptor, coordinator, entry, shift;
 beforeEach(async () => {

@@ -1,5 +1,5 @@
 import { createHash, randomBytes } from "node:crypto";
-import { newId, toStamp } from "../src/index.js";
+import { laterFieldsOf, newId, toStamp } from "../src/index.js";
 
 /** SHA-256 and random bytes for tests. */
 export const testCrypto = {
@@ -56,6 +56,14 @@ export const EVERY_FIELD = {
     absenceReason: "Unwell.",
   },
 };
+
+/**
+ * Those values of `EVERY_FIELD` that came after format 1.
+ * @param {"entry" | "shift"} recordType
+ * @returns {object}
+ */
+export const laterValues = (recordType) =>
+  Object.fromEntries(laterFieldsOf(recordType, EVERY_FIELD[recordType]));
 
 /** The strokes of a believable signature. */
 export const SIGNATURE_STROKES = [

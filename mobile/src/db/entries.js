@@ -1,13 +1,13 @@
 import { KINDS, foldText } from "@practicum-logbook/domain";
 import { CORRECTED_COPY_ID } from "./correctedCopies.js";
-import { LIST, readPage, REJECTED_ON_PHONE, syncStateOf } from "./sql.js";
+import { LIST, readPage, REDRAFTED, REJECTED_ON_PHONE, standsRejected, syncStateOf } from "./sql.js";
 
 /** How `records.js` stores an entry. */
 export const entryTable = {
   name: "entries",
   fields: [...KINDS.entry.hashedFirst, "score"],
   jsonFields: ["photoIds"],
-  lookedUp: [CORRECTED_COPY_ID],
+  lookedUp: ["originalId", CORRECTED_COPY_ID],
   derived: {
     // Sorting by the time as written keeps each day's entries together, whatever their offsets.
     sortKey: (entry) => entry.occurredAt ?? entry.updatedAt,
@@ -34,6 +34,12 @@ function matching({ word, named }) {
   return { sql: `(${tests.join(" OR ")})`, params: [containing(word), word, ...lists] };
 }
 
+// "Fix 2 rejected entries" opens this filter, which must then show both.
+const equalTo = ([column, value]) =>
+  column === "status" && value === "rejected"
+    ? { sql: standsRejected("entries"), params: [] }
+    : { sql: `${column} = ?`, params: [value] };
+
 /**
  * One page of the Log, newest first. Rows hold only the start of the narrative.
  * @param {import("./connection.js").Sql} tx
@@ -44,14 +50,11 @@ function matching({ word, named }) {
  */
 export function entryPage(tx, { id, status, type, skillId, terms }, page, size) {
   const exact = Object.entries({ id, status, type, skillId }).filter(([, value]) => value);
-  const conditions = [
-    ...exact.map(([column, value]) => ({ sql: `${column} = ?`, params: [value] })),
-    ...terms.map(matching),
-  ];
+  const conditions = [...exact.map(equalTo), ...terms.map(matching)];
   return readPage(
     tx,
     `SELECT id, type, status, skillId, role, occurredAt, sortKey AS listedAt, score,
-       substr(narrative, 1, 200) AS narrative, ${CORRECTED_COPY_ID}, ${REJECTED_ON_PHONE} AS sentBack,
+       substr(narrative, 1, 200) AS narrative, ${CORRECTED_COPY_ID}, ${REJECTED_ON_PHONE} OR ${REDRAFTED} AS sentBack,
        (SELECT title FROM skills WHERE id = skillId) AS skillTitle, ${syncStateOf("entries.id")}
      FROM entries WHERE ${["true", ...conditions.map(({ sql }) => sql)].join(" AND ")}
      ORDER BY sortKey DESC, rowid DESC`,

@@ -1,8 +1,10 @@
+import { filledIn, laterFieldsOf } from "@practicum-logbook/domain";
 import { entryTable } from "./entries.js";
 import { shiftTable } from "./shifts.js";
 import { LIST, syncStateOf, upsertRows } from "./sql.js";
 
 // Entries and shifts live and sync alike, so what they share is written once, here.
+// Format 1's fields have a column each. All later ones share one, so a new field needs no SQL.
 
 /** @typedef {import("./connection.js").Sql} Sql */
 /** @typedef {import("@practicum-logbook/domain").RecordType} RecordType */
@@ -13,7 +15,8 @@ const SHARED_FIELDS = ["id", "status", "revision", "updatedAt", "signOffs", "his
 export const RECORD_TYPES = Object.keys(TABLES);
 
 /**
- * Reads whole records, each with its `recordType` and `syncState`, and an entry with its `correctedCopyId`.
+ * Reads whole records, each with its `recordType` and `syncState`, and an entry with its `originalId`
+ * and `correctedCopyId`.
  * @param {Sql} tx
  * @param {RecordType} recordType
  * @param {string} condition SQL, and any order and limit
@@ -22,16 +25,15 @@ export const RECORD_TYPES = Object.keys(TABLES);
  */
 async function selectRecords(tx, recordType, condition, params) {
   const { name, fields, jsonFields, lookedUp = [] } = TABLES[recordType];
-  const columns = [...SHARED_FIELDS, ...fields].map((field) => `"${field}"`).concat(lookedUp);
+  const columns = [...SHARED_FIELDS, ...fields, "laterFields"].map((field) => `"${field}"`).concat(lookedUp);
   const rows = await tx.all(
     `SELECT ${columns}, ${syncStateOf(`${name}.id`)} FROM ${name} WHERE ${condition}`,
     params,
   );
-  for (const row of rows) {
-    row.recordType = recordType;
+  return rows.map(({ laterFields, ...row }) => {
     for (const field of ["signOffs", "history", ...jsonFields]) row[field] = JSON.parse(row[field]);
-  }
-  return rows;
+    return filledIn(recordType, Object.assign(row, JSON.parse(laterFields), { recordType }));
+  });
 }
 
 /**
@@ -98,7 +100,13 @@ export function countWithStatus(tx, status) {
  */
 export function putRecords(tx, recordType, records) {
   const { name, fields, derived } = TABLES[recordType];
-  return upsertRows(tx, name, [...SHARED_FIELDS, ...fields], records, { derived });
+  const laterFields = (record) => {
+    const set = laterFieldsOf(recordType, record);
+    return set.length > 0 ? Object.fromEntries(set) : null;
+  };
+  return upsertRows(tx, name, [...SHARED_FIELDS, ...fields], records, {
+    derived: { ...derived, laterFields },
+  });
 }
 
 /**

@@ -1,5 +1,5 @@
 import { KINDS, shiftHours } from "@practicum-logbook/domain";
-import { readPage, REJECTED_ON_PHONE, syncStateOf } from "./sql.js";
+import { readPage, REJECTED_ON_PHONE, standsRejected, syncStateOf } from "./sql.js";
 
 /** How `records.js` stores a shift. */
 export const shiftTable = {
@@ -27,6 +27,15 @@ const STANDS = `status != 'rejected' AND NOT ${REJECTED_ON_PHONE}`;
  */
 export function shiftPage(tx, page) {
   return readPage(tx, `${SUMMARY} ORDER BY startAt DESC, rowid DESC`, [], page);
+}
+
+/**
+ * How many shifts have a rejection to answer.
+ * @param {import("./connection.js").Sql} tx
+ * @returns {Promise<number>}
+ */
+export async function countRejectedShifts(tx) {
+  return (await tx.get(`SELECT count(*) AS count FROM shifts WHERE ${standsRejected("shifts")}`)).count;
 }
 
 /**

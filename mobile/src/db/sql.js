@@ -42,6 +42,19 @@ export async function readPage(tx, query, params, page, size = 40) {
 /** True of an entry or shift that a preceptor has rejected on this phone, until the server has checked that. */
 export const REJECTED_ON_PHONE = `(status = 'signed_pending' AND signOffs ->> '$[#-1].decision' = 'reject')`;
 
+/** True of a draft that was made of a rejected entry or shift, and has not been submitted since. */
+export const REDRAFTED = `(status = 'draft' AND signOffs != '[]' AND signOffs ->> '$[#-1].disownedAt' IS NULL
+  AND (SELECT value ->> 'status' FROM json_each(history) WHERE value ->> 'status' != 'draft'
+    ORDER BY key DESC LIMIT 1) = 'rejected')`;
+
+/**
+ * A condition that an entry or shift has a rejection to answer. Saving it as a draft is no answer.
+ * @param {string} table
+ * @returns {string}
+ */
+export const standsRejected = (table) => `rowid IN (
+  SELECT rowid FROM ${table} WHERE status = 'rejected' UNION ALL SELECT rowid FROM ${table} WHERE ${REDRAFTED})`;
+
 /**
  * A column that gives a record's `syncState`. It is derived, so that it can't drift from the queue.
  * @param {string} id SQL for the record's id

@@ -17,9 +17,9 @@ import { useLogbookAction, useLogbookQuery } from "./useLogbook";
 export const useRecord = (id) =>
   useLogbookQuery(["record", id], (phone) => getRecord(phone, id), { enabled: Boolean(id) });
 
-/** The rejection that the form with this id has to answer, or `null`. */
-export const useRejection = (id) =>
-  useLogbookQuery(["rejection", id], (phone) => getRejectionToAnswer(phone, id));
+/** The rejection that the form with these values has to answer, or `null`. */
+export const useRejection = ({ id, correctsId }) =>
+  useLogbookQuery(["rejection", id], (phone) => getRejectionToAnswer(phone, { id, correctsId }));
 
 /** The latest entries and shifts in a status, to pick from. */
 export const useRecordsWithStatus = (status) =>

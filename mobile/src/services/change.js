@@ -1,4 +1,4 @@
-import { contentOf, newId, nextStatus, toStamp } from "@practicum-logbook/domain";
+import { contentOf, filledIn, newId, nextStatus, toStamp } from "@practicum-logbook/domain";
 import { appendAuditEvent } from "../db/auditEvents.js";
 import { enqueue, itemsFor, removeItems } from "../db/queue.js";
 import { putRecords } from "../db/records.js";
@@ -54,7 +54,15 @@ export async function changeRecord(tx, phone, { recordType, previous, content, s
   const snapshot = { ...contentOf(recordType, content), status };
   const history = before.status === status ? before.history : [...before.history, { status, at: updatedAt }];
   // As on the server, a score goes with the words that it was given for.
-  const record = { ...before, ...snapshot, recordType, history, updatedAt, score: null, syncState: "queued" };
+  const record = filledIn(recordType, {
+    ...before,
+    ...snapshot,
+    recordType,
+    history,
+    updatedAt,
+    score: null,
+    syncState: "queued",
+  });
   const draftAction = previous ? "edit" : "create";
 
   await putRecords(tx, recordType, [record]);

@@ -1,5 +1,4 @@
-import { contentOf, entryTitle, newId, toStamp } from "@practicum-logbook/domain";
-import { idForCopyOf } from "../db/correctedCopies.js";
+import { contentOf, entryTitle, filledIn, newId, toStamp } from "@practicum-logbook/domain";
 import { entryPage, findTwinEntry } from "../db/entries.js";
 import { findRecord } from "../db/records.js";
 import { listUnfinishedForms, resumeForm } from "./form.service.js";
@@ -28,7 +27,7 @@ const COPIED = {
     patientAgeBand,
     patientSex,
   }),
-  correct: (entry, newEntryId) => ({ ...contentOf("entry", entry), id: idForCopyOf(entry.id, newEntryId) }),
+  correct: (entry, newEntryId) => ({ ...contentOf("entry", entry), id: newEntryId, correctsId: entry.id }),
 };
 
 async function copiedFields(tx, source, newEntryId) {
@@ -51,19 +50,14 @@ export function openEntryForm({ db, clock, crypto }, source = {}) {
     if (resumed) return resumed;
     const { likelyPlacement } = await readReference(tx, clock.now());
     const id = newId(crypto);
-    const values = {
+    const values = filledIn("entry", {
       id,
       placementId: likelyPlacement?.id ?? null,
       type: "skill_demonstration",
       skillId: source.skillId ?? null,
       occurredAt: toStamp(clock.now()),
-      role: null,
-      patientAgeBand: null,
-      patientSex: null,
-      narrative: "",
-      photoIds: [],
       ...(await copiedFields(tx, source, id)),
-    };
+    });
     return { recordType: "entry", values, base: null, recovered: false };
   });
 }

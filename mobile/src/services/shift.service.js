@@ -1,5 +1,6 @@
 import {
   contentOf,
+  filledIn,
   isForgottenShift,
   isLongShift,
   newId,
@@ -14,6 +15,7 @@ import { findScratch, putScratch } from "../db/scratch.js";
 import { findOpenShift, hoursByPlacement, shiftPage, shiftsAround } from "../db/shifts.js";
 import { resumeForm, storeForm } from "./form.service.js";
 import { readReference } from "./reference.service.js";
+import { findRecord } from "../db/records.js";
 
 /** @typedef {import("./phone.js").Phone} Phone */
 
@@ -21,13 +23,11 @@ import { readReference } from "./reference.service.js";
 const minuteStamp = (moment) => toStamp(startOfMinute(moment));
 
 function newShiftForm({ clock, crypto }, placement) {
-  const values = {
+  const values = filledIn("shift", {
     id: newId(crypto),
     placementId: placement?.id ?? null,
     start: minuteStamp(clock.now()),
-    end: null,
-    absenceReason: null,
-  };
+  });
   return { recordType: "shift", values, base: null, recovered: false };
 }
 
@@ -88,7 +88,7 @@ export function endShift(phone, { confirmedLong = false } = {}) {
         "This shift started over 24 hours ago. Enter the time it ended.",
       );
     }
-    const base = contentOf("shift", open);
+    const base = contentOf("shift", await findRecord(tx, open.id));
     const values = { ...base, end: minuteStamp(now) };
     if (isLongShift(values) && !confirmedLong) {
       throw new RuleError("long_shift", "This shift is over 16 hours long. Is that right?");

@@ -1,6 +1,8 @@
 import { utf8ToBytes } from "@noble/hashes/utils.js";
 import {
   allows,
+  answersOf,
+  answersSchema,
   assertNoProblems,
   formatWhen,
   groupBy,
@@ -35,11 +37,12 @@ import { proveSitting, trustedPinKey } from "./sittingProof.js";
  * @property {object | null} preceptor one of those that `openSitting` lists
  * @property {string} pin
  * @property {import("@practicum-logbook/domain").Stroke[]} strokes
- * @property {{ record: object, decision: "approve" | "reject" | null, comment: string }[]} verdicts
+ * @property {{ record: object, decision: "approve" | "reject" | null, comment: string, answers?: object }[]} verdicts
  *   each with the record as the preceptor read it
  */
 
 const PRESELECT_FOR = 12 * HOUR;
+const answeredVerdictSchema = verdictSchema.safeExtend({ answers: answersSchema });
 const UNDECIDED = "This was rejected before. Choose Approve or Reject.";
 
 const withLockIfCurrent = (preceptor, now) => ({
@@ -128,7 +131,7 @@ export function openSitting(phone, ids) {
 export function sittingProblems({ preceptor, pin, strokes, verdicts }, now) {
   const problems = {};
   for (const { record, ...verdict } of verdicts) {
-    const { error } = verdictSchema.safeParse(verdict);
+    const { error } = answeredVerdictSchema.safeParse(verdict);
     if (error) problems[`verdict.${record.id}`] = verdict.decision ? error.issues[0].message : UNDECIDED;
   }
   if (!preceptor) problems.preceptor = "Choose your name.";
@@ -144,13 +147,14 @@ export function sittingProblems({ preceptor, pin, strokes, verdicts }, now) {
 async function unprovedSignOffs({ crypto, clock, studentId }, { preceptor, verdicts }, signatureId) {
   const signedAt = toStamp(clock.now());
   return Promise.all(
-    verdicts.map(async ({ record, decision, comment }) => ({
+    verdicts.map(async ({ record, decision, comment, answers }) => ({
       id: newId(crypto),
       ...linkTo(record.recordType, record.id),
       preceptorId: preceptor.id,
       preceptorName: preceptor.name,
       decision,
       comment: comment.trim(),
+      answers: answersOf({ answers }),
       signedAt,
       signatureId,
       contentHash: await hashContent(crypto, record.recordType, studentId, record),

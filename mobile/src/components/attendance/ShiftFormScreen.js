@@ -21,7 +21,7 @@ const titleOf = (editing) => (editing ? "Edit shift" : "Add a shift");
 function ShiftForm({ form }) {
   const { fields, autosave, save, error } = useRecordForm(form, RULES);
   const times = useShiftTimes(form, fields);
-  const rejection = useRejection(form.values.id).data;
+  const rejection = useRejection(form.values).data;
   const [unconfirmed, setUnconfirmed] = useState(null);
 
   async function saveAndLeave(status) {

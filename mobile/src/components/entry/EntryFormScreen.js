@@ -14,8 +14,8 @@ import { PhotosField } from "./PhotosField";
 
 const RULES = { isBlank: isBlankEntry, tidy: withFieldsOfItsType, bearsOnOthers: ["type", "placementId"] };
 
-function Feedback({ entryId }) {
-  return <RejectionBanner rejection={useRejection(entryId).data} />;
+function Feedback({ values }) {
+  return <RejectionBanner rejection={useRejection(values).data} />;
 }
 
 function EntryForm({ form, source }) {
@@ -47,7 +47,7 @@ function EntryForm({ form, source }) {
       footer={<SaveButtons error={error} disabled={picker.pending} onSave={saveAndLeave} />}
     >
       <FormProvider {...fields}>
-        <Feedback entryId={id} />
+        <Feedback values={form.values} />
         <EntryFields />
         <PhotosField picker={picker} />
       </FormProvider>
