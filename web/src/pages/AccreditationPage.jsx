@@ -79,7 +79,7 @@ function GoalRow({ code, title, elective, minimum, met, students, lowest, mean, 
       <td>{formatAmount(mean)}</td>
       <td>{successRate === null ? "" : `${successRate}%`}</td>
       <td className="min-w-48 text-xs">
-        {short.map(({ name, shortfall }) => `${name} ${formatAmount(shortfall)}`).join(", ")}
+        {short.map(({ name, shortfall }) => `${name} (${formatAmount(shortfall)})`).join(", ")}
       </td>
     </tr>
   );
