@@ -13,7 +13,7 @@ import {
   store,
   upload,
 } from "../testing/work.js";
-import { createApp } from "../src/app.js";
+import { routesOf } from "../testing/routes.js";
 
 // Every route is aimed at one student's work by four outsiders. Each must get the status in its row, learn
 // nothing of that work, and change none of it.
@@ -161,16 +161,9 @@ function aimed(route, aim = () => ({})) {
   return [`${route.replace(/:\w+/, id)}?${query}`, body];
 }
 
-function routesIn({ stack }) {
-  return stack.flatMap(({ route, handle }) => {
-    if (route) return Object.keys(route.methods).map((method) => `${method.toUpperCase()} ${route.path}`);
-    return handle.stack ? routesIn(handle) : [];
-  });
-}
-
 test("the table has every route", () => {
   const listed = [...OPEN, ...TABLE.map(([route]) => route)];
-  expect(new Set(routesIn(createApp(server.context).router))).toEqual(new Set(listed));
+  expect(new Set(routesOf(server))).toEqual(new Set(listed));
 });
 
 test.each(TABLE.map(([route, statuses, aim]) => ({ route, statuses, aim })))(
