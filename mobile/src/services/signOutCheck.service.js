@@ -18,9 +18,9 @@ import { readTokens } from "./tokens.js";
 const EMPTY_PUSH = { method: "POST", url: "/sync/push", data: { items: [] }, reply: pushReplySchema };
 const TIMEOUT_MS = 4000;
 
-async function hasSession({ host, studentId, clock }) {
+async function hasSession({ host, studentId }) {
   const tokens = await readTokens(host, studentId);
-  return Boolean(tokens) && clock.now() - tokens.receivedAt < SESSION_LIFE;
+  return Boolean(tokens) && host.clock.now() - tokens.receivedAt < SESSION_LIFE;
 }
 
 // A server that was restored since the last sync says so to a push, even an empty one.
