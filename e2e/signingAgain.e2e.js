@@ -52,10 +52,13 @@ test("a tap on the PIN's boxes reaches its input, and no pixel depends on what t
   const field = phone.field(PIN_FIELD);
   await field.click();
   await phone.page.keyboard.type("123");
-  const before = await field.screenshot();
+  // Where digits would be, clear of the boxes' corners, which a repaint may shade differently.
+  const { x, y, width, height } = await field.boundingBox();
+  const picture = () => phone.page.screenshot({ clip: { x, y: y + 12, width, height: height - 24 } });
+  const before = await picture();
 
   await field.evaluate((input) => Object.assign(input, { type: "text", value: "888" }));
 
-  expect((await field.screenshot()).equals(before)).toBe(true);
+  expect((await picture()).equals(before)).toBe(true);
   await phone.screenshot("sitting-pin");
 });

@@ -4,7 +4,7 @@ import { aClass, useServer } from "../testing/fixture.js";
 import { changeOf, copyOf, decideOnline, pull, push, signed, submitEntries } from "../testing/work.js";
 
 const server = useServer();
-const REJECTION = { decision: "reject", comment: "Not safe yet." };
+const REJECTION = { decision: "reject", comment: "Not safe yet.", answers: { safety: 1 } };
 
 let student, preceptor, coordinator, entry;
 beforeEach(async () => {

@@ -4,20 +4,29 @@ import { DECISIONS, inWords } from "./vocabulary.js";
  * @typedef {object} Judged an entry or shift, with what has been said of it
  * @property {object[]} signOffs
  * @property {object[]} unconfirmed each signer's latest verdict, if it never counted, as after a wrong PIN
+ * @property {Judged} [original] what it is a corrected copy of
  */
 
+const isRejection = ({ decision, disownedAt }) => decision === "reject" && !disownedAt;
+
 /**
- * What the next signer of a record must be shown: its latest rejection, and every unconfirmed verdict.
+ * What the next signer of a record must be shown: its original's rejections, its own latest one, and every
+ * unconfirmed verdict.
  * @param {Judged} record
  * @returns {object[]} the verdicts, each with a `title`
  */
-export function earlierVerdicts({ signOffs, unconfirmed }) {
+export function earlierVerdicts({ signOffs, unconfirmed, original }) {
   const titled = (mark) => (verdict) => ({
     ...verdict,
     title: `${inWords(DECISIONS, verdict.decision)} by ${verdict.preceptorName}${mark}`,
   });
-  const rejections = signOffs.filter(({ decision, disownedAt }) => decision === "reject" && !disownedAt);
-  return [...rejections.slice(-1).map(titled("")), ...unconfirmed.map(titled(" (unconfirmed)"))];
+  const rejections = signOffs.filter(isRejection);
+  const inherited = original ? earlierVerdicts(original).filter(isRejection) : [];
+  return [
+    ...inherited,
+    ...rejections.slice(-1).map(titled("")),
+    ...unconfirmed.map(titled(" (unconfirmed)")),
+  ];
 }
 
 /**
@@ -25,7 +34,7 @@ export function earlierVerdicts({ signOffs, unconfirmed }) {
  * @param {Judged} record
  * @returns {boolean}
  */
-export const wasRejected = (record) => earlierVerdicts(record).some(({ decision }) => decision === "reject");
+export const wasRejected = (record) => earlierVerdicts(record).some(isRejection);
 
 /**
  * What a signer's form starts with: their own unconfirmed words, if the record still says what they read.

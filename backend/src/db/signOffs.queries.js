@@ -106,7 +106,7 @@ export function listRejections(db, studentId, page) {
 }
 
 /**
- * All that was signed on some records, whether or not it counted, oldest first.
+ * All that was signed on some records, whether or not it counted, oldest first, with `answers` as JSON.
  * @param {Database} db
  * @param {string[]} recordIds
  * @returns {Promise<object[]>}
@@ -117,14 +117,8 @@ export function listSignOffsOn(db, recordIds) {
     .where(among(db, "recordId", recordIds))
     .orderBy(["checkedAt", "signedAt"])
     .select(
-      "signOffs.id",
-      "recordId",
-      "preceptorId",
-      "users.name as preceptorName",
-      "decision",
-      "comment",
-      "checkedAt",
-      "failure",
+      ...["signOffs.id", "recordId", "preceptorId", "users.name as preceptorName"],
+      ...["decision", "comment", "answers", "checkedAt", "failure"],
     );
 }
 

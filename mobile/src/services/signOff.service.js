@@ -5,7 +5,6 @@ import {
   answersSchema,
   assertNoProblems,
   formatWhen,
-  groupBy,
   hashContent,
   hashHex,
   HOUR,
@@ -24,9 +23,10 @@ import { readMeta, writeMeta } from "../db/meta.js";
 import { removeNotice } from "../db/notices.js";
 import { findRecords } from "../db/records.js";
 import { putSignature } from "../db/signatures.js";
-import { keepVerdict, verdictsOn } from "../db/verdicts.js";
+import { keepVerdict } from "../db/verdicts.js";
 import { attachSignOff } from "./change.js";
 import { withTitles } from "./describe.js";
+import { withEarlierVerdicts } from "./earlierVerdicts.js";
 import { requireRecord } from "./record.service.js";
 import { proveSitting, trustedPinKey } from "./sittingProof.js";
 
@@ -49,28 +49,6 @@ const withLockIfCurrent = (preceptor, now) => ({
   ...preceptor,
   lockedUntil: Date.parse(preceptor.lockedUntil) > now ? toStamp(Date.parse(preceptor.lockedUntil)) : null,
 });
-
-/**
- * Tells whether a verdict is one of a record's sign-offs.
- * @param {{ signOffs: object[] }} record
- * @param {{ id: string }} verdict
- * @returns {boolean}
- */
-export const isOn = ({ signOffs }, verdict) => signOffs.some(({ id }) => id === verdict.id);
-
-async function withUnconfirmed(tx, { crypto, studentId }, records) {
-  const ids = records.map(({ id }) => id);
-  const verdicts = groupBy(await verdictsOn(tx, ids), ({ recordId }) => recordId);
-  const describe = async (record) => {
-    const unconfirmed = (verdicts.get(record.id) ?? []).filter((verdict) => !isOn(record, verdict));
-    const hash = unconfirmed.length > 0 && (await hashContent(crypto, record.recordType, studentId, record));
-    return {
-      ...record,
-      unconfirmed: unconfirmed.map((verdict) => ({ ...verdict, outdated: verdict.contentHash !== hash })),
-    };
-  };
-  return Promise.all(records.map(describe));
-}
 
 // Whoever has to sign again is the likeliest signer, and then whoever signed lately.
 function likelySigner(records, preceptors, lastSigner, now) {
@@ -97,7 +75,7 @@ function likelySigner(records, preceptors, lastSigner, now) {
  * @param {string[]} ids
  * @returns {Promise<{ studentName: string, placement: object | null, records: object[], preceptors: object[],
  *   preselectedId: string | null }>} a preceptor's `lockedUntil` is set only while the lock holds;
- *   a record has its `unconfirmed` verdicts, for `openingVerdict`
+ *   records are as `withEarlierVerdicts` gives them
  */
 export function openSitting(phone, ids) {
   return phone.db.read(async (tx) => {
@@ -111,7 +89,7 @@ export function openSitting(phone, ids) {
       .filter(({ id }) => placement?.preceptorIds.includes(id))
       .map((preceptor) => withLockIfCurrent(preceptor, now));
     const here = signable.filter(({ placementId }) => placementId === placement?.id);
-    const records = await withUnconfirmed(tx, phone, await withTitles(tx, here));
+    const records = await withEarlierVerdicts(tx, phone, await withTitles(tx, here));
     return {
       studentName: reference.profile.name,
       placement,

@@ -1,7 +1,7 @@
 import { allNotices } from "../db/notices.js";
 import { findRecords } from "../db/records.js";
 import { verdictsOn } from "../db/verdicts.js";
-import { isOn } from "./signOff.service.js";
+import { isOn } from "./earlierVerdicts.js";
 import { waitingState } from "./sync/status.service.js";
 import { sync } from "./sync/sync.service.js";
 

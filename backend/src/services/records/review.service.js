@@ -72,7 +72,9 @@ async function unconfirmedByRecord(db, copies) {
     copies.map(({ id }) => id),
   );
   const latest = new Map(signOffs.map((signOff) => [`${signOff.recordId} ${signOff.preceptorId}`, signOff]));
-  const unconfirmed = [...latest.values()].filter(({ failure }) => failure && failure !== "sitting_disowned");
+  const unconfirmed = [...latest.values()]
+    .filter(({ failure }) => failure && failure !== "sitting_disowned")
+    .map((signOff) => ({ ...signOff, answers: JSON.parse(signOff.answers) ?? undefined }));
   return groupBy(unconfirmed, ({ recordId }) => recordId);
 }
 
