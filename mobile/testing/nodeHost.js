@@ -1,10 +1,10 @@
 import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { pathToFileURL } from "node:url";
+import { gzipSync } from "node:zlib";
 import { testCrypto } from "@practicum-logbook/domain/testing";
 import axios from "axios";
 import Database from "better-sqlite3";
-import { gzipBody } from "../src/device/gzipBody.web.js";
 
 // A phone's hardware under Node: real SQLite, real files and real HTTP, in a folder of its own.
 
@@ -59,7 +59,8 @@ export function createNodeHost({ folder, serverUrl, clock = Date }) {
     pinKeys: null,
     crypto: testCrypto,
     http: axios.create({ proxy: false, maxRedirects: 0 }),
-    gzipBody,
+    // As on a phone, where React Native compresses with the system's zlib.
+    gzipBody: (text) => gzipSync(text),
     secrets: {
       get: async (key) => keychain.get(key) ?? null,
       set: async (key, value) => void keychain.set(key, value),
