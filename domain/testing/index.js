@@ -65,6 +65,19 @@ export const EVERY_FIELD = {
 export const laterValues = (recordType) =>
   Object.fromEntries(laterFieldsOf(recordType, EVERY_FIELD[recordType]));
 
+/**
+ * The facts that a display's text leaves out. Photos are not text, so they are not looked for.
+ * @param {string} text
+ * @param {import("../src/facts.js").Fact[]} facts
+ * @returns {string[]} their names
+ */
+export function factsMissingFrom(text, facts) {
+  const isShown = ({ shape, label, words, phrase }) =>
+    shape === "photos" ||
+    [shape === "prose" ? words : phrase, `${label} ${words}`].some((said) => text.includes(said));
+  return facts.filter((fact) => !isShown(fact)).map(({ name }) => name);
+}
+
 /** The strokes of a believable signature. */
 export const SIGNATURE_STROKES = [
   Array.from({ length: 40 }, (_, at) => ({ x: 60 + at * 12, y: 120 + Math.round(50 * Math.sin(at)) })),

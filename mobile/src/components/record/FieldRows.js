@@ -1,41 +1,48 @@
-import { describePatient, ENTRY_ROLES, ENTRY_TYPES, formatWhen } from "@practicum-logbook/domain";
+import { factsOf } from "@practicum-logbook/domain";
 import { StyleSheet, View } from "react-native";
 import { half, Text } from "@/components/ui";
 import { space } from "@/theme";
+import { PhotoStrip } from "./PhotoStrip";
 
-/** A record's fields as labels and values: `rows` maps one to the other. Empty ones are left out. */
-export function FieldRows({ rows }) {
-  return Object.entries(rows)
-    .filter(([, value]) => value)
-    .map(([label, value]) => (
-      <View key={label} accessible style={styles.row}>
-        <Text variant="caption" style={styles.label}>
-          {label}
-        </Text>
-        <Text style={half}>{value}</Text>
-      </View>
-    ));
+/** Labels, each with its words. */
+export function FactRows({ facts }) {
+  return facts.map(({ name, label, words }) => (
+    <View key={name} accessible style={styles.row}>
+      <Text variant="caption" style={styles.label}>
+        {label}
+      </Text>
+      <Text style={half}>{words}</Text>
+    </View>
+  ));
 }
 
-/**
- * An entry's fields in words, for `FieldRows`.
- * @param {object} entry with its `skill` and `placement`, where those are to be shown
- * @param {number} [today]
- * @returns {Record<string, string | undefined>}
- */
-export function entryRows(entry, today = Date.now()) {
-  const { skill } = entry;
-  return {
-    Type: ENTRY_TYPES[entry.type],
-    Skill: skill && `${skill.code} · ${skill.title}${skill.retired ? " (retired)" : ""}`,
-    Role: ENTRY_ROLES[entry.role],
-    When: entry.occurredAt && formatWhen(entry.occurredAt, today),
-    Placement: entry.placement?.siteName,
-    Patient: describePatient(entry),
-  };
+/** The same, where `rows` maps one to the other. Empty ones are left out. */
+export function FieldRows({ rows }) {
+  const facts = Object.entries(rows).map(([label, words]) => ({ name: label, label, words }));
+  return <FactRows facts={facts.filter(({ words }) => words)} />;
+}
+
+/** All that an entry or shift says. */
+export function RecordFacts({ record, today }) {
+  const facts = factsOf(record, today);
+  const shaped = (wanted) => facts.filter(({ shape }) => shape === wanted);
+  return (
+    <>
+      <FactRows facts={shaped("line")} />
+      {shaped("prose").map(({ name, words }) => (
+        <Text key={name} selectable style={styles.prose}>
+          {words}
+        </Text>
+      ))}
+      {shaped("photos").map(({ name, value }) => (
+        <PhotoStrip key={name} photoIds={value} />
+      ))}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: space.sm },
-  label: { minWidth: 84 },
+  label: { minWidth: 84, maxWidth: "100%" },
+  prose: { marginTop: space.xs },
 });

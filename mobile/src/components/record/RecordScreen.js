@@ -13,6 +13,7 @@ import {
 import { useRecord } from "@/hooks/useRecord";
 import { useToday } from "@/hooks/useToday";
 import { space } from "@/theme";
+import { RecordFacts } from "./FieldRows";
 import { NoticeBanner, RejectionBanner, UnsavedBanner } from "./Notices";
 import { hasActions, RecordActions } from "./RecordActions";
 import { detailRoute } from "./routes";
@@ -29,24 +30,35 @@ function Score({ score }) {
   );
 }
 
-function CopyBanner({ record: { correctedCopyId, status } }) {
+function CopyBanner({ record: { correctedCopyId, verifiedCopyId, status } }) {
+  const open = (id) => () => router.push(detailRoute({ recordType: "entry", id }));
+  if (verifiedCopyId) {
+    return (
+      <Banner
+        icon="copy-outline"
+        title="Another copy of this is verified"
+        message="Only one can count, so this one can't be approved. Tap to open the one that counts."
+        onPress={open(verifiedCopyId)}
+      />
+    );
+  }
   if (!correctedCopyId) return null;
   // It is submitted again if the PIN behind its rejection turned out wrong.
   const message =
     status === "submitted"
-      ? "Have only one of the two approved, or the same work counts twice."
+      ? "Only one of the two can be approved."
       : "Tap to open it. This one stays as a record.";
   return (
     <Banner
       icon="copy-outline"
       title="You made a corrected copy"
       message={message}
-      onPress={() => router.push(detailRoute({ recordType: "entry", id: correctedCopyId }))}
+      onPress={open(correctedCopyId)}
     />
   );
 }
 
-function Body({ record, fields, extras, today }) {
+function Body({ record, extras, today }) {
   return (
     <>
       <SyncProblem id={record.id} waiting={record.waiting} />
@@ -61,7 +73,7 @@ function Body({ record, fields, extras, today }) {
           </View>
           <Score score={record.score} />
         </View>
-        {fields}
+        <RecordFacts record={record} today={today} />
       </Card>
       {extras}
       <SectionLabel>History</SectionLabel>
@@ -74,11 +86,10 @@ function Body({ record, fields, extras, today }) {
  * The screen of one entry or shift: what needs attention, its fields, its history and its next step.
  * @param {object} props
  * @param {string} props.id
- * @param {(record: object, today: number) => React.ReactNode} props.renderFields what goes on its card
  * @param {(record: object) => React.ReactNode} [props.renderExtras] further buttons, which take the footer
  *   when the status leaves it free
  */
-export function RecordScreen({ id, renderFields, renderExtras }) {
+export function RecordScreen({ id, renderExtras }) {
   const query = useRecord(id);
   const today = useToday();
   const record = query.data;
@@ -89,12 +100,7 @@ export function RecordScreen({ id, renderFields, renderExtras }) {
       <QueryState query={query}>
         {() =>
           record ? (
-            <Body
-              record={record}
-              fields={renderFields(record, today)}
-              extras={actions && extras}
-              today={today}
-            />
+            <Body record={record} extras={actions && extras} today={today} />
           ) : (
             <EmptyState
               icon="document-outline"

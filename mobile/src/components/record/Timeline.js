@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Button, Card, Signature, Text } from "@/components/ui";
 import { useSignaturePath } from "@/hooks/useRecord";
 import { colors, radius, space, statusTones, tones } from "@/theme";
+import { FactRows } from "./FieldRows";
 
 const CHANNELS = { device: ", in person", online: ", online" };
 
@@ -20,7 +21,7 @@ function SignOffSignature({ signOff }) {
   );
 }
 
-function Event({ event: { title, at, status, comment, signOff }, today }) {
+function Event({ event: { title, at, status, comment, signOff, answers = [] }, today }) {
   return (
     <View style={styles.event}>
       <View style={[styles.dot, { backgroundColor: tones[statusTones[status] ?? "neutral"].accent }]} />
@@ -35,6 +36,7 @@ function Event({ event: { title, at, status, comment, signOff }, today }) {
             {comment}
           </Text>
         ) : null}
+        <FactRows facts={answers} />
         {signOff?.signatureId ? <SignOffSignature signOff={signOff} /> : null}
       </View>
     </View>

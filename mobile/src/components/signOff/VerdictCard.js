@@ -1,4 +1,4 @@
-import { earlierVerdicts } from "@practicum-logbook/domain";
+import { earlierVerdicts, factsOf } from "@practicum-logbook/domain";
 import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { PhotoStrip } from "@/components/record";
@@ -48,6 +48,13 @@ function EarlierVerdicts({ record }) {
     ));
 }
 
+function LongFacts({ record }) {
+  return factsOf(record).map(({ name, shape, words, value }) => {
+    if (shape === "photos") return <PhotoStrip key={name} photoIds={value} />;
+    return shape === "prose" && words.trim() ? <Narrative key={name} text={words.trim()} /> : null;
+  });
+}
+
 function CommentBox({ record, decision, comment, error, onChange }) {
   const label = decision === "reject" ? "Why are you rejecting this?" : "Your comment";
   const unused = phrasesFor(record, decision).filter((phrase) => !comment.includes(phrase));
@@ -75,7 +82,6 @@ function CommentBox({ record, decision, comment, error, onChange }) {
 export const VerdictCard = memo(function VerdictCard({ record, decision, comment, error, onDecide }) {
   const [opened, setOpened] = useState(false);
   const commenting = decision && (opened || decision === "reject" || comment !== "");
-  const text = (record.narrative ?? record.absenceReason ?? "").trim();
 
   // A phrase that suited one decision would be wrong under the other. Typed words stay.
   function choose(next) {
@@ -98,8 +104,7 @@ export const VerdictCard = memo(function VerdictCard({ record, decision, comment
         </Text>
         <Text variant="caption">{summaryOf(record)}</Text>
       </View>
-      {text ? <Narrative text={text} /> : null}
-      {record.photoIds && <PhotoStrip photoIds={record.photoIds} />}
+      <LongFacts record={record} />
       <EarlierVerdicts record={record} />
       <Field error={decision ? undefined : error}>
         <View style={styles.decision}>

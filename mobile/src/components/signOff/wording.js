@@ -1,28 +1,22 @@
-import {
-  describePatient,
-  describeShiftTimes,
-  ENTRY_ROLES,
-  ENTRY_TYPES,
-  formatDay,
-  formatWhen,
-} from "@practicum-logbook/domain";
+import { factLine, factsOf } from "@practicum-logbook/domain";
 import { currentTime } from "@/store/clock";
 
+// A sitting is at one placement, and a title gives the hours, the usual type and, but for a journal's, the skill.
+function goesWithoutSaying({ name, words }, { title, type, skillTitle }) {
+  if (name === "skillId") return title === skillTitle;
+  if (name === "type") return title === words || type === "skill_demonstration";
+  return name === "placementId" || name === "hours";
+}
+
 /**
- * The facts of an entry or shift on one line: "Performed · Today, 09:40 · 65 and over".
+ * The facts of an entry or shift, on one line under its title: "Performed · 2 attempts · Today, 09:40".
  * @param {object} record
  * @param {{ brief?: boolean }} [options] `brief` leaves out the patient
  * @returns {string}
  */
 export function summaryOf(record, { brief = false } = {}) {
-  const now = currentTime();
-  if (record.recordType === "shift") return `${formatDay(record.start, now)} · ${describeShiftTimes(record)}`;
-  const type = record.type !== "skill_demonstration" && ENTRY_TYPES[record.type];
-  const when = record.occurredAt && formatWhen(record.occurredAt, now);
-  // A journal's title doesn't name its skill, and nothing may count towards a skill unseen.
-  return [type, record.skill?.title, ENTRY_ROLES[record.role], when, !brief && describePatient(record)]
-    .filter((fact) => fact && fact !== record.title)
-    .join(" · ");
+  const facts = factsOf(record, currentTime()).filter((fact) => !goesWithoutSaying(fact, record));
+  return factLine(brief ? facts.filter(({ name }) => name !== "patient") : facts);
 }
 
 /**

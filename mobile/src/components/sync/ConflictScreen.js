@@ -1,4 +1,4 @@
-import { countOf, inWords, KINDS, STATUSES } from "@practicum-logbook/domain";
+import { CONTENT_FIELDS, countOf, fieldFact, inWords, STATUSES } from "@practicum-logbook/domain";
 import { router } from "expo-router";
 import { useState } from "react";
 import { detailRoute } from "@/components/record";
@@ -19,7 +19,6 @@ import {
 } from "@/components/ui";
 import { useConflict, useKeepServerCopy, useLostByResubmitting, useResubmitMine } from "@/hooks/useSync";
 import { colors } from "@/theme";
-import { CONFLICT_FIELDS } from "./conflictFields";
 import { CopyCard, CopyFields } from "./CopyCard";
 
 function explain({ theirs, becomesNewDraft }) {
@@ -31,8 +30,8 @@ function explain({ theirs, becomesNewDraft }) {
 
 function Copies({ conflict }) {
   const { mine, theirs, differences } = conflict;
-  const alike = KINDS[mine.recordType].hashedFirst.filter(
-    (field) => !differences.includes(field) && CONFLICT_FIELDS[field].read(mine),
+  const alike = CONTENT_FIELDS[mine.recordType].filter(
+    (field) => !differences.includes(field) && fieldFact(mine, field),
   );
   return (
     <>

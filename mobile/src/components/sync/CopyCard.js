@@ -1,15 +1,23 @@
+import { fieldFact, KINDS } from "@practicum-logbook/domain";
 import { StyleSheet, View } from "react-native";
 import { PhotoStrip } from "@/components/record";
 import { Card, Icon, StatusChip, Text } from "@/components/ui";
+import { useToday } from "@/hooks/useToday";
 import { colors, space, tones } from "@/theme";
-import { CONFLICT_FIELDS, markWords } from "./conflictFields";
+import { markWords } from "./markWords";
+
+// Beside "2" attempts the other copy had "1", not "None".
+const unsetWords = ({ unset, words = String }) =>
+  ["number", "boolean"].includes(typeof unset) ? words(unset) : "None";
 
 function Value({ field, copy, other }) {
-  const { read, wide } = CONFLICT_FIELDS[field];
-  if (field === "photoIds" && read(copy)) return <PhotoStrip photoIds={copy.photoIds} />;
-  const text = read(copy) || "None";
+  const today = useToday();
+  const fact = fieldFact(copy, field, today);
+  if (fact?.shape === "photos") return <PhotoStrip photoIds={fact.value} />;
+  const text = fact?.words ?? unsetWords(KINDS[copy.recordType].fields[field]);
   if (!other) return <Text>{text}</Text>;
-  const runs = wide && read(copy) ? markWords(text, read(other) ?? "") : [{ value: text, marked: true }];
+  const runs =
+    fact?.shape === "prose" ? markWords(text, other[field] ?? "") : [{ value: text, marked: true }];
   return (
     <Text>
       {runs.map(({ value, marked }, index) => (
@@ -23,10 +31,11 @@ function Value({ field, copy, other }) {
 
 /** Some fields of one copy. Given the `other` copy, whatever differs from it is marked. */
 export function CopyFields({ fields, copy, other }) {
+  const declared = KINDS[copy.recordType].fields;
   return fields.map((field) => (
-    <View key={field} style={CONFLICT_FIELDS[field].wide ? styles.block : styles.row}>
+    <View key={field} style={declared[field].shape ? styles.block : styles.row}>
       <Text variant="caption" style={styles.label}>
-        {CONFLICT_FIELDS[field].label}
+        {declared[field].label}
       </Text>
       <View style={styles.value}>
         <Value field={field} copy={copy} other={other} />

@@ -79,7 +79,6 @@ export async function makeLogbookPdf(phone, placementId) {
   }
   const { profile, placements } = await db.read((tx) => readReference(tx, clock.now()));
   const onePlacement = placements.find(({ id }) => id === placementId) ?? null;
-  const siteNames = new Map(placements.map(({ id, siteName }) => [id, siteName]));
   const signatureBook = openSignatureBook(phone);
   const logbook = {
     profile,
@@ -98,8 +97,7 @@ export async function makeLogbookPdf(phone, placementId) {
     await signatureBook.collect(records);
     for (const record of records) {
       tally(logbook, record);
-      const siteName = siteNames.get(record.placementId);
-      logbook.articles[record.recordType].push(recordMarkup(record, siteName, logbook.signatures));
+      logbook.articles[record.recordType].push(recordMarkup(record, logbook.signatures));
     }
   });
 

@@ -3,13 +3,13 @@ import {
   describePlacementDates,
   formatCount,
   formatHours,
+  fullStamp,
   groupByCategory,
   overallProgress,
   skillProgress,
   skillsOnRecord,
 } from "@practicum-logbook/domain";
 import { markup } from "./markup.js";
-import { fullStamp } from "./recordMarkup.js";
 import { STYLESHEET } from "./stylesheet.js";
 
 const figure = (value) => markup`<td class="figure">${value}</td>`;

@@ -1,39 +1,14 @@
-import {
-  countOf,
-  describePatient,
-  describeShiftTimes,
-  ENTRY_ROLES,
-  ENTRY_TYPES,
-  formatDate,
-  SIGNATURE_BOX,
-  STATUSES,
-  timelineOf,
-  writtenTime,
-} from "@practicum-logbook/domain";
+import { factLine, factsOf, fullStamp, SIGNATURE_BOX, STATUSES, timelineOf } from "@practicum-logbook/domain";
 import { markup } from "./markup.js";
 
 // Shorter text is kept on one page with its signature.
 const MAY_BREAK_OVER = 800;
 
-/**
- * Writes a stamp in full, as a record that is read years later needs it.
- * @param {string} stamp
- * @returns {string}
- */
-export const fullStamp = (stamp) => `${formatDate(stamp)}, ${writtenTime(stamp)}`;
-
-function factsOf(record, siteName) {
-  if (record.recordType === "shift") return [formatDate(record.start), describeShiftTimes(record), siteName];
-  return [
-    fullStamp(record.occurredAt),
-    siteName,
-    ENTRY_TYPES[record.type],
-    record.skill?.code,
-    ENTRY_ROLES[record.role],
-    describePatient(record) && `Patient: ${describePatient(record)}`,
-    record.photoIds.length > 0 && `${countOf(record.photoIds.length, "photo")}, not printed`,
-    record.score !== null && `Score ${record.score}`,
-  ];
+function captionOf({ score }, facts) {
+  const photos = facts.filter(({ shape }) => shape === "photos").map(({ words }) => `${words}, not printed`);
+  // The title gives the hours.
+  const line = factLine(facts.filter(({ name }) => name !== "hours"));
+  return [line, ...photos, Number.isInteger(score) && `Score ${score}`].filter(Boolean).join(" · ");
 }
 
 // Runs of empty lines would print as empty pages.
@@ -56,11 +31,12 @@ function howSigned({ channel, verified }) {
   return verified ? "signed on a phone, PIN verified" : "signed on a phone, PIN not verified yet";
 }
 
-function remarkMarkup({ title, at, comment, signOff }, signatures) {
+function remarkMarkup({ title, at, comment, signOff, answers = [] }, signatures) {
   return markup`<div class="remark row"><div>
     <p><b>${title}</b></p>
     <p class="muted">${fullStamp(at)}${signOff && ` · ${howSigned(signOff)}`}</p>
     ${textMarkup(comment)}
+    ${answers.map(({ label, words }) => textMarkup(`${label}: ${words}`))}
   </div>${signOff?.signatureId && !signOff.disownedAt && signatureMarkup(signOff, signatures)}</div>`;
 }
 
@@ -71,17 +47,17 @@ function statusMarkup({ status, syncState }) {
 
 /**
  * One entry or shift, with its status, sign-offs and feedback.
- * @param {object} record with its `title`, `skill` and `feedback`
- * @param {string | undefined} siteName
+ * @param {object} record with its `title`, names and `feedback`
  * @param {Map<string, string | null>} signatures paths by id
  * @returns {import("./markup.js").Markup}
  */
-export function recordMarkup(record, siteName, signatures) {
-  const text = record.narrative ?? record.absenceReason ?? "";
+export function recordMarkup(record, signatures) {
+  const facts = factsOf(record);
+  const text = facts.flatMap(({ shape, words }) => (shape === "prose" ? words : [])).join("\n\n");
   const remarks = timelineOf(record, record.feedback).filter(({ kind }) => kind !== "status");
   return markup`<article class="${text.length > MAY_BREAK_OVER && "long"}">
     <div class="heading row">
-      <div><h3>${record.title}</h3><p class="muted">${factsOf(record, siteName).filter(Boolean).join(" · ")}</p></div>
+      <div><h3>${record.title}</h3><p class="muted">${captionOf(record, facts)}</p></div>
       ${statusMarkup(record)}
     </div>
     ${textMarkup(text)}
