@@ -42,6 +42,7 @@ function Letter({ message }) {
       <Text variant="heading" role="heading" aria-level={2}>
         {message.title}
       </Text>
+      {message.authorName && <Text variant="caption">From {message.authorName}</Text>}
       <Text variant="caption">{formatWhen(readerStamp(message.sentAt), currentTime())}</Text>
       <Divider />
       <Text selectable>{message.body}</Text>

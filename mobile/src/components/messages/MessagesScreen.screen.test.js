@@ -25,6 +25,16 @@ test("feedback is bold until it is opened, and leads to its shift", async () => 
   await waitFor(() => expect(screen.getByText(/^Rejected by/)).not.toHaveStyle({ fontWeight: "700" }));
 });
 
+test("an announcement names its sender", async () => {
+  const program = await newProgram();
+  await (await program.as(program.coordinator)).sendMessage({ title: "Ward closed", body: "Report to 4B." });
+  await launchSignedIn(program, "/student/messages");
+
+  await tap(new RegExp(`Announcement from ${program.coordinator.name}`));
+
+  await see(`From ${program.coordinator.name}`);
+});
+
 test("a message opened before it has been pulled shows, and is read, once the signal returns", async () => {
   const program = await newProgram();
   await launchSignedIn(program);
