@@ -25,13 +25,6 @@ export function summariseUnsent(tx) {
 }
 
 /**
- * Counts the records that signing out could lose.
- * @param {Sql} tx
- * @returns {Promise<number>}
- */
-export const countUnsafe = async (tx) => (await summariseUnsent(tx)).count;
-
-/**
  * One page of the records that have something unsent, the most troubled first.
  * @param {Sql} tx
  * @param {number} page

@@ -1,7 +1,7 @@
 import { pushReplySchema, SESSION_LIFE } from "@practicum-logbook/domain";
 import { readMeta } from "../db/meta.js";
 import { allScratch } from "../db/scratch.js";
-import { countUnsafe } from "../db/unsent.js";
+import { summariseUnsent } from "../db/unsent.js";
 import { ApiError } from "./http.js";
 import { readTokens } from "./tokens.js";
 
@@ -41,7 +41,7 @@ async function askServer({ api }, head) {
  */
 export async function checkSignOut(phone) {
   const { head, ...work } = await phone.db.read(async (tx) => ({
-    unsent: await countUnsafe(tx),
+    unsent: (await summariseUnsent(tx)).count,
     unfinished: (await allScratch(tx)).length,
     head: (await readMeta(tx)).head,
   }));

@@ -74,7 +74,7 @@ async function unconfirmedByRecord(db, copies) {
   const latest = new Map(signOffs.map((signOff) => [`${signOff.recordId} ${signOff.preceptorId}`, signOff]));
   const unconfirmed = [...latest.values()]
     .filter(({ failure }) => failure && failure !== "sitting_disowned")
-    .map((signOff) => ({ ...signOff, answers: JSON.parse(signOff.answers) ?? undefined }));
+    .map((signOff) => ({ ...signOff, answers: JSON.parse(signOff.answers) ?? {} }));
   return groupBy(unconfirmed, ({ recordId }) => recordId);
 }
 

@@ -13,7 +13,7 @@ import { aPhoto, signedInStudent } from "../../../testing/world.js";
 import { dismissNotices, getAttention, getRecord } from "../detail.service.js";
 import { addPhoto } from "../photo.service.js";
 import { submitRecord, deleteRecord, takeBackSubmission } from "../record.service.js";
-import { unsyncedWork } from "../session.service.js";
+import { checkSignOut } from "../signOutCheck.service.js";
 import { openSitting } from "../signOff.service.js";
 import { getSkills } from "../skill.service.js";
 import { keepServerCopy } from "./conflict.service.js";
@@ -116,7 +116,7 @@ test("the badge and the waiting list count all that signing out would", async ()
 
   await keepServerCopy(phone, id);
 
-  expect((await unsyncedWork(phone)).unsent).toBe(1);
+  expect((await checkSignOut(phone)).unsent).toBe(1);
   expect((await getSyncStatus(phone)).pendingCount).toBe(1);
   expect((await listWaiting(phone)).items).toMatchObject([
     { id, waiting: { what: "A check that it arrived" } },
