@@ -27,15 +27,6 @@ export function isSet({ unset }, value) {
 }
 
 /**
- * Which of the two a record is, told by its content.
- * @param {object} record
- * @returns {RecordType}
- */
-export function recordTypeOf(record) {
-  return "start" in record ? "shift" : "entry";
-}
-
-/**
  * A record's id and content as they are stored and sent, without its status or anything that the server adds.
  * An unset later field is `undefined`: it clears the field in a copy that this is spread over, and JSON leaves it out.
  * @param {RecordType} recordType

@@ -78,6 +78,13 @@ export function factsMissingFrom(text, facts) {
   return facts.filter((fact) => !isShown(fact)).map(({ name }) => name);
 }
 
+/**
+ * The kind of a record that a test wrote by hand, and so may not have named. The product never guesses.
+ * @param {object} record
+ * @returns {"entry" | "shift"}
+ */
+export const typeOfSample = (record) => record.recordType ?? ("start" in record ? "shift" : "entry");
+
 /** The strokes of a believable signature. */
 export const SIGNATURE_STROKES = [
   Array.from({ length: 40 }, (_, at) => ({ x: 60 + at * 12, y: 120 + Math.round(50 * Math.sin(at)) })),

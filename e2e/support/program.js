@@ -1,6 +1,6 @@
 // The other side of a screen test: a new program, driven over the public API. The Jest tests use it too.
-import { contentOf, DAY, HOUR, LIMITS, newId, recordTypeOf, toStamp } from "@practicum-logbook/domain";
-import { testCrypto } from "@practicum-logbook/domain/testing";
+import { contentOf, DAY, HOUR, LIMITS, newId, toStamp } from "@practicum-logbook/domain";
+import { testCrypto, typeOfSample } from "@practicum-logbook/domain/testing";
 import { ask, call, createProgram as createPeople, mailsTo, signIn } from "../../backend/testing/client.js";
 
 function assertAccepted(results) {
@@ -73,7 +73,7 @@ function staffActions(staff) {
   return {
     async signOff(records, decision = "approve", comment = "") {
       const items = records.map((record) => ({
-        recordType: recordTypeOf(record),
+        recordType: typeOfSample(record),
         recordId: record.id,
         revision: record.revision,
       }));

@@ -8,6 +8,7 @@ import { Button, EmptyState, Loaded, Notice, ShowMore } from "@/components/ui";
 import { useApiPages, useApiQuery } from "@/hooks/useApi";
 import { useFilters } from "@/hooks/useFilters";
 import { isSoundRange } from "@/utils/dates";
+import { copiesTogether } from "@/utils/records";
 
 const NO_FILTERS = { studentId: "", type: "", siteName: "", skillId: "", from: "", to: "" };
 
@@ -40,7 +41,7 @@ export function ReviewPage() {
 
 function Waiting({ filters, isFiltered, onShowAll, onUndecided }) {
   const query = useApiPages("/staff/review", filters);
-  const records = recordsIn(query.data);
+  const records = copiesTogether(recordsIn(query.data));
   const showAll = (
     <Button variant="secondary" onClick={onShowAll}>
       Show everything

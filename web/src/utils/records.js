@@ -1,4 +1,4 @@
-import { entryTitle, recordTypeOf, shiftTitle } from "@practicum-logbook/domain";
+import { entryTitle, groupBy, shiftTitle } from "@practicum-logbook/domain";
 
 /**
  * What a record is called in a list.
@@ -6,4 +6,16 @@ import { entryTitle, recordTypeOf, shiftTitle } from "@practicum-logbook/domain"
  * @returns {string}
  */
 export const recordTitle = (record) =>
-  recordTypeOf(record) === "shift" ? shiftTitle(record) : entryTitle(record, record.skillTitle);
+  record.recordType === "shift" ? shiftTitle(record) : entryTitle(record, record.skillTitle);
+
+const loggedAt = ({ history }) => Date.parse(history[0].at);
+
+/**
+ * Moves an entry's copies up beside it, the latest first, since that is the one that "Approve all" should count.
+ * @param {object[]} records waiting ones, with their `copies`
+ * @returns {object[]}
+ */
+export function copiesTogether(records) {
+  const groups = groupBy(records, ({ id, copies = [] }) => [id, ...copies.map((copy) => copy.id)].sort()[0]);
+  return [...groups.values()].flatMap((group) => group.reverse().sort((a, b) => loggedAt(b) - loggedAt(a)));
+}

@@ -1,4 +1,5 @@
-import { contentOf, overlapProblems, recordTypeOf } from "@practicum-logbook/domain";
+import { typeOfSample } from "@practicum-logbook/domain/testing";
+import { contentOf, overlapProblems } from "@practicum-logbook/domain";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { simulate, standingShifts } from "../../../testing/simulation.js";
@@ -54,7 +55,7 @@ const story = fc.record({
 const comparable = (records) =>
   records
     .map((record) => ({
-      ...contentOf(recordTypeOf(record), record),
+      ...contentOf(typeOfSample(record), record),
       state: [record.status, record.revision, record.score ?? null, record.signOffs.map(({ id }) => id)],
     }))
     .sort((a, b) => a.id.localeCompare(b.id));

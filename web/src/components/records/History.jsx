@@ -1,12 +1,12 @@
-import { shownSignedAt, timelineOf } from "@practicum-logbook/domain";
+import { answerFacts, shownSignedAt, timelineOf } from "@practicum-logbook/domain";
 import { when } from "@/utils/format";
 import { Signature } from "./Files";
-import { Prose } from "./RecordContent";
+import { FactList, Prose } from "./RecordContent";
 
 const CHANNELS = { device: "on the student's phone", online: "online" };
 
-/** When and where a sign-off was made, with its comment and signature. */
-export function SignOffDetails({ signOff }) {
+/** When and where a sign-off was made, with its comment, answers and signature. `questions` are its record's. */
+export function SignOffDetails({ signOff, questions }) {
   const { channel, comment, signatureId } = signOff;
   return (
     <>
@@ -14,6 +14,7 @@ export function SignOffDetails({ signOff }) {
         Signed {CHANNELS[channel]}: {when(shownSignedAt(signOff))}
       </p>
       {comment && <Prose>{comment}</Prose>}
+      <FactList facts={answerFacts(signOff, questions)} />
       {signatureId && <Signature id={signatureId} />}
     </>
   );
@@ -26,7 +27,11 @@ export function History({ record }) {
       {timelineOf(record, record.feedback).map(({ title, at, comment, signOff }, place) => (
         <li key={place}>
           <b className="font-semibold">{title}</b>
-          {signOff ? <SignOffDetails signOff={signOff} /> : <p className="text-muted">{when(at)}</p>}
+          {signOff ? (
+            <SignOffDetails signOff={signOff} questions={record.questions} />
+          ) : (
+            <p className="text-muted">{when(at)}</p>
+          )}
           {!signOff && comment && <Prose>{comment}</Prose>}
         </li>
       ))}

@@ -1,60 +1,53 @@
-import {
-  describePatient,
-  describeShiftTimes,
-  ENTRY_ROLES,
-  ENTRY_TYPES,
-  formatDay,
-  formatWhen,
-  recordTypeOf,
-} from "@practicum-logbook/domain";
+import { factLine, factsOf } from "@practicum-logbook/domain";
 import { Photo } from "./Files";
+
+// `RecordPlace` and the title above it say these, and `RecordContent` all the rest.
+const IN_PLACE = ["occurredAt", "date", "times", "placementId"];
+const IN_HEADING = [...IN_PLACE, "hours"];
 
 /** When and where a record happened, in one line. */
 export function RecordPlace({ record }) {
-  const time =
-    recordTypeOf(record) === "shift"
-      ? `${formatDay(record.start, Date.now())}, ${describeShiftTimes(record)}`
-      : formatWhen(record.occurredAt, Date.now());
-  return (
-    <span className="block text-sm font-normal text-muted">
-      {[time, record.siteName].filter(Boolean).join(" · ")}
-    </span>
-  );
+  const facts = factsOf(record, Date.now()).filter(({ name }) => IN_PLACE.includes(name));
+  return <span className="block text-sm font-normal text-muted">{factLine(facts)}</span>;
 }
 
-function factsOf(entry) {
-  return {
-    Type: ENTRY_TYPES[entry.type],
-    Skill: entry.type === "journal" ? entry.skillTitle : entry.skillCode,
-    Role: ENTRY_ROLES[entry.role],
-    Patient: describePatient(entry),
-    Score: entry.score,
-    "Suggested score": entry.score === null ? entry.suggestedScore : null,
-  };
+function scoreFacts({ score, suggestedScore }) {
+  const [label, words] = Number.isInteger(score) ? ["Score", score] : ["Suggested score", suggestedScore];
+  return Number.isInteger(words) ? [{ name: "score", label, words }] : [];
+}
+
+/** Labels, each over its words. */
+export function FactList({ facts }) {
+  if (facts.length === 0) return null;
+  return (
+    <dl className="flex flex-wrap gap-x-6 gap-y-2">
+      {facts.map(({ name, label, words }) => (
+        <div key={name} className="min-w-0 wrap-anywhere">
+          <dt className="text-xs text-muted">{label}</dt>
+          <dd className="font-medium whitespace-pre-wrap">{words}</dd>
+        </div>
+      ))}
+    </dl>
+  );
 }
 
 /** All that a preceptor reads before signing. */
 export function RecordContent({ record }) {
-  if (recordTypeOf(record) === "shift") return record.absenceReason && <Prose>{record.absenceReason}</Prose>;
-  const facts = Object.entries(factsOf(record)).filter(([, value]) => (value ?? "") !== "");
+  const facts = factsOf(record, Date.now()).filter(({ name }) => !IN_HEADING.includes(name));
+  const shaped = (wanted) => facts.filter(({ shape }) => shape === wanted);
   return (
     <>
-      <dl className="flex flex-wrap gap-x-6 gap-y-2">
-        {facts.map(([name, value]) => (
-          <div key={name}>
-            <dt className="text-xs text-muted">{name}</dt>
-            <dd className="font-medium">{value}</dd>
-          </div>
-        ))}
-      </dl>
-      {record.narrative && <Prose>{record.narrative}</Prose>}
-      {record.photoIds.length > 0 && (
-        <div className="flex flex-wrap gap-2">
-          {record.photoIds.map((id, at) => (
+      <FactList facts={[...shaped("line"), ...scoreFacts(record)]} />
+      {shaped("prose").map(({ name, words }) => (
+        <Prose key={name}>{words}</Prose>
+      ))}
+      {shaped("photos").map(({ name, value }) => (
+        <div key={name} className="flex flex-wrap gap-2">
+          {value.map((id, at) => (
             <Photo key={at} id={id} label={`Photo ${at + 1}`} />
           ))}
         </div>
-      )}
+      ))}
     </>
   );
 }

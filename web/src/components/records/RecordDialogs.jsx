@@ -1,4 +1,4 @@
-import { assertNoProblems, linkTo, recordTypeOf, scoreSchema } from "@practicum-logbook/domain";
+import { assertNoProblems, linkTo, scoreSchema } from "@practicum-logbook/domain";
 import { useState } from "react";
 import { Field, FormDialog } from "@/components/ui";
 import { useDialogChange } from "@/hooks/useApi";
@@ -10,7 +10,7 @@ import { recordTitle } from "@/utils/records";
 export function FeedbackDialog({ record, text = "", onClose }) {
   const [body, setBody] = useState(text);
   const title = `Feedback from ${useUser().name}`;
-  const data = { title, body, ...linkTo(recordTypeOf(record), record.id) };
+  const data = { title, body, ...linkTo(record.recordType, record.id) };
   const send = useDialogChange(() => call("post", "/staff/messages", { data }), "Feedback sent.", onClose);
   return (
     <FormDialog

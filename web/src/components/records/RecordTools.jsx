@@ -1,4 +1,4 @@
-import { FACULTY, recordTypeOf } from "@practicum-logbook/domain";
+import { FACULTY } from "@practicum-logbook/domain";
 import { Button, useOpenDialog } from "@/components/ui";
 import { useUser } from "@/store/session.store";
 import { CorrectionDialog } from "./CorrectionDialog";
@@ -7,7 +7,7 @@ import { FeedbackDialog, ScoreDialog } from "./RecordDialogs";
 /** What staff can do to a record short of deciding it. */
 export function RecordTools({ record }) {
   const openDialog = useOpenDialog();
-  const isMarker = FACULTY.includes(useUser().role) && recordTypeOf(record) === "entry";
+  const isMarker = FACULTY.includes(useUser().role) && record.recordType === "entry";
   const tools = Object.entries({
     Feedback: FeedbackDialog,
     Score: isMarker && ScoreDialog,

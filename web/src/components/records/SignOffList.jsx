@@ -66,7 +66,7 @@ function SignOffRow({ signOff, lead, action }) {
         <Outcome {...signOff} />
       </div>
       <div className="text-sm">
-        <SignOffDetails signOff={signOff} />
+        <SignOffDetails signOff={signOff} questions={signed?.questions} />
       </div>
       <div className="flex flex-wrap items-center justify-between gap-2">
         {signed && (

@@ -1,11 +1,4 @@
-import {
-  countOf,
-  DECISIONS,
-  parseOrRefuse,
-  recordTypeOf,
-  verdictSchema,
-  wasRejected,
-} from "@practicum-logbook/domain";
+import { countOf, DECISIONS, parseOrRefuse, verdictSchema, wasRejected } from "@practicum-logbook/domain";
 import { useState } from "react";
 import { Field, FormDialog, Notice } from "@/components/ui";
 import { useApiChange } from "@/hooks/useApi";
@@ -21,7 +14,7 @@ const WORDS = {
 
 function decide(records, verdict) {
   const items = records.map((record) => ({
-    recordType: recordTypeOf(record),
+    recordType: record.recordType,
     recordId: record.id,
     revision: record.revision,
   }));
@@ -36,7 +29,7 @@ function ownComment([record, ...others], signerId, decision) {
 
 /**
  * Confirms one decision on some records, as they stood when they were read.
- * `onUndecided` is given those that it came too late for, and the comment.
+ * `onUndecided` is given those that it was not recorded for, which of them are `corrected`, and the comment.
  */
 export function DecisionDialog({ records, decision, onUndecided, onClose }) {
   const { id, name } = useUser();
@@ -46,7 +39,8 @@ export function DecisionDialog({ records, decision, onUndecided, onClose }) {
     const undecided = records.filter((_, at) => results[at].result !== "accepted");
     const done = records.length - undecided.length;
     if (done > 0) showToast(`${DECISIONS[decision]} ${countOf(done, "item")}.`);
-    onUndecided({ records: undecided, comment });
+    const corrected = records.filter((_, at) => results[at].error?.code === "corrected");
+    onUndecided({ records: undecided, corrected, comment });
     onClose();
   };
   const sign = useApiChange(() => decide(records, { decision, comment }), finish);

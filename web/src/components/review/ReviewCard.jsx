@@ -4,6 +4,7 @@ import { RecordContent, RecordPlace } from "@/components/records/RecordContent";
 import { RecordTools } from "@/components/records/RecordTools";
 import { Button, Checkbox } from "@/components/ui";
 import { recordTitle } from "@/utils/records";
+import { OtherCopies } from "./OtherCopies";
 import { Unconfirmed } from "./Unconfirmed";
 
 /** One record that waits for a decision. */
@@ -21,6 +22,7 @@ export function ReviewCard({ record, isChosen, onChoose, onDecide }) {
         </span>
       </Checkbox>
       <RecordContent record={record} />
+      <OtherCopies record={record} />
       <Unconfirmed record={record} />
       {hasPast && <History record={record} />}
       <div className="flex flex-wrap items-center justify-between gap-x-3 gap-y-1">
