@@ -1,8 +1,9 @@
+import { FORMAT_HEADER, RECORD_FORMAT } from "@practicum-logbook/domain";
 import axios from "axios";
 import { setSession, useSessionStore } from "@/store/session.store";
 import { sendOnce } from "./idempotency";
 
-const http = axios.create({ timeout: 60_000 });
+const http = axios.create({ timeout: 60_000, headers: { [FORMAT_HEADER]: RECORD_FORMAT } });
 
 const UNREACHABLE = {
   code: "unreachable",
