@@ -19,7 +19,7 @@ import { useOpenedMessage } from "@/hooks/useMessages";
 import { useRecord } from "@/hooks/useRecord";
 import { useSyncNow, useSyncReport } from "@/hooks/useSync";
 import { currentTime } from "@/store/clock";
-import { MESSAGE_KINDS } from "./messageLooks";
+import { looksOf } from "./messageLooks";
 
 function NotHereYet() {
   const { running, problem } = useSyncReport();
@@ -59,7 +59,7 @@ export function MessageScreen({ id }) {
     <Button title={`Open the ${subject.recordType}`} onPress={() => router.push(detailRoute(subject))} />
   );
   return (
-    <Screen title={MESSAGE_KINDS[message?.kind]?.name ?? "Message"} footer={link}>
+    <Screen title={looksOf(message?.kind).name} footer={link}>
       <ErrorBanner error={markError} />
       <QueryState query={query}>{() => (message ? <Letter message={message} /> : <NotHereYet />)}</QueryState>
       {subject && (

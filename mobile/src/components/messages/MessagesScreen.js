@@ -6,13 +6,13 @@ import { Card, EmptyState, IconTile, List, Text, Touchable } from "@/components/
 import { useMessages } from "@/hooks/useMessages";
 import { useToday } from "@/hooks/useToday";
 import { colors, space } from "@/theme";
-import { MESSAGE_KINDS, originOf } from "./messageLooks";
+import { looksOf, originOf } from "./messageLooks";
 
 // More than two lines can show, and little enough for a screen reader to get through.
 const PREVIEW_LENGTH = 160;
 
 const MessageRow = memo(function MessageRow({ message, today }) {
-  const { icon } = MESSAGE_KINDS[message.kind];
+  const { icon } = looksOf(message.kind);
   const unread = !message.readAt;
   const facts = `${originOf(message)} · ${formatWhen(readerStamp(message.sentAt), today)}`;
   return (

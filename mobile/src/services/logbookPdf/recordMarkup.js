@@ -1,4 +1,12 @@
-import { factLine, factsOf, fullStamp, SIGNATURE_BOX, STATUSES, timelineOf } from "@practicum-logbook/domain";
+import {
+  factLine,
+  factsOf,
+  fullStamp,
+  inWords,
+  SIGNATURE_BOX,
+  STATUSES,
+  timelineOf,
+} from "@practicum-logbook/domain";
 import { markup } from "./markup.js";
 
 // Shorter text is kept on one page with its signature.
@@ -28,6 +36,7 @@ function signatureMarkup({ signatureId, preceptorName }, signatures) {
 
 function howSigned({ channel, verified }) {
   if (channel === "online") return "signed online";
+  if (channel !== "device") return "signed";
   return verified ? "signed on a phone, PIN verified" : "signed on a phone, PIN not verified yet";
 }
 
@@ -42,7 +51,7 @@ function remarkMarkup({ title, at, comment, signOff, answers = [] }, signatures)
 
 function statusMarkup({ status, syncState }) {
   if (syncState === "conflict") return markup`<span class="status">NOT VERIFIED · In conflict</span>`;
-  return markup`<span class="status ${status}">${status !== "verified" && "NOT VERIFIED · "}${STATUSES[status]}</span>`;
+  return markup`<span class="status ${status}">${status !== "verified" && "NOT VERIFIED · "}${inWords(STATUSES, status)}</span>`;
 }
 
 /**
