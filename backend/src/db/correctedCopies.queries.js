@@ -26,3 +26,16 @@ export async function listLinkedEntries(db, studentIds, alsoNamed) {
       .where({ recordType: "entry" })),
   ];
 }
+
+/**
+ * A student's corrected copies that were made before `correctsId`, and so don't name their originals themselves.
+ * @param {import("./database.js").Database} db
+ * @param {string} studentId
+ * @returns {Promise<{ id: string, originalId: string }[]>}
+ */
+export function listEarlierCopies(db, studentId) {
+  return db("records")
+    .whereRaw(`${ORIGINAL_ID} is not null`)
+    .where({ studentId, correctsId: null })
+    .select("id", { originalId: "earlierCorrectsId" });
+}

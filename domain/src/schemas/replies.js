@@ -114,6 +114,7 @@ export const referenceSchema = z.object({
   ),
   ...curriculumShape,
   skillListVersion: z.int(),
+  earlierCopies: z.array(z.object({ id: text, originalId: text })).default([]),
   pinKey: z.object({ id: text, publicKey: hashSchema }),
 });
 

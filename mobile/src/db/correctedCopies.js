@@ -20,6 +20,17 @@ export function linkedEntries(tx) {
     UNION SELECT id, status, originalId FROM entries WHERE id IN (SELECT originalId ${copies})`);
 }
 
+/**
+ * Links the copies that were made before `correctsId` to the originals that reference data names for them.
+ * @param {Sql} tx
+ */
+export function linkEarlierCopies(tx) {
+  return tx.run(`
+    UPDATE entries SET earlierCorrectsId = link.value ->> 'originalId'
+    FROM json_each((SELECT value FROM meta WHERE key = 'reference'), '$.earlierCopies') AS link
+    WHERE entries.id = link.value ->> 'id' AND earlierCorrectsId IS NULL`);
+}
+
 // A copy answers no rejection of what was submitted after it was made.
 const COPY_IS_LATEST = `unixepoch(copy.history ->> '$[0].at') >= (
   SELECT max(unixepoch(value ->> 'at')) FROM json_each(entries.history) WHERE value ->> 'status' = 'submitted')`;

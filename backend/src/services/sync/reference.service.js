@@ -4,6 +4,7 @@ import { findPinFailures } from "../../db/pins.queries.js";
 import { findProfile, listPlacements, listPreceptorAssignments } from "../../db/reference.queries.js";
 import { loadCurriculum } from "../program/curriculum.service.js";
 import { lockedUntil } from "../signOff/pinLock.js";
+import { listEarlierCopies } from "../../db/correctedCopies.queries.js";
 
 /** @typedef {import("../../context.js").Context} Context */
 
@@ -67,6 +68,7 @@ export async function loadReference({ clock, secrets }, db, studentId) {
       reason,
     })),
     completion: await completionOf(db, studentId),
+    earlierCopies: await listEarlierCopies(db, studentId),
     pinKey: { id, publicKey },
   };
 }

@@ -1,3 +1,4 @@
+import { linkEarlierCopies } from "../../db/correctedCopies.js";
 import { putMessages } from "../../db/messages.js";
 import { readMeta, writeMeta } from "../../db/meta.js";
 import { guardedRecords, keepServerCopies } from "../../db/serverCopies.js";
@@ -36,6 +37,7 @@ async function storePage(tx, phone, page) {
   if (page.reference) await storeReference(tx, page.reference);
   await receiveCopies(tx, phone, copiesIn(page), restoring);
   if (restoring) await resendReadMarks(tx, phone, page.messages);
+  if (page.entries.length > 0) await linkEarlierCopies(tx);
   await putMessages(tx, page.messages);
   await notePosition(tx, phone, page);
   if (page.more) await writeMeta(tx, { pullLimit: page.pullLimit });
