@@ -33,6 +33,30 @@ test("a shift from 08:00 to 08:15 the next day is 24.25 h, after the question", 
   await shiftRow(phone, "08:00 to 08:15").getByText("24.25 h").waitFor();
 });
 
+test("a break longer than its shift is told beside its field, and a right one comes off the hours", async ({
+  phone,
+  program,
+}) => {
+  await openForm(phone);
+  await phone.fill("Date", dateIn(-3));
+  await phone.fill("Start", "07:00");
+  await phone.fill("End", "19:30");
+  await phone.fill("Breaks, in minutes", "1.5");
+  await phone.see("Breaks are a whole number of minutes, 0 or more.");
+  await phone.fill("Breaks, in minutes", "800");
+  await phone.tap("Submit for sign-off");
+  await phone.expectInSight("The breaks must be shorter than the shift.");
+  await phone.expectAccessible();
+  await phone.screenshot("shift-break");
+
+  await phone.fill("Breaks, in minutes", "60");
+  await phone.see("11.5 h");
+  await phone.tap("Submit for sign-off");
+
+  await shiftRow(phone, "07:00 to 19:30").getByText("11.5 h").waitFor();
+  await expect.poll(() => shiftsOf(program)).toMatchObject([{ breakMinutes: 60, status: "submitted" }]);
+});
+
 test("in the morning, 19:00 to 07:00 is last night, even on a phone that is years out", async ({
   phone,
   program,

@@ -15,15 +15,33 @@ function Times({ shift, typed, change, error }) {
       <FieldRow>
         <TimeField label="Start" value={typed.from} onChange={(from) => change({ from })} style={half} />
         <TimeField label="End" value={typed.to} onChange={(to) => change({ to })} style={half} />
+        {shift.end && (
+          <DateField
+            label="End date"
+            value={writtenDate(shift.end)}
+            onChange={(date) => change({ days: daysBetween(shift.start, date) })}
+            style={half}
+          />
+        )}
       </FieldRow>
-      {shift.end && (
-        <DateField
-          label="End date"
-          value={writtenDate(shift.end)}
-          onChange={(date) => change({ days: daysBetween(shift.start, date) })}
-        />
-      )}
     </Field>
+  );
+}
+
+// Anything but digits is kept as typed, so that the form's rule can say what is wrong with it.
+const minutesIn = (text) => (/^\s*\d*\s*$/.test(text) ? Number(text) : text);
+
+function Breaks({ field, fieldState }) {
+  return (
+    <TextField
+      label="Breaks, in minutes"
+      hint="They are taken off your hours."
+      inputMode="numeric"
+      maxLength={4}
+      value={String(field.value || "")}
+      onChangeText={(text) => field.onChange(minutesIn(text))}
+      error={fieldState.error?.message}
+    />
   );
 }
 
@@ -32,7 +50,13 @@ export function ShiftFields({ typed, change }) {
   const start = useController({ name: "start" });
   const end = useController({ name: "end" });
   const reason = useController({ name: "absenceReason" });
-  const shift = { start: start.field.value, end: end.field.value, absenceReason: reason.field.value?.trim() };
+  const breaks = useController({ name: "breakMinutes" });
+  const shift = {
+    start: start.field.value,
+    end: end.field.value,
+    breakMinutes: breaks.fieldState.invalid ? 0 : breaks.field.value,
+    absenceReason: reason.field.value?.trim(),
+  };
   const timesError = (start.fieldState.error ?? end.fieldState.error)?.message;
 
   return (
@@ -47,9 +71,13 @@ export function ShiftFields({ typed, change }) {
         plain
         title="Absent for the whole day"
         checked={typed.wholeDay}
-        onChange={(wholeDay) => change({ wholeDay })}
+        onChange={(wholeDay) => {
+          breaks.field.onChange(0);
+          change({ wholeDay });
+        }}
       />
       {!typed.wholeDay && <Times shift={shift} typed={typed} change={change} error={timesError} />}
+      {!typed.wholeDay && <Breaks {...breaks} />}
       <PlacementField />
       <TextField
         multiline
