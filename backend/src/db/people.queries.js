@@ -8,7 +8,9 @@ import { among } from "./bulk.js";
  * @property {string} programId
  * @property {string} role
  * @property {string} name
+ * @property {string | null} familyName
  * @property {string} email
+ * @property {string | null} formerEmail
  * @property {string | null} cohortId
  * @property {string | null} cohortName
  * @property {string | null} disabledAt
@@ -17,16 +19,28 @@ import { among } from "./bulk.js";
 
 // Sorted here, since the two databases disagree about case and accents.
 const collator = new Intl.Collator("en", { numeric: true });
-const byName = (a, b) => collator.compare(a.name, b.name) || collator.compare(a.id, b.id);
+const byName = (a, b) =>
+  collator.compare(a.familyName ?? a.name, b.familyName ?? b.name) ||
+  collator.compare(a.name, b.name) ||
+  collator.compare(a.id, b.id);
 
 const people = (db) =>
   db("users")
     .leftJoin("cohorts", "cohorts.id", "cohortId")
-    .select("users.id", "users.programId", "role", "users.name", "email", "cohortId")
+    .select(
+      "users.id",
+      "users.programId",
+      "role",
+      "users.name",
+      "familyName",
+      "email",
+      "formerEmail",
+      "cohortId",
+    )
     .select("cohorts.name as cohortName", "disabledAt", "lastSyncAt");
 
 /**
- * A program's people, by name.
+ * A program's people, by family name where it is known, and else by name.
  * @param {Database} db
  * @param {string} programId
  * @param {{ id?: string, role?: string, cohortId?: string }} [which]
@@ -82,6 +96,10 @@ export function listPinHolders(db, programId) {
  * @param {{ email: string, disabledAt: string | null }} login
  */
 export async function updateLogin(trx, id, login) {
+  await trx("users")
+    .where({ id })
+    .whereNot({ email: login.email })
+    .update({ formerEmail: trx.ref("email") });
   await trx("users").where({ id }).update(login);
 }
 

@@ -83,6 +83,21 @@ export async function hasRecords(db, { id, studentId }) {
 }
 
 /**
+ * How many of a placement's entries and shifts lie outside some dates. Drafts are not staff's to know of.
+ * @param {Database} db
+ * @param {{ id: string, studentId: string, startDate: string, endDate: string }} placement
+ * @returns {Promise<number>}
+ */
+export async function countRecordsOutside(db, { id, studentId, startDate, endDate }) {
+  const [{ total }] = await db("records")
+    .where({ studentId, placementId: id })
+    .whereNot({ status: "draft" })
+    .whereNotBetween("date", [startDate, endDate])
+    .count("* as total");
+  return total;
+}
+
+/**
  * Deletes a placement.
  * @param {Database} trx
  * @param {string} id

@@ -11,6 +11,24 @@ export const nodeCrypto = { sha256: (bytes) => hash("sha256", bytes, "buffer"), 
 export const newServerId = () => newId(nodeCrypto);
 
 /**
+ * Makes ids from what their things are called, so that one which is added again, after a removal or a restore,
+ * gets the id that phones know it by.
+ * @param {Iterable<string>} takenIds such as that of someone whose address has since been corrected
+ * @returns {(name: string) => string}
+ */
+export function stableIds(takenIds) {
+  const taken = new Set(takenIds);
+  return (name) => {
+    for (let digest = nodeCrypto.sha256(name); ; digest = nodeCrypto.sha256(digest)) {
+      const id = newId({ randomBytes: (count) => digest.subarray(0, count) });
+      if (taken.has(id)) continue;
+      taken.add(id);
+      return id;
+    }
+  };
+}
+
+/**
  * The lower-case hex SHA-256 of text or bytes.
  * @param {string | Uint8Array} data
  * @returns {string}

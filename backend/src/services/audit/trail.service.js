@@ -141,10 +141,20 @@ export async function openLog({ clock, secrets }, trx, studentIds, actor) {
  * @param {Actor} actor
  * @param {string} detail what changed, for the audit trail
  */
-export async function logReferenceChange(context, trx, studentIds, actor, detail) {
-  const log = await openLog(context, trx, studentIds, actor);
-  for (const studentId of new Set(studentIds)) {
-    log.append({ studentId, action: "edit", recordType: "reference", detail });
-  }
+export function logReferenceChange(context, trx, studentIds, actor, detail) {
+  const changes = [...new Set(studentIds)].map((studentId) => ({ studentId, detail }));
+  return logReferenceChanges(context, trx, changes, actor);
+}
+
+/**
+ * Like `logReferenceChange`, where each student's change is their own.
+ * @param {Context} context
+ * @param {Database} trx
+ * @param {{ studentId: string, detail: string }[]} changes
+ * @param {Actor} actor
+ */
+export async function logReferenceChanges(context, trx, changes, actor) {
+  const log = await openLog(context, trx, new Set(changes.map(({ studentId }) => studentId)), actor);
+  for (const change of changes) log.append({ ...change, action: "edit", recordType: "reference" });
   await log.save();
 }

@@ -1,29 +1,43 @@
 import { IMPORT_SHEETS } from "@practicum-logbook/domain";
 import { readTransaction, writeTransaction } from "../../db/database.js";
+import { findImportChoices, saveImportChoices } from "../../db/importChoices.queries.js";
 import { findProgram } from "../../db/program.queries.js";
+import { sha256Hex } from "../../utils/crypto.js";
+import { notFound, Refusal } from "../../utils/refusal.js";
 import { planCredits } from "./imports/credits.import.js";
 import { FORMS_SHEET } from "./imports/curriculum/forms.import.js";
 import { LISTS_SHEET } from "./imports/curriculum/lists.import.js";
 import { planCurriculum } from "./imports/curriculum/plan.js";
 import { REQUIREMENTS_SHEET } from "./imports/curriculum/requirements.import.js";
 import { SKILLS_SHEET } from "./imports/curriculum/skills.import.js";
+import { findHeader } from "./imports/files/header.js";
+import { readSheet } from "./imports/files/sheet.js";
+import { bareText } from "./imports/files/table.js";
 import { planStaff, planStudents } from "./imports/people.import.js";
 import { planPlacements } from "./imports/placements.import.js";
 import { collectFaults } from "./imports/rows.js";
-import { readSheet } from "./imports/sheet.js";
-import { notFound } from "../../utils/refusal.js";
+
+/** @typedef {import("../../context.js").Context} Context */
+/** @typedef {import("../auth/session.service.js").User} User */
 
 /**
- * @typedef {object} ImportJob
- * @property {import("../../context.js").Context} context
+ * @typedef {object} Options
+ * @property {boolean} [dryRun] only report
+ * @property {"dmy" | "mdy" | "ymd"} [dateOrder]
+ * @property {boolean} [keepCohorts] keep on today's version the cohorts in which someone would lose something
+ * @property {import("./imports/files/sheet.js").Choices} [choices]
+ */
+
+/**
+ * @typedef {Options & object} ImportJob
+ * @property {Context} context
  * @property {import("../../db/database.js").Database} trx
- * @property {import("../auth/session.service.js").User} user
+ * @property {User} user
  * @property {{ id: string, name: string, skillListVersion: number }} program
- * @property {import("./imports/sheet.js").SheetRow[]} sheet
+ * @property {import("./imports/files/sheet.js").SheetRow[]} sheet
  * @property {object} defaults what an empty cell means, for the columns that may have one
  * @property {import("./imports/rows.js").Faults} faults
- * @property {"dmy" | "mdy"} [dateOrder]
- * @property {boolean} [keepCohorts] keep on today's version the cohorts in which someone would lose something
+ * @property {(line: number | null, message: string) => void} warn notes what is allowed but may not be meant
  */
 
 /**
@@ -44,33 +58,51 @@ const PLANNERS = {
   credits: planCredits,
 };
 
+async function runPlan(trx, context, user, kind, { dryRun = false, ...given }) {
+  const program = await findProgram(trx, user.programId, { lock: !dryRun });
+  const warnings = [];
+  const warn = (line, message) => warnings.push({ line, message });
+  const { defaults } = IMPORT_SHEETS[kind];
+  const job = { context, trx, user, program, defaults, faults: collectFaults(), warn, ...given };
+  const { changes, counts, save } = await PLANNERS[kind](job);
+  if (!dryRun && changes.length > 0) await save();
+  const count = (wanted) => changes.filter(({ action }) => action === wanted).length;
+  const figures = { added: count("add"), updated: count("update"), retired: count("retire"), invited: 0 };
+  return { dryRun, ...figures, ...counts, changes, warnings };
+}
+
+const inTransaction = ({ db }, { dryRun }, work) => (dryRun ? readTransaction : writeTransaction)(db, work);
+
 /**
  * Imports a spreadsheet into the coordinator's program: every row, or none.
- * @param {import("../../context.js").Context} context
- * @param {import("../auth/session.service.js").User} user
+ * @param {Context} context
+ * @param {User} user
  * @param {string} kind
- * @param {Buffer} bytes
- * @param {{ dryRun?: boolean, dateOrder?: "dmy" | "mdy", keepCohorts?: boolean }} [options] a dry run only reports
- * @returns {Promise<object>} the counts, and each change
+ * @param {import("./imports/files/table.js").Table[]} tables the file, opened
+ * @param {Options} [options]
+ * @returns {Promise<object>} the counts, each change, any warnings, and in `source` how the file was read
  */
-export function importSheet(context, user, kind, bytes, { dryRun = false, ...choices } = {}) {
+export async function importSheet(context, user, kind, tables, { choices: given = {}, ...options } = {}) {
   if (!Object.hasOwn(PLANNERS, kind)) throw notFound("kind of import");
-  const sheet = readSheet(bytes, IMPORT_SHEETS[kind]);
-  const { defaults } = IMPORT_SHEETS[kind];
-  return (dryRun ? readTransaction : writeTransaction)(context.db, async (trx) => {
-    const program = await findProgram(trx, user.programId, { lock: !dryRun });
-    const job = { context, trx, user, program, sheet, defaults, faults: collectFaults(), ...choices };
-    const { changes, counts, save } = await PLANNERS[kind](job);
-    if (!dryRun && changes.length > 0) await save();
-    const count = (wanted) => changes.filter(({ action }) => action === wanted).length;
-    return {
-      dryRun,
-      added: count("add"),
-      updated: count("update"),
-      retired: count("retire"),
-      invited: 0,
-      ...counts,
-      changes,
-    };
-  });
+  const format = IMPORT_SHEETS[kind];
+  const { sheet: sheetName, ...chosen } = given;
+  const header = findHeader(tables, format, { kind, sheet: sheetName });
+  const layout = sha256Hex(header.headings.map(bareText).filter(Boolean).sort().join());
+  const key = { programId: user.programId, kind, layout };
+  const source = { sheets: tables.flatMap(({ sheet }) => sheet ?? []), sheet: header.table.sheet ?? null };
+
+  try {
+    return await inTransaction(context, options, async (trx) => {
+      source.choices = { ...(await findImportChoices(trx, key)), ...chosen };
+      const sheet = readSheet(header, format, source.choices, (read) => Object.assign(source, read));
+      const outcome = await runPlan(trx, context, user, kind, { ...options, sheet });
+      if (!options.dryRun && Object.keys(chosen).length > 0)
+        await saveImportChoices(trx, key, source.choices);
+      return { ...outcome, source: { ...source, kept: sheet.length } };
+    });
+  } catch (error) {
+    // How the file was read is what the coordinator needs in order to choose otherwise.
+    if (error instanceof Refusal) error.details = { ...error.details, source };
+    throw error;
+  }
 }

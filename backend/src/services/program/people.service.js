@@ -24,7 +24,7 @@ import { utcStamp } from "../../utils/time.js";
  * @param {import("../../db/people.queries.js").Person} person
  * @returns {object}
  */
-export function showPerson({ programId: _programId, disabledAt, ...person }) {
+export function showPerson({ programId: _programId, formerEmail: _formerEmail, disabledAt, ...person }) {
   return { ...person, active: !disabledAt };
 }
 

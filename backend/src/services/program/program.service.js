@@ -1,4 +1,4 @@
-import { CURRICULUM_KEYS } from "@practicum-logbook/domain";
+import { CURRICULUM_KEYS, nameKey } from "@practicum-logbook/domain";
 import { listCredits, listVersions } from "../../db/curriculum.queries.js";
 import { listCohorts, listPeople } from "../../db/people.queries.js";
 import { listPlacementsOf } from "../../db/program.queries.js";
@@ -31,7 +31,7 @@ export async function readProgram({ db }, { programId }) {
     },
     cohorts: await listCohorts(db, programId),
     students: students.map(({ id, name, cohortId }) => ({ id, name, cohortId })),
-    siteNames: [...new Set(placements.map(({ siteName }) => siteName))].sort(),
+    siteNames: [...new Map(placements.map(({ siteName }) => [nameKey(siteName), siteName])).values()].sort(),
     skillLists: await listVersions(db, programId),
   };
 }

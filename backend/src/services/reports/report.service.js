@@ -1,5 +1,5 @@
 import { setImmediate as letOthersRun } from "node:timers/promises";
-import { REPORTS } from "@practicum-logbook/domain";
+import { nameKey, REPORTS } from "@practicum-logbook/domain";
 import { stringify } from "csv-stringify/sync";
 import { listPeople } from "../../db/people.queries.js";
 import { findProgram, listPlacementsOf } from "../../db/program.queries.js";
@@ -26,7 +26,7 @@ async function* sourcesOf(db, programId, { cohortId, studentId, placementId, sit
         .filter(
           (placement) =>
             placement.id === (placementId ?? placement.id) &&
-            placement.siteName === (siteName ?? placement.siteName),
+            nameKey(placement.siteName) === nameKey(siteName ?? placement.siteName),
         )
         .map(({ id }) => id);
       if (selection.placementIds.length === 0) continue;

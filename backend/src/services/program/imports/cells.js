@@ -1,9 +1,9 @@
 import { emailSchema, formatCount, SIMULATION_RULES, textLength } from "@practicum-logbook/domain";
-import { bareText } from "./sheet.js";
+import { bareText } from "./files/table.js";
 
 // A cell reader takes a cell's text, and gives `{ value }` or a `{ problem }` that follows the cell's name.
 
-/** @typedef {(text: string) => { value: any } | { problem: string }} CellReader */
+/** @typedef {(text: string) => { value: any } | { problem: string, options?: string[] }} CellReader */
 
 const LONGEST_CODE = 40;
 const LONGEST_LIST = 4000;
@@ -32,8 +32,10 @@ export const codeCell = (text) =>
  */
 export function choiceCell(vocabulary) {
   const values = new Map(Object.keys(vocabulary).map((value) => [bareText(value), value]));
-  const problem = `is not one of: ${Object.keys(vocabulary).join(", ")}.`;
-  return (text) => (values.has(bareText(text)) ? { value: values.get(bareText(text)) } : { problem });
+  const options = Object.keys(vocabulary);
+  const problem = `is not one of: ${options.join(", ")}.`;
+  return (text) =>
+    values.has(bareText(text)) ? { value: values.get(bareText(text)) } : { problem, options };
 }
 
 /**
@@ -103,7 +105,7 @@ export const numberCell =
  */
 export const emailCell = (text) => {
   const address = /^[^<>@]*<([^<>]*)>$/.exec(text)?.[1] ?? text.replace(/^mailto:/i, "");
-  const { data } = emailSchema.safeParse(address);
+  const { data } = emailSchema.safeParse(address.replace(/[‘’]/g, "'"));
   return data ? { value: data } : { problem: "is not a whole e-mail address, such as name@example.org." };
 };
 

@@ -2,10 +2,10 @@ import { nameKey } from "@practicum-logbook/domain";
 import { insertRows } from "../../../db/bulk.js";
 import { clearCredits, listCredits } from "../../../db/curriculum.queries.js";
 import { listPeople } from "../../../db/people.queries.js";
-import { logReferenceChange } from "../../audit/trail.service.js";
+import { logReferenceChanges } from "../../audit/trail.service.js";
 import { loadCurriculum } from "../curriculum.service.js";
 import { emailCell, numberCell, textCell } from "./cells.js";
-import { describeChange, notAStudent, readRows } from "./rows.js";
+import { describeChange, inTrailWords, notAStudent, readRows } from "./rows.js";
 
 const FORMAT = {
   readers: {
@@ -42,7 +42,11 @@ async function saveCredits({ context, trx, user }, stored, changed) {
   for (const { studentId, code, amount, reason } of changed) {
     credits.set(keyOf({ studentId, code }), { studentId, code, amount, reason });
   }
-  await logReferenceChange(context, trx, [...studentIds], user, "credits");
+  const told = changed.map(({ studentId, change }) => ({
+    studentId,
+    detail: inTrailWords("Credit", [change]),
+  }));
+  await logReferenceChanges(context, trx, told, user);
   await clearCredits(trx, studentIds);
   await insertRows(
     trx,

@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
-import { dateReader } from "./dates.js";
+import { dateReader as readerOf } from "./dates.js";
 
+const dateReader = (texts, order) => readerOf(texts, { order, now: Date.UTC(2027, 0, 6) });
 const readAlone = (text, order) => dateReader([text], order)(text);
 
 test.each([
@@ -8,6 +9,7 @@ test.each([
   "2027/3/31",
   "2027.03.31",
   "20270331",
+  "46477",
   "2027-03-31T23:30:00-08:00",
   "2027-03-31 00:00:00",
   "31 March 2027",
@@ -30,18 +32,12 @@ test("September may have four letters, and a day may equal its month", () => {
   expect(readAlone("09/09/2027")).toEqual({ value: "2027-09-09" });
 });
 
-test.each([
-  "2027-02-29",
-  "31/04/2027",
-  "March 2027",
-  "46477",
-  "soon",
-  "1 J 2027",
-  "0207-03-01",
-  "13/13/2027",
-])("%s is not a date", (text) => {
-  expect(readAlone(text).problem).toMatch(/not a date/);
-});
+test.each(["2027-02-29", "31/04/2027", "March 2027", "soon", "1 J 2027", "0207-03-01", "13/13/2027"])(
+  "%s is not a date",
+  (text) => {
+    expect(readAlone(text).problem).toMatch(/not a date/);
+  },
+);
 
 test("a date that reads two ways is not guessed, and both readings are named", () => {
   expect(readAlone("03/04/2027")).toEqual({
@@ -61,4 +57,11 @@ test("the file's other dates settle the order, unless they disagree", () => {
   expect(dateReader(["03/04/2027", "06/30/2027"])("03/04/2027")).toEqual({ value: "2027-03-04" });
   expect(dateReader(["03/04/2027", "06/30/2027", "30/06/2027"])("03/04/2027").ambiguous).toBe(true);
   expect(dateReader(["03/04/2027", "2027-06-30"])("03/04/2027").ambiguous).toBe(true);
+});
+
+test("27 is never taken for a day unasked if it could be the year", () => {
+  expect(dateReader(["27-03-01", "27-03-31"])("27-03-31")).toEqual({ value: "2027-03-31" });
+  expect(dateReader(["01/03/27", "31/03/27"])("31/03/27")).toEqual({ value: "2027-03-31" });
+  expect(readAlone("27-03-31").problem).toContain("27 March 2031 or 31 March 2027");
+  expect(readAlone("27-03-31", "ymd")).toEqual({ value: "2027-03-31" });
 });

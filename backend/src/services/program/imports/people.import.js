@@ -1,25 +1,55 @@
-import { nameKey, STAFF_ROLES } from "@practicum-logbook/domain";
+import { countOf, groupBy, nameKey, STAFF_ROLES } from "@practicum-logbook/domain";
 import { insertRows } from "../../../db/bulk.js";
-import { findPeopleByEmail, listCohorts } from "../../../db/people.queries.js";
+import { findPeopleByEmail, listCohorts, listPeople } from "../../../db/people.queries.js";
 import { listStudentsOfPreceptors } from "../../../db/reference.queries.js";
-import { newServerId } from "../../../utils/crypto.js";
+import { stableIds } from "../../../utils/crypto.js";
 import { invitationMail } from "../invitations.js";
-import { logReferenceChange } from "../../audit/trail.service.js";
+import { logReferenceChange, logReferenceChanges } from "../../audit/trail.service.js";
 import { queueMail } from "../../messaging/outbox.service.js";
 import { choiceCell, emailCell, textCell } from "./cells.js";
-import { describeChange, readRows } from "./rows.js";
+import { describeChange, inTrailWords, readRows } from "./rows.js";
 
 /** @typedef {import("../import.service.js").ImportJob} ImportJob */
 /** @typedef {import("../import.service.js").Plan} Plan */
 
 const formatWith = (readers) => ({
-  readers: { name: textCell(200), email: emailCell, ...readers },
+  readers: { name: textCell(200), lastName: textCell(100), email: emailCell, ...readers },
   keyOf: ({ email }) => email,
   keyName: "address",
 });
 
-const wordsFor = ({ name, role, cohortName }) =>
-  role === "student" ? { Name: name, Cohort: cohortName } : { Name: name, Role: role };
+const wordsFor = ({ name, familyName, role, cohortName }) => ({
+  Name: name,
+  "Family name": familyName,
+  ...(role === "student" ? { Cohort: cohortName } : { Role: role }),
+});
+
+// With a column of family names, the other may hold the whole name or only what comes before it.
+function namesOf({ name, lastName }, stored) {
+  if (!lastName) return { name, familyName: name === stored?.name ? stored.familyName : null };
+  const isWhole =
+    [` ${lastName} `, ` ${lastName}, `].some((part) => ` ${name} `.includes(part)) && name !== lastName;
+  return { name: isWhole ? name : `${name} ${lastName}`, familyName: lastName };
+}
+
+/** Warns of a new address that is probably someone who is here already, under a corrected one. */
+function warnOfLookalikes({ warn }, rows, people) {
+  const listed = new Set(rows.map(({ email }) => email));
+  const unlisted = groupBy(
+    people.filter(({ email }) => !listed.has(email)),
+    ({ name }) => nameKey(name),
+  );
+  const byFormerEmail = new Map(people.map((person) => [person.formerEmail, person]));
+  for (const { line, name, email } of rows.filter(({ stored }) => !stored)) {
+    const known = byFormerEmail.get(email) ?? unlisted.get(nameKey(name))?.[0];
+    if (!known) continue;
+    const how = known.formerEmail === email ? "whose address was corrected to" : "who has the address";
+    warn(
+      line,
+      `This looks like ${known.name}, ${how} ${known.email}. Importing it makes a second, empty login.`,
+    );
+  }
+}
 
 function clashWith(stored, { email, role }, user) {
   if (stored.programId !== user.programId)
@@ -34,7 +64,8 @@ function clashWith(stored, { email, role }, user) {
 }
 
 /** Pairs each row with the person who has its address, and refuses the file if any line is bad. */
-async function matchPeople({ trx, user, faults }, rows) {
+async function matchPeople(job, rows) {
+  const { trx, user, program, faults } = job;
   const byEmail = await findPeopleByEmail(
     trx,
     rows.flatMap(({ email }) => email ?? []),
@@ -45,28 +76,40 @@ async function matchPeople({ trx, user, faults }, rows) {
     if (clash) faults.add(row.line, clash);
   }
   faults.assertNone();
-  return matched;
+
+  const people = await listPeople(trx, program.id);
+  const idFor = stableIds(people.map(({ id }) => id));
+  const named = matched.map((row) => ({
+    ...row,
+    ...namesOf(row, row.stored),
+    id: row.stored?.id ?? idFor(`${program.id} person ${row.email}`),
+  }));
+  warnOfLookalikes(job, named, people);
+  return named;
 }
 
 async function savePeople({ context, trx, user, program }, rows, newCohorts) {
-  const known = rows.flatMap(({ stored }) => stored ?? []);
-  const idsOf = (isStudent) =>
-    known.filter(({ role }) => (role === "student") === isStudent).map(({ id }) => id);
-  await logReferenceChange(context, trx, idsOf(true), user, "profile");
-  await logReferenceChange(
-    context,
-    trx,
-    await listStudentsOfPreceptors(trx, idsOf(false)),
-    user,
-    "preceptors",
+  const known = rows.filter(({ stored }) => stored);
+  const [students, staff] = [true, false].map((wanted) =>
+    known.filter(({ role }) => (role === "student") === wanted),
   );
+  const told = students.map(({ id, change }) => ({
+    studentId: id,
+    detail: inTrailWords("Profile", [change]),
+  }));
+  await logReferenceChanges(context, trx, told, user);
+  for (const { id, change } of staff) {
+    const studentIds = await listStudentsOfPreceptors(trx, [id]);
+    await logReferenceChange(context, trx, studentIds, user, inTrailWords("Preceptor", [change]));
+  }
 
-  const users = rows.map(({ stored, name, email, role, cohortId = null }) => ({
-    id: stored?.id ?? newServerId(),
+  const users = rows.map(({ id, name, familyName, email, role, cohortId = null }) => ({
+    id,
     programId: program.id,
     cohortId,
     role,
     name,
+    familyName,
     email,
   }));
   await insertRows(trx, "cohorts", newCohorts);
@@ -111,7 +154,7 @@ export async function planStaff(job) {
  * @returns {Promise<Plan>}
  */
 export async function planStudents(job) {
-  const { trx, program } = job;
+  const { context, trx, program, warn } = job;
   const rows = readRows(job, formatWith({ cohort: textCell(120) }));
   const students = await matchPeople(
     job,
@@ -121,11 +164,24 @@ export async function planStudents(job) {
   const cohorts = new Map(
     (await listCohorts(trx, program.id)).map((cohort) => [nameKey(cohort.name), cohort]),
   );
+  const usual = `Intake ${new Date(context.clock.now()).getFullYear()}`;
+  const unplaced = students.filter(({ cohort, stored }) => !cohort && !stored).length;
+  if (unplaced > 0)
+    warn(
+      null,
+      `${countOf(unplaced, "new student has", "new students have")} no cohort, and will be in ${usual}.`,
+    );
+  const idFor = stableIds([...cohorts.values()].map(({ id }) => id));
   const newCohorts = [];
   for (const student of students) {
+    student.cohort ??= student.stored?.cohortName ?? usual;
     const key = nameKey(student.cohort);
     if (!cohorts.has(key)) {
-      newCohorts.push({ id: newServerId(), programId: program.id, name: student.cohort });
+      newCohorts.push({
+        id: idFor(`${program.id} cohort ${key}`),
+        programId: program.id,
+        name: student.cohort,
+      });
       cohorts.set(key, newCohorts.at(-1));
     }
     Object.assign(student, { cohortId: cohorts.get(key).id, cohortName: cohorts.get(key).name });

@@ -1,32 +1,21 @@
-import {
-  describePlacementDates,
-  formatDate,
-  groupBy,
-  nameKey,
-  newId,
-  SITE_TYPES,
-} from "@practicum-logbook/domain";
+import { describePlacementDates, formatDate, groupBy, nameKey, SITE_TYPES } from "@practicum-logbook/domain";
 import { insertRows } from "../../../db/bulk.js";
 import { listPeople } from "../../../db/people.queries.js";
 import { clearPreceptors, listPlacementsOf } from "../../../db/program.queries.js";
-import { nodeCrypto } from "../../../utils/crypto.js";
-import { logReferenceChange } from "../../audit/trail.service.js";
+import { stableIds } from "../../../utils/crypto.js";
+import { logReferenceChanges } from "../../audit/trail.service.js";
 import { loadCurriculum } from "../curriculum.service.js";
 import { choiceCell, codeCell, emailCell, emailsCell, severalCell, textCell, yesNoCell } from "./cells.js";
 import { dateReader } from "./dates.js";
-import { describeChange, notAStudent, readRows } from "./rows.js";
+import { matchPlacements } from "./placementMatching.js";
+import { warnOfPlacement } from "./placementWarnings.js";
+import { describeChange, inTrailWords, notAStudent, readRows } from "./rows.js";
 
 const keyOf = ({ studentEmail, siteName, startDate }) => `${studentEmail} ${startDate} ${nameKey(siteName)}`;
 
-// A removed placement gets its old id back when it is imported again, so work that waits on a phone fits it.
-function idFor(student, { siteName, startDate }) {
-  const digest = nodeCrypto.sha256(`${student.id} ${startDate} ${nameKey(siteName)}`);
-  return newId({ randomBytes: (count) => digest.subarray(0, count) });
-}
-
-function formatOf(sheet, dateOrder) {
+function formatOf({ context, sheet, dateOrder }) {
   const dates = sheet.flatMap(({ cells, problem }) => (problem ? [] : [cells.startDate, cells.endDate]));
-  const dateCell = dateReader(dates, dateOrder);
+  const dateCell = dateReader(dates, { order: dateOrder, now: context.clock.now() });
   return {
     readers: {
       studentEmail: emailCell,
@@ -84,15 +73,20 @@ const wordsFor = ({ siteName, siteType, preceptorEmails, tags, simulated, ...dat
   Simulated: simulated ? "yes" : null,
 });
 
-/** The program's placements in the shape of the file's rows, by their key. */
+/** The program's placements in the shape of the file's rows. */
 async function storedPlacements(trx, people) {
   const emails = new Map(people.map(({ id, email }) => [id, email]));
-  const rows = (await listPlacementsOf(trx, emails.keys())).map((placement) => ({
+  return (await listPlacementsOf(trx, emails.keys())).map((placement) => ({
     ...placement,
     studentEmail: emails.get(placement.studentId),
     preceptorEmails: placement.preceptors.map(({ id }) => emails.get(id)).sort(),
   }));
-  return new Map(rows.map((row) => [keyOf(row), row]));
+}
+
+/** A site has one spelling: the program's, or else the first in the file. */
+function siteSpeller(placements) {
+  const spellings = new Map(placements.toReversed().map(({ siteName }) => [nameKey(siteName), siteName]));
+  return (siteName) => spellings.get(nameKey(siteName));
 }
 
 async function savePlacements({ context, trx, user }, rows, byEmail) {
@@ -111,13 +105,11 @@ async function savePlacements({ context, trx, user }, rows, byEmail) {
   const links = rows.flatMap(({ id, preceptorEmails }) =>
     preceptorEmails.map((email) => ({ placementId: id, preceptorId: byEmail.get(email).id })),
   );
-  await logReferenceChange(
-    context,
-    trx,
-    placements.map(({ studentId }) => studentId),
-    user,
-    "placements",
-  );
+  const told = rows.map(({ studentEmail, siteName, change }) => ({
+    studentId: byEmail.get(studentEmail).id,
+    detail: inTrailWords("Placement", [{ ...change, subject: siteName }]),
+  }));
+  await logReferenceChanges(context, trx, told, user);
   await insertRows(trx, "placements", placements, { replaceBy: ["id"] });
   await clearPreceptors(
     trx,
@@ -132,26 +124,38 @@ async function savePlacements({ context, trx, user }, rows, byEmail) {
  * @returns {Promise<import("../import.service.js").Plan>}
  */
 export async function planPlacements(job) {
-  const { trx, program, sheet, faults, dateOrder } = job;
-  const read = readRows(job, formatOf(sheet, dateOrder));
+  const { trx, program, faults, defaults } = job;
+  const read = readRows(job, formatOf(job));
   const people = await listPeople(trx, program.id);
   const byEmail = new Map(people.map((person) => [person.email, person]));
-  const storedByKey = await storedPlacements(trx, people);
+  for (const row of read) for (const problem of problemsOf(row, byEmail)) faults.add(row.line, problem);
+
+  const placements = await storedPlacements(trx, people);
+  const sound = read.filter(({ line }) => !faults.has(line));
+  const matches = matchPlacements(sound, placements);
   const choices = await placementChoices(trx, program);
-  const rows = read.map((row) => {
-    const stored = faults.has(row.line) ? undefined : storedByKey.get(keyOf(row));
-    for (const problem of problemsOf(row, byEmail)) faults.add(row.line, problem);
+  const spell = siteSpeller([...placements, ...sound]);
+  const rows = sound.map((row) => {
+    const stored = matches.get(row);
     const tags = row.tags && { tags: tagsOf(row, stored, choices, faults) };
-    return { ...job.defaults, ...stored, ...row, ...tags, stored };
+    return { ...defaults, ...stored, ...row, ...tags, siteName: spell(row.siteName), stored };
   });
   faults.assertNone();
 
-  const changed = rows.flatMap(({ stored, ...row }) => {
+  const idFor = stableIds(placements.map(({ id }) => id));
+  const changed = [];
+  for (const row of rows) {
+    const { line, stored, startDate, siteName } = row;
     const student = byEmail.get(row.studentEmail);
-    const about = { line: row.line, subject: student.name };
-    const change = describeChange(about, stored && wordsFor(stored), wordsFor(row));
-    return change ? [{ ...row, id: stored?.id ?? idFor(student, row), change }] : [];
-  });
+    const change = describeChange({ line, subject: student.name }, stored && wordsFor(stored), wordsFor(row));
+    if (!change) continue;
+    await warnOfPlacement(job, row, byEmail);
+    changed.push({
+      ...row,
+      id: stored?.id ?? idFor(`${student.id} ${startDate} ${nameKey(siteName)}`),
+      change,
+    });
+  }
   return {
     changes: changed.map(({ change }) => change),
     counts: { unchanged: rows.length - changed.length },

@@ -1,9 +1,11 @@
 import { isDeepStrictEqual } from "node:util";
-import { countOf } from "@practicum-logbook/domain";
+import { countOf, nameKey } from "@practicum-logbook/domain";
 import { Refusal } from "../../../utils/refusal.js";
 
 const QUOTED_LENGTH = 60;
 const LINES_IN_MESSAGE = 20;
+const MOST_UNKNOWN_VALUES = 50;
+const CHANGES_IN_TRAIL = 10;
 const FORMULA_ERROR = /^#(N\/A|[A-Z/0]+[!?])$/;
 
 /** @typedef {ReturnType<typeof collectFaults>} Faults */
@@ -11,10 +13,12 @@ const FORMULA_ERROR = /^#(N\/A|[A-Z/0]+[!?])$/;
 /** Gathers what is wrong with a file, so that one try names every bad line. */
 export function collectFaults() {
   const byLine = new Map();
+  const unknown = new Map();
   let ambiguousDates = false;
   return {
     /** `line` is `null` for what the file lacks. */
-    add(line, message, { ambiguous } = {}) {
+    add(line, message, { ambiguous, options, column, text } = {}) {
+      if (options) unknown.set(`${column} ${nameKey(text)}`, { column, value: text, options });
       byLine.set(line, byLine.has(line) ? `${byLine.get(line)} ${message}` : message);
       ambiguousDates ||= Boolean(ambiguous);
     },
@@ -30,7 +34,8 @@ export function collectFaults() {
           .slice(0, LINES_IN_MESSAGE)
           .map(({ line, message }) => (line ? `Line ${line}: ${message}` : message)),
       ];
-      throw new Refusal("invalid", "bad_rows", summary.join("\n"), { rows, ambiguousDates });
+      const unknownValues = [...unknown.values()].slice(0, MOST_UNKNOWN_VALUES);
+      throw new Refusal("invalid", "bad_rows", summary.join("\n"), { rows, ambiguousDates, unknownValues });
     },
   };
 }
@@ -51,7 +56,8 @@ function readCells({ line, cells }, readers, { defaults, faults }) {
     const reading = FORMULA_ERROR.test(text)
       ? { problem: "is a formula's error. Mend the formula." }
       : read(text);
-    if (reading.problem) faults.add(line, `${column} ${quoted(text)} ${reading.problem}`, reading);
+    if (reading.problem)
+      faults.add(line, `${column} ${quoted(text)} ${reading.problem}`, { ...reading, column, text });
     else values[column] = reading.value;
   }
   return values;
@@ -113,3 +119,21 @@ export function describeChange(row, before, after) {
  */
 export const notAStudent = (email) =>
   `${email} is not a student here. Check the address, or import the students first.`;
+
+/**
+ * Some changes in words, for the audit trail.
+ * @param {string} what such as "Placement"
+ * @param {{ action: string, subject: string, details: string[] }[]} changes
+ * @returns {string}
+ */
+export function inTrailWords(what, changes) {
+  const verbs = { add: "added", update: "changed", retire: "retired" };
+  const told = changes
+    .slice(0, CHANGES_IN_TRAIL)
+    .map(
+      ({ action, subject, details }) =>
+        `${subject} ${verbs[action]}${details.length > 0 ? ` (${details.join("; ")})` : ""}`,
+    );
+  if (changes.length > told.length) told.push(`${changes.length - told.length} more`);
+  return `${what}: ${told.join(", ")}`;
+}

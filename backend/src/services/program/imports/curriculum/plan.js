@@ -5,7 +5,7 @@ import { utcStamp } from "../../../../utils/time.js";
 import { logReferenceChange } from "../../../audit/trail.service.js";
 import { findLosses, keepCohort } from "../../cohort.service.js";
 import { inUse, loadCurriculum } from "../../curriculum.service.js";
-import { describeChange, readRows } from "../rows.js";
+import { describeChange, inTrailWords, readRows } from "../rows.js";
 import { resolveReferences } from "./references.js";
 
 // The four sheets of a curriculum are each imported whole, in the same way. This is that way.
@@ -14,6 +14,7 @@ import { resolveReferences } from "./references.js";
  * @typedef {object} CurriculumSheet
  * @property {"skills" | "lists" | "forms" | "requirements"} name
  * @property {Record<string, import("../cells.js").CellReader>} readers
+ * @property {(job: object, curriculum: object) => object[]} [prepare] gives the file's rows, with codes to match by
  * @property {(row: object, stored?: object) => object} [identify] the fields that a row keeps for life
  * @property {(rows: object[], curriculum: object, job: object) => object[] | Promise<object[]>} settle
  *   checks the rows against each other and the other sheets, and gives them as they should be stored
@@ -37,10 +38,10 @@ function keepRequirementsWhole(curriculum, faults) {
   });
 }
 
-async function saveVersion({ context, trx, user, program }, curriculum, createdAt) {
+async function saveVersion({ context, trx, user, program }, curriculum, createdAt, detail) {
   const { skillListVersion: version, skills, ...sheets } = curriculum;
   const studentIds = (await listPeople(trx, program.id, { role: "student" })).map(({ id }) => id);
-  await logReferenceChange(context, trx, studentIds, user, `skill list version ${version}`);
+  await logReferenceChange(context, trx, studentIds, user, detail);
   const listed = inUse(skills).map(
     ({ line: _line, version: _version, retired: _retired, ...skill }) => skill,
   );
@@ -54,14 +55,17 @@ async function saveVersion({ context, trx, user, program }, curriculum, createdA
  * @param {import("../../import.service.js").ImportJob} job
  * @returns {Promise<import("../../import.service.js").Plan>}
  */
-export async function planCurriculum({ name, readers, identify, settle, wordsFor, save }, job) {
+export async function planCurriculum({ name, readers, prepare, identify, settle, wordsFor, save }, job) {
   const { context, trx, user, program, faults } = job;
   const keyName = CURRICULUM_KEYS[name];
   const keyOf = (row) => nameKey(row[keyName]);
   const before = await loadCurriculum(trx, program.id);
   const storedByKey = new Map(before[name].map((row) => [keyOf(row), row]));
 
-  const read = readRows(job, { readers, keyOf, keyName }).filter(({ line }) => !faults.has(line));
+  const sheet = prepare?.(job, before) ?? job.sheet;
+  const read = readRows({ ...job, sheet }, { readers, keyOf, keyName }).filter(
+    ({ line }) => !faults.has(line),
+  );
   const merged = read.map((row) => {
     const stored = storedByKey.get(keyOf(row));
     return { ...job.defaults, ...stored, ...row, ...identify?.(row, stored), retired: false };
@@ -102,7 +106,12 @@ export async function planCurriculum({ name, readers, identify, settle, wordsFor
     counts: { unchanged: rows.length - changed.length, skillListVersion: after.skillListVersion, losing },
     async save() {
       const createdAt = utcStamp(context.clock.now());
-      await saveVersion(job, after, createdAt);
+      await saveVersion(
+        job,
+        after,
+        createdAt,
+        inTrailWords(`Version ${after.skillListVersion} of the ${name}`, changes),
+      );
       await save?.(job, { rows, changed, retired, version: after.skillListVersion, createdAt });
       for (const { id } of job.keepCohorts ? losing.cohorts : []) {
         await keepCohort({ ...context, db: trx }, user, id, before.skillListVersion);

@@ -1,8 +1,9 @@
-import { SIMULATION_RULES } from "@practicum-logbook/domain";
+import { nameKey, SIMULATION_RULES } from "@practicum-logbook/domain";
 import { insertRows, updateRows } from "../../../../db/bulk.js";
-import { newServerId } from "../../../../utils/crypto.js";
+import { stableIds } from "../../../../utils/crypto.js";
 import { numberCell, simulationCell, textCell, yesNoCell } from "../cells.js";
 import { requireOwnCodes, spelledAlike } from "./groups.js";
+import { withSkillCodes, withSkillDefaults } from "./skillCodes.js";
 
 // Records name a skill by its id, so skills have a table besides their place in each version.
 async function save({ trx, program }, { rows, changed, retired, version, createdAt }) {
@@ -35,10 +36,15 @@ export const SKILLS_SHEET = {
     elective: yesNoCell,
     simulated: simulationCell,
   },
-  identify: (_row, stored) => ({ id: stored?.id ?? newServerId() }),
-  settle(rows, { requirements }, { faults }) {
-    requireOwnCodes(rows, requirements, "requirement", faults);
-    return spelledAlike(rows, "category");
+  prepare: withSkillCodes,
+  settle(read, { skills, requirements }, { program, faults, warn }) {
+    requireOwnCodes(read, requirements, "requirement", faults);
+    const idFor = stableIds(skills.map(({ id }) => id));
+    const rows = read.map((row) => ({
+      ...row,
+      id: row.id ?? idFor(`${program.id} skill ${nameKey(row.code)}`),
+    }));
+    return spelledAlike(withSkillDefaults(rows, warn), "category");
   },
   wordsFor: ({ title, category, requiredCount, elective, simulated }) => ({
     Title: title,

@@ -2,11 +2,15 @@ import { IMPORT_LIMITS } from "@practicum-logbook/domain";
 import { stringify } from "csv-stringify/sync";
 import fc from "fast-check";
 import { expect, test } from "vitest";
+import { csvTables } from "./csv.js";
+import { findHeader } from "./header.js";
 import { readSheet } from "./sheet.js";
 
 const COLUMNS = ["name", "email", "cohort"];
+const FORMAT = { needs: COLUMNS };
 const ZOE = { name: "Zoë O'Neil", email: "zoe@example.org", cohort: "Year 2" };
-const read = (text) => readSheet(Buffer.from(text), { needs: COLUMNS });
+const read = (text) =>
+  readSheet(findHeader(csvTables(Buffer.from(text)), FORMAT, { kind: "students" }), FORMAT);
 
 test.each([
   [
@@ -50,12 +54,15 @@ test("a comma that splits a name is a fault of that row, and not a shifted readi
 
 test.each(["C", 'C "Cee" C'])("a quote that is never closed is named by its line, before %s", (next) => {
   const rows = read(`name,email,cohort\nA,a@example.org,1\n"B,b@example.org,1\n${next},c@example.org,1`);
-  expect(rows.at(-1)).toMatchObject({ line: 3, problem: expect.stringMatching(/never closed/) });
+  expect(rows.slice(1)).toMatchObject([
+    { line: 3, problem: expect.stringMatching(/never closed/) },
+    { line: 4, cells: { name: next } },
+  ]);
 });
 
 test.each(["latin1", "utf16le"])("a file saved as %s is refused with the cure", (encoding) => {
   const bytes = Buffer.from("name,email,cohort\nZoë,zoe@example.org,1", encoding);
-  expect(() => readSheet(bytes, { needs: COLUMNS })).toThrow(/not UTF-8.*"CSV UTF-8"/);
+  expect(() => read(bytes)).toThrow(/not UTF-8.*xlsx.*"CSV UTF-8"/);
 });
 
 test.each([

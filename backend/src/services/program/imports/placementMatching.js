@@ -1,0 +1,32 @@
+import { groupBy, nameKey } from "@practicum-logbook/domain";
+
+const placeKey = ({ studentEmail, siteName }) => `${studentEmail} ${nameKey(siteName)}`;
+const overlap = (one, other) => one.startDate <= other.endDate && other.startDate <= one.endDate;
+
+function matchAtOnePlace(rows, stored, matches) {
+  const byStart = new Map(stored.map((placement) => [placement.startDate, placement]));
+  for (const row of rows) if (byStart.has(row.startDate)) matches.set(row, byStart.get(row.startDate));
+  const named = new Set(rows.map((row) => matches.get(row)));
+  const free = stored.filter((placement) => !named.has(placement));
+  const moved = rows.filter((row) => !matches.has(row));
+  for (const placement of free) {
+    const [row, ...rivals] = moved.filter((one) => overlap(one, placement));
+    if (row && rivals.length === 0 && free.filter((one) => overlap(one, row)).length === 1)
+      matches.set(row, placement);
+  }
+}
+
+/**
+ * Finds the stored placement that each row means: the student's at that site with the same start, or else the
+ * only one there whose dates overlap the row's and no other row's.
+ * @param {object[]} rows
+ * @param {object[]} stored with `studentEmail`
+ * @returns {Map<object, object>} by row
+ */
+export function matchPlacements(rows, stored) {
+  const storedByPlace = groupBy(stored, placeKey);
+  const matches = new Map();
+  for (const [key, alike] of groupBy(rows, placeKey))
+    matchAtOnePlace(alike, storedByPlace.get(key) ?? [], matches);
+  return matches;
+}
