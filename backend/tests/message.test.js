@@ -98,7 +98,7 @@ test.each([
   [{ title: "  " }, "The title is empty."],
   [{ body: "x".repeat(4001) }, "The message is longer than 4,000 characters"],
   [{ siteType: "moon" }, "siteType"],
-  [{ entryId: "e".repeat(21), siteType: "lab" }, "can't be both"],
+  [{ entryId: "e".repeat(21), siteType: "lab" }, "Choose one."],
 ])("a bad message is refused with its reason (%#)", async (fields, reason) => {
   const { coordinator } = await aClass(server);
 
