@@ -184,6 +184,6 @@ test("the results of a packed push count for nothing without its own receipt", a
   const { phone, device } = await withEntries(150);
   device.network = rewriting((data) => ({ ...data, receipt: "0".repeat(64) }));
 
-  expect((await sync(phone)).problem.kind).toBe("stranger");
+  expect((await sync(phone)).problem.kind).toBe("unreadable");
   expect(await pendingCount(phone)).toBeGreaterThan(20);
 });
