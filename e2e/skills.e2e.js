@@ -36,7 +36,9 @@ test("a new list of 500 skills is searched, shown a screenful at a time, and ret
   phone,
   program,
 }) => {
-  const [old] = (await program.as(program.student)).skills;
+  const student = await program.as(program.student);
+  const [old] = student.skills;
+  await student.saveEntries([{ skillId: old.id }]);
   const title =
     "Assessment of Ménière's disease and other causes of vertigo, with a full cranial nerve examination";
   const rows = Array.from({ length: 499 }, (_, at) => `N-${at},New skill ${at},General,3`);
