@@ -45,7 +45,7 @@ export function siteIn(page) {
 
     chooseFile: (text) =>
       page
-        .getByLabel("Choose a CSV file")
+        .getByLabel("Choose an Excel or CSV file")
         .setInputFiles({ name: "list.csv", mimeType: "text/csv", buffer: Buffer.from(text) }),
 
     /** Presses a button that saves a CSV file, and gives the file's rows. */

@@ -29,7 +29,7 @@ export function ImportsPage() {
   return (
     <Page
       title="Imports"
-      lead="Save a spreadsheet as CSV and choose it here. You see what will change before anything does."
+      lead="Choose a spreadsheet, with your own headings or ours. You see what will change before anything does."
     >
       <Loaded query={program}>
         {({ counts, cohorts, skillLists }) => (

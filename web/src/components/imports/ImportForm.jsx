@@ -1,36 +1,39 @@
-import {
-  countOf,
-  DATE_ORDERS,
-  IMPORT_LIMITS,
-  IMPORT_TOO_BIG_MESSAGE,
-  RuleError,
-} from "@practicum-logbook/domain";
+import { DATE_ORDERS, IMPORT_LIMITS, IMPORT_TOO_BIG_MESSAGE, RuleError } from "@practicum-logbook/domain";
 import { useMutation } from "@tanstack/react-query";
 import { FileUp } from "lucide-react";
-import { Button, Card, ErrorNotice, Notice, Revealed, Select } from "@/components/ui";
+import { useState } from "react";
+import { Button, ErrorNotice, Notice, Revealed, Select } from "@/components/ui";
 import { useApiChange } from "@/hooks/useApi";
 import { call } from "@/services/api";
-import { BadRows, Changes, summaryOf } from "./ImportTables";
+import { ImportPreview } from "./ImportPreview";
+import { BadRows, summaryOf } from "./ImportTables";
+import { ReadingChoices } from "./ReadingChoices";
 
-const upload = ({ kind, bytes, dateOrder, keepCohorts }, dryRun) =>
+const upload = ({ kind, bytes, dateOrder, choices, keepCohorts }, dryRun) =>
   call("post", `/staff/imports/${kind}`, {
     data: bytes,
-    params: { dryRun, keepCohorts, dateOrder: dateOrder || undefined },
-    headers: { "Content-Type": "text/csv" },
+    params: { dryRun, keepCohorts, dateOrder: dateOrder || undefined, choices: JSON.stringify(choices) },
+    headers: { "Content-Type": "application/octet-stream" },
   });
 
 // The bytes are kept, so that what is imported is what was previewed even if the file is saved again.
-async function previewOf({ kind, file, dateOrder }) {
+async function previewOf({ file, ...options }) {
   if (file.size > IMPORT_LIMITS.bytes) throw new RuleError("too_big", IMPORT_TOO_BIG_MESSAGE);
-  const request = { kind, bytes: await file.arrayBuffer(), dateOrder };
+  const request = { ...options, bytes: await file.arrayBuffer() };
   return { request, plan: await upload(request, true) };
 }
 
 /** Takes a file, shows what it would change or what is wrong with it, and imports it. */
 export function ImportForm({ kind, nextKind }) {
-  const preview = useMutation({ mutationFn: previewOf });
+  // Kept while a changed choice is being checked, so that the choices stay on screen.
+  const [reading, setReading] = useState(null);
+  const preview = useMutation({
+    mutationFn: previewOf,
+    onSettled: (data, error) =>
+      setReading({ ...(data?.plan ?? error.details), isNeeded: error?.details?.code === "unreadable_file" }),
+  });
   const apply = useApiChange((request) => upload(request, false), preview.reset);
-  const { file, dateOrder = "" } = preview.variables ?? {};
+  const { file, dateOrder = "", choices } = preview.variables ?? {};
   const error = apply.error ?? preview.error;
   const check = (input) => {
     apply.reset();
@@ -47,7 +50,15 @@ export function ImportForm({ kind, nextKind }) {
           blank="Choose one"
           options={DATE_ORDERS}
           value={dateOrder}
-          onChange={(order) => check({ file, dateOrder: order })}
+          onChange={(order) => check({ file, choices, dateOrder: order })}
+        />
+      )}
+      {file && reading?.source && (
+        <ReadingChoices
+          source={{ ...reading.source, choices: { ...reading.source.choices, ...choices } }}
+          unknownValues={reading.unknownValues}
+          isNeeded={reading.isNeeded || Boolean(choices)}
+          onChange={(chosen) => check({ file, dateOrder, choices: chosen })}
         />
       )}
       {error && (
@@ -57,7 +68,7 @@ export function ImportForm({ kind, nextKind }) {
       )}
       {preview.data && (
         <Revealed>
-          <Preview
+          <ImportPreview
             plan={preview.data.plan}
             busy={apply.isPending}
             onApply={(choices) => apply.mutate({ ...preview.data.request, ...choices })}
@@ -78,59 +89,15 @@ function FileChooser({ onChoose, children }) {
   return (
     <label className="relative flex flex-col items-center gap-1 rounded-card border-2 border-dashed border-primary-line bg-white p-6 text-center outline-offset-2 outline-primary hover:bg-primary-tint has-focus-visible:outline-2">
       <FileUp className="size-7 text-primary" aria-hidden />
-      <span className="font-semibold text-primary-ink">Choose a CSV file, or drop it here</span>
+      <span className="font-semibold text-primary-ink">Choose an Excel or CSV file, or drop it here</span>
       <span className="text-sm wrap-anywhere text-label">{children}</span>
       <input
         type="file"
-        accept=".csv,.tsv,.txt,text/csv"
+        accept=".xlsx,.csv,.tsv,.txt,text/csv"
         className="absolute inset-0 size-full cursor-pointer opacity-0"
         onChange={choose}
       />
     </label>
-  );
-}
-
-function Preview({ plan, busy, onApply }) {
-  if (plan.changes.length === 0)
-    return <Notice>The program already matches this file. There is nothing to import.</Notice>;
-  return (
-    <>
-      {plan.retired > 0 && (
-        <Notice tone="warning">
-          This file retires {countOf(plan.retired, "row")}, which will no longer be offered or counted.
-          Records that name {plan.retired === 1 ? "it" : "them"} are kept.
-        </Notice>
-      )}
-      {plan.losing?.students > 0 && (
-        <Losses {...plan.losing} busy={busy} onKeep={() => onApply({ keepCohorts: true })} />
-      )}
-      <Card
-        flush
-        title="What will change"
-        hint={summaryOf(plan)}
-        action={
-          <Button busy={busy} onClick={() => onApply({})}>
-            Import
-          </Button>
-        }
-      >
-        <Changes changes={plan.changes} />
-      </Card>
-    </>
-  );
-}
-
-function Losses({ students, cohorts, busy, onKeep }) {
-  const action = (
-    <Button variant="secondary" busy={busy} onClick={onKeep}>
-      Import for the others only
-    </Button>
-  );
-  return (
-    <Notice tone="warning" action={action}>
-      {countOf(students, "student")} would lose something that they had completed. You can keep{" "}
-      {cohorts.map(({ name }) => name).join(", ")} on today's version.
-    </Notice>
   );
 }
 
