@@ -85,7 +85,7 @@ test("a journal that would count towards a skill shows the preceptor that skill"
 
   await launchSignedIn(program, `/student/sign-off?ids=${id}`);
 
-  await see(new RegExp(`^Journal · ${student.skills[0].title} · Performed`));
+  await see(new RegExp(`^Journal · \\S+ · ${student.skills[0].title} · Performed`));
 });
 
 test("a ready-made comment doesn't outlive its decision, and typed words do", async () => {
