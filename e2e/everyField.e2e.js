@@ -41,3 +41,22 @@ test("approving an entry and its corrected copy together counts the copy alone, 
   const verified = (await student.pull()).entries.filter(({ status }) => status === "verified");
   expect(verified.map(({ id }) => id)).toEqual([copy.id]);
 });
+
+test("the phone shows a sign-off's answers by their questions", async ({ phone, program }) => {
+  const question = "How far would you trust this student to do this with nobody else in the room?";
+  const form = [
+    "form,title,on,question,label,kind,options",
+    `f,Skill,skill,trust,${question},scale,Watch;Help;Lead`,
+  ];
+  await (await program.as(program.coordinator)).ask("POST /staff/imports/forms", form.join("\n"));
+  const [{ id }] = await saveEveryField(program);
+  const items = [{ recordType: "entry", recordId: id, revision: 1, answers: { trust: 2 } }];
+  await (await program.as(program.preceptor)).ask("POST /staff/sign-offs", { items, decision: "approve" });
+  await phone.signIn();
+
+  await phone.open(`/student/entry/${id}`);
+
+  await phone.see(question);
+  await phone.see("Help (2 of 3)");
+  await phone.screenshot("entry-every-field");
+});
