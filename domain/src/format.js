@@ -9,6 +9,7 @@ export const RECORD_FORMAT = 2;
 export const FORMAT_HEADER = "Logbook-Format";
 
 const WITHDRAW_FORMAT = 2;
+const MAIL_SIGN_OFF_FORMAT = 2;
 
 /**
  * Reads a `Logbook-Format` header.
@@ -31,6 +32,7 @@ const MAY_RAISE_FORMAT = forEachKind(({ fields }) =>
  */
 export function formatOf(recordType, record) {
   if (recordType === "signOff") return answersOf(record) ? ANSWERS_FORMAT : 1;
+  if (recordType === "mailSignOff") return MAIL_SIGN_OFF_FORMAT;
   let newest = 1;
   for (const [name, field] of MAY_RAISE_FORMAT[recordType] ?? []) {
     const value = record[name];

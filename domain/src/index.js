@@ -22,6 +22,7 @@ export * from "./pin.js";
 export * from "./pinProof.js";
 export * from "./placement.js";
 export * from "./progress.js";
+export * from "./questions.js";
 export * from "./reports.js";
 export * from "./roles.js";
 export * from "./ruleError.js";

@@ -41,6 +41,13 @@ export const SIGN_OFF_FAILURES = {
   ...LATE_SIGN_OFFS,
 };
 
+/** What a request to sign by e-mail waits for. */
+export const AWAITING_STATES = {
+  unapproved: "The coordinator has yet to approve this address",
+  mailed: "A link to confirm has been mailed",
+  undeliverable: "Mail to this address could not be delivered",
+};
+
 export const SITE_TYPES = {
   hospital: "Hospital",
   pharmacy: "Pharmacy",

@@ -37,6 +37,8 @@ const serverFields = {
       disownedAt: optionalText,
     }),
   ),
+  // Set while a request to sign by e-mail is open.
+  awaiting: z.object({ name: text, email: text, state: text }).nullish(),
   // `signOffId` marks the change that a sign-off's decision caused.
   history: z.array(z.object({ status: text, at: text, actorName: text, signOffId: text.nullish() })),
 };
@@ -94,12 +96,15 @@ export const referenceSchema = z.object({
     z.object({
       id: text,
       name: text,
+      email: optionalText,
       role: text,
       placementIds: z.array(text),
       hasPin: z.boolean(),
       lockedUntil: optionalText,
     }),
   ),
+  // Those who signed for this student with no PIN, latest first.
+  mailSigners: z.array(z.object({ name: text, email: text })).default([]),
   skills: z.array(
     z.object({
       id: text,

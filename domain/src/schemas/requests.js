@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { clientIdSchema, recordTypeSchema, revisionSchema, serverIdSchema, stampSchema } from "./fields.js";
-import { entryContentSchema, shiftContentSchema, signOffSchema } from "./records.js";
+import { entryContentSchema, mailSignOffSchema, shiftContentSchema, signOffSchema } from "./records.js";
 
 const change = { id: clientIdSchema, at: stampSchema };
 const status = z.enum(["draft", "submitted"], "A device may send only a draft or a submission.");
@@ -20,6 +20,12 @@ const writeSchema = z.discriminatedUnion("recordType", [
   recordChange("entry", entryContentSchema),
   recordChange("shift", shiftContentSchema),
   z.object({ ...change, recordType: z.literal("signOff"), action, record: signOffSchema }),
+  z.object({
+    ...change,
+    recordType: z.literal("mailSignOff"),
+    action: z.literal("sign"),
+    record: mailSignOffSchema,
+  }),
   z.object({
     ...change,
     recordType: z.literal("message"),
