@@ -70,7 +70,7 @@ async function matchPeople(job, rows) {
     trx,
     rows.flatMap(({ email }) => email ?? []),
   );
-  const matched = rows.map((row) => ({ ...row, stored: byEmail.get(row.email) }));
+  const matched = rows.map((row) => Object.assign(row, { stored: byEmail.get(row.email) }));
   for (const row of matched) {
     const clash = row.stored && clashWith(row.stored, row, user);
     if (clash) faults.add(row.line, clash);
@@ -79,13 +79,13 @@ async function matchPeople(job, rows) {
 
   const people = await listPeople(trx, program.id);
   const idFor = stableIds(people.map(({ id }) => id));
-  const named = matched.map((row) => ({
-    ...row,
-    ...namesOf(row, row.stored),
-    id: row.stored?.id ?? idFor(`${program.id} person ${row.email}`),
-  }));
-  warnOfLookalikes(job, named, people);
-  return named;
+  for (const row of matched) {
+    Object.assign(row, namesOf(row, row.stored), {
+      id: row.stored?.id ?? idFor(`${program.id} person ${row.email}`),
+    });
+  }
+  warnOfLookalikes(job, matched, people);
+  return matched;
 }
 
 async function savePeople({ context, trx, user, program }, rows, newCohorts) {
@@ -126,7 +126,7 @@ function planFor(job, rows, newCohorts = []) {
   const changed = rows.flatMap((row) => {
     const { line, email, stored } = row;
     const change = describeChange({ line, subject: email }, stored && wordsFor(stored), wordsFor(row));
-    return change ? [{ ...row, change }] : [];
+    return change ? Object.assign(row, { change }) : [];
   });
   return {
     changes: changed.map(({ change }) => change),
@@ -158,7 +158,7 @@ export async function planStudents(job) {
   const rows = readRows(job, formatWith({ cohort: textCell(120) }));
   const students = await matchPeople(
     job,
-    rows.map((row) => ({ ...row, role: "student" })),
+    rows.map((row) => Object.assign(row, { role: "student" })),
   );
 
   const cohorts = new Map(

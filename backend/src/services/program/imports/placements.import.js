@@ -138,7 +138,8 @@ export async function planPlacements(job) {
   const rows = sound.map((row) => {
     const stored = matches.get(row);
     const tags = row.tags && { tags: tagsOf(row, stored, choices, faults) };
-    return { ...defaults, ...stored, ...row, ...tags, siteName: spell(row.siteName), stored };
+    // Spreading several objects into one takes many times the memory, which shows at 10,000 rows.
+    return Object.assign({}, defaults, stored, row, tags, { siteName: spell(row.siteName), stored });
   });
   faults.assertNone();
 
@@ -150,11 +151,8 @@ export async function planPlacements(job) {
     const change = describeChange({ line, subject: student.name }, stored && wordsFor(stored), wordsFor(row));
     if (!change) continue;
     await warnOfPlacement(job, row, byEmail);
-    changed.push({
-      ...row,
-      id: stored?.id ?? idFor(`${student.id} ${startDate} ${nameKey(siteName)}`),
-      change,
-    });
+    row.id ??= idFor(`${student.id} ${startDate} ${nameKey(siteName)}`);
+    changed.push(Object.assign(row, { change }));
   }
   return {
     changes: changed.map(({ change }) => change),

@@ -1,11 +1,17 @@
+import { fork } from "node:child_process";
 import { once } from "node:events";
-import { Worker } from "node:worker_threads";
 import { IMPORT_LIMITS, MB } from "@practicum-logbook/domain";
 import { MOST_LINES, tidy, unreadable } from "./table.js";
 
 // A few kilobytes of workbook can name a billion empty cells, which the reader would fill in.
-const LIMITS = { maxOldGenerationSizeMb: 96, maxYoungGenerationSizeMb: 16 };
-const LONGEST_READ_MS = 20_000;
+const READER = {
+  execArgv: ["--max-old-space-size=96", "--max-semi-space-size=4"],
+  timeout: 20_000,
+  serialization: "advanced",
+  stdio: ["ignore", "ignore", "ignore", "ipc"],
+};
+// How the reader ends when it runs out of memory, and of time.
+const ENDED_BY_A_CAP = ["SIGABRT", "SIGTERM"];
 
 const FAULTS = {
   too_large: `This workbook is too large once unpacked: the limit is ${IMPORT_LIMITS.unpackedBytes / MB} MB. Copy the rows that you need into a new one.`,
@@ -15,22 +21,18 @@ const FAULTS = {
 
 let lastRead = Promise.resolve();
 
-async function readInWorker(bytes) {
-  const workerData = { bytes, mostBytes: IMPORT_LIMITS.unpackedBytes, mostRows: MOST_LINES };
-  const worker = new Worker(new URL("workbook.worker.js", import.meta.url), {
-    workerData,
-    resourceLimits: LIMITS,
-    execArgv: [],
+async function readApart(bytes) {
+  const reader = fork(new URL("workbook.process.js", import.meta.url), READER);
+  let result;
+  reader.once("message", (message) => {
+    result = message;
+    reader.kill();
   });
-  try {
-    const [result] = await once(worker, "message", { signal: AbortSignal.timeout(LONGEST_READ_MS) });
-    return result;
-  } catch (error) {
-    if (!["ERR_WORKER_OUT_OF_MEMORY", "ABORT_ERR"].includes(error.code)) throw error;
-    return { fault: "too_large" };
-  } finally {
-    await worker.terminate();
-  }
+  reader.send({ bytes, mostBytes: IMPORT_LIMITS.unpackedBytes, mostRows: MOST_LINES });
+  const [code, signal] = await once(reader, "close");
+  if (result) return result;
+  if (ENDED_BY_A_CAP.includes(signal)) return { fault: "too_large" };
+  throw new Error(`The reader of workbooks ended with ${signal ?? code}.`);
 }
 
 /**
@@ -39,7 +41,7 @@ async function readInWorker(bytes) {
  * @returns {Promise<import("./table.js").Table[]>} one for each sheet that has any rows
  */
 export async function workbookTables(bytes) {
-  const reading = lastRead.then(() => readInWorker(bytes));
+  const reading = lastRead.then(() => readApart(bytes));
   lastRead = Promise.allSettled([reading]);
   const { fault, sheets } = await reading;
   if (fault) throw unreadable(FAULTS[fault]);

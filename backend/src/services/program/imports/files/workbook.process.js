@@ -1,10 +1,12 @@
-import { parentPort, workerData } from "node:worker_threads";
+import { once } from "node:events";
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import readXlsxFile from "read-excel-file/node";
 
-// Turns a workbook into text. It runs in a thread of its own, whose memory and time are capped.
+// Turns a workbook into text. It runs in a process of its own, whose memory and time are capped.
 
-const { bytes, mostBytes, mostRows } = workerData;
+// The listener stays, so that the process lives until its answer has been read.
+process.on("disconnect", () => process.exit());
+const [{ bytes, mostBytes, mostRows }] = await once(process, "message");
 
 class PastLimit extends Error {}
 
@@ -47,6 +49,6 @@ async function read() {
 }
 
 read().then(
-  (sheets) => parentPort.postMessage({ sheets }),
-  (error) => parentPort.postMessage({ fault: error instanceof PastLimit ? "too_large" : "damaged" }),
+  (sheets) => process.send({ sheets }),
+  (error) => process.send({ fault: error instanceof PastLimit ? "too_large" : "damaged" }),
 );
