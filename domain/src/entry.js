@@ -90,10 +90,11 @@ export function entryTitle({ type, narrative }, skillTitle) {
 /**
  * The anonymous description of an entry's patient: "65 and over, female". Empty if there is none.
  * @param {{ patientAgeBand: string | null, patientSex: string | null }} entry
+ * @param {string} [age] the program's own word for the age, if it has one
  * @returns {string}
  */
-export function describePatient({ patientAgeBand, patientSex }) {
+export function describePatient({ patientAgeBand, patientSex }, age = AGE_BANDS[patientAgeBand]) {
   const sex = patientSex === "unknown" ? "Sex unknown" : SEXES[patientSex];
-  if (!patientAgeBand) return sex ?? "";
-  return sex ? `${AGE_BANDS[patientAgeBand]}, ${sex.toLowerCase()}` : AGE_BANDS[patientAgeBand];
+  if (!age) return sex ?? "";
+  return sex ? `${age}, ${sex.toLowerCase()}` : age;
 }

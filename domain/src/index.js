@@ -18,6 +18,7 @@ export * from "./mapValues.js";
 export * from "./message.js";
 export * from "./names.js";
 export * from "./packing.js";
+export * from "./patientGroups.js";
 export * from "./pin.js";
 export * from "./pinProof.js";
 export * from "./placement.js";

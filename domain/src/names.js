@@ -14,10 +14,10 @@ export const sameCode = (one, other) => one.toLowerCase() === other.toLowerCase(
  * @param {object} known
  * @param {{ siteName: string } | null} [known.placement] the record's
  * @param {{ code: string, title: string, retired?: boolean } | null} [known.skill] the record's
- * @param {{ code: string, label: string }[]} [known.lists] all the program's
+ * @param {{ code: string, label: string, ageBand?: string | null }[]} [known.lists] all the program's
  * @param {{ form: string, title: string, question: string }[]} [known.forms] all the program's
  * @returns {object} `siteName`; for an entry `skillCode`, `skillTitle` and `skillRetired`; and where they apply
- *   `tagLabels`, `formTitle` and the `questions` that its sign-offs answer
+ *   `tagLabels`, `ageLabel` (the tag that stands for its age band), `formTitle` and the `questions` that its sign-offs answer
  */
 export function namesOf(record, { placement, skill, lists = [], forms = [] }) {
   const { recordType, tags, formCode, signOffs = [] } = record;
@@ -28,7 +28,10 @@ export function namesOf(record, { placement, skill, lists = [], forms = [] }) {
     names.skillRetired = Boolean(skill?.retired);
   }
   if (tags?.length > 0) {
-    names.tagLabels = tags.map((tag) => lists.find(({ code }) => sameCode(code, tag))?.label ?? tag);
+    const choices = tags.map((tag) => lists.find(({ code }) => sameCode(code, tag)) ?? { label: tag });
+    names.tagLabels = choices.map(({ label }) => label);
+    const age = choices.find(({ ageBand }) => ageBand && ageBand === record.patientAgeBand);
+    if (age) names.ageLabel = age.label;
   }
   if (formCode) names.formTitle = forms.find(({ form }) => sameCode(form, formCode))?.title ?? formCode;
   const answered = signOffs.flatMap(({ answers }) => Object.keys(answers ?? {}));
