@@ -1,4 +1,5 @@
 import { beforeAll, expect, test } from "vitest";
+import { aGuest, mailItems, signByMail } from "../testing/byMail.js";
 import { aClass, addStaff, useServer } from "../testing/fixture.js";
 import { call, signIn } from "../testing/server.js";
 import {
@@ -40,6 +41,7 @@ const OPEN = [
 ];
 
 const ANY_LOGIN = [401, 200, 200, 200];
+const BY_LINK = [404, 404, 404, 404];
 const STUDENT = [401, 200, 403, 403];
 const OWNER = [401, 404, 403, 403];
 const STAFF = [401, 403, 200, 200];
@@ -57,7 +59,9 @@ const TABLE = [
   [
     "POST /sync/push",
     STUDENT,
-    ({ draft, entry, unsent }) => ({ body: { items: [changeOf(draft, 1), changeOf(entry), unsent] } }),
+    ({ draft, entry, unsent, request }) => ({
+      body: { items: [request, changeOf(draft, 1), changeOf(entry), unsent] },
+    }),
   ],
   ["GET /sync/pull", STUDENT, ({ cursor }) => ({ query: `since=${cursor}` })],
   ["DELETE /entries/:id", OWNER, ({ draft }) => ({ id: draft.id })],
@@ -72,6 +76,19 @@ const TABLE = [
     ({ entry }) => ({ id: entry.photoIds[0], query: "offset=0&size=9000", body: formOf(aPhoto()) }),
   ],
   ["GET /files/:id", [401, 404, 404, 404], ({ entry }) => ({ id: entry.photoIds[0] })],
+  ...["", "/read", "/file", "/deny"].map((path) => [
+    `POST /confirmations${path}`,
+    BY_LINK,
+    ({ entry, request: { record } }) => ({
+      body: { token: record.sittingId, name: "A Stranger", id: entry.photoIds[0], items: [record] },
+    }),
+  ]),
+  ["GET /staff/guests", FACULTY],
+  [
+    "POST /staff/guests/decisions",
+    THEIR_FACULTY,
+    ({ guest }) => ({ body: { emails: [guest.email], approve: true } }),
+  ],
   ["GET /staff/me", STAFF],
   ["PUT /staff/pin", STAFF, () => ({ body: { pin: "730518" } })],
   ["GET /staff/review", STAFF, ({ owner }) => ({ query: `studentId=${owner.id}` })],
@@ -146,6 +163,9 @@ beforeAll(async () => {
   const approval = await signed(owner, preceptor, verified, { comment: SECRET });
   await push(owner, approval);
   const unsent = await signed(owner, preceptor, entry);
+  const guest = aGuest();
+  await signByMail(owner, guest, await store(owner, entryOf(owner)), { comment: SECRET });
+  const [request] = await mailItems(owner, preceptor, [entry]);
 
   const elsewhere = await addStaff(server, owner, "preceptor");
   await server.context
@@ -153,7 +173,17 @@ beforeAll(async () => {
     .insert({ placementId: classmate.placements[0].id, preceptorId: elsewhere.id });
   outsiders = [null, classmate, elsewhere, (await aClass(server)).coordinator];
   instructor = await addStaff(server, owner, "instructor");
-  target = { owner, entry, draft, shift, approval, unsent, cursor: (await pull(owner)).cursor };
+  target = {
+    owner,
+    entry,
+    draft,
+    shift,
+    approval,
+    unsent,
+    guest,
+    request,
+    cursor: (await pull(owner)).cursor,
+  };
 });
 
 function aimed(route, aim = () => ({})) {
@@ -185,13 +215,16 @@ test.each(TABLE.map(([route, statuses, aim]) => ({ route, statuses, aim })))(
   },
 );
 
-test.each(["GET /staff/people", "PATCH /staff/people/:id", "POST /staff/imports/:kind"])(
-  "%s is for coordinators, not instructors",
-  async (route) => {
-    const [, , aim] = TABLE.find(([listed]) => listed === route);
-    expect((await instructor.call(...aimed(route, aim))).status).toBe(403);
-  },
-);
+test.each([
+  "GET /staff/guests",
+  "POST /staff/guests/decisions",
+  "GET /staff/people",
+  "PATCH /staff/people/:id",
+  "POST /staff/imports/:kind",
+])("%s is for coordinators, not instructors", async (route) => {
+  const [, , aim] = TABLE.find(([listed]) => listed === route);
+  expect((await instructor.call(...aimed(route, aim))).status).toBe(403);
+});
 
 test("no route answers nonsense with a 500", async () => {
   const { student, coordinator } = await aClass(server);

@@ -132,7 +132,7 @@ describe("scores and corrections", () => {
       changeOf(journal),
     );
 
-    const results = await decideOnline(preceptor, [prompt, late, journal]);
+    const results = await decideOnline(coordinator, [prompt, late, journal]);
 
     expect(results.map(({ record }) => record.score)).toEqual([100, 85, null]);
   });

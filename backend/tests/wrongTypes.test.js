@@ -1,5 +1,6 @@
 import { packItems, parseOrRefuse, pushItemSchemaFor } from "@practicum-logbook/domain";
 import { beforeAll, expect, test, vi } from "vitest";
+import { mailItems } from "../testing/byMail.js";
 import { aClass, useServer } from "../testing/fixture.js";
 import { routesOf } from "../testing/routes.js";
 import { changeOf, deletionOf, entryOf, outcomes, push, shiftOf, signed } from "../testing/work.js";
@@ -114,6 +115,7 @@ test("a push's item with a field of the wrong type is refused alone", async () =
     changeOf(entry),
     changeOf(shiftOf(student, 9, 1)),
     await signed(student, preceptor, entry),
+    ...(await mailItems(student, preceptor, [entry])),
     changeOf(entry, 0, { recordType: "message", record: { id: "a", readAt: entry.occurredAt } }),
     deletionOf(entry, 1),
     { ...deletionOf(entry, 1), action: "withdraw" },

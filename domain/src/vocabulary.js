@@ -39,6 +39,15 @@ export const SIGN_OFF_FAILURES = {
   pin_changed: "Old PIN",
   sitting_disowned: "Disowned",
   ...LATE_SIGN_OFFS,
+  // One by e-mail that is still open, and then each way in which it can end unconfirmed.
+  awaiting: "Not confirmed yet",
+  replaced: "Replaced by another request",
+  decided: "Decided another way",
+  withdrawn: "Taken back",
+  changed: "Corrected since",
+  declined: "Address declined",
+  denied: "Denied by the signer",
+  expired: "Link ran out",
 };
 
 /** What a request to sign by e-mail waits for. */

@@ -4,6 +4,7 @@ import { startServer } from "../server.js";
 import { queueDailyMail } from "../services/messaging/dailyMail.service.js";
 import { startMailDelivery, startPushDelivery } from "../services/messaging/delivery/index.js";
 import { startLoop } from "../services/messaging/delivery/loop.js";
+import { tendMailRequests } from "../services/signOff/byMail/upkeep.service.js";
 import { assertNoDemoData, loadSettings, publicUrlNeeded, withContext } from "./installation.js";
 import { stopRequested } from "./lifecycle.js";
 
@@ -34,6 +35,7 @@ export async function serve(overrides) {
       startMailDelivery(context),
       startPushDelivery(context, settings.pushService),
       startLoop(context, queueDailyMail, MINUTE),
+      startLoop(context, tendMailRequests, MINUTE),
     ];
     console.log(`Listening on ${server.url}, for ${settings.publicUrl}`);
     if (isEmpty) console.log('There is no program yet. Make one with "practicum-logbook init".');

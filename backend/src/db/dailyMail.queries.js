@@ -1,3 +1,4 @@
+import { IS_FOR_PRECEPTORS } from "./records.queries.js";
 import { signOffsWithContent } from "./signedContents.queries.js";
 
 /** @typedef {import("./database.js").Database} Database */
@@ -74,6 +75,7 @@ export function countWaitingByPreceptor(db, programId, until) {
     .join("users", "users.id", "studentId")
     .where("records.programId", programId)
     .whereRaw("status = 'submitted'")
+    .whereRaw(IS_FOR_PRECEPTORS)
     .where("submittedAt", "<=", until)
     .groupBy("preceptorId", "users.id", "users.name")
     .orderBy("users.name")

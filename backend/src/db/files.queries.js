@@ -1,3 +1,4 @@
+import { FACULTY } from "@practicum-logbook/domain";
 import { among, insertRows } from "./bulk.js";
 import { isVisible } from "./records.queries.js";
 import { visibleSignOffs } from "./signOffs.queries.js";
@@ -7,7 +8,8 @@ import { visibleSignOffs } from "./signOffs.queries.js";
 export const PHOTO = "image/jpeg";
 export const SIGNATURE = "image/svg+xml";
 
-const SIGNED_KEY = ["recordId", "contentHash", "studentId"];
+// The hash covers the student too. Naming them would make SQLite walk all their sign-offs.
+const SIGNED_KEY = ["recordId", "contentHash"];
 
 const filesAmong = (db, studentId, ids) =>
   db("files")
@@ -70,6 +72,24 @@ export function findOwnSignatures(db, studentId, ids) {
   return filesAmong(db, studentId, ids).where({ mimeType: SIGNATURE }).select("id", "bytes");
 }
 
+// The students whose sign-offs by mail have a file, as their signature or in what they signed.
+function ownersByMail(db, programId, id) {
+  const entered = () =>
+    db("mailSignOffs")
+      .join("mailRequests", "mailRequests.id", "requestId")
+      .where({ programId })
+      .select("mailSignOffs.studentId");
+  return [
+    entered().where({ signatureId: id }),
+    entered()
+      .join(
+        "signedPhotos",
+        Object.fromEntries(SIGNED_KEY.map((key) => [`signedPhotos.${key}`, `mailSignOffs.${key}`])),
+      )
+      .where({ fileId: id }),
+  ];
+}
+
 /**
  * A photo or signature on a record or a sign-off that a member of staff may see.
  * @param {Database} db
@@ -98,6 +118,7 @@ export function findVisibleFile(db, staff, id) {
             .select("signOffs.id"),
         )
         .select("studentId"),
+      ...(FACULTY.includes(staff.role) ? ownersByMail(db, staff.programId, id) : []),
     ]);
   return db("files").where({ id }).whereIn("studentId", owners).first("mimeType", "bytes");
 }

@@ -3,7 +3,12 @@ import { among, insertRows, updateRows } from "./bulk.js";
 /** @typedef {import("./database.js").Database} Database */
 
 const MESSAGE = ["id", "kind", "title", "body", "entryId", "shiftId", "signOffId", "sentAt"];
-const WITH_AUTHOR = [...MESSAGE.map((column) => `messages.${column}`), "users.name as authorName"];
+
+// What the server itself tells a student is filed under that student, and shows no author.
+const withAuthor = (db) => [
+  ...MESSAGE.map((column) => `messages.${column}`),
+  db.raw(`case when users.role <> 'student' then users.name end as "authorName"`),
+];
 
 /**
  * Stores messages and who gets them.
@@ -32,7 +37,7 @@ export function listMessagesSince(db, studentId, afterSeq, limit) {
     .where("seq", ">", afterSeq)
     .orderBy("seq")
     .limit(limit)
-    .select(...WITH_AUTHOR, "readAt", "seq");
+    .select(...withAuthor(db), "readAt", "seq");
 }
 
 /**
@@ -70,5 +75,5 @@ export function listFeedback(db, recordIds) {
     .where(among(db, "entryId", recordIds))
     .orWhere(among(db, "shiftId", recordIds))
     .orderBy("sentAt")
-    .select(WITH_AUTHOR);
+    .select(withAuthor(db));
 }

@@ -1,5 +1,7 @@
 import { workOf, writtenDate } from "@practicum-logbook/domain";
 import { among, insertRows, updateRows } from "./bulk.js";
+import { pinSigners } from "./guests.queries.js";
+import { recordsSentTo } from "./mailRequests.queries.js";
 
 /** @typedef {import("./database.js").Database} Database */
 
@@ -47,9 +49,12 @@ function toRow({ recordType, programId, seq, submittedAt, scoredBy, copy, json }
   };
 }
 
+/** A condition on `records` for those that go to the preceptors of their placement. A journal may be about one. */
+export const IS_FOR_PRECEPTORS = "coalesce(records.type, '') <> 'journal'";
+
 /**
- * The start of every staff query over `records`: never a draft, only the caller's program, and for a
- * preceptor only their own placements.
+ * The start of every staff query over `records`: never a draft, and only the caller's program. A preceptor gets
+ * their own placements without the journals, what was sent to them by mail, and what was handed to them to sign.
  * @param {Database} db
  * @param {{ id: string, role: string, programId: string }} staff
  * @returns {import("knex").Knex.QueryBuilder}
@@ -57,8 +62,22 @@ function toRow({ recordType, programId, seq, submittedAt, scoredBy, copy, json }
 export function visibleRecords(db, { id, role, programId }) {
   const query = db("records").where("records.programId", programId).whereNot("records.status", "draft");
   if (role !== "preceptor") return query;
-  const ownPlacements = db("placementPreceptors").where({ preceptorId: id }).select("placementId");
-  return query.whereIn("records.placementId", ownPlacements);
+  const own = (assigned) => assigned.where({ preceptorId: id });
+  const listedAt = own(db("placementPreceptors")).select("placementId");
+  const signedSinceSubmitted = db("signOffs as handed")
+    .where({ "handed.recordId": db.ref("records.id"), "handed.preceptorId": id })
+    .where("handed.checkedAt", ">=", db.ref("records.submittedAt"))
+    .select("handed.id");
+  return query.where((seen) =>
+    seen
+      .where((listed) => listed.whereIn("records.placementId", listedAt).whereRaw(IS_FOR_PRECEPTORS))
+      .orWhereIn("records.id", recordsSentTo(db, id))
+      .orWhere((handed) =>
+        handed
+          .whereIn("records.placementId", pinSigners(db, own, ["placementId"]))
+          .whereExists(signedSinceSubmitted),
+      ),
+  );
 }
 
 /**

@@ -1,5 +1,6 @@
 import { among } from "./bulk.js";
 import { versionOfUser } from "./curriculum.queries.js";
+import { pinSigners } from "./guests.queries.js";
 import { placementFrom } from "./program.queries.js";
 
 /** @typedef {import("./database.js").Database} Database */
@@ -42,14 +43,16 @@ export async function listPlacements(db, studentId) {
  * @returns {Promise<object[]>} the PIN's fields are null if there is none
  */
 export function listPreceptorAssignments(db, studentId) {
+  const own = (assigned) =>
+    assigned.whereIn("placementId", db("placements").where({ studentId }).select("id"));
   return db("placements")
-    .join("placementPreceptors as assigned", "placementId", "placements.id")
+    .join(pinSigners(db, own, ["placementId", "preceptorId"]).as("assigned"), "placementId", "placements.id")
     .join("users", "users.id", "assigned.preceptorId")
     .leftJoin("pins", (join) => join.on("pins.preceptorId", "users.id").andOnNotNull("verifier"))
     .where({ studentId })
     .whereNull("disabledAt")
     .orderBy(["name", "users.id", "startDate"])
-    .select("users.id", "name", "role", "placementId", "failures", "failuresExpireAt");
+    .select("users.id", "name", "email", "role", "placementId", "failures", "failuresExpireAt");
 }
 
 /**
@@ -59,9 +62,9 @@ export function listPreceptorAssignments(db, studentId) {
  * @returns {Promise<string[]>}
  */
 export function listStudentsOfPreceptors(db, preceptorIds) {
-  return db("placementPreceptors")
-    .join("placements", "placements.id", "placementId")
-    .where(among(db, "preceptorId", preceptorIds))
+  const theirs = (assigned) => assigned.where(among(db, "preceptorId", preceptorIds));
+  return db("placements")
+    .whereIn("id", pinSigners(db, theirs, ["placementId"]))
     .distinct()
     .pluck("studentId");
 }

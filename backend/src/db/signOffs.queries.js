@@ -1,6 +1,7 @@
 import { FACULTY, LATE_SIGN_OFFS } from "@practicum-logbook/domain";
 import { among, insertRows } from "./bulk.js";
 import { signOffsWithContent } from "./signedContents.queries.js";
+import { unconfirmedByMail } from "./unconfirmed.queries.js";
 
 /** @typedef {import("./database.js").Database} Database */
 
@@ -66,8 +67,15 @@ export async function markDisowned(trx, id, disownedAt) {
 
 /** @typedef {{ after?: [string, string], limit: number }} Page `after` is a `checkedAt` and an id */
 
-function pageSignOffs(db, { after, limit }) {
-  const query = signOffsWithContent(db).join("users as signers", "signers.id", "preceptorId");
+const checkedSignOffs = (db) =>
+  signOffsWithContent(db)
+    .join("users as signers", "signers.id", "preceptorId")
+    .select("signers.name as preceptorName");
+
+const mailedSignOffs = (db) =>
+  signOffsWithContent(db, unconfirmedByMail(db)).select("signerName as preceptorName", "signerEmail");
+
+function pageSignOffs(query, { after, limit }) {
   if (after) query.whereRaw('("checkedAt", "signOffs"."id") < (?, ?)', after);
   return query
     .orderBy("checkedAt", "desc")
@@ -75,7 +83,7 @@ function pageSignOffs(db, { after, limit }) {
     .limit(limit)
     .select(
       ...["id", "studentId", "recordType", "recordId"].map((column) => `signOffs.${column}`),
-      ...["users.name as studentName", "signers.name as preceptorName", "channel", "decision", "comment"],
+      ...["users.name as studentName", "channel", "decision", "comment"],
       ...["signedAt", "signatureId", "failure", "checkedAt", "disownedAt", "answers", "content"],
     );
 }
@@ -88,7 +96,28 @@ function pageSignOffs(db, { after, limit }) {
  * @returns {Promise<object[]>}
  */
 export function listOwnSignOffs(db, preceptorId, page) {
-  return pageSignOffs(db, page).where({ preceptorId });
+  return pageSignOffs(checkedSignOffs(db), page).where({ preceptorId });
+}
+
+/**
+ * The same, of some of a student's sign-offs together with some that were never confirmed by mail.
+ * @param {Database} db
+ * @param {string} studentId
+ * @param {Page} page
+ * @param {Record<"checked" | "mailed", import("knex").Knex.Raw | Function>} wanted a condition for `where` on each
+ * @returns {Promise<object[]>}
+ */
+export async function pageVerdicts(db, studentId, page, wanted) {
+  const read = (query, condition) =>
+    pageSignOffs(query, page).where("signOffs.studentId", studentId).where(condition);
+  const [checked, mailed] = [
+    read(checkedSignOffs(db).select(db.raw('null as "signerEmail"')), wanted.checked),
+    read(mailedSignOffs(db), wanted.mailed),
+  ].map((query) => db(query.as("part")));
+  return db(checked.unionAll(mailed).as("verdicts"))
+    .orderBy("checkedAt", "desc")
+    .orderBy("id", "desc")
+    .limit(page.limit);
 }
 
 /**
@@ -99,10 +128,11 @@ export function listOwnSignOffs(db, preceptorId, page) {
  * @returns {Promise<object[]>}
  */
 export function listRejections(db, studentId, page) {
-  // Spelled out, so that the partial index `sign_offs_not_approvals` applies.
-  return pageSignOffs(db, page)
-    .where("signOffs.studentId", studentId)
-    .whereRaw("(decision = 'reject' or failure is not null)");
+  return pageVerdicts(db, studentId, page, {
+    // Spelled out, so that the partial index `sign_offs_not_approvals` applies.
+    checked: db.raw("(decision = 'reject' or failure is not null)"),
+    mailed: db.raw("(decision = 'reject' or failure <> 'awaiting')"),
+  });
 }
 
 /**

@@ -44,10 +44,11 @@ export async function keepSignedContents(trx, signed) {
 /**
  * The start of a query for sign-offs with their student's name, and their content where it is known.
  * @param {Database} db
+ * @param {import("knex").Knex.QueryBuilder} [signOffs] other rows of that shape and name
  * @returns {import("knex").Knex.QueryBuilder}
  */
-export function signOffsWithContent(db) {
+export function signOffsWithContent(db, signOffs = db("signOffs")) {
   const shared = ["recordId", "contentHash", "recordType", "studentId"];
   const on = Object.fromEntries(shared.map((column) => [`signedContents.${column}`, `signOffs.${column}`]));
-  return db("signOffs").join("users", "users.id", "signOffs.studentId").leftJoin("signedContents", on);
+  return signOffs.join("users", "users.id", "signOffs.studentId").leftJoin("signedContents", on);
 }

@@ -7,14 +7,14 @@ import { tooOften } from "../utils/refusal.js";
 const WINDOW = 15 * MINUTE;
 
 // The counts are in the database, so that they hold across processes.
-function sharedStore({ db, clock }) {
+function sharedStore({ db, clock }, calls) {
   const unused = () => {
-    throw new Error("Sign-in calls are never uncounted.");
+    throw new Error("Calls are never uncounted.");
   };
   return {
     async increment(address) {
       const { hits, expiresAt } = await writeTransaction(db, (trx) =>
-        countHit(trx, address, clock.now(), WINDOW),
+        countHit(trx, `${calls} ${address}`, clock.now(), WINDOW),
       );
       return { totalHits: hits, resetTime: new Date(expiresAt) };
     },
@@ -24,20 +24,21 @@ function sharedStore({ db, clock }) {
 }
 
 /**
- * Limits the sign-in calls from one network address.
+ * Limits one kind of call that needs no login, from one network address.
  * @param {import("../context.js").Context} context
+ * @param {string} [calls] what the refusal calls them; each kind has its own count
  * @returns {import("express").RequestHandler}
  */
-export function addressLimit(context) {
+export function addressLimit(context, calls = "sign-ins") {
   return rateLimit({
     windowMs: WINDOW,
     limit: context.settings.signInCallsPerAddress,
-    store: sharedStore(context),
+    store: sharedStore(context, calls),
     legacyHeaders: false,
     standardHeaders: false,
     handler(request, _response, next) {
       const wait = request.rateLimit.resetTime - context.clock.now();
-      next(tooOften("too_many_requests", "Too many sign-ins came from this network. Wait a little.", wait));
+      next(tooOften("too_many_requests", `Too many ${calls} came from this network. Wait a little.`, wait));
     },
   });
 }

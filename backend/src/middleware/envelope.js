@@ -34,6 +34,18 @@ export function replyWithJson(produce) {
   };
 }
 
+/**
+ * Like `reply`, for a photo or signature. It is sent as it is, and can run nothing.
+ * @param {(request: import("express").Request) => Promise<{ mimeType: string, bytes: Buffer }>} produce
+ * @returns {import("express").RequestHandler}
+ */
+export function replyWithFile(produce) {
+  return async (request, response) => {
+    const { mimeType, bytes } = await produce(request);
+    response.set("Content-Security-Policy", "default-src 'none'; sandbox").type(mimeType).send(bytes);
+  };
+}
+
 /** Answers a request that no route took. */
 export function unknownRoute() {
   throw notFound("address");

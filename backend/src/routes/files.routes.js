@@ -2,7 +2,7 @@ import { EVERYONE, hashSchema, LIMITS, STUDENTS } from "@practicum-logbook/domai
 import { Router } from "express";
 import { z } from "zod";
 import { allow } from "../middleware/auth.js";
-import { reply } from "../middleware/envelope.js";
+import { reply, replyWithFile } from "../middleware/envelope.js";
 import { largeCall } from "../middleware/largeCall.js";
 import { upload } from "../middleware/upload.js";
 import { findMissingFiles, readFile, readSignatures, storeFiles } from "../services/records/files.service.js";
@@ -70,8 +70,9 @@ export function fileRoutes(context) {
         return findMissingFiles(context, request.user, bodyOf(lookupSchema, request).ids);
       }),
     )
-    .get("/files/:id", allow(context, EVERYONE), async (request, response) => {
-      const { mimeType, bytes } = await readFile(context, request.user, idOf("file", request));
-      response.set("Content-Security-Policy", "default-src 'none'; sandbox").type(mimeType).send(bytes);
-    });
+    .get(
+      "/files/:id",
+      allow(context, EVERYONE),
+      replyWithFile((request) => readFile(context, request.user, idOf("file", request))),
+    );
 }

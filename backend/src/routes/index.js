@@ -1,8 +1,10 @@
 import { appLinkRoutes } from "./appLinks.routes.js";
 import { authRoutes } from "./auth.routes.js";
 import { classRoutes } from "./class.routes.js";
+import { confirmationRoutes } from "./confirmations.routes.js";
 import { deviceRoutes } from "./devices.routes.js";
 import { fileRoutes } from "./files.routes.js";
+import { guestRoutes } from "./guests.routes.js";
 import { healthRoutes } from "./health.routes.js";
 import { importRoutes } from "./imports.routes.js";
 import { meRoutes } from "./me.routes.js";
@@ -17,8 +19,8 @@ import { syncRoutes } from "./sync.routes.js";
 
 // Each makes a router from the context. Routers spell out whole paths, and guard each route with `allow`.
 
-/** Routes that read large bodies themselves, once they know who is calling. */
-export const BULK_ROUTES = [syncRoutes, importRoutes];
+/** Routes that read large bodies themselves, once the caller is known or counted. */
+export const BULK_ROUTES = [syncRoutes, importRoutes, confirmationRoutes];
 
 /** Routes whose bodies are small JSON. */
 export const ROUTES = [
@@ -30,6 +32,7 @@ export const ROUTES = [
   classRoutes,
   standingRoutes,
   peopleRoutes,
+  guestRoutes,
   placementRoutes,
   reportRoutes,
   healthRoutes,

@@ -5,6 +5,7 @@ import { insertSignOffs } from "../../db/signOffs.queries.js";
 import { contentHashOf, sha256Hex } from "../../utils/crypto.js";
 import { openLog } from "../audit/trail.service.js";
 import { deliverMessages } from "../messaging/mailbox.service.js";
+import { endingOf, openLedger } from "../signOff/byMail/ledger.js";
 
 /** @typedef {import("../../db/records.queries.js").StoredRecord} StoredRecord */
 /** @typedef {Awaited<ReturnType<typeof openChangeSet>>} ChangeSet */
@@ -39,6 +40,7 @@ export async function openChangeSet(context, trx, studentIds, actor) {
   const signOffs = [];
   const signedContents = [];
   const messages = [];
+  const byMail = openLedger();
 
   function touch(record) {
     const { id, revision } = record.copy;
@@ -72,12 +74,13 @@ export async function openChangeSet(context, trx, studentIds, actor) {
   return {
     log,
     note,
+    byMail,
     addSignOff: (signOff) => signOffs.push(signOff),
     keepSigned: (signed) => signedContents.push(signed),
     addMessage: (message) => messages.push(message),
 
     /**
-     * Makes a record's next revision. A new status joins its history.
+     * Makes a record's next revision. A new status joins its history. A new status or content ends a request by mail.
      * @param {StoredRecord} record at revision 0 if it is new
      * @param {object} fields of the server copy
      * @param {{ action: string, actorName: string, at?: string, signOffId?: string }} event and any other
@@ -95,6 +98,11 @@ export async function openChangeSet(context, trx, studentIds, actor) {
         const { at = log.serverAt, actorName, signOffId } = event;
         copy.history = [...before.history, { status: copy.status, at, actorName, signOffId }];
         if (copy.status === "submitted") record.submittedAt = log.serverAt;
+      }
+      const ending = endingOf(record.recordType, before, copy);
+      if (ending) {
+        copy.awaiting = null;
+        byMail.end(copy.id, ending);
       }
       record.copy = copy;
       record.json = JSON.stringify(copy);
@@ -119,6 +127,7 @@ export async function openChangeSet(context, trx, studentIds, actor) {
       await keepSignedContents(trx, signedContents);
       await savePhotoLinks(trx, touched.values());
       await insertSignOffs(trx, signOffs);
+      await byMail.save(trx);
       await deliverMessages(context, trx, log, messages);
       await log.save();
     },

@@ -3,7 +3,6 @@ import { writeTransaction } from "../../db/database.js";
 import { listFeedback } from "../../db/messages.queries.js";
 import { findVisibleRecords } from "../../db/records.queries.js";
 import { findNamesFor, findWaitingChoices, listWaiting } from "../../db/review.queries.js";
-import { listSignOffsOn } from "../../db/signOffs.queries.js";
 import { openChangeSet } from "./changeSet.js";
 import { newServerId } from "../../utils/crypto.js";
 import { decide, scoreIn } from "../signOff/decision.js";
@@ -11,6 +10,8 @@ import { notFound } from "../../utils/refusal.js";
 import { accepted, conflict, refused } from "./results.js";
 import { findLabels } from "../../db/curriculum.queries.js";
 import { CORRECTED, openCorrectedCopies } from "./correctedCopies.js";
+import { findQuestions } from "../program/questions.js";
+import { unconfirmedByRecord } from "../signOff/unconfirmed.js";
 
 /** @typedef {import("../../context.js").Context} Context */
 /** @typedef {import("../auth/session.service.js").User} User */
@@ -65,19 +66,6 @@ export async function feedbackByRecord(db, copies) {
   return groupBy(await listFeedback(db, ids), (message) => subjectOf(message).recordId);
 }
 
-// Each signer's last word on a record, if it never counted. What they have disowned was not their word.
-async function unconfirmedByRecord(db, copies) {
-  const signOffs = await listSignOffsOn(
-    db,
-    copies.map(({ id }) => id),
-  );
-  const latest = new Map(signOffs.map((signOff) => [`${signOff.recordId} ${signOff.preceptorId}`, signOff]));
-  const unconfirmed = [...latest.values()]
-    .filter(({ failure }) => failure && failure !== "sitting_disowned")
-    .map((signOff) => ({ ...signOff, answers: JSON.parse(signOff.answers) ?? {} }));
-  return groupBy(unconfirmed, ({ recordId }) => recordId);
-}
-
 /**
  * A page of what waits for the caller's decision.
  * @param {Context} context
@@ -92,6 +80,7 @@ export async function listForReview({ db }, staff, page) {
   const feedback = await feedbackByRecord(db, copies);
   const unconfirmed = await unconfirmedByRecord(db, copies);
   const others = await otherCopies(db, staff, records);
+  const asked = await findQuestions(db, staff.programId, records);
 
   const lists = { entry: [], shift: [] };
   (await withNames(db, records)).forEach((item, at) => {
@@ -102,6 +91,7 @@ export async function listForReview({ db }, staff, page) {
       ...(recordType === "entry" && { copies: others.get(item.id) ?? [] }),
       submittedAt,
       suggestedScore,
+      asked: asked.get(item.id),
       feedback: feedback.get(item.id) ?? [],
       unconfirmed: unconfirmed.get(item.id) ?? [],
     });

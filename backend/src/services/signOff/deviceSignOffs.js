@@ -1,14 +1,13 @@
-import { LATE_SIGN_OFFS, parsePinProof, RuleError, subjectOf } from "@practicum-logbook/domain";
+import { LATE_SIGN_OFFS, parsePinProof, RuleError } from "@practicum-logbook/domain";
 import { findStoredFileIds, SIGNATURE } from "../../db/files.queries.js";
 import { lockPins, updatePinFailures } from "../../db/pins.queries.js";
 import { listPreceptorAssignments } from "../../db/reference.queries.js";
 import { findSpoiledSittings, findUsedSignOffIds } from "../../db/signOffs.queries.js";
-import { contentHashOf } from "../../utils/crypto.js";
 import { decide, fileSignOff } from "./decision.js";
 import { countFailure, lockedUntil, predatesPin } from "./pinLock.js";
-import { notFound } from "../../utils/refusal.js";
-import { accepted, conflict, pinFailed, refused } from "../records/results.js";
+import { accepted, pinFailed, refused } from "../records/results.js";
 import { proofReader } from "./proofs.js";
+import { conflictWith, hasMovedOn, ownRecord, signatureMissing } from "./signedRecord.js";
 import { CORRECTED } from "../records/correctedCopies.js";
 
 async function loadFacts(trx, studentId, signOffs) {
@@ -35,21 +34,6 @@ async function loadFacts(trx, studentId, signOffs) {
   };
 }
 
-function ownRecord({ student, records, deletedBy }, signOff) {
-  const { recordType, recordId } = subjectOf(signOff);
-  if (deletedBy.get(recordId) === student.id) {
-    return { recordType, copy: { id: recordId, studentId: student.id }, isDeleted: true };
-  }
-  const record = records.get(recordId);
-  if (record?.copy.studentId !== student.id || record.recordType !== recordType) throw notFound(recordType);
-  return record;
-}
-
-const hasMovedOn = ({ recordType, copy }, { contentHash }) =>
-  copy.status !== "submitted" || contentHashOf(recordType, copy) !== contentHash;
-
-const conflictWith = ({ copy, isDeleted }) => conflict(isDeleted ? null : copy);
-
 /** Finds a sign-off's preceptor and PIN, or throws the reason to refuse it. */
 function signerOf(signOff, record, isLate, { assignments, pins, signatures }) {
   // A record that has moved on may since have been given another placement.
@@ -60,9 +44,7 @@ function signerOf(signOff, record, isLate, { assignments, pins, signatures }) {
   if (!preceptor) throw new RuleError("unknown_preceptor", "That preceptor is not listed on this placement.");
   const pin = pins.get(preceptor.id);
   if (!pin?.verifier) throw new RuleError("no_pin", `${preceptor.name} has not set a sign-off PIN yet.`);
-  if (!signatures.has(signOff.signatureId)) {
-    throw new RuleError("signature_missing", "The signature has not reached the server yet.");
-  }
+  if (!signatures.has(signOff.signatureId)) throw signatureMissing();
   return { preceptor, pin };
 }
 

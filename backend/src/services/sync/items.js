@@ -22,7 +22,9 @@ const idOrNull = (value) => (typeof value === "string" && ID.test(value) ? value
 function recordIdOf(item) {
   const record = item?.record ?? {};
   if (item?.recordType === "message") return null;
-  return idOrNull(item?.recordType === "signOff" ? subjectOf(record)?.recordId : record.id);
+  return idOrNull(
+    ["signOff", "mailSignOff"].includes(item?.recordType) ? subjectOf(record)?.recordId : record.id,
+  );
 }
 
 function parseItem(item, format) {

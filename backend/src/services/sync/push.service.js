@@ -13,6 +13,7 @@ import { appTooOld, notFound } from "../../utils/refusal.js";
 import { accepted, pinFailed, refused } from "../records/results.js";
 import { utcStamp } from "../../utils/time.js";
 import { openDeviceSignOffs } from "../signOff/deviceSignOffs.js";
+import { openPushedRequests } from "../signOff/byMail/pushedRequests.js";
 import { readItem } from "./items.js";
 import { openReadMarks } from "./readMarks.js";
 import { deleteRecord, withdrawRecord, writeRecord } from "./recordChanges.js";
@@ -39,6 +40,7 @@ import { openCorrectedCopies } from "../records/correctedCopies.js";
  * @property {Awaited<ReturnType<typeof openReadMarks>>} readMarks
  * @property {Awaited<ReturnType<typeof openCorrectedCopies>>} [copies]
  * @property {Awaited<ReturnType<typeof openDeviceSignOffs>>} [signOffs]
+ * @property {Awaited<ReturnType<typeof openPushedRequests>>} [requests]
  */
 
 const RECORD_STEPS = { delete: deleteRecord, withdraw: withdrawRecord };
@@ -72,6 +74,8 @@ async function loadPush(context, trx, student, changes, items, format) {
     push.copies = await openCorrectedCopies(trx, [student.id], push.records, originalIds);
     push.signOffs = await openDeviceSignOffs(context, trx, push, signOffs);
   }
+  const mailSignOffs = contentsOf("mailSignOff");
+  if (mailSignOffs.length > 0) push.requests = await openPushedRequests(context, trx, push, mailSignOffs);
   return push;
 }
 
@@ -87,7 +91,7 @@ function replay(push, { action, recordId, revision, detail }) {
   const copy = isNewerThanCaller(push, recordId) ? undefined : (records.get(recordId)?.copy ?? null);
   if (action === "pin_failed") return pinFailed(detail, revision, copy);
   if (revision !== null) bases.set(recordId, revision);
-  return accepted(revision, action === "sign" ? copy : undefined);
+  return accepted(revision, ["sign", "request"].includes(action) ? copy : undefined);
 }
 
 function apply(push, { change, fault, recordId }) {
@@ -96,6 +100,7 @@ function apply(push, { change, fault, recordId }) {
   if (isNewerThanCaller(push, recordId)) return refused(appTooOld());
   if (change.recordType === "message") return push.readMarks.take(change);
   if (change.recordType === "signOff") return push.signOffs.take(change);
+  if (change.recordType === "mailSignOff") return push.requests.take(change);
   const base = push.bases.get(recordId) ?? change.revision;
   return (RECORD_STEPS[change.action] ?? writeRecord)(push, change, base);
 }
@@ -118,8 +123,8 @@ async function take(push, item) {
 }
 
 // A sign-off can send a message, and an edit clears an instructor's score. The phone learns those by pulling.
-function isForeseeable({ signOffs, records }) {
-  return !signOffs && ![...records.values()].some(({ scoredBy }) => scoredBy);
+function isForeseeable({ signOffs, requests, records }) {
+  return !signOffs && !requests && ![...records.values()].some(({ scoredBy }) => scoredBy);
 }
 
 /**
@@ -149,6 +154,7 @@ export async function pushChanges(
     const skipsEcho = since === markOf(head) && isForeseeable(push);
     const results = [];
     for (const item of items) results.push({ id: item.id, ...(await take(push, item)) });
+    await push.requests?.save();
     await changes.save();
     await push.readMarks.save();
     await noteSync(trx, student, changes.log.now);

@@ -1,5 +1,6 @@
 import { findCompletions } from "../../db/completions.queries.js";
 import { listCredits } from "../../db/curriculum.queries.js";
+import { listMailSigners } from "../../db/mailRequests.queries.js";
 import { findPinFailures } from "../../db/pins.queries.js";
 import { findProfile, listPlacements, listPreceptorAssignments } from "../../db/reference.queries.js";
 import { loadCurriculum } from "../program/curriculum.service.js";
@@ -16,10 +17,10 @@ const programOf = ({ programId, programName, disciplineName }) => ({
 
 function preceptorsOf(assignments, now) {
   const preceptors = new Map();
-  for (const { id, name, role, placementId, ...pin } of assignments) {
+  for (const { id, name, email, role, placementId, ...pin } of assignments) {
     if (!preceptors.has(id)) {
       const state = { hasPin: pin.failures !== null, lockedUntil: lockedUntil(pin, now) };
-      preceptors.set(id, { id, name, role, placementIds: [], ...state });
+      preceptors.set(id, { id, name, email, role, placementIds: [], ...state });
     }
     preceptors.get(id).placementIds.push(placementId);
   }
@@ -61,6 +62,7 @@ export async function loadReference({ clock, secrets }, db, studentId) {
     profile: { ...profile, program: programOf(row) },
     placements,
     preceptors,
+    mailSigners: await listMailSigners(db, studentId),
     ...(await loadCurriculum(db, profile.programId, skillListVersion)),
     credits: (await listCredits(db, [studentId])).map(({ code, amount, reason }) => ({
       code,

@@ -1,6 +1,7 @@
 import { retryDelay } from "@practicum-logbook/domain";
 import nodemailer from "nodemailer";
 import { claimDue, postponeRow, removeRows } from "../../../db/outbox.queries.js";
+import { markUndeliverable } from "../../signOff/byMail/upkeep.service.js";
 import { openMail } from "../outbox.service.js";
 
 const CONNECTIONS = 4;
@@ -58,6 +59,7 @@ export async function sendDueMail(context, mailer, queue) {
         await postponeRow(db, queue, row, clock.now() + retryDelay(row.attempts));
         return false;
       }
+      await markUndeliverable(context, to);
     }
     await removeRows(db, queue, [row]);
     return true;
