@@ -10,6 +10,9 @@ import pg from "pg";
 
 /** @typedef {{ databaseUrl?: string, databaseFile: string }} Location */
 
+// Most of a logbook is photos, and compressing them takes many times as long as copying them.
+const DUMP_OPTIONS = ["--format=custom", "--compress=0"];
+
 const refusal = (message) => new RuleError("backup", message);
 
 // A file with the final name is always whole, and readable only by its owner.
@@ -88,7 +91,7 @@ export async function backUpDatabase(location, file) {
   await assertLogbookExists(location);
   await writeNewFile(file, (partial) =>
     location.databaseUrl
-      ? runPostgresTool("pg_dump", location.databaseUrl, ["--format=custom", `--file=${partial}`])
+      ? runPostgresTool("pg_dump", location.databaseUrl, [...DUMP_OPTIONS, `--file=${partial}`])
       : copySqlite(location.databaseFile, partial),
   );
 }
