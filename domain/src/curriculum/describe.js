@@ -1,6 +1,8 @@
-import { countOf, formatCount } from "../text.js";
+import { countOf, formatAmount, formatCount, nameKey } from "../text.js";
+import { formatDate, toStamp } from "../time.js";
 import { AGE_BANDS, SITE_TYPES } from "../vocabulary.js";
 import { rolesOf, simulationOf } from "./rules.js";
+import { successRate } from "./standing.js";
 import { COUNTABLES, SIMULATION_RULES } from "./vocabulary.js";
 
 const either = (words) => [words.slice(0, -1).join(", "), words.at(-1)].filter(Boolean).join(" or ");
@@ -51,4 +53,73 @@ export function describeRequirement(requirement, { skills, lists, forms }) {
     simulationClause(requirement),
   ];
   return `${clauses.filter(Boolean).join(", ")}.`;
+}
+
+/**
+ * Overall progress in words.
+ * @param {import("./standing.js").Standing} standing
+ * @returns {string} "41 of 107 requirements met", or "3 of 36 skills complete" if there is only a skill list
+ */
+export function describeProgress({ completed, total, requirements }) {
+  const [noun, done] = requirements.length > 0 ? ["requirement", "met"] : ["skill", "complete"];
+  return `${completed} of ${countOf(total, noun)} ${done}`;
+}
+
+/**
+ * Says that a student has finished, on this device's calendar.
+ * @param {{ completedAt: string, attestedBy: string }} completion
+ * @returns {string}
+ */
+export function describeCompletion({ completedAt, attestedBy }) {
+  const date = formatDate(toStamp(Date.parse(completedAt)));
+  return `Finished on ${date}, as attested by ${attestedBy}. Skills and requirements stand as they did then.`;
+}
+
+/**
+ * An amount towards a goal, with its unit if it has one: "3", "11.5 h".
+ * @param {import("./goals.js").Goal} goal
+ * @param {number} amount
+ * @returns {string}
+ */
+export const goalAmount = ({ requirement }, amount) =>
+  `${formatAmount(amount)}${requirement?.counts === "hours" ? " h" : ""}`;
+
+/**
+ * How far along a goal is: "19/30", "164.5/360 h".
+ * @param {import("./goals.js").Goal} goal
+ * @returns {string}
+ */
+export const goalLabel = (goal) => `${formatAmount(goal.value)}/${goalAmount(goal, goal.minimum)}`;
+
+/**
+ * Why a goal has its credit. A frozen standing may have credit that has since been changed, and then no reason.
+ * @param {import("./goals.js").Goal} goal
+ * @param {{ code: string, amount: number, reason: string }[]} credits
+ * @returns {string | undefined}
+ */
+export const creditReason = ({ code, credit }, credits) =>
+  credits.find((given) => nameKey(given.code) === nameKey(code) && given.amount === credit)?.reason;
+
+const SKILL_SETTINGS = {
+  no: "Simulated work doesn't count.",
+  yes: "Simulated work counts too.",
+  only: "Only simulated work counts.",
+};
+
+/**
+ * Tells a student how a skill is counted, and how their attempts have gone.
+ * @param {object} skill with its counts
+ * @returns {string}
+ */
+export function describeSkillRule(skill) {
+  if (skill.retired) return "Your program no longer asks for this skill. Your entries for it are kept.";
+  const { simulated, elective, verifiedCount, credit, attemptCount } = skill;
+  const sentences = [
+    "An entry counts once it is verified, if you performed the skill yourself.",
+    SKILL_SETTINGS[simulated],
+    elective && "It is an elective, so it adds to your progress only through a requirement.",
+    attemptCount > 0 &&
+      `${verifiedCount - credit} of ${countOf(attemptCount, "attempt")} succeeded (${successRate(skill)}%).`,
+  ];
+  return sentences.filter(Boolean).join(" ");
 }

@@ -17,6 +17,48 @@ import { nameKey } from "../text.js";
  * @property {object} [requirement]
  */
 
+const withShortfall = (goal) =>
+  Object.assign(goal, { shortfall: goal.elective ? 0 : Math.max(0, goal.minimum - goal.value) });
+
+/**
+ * A counted requirement as a goal.
+ * @param {object} requirement
+ * @returns {Goal}
+ */
+export function requirementGoal(requirement) {
+  const { code, title, group, minimum, value, credit, awaiting } = requirement;
+  return withShortfall({
+    code,
+    title,
+    group,
+    minimum,
+    value,
+    credit,
+    awaiting,
+    elective: false,
+    requirement,
+  });
+}
+
+/**
+ * A counted skill as a goal.
+ * @param {object} skill
+ * @returns {Goal}
+ */
+export function skillGoal(skill) {
+  return withShortfall({
+    code: skill.code,
+    title: skill.title,
+    group: skill.category,
+    minimum: skill.requiredCount,
+    value: skill.verifiedCount,
+    credit: skill.credit,
+    awaiting: skill.awaitingCount,
+    elective: skill.elective,
+    skill,
+  });
+}
+
 /**
  * A standing's requirements, then its skills that are in use, as one list.
  * @param {Standing} standing
@@ -24,27 +66,10 @@ import { nameKey } from "../text.js";
  * @returns {Goal[]}
  */
 export function goalsOf({ skills, requirements }, { withRetired = false } = {}) {
-  const goals = [
-    ...requirements.map((requirement) => {
-      const { code, title, group, minimum, value, credit, awaiting } = requirement;
-      return { code, title, group, minimum, value, credit, awaiting, elective: false, requirement };
-    }),
-    ...skills
-      .filter(({ retired, verifiedCount }) => !retired || (withRetired && verifiedCount > 0))
-      .map((skill) => ({
-        code: skill.code,
-        title: skill.title,
-        group: skill.category,
-        minimum: skill.requiredCount,
-        value: skill.verifiedCount,
-        credit: skill.credit,
-        awaiting: skill.awaitingCount,
-        elective: skill.elective,
-        skill,
-      })),
-  ];
-  for (const goal of goals) goal.shortfall = goal.elective ? 0 : Math.max(0, goal.minimum - goal.value);
-  return goals;
+  const listed = skills.filter(
+    ({ retired, verifiedCount }) => !retired || (withRetired && verifiedCount > 0),
+  );
+  return [...requirements.map(requirementGoal), ...listed.map(skillGoal)];
 }
 
 /**

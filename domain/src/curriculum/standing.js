@@ -33,6 +33,13 @@ const blankSums = (size) => ({
   hours: 0,
 });
 
+const copyOf = ({ live, simulated, attempts, hours }) => ({
+  live: live.slice(),
+  simulated: simulated.slice(),
+  attempts: attempts.slice(),
+  hours,
+});
+
 function addWork(sums, { rulesFor }, settings, groups, isWaiting) {
   for (const { placementId, total, work } of groups) {
     const setting = settings.get(placementId) ?? NO_SETTING;
@@ -45,6 +52,7 @@ function addWork(sums, { rulesFor }, settings, groups, isWaiting) {
       if (miss === null || miss === "unsuccessful") sums.attempts[rule.at] += total * (work.attempts ?? 1);
     }
   }
+  return sums;
 }
 
 // A skill that is complete only thanks to simulated entries is a simulated one.
@@ -69,52 +77,67 @@ function valuesOf({ skillRules, requirementRules }, sums, credits) {
   });
 }
 
+function standingOf(rules, credits, sums, hopedSums) {
+  const values = valuesOf(rules, sums, credits);
+  const hopes = hopedSums === sums ? values : valuesOf(rules, hopedSums, credits);
+  const skills = rules.skillRules.map(({ of, at }) => ({
+    ...of,
+    verifiedCount: values[at],
+    credit: credits[at],
+    attemptCount: sums.attempts[at],
+    awaitingCount: hopes[at] - values[at],
+  }));
+  const requirements = rules.requirementRules.map(({ of, at }) => ({
+    ...of,
+    value: values[at],
+    credit: credits[at],
+    met: values[at] >= of.minimum,
+    awaiting: hopes[at] - values[at],
+  }));
+  return {
+    skills,
+    requirements,
+    hours: sums.hours,
+    awaitingHours: hopedSums.hours - sums.hours,
+    ...overallProgress(skills, requirements),
+  };
+}
+
 /**
  * Prepares a curriculum once, to count any number of students against it.
  * @param {{ skills: object[], requirements: object[] }} curriculum
  * @returns {(logbook: Logbook) => Standing}
  */
 export function createCounter(curriculum) {
+  const countVerified = createStagedCounter(curriculum);
+  return (logbook) => countVerified(logbook)(logbook.waiting);
+}
+
+/**
+ * `createCounter` in its two steps, so that verified work need not be summed again each time more work waits.
+ * @param {{ skills: object[], requirements: object[] }} curriculum
+ * @returns {(logbook: Logbook) => (waiting?: Iterable<WorkGroup>) => Standing}
+ */
+export function createStagedCounter(curriculum) {
   const rules = compileRules(curriculum);
   const all = [...rules.skillRules, ...rules.requirementRules];
   // A requirement in use comes last, so it wins over a retired skill that once had its code.
   const placeOfCode = new Map(all.map(({ of, at }) => [nameKey(of.code), at]));
 
-  return ({ placements, credits: given, verified, waiting }) => {
+  return ({ placements, credits: given, verified }) => {
     const settings = new Map(placements.map((placement) => [placement.id, placement]));
     const credits = new Float64Array(all.length);
     for (const { code, amount } of given) {
       if (placeOfCode.has(nameKey(code))) credits[placeOfCode.get(nameKey(code))] = amount;
     }
-    const sums = blankSums(all.length);
-    addWork(sums, rules, settings, verified, false);
-    const { hours } = sums;
-    const attempts = sums.attempts.slice();
-    const values = valuesOf(rules, sums, credits);
-    if (waiting) addWork(sums, rules, settings, waiting, true);
-    const hopes = waiting ? valuesOf(rules, sums, credits) : values;
-
-    const skills = rules.skillRules.map(({ of, at }) => ({
-      ...of,
-      verifiedCount: values[at],
-      credit: credits[at],
-      attemptCount: attempts[at],
-      awaitingCount: hopes[at] - values[at],
-    }));
-    const requirements = rules.requirementRules.map(({ of, at }) => ({
-      ...of,
-      value: values[at],
-      credit: credits[at],
-      met: values[at] >= of.minimum,
-      awaiting: hopes[at] - values[at],
-    }));
-    return {
-      skills,
-      requirements,
-      hours,
-      awaitingHours: sums.hours - hours,
-      ...overallProgress(skills, requirements),
-    };
+    const sums = addWork(blankSums(all.length), rules, settings, verified, false);
+    return (waiting) =>
+      standingOf(
+        rules,
+        credits,
+        sums,
+        waiting ? addWork(copyOf(sums), rules, settings, waiting, true) : sums,
+      );
   };
 }
 

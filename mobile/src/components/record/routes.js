@@ -10,3 +10,7 @@ export const conflictRoute = (id) => `/student/conflict/${id}`;
 
 /** Where a preceptor signs these records. */
 export const signOffRoute = (ids) => `/student/sign-off?ids=${ids.join(",")}`;
+
+/** Where a `skill` or a `requirement` is shown. A code is the program's own text, so it can't be part of a path. */
+export const goalRoute = ({ skill, requirement }) =>
+  skill ? `/student/skill/${skill.id}` : `/student/requirement?code=${encodeURIComponent(requirement.code)}`;
