@@ -56,7 +56,7 @@ describe("signing in with a code", () => {
   test("gives staff no student's data", async () => {
     email = program.coordinator.email;
     const { data } = await verify(await mailedCode(server, email));
-    expect(Object.keys(data).sort()).toEqual(["refreshToken", "sessionToken", "user"]);
+    expect(Object.keys(data).sort()).toEqual(["programs", "refreshToken", "sessionToken", "user"]);
   });
 
   test("an unknown address is told that the program has not created it", async () => {

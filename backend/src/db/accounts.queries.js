@@ -1,22 +1,44 @@
 /** @typedef {import("./database.js").Database} Database */
 
 /**
- * The login at an address.
+ * The logins at an address, the one that was opened last first. Only staff can have several.
  * @param {Database} db
  * @param {string} email in lower case
- * @returns {Promise<{ id: string, name: string, email: string, role: string, disabledAt: string | null } | undefined>}
+ * @returns {Promise<object[]>} each with its `programId` and `programName`
  */
-export function findAccount(db, email) {
-  return db("users").where({ email }).first("id", "name", "email", "role", "disabledAt");
+export function listLogins(db, email) {
+  return db("users")
+    .join("programs", "programs.id", "programId")
+    .where({ email })
+    .orderBy([{ column: "openedAt", order: "desc" }, "programs.name", "programId"])
+    .select(
+      "users.id",
+      "users.name",
+      "email",
+      "role",
+      "disabledAt",
+      "programId",
+      "programs.name as programName",
+    );
 }
 
 /**
- * Makes other transactions about this login wait.
+ * Makes other transactions about the logins at an address wait.
+ * @param {Database} trx
+ * @param {string} email
+ */
+export async function lockAddress(trx, email) {
+  await trx("users").where({ email }).orderBy("id").forNoKeyUpdate().select("id");
+}
+
+/**
+ * Notes that a login has been opened.
  * @param {Database} trx
  * @param {string} id
+ * @param {number} openedAt
  */
-export async function lockAccount(trx, id) {
-  await trx("users").where({ id }).forNoKeyUpdate().first("id");
+export async function updateOpenedAt(trx, id, openedAt) {
+  await trx("users").where({ id }).update({ openedAt });
 }
 
 /**

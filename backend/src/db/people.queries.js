@@ -55,14 +55,18 @@ export async function listPeople(db, programId, { id, role, cohortId } = {}) {
 }
 
 /**
- * Whoever has some addresses, in any program.
+ * Whoever has some addresses, as far as a new login must reckon with them: anyone in its program, and in
+ * other programs all but fellow staff.
  * @param {Database} db
  * @param {Iterable<string>} emails
+ * @param {{ programId: string, role: string }} login
  * @returns {Promise<Map<string, Person>>} by address
  */
-export async function findPeopleByEmail(db, emails) {
+export async function findPeopleByEmail(db, emails, { programId, role }) {
   const found = await people(db).where(among(db, "email", emails));
-  return new Map(found.map((person) => [person.email, person]));
+  const own = found.filter((person) => person.programId === programId);
+  const barring = found.filter((person) => [person.role, role].includes("student"));
+  return new Map([...barring, ...own].map((person) => [person.email, person]));
 }
 
 /**
@@ -104,11 +108,14 @@ export async function updateLogin(trx, id, login) {
 }
 
 /**
- * Removes a person's ways in, and the devices that are notified for them.
+ * Removes a person's ways in, and the devices that are notified for them. Their sessions in other programs
+ * go on, but can no longer open this one.
  * @param {Database} trx
  * @param {string} userId
  */
 export async function revokeAccess(trx, userId) {
+  const address = trx("users").where({ id: userId }).select("email");
+  await trx("sessions").whereIn("provedEmail", address).update({ provedEmail: null });
   for (const table of ["sessions", "signInCodes", "passkeys", "devices"]) {
     await trx(table).where({ userId }).delete();
   }

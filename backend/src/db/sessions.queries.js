@@ -18,14 +18,22 @@ export function findSessionUser(db, sessionId) {
     .whereNull("disabledAt")
     .first(
       ...["users.id", "users.name", "email", "role", "programId", "timeZone", versionOfUser(db)],
-      ...["sessions.id as sessionId", "deviceId", "codeHash", "lastSyncAt", "logSeq", "logHash"],
+      ...[
+        "sessions.id as sessionId",
+        "deviceId",
+        "provedEmail",
+        "codeHash",
+        "lastSyncAt",
+        "logSeq",
+        "logHash",
+      ],
     );
 }
 
 /**
  * Stores a new session, and forgets that user's expired ones.
  * @param {Database} trx
- * @param {{ id: string, userId: string, deviceId: string, codeHash: string | null, expiresAt: number }} session
+ * @param {{ id: string, userId: string, deviceId: string, codeHash: string | null, provedEmail: string | null, expiresAt: number }} session
  * @param {number} now
  */
 export async function insertSession(trx, session, now) {

@@ -21,16 +21,16 @@ export async function insertCode(trx, code, now) {
 }
 
 /**
- * The codes with which a user can sign in on a device.
+ * The codes with which an address can sign in on a device.
  * @param {Database} db
- * @param {string} userId
+ * @param {string} email
  * @param {string} deviceId
  * @param {number} now
  * @returns {Promise<Code[]>}
  */
-export function listCodes(db, userId, deviceId, now) {
+export function listCodes(db, email, deviceId, now) {
   return db("signInCodes")
-    .where({ userId })
+    .whereIn("userId", db("users").where({ email }).select("id"))
     .where("expiresAt", ">", now)
     .where((open) => open.whereNull("triesLeft").orWhere("triesLeft", ">", 0))
     .where((free) => free.whereNull("deviceId").orWhere({ deviceId }));
@@ -49,35 +49,36 @@ export async function updateCode(trx, { userId, codeHash }, change) {
 /**
  * Ends the code that started a session.
  * @param {Database} trx
- * @param {{ sessionId: string, userId: string, codeHash: string }} session
+ * @param {{ sessionId: string, email: string, codeHash: string }} session
  */
-export async function spendCode(trx, { sessionId, userId, codeHash }) {
+export async function spendCode(trx, { sessionId, email, codeHash }) {
   await trx("sessions").where({ id: sessionId }).update({ codeHash: null });
-  await trx("signInCodes").where({ userId, codeHash }).delete();
+  const logins = trx("users").where({ email }).select("id");
+  await trx("signInCodes").whereIn("userId", logins).where({ codeHash }).delete();
 }
 
 /**
- * Counts an attempt against a user until it ages out, and forgets those that have.
+ * Counts an attempt against an address until it ages out, and forgets those that have.
  * @param {Database} trx
- * @param {{ userId: string, kind: string, expiresAt: number }} attempt
+ * @param {{ userId: string, email: string, kind: string, expiresAt: number }} attempt
  * @param {number} now
  */
 export async function insertAttempt(trx, attempt, now) {
-  await trx("signInAttempts").where({ userId: attempt.userId }).where("expiresAt", "<=", now).delete();
+  await trx("signInAttempts").where({ email: attempt.email }).where("expiresAt", "<=", now).delete();
   await trx("signInAttempts").insert(attempt);
 }
 
 /**
- * When each of a user's attempts of one kind ages out, soonest first.
+ * When each of an address's attempts of one kind ages out, soonest first.
  * @param {Database} db
- * @param {string} userId
+ * @param {string} email
  * @param {string} kind
  * @param {number} now
  * @returns {Promise<number[]>}
  */
-export function listAttemptExpiries(db, userId, kind, now) {
+export function listAttemptExpiries(db, email, kind, now) {
   return db("signInAttempts")
-    .where({ userId, kind })
+    .where({ email, kind })
     .where("expiresAt", ">", now)
     .orderBy("expiresAt")
     .pluck("expiresAt");

@@ -1,6 +1,6 @@
 import { randomInt } from "node:crypto";
 import { CODE_DIGITS, DAY, MINUTE } from "@practicum-logbook/domain";
-import { lockAccount } from "../../db/accounts.queries.js";
+import { lockAddress } from "../../db/accounts.queries.js";
 import { writeTransaction } from "../../db/database.js";
 import {
   insertAttempt,
@@ -31,18 +31,18 @@ const ALLOWANCES = {
   },
 };
 
-async function waitFor(trx, userId, kind, now) {
-  const expiries = await listAttemptExpiries(trx, userId, kind, now);
+async function waitFor(trx, { email }, kind, now) {
+  const expiries = await listAttemptExpiries(trx, email, kind, now);
   return (expiries.at(-ALLOWANCES[kind].most) ?? now) - now;
 }
 
-async function assertAllowance(trx, userId, kind, now) {
-  const wait = await waitFor(trx, userId, kind, now);
+async function assertAllowance(trx, account, kind, now) {
+  const wait = await waitFor(trx, account, kind, now);
   if (wait > 0) throw tooOften("too_many_tries", ALLOWANCES[kind].message, wait);
 }
 
-const useAllowance = (trx, userId, kind, now) =>
-  insertAttempt(trx, { userId, kind, expiresAt: now + ALLOWANCES[kind].within }, now);
+const useAllowance = (trx, { id: userId, email }, kind, now) =>
+  insertAttempt(trx, { userId, email, kind, expiresAt: now + ALLOWANCES[kind].within }, now);
 
 // Keyed, since a million codes are soon tried against a plain hash. A corrected address voids the code.
 const hashCode = (secrets, { id, email }, code) => secrets.keyedHash("code", id, email, code);
@@ -72,12 +72,12 @@ function codeMail(code) {
 export function mailCode(context, account) {
   const userId = account.id;
   return writeTransaction(context.db, async (trx) => {
-    await lockAccount(trx, userId);
+    await lockAddress(trx, account.email);
     const now = context.clock.now();
-    await assertAllowance(trx, userId, "code", now);
-    await useAllowance(trx, userId, "code", now);
+    await assertAllowance(trx, account, "code", now);
+    await useAllowance(trx, account, "code", now);
 
-    const digits = (await waitFor(trx, userId, "wrongTry", now)) > 0 ? CODE_DIGITS.long : CODE_DIGITS.short;
+    const digits = (await waitFor(trx, account, "wrongTry", now)) > 0 ? CODE_DIGITS.long : CODE_DIGITS.short;
     const code = Array.from({ length: digits }, () => randomInt(10)).join("");
     const expiresAt = now + CODE_MINUTES * MINUTE;
     const codeHash = hashCode(context.secrets, account, code);
@@ -98,19 +98,20 @@ export function mailCode(context, account) {
  * @returns {Promise<string | null>} its hash. A wrong code doesn't throw, so that its count is committed.
  */
 export async function claimCode({ clock, secrets }, trx, account, { code, deviceId }) {
-  const userId = account.id;
-  await lockAccount(trx, userId);
+  const { email } = account;
+  await lockAddress(trx, email);
   const now = clock.now();
-  if (isGuessable(code)) await assertAllowance(trx, userId, "wrongTry", now);
-  const codes = await listCodes(trx, userId, deviceId, now);
-  const typedHash = hashCode(secrets, account, code);
-  const match = codes.find(({ codeHash }) => sameHash(codeHash, typedHash));
+  if (isGuessable(code)) await assertAllowance(trx, account, "wrongTry", now);
+  const codes = await listCodes(trx, email, deviceId, now);
+  const match = codes.find(({ userId: id, codeHash }) =>
+    sameHash(codeHash, hashCode(secrets, { id, email }, code)),
+  );
   if (match) {
     await updateCode(trx, match, { deviceId });
     return match.codeHash;
   }
   const guessedAt = isGuessable(code) ? codes.filter(({ triesLeft }) => triesLeft !== null) : [];
   for (const tried of guessedAt) await updateCode(trx, tried, { triesLeft: tried.triesLeft - 1 });
-  if (guessedAt.length > 0) await useAllowance(trx, userId, "wrongTry", now);
+  if (guessedAt.length > 0) await useAllowance(trx, account, "wrongTry", now);
   return null;
 }

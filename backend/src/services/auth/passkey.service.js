@@ -31,6 +31,14 @@ const describe = ({ id, transports }) => ({ id, transports });
 const androidOrigin = (fingerprint) =>
   `android:apk-key-hash:${Buffer.from(fingerprint.replaceAll(":", ""), "hex").toString("base64url")}`;
 
+async function passkeysOf(db, accounts) {
+  const passkeys = [];
+  for (const account of accounts) {
+    for (const passkey of await listPasskeys(db, account.id)) passkeys.push({ ...passkey, account });
+  }
+  return passkeys;
+}
+
 async function remember({ db, clock }, userId, purpose, options) {
   const now = clock.now();
   const challenge = { challenge: options.challenge, userId, purpose, expiresAt: now + CHALLENGE_LIFE };
@@ -120,35 +128,36 @@ export async function enrolPasskey(context, user, response) {
 export const removePasskeys = ({ db }, user) => deletePasskeys(db, user.id);
 
 /**
- * The options for signing in to an account with one of its passkeys.
+ * The options for signing in to an address with a passkey of one of its logins.
  * @param {Context} context
- * @param {Account} account
+ * @param {Account[]} accounts
  * @returns {Promise<object>}
  */
-export async function passkeySignInOptions(context, account) {
+export async function passkeySignInOptions(context, accounts) {
   const options = await generateAuthenticationOptions({
     rpID: rpIdOf(context.settings),
-    allowCredentials: (await listPasskeys(context.db, account.id)).map(describe),
+    allowCredentials: (await passkeysOf(context.db, accounts)).map(describe),
     userVerification: "required",
   });
-  return remember(context, account.id, "signIn", options);
+  return remember(context, accounts[0].id, "signIn", options);
 }
 
 /**
- * Checks that one of an account's passkeys answered a challenge made for that account.
+ * Checks that a passkey of one of an address's logins answered a challenge made for that address.
  * @param {Context} context
- * @param {Account} account
+ * @param {Account[]} accounts
  * @param {object} response
+ * @returns {Promise<Account>} the one that the passkey was added to
  * @throws {Refusal} if not
  */
-export async function checkPasskey(context, account, response) {
-  const credential = (await listPasskeys(context.db, account.id)).find(({ id }) => id === response.id);
+export async function checkPasskey(context, accounts, response) {
+  const credential = (await passkeysOf(context.db, accounts)).find(({ id }) => id === response.id);
   const verify = () => {
     assertTypedAnswer(response, credential);
     return verifyAuthenticationResponse({
       response,
       credential,
-      ...expectations(context, account.id, "signIn"),
+      ...expectations(context, accounts[0].id, "signIn"),
     });
   };
   const outcome = credential && (await verifiedOrNull(context, verify));
@@ -160,4 +169,5 @@ export async function checkPasskey(context, account, response) {
     );
   }
   await updatePasskeyCounter(context.db, credential.id, outcome.authenticationInfo.newCounter);
+  return credential.account;
 }

@@ -1,6 +1,7 @@
 import { randomBytes } from "node:crypto";
 import { MINUTE, SESSION_LIFE } from "@practicum-logbook/domain";
 import jwt from "jsonwebtoken";
+import { updateOpenedAt } from "../../db/accounts.queries.js";
 import { writeTransaction } from "../../db/database.js";
 import { dropDevice } from "../../db/devices.queries.js";
 import {
@@ -29,6 +30,7 @@ import { Refusal } from "../../utils/refusal.js";
  * @property {string} timeZone the program's
  * @property {string} sessionId
  * @property {string} deviceId
+ * @property {string | null} provedEmail the address that a mailed code proved for this session
  */
 
 const SESSION_TOKEN_LIFE = 15 * MINUTE;
@@ -54,13 +56,14 @@ async function issueTokens({ clock, secrets }, trx, sessionId, parentHash) {
  * Starts a session for a user who has proved who they are.
  * @param {Context} context
  * @param {import("../../db/database.js").Database} trx
- * @param {{ userId: string, deviceId: string, codeHash: string | null }} signIn
+ * @param {{ userId: string, deviceId: string, codeHash: string | null, provedEmail: string | null }} signIn
  * @returns {Promise<Tokens>}
  */
 export async function startSession(context, trx, signIn) {
   const now = context.clock.now();
   const id = newServerId();
   await insertSession(trx, { id, ...signIn, expiresAt: now + SESSION_LIFE }, now);
+  await updateOpenedAt(trx, signIn.userId, now);
   return issueTokens(context, trx, id, null);
 }
 
@@ -78,7 +81,7 @@ async function userOf(db, sessionId, write) {
   const found = await findSessionUser(db, sessionId);
   if (!found) throw signedOut();
   const { codeHash, ...user } = found;
-  if (codeHash) await write((trx) => spendCode(trx, { sessionId, userId: user.id, codeHash }));
+  if (codeHash) await write((trx) => spendCode(trx, { sessionId, email: user.email, codeHash }));
   return user;
 }
 

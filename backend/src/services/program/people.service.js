@@ -76,7 +76,7 @@ export function changeLogin(context, user, id, change) {
         "A slip would lock you out, so ask another coordinator to change your login.",
       );
     }
-    if (isMoved && (await findPeopleByEmail(trx, [email])).size > 0) {
+    if (isMoved && (await findPeopleByEmail(trx, [email], person)).size > 0) {
       assertNoProblems("address_taken", { email: "Someone else already has a login with that address." });
     }
 

@@ -1,7 +1,7 @@
 import { RuleError } from "@practicum-logbook/domain";
+import { listLogins } from "../../db/accounts.queries.js";
 import { insertRows } from "../../db/bulk.js";
 import { writeTransaction } from "../../db/database.js";
-import { findPeopleByEmail } from "../../db/people.queries.js";
 import { newServerId } from "../../utils/crypto.js";
 import { invitationMail } from "./invitations.js";
 import { queueMail } from "../messaging/outbox.service.js";
@@ -13,11 +13,12 @@ import { queueMail } from "../messaging/outbox.service.js";
  * @param {{ name: string, disciplineName: string, timeZone: string }} program
  * @param {{ name: string, email: string }} person
  * @returns {Promise<void>}
- * @throws {RuleError} if the address has a login already
+ * @throws {RuleError} if the address is a student's, or is in a program of that name already
  */
 export function createProgram(context, program, person) {
   return writeTransaction(context.db, async (trx) => {
-    if ((await findPeopleByEmail(trx, [person.email])).size > 0) {
+    const logins = await listLogins(trx, person.email);
+    if (logins.some(({ role, programName }) => role === "student" || programName === program.name)) {
       throw new RuleError("exists", `${person.email} has a login already. Nothing was changed.`);
     }
     const programId = newServerId();

@@ -53,7 +53,7 @@ function warnOfLookalikes({ warn }, rows, people) {
 
 function clashWith(stored, { email, role }, user) {
   if (stored.programId !== user.programId)
-    return `${email} has a login in another program. Use another address.`;
+    return `${email} has a login in another program, and a student's address can't be shared. Use another.`;
   if ((stored.role === "student") !== (role === "student")) {
     return `${email} has a ${stored.role === "student" ? "student" : "staff"} login. One address can't be both student and staff.`;
   }
@@ -69,6 +69,7 @@ async function matchPeople(job, rows) {
   const byEmail = await findPeopleByEmail(
     trx,
     rows.flatMap(({ email }) => email ?? []),
+    { programId: program.id, role: rows[0]?.role },
   );
   const matched = rows.map((row) => Object.assign(row, { stored: byEmail.get(row.email) }));
   for (const row of matched) {

@@ -9,7 +9,7 @@ import {
   updateGuests,
 } from "../../../db/guests.queries.js";
 import { listOpenRequests } from "../../../db/mailRequests.queries.js";
-import { listPeople } from "../../../db/people.queries.js";
+import { findPeopleByEmail, listPeople } from "../../../db/people.queries.js";
 import { findProgram } from "../../../db/program.queries.js";
 import { stableIds } from "../../../utils/crypto.js";
 import { notFound } from "../../../utils/refusal.js";
@@ -64,9 +64,9 @@ export function readGuests({ db }, { programId }) {
 async function approveGuests(context, trx, user, guests) {
   const { programId } = user;
   const emails = guests.map(({ email }) => email);
-  const taken = (await findLogins(trx, emails)).find(({ email }) => emails.includes(email));
+  const [taken] = (await findPeopleByEmail(trx, emails, { programId, role: "preceptor" })).values();
   if (taken) {
-    const message = `${taken.email} has a login in another program. Decline it, and have them give another address.`;
+    const message = `${taken.email} is a student's address. Decline it, and have them give another address.`;
     throw new RuleError("address_taken", message);
   }
   const idFor = stableIds((await listPeople(trx, programId)).map(({ id }) => id));
