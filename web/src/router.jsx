@@ -6,6 +6,8 @@ import { AttentionPage } from "./pages/AttentionPage";
 import { AuditPage } from "./pages/AuditPage";
 import { BroadcastPage } from "./pages/BroadcastPage";
 import { ClassPage } from "./pages/ClassPage";
+import { ConfirmPage } from "./pages/ConfirmPage";
+import { GuestsPage } from "./pages/GuestsPage";
 import { ImportsPage } from "./pages/ImportsPage";
 import { PeoplePage } from "./pages/PeoplePage";
 import { PinPage } from "./pages/PinPage";
@@ -26,6 +28,7 @@ const pages = [
   { path: "audit", Component: AuditPage },
   { path: "broadcast", Component: BroadcastPage },
   { path: "people", Component: PeoplePage },
+  { path: "guests", Component: GuestsPage },
   { path: "imports", Component: ImportsPage },
   { path: "signed", Component: SignedPage },
   { path: "pin", Component: PinPage },
@@ -33,6 +36,7 @@ const pages = [
 
 export const router = createBrowserRouter(
   [
+    { path: "confirm", Component: ConfirmPage, ErrorBoundary: PageFailure },
     {
       Component: SiteLayout,
       ErrorBoundary: PageFailure,

@@ -14,6 +14,7 @@ import { checkAuditTrail } from "../services/audit/audit.service.js";
 import { readVersion } from "../services/program/curriculum.service.js";
 import { readProgram } from "../services/program/program.service.js";
 import {
+  readStudentEvaluations,
   readStudentEvents,
   readStudentRecords,
   readStudentRejections,
@@ -34,7 +35,7 @@ const eventsSchema = z.object({
     .optional(),
 });
 
-const rejectionsSchema = z.object({
+const signOffsSchema = z.object({
   after: z
     .string()
     .transform((cursor) => cursor.split("~"))
@@ -75,14 +76,10 @@ export function classRoutes(context) {
       after,
     );
   });
-  get("/staff/students/:id/rejections", (request) =>
-    readStudentRejections(
-      context,
-      request.user,
-      idOf("student", request),
-      queryOf(rejectionsSchema, request).after,
-    ),
-  );
+  const signOffsBy = (read) => (request) =>
+    read(context, request.user, idOf("student", request), queryOf(signOffsSchema, request).after);
+  get("/staff/students/:id/rejections", signOffsBy(readStudentRejections));
+  get("/staff/students/:id/evaluations", signOffsBy(readStudentEvaluations));
   get("/staff/students/:id/events", (request) =>
     readStudentEvents(context, request.user, idOf("student", request), queryOf(eventsSchema, request).after),
   );

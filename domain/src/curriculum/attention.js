@@ -1,8 +1,13 @@
+import { answerFacts } from "../answers.js";
 import { placementsOn } from "../placement.js";
+import { answerTo, isAlarming } from "../questions.js";
 import { DAY, formatDate } from "../time.js";
 import { goalsOf } from "./goals.js";
 
 const DAYS = { sync: 7, log: 14, wait: 7, pace: 14 };
+
+/** How long a low answer keeps a student in need of attention. */
+export const LOW_ANSWER_LIFE = 30 * DAY;
 
 /**
  * @typedef {object} Activity
@@ -11,6 +16,8 @@ const DAYS = { sync: 7, log: 14, wait: 7, pace: 14 };
  * @property {string | null} lastSyncAt
  * @property {number} lastLoggedAt when their latest submitted record happened; 0 if there is none
  * @property {string | null} waitingSince
+ * @property {{ answers: object, isConfirmed: boolean }[]} evaluations those within `LOW_ANSWER_LIFE`
+ * @property {object[]} questions the program's
  */
 
 const dayNumber = (date) => Date.parse(date) / DAY;
@@ -51,6 +58,18 @@ function waiting({ waitingSince }, { now }) {
   return [now - since > DAYS.wait * DAY && { code: "waiting", message }];
 }
 
+function lowAnswers({ evaluations, questions }) {
+  const messages = questions.flatMap((question) =>
+    evaluations.flatMap(({ answers, isConfirmed }) => {
+      const answer = answerTo(question, answers);
+      if (!isAlarming(question, answer)) return [];
+      const [{ label, words }] = answerFacts({ answers: { [question.question]: answer } }, [question]);
+      return `Was rated low${isConfirmed ? "" : " in a sign-off that was not confirmed"}. ${label}: ${words}.`;
+    }),
+  );
+  return Array.from(new Set(messages), (message) => ({ code: "low_answer", message }));
+}
+
 // The pace is of all the work together, since some requirements can be met only at a later placement.
 function pace({ standing, placements }, { today }) {
   const goals = goalsOf(standing).filter(({ elective }) => !elective);
@@ -82,5 +101,7 @@ function pace({ standing, placements }, { today }) {
  * @returns {{ code: string, message: string }[]}
  */
 export function attentionReasons(activity, moment) {
-  return [silence, waiting, pace].flatMap((reasonsFor) => reasonsFor(activity, moment)).filter(Boolean);
+  return [lowAnswers, silence, waiting, pace]
+    .flatMap((reasonsFor) => reasonsFor(activity, moment))
+    .filter(Boolean);
 }

@@ -9,6 +9,7 @@ import {
   Megaphone,
   ShieldCheck,
   Signature,
+  UserCheck,
   Users,
 } from "lucide-react";
 
@@ -21,6 +22,7 @@ const PAGES = [
   { path: "/audit", label: "Audit trail", icon: ShieldCheck, roles: FACULTY },
   { path: "/broadcast", label: "Broadcast", icon: Megaphone, roles: FACULTY },
   { path: "/people", label: "People", icon: Users, roles: COORDINATORS },
+  { path: "/guests", label: "Guest signers", icon: UserCheck, roles: COORDINATORS },
   { path: "/imports", label: "Imports", icon: FileUp, roles: COORDINATORS },
   { path: "/signed", label: "Signed in my name", icon: Signature, roles: STAFF },
   { path: "/pin", label: "Sign-off PIN", icon: KeyRound, roles: STAFF },

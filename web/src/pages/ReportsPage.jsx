@@ -15,6 +15,7 @@ const ABOUT = {
   requirements:
     "One row for each student and each requirement or skill, with any shortfall and success rate.",
   attendance: "One row for each shift or absence, with its hours.",
+  evaluations: "One row for each answer that a signer gave, and each required one that is missing.",
   audit: "One row for each change: who made it, when, and on which device.",
 };
 const NAMES = Object.fromEntries(Object.entries(REPORTS).map(([name, { title }]) => [name, title]));

@@ -3,6 +3,7 @@ import { useParams } from "react-router";
 import { StudentRequirements, StudentSkills } from "@/components/class/GoalTables";
 import { MessageDialog } from "@/components/class/MessageDialog";
 import { StudentPlacements } from "@/components/class/StudentDetails";
+import { StudentEvaluations } from "@/components/class/StudentEvaluations";
 import { StudentRecords } from "@/components/class/StudentRecords";
 import { StudentRejections } from "@/components/class/StudentRejections";
 import { Page } from "@/components/layout/Page";
@@ -14,6 +15,7 @@ import { when } from "@/utils/format";
 const TABS = {
   entry: "Entries",
   shift: "Attendance",
+  evaluations: "Evaluations",
   rejections: "Rejections",
   skills: "Skills",
   requirements: "Requirements",
@@ -22,6 +24,7 @@ const TABS = {
 const PANELS = {
   entry: StudentRecords,
   shift: StudentRecords,
+  evaluations: StudentEvaluations,
   rejections: StudentRejections,
   skills: StudentSkills,
   requirements: StudentRequirements,
@@ -36,9 +39,10 @@ export function StudentPage() {
 
 function Student({ student }) {
   const [filters, setFilters] = useFilters(["tab"]);
-  const { requirements: _requirements, ...usualTabs } = TABS;
   const hasRequirements = student.requirements.length > 0;
-  const tabs = hasRequirements ? TABS : usualTabs;
+  const hasForms = useApiQuery("/staff/program").data?.counts.forms > 0;
+  const isOfUse = { requirements: hasRequirements, evaluations: hasForms };
+  const tabs = Object.fromEntries(Object.entries(TABS).filter(([name]) => isOfUse[name] ?? true));
   const tab = Object.hasOwn(tabs, filters.tab) ? filters.tab : "entry";
   const Panel = PANELS[tab];
   const { name, email, cohortName, completion, completed, total, percent, hours, waiting, lastSyncAt } =

@@ -66,12 +66,28 @@ async function sendSignedIn(request) {
   }
 }
 
-async function dataOf(request) {
-  const reply = await sendSignedIn(request);
-  // A guest Wi-Fi's login page is a 200 too.
+/**
+ * A reply's `data`. A guest Wi-Fi's login page is a 200 too, and is a failure here.
+ * @param {any} reply
+ * @returns {any}
+ */
+export function unwrapData(reply) {
   if (!reply?.success) throw new ApiError(null, UNREACHABLE);
   return reply.data;
 }
+
+/**
+ * A reply that is a file. Any other, such as a Wi-Fi's login page, is a failure.
+ * @param {Blob} file
+ * @param {string} type how its media type starts
+ * @returns {Blob}
+ */
+export function unwrapFile(file, type) {
+  if (!file.type.startsWith(type)) throw new ApiError(null, UNREACHABLE);
+  return file;
+}
+
+const dataOf = (request) => sendSignedIn(request).then(unwrapData);
 
 /**
  * Calls the API as whoever is signed in, refreshing the session once if it has lapsed.
@@ -89,12 +105,10 @@ export function call(method, url, options) {
 /**
  * Fetches a photo, signature or report.
  * @param {string} url
- * @param {string} type how its media type starts. Any other reply, such as a Wi-Fi's login page, is a failure.
+ * @param {string} type how its media type starts
  * @param {object} [params]
  * @returns {Promise<Blob>}
  */
 export async function fetchFile(url, type, params) {
-  const file = await sendSignedIn({ url, params, responseType: "blob", timeout: 0 });
-  if (!file.type.startsWith(type)) throw new ApiError(null, UNREACHABLE);
-  return file;
+  return unwrapFile(await sendSignedIn({ url, params, responseType: "blob", timeout: 0 }), type);
 }

@@ -1,9 +1,19 @@
-import { attentionReasons } from "@practicum-logbook/domain";
+import { attentionReasons, groupBy, LOW_ANSWER_LIFE } from "@practicum-logbook/domain";
+import { findLabels } from "../../db/curriculum.queries.js";
 import { readTransaction } from "../../db/database.js";
+import { listRecentAnswers } from "../../db/evaluations.queries.js";
 import { listActivity } from "../../db/tallies.queries.js";
-import { todayIn } from "../../utils/time.js";
+import { todayIn, utcStamp } from "../../utils/time.js";
 import { showPerson } from "../program/people.service.js";
 import { listStudents, readStandings } from "./standings.js";
+
+async function recentEvaluations(db, studentIds, now) {
+  const rows = await listRecentAnswers(db, studentIds, utcStamp(now - LOW_ANSWER_LIFE));
+  const evaluations = rows.map(({ studentId, answers, failure }) => {
+    return { studentId, answers: JSON.parse(answers), isConfirmed: !failure };
+  });
+  return groupBy(evaluations, ({ studentId }) => studentId);
+}
 
 /**
  * The current students whom faculty should look at, each with their `reasons`.
@@ -17,10 +27,11 @@ export function readAttention({ db, clock }, { programId, timeZone }, { cohortId
   const moment = { now, today: todayIn(timeZone, now) };
   return readTransaction(db, async (trx) => {
     const students = await listStudents(trx, programId, ["current"], cohortId);
-    const rows = await listActivity(
-      trx,
-      students.map(({ id }) => id),
-    );
+    const studentIds = students.map(({ id }) => id);
+    const { forms = [] } = await findLabels(trx, programId);
+    const questions = forms.filter(({ alertBelow }) => alertBelow);
+    const rated = await recentEvaluations(trx, studentIds, now);
+    const rows = await listActivity(trx, studentIds);
     const activity = new Map(rows.map((row) => [row.id, row]));
     const found = [];
     for await (const { student, standing, logbook } of readStandings(trx, programId, students)) {
@@ -28,8 +39,9 @@ export function readAttention({ db, clock }, { programId, timeZone }, { cohortId
       const lastLoggedAt = Math.max(entryMs ?? 0, shiftMs ?? 0);
       const { lastSyncAt } = student;
       const { placements } = logbook;
+      const evaluations = rated.get(student.id) ?? [];
       const reasons = attentionReasons(
-        { standing, placements, lastSyncAt, lastLoggedAt, waitingSince },
+        { standing, placements, lastSyncAt, lastLoggedAt, waitingSince, evaluations, questions },
         moment,
       );
       if (reasons.length > 0) found.push({ ...showPerson(student), reasons });

@@ -13,6 +13,7 @@ import {
   writtenTime,
 } from "@practicum-logbook/domain";
 import { pageStudentEvents, pageStudentRecords } from "../../db/studentRecords.queries.js";
+import { evaluationRows } from "./evaluationRows.js";
 import { progressRows, requirementRows } from "./standingRows.js";
 import { utcStamp } from "../../utils/time.js";
 
@@ -133,5 +134,6 @@ export const ROWS_OF = {
   attendance: (source) => recordRows(source, "shift", shiftCells),
   progress: progressRows,
   requirements: requirementRows,
+  evaluations: evaluationRows,
   audit: auditRows,
 };

@@ -3,6 +3,7 @@ import { pageStudentEvents, pageStudentRecords } from "../../db/studentRecords.q
 import { findStudent } from "../program/people.service.js";
 import { feedbackByRecord, withNames } from "../records/review.service.js";
 import { readSignOffPage } from "../signOff/signOffPages.js";
+import { openEvaluations } from "./evaluations.js";
 
 /** @typedef {import("../../context.js").Context} Context */
 /** @typedef {import("../auth/session.service.js").User} User */
@@ -47,6 +48,19 @@ export async function readStudentRecords({ db }, user, selection, after) {
 export async function readStudentRejections({ db }, user, studentId, after) {
   await findStudent(db, user, studentId);
   return readSignOffPage(db, (page) => listRejections(db, studentId, page), { after, limit: PAGE_SIZE });
+}
+
+/**
+ * A page of what signers have answered about a student, and of the approvals that lack required answers.
+ * @param {Context} context
+ * @param {User} user
+ * @param {string} studentId
+ * @param {[string, string]} [after]
+ * @returns {ReturnType<typeof readSignOffPage>}
+ */
+export async function readStudentEvaluations({ db }, user, studentId, after) {
+  const readPage = await openEvaluations(db, await findStudent(db, user, studentId));
+  return readPage({ after, limit: PAGE_SIZE });
 }
 
 /**

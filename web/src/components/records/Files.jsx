@@ -1,14 +1,18 @@
 import { readSignaturePath, SIGNATURE_BOX } from "@practicum-logbook/domain";
 import { useQuery } from "@tanstack/react-query";
-import { useCallback, useState } from "react";
+import { createContext, use, useCallback, useState } from "react";
 import { Dialog } from "@/components/ui";
 import { fetchFile } from "@/services/api";
 
+/** How a file is fetched by its id: as whoever is signed in, unless a page has its own way. */
+export const FileSource = createContext((id) => fetchFile(`/files/${id}`, "image/"));
+
 /**
  * Fetches a file once the element given `ref` nears the screen, so that a long list costs a phone little.
- * It needs the session's token, so it can't be a plain <img src>. Its id is its hash, so it never goes stale.
+ * It needs a token, so it can't be a plain <img src>. Its id is its hash, so it never goes stale.
  */
 function useFile(id, read = (blob) => blob) {
+  const fetchById = use(FileSource);
   const [isNear, setNear] = useState(false);
   const ref = useCallback((element) => {
     const observer = new IntersectionObserver(
@@ -20,7 +24,7 @@ function useFile(id, read = (blob) => blob) {
   }, []);
   const { data, error, refetch } = useQuery({
     queryKey: ["file", id],
-    queryFn: () => fetchFile(`/files/${id}`, "image/").then(read),
+    queryFn: () => fetchById(id).then(read),
     enabled: isNear,
     staleTime: Infinity,
   });

@@ -1,4 +1,11 @@
-import { countOf, DECISIONS, parseOrRefuse, verdictSchema, wasRejected } from "@practicum-logbook/domain";
+import {
+  answersTo,
+  countOf,
+  DECISIONS,
+  parseOrRefuse,
+  verdictSchema,
+  wasRejected,
+} from "@practicum-logbook/domain";
 import { useState } from "react";
 import { Field, FormDialog, Notice } from "@/components/ui";
 import { useApiChange } from "@/hooks/useApi";
@@ -6,34 +13,41 @@ import { call } from "@/services/api";
 import { useUser } from "@/store/session.store";
 import { showToast } from "@/store/toast.store";
 import { recordTitle } from "@/utils/records";
+import { answerProblems, assertAnswered } from "@/utils/verdicts";
+import { Evaluations } from "./Evaluations";
 
 const WORDS = {
   approve: { verb: "Approve", label: "Comment (optional)", variant: "primary" },
   reject: { verb: "Reject", label: "What should the student fix?", variant: "danger" },
 };
 
-function decide(records, verdict) {
-  const items = records.map((record) => ({
+function decide(records, verdict, answers) {
+  const items = records.map((record, at) => ({
     recordType: record.recordType,
     recordId: record.id,
     revision: record.revision,
+    answers: answersTo(record.asked, answers[at]),
   }));
   return call("post", "/staff/sign-offs", { data: { items, ...parseOrRefuse(verdictSchema, verdict) } });
 }
 
-// One comment goes to every item, so only a lone item starts with the words that a failed PIN left unsent.
-function ownComment([record, ...others], signerId, decision) {
-  const own = record.unconfirmed.find((said) => said.preceptorId === signerId && said.decision === decision);
-  return own && others.length === 0 ? own.comment : "";
-}
+// What the user said of a record on its student's phone, in a sign-off that has not counted.
+const ownWords = ({ unconfirmed }, { id, email }, decision) =>
+  unconfirmed.findLast(
+    (said) => (said.preceptorId === id || said.signerEmail === email) && said.decision === decision,
+  );
 
 /**
  * Confirms one decision on some records, as they stood when they were read.
  * `onUndecided` is given those that it was not recorded for, which of them are `corrected`, and the comment.
  */
 export function DecisionDialog({ records, decision, onUndecided, onClose }) {
-  const { id, name } = useUser();
-  const [comment, setComment] = useState(() => ownComment(records, id, decision));
+  const user = useUser();
+  const said = records.map((record) => ownWords(record, user, decision));
+  // One comment goes to every item, so only a lone item starts with its own.
+  const [comment, setComment] = useState((records.length === 1 && said[0]?.comment) || "");
+  const [answers, setAnswers] = useState(said.map((words) => words?.answers ?? {}));
+  const problems = records.map((record, at) => answerProblems(record, { decision, answers: answers[at] }));
   const rejected = decision === "approve" ? records.filter(wasRejected) : [];
   const finish = ({ results }) => {
     const undecided = records.filter((_, at) => results[at].result !== "accepted");
@@ -43,11 +57,14 @@ export function DecisionDialog({ records, decision, onUndecided, onClose }) {
     onUndecided({ records: undecided, corrected, comment });
     onClose();
   };
-  const sign = useApiChange(() => decide(records, { decision, comment }), finish);
+  const sign = useApiChange(() => {
+    assertAnswered(problems);
+    return decide(records, { decision, comment }, answers);
+  }, finish);
   const { verb, label, variant } = WORDS[decision];
   return (
     <FormDialog
-      title={`${verb} ${countOf(records.length, "item")} as ${name}`}
+      title={`${verb} ${countOf(records.length, "item")} as ${user.name}`}
       action={verb}
       fields={["comment"]}
       variant={variant}
@@ -69,6 +86,13 @@ export function DecisionDialog({ records, decision, onUndecided, onClose }) {
           </li>
         ))}
       </ul>
+      <Evaluations
+        records={records}
+        answers={answers}
+        errors={problems}
+        failure={sign.error}
+        onChange={setAnswers}
+      />
       <Field
         as="textarea"
         rows={3}

@@ -1,6 +1,7 @@
 export * from "./Badge";
 export * from "./Button";
 export * from "./Card";
+export * from "./Choices";
 export * from "./DateRange";
 export * from "./Dialog";
 export * from "./DialogHost";

@@ -1,4 +1,5 @@
 import { FORM_OCCASIONS, nameKey, QUESTION_KINDS } from "@practicum-logbook/domain";
+import { isAnswered } from "../../../../db/evaluations.queries.js";
 import { choiceCell, codeCell, numberCell, severalCell, textCell, yesNoCell } from "../cells.js";
 import { requireShared, spelledAlike } from "./groups.js";
 import { openReferences, reportProblems } from "./references.js";
@@ -20,6 +21,20 @@ function shapeFaults({ on, skills, categories, kind, options, alertBelow }) {
   ].filter(Boolean);
 }
 
+// An answer is a bare level, so other levels would change what its signer said.
+async function keepAnswersTrue(rows, stored, { trx, program, faults }) {
+  for (const { line, question, kind, options } of rows) {
+    const was = stored.find((row) => row.question === question);
+    const isReshaped = was && (was.kind !== kind || was.options.length !== options.length);
+    if (isReshaped && (await isAnswered(trx, program.id, question))) {
+      faults.add(
+        line,
+        `${question} has been answered, so its kind and number of levels can't change. Give it a new code.`,
+      );
+    }
+  }
+}
+
 /** @type {import("./plan.js").CurriculumSheet} */
 export const FORMS_SHEET = {
   name: "forms",
@@ -38,7 +53,8 @@ export const FORMS_SHEET = {
   },
   // Signed answers and entries hold these codes as they were first spelled.
   identify: (row, stored) => ({ question: (stored ?? row).question }),
-  settle(read, curriculum, { faults }) {
+  async settle(read, curriculum, job) {
+    const { faults } = job;
     const spellings = new Map(curriculum.forms.map(({ form }) => [nameKey(form), form]));
     const rows = spelledAlike(read, "form").map((row) => {
       const { spell, problems } = openReferences(curriculum);
@@ -51,6 +67,7 @@ export const FORMS_SHEET = {
       return { ...row, ...narrowed, form: spellings.get(nameKey(row.form)) ?? row.form };
     });
     requireShared(rows, "form", ["title", "on", "skills", "categories"], faults);
+    await keepAnswersTrue(rows, curriculum.forms, job);
     return rows;
   },
   wordsFor: ({ form, title, on, skills, categories, label, kind, options, required, alertBelow }) => ({
