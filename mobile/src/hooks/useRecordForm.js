@@ -2,27 +2,30 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { CONTENT_SCHEMAS } from "@practicum-logbook/domain";
 import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
+import { saveForm } from "@/services/form.service";
 import { useAutosave } from "./useAutosave";
-import { useSaveForm } from "./useEntries";
+import { useQuietAction } from "./useLogbook";
 
 const NOTHING_TO_SAVE = { message: "There is nothing to save yet. Fill something in, or go back." };
 
 /**
  * Runs the form of an entry or shift: its fields, its autosave and its saving.
  * @param {import("@/services/form.service").Form} form as it was opened
- * @param {object} rules those of its type, in an object that keeps its identity
+ * @param {object} rules those of its type
  * @param {(values: object) => boolean} rules.isBlank tells a new form that is not worth saving or coming back to
  * @param {(values: object) => object} rules.tidy turns what was typed into what is saved
- * @param {string[]} rules.bearsOnOthers fields whose change can put right what was wrong with another
+ * @param {string[]} rules.bearsOnOthers fields whose change can put right what was wrong with another,
+ *   in a list that keeps its identity
+ * @param {typeof saveForm} [rules.store]
  * @returns {{ fields: import("react-hook-form").UseFormReturn, autosave: object,
  *   error: Error | null, save: (status: string) => Promise<{ record?: object }> }}
  *   `error` is a failure that is no field's fault
  */
-export function useRecordForm(form, { isBlank, tidy, bearsOnOthers }) {
+export function useRecordForm(form, { isBlank, tidy, bearsOnOthers, store = saveForm }) {
   const resolver = zodResolver(CONTENT_SCHEMAS[form.recordType]);
   const fields = useForm({ defaultValues: form.values, resolver, mode: "onChange" });
   const autosave = useAutosave(form, isBlank);
-  const saveForm = useSaveForm();
+  const saving = useQuietAction(store);
   const [refusedAsBlank, setRefusedAsBlank] = useState(false);
 
   const { subscribe, trigger } = fields;
@@ -47,7 +50,7 @@ export function useRecordForm(form, { isBlank, tidy, bearsOnOthers }) {
     const blankDraft = status === "draft" && !form.base && isBlank(values);
     setRefusedAsBlank(blankDraft);
     if (blankDraft) return {};
-    const { value: record, error } = await autosave.finish(() => saveForm.run({ ...form, values }, status));
+    const { value: record, error } = await autosave.finish(() => saving.run({ ...form, values }, status));
     // A field that has changed since the tap is no longer the one at fault.
     const problems = Object.entries(error?.fields ?? {}).filter(
       ([name]) => fields.getValues(name) === typed[name],
@@ -57,8 +60,8 @@ export function useRecordForm(form, { isBlank, tidy, bearsOnOthers }) {
     return { record };
   }
 
-  const besideFields = Object.keys(saveForm.error?.fields ?? {}).length > 0;
-  const saveError = besideFields ? null : saveForm.error;
+  const besideFields = Object.keys(saving.error?.fields ?? {}).length > 0;
+  const saveError = besideFields ? null : saving.error;
   return {
     fields,
     autosave,

@@ -3,7 +3,7 @@ import { Keyboard } from "react-native";
 import { Button, ButtonRow, ErrorBanner, grow, useFormErrors } from "@/components/ui";
 
 /** The footer of an entry's or shift's `FormScreen`. `onSave` gets "draft" or "submitted", and is waited for. */
-export function SaveButtons({ error, disabled, onSave }) {
+export function SaveButtons({ error, disabled, onSave, submitTitle = "Submit for sign-off" }) {
   const [saving, setSaving] = useState(null);
   const errors = useFormErrors();
 
@@ -29,7 +29,7 @@ export function SaveButtons({ error, disabled, onSave }) {
           style={grow}
         />
         <Button
-          title="Submit for sign-off"
+          title={submitTitle}
           busy={saving === "submitted"}
           disabled={disabled}
           onPress={() => save("submitted")}

@@ -3,8 +3,9 @@ import { chosenBox, colors, radius, space } from "@/theme";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-/** A pill. Given `selected` it is one choice of a `ChipGroup`; without, it is a button. */
-export function Chip({ label, selected, ...rest }) {
+/** A pill. Given `selected` it is one choice of a `ChipGroup`; without, it is a button, which may look like a `link`. */
+export function Chip({ label, selected, link, ...rest }) {
+  const ink = link ? colors.primary : colors.label;
   return (
     <Touchable
       role={selected === undefined ? "button" : "radio"}
@@ -12,8 +13,8 @@ export function Chip({ label, selected, ...rest }) {
       style={styles.target}
       {...rest}
     >
-      <View style={[styles.pill, selected && chosenBox]}>
-        <Text variant="label" color={selected ? colors.primaryText : colors.label} numberOfLines={2}>
+      <View style={[styles.pill, selected && chosenBox, link && styles.link]}>
+        <Text variant="label" color={selected ? colors.primaryText : ink} numberOfLines={2}>
           {label}
         </Text>
       </View>
@@ -58,6 +59,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.chip,
     backgroundColor: colors.card,
   },
+  link: { borderWidth: 0, backgroundColor: "transparent" },
   chips: { flexDirection: "row", alignItems: "center", columnGap: 6 },
   wrap: { flexWrap: "wrap" },
   inset: { paddingHorizontal: space.lg },

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BAR_TEXT_SCALE, colors, space } from "@/theme";
@@ -60,6 +60,32 @@ function Footer({ onHeight, children }) {
   );
 }
 
+// The body's `ref` is to its ScrollView, with or without a list.
+function Body({ list, ref, children, ...scrollProps }) {
+  const shared = { tabIndex: 0, keyboardShouldPersistTaps: "handled", style: styles.fill, ...scrollProps };
+  if (!list) {
+    return (
+      <KeyboardAwareScrollView ref={ref} contentContainerStyle={bodyStyle} {...shared}>
+        {children}
+      </KeyboardAwareScrollView>
+    );
+  }
+  return (
+    <FlatList
+      ref={(flatList) => {
+        if (ref) ref.current = flatList?.getNativeScrollRef();
+      }}
+      renderScrollComponent={(props) => <KeyboardAwareScrollView {...props} />}
+      // Android would detach a focused input that is scrolled out of sight.
+      removeClippedSubviews={false}
+      ListHeaderComponent={<View style={styles.aboveList}>{children}</View>}
+      contentContainerStyle={styles.listBody}
+      {...shared}
+      {...list}
+    />
+  );
+}
+
 /**
  * The frame of a screen outside the tabs: a top bar, a scrolling body, and a footer above the keyboard.
  * @param {object} props
@@ -69,6 +95,7 @@ function Footer({ onHeight, children }) {
  * @param {React.ReactNode} [props.action] stands at the end of the top bar
  * @param {React.ReactNode} [props.footer]
  * @param {boolean} [props.scroll] turn it off when the body is a list, which scrolls by itself
+ * @param {object} [props.list] FlatList's props, for many rows that follow the children
  * @param {object} [props.scrollProps] for the body's ScrollView, such as its `ref`
  */
 export function Screen(props) {
@@ -89,16 +116,9 @@ export function Screen(props) {
         </TopBar>
       ) : null}
       {scroll ? (
-        <KeyboardAwareScrollView
-          tabIndex={0}
-          bottomOffset={(footer ? footerHeight : 0) + space.xl}
-          keyboardShouldPersistTaps="handled"
-          style={styles.fill}
-          contentContainerStyle={bodyStyle}
-          {...props.scrollProps}
-        >
+        <Body list={props.list} bottomOffset={(footer ? footerHeight : 0) + space.xl} {...props.scrollProps}>
           {props.children}
-        </KeyboardAwareScrollView>
+        </Body>
       ) : (
         <View style={styles.fill}>{props.children}</View>
       )}
@@ -120,6 +140,8 @@ export function FormScreen(props) {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
+  aboveList: { gap: bodyStyle.gap },
+  listBody: { ...bodyStyle, gap: 0 },
   topBar: {
     flexDirection: "row",
     alignItems: "center",

@@ -31,7 +31,7 @@ export function Segmented({ label, options, value, onChange, style }) {
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
-              { minWidth: options.length > 2 ? "25%" : "45%" },
+              { minWidth: options.length > 2 ? `${75 / options.length}%` : "45%" },
               chosen && { borderColor: tone.accent, backgroundColor: tone.tint },
             ]}
           >
