@@ -28,7 +28,11 @@ function matching({ word, named }) {
   const tests = [
     "coalesce(foldedNarrative, narrative) LIKE ? ESCAPE '\\'",
     "skillId IN (SELECT id FROM skills WHERE instr(searchText, ?))",
-    ...named.map(([column]) => `${column} IN ${LIST}`),
+    ...named.map(([column]) =>
+      column === "tags"
+        ? `EXISTS (SELECT 1 FROM json_each(tags) WHERE lower(value) IN ${LIST})`
+        : `${column} IN ${LIST}`,
+    ),
   ];
   const lists = named.map(([, values]) => JSON.stringify(values));
   return { sql: `(${tests.join(" OR ")})`, params: [containing(word), word, ...lists] };
@@ -40,27 +44,50 @@ const equalTo = ([column, value]) =>
     ? { sql: standsRejected("entries"), params: [] }
     : { sql: `${column} = ?`, params: [value] };
 
+/** @typedef {{ id?: string, status?: string, type?: string, skillId?: string, terms: SearchTerm[] }} Filter */
+
+function conditionOf({ id, status, type, skillId, terms }) {
+  const exact = Object.entries({ id, status, type, skillId }).filter(([, value]) => value);
+  const conditions = [...exact.map(equalTo), ...terms.map(matching)];
+  return {
+    sql: ["true", ...conditions.map(({ sql }) => sql)].join(" AND "),
+    params: conditions.flatMap(({ params }) => params),
+  };
+}
+
+const LISTED = `id, type, status, skillId, role, occurredAt, sortKey AS listedAt, score, contactId,
+  substr(narrative, 1, 200) AS narrative, ${CORRECTED_COPY_ID}, ${REJECTED_ON_PHONE} OR ${REDRAFTED} AS sentBack,
+  (SELECT title FROM skills WHERE id = skillId) AS skillTitle, ${syncStateOf("entries.id")}`;
+
 /**
  * One page of the Log, newest first. Rows hold only the start of the narrative.
  * @param {import("./connection.js").Sql} tx
- * @param {{ id?: string, status?: string, type?: string, skillId?: string, terms: SearchTerm[] }} filter
+ * @param {Filter} filter
  * @param {number} page
  * @param {number} [size]
  * @returns {Promise<{ items: object[], more: boolean }>}
  */
-export function entryPage(tx, { id, status, type, skillId, terms }, page, size) {
-  const exact = Object.entries({ id, status, type, skillId }).filter(([, value]) => value);
-  const conditions = [...exact.map(equalTo), ...terms.map(matching)];
-  return readPage(
-    tx,
-    `SELECT id, type, status, skillId, role, occurredAt, sortKey AS listedAt, score,
-       substr(narrative, 1, 200) AS narrative, ${CORRECTED_COPY_ID}, ${REJECTED_ON_PHONE} OR ${REDRAFTED} AS sentBack,
-       (SELECT title FROM skills WHERE id = skillId) AS skillTitle, ${syncStateOf("entries.id")}
-     FROM entries WHERE ${["true", ...conditions.map(({ sql }) => sql)].join(" AND ")}
-     ORDER BY sortKey DESC, rowid DESC`,
-    conditions.flatMap(({ params }) => params),
-    page,
-    size,
+export function entryPage(tx, filter, page, size) {
+  const { sql, params } = conditionOf(filter);
+  const query = `SELECT ${LISTED} FROM entries WHERE ${sql} ORDER BY sortKey DESC, rowid DESC`;
+  return readPage(tx, query, params, page, size);
+}
+
+/**
+ * Some entries and all that name them as their contact, oldest first. Rows are those of `entryPage`, with the
+ * patient's fields, and `matches` if the filter finds them.
+ * @param {import("./connection.js").Sql} tx
+ * @param {string[]} contactIds
+ * @param {Filter} filter
+ * @returns {Promise<object[]>}
+ */
+export function entriesLinkedTo(tx, contactIds, filter) {
+  const { sql, params } = conditionOf(filter);
+  const ids = JSON.stringify(contactIds);
+  return tx.all(
+    `SELECT ${LISTED}, patientAgeBand, patientSex, tags, simulated, (${sql}) AS matches
+     FROM entries WHERE id IN ${LIST} OR contactId IN ${LIST} ORDER BY sortKey, rowid`,
+    [...params, ids, ids],
   );
 }
 

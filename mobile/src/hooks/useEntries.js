@@ -1,26 +1,27 @@
 import { keepPreviousData } from "@tanstack/react-query";
 import { useId, useState } from "react";
 import { getAttention } from "@/services/detail.service";
-import {
-  findDuplicate,
-  findUnfinishedEntries,
-  listDraftsToSubmit,
-  listEntries,
-  openEntryForm,
-} from "@/services/entry.service";
+import { findDuplicate, findUnfinishedEntries, listEntries, openEntryForm } from "@/services/entry.service";
 import { listUnfinishedForms, saveForm } from "@/services/form.service";
+import { listCards, listDraftsToSubmit } from "@/services/logCards.service";
 import { useLogbookPages, useLogbookQuery, useQuietAction } from "./useLogbook";
 
-/** The entries that match `{ status, type, skillId, search }`, a page at a time. */
-export const useEntries = (filter) =>
-  useLogbookPages(["entries", filter], (phone, page) => listEntries(phone, filter, page));
+const listOf = (byPatient) => (byPatient ? listCards : listEntries);
 
-/** One entry as the Log lists it; `null` if it is gone. Without an id it reads nothing. */
-export const useListedEntry = (id) =>
-  useLogbookQuery(["listedEntry", id], async (phone) => (await listEntries(phone, { id })).items[0] ?? null, {
-    enabled: Boolean(id),
-    gcTime: 0,
-  });
+/** The entries that match `{ status, type, skillId, search }`, a page at a time. `byPatient`, a patient is one item. */
+export const useEntries = (filter, byPatient) =>
+  useLogbookPages(["entries", filter, byPatient], (phone, page) => listOf(byPatient)(phone, filter, page));
+
+/** The item of `useEntries` that holds one entry; `null` if it is gone. Without an id it reads nothing. */
+export const useListedEntry = (id, byPatient) =>
+  useLogbookQuery(
+    ["listedEntry", id, byPatient],
+    async (phone) => (await listOf(byPatient)(phone, { id })).items[0] ?? null,
+    {
+      enabled: Boolean(id),
+      gcTime: 0,
+    },
+  );
 
 /** The drafts that match a filter of the Log, and can be submitted together. */
 export const useDraftsToSubmit = (filter) =>

@@ -1,4 +1,10 @@
-import { dismissNotices, getRecord, getRejectionToAnswer, listWithStatus } from "@/services/detail.service";
+import {
+  dismissNotices,
+  getPatient,
+  getRecord,
+  getRejectionToAnswer,
+  listWithStatus,
+} from "@/services/detail.service";
 import { getSignaturePath } from "@/services/file.service";
 import { photoUri } from "@/services/photo.service";
 import {
@@ -13,9 +19,18 @@ import { useLogbookAction, useLogbookQuery } from "./useLogbook";
 
 // What entries and shifts share. Each service's own comment describes its data.
 
+const inTurn =
+  (step) =>
+  async (phone, ...ids) => {
+    for (const id of ids) await step(phone, id);
+  };
+
 /** Everything about one entry or shift; `null` if it is gone. Without an id it reads nothing. */
 export const useRecord = (id) =>
   useLogbookQuery(["record", id], (phone) => getRecord(phone, id), { enabled: Boolean(id) });
+
+/** A patient's contact and all its entries; `null` if it is gone. */
+export const usePatient = (id) => useLogbookQuery(["patient", id], (phone) => getPatient(phone, id));
 
 /** The rejection that the form with these values has to answer, or `null`. */
 export const useRejection = ({ id, correctsId }) =>
@@ -33,17 +48,17 @@ export const usePhotoUri = (id) =>
 export const useSignaturePath = (id) =>
   useLogbookQuery(["signature", id], (phone) => getSignaturePath(phone, id), { readOnce: true });
 
-/** `run(id)` submits a saved draft. */
-export const useSubmitRecord = () => useLogbookAction(submitRecord);
+/** `run(...ids)` submits saved drafts. */
+export const useSubmitRecord = () => useLogbookAction(inTurn(submitRecord));
 
 /** `run(ids)` submits the drafts that are ready, and gives the problems of the rest. */
 export const useSubmitRecords = () => useLogbookAction(submitRecords);
 
-/** `run(id)` turns a submission back into a draft. */
-export const useTakeBack = () => useLogbookAction(takeBackSubmission);
+/** `run(...ids)` turns submissions back into drafts. */
+export const useTakeBack = () => useLogbookAction(inTurn(takeBackSubmission));
 
-/** `run(id)` deletes a draft. */
-export const useDeleteRecord = () => useLogbookAction(deleteRecord);
+/** `run(...ids)` deletes drafts. */
+export const useDeleteRecord = () => useLogbookAction(inTurn(deleteRecord));
 
 /** `run(ids)` clears the notices about some records. */
 export const useDismissNotices = () => useLogbookAction(dismissNotices);

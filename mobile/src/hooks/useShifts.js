@@ -1,5 +1,6 @@
 import { keepPreviousData } from "@tanstack/react-query";
 import { useId } from "react";
+import { endForSignOff, getRunningShift } from "@/services/runningShift.service";
 import { endShift, getAttendance, listShifts, openShiftForm, startShift } from "@/services/shift.service";
 import { useLogbookAction, useLogbookPages, useLogbookQuery } from "./useLogbook";
 import { useNow } from "./useNow";
@@ -18,6 +19,13 @@ export const useStartShift = () => useLogbookAction(startShift);
 
 /** `run({ confirmedLong })` ends the open shift now. */
 export const useEndShift = () => useLogbookAction(endShift);
+
+/** The shift that runs this minute, with counts of its work; `null` if none does. */
+export const useRunningShift = () =>
+  useLogbookQuery(["runningShift", useNow()], getRunningShift, { placeholderData: keepPreviousData });
+
+/** `run({ breakMinutes, confirmedLong })` ends and submits the open shift, and gives the ids to sign. */
+export const useEndForSignOff = () => useLogbookAction(endForSignOff);
 
 /** Opens the form of a shift once, or of a new one if there is no `id`. */
 export const useOpenedShiftForm = (id) =>

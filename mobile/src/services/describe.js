@@ -1,4 +1,4 @@
-import { entryTitle, namesOf, shiftTitle } from "@practicum-logbook/domain";
+import { entryTitle, isContact, namesOf, shiftTitle } from "@practicum-logbook/domain";
 import { findRecords } from "../db/records.js";
 import { findSkill } from "../db/skills.js";
 import { readMeta } from "../db/meta.js";
@@ -35,4 +35,15 @@ export async function titledRecordsOf(tx, rows) {
   const ids = rows.map(({ recordId }) => recordId);
   const records = await withTitles(tx, await findRecords(tx, ids));
   return new Map(records.map((record) => [record.id, record]));
+}
+
+/**
+ * The patient contacts that some entries name, as `withTitles` gives them.
+ * @param {import("../db/connection.js").Sql} tx
+ * @param {{ contactId?: string | null }[]} entries
+ * @returns {Promise<object[]>}
+ */
+export async function contactsOf(tx, entries) {
+  const ids = new Set(entries.map(({ contactId }) => contactId).filter(Boolean));
+  return withTitles(tx, (await findRecords(tx, [...ids])).filter(isContact));
 }

@@ -1,8 +1,10 @@
 import {
+  AGE_BANDS,
   ENTRY_ROLES,
   ENTRY_TYPES,
   foldText,
   searchWords,
+  SEXES,
   skillSearchText,
   STATUSES,
 } from "@practicum-logbook/domain";
@@ -20,7 +22,7 @@ function valuesNamed(word, labels) {
 }
 
 /**
- * Splits a search of the Log into words, each with the types, roles, statuses and sites that it names.
+ * Splits a search of the Log into words, each with the types, roles, statuses, sites, ages, sexes and tags it names.
  * @param {import("../db/connection.js").Sql} tx
  * @param {string} [search]
  * @returns {Promise<SearchTerm[]>}
@@ -28,9 +30,17 @@ function valuesNamed(word, labels) {
 export async function searchTerms(tx, search = "") {
   const words = searchWords(search.slice(0, MAX_LENGTH)).slice(0, MAX_WORDS);
   if (words.length === 0) return [];
-  const { placements } = (await readMeta(tx)).reference;
+  const { placements, lists } = (await readMeta(tx)).reference;
   const sites = Object.fromEntries(placements.map(({ id, siteName }) => [id, siteName]));
-  const labelled = { type: ENTRY_TYPES, role: ENTRY_ROLES, status: STATUSES, placementId: sites };
+  const labelled = {
+    type: ENTRY_TYPES,
+    role: ENTRY_ROLES,
+    status: STATUSES,
+    placementId: sites,
+    patientAgeBand: AGE_BANDS,
+    patientSex: SEXES,
+    tags: Object.fromEntries(lists.map(({ code, label }) => [code.toLowerCase(), label])),
+  };
   return words.map((word) => ({
     word,
     named: Object.entries(labelled)
@@ -47,8 +57,11 @@ export async function searchTerms(tx, search = "") {
  */
 export function hasEveryTerm(entry, terms) {
   const text = `${foldText(entry.narrative)} ${entry.skill ? skillSearchText(entry.skill) : ""}`;
+  const heldIn = (field) =>
+    field === "tags" ? (entry.tags ?? []).map((tag) => tag.toLowerCase()) : [entry[field]];
   return terms.every(
     ({ word, named }) =>
-      text.includes(word) || named.some(([field, values]) => values.includes(entry[field])),
+      text.includes(word) ||
+      named.some(([field, values]) => heldIn(field).some((held) => values.includes(held))),
   );
 }

@@ -2,6 +2,7 @@ import { daysBetween, formatHours, shiftHours, writtenDate } from "@practicum-lo
 import { useController } from "react-hook-form";
 import { PlacementField } from "@/components/record";
 import { CheckRow, DateField, Field, FieldRow, half, TextField, TimeField } from "@/components/ui";
+import { BreaksField } from "./BreaksField";
 
 function lengthOf(shift) {
   if (!shift.end) return "An end no later than the start means the next day.";
@@ -25,23 +26,6 @@ function Times({ shift, typed, change, error }) {
         )}
       </FieldRow>
     </Field>
-  );
-}
-
-// Anything but digits is kept as typed, so that the form's rule can say what is wrong with it.
-const minutesIn = (text) => (/^\s*\d*\s*$/.test(text) ? Number(text) : text);
-
-function Breaks({ field, fieldState }) {
-  return (
-    <TextField
-      label="Breaks, in minutes"
-      hint="They are taken off your hours."
-      inputMode="numeric"
-      maxLength={4}
-      value={String(field.value || "")}
-      onChangeText={(text) => field.onChange(minutesIn(text))}
-      error={fieldState.error?.message}
-    />
   );
 }
 
@@ -77,7 +61,14 @@ export function ShiftFields({ typed, change }) {
         }}
       />
       {!typed.wholeDay && <Times shift={shift} typed={typed} change={change} error={timesError} />}
-      {!typed.wholeDay && <Breaks {...breaks} />}
+      {!typed.wholeDay && (
+        <BreaksField
+          hint="They are taken off your hours."
+          value={breaks.field.value}
+          onChange={breaks.field.onChange}
+          error={breaks.fieldState.error?.message}
+        />
+      )}
       <PlacementField />
       <TextField
         multiline

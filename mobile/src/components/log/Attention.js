@@ -28,16 +28,22 @@ function Refusals() {
   );
 }
 
+function describeSignable({ submitted, submittedByPatient: { patients, others } }) {
+  const rest = others + submitted.shifts;
+  if (patients === 0) return countOf(rest, "item");
+  return countOf(patients, "patient") + (rest > 0 ? ` and ${countOf(rest, "other item")}` : "");
+}
+
 /** What the student should act on, the most urgent first. */
 export function Attention({ onShowRejected }) {
   const { data, error } = useAttention();
   if (!data) return <ErrorBanner error={error} />;
-  const { notices, conflictIds, rejected, submitted, openShift } = data;
+  const { notices, contacts, conflictIds, rejected, submitted, openShift } = data;
   const signable = submitted.entries + submitted.shifts;
   return (
     <>
       {[...groupBy(notices, ({ kind, code }) => `${kind} ${code}`)].map(([reason, alike]) => (
-        <NoticeBanner key={reason} notices={alike} />
+        <NoticeBanner key={reason} notices={alike} contacts={contacts} />
       ))}
       <Refusals />
       {conflictIds.length > 0 && (
@@ -69,7 +75,7 @@ export function Attention({ onShowRejected }) {
       {signable > 0 && (
         <Banner
           icon="create-outline"
-          title={`Sign off ${countOf(signable, "item")}`}
+          title={`Sign off ${describeSignable(data)}`}
           onPress={() => router.navigate("/student/sign-off")}
         />
       )}

@@ -3,6 +3,7 @@ import { router, useFocusEffect } from "expo-router";
 import { memo, useCallback, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { SHORT_TYPES, TYPE_ICONS } from "@/components/entry/entryLooks";
+import { PatientCard } from "@/components/patient/PatientCard";
 import { detailRoute, RecordBadges } from "@/components/record";
 import { List, ListRow, SectionLabel } from "@/components/ui";
 import { useEntries, useListedEntry } from "@/hooks/useEntries";
@@ -16,18 +17,24 @@ function entrySummary({ title, type, role, occurredAt }) {
     .join(" · ");
 }
 
+function EntryCard({ entry }) {
+  return (
+    <ListRow
+      icon={TYPE_ICONS[entry.type]}
+      title={entry.title}
+      subtitle={entrySummary(entry)}
+      onPress={() => router.navigate(detailRoute({ ...entry, recordType: "entry" }))}
+    >
+      <RecordBadges record={entry} />
+    </ListRow>
+  );
+}
+
 const EntryRow = memo(function EntryRow({ entry, heading }) {
   return (
     <>
       {heading && <SectionLabel style={styles.day}>{heading}</SectionLabel>}
-      <ListRow
-        icon={TYPE_ICONS[entry.type]}
-        title={entry.title}
-        subtitle={entrySummary(entry)}
-        onPress={() => router.navigate(detailRoute({ ...entry, recordType: "entry" }))}
-      >
-        <RecordBadges record={entry} />
-      </ListRow>
+      {entry.contact ? <PatientCard patient={entry} /> : <EntryCard entry={entry} />}
     </>
   );
 });
@@ -38,15 +45,16 @@ const forgetOnLeaving = () => () => noteJustSaved(null);
  * Entries, newest first and grouped by day. One that was just saved stands above the rest, since its own day may
  * be far down. The list scrolls by itself, so put what goes above it in `header`, or under that one in `prompts`.
  * @param {{ filter: import("@/services/entry.service").LogFilter, header?: React.ReactNode,
- *   prompts?: React.ReactNode, empty: React.ReactNode }} props
+ *   prompts?: React.ReactNode, empty: React.ReactNode, byPatient?: boolean }} props `byPatient` makes a patient one card
  */
-export function EntryList({ filter, header, prompts, empty }) {
-  const pages = useEntries(filter);
+export function EntryList({ filter, header, prompts, empty, byPatient = false }) {
+  const pages = useEntries(filter, byPatient);
   const today = useToday();
   const list = useRef(null);
   const justSavedId = useLogStore((log) => log.justSavedId);
-  const justSaved = useListedEntry(justSavedId).data;
-  const isAnother = useCallback(({ id }) => id !== justSavedId, [justSavedId]);
+  const justSaved = useListedEntry(justSavedId, byPatient).data;
+  const idOnTop = justSaved?.id ?? justSavedId;
+  const isAnother = useCallback(({ id }) => id !== idOnTop, [idOnTop]);
 
   useFocusEffect(forgetOnLeaving);
   useEffect(() => {

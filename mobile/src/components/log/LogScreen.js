@@ -9,6 +9,7 @@ import { CameraRecovery } from "./CameraRecovery";
 import { EntryList } from "./EntryList";
 import { FirstDownload } from "./FirstDownload";
 import { LogFilters, NO_FILTER } from "./LogFilters";
+import { RunningShift } from "./RunningShift";
 import { SubmitDrafts } from "./SubmitDrafts";
 import { UnfinishedForms } from "./UnfinishedForms";
 
@@ -49,8 +50,14 @@ export function LogScreen() {
     <>
       <CameraRecovery />
       <EntryList
+        byPatient
         filter={filter}
-        header={<LogFilters key={resets} filter={filter} onChange={narrow} />}
+        header={
+          <>
+            <RunningShift />
+            <LogFilters key={resets} filter={filter} onChange={narrow} />
+          </>
+        }
         prompts={
           <>
             <FirstDownload />

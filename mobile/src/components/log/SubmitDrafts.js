@@ -1,12 +1,21 @@
-import { countOf, formatWhen } from "@practicum-logbook/domain";
+import { countOf, formatWhen, patientTitle } from "@practicum-logbook/domain";
 import { useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { TYPE_ICONS } from "@/components/entry/entryLooks";
+import { skillsLine } from "@/components/patient/PatientCard";
 import { Banner, Button, CheckRow, ErrorBanner, FieldError, QueryState, Sheet } from "@/components/ui";
 import { useDraftsToSubmit } from "@/hooks/useEntries";
 import { useSubmitRecords } from "@/hooks/useRecord";
 import { currentTime } from "@/store/clock";
 import { space } from "@/theme";
+
+function wordsFor(card) {
+  const { type, title, occurredAt } = card.contact ?? card;
+  const when = occurredAt && formatWhen(occurredAt, currentTime());
+  if (!card.contact) return { icon: TYPE_ICONS[type], title, subtitle: when };
+  const subtitle = [when, skillsLine(card.records)].filter(Boolean).join(" · ");
+  return { icon: TYPE_ICONS[type], title: patientTitle(card.contact), subtitle };
+}
 
 function DraftPicker({ drafts, onDone }) {
   const submit = useSubmitRecords();
@@ -14,14 +23,15 @@ function DraftPicker({ drafts, onDone }) {
   const [problems, setProblems] = useState({});
   // A journal is private until it is submitted, so it goes only if the student ticks it.
   const isTicked = ({ id, type }) => ticks[id] ?? type !== "journal";
-  const ids = drafts.filter(isTicked).map(({ id }) => id);
-  const leftCount = Object.keys(problems).length;
+  const ticked = drafts.filter(isTicked);
+  const problemOf = ({ records }) => records.map(({ id }) => problems[id]).find(Boolean);
+  const leftCount = drafts.filter(problemOf).length;
 
   async function submitTicked() {
-    const { ok, value } = await submit.run(ids);
+    const { ok, value } = await submit.run(ticked.flatMap(({ records }) => records.map(({ id }) => id)));
     if (!ok) return;
     setProblems(value.problems);
-    if (value.submitted.length === ids.length) onDone();
+    if (Object.keys(value.problems).length === 0) onDone();
   }
 
   return (
@@ -32,13 +42,11 @@ function DraftPicker({ drafts, onDone }) {
           <CheckRow
             key={draft.id}
             plain
-            icon={TYPE_ICONS[draft.type]}
-            title={draft.title}
-            subtitle={draft.occurredAt && formatWhen(draft.occurredAt, currentTime())}
+            {...wordsFor(draft)}
             checked={isTicked(draft)}
             onChange={(checked) => setTicks({ ...ticks, [draft.id]: checked })}
           >
-            <FieldError message={problems[draft.id]} />
+            <FieldError message={problemOf(draft)} />
           </CheckRow>
         ))}
       </ScrollView>
@@ -50,8 +58,8 @@ function DraftPicker({ drafts, onDone }) {
       )}
       <ErrorBanner error={submit.error} />
       <Button
-        title={`Submit ${countOf(ids.length, "draft")}`}
-        disabled={ids.length === 0}
+        title={`Submit ${countOf(ticked.length, "draft")}`}
+        disabled={ticked.length === 0}
         busy={submit.pending}
         onPress={submitTicked}
       />

@@ -1,4 +1,4 @@
-import { countOf } from "@practicum-logbook/domain";
+import { countOf, groupByPatient, patientTitle } from "@practicum-logbook/domain";
 import { router, useIsFocused } from "expo-router";
 import { Banner, Button, ButtonRow, ErrorBanner, grow } from "@/components/ui";
 import { useUnfinishedForms } from "@/hooks/useEntries";
@@ -8,28 +8,37 @@ import { editRoute, signOffRoute } from "./routes";
 const NAMED_AT_MOST = 3;
 const UNDOES_A_SIGN_OFF = ["pin_failed", "sign_off_dropped"];
 
-function namesOf(notices) {
-  const titles = notices.map(({ record }) => record?.title ?? "A deleted item");
+function titleOf({ contact, records }) {
+  if (!contact) return records[0].title;
+  const part = records.length > 1 ? countOf(records.length, "entry", "entries") : records[0].title;
+  return `${patientTitle(contact)} (${part})`;
+}
+
+function namesOf(notices, contacts) {
+  const records = notices.map(({ record, recordId }) => record ?? { id: recordId, title: "A deleted item" });
+  const titles = groupByPatient(records, contacts).map(titleOf);
   const rest = titles.length - NAMED_AT_MOST;
   return titles.slice(0, NAMED_AT_MOST).join(", ") + (rest > 0 ? ` and ${countOf(rest, "other")}` : "");
 }
 
 /**
  * Tells the student one thing that happened to some records, until it is dismissed or they move on.
- * @param {{ notices: object[] }} props notices of one kind and code, each with its titled `record`
+ * @param {{ notices: object[], contacts?: object[] }} props notices of one kind and code, each with its titled
+ *   `record`; and the patients that those belong to
  */
-export function NoticeBanner({ notices }) {
+export function NoticeBanner({ notices, contacts }) {
   const dismiss = useDismissNotices();
   const { kind, message } = notices[0];
   const failed = kind === "pin_failed";
   const signable = notices.filter(
     ({ record }) => UNDOES_A_SIGN_OFF.includes(kind) && record?.status === "submitted",
   );
+  const names = namesOf(notices, contacts);
   const idsOf = (some) => some.map(({ recordId }) => recordId);
   return (
     <Banner
       tone={failed ? "danger" : "warning"}
-      title={failed ? `Not signed: ${namesOf(notices)}` : namesOf(notices)}
+      title={failed ? `Not signed: ${names}` : names}
       message={message}
     >
       <ButtonRow>

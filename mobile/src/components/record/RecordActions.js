@@ -1,3 +1,4 @@
+import { countOf } from "@practicum-logbook/domain";
 import { router } from "expo-router";
 import { useState } from "react";
 import { Banner, Button, ButtonRow, ConfirmDialog, ErrorBanner, grow } from "@/components/ui";
@@ -8,7 +9,21 @@ import { editRoute, signOffRoute } from "./routes";
 const DELETE_WARNING = "It is removed from this phone and from your program's server. This can't be undone.";
 const REJECTION_STAYS = "Its rejection stays in your record, where your program can read what was rejected.";
 
-function TakeBackButton({ id }) {
+const idsOf = (records) => records.map(({ id }) => id);
+const countEntries = (count) => countOf(count, "entry", "entries");
+
+// Of a patient, a step takes only the entries whose status allows it.
+function withTheRest(message, some, all) {
+  const rest = all.length - some.length;
+  if (rest === 0) return message;
+  return `${message} ${countOf(rest, "other entry", "other entries")} of this patient will not change.`;
+}
+
+function TakeBackButton({ records, all }) {
+  const outcome =
+    records.length > 1
+      ? "They become drafts that you can change or delete. If a preceptor decides on them"
+      : "It becomes a draft that you can change or delete. If a preceptor decides on it";
   const takeBack = useTakeBack();
   const [asking, setAsking] = useState(false);
 
@@ -22,12 +37,12 @@ function TakeBackButton({ id }) {
       <Button variant="secondary" title="Take back" onPress={() => setAsking(true)} style={grow} />
       {asking && (
         <ConfirmDialog
-          title="Take this back?"
-          message="It becomes a draft that you can change or delete. If a preceptor decides on it before this phone syncs, their decision stands."
+          title={all.length > 1 ? `Take back ${countEntries(records.length)}?` : "Take this back?"}
+          message={withTheRest(`${outcome} before this phone syncs, their decision stands.`, records, all)}
           confirmTitle="Take back"
           busy={takeBack.pending}
           error={takeBack.error}
-          onConfirm={async () => (await takeBack.run(id)).ok && close()}
+          onConfirm={async () => (await takeBack.run(...idsOf(records))).ok && close()}
           onCancel={close}
         />
       )}
@@ -35,8 +50,16 @@ function TakeBackButton({ id }) {
   );
 }
 
-function DeleteButton({ record: { id, signOffs } }) {
-  const wasRejected = signOffs.some(({ decision }) => decision === "reject");
+function deleteQuestion(records, all) {
+  if (all.length === 1) return "Delete this draft?";
+  if (records.length < all.length) return `Delete ${countOf(records.length, "draft")}?`;
+  return `Delete this patient and ${countOf(all.length - 1, "skill")}?`;
+}
+
+function DeleteButton({ records, all }) {
+  const wasRejected = records
+    .flatMap(({ signOffs }) => signOffs)
+    .some(({ decision }) => decision === "reject");
   const remove = useDeleteRecord();
   const [asking, setAsking] = useState(false);
 
@@ -45,11 +68,14 @@ function DeleteButton({ record: { id, signOffs } }) {
       <Button variant="dangerOutline" title="Delete" onPress={() => setAsking(true)} style={grow} />
       {asking && (
         <ConfirmAndLeave
-          title="Delete this draft?"
-          message={wasRejected ? `${DELETE_WARNING} ${REJECTION_STAYS}` : DELETE_WARNING}
+          title={deleteQuestion(records, all)}
+          message={withTheRest(
+            wasRejected ? `${DELETE_WARNING} ${REJECTION_STAYS}` : DELETE_WARNING,
+            records,
+            all,
+          )}
           confirmTitle="Delete"
-          action={remove}
-          id={id}
+          action={{ ...remove, run: () => remove.run(...idsOf(records)) }}
           onClose={() => setAsking(false)}
         />
       )}
@@ -68,21 +94,23 @@ function SubmitFailure({ error }) {
 /** Tells whether a record's status leaves the student a step to take. */
 export const hasActions = ({ can }) => can.edit || can.sign;
 
-/** Just the buttons that an entry's or shift's status allows. */
-export function RecordActions({ record }) {
+/** Just the buttons that the status of a `record` allows. Given a patient's `records` too, they act on those as one. */
+export function RecordActions({ record, records = [record] }) {
   const submit = useSubmitRecord();
-  const { id, can, status } = record;
+  const allowed = (step) => records.filter(({ can }) => can[step]);
+  const [deletable, retractable, editable, signable] = ["delete", "takeBack", "edit", "sign"].map(allowed);
   // A rejected record is edited first, so that its feedback gets an answer.
-  const canSubmit = can.submit && status === "draft";
+  const drafts = allowed("submit").filter(({ status }) => status === "draft");
+  const isEditNext = drafts.length + signable.length === 0 && editable.some((each) => !each.correctedCopyId);
   return (
     <>
       <SubmitFailure error={submit.error} />
       <ButtonRow>
-        {can.delete && <DeleteButton record={record} />}
-        {can.takeBack && <TakeBackButton id={id} />}
-        {can.edit && (
+        {deletable.length > 0 && <DeleteButton records={deletable} all={records} />}
+        {retractable.length > 0 && <TakeBackButton records={retractable} all={records} />}
+        {editable.length > 0 && (
           <Button
-            variant={canSubmit || record.correctedCopyId ? "secondary" : "primary"}
+            variant={isEditNext ? "primary" : "secondary"}
             title="Edit"
             onPress={() => {
               submit.clearError();
@@ -91,19 +119,20 @@ export function RecordActions({ record }) {
             style={grow}
           />
         )}
-        {canSubmit && (
+        {drafts.length > 0 && (
           <Button
             title="Submit for sign-off"
             busy={submit.pending}
-            onPress={() => submit.run(id)}
+            onPress={() => submit.run(...idsOf(drafts))}
             style={grow}
           />
         )}
-        {can.sign && (
+        {signable.length > 0 && (
           <Button
+            variant={drafts.length > 0 ? "secondary" : "primary"}
             icon="create-outline"
             title="Sign off now"
-            onPress={() => router.navigate(signOffRoute([id]))}
+            onPress={() => router.navigate(signOffRoute(idsOf(signable)))}
             style={grow}
           />
         )}

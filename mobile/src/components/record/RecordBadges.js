@@ -1,19 +1,21 @@
+import { patientStatus } from "@practicum-logbook/domain";
 import { StyleSheet, View } from "react-native";
-import { Badge, StatusChip } from "@/components/ui";
-import { space } from "@/theme";
+import { Badge } from "@/components/ui";
+import { space, statusTones } from "@/theme";
 
-/** For a list's row: an entry's or shift's status, and what the status alone would hide. */
-export function RecordBadges({ record }) {
+/** For a list's row: the status of a `record`, or of a patient's `records` together, and what that alone would hide. */
+export function RecordBadges({ record, records = [record] }) {
+  const { status, words } = patientStatus(records);
   return (
     <View style={styles.badges}>
-      <StatusChip status={record.status} />
-      {record.sentBack ? <Badge label="Sent back" tone="danger" /> : null}
-      {record.syncState === "conflict" && <Badge label="Conflict" tone="danger" />}
-      {record.correctedCopyId ? <Badge label="Has a corrected copy" /> : null}
+      <Badge label={words} tone={statusTones[status]} />
+      {records.some(({ sentBack }) => sentBack) && <Badge label="Sent back" tone="danger" />}
+      {records.some(({ syncState }) => syncState === "conflict") && <Badge label="Conflict" tone="danger" />}
+      {records.some(({ correctedCopyId }) => correctedCopyId) && <Badge label="Has a corrected copy" />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  badges: { flexDirection: "row", flexWrap: "wrap", gap: space.xs, marginTop: 1 },
+  badges: { flexShrink: 1, flexDirection: "row", flexWrap: "wrap", gap: space.xs, marginTop: 1 },
 });

@@ -4,6 +4,15 @@ import { Icon, IconTile } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
+/** The look of a card, for one that can be tapped. */
+export const cardStyle = {
+  paddingHorizontal: 14,
+  paddingVertical: space.md,
+  borderRadius: radius.card,
+  backgroundColor: colors.card,
+  boxShadow: shadows.card,
+};
+
 /** A white card. */
 export function Card({ style, ...rest }) {
   return <View style={[styles.card, styles.stack, style]} {...rest} />;
@@ -36,13 +45,7 @@ export function ListRow({ title, subtitle, icon, tone, leading, trailing, plain,
 }
 
 const styles = StyleSheet.create({
-  card: {
-    paddingHorizontal: 14,
-    paddingVertical: space.md,
-    borderRadius: radius.card,
-    backgroundColor: colors.card,
-    boxShadow: shadows.card,
-  },
+  card: cardStyle,
   stack: { gap: space.sm },
   divider: { height: StyleSheet.hairlineWidth, backgroundColor: colors.border },
   row: { flexDirection: "row", alignItems: "center", gap: space.md },

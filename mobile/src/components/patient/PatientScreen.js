@@ -1,0 +1,147 @@
+import { factLine, factsUnderPatient, groupBy, isContact, patientTitle } from "@practicum-logbook/domain";
+import { router, useLocalSearchParams } from "expo-router";
+import { Fragment } from "react";
+import { StyleSheet, View } from "react-native";
+import {
+  detailRoute,
+  editRoute,
+  hasActions,
+  NoticeBanner,
+  RecordActions,
+  RecordBadges,
+  RecordFacts,
+  SyncProblem,
+  UnsavedBanner,
+} from "@/components/record";
+import {
+  Banner,
+  Button,
+  Card,
+  Divider,
+  EmptyState,
+  ListRow,
+  QueryState,
+  Screen,
+  SectionLabel,
+  Text,
+} from "@/components/ui";
+import { usePatient } from "@/hooks/useRecord";
+import { useToday } from "@/hooks/useToday";
+import { colors } from "@/theme";
+
+// What befell several entries alike is said once.
+const alike = (records, keyOf) => [...groupBy(records.filter(keyOf), keyOf)];
+
+function Problems({ contact, records }) {
+  const stuck = alike(records, ({ waiting }) => waiting?.inConflict || waiting?.reason);
+  const noticed = alike(records, ({ notice }) => notice && `${notice.kind} ${notice.code}`);
+  const rejected = alike(
+    records,
+    ({ rejection }) => rejection && rejection.preceptorName + rejection.comment,
+  );
+  return (
+    <>
+      {stuck.map(([key, [first]]) => (
+        <SyncProblem key={key} id={first.id} waiting={first.waiting} />
+      ))}
+      {noticed.map(([key, some]) => (
+        <NoticeBanner key={key} notices={some.map((record) => ({ ...record.notice, record }))} />
+      ))}
+      <UnsavedBanner record={contact} />
+      {rejected.map(([key, some]) => (
+        <Banner
+          key={key}
+          tone="danger"
+          icon="chatbubble-ellipses-outline"
+          title={`${some[0].rejection.preceptorName} rejected ${some.length < records.length ? some.map(({ title }) => title).join(", ") : "this patient"}`}
+          message={some[0].rejection.comment}
+        />
+      ))}
+    </>
+  );
+}
+
+function EntryLine({ entry, contact, today }) {
+  const facts = isContact(entry) ? [] : factsUnderPatient(entry, contact, today);
+  const rest = facts.filter(({ shape }) => shape !== "line").map(({ words }) => words);
+  return (
+    <ListRow
+      plain
+      title={entry.title}
+      subtitle={isContact(entry) ? "Its history and sign-offs" : factLine(facts)}
+      onPress={() => router.navigate(detailRoute(entry))}
+    >
+      {rest.length > 0 && (
+        <Text variant="caption" color={colors.label} numberOfLines={2}>
+          {rest.join(" · ")}
+        </Text>
+      )}
+      <RecordBadges record={{ ...entry, sentBack: entry.rejection && entry.status !== "rejected" }} />
+    </ListRow>
+  );
+}
+
+function Patient({ contact, records }) {
+  const today = useToday();
+  return (
+    <>
+      <Problems contact={contact} records={records} />
+      <Card>
+        <RecordBadges records={records} />
+        <RecordFacts record={contact} today={today} />
+      </Card>
+      <View style={styles.listTop}>
+        <SectionLabel>Entries</SectionLabel>
+        <Button
+          variant="link"
+          icon="add"
+          title="Add a skill"
+          onPress={() => router.navigate(editRoute(contact))}
+        />
+      </View>
+      <Card>
+        {records.map((entry, at) => (
+          <Fragment key={entry.id}>
+            {at > 0 && <Divider />}
+            <EntryLine entry={entry} contact={contact} today={today} />
+          </Fragment>
+        ))}
+      </Card>
+    </>
+  );
+}
+
+/** One patient: the contact, each skill with its status, and the next steps, which act on them as one. */
+export function PatientScreen() {
+  const query = usePatient(useLocalSearchParams().id);
+  const patient = query.data;
+  const actions = patient?.records.some(hasActions) && (
+    <RecordActions record={patient.contact} records={patient.records} />
+  );
+  return (
+    <Screen title={patient ? patientTitle(patient.contact) : "Patient"} footer={actions}>
+      <QueryState query={query}>
+        {() =>
+          patient ? (
+            <Patient {...patient} />
+          ) : (
+            <EmptyState
+              icon="people-outline"
+              message="This patient is not in your logbook. They were deleted, or have not synced to this phone yet."
+            />
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  listTop: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    marginVertical: -8,
+  },
+});

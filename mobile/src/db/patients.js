@@ -1,0 +1,53 @@
+import { DAY, toStamp, writtenDate } from "@practicum-logbook/domain";
+import { CORRECTED_COPY_ID } from "./correctedCopies.js";
+import { syncStateOf } from "./sql.js";
+
+// The reads that go by patient. What belongs to one is the domain's `groupByPatient`.
+
+/** @typedef {import("./connection.js").Sql} Sql */
+
+/**
+ * The ids of an entry and of those that name it as their contact, in the order that they were saved.
+ * @param {Sql} tx
+ * @param {string} contactId
+ * @returns {Promise<string[]>}
+ */
+export async function idsLinkedTo(tx, contactId) {
+  const rows = await tx.all("SELECT id FROM entries WHERE id = ? OR contactId = ? ORDER BY rowid", [
+    contactId,
+    contactId,
+  ]);
+  return rows.map(({ id }) => id);
+}
+
+/**
+ * How many patients have a submitted entry, and how many submitted entries belong to no patient.
+ * @param {Sql} tx
+ * @returns {Promise<{ patients: number, others: number }>}
+ */
+export function countSubmittedByPatient(tx) {
+  return tx.get(`
+    SELECT count(DISTINCT patientId) AS patients, count(*) - count(patientId) AS others FROM (
+      SELECT iif(entry.type = 'patient_contact', entry.id, contact.id) AS patientId FROM entries AS entry
+      LEFT JOIN entries AS contact ON contact.id = entry.contactId AND contact.type = 'patient_contact'
+      WHERE entry.status = 'submitted')`);
+}
+
+/**
+ * The entries at a placement that happened in a span of time, both ends included, oldest first.
+ * @param {Sql} tx
+ * @param {string | null} placementId
+ * @param {{ start: number, end: number }} span
+ * @returns {Promise<object[]>} each with `id`, `type`, `status`, `skillId`, `correctedCopyId` and `syncState`
+ */
+export function entriesDuring(tx, placementId, { start, end }) {
+  // The index holds times as written, in any offset, so it only narrows the search to a few days.
+  const days = [start - 2 * DAY, end + 3 * DAY].map((moment) => writtenDate(toStamp(moment)));
+  return tx.all(
+    `SELECT id, type, status, skillId, ${CORRECTED_COPY_ID}, ${syncStateOf("entries.id")}
+     FROM entries INDEXED BY entries_by_time
+     WHERE sortKey BETWEEN ? AND ? AND placementId IS ? AND unixepoch(occurredAt) * 1000 BETWEEN ? AND ?
+     ORDER BY unixepoch(occurredAt), rowid`,
+    [...days, placementId, start, end],
+  );
+}
