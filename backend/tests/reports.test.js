@@ -1,6 +1,7 @@
 import { DAY, LIMITS, REPORTS, toStamp, writtenDate } from "@practicum-logbook/domain";
 import { parse } from "csv-parse/sync";
 import { beforeEach, expect, test } from "vitest";
+import { verify } from "../testing/curriculum.js";
 import { aClass, useServer } from "../testing/fixture.js";
 import { decideOnline, entryOf, pull, push, shiftOf, signed, store, submitEntries } from "../testing/work.js";
 
@@ -189,7 +190,8 @@ test("the program's time zone sets the audit trail's days and the time of an onl
 test.each(Object.keys(REPORTS))(
   "the %s report is only for the program's own instructors and coordinators",
   async (name) => {
-    await store(student, entryOf(student), shiftOf(student, 9, 1));
+    await store(student, shiftOf(student, 9, 1));
+    await verify(student, preceptor, entryOf(student, { answers: { safe: true } }));
     const route = `GET /staff/reports/${name}?studentId=${student.user.id}`;
 
     expect((await preceptor.call(route)).status).toBe(403);
