@@ -49,6 +49,8 @@ export async function environmentFor({ dataDir = newDataDir(), port = 0, environ
     DATABASE_URL: TEST_DATABASE_URL && (await databaseUrlFor(dataDir)),
     LOG_LEVEL: "error",
     SIGN_IN_CALLS_PER_ADDRESS: 1_000_000,
+    MAIL_PER_MINUTE: 1_000_000,
+    MIN_FREE_DISK_MB: 1,
     ...environment,
   };
 }

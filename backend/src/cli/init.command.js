@@ -1,5 +1,6 @@
 import { emailSchema, parseOrRefuse, RuleError, textSchema } from "@practicum-logbook/domain";
 import { z } from "zod";
+import { checkMailSettings } from "../services/messaging/delivery/mail/check.js";
 import { createProgram } from "../services/program/setUp.service.js";
 import { assertNoDemoData, loadSettings, publicUrlNeeded, withContext } from "./installation.js";
 
@@ -33,6 +34,7 @@ export async function init(options) {
   if (needed) throw new RuleError("bad_settings", `Nothing was made. First correct ${needed}`);
   await withContext(settings, async (context) => {
     await assertNoDemoData(context);
+    if (settings.smtpUrl) await checkMailSettings(context, "No program was made");
     await createProgram(context, { name: program, disciplineName: discipline, timeZone }, { name, email });
   });
   console.log(

@@ -4,6 +4,7 @@ import { startServer } from "../server.js";
 import { queueDailyMail } from "../services/messaging/dailyMail.service.js";
 import { startMailDelivery, startPushDelivery } from "../services/messaging/delivery/index.js";
 import { startLoop } from "../services/messaging/delivery/loop.js";
+import { checkMailSettings } from "../services/messaging/delivery/mail/check.js";
 import { tendMailRequests } from "../services/signOff/byMail/upkeep.service.js";
 import { assertNoDemoData, loadSettings, publicUrlNeeded, withContext } from "./installation.js";
 import { stopRequested } from "./lifecycle.js";
@@ -29,6 +30,7 @@ export async function serve(overrides) {
 
   await withContext(settings, async (context) => {
     await assertNoDemoData(context);
+    await checkMailSettings(context, "The server can't start");
     const isEmpty = (await findDataKind(context.db)) === "none";
     const server = await startServer(context);
     const workers = [

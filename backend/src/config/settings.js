@@ -21,6 +21,29 @@ const commaList = (item) =>
     .pipe(z.array(item))
     .default([]);
 
+/**
+ * Tells whether an address is on this machine, where what is sent to it needs no encryption.
+ * @param {URL} url
+ * @returns {boolean}
+ */
+export const isLoopback = ({ hostname }) => ["localhost", "127.0.0.1", "[::1]"].includes(hostname);
+
+const isSafeForSecrets = (url) => url.protocol === "https:" || isLoopback(url);
+
+const OAUTH_NEEDS = ["SMTP_OAUTH_TOKEN_URL", "SMTP_OAUTH_CLIENT_ID", "SMTP_OAUTH_CLIENT_SECRET"];
+
+function faultsOfOAuth(env) {
+  if (![...OAUTH_NEEDS, "SMTP_OAUTH_REFRESH_TOKEN"].some((name) => env[name])) return [];
+  const { SMTP_URL, SMTP_OAUTH_TOKEN_URL: tokenUrl } = env;
+  return [
+    ...OAUTH_NEEDS.map((name) => !env[name] && `${name}: must be set with the other SMTP_OAUTH_ settings`),
+    tokenUrl && !isSafeForSecrets(new URL(tokenUrl)) && "SMTP_OAUTH_TOKEN_URL: must start with https://",
+    SMTP_URL &&
+      !new URL(SMTP_URL).username &&
+      "SMTP_URL: must name the mailbox for OAuth2, as in smtp://logbook%40example.org@mail.example.org:587",
+  ].filter(Boolean);
+}
+
 const environmentSchema = z.object({
   HOST: z.string().default("127.0.0.1"),
   PORT: wholeNumber(0, 65535).default(3000),
@@ -28,8 +51,19 @@ const environmentSchema = z.object({
   SECRETS_FILE: text,
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: "must start with postgres://" }).optional(),
   PUBLIC_URL: z.url({ protocol: /^https?$/, error: "must start with https://" }).optional(),
-  SMTP_URL: z.url({ protocol: /^smtps?$/, error: "must start with smtp:// or smtps://" }).optional(),
+  SMTP_URL: z
+    .url({
+      protocol: /^smtps?$/,
+      error:
+        "must look like smtps://user:password@host or smtp://…, with the user and password percent-encoded",
+    })
+    .optional(),
   MAIL_FROM: z.string().includes("@", "must hold an e-mail address").optional(),
+  SMTP_OAUTH_TOKEN_URL: z.url({ protocol: /^https?$/, error: "must start with https://" }).optional(),
+  SMTP_OAUTH_CLIENT_ID: text,
+  SMTP_OAUTH_CLIENT_SECRET: text,
+  SMTP_OAUTH_REFRESH_TOKEN: text,
+  MAIL_PER_MINUTE: wholeNumber(3).default(30),
   DAILY_MAIL_HOUR: wholeNumber(0, 23).default(18),
   EXPO_PUSH_URL: z.url({ protocol: /^https?$/ }).default("https://exp.host"),
   EXPO_ACCESS_TOKEN: text,
@@ -41,6 +75,7 @@ const environmentSchema = z.object({
   CALLS_PER_ACCOUNT: wholeNumber(1).default(6000),
   STUDENT_CHANGES_PER_DAY: wholeNumber(1).default(250_000),
   STUDENT_STORAGE_MB: wholeNumber(1).default(2048),
+  MIN_FREE_DISK_MB: wholeNumber(0).default(1024),
   IOS_APP_IDS: commaList(z.string().regex(/^\w{10}\.[\w.-]+$/, "must look like TEAMID1234.org.example.app")),
   ANDROID_PACKAGE: text,
   ANDROID_CERT_SHA256: commaList(
@@ -59,10 +94,9 @@ const environmentSchema = z.object({
 export function readSettings(environment) {
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ""));
   const { data: env, error } = environmentSchema.safeParse(given);
-  if (error) {
-    const faults = error.issues.map(({ path: [name], message }) => `${name}: ${message}`);
-    throw new RuleError("bad_settings", `Check these settings. ${faults.join("; ")}.`);
-  }
+  const faults =
+    error?.issues.map(({ path: [name], message }) => `${name}: ${message}`) ?? faultsOfOAuth(env);
+  if (faults.length > 0) throw new RuleError("bad_settings", `Check these settings. ${faults.join("; ")}.`);
   const dataDir = path.resolve(env.DATA_DIR);
   return {
     host: env.HOST,
@@ -74,7 +108,14 @@ export function readSettings(environment) {
     // Left unset, it becomes the local address once the port is known.
     publicUrl: env.PUBLIC_URL?.replace(/\/+$/, ""),
     smtpUrl: env.SMTP_URL,
+    smtpOAuth: env.SMTP_OAUTH_TOKEN_URL && {
+      tokenUrl: env.SMTP_OAUTH_TOKEN_URL,
+      clientId: env.SMTP_OAUTH_CLIENT_ID,
+      clientSecret: env.SMTP_OAUTH_CLIENT_SECRET,
+      refreshToken: env.SMTP_OAUTH_REFRESH_TOKEN,
+    },
     mailFrom: env.MAIL_FROM,
+    mailPerMinute: env.MAIL_PER_MINUTE,
     dailyMailHour: env.DAILY_MAIL_HOUR,
     pushService: { url: env.EXPO_PUSH_URL, accessToken: env.EXPO_ACCESS_TOKEN },
     webPreview: env.WEB_PREVIEW,
@@ -85,6 +126,7 @@ export function readSettings(environment) {
     callsPerAccount: env.CALLS_PER_ACCOUNT,
     studentChangesPerDay: env.STUDENT_CHANGES_PER_DAY,
     studentStorageBytes: env.STUDENT_STORAGE_MB * MB,
+    minFreeDiskBytes: env.MIN_FREE_DISK_MB * MB,
     iosAppIds: env.IOS_APP_IDS,
     androidPackage: env.ANDROID_PACKAGE,
     androidCertificates: env.ANDROID_CERT_SHA256.map((fingerprint) => fingerprint.toUpperCase()),

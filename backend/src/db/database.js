@@ -63,11 +63,13 @@ function sqliteConfig(filename) {
     reuseStatements(connection);
   };
   // Switching a new file to WAL ignores the busy timeout, so two first starts can collide.
-  const afterCreate = (connection, done) =>
+  // Knex takes the callback, and Node 24 warns if a promise is returned too.
+  const afterCreate = (connection, done) => {
     retrying(
       ({ code }) => code === "SQLITE_BUSY",
       () => prepare(connection),
     ).then(() => done(), done);
+  };
   return {
     client: "better-sqlite3",
     connection: { filename },

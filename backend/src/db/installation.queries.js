@@ -31,3 +31,11 @@ export async function findDataKind(db) {
   if (programIds.length === 0) return "none";
   return programIds.some((id) => id.startsWith(DEMO_PROGRAM_PREFIX)) ? "demo" : "real";
 }
+
+/**
+ * Writes a row back as it is, which fails if the database can't be written to.
+ * @param {import("./database.js").Database} db
+ */
+export async function rewriteInstallation(db) {
+  await db("installation").update({ secretsFingerprint: db.ref("secretsFingerprint") });
+}

@@ -4,6 +4,7 @@ import { isPostgres } from "./database.js";
 /** @typedef {{ table: string, lane: string }} Queue */
 
 export const URGENT_MAIL = { table: "mailOutbox", lane: "urgent" };
+export const ORDINARY_MAIL = { table: "mailOutbox", lane: "ordinary" };
 export const BULK_MAIL = { table: "mailOutbox", lane: "bulk" };
 export const UNSENT_PUSHES = { table: "pushOutbox", lane: "send" };
 export const AWAITED_RECEIPTS = { table: "pushOutbox", lane: "receipt" };
@@ -58,6 +59,19 @@ export async function removeRows(db, { table }, rows) {
   if (ids.length > 0) await db(table).whereIn("id", ids).delete();
 }
 
+const expired = (db, { table, lane }, now) => db(table).where({ lane }).where("expiresAt", "<=", now);
+
+/**
+ * A queue's rows that are too old to be worth sending.
+ * @param {Database} db
+ * @param {Queue} queue
+ * @param {number} now
+ * @returns {Promise<object[]>}
+ */
+export function listExpired(db, queue, now) {
+  return expired(db, queue, now);
+}
+
 /**
  * Removes a queue's rows that are too old to be worth sending.
  * @param {Database} db
@@ -65,6 +79,6 @@ export async function removeRows(db, { table }, rows) {
  * @param {number} now
  * @returns {Promise<number>} how many
  */
-export function removeExpired(db, { table, lane }, now) {
-  return db(table).where({ lane }).where("expiresAt", "<=", now).delete();
+export function removeExpired(db, queue, now) {
+  return expired(db, queue, now).delete();
 }

@@ -10,6 +10,7 @@ const STATUS_OF_KIND = {
   tooLarge: 413,
   tooOld: 426,
   tooOften: 429,
+  unavailable: 503,
 };
 
 /**

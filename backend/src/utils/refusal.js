@@ -1,7 +1,7 @@
 import { RuleError } from "@practicum-logbook/domain";
 
 /**
- * @typedef {"invalid" | "unauthenticated" | "forbidden" | "missing" | "conflict" | "tooLarge" | "tooOld" | "tooOften"} Kind
+ * @typedef {"invalid" | "unauthenticated" | "forbidden" | "missing" | "conflict" | "tooLarge" | "tooOld" | "tooOften" | "unavailable"} Kind
  */
 
 /** A request that is turned down. A plain `RuleError` counts as one of the kind `invalid`. */

@@ -1,7 +1,7 @@
 import { DAY } from "@practicum-logbook/domain";
 import { insertRows } from "../../db/bulk.js";
 import { findPushTokens } from "../../db/devices.queries.js";
-import { BULK_MAIL, UNSENT_PUSHES, URGENT_MAIL } from "../../db/outbox.queries.js";
+import { BULK_MAIL, ORDINARY_MAIL, UNSENT_PUSHES, URGENT_MAIL } from "../../db/outbox.queries.js";
 
 // Mail and notifications are stored in the transaction that causes them, and sent by delivery/ once it
 // commits. So nothing goes out for work that was rolled back, and a failure to send fails no request.
@@ -9,7 +9,9 @@ import { BULK_MAIL, UNSENT_PUSHES, URGENT_MAIL } from "../../db/outbox.queries.j
 /** @typedef {import("../../context.js").Context} Context */
 /** @typedef {import("../../db/database.js").Database} Database */
 
-const MAIL_LIFE = 3 * DAY;
+// Long enough to outlast a wrong setting over a vacation.
+const MAIL_LIFE = 30 * DAY;
+const LARGE_BATCH = 10;
 const PUSH_LIFE = DAY;
 
 async function enqueue({ outbox }, trx, table, rows) {
@@ -23,17 +25,19 @@ async function enqueue({ outbox }, trx, table, rows) {
 }
 
 /**
- * Queues plain-text mail, encrypted until it is sent.
+ * Queues plain-text mail, encrypted until it is sent. A large batch, such as an import's invitations, takes
+ * hours, so it lets other mail by.
  * @param {Context} context
  * @param {Database} trx
  * @param {{ to: string, subject: string, text: string, urgent?: boolean, expiresAt?: number }[]} mails
- *   urgent mail has its own connections, so it never waits behind the rest
+ *   urgent mail has its own connections, is not paced, and is tried again within seconds
  * @returns {Promise<void>}
  */
 export function queueMail(context, trx, mails) {
   const now = context.clock.now();
+  const pacedQueue = mails.length > LARGE_BATCH ? BULK_MAIL : ORDINARY_MAIL;
   const rows = mails.map(({ to, subject, text, urgent, expiresAt = now + MAIL_LIFE }) => ({
-    lane: (urgent ? URGENT_MAIL : BULK_MAIL).lane,
+    lane: (urgent ? URGENT_MAIL : pacedQueue).lane,
     recipient: to,
     sealed: context.secrets.seal(JSON.stringify({ subject, text })),
     queuedAt: now,

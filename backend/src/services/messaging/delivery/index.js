@@ -1,13 +1,8 @@
 import { countOf, MINUTE } from "@practicum-logbook/domain";
-import {
-  AWAITED_RECEIPTS,
-  BULK_MAIL,
-  removeExpired,
-  UNSENT_PUSHES,
-  URGENT_MAIL,
-} from "../../../db/outbox.queries.js";
+import { AWAITED_RECEIPTS, removeExpired, UNSENT_PUSHES, URGENT_MAIL } from "../../../db/outbox.queries.js";
 import { startLoop } from "./loop.js";
-import { createMailer, sendDueMail } from "./mailDelivery.js";
+import { bounceExpiredMail, mailSenders } from "./mail/senders.js";
+import { MAIL_POLL } from "./mail/sendMail.js";
 import { createPushClient } from "./notificationClient.js";
 import { checkDueReceipts, sendDuePushes } from "./notificationDelivery.js";
 
@@ -20,19 +15,17 @@ import { checkDueReceipts, sendDuePushes } from "./notificationDelivery.js";
  */
 
 // A process is woken for what it queued itself. Polling finds retries, and what other processes left.
-const POLL = 5000;
+const PUSH_POLL = 5000;
 
 async function dropExpired({ db, clock, logger }, queue) {
   const count = await removeExpired(db, queue, clock.now());
   if (count > 0) logger.error(`Gave up on ${countOf(count, "item")} in ${queue.table} (${queue.lane}).`);
 }
 
-function startDelivery(context, lanes, disconnect) {
-  const senders = lanes.map(({ step }) => startLoop(context, step, POLL));
-  const sweepers = lanes.map(({ queue }) => startLoop(context, () => dropExpired(context, queue), MINUTE));
-  const loops = [...senders, ...sweepers];
-  const wakeSenders = (table) =>
-    senders.forEach((loop, at) => lanes[at].queue.table === table && loop.wake());
+function startDelivery(context, { table, steps, poll, sweeps, disconnect }) {
+  const senders = steps.map((step) => startLoop(context, step, poll));
+  const loops = [...senders, ...sweeps.map((sweep) => startLoop(context, sweep, MINUTE))];
+  const wakeSenders = (queuedIn) => queuedIn === table && senders.forEach((loop) => loop.wake());
   context.outbox.on("queued", wakeSenders);
   return {
     async flush() {
@@ -52,11 +45,14 @@ function startDelivery(context, lanes, disconnect) {
  * @returns {Delivery}
  */
 export function startMailDelivery(context) {
-  const lanes = [URGENT_MAIL, BULK_MAIL].map((queue) => {
-    const mailer = createMailer(context.settings);
-    return { queue, mailer, step: () => sendDueMail(context, mailer, queue) };
+  const senders = mailSenders(context);
+  return startDelivery(context, {
+    table: URGENT_MAIL.table,
+    steps: senders.map(({ step }) => step),
+    poll: MAIL_POLL,
+    sweeps: [() => dropExpired(context, URGENT_MAIL), bounceExpiredMail],
+    disconnect: () => Promise.all(senders.map(({ close }) => close())),
   });
-  return startDelivery(context, lanes, () => lanes.forEach(({ mailer }) => mailer.close()));
 }
 
 /**
@@ -67,9 +63,11 @@ export function startMailDelivery(context) {
  */
 export function startPushDelivery(context, service) {
   const { expo, close } = createPushClient(service);
-  const lanes = [
-    { queue: UNSENT_PUSHES, step: () => sendDuePushes(context, expo) },
-    { queue: AWAITED_RECEIPTS, step: () => checkDueReceipts(context, expo) },
-  ];
-  return startDelivery(context, lanes, close);
+  return startDelivery(context, {
+    table: UNSENT_PUSHES.table,
+    steps: [() => sendDuePushes(context, expo), () => checkDueReceipts(context, expo)],
+    poll: PUSH_POLL,
+    sweeps: [UNSENT_PUSHES, AWAITED_RECEIPTS].map((queue) => () => dropExpired(context, queue)),
+    disconnect: close,
+  });
 }

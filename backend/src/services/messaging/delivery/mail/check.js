@@ -1,0 +1,43 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import { RuleError } from "@practicum-logbook/domain";
+import { MAIL_LINES } from "../../../../db/mailLines.queries.js";
+import { lineConnection } from "./connection.js";
+import { faultOf } from "./faults.js";
+import { mailersFor } from "./mailer.js";
+
+const TRIES = 20;
+const PAUSE = 250;
+
+async function takeAnyLine(connection) {
+  for (let tries = 0; tries < TRIES; tries++) {
+    for (const line of MAIL_LINES.toReversed()) {
+      const taken = await connection.take(line);
+      if (taken) return taken.mailer.transport;
+    }
+    await sleep(PAUSE);
+  }
+  throw new Error("Other processes have all three connections.");
+}
+
+/**
+ * Connects to the mail server and signs in, sending nothing. One that is only out of reach is logged,
+ * since phones can sync without it and mail waits.
+ * @param {import("../../../../context.js").Context} context
+ * @param {string} outcome the first words of a refusal, such as "The server can't start"
+ * @throws {RuleError} naming a setting that is wrong, and its cure
+ */
+export async function checkMailSettings(context, outcome) {
+  const { settings, logger } = context;
+  const connection = lineConnection(context, mailersFor(settings));
+  try {
+    await (await takeAnyLine(connection)).verify();
+  } catch (error) {
+    const { kind, words } = faultOf(error, settings);
+    if (kind === "wrongSetting") {
+      throw new RuleError("bad_settings", `${outcome}, because mail can't be sent. ${words}`);
+    }
+    logger.error(`The mail settings could not be checked, and mail will wait until it can be sent. ${words}`);
+  } finally {
+    await connection.release();
+  }
+}
