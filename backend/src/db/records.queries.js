@@ -39,6 +39,7 @@ function toRow({ recordType, programId, seq, submittedAt, scoredBy, copy, json }
     type: copy.type ?? null,
     skillId: copy.skillId ?? null,
     correctsId: copy.correctsId ?? null,
+    contactId: copy.contactId ?? null,
     date: when ? writtenDate(when) : null,
     startMs: when ? Date.parse(when) : null,
     endMs: copy.end ? Date.parse(copy.end) : null,
@@ -118,6 +119,20 @@ export async function findVisibleRecords(db, staff, ids) {
     .whereExists(isVisible(db, staff, "wanted.id"))
     .select(STORED);
   return rows.map(fromRow);
+}
+
+/**
+ * The ids of the entries that name one of some contacts, whoever's they are.
+ * @param {Database} db
+ * @param {Iterable<string>} contactIds
+ * @param {number} limit
+ * @returns {Promise<string[]>}
+ */
+export function listIdsLinkedTo(db, contactIds, limit) {
+  return db("records")
+    .where(among(db, "contactId", contactIds))
+    .limit(limit)
+    .pluck("id");
 }
 
 /**

@@ -8,7 +8,7 @@ import { Button, EmptyState, Loaded, Notice, ShowMore } from "@/components/ui";
 import { useApiPages, useApiQuery } from "@/hooks/useApi";
 import { useFilters } from "@/hooks/useFilters";
 import { isSoundRange } from "@/utils/dates";
-import { copiesTogether } from "@/utils/records";
+import { copiesTogether, restOfPatients } from "@/utils/records";
 
 const NO_FILTERS = { studentId: "", type: "", siteName: "", skillId: "", from: "", to: "" };
 
@@ -41,7 +41,12 @@ export function ReviewPage() {
 
 function Waiting({ filters, isFiltered, onShowAll, onUndecided }) {
   const query = useApiPages("/staff/review", filters);
-  const records = copiesTogether(recordsIn(query.data));
+  const listed = recordsIn(query.data);
+  const rest = restOfPatients(query.data?.pages ?? [], listed);
+  // What waits on a later page is decided with its patient. What a filter leaves out is only shown.
+  const isNarrowed = Boolean(filters.type || filters.skillId);
+  const isWaiting = ({ status }) => status === "submitted" && !isNarrowed;
+  const records = copiesTogether([...listed, ...rest.filter(isWaiting)]);
   const showAll = (
     <Button variant="secondary" onClick={onShowAll}>
       Show everything
@@ -51,7 +56,11 @@ function Waiting({ filters, isFiltered, onShowAll, onUndecided }) {
     <Loaded query={query}>
       {() =>
         records.length > 0 ? (
-          <ReviewList records={records} onUndecided={onUndecided}>
+          <ReviewList
+            records={records}
+            context={rest.filter((record) => !isWaiting(record))}
+            onUndecided={onUndecided}
+          >
             <ShowMore query={query} />
           </ReviewList>
         ) : (

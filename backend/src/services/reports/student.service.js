@@ -1,6 +1,7 @@
 import { listRejections } from "../../db/signOffs.queries.js";
 import { pageStudentEvents, pageStudentRecords } from "../../db/studentRecords.queries.js";
 import { findStudent } from "../program/people.service.js";
+import { restOfPatients } from "../records/patients.js";
 import { feedbackByRecord, withNames } from "../records/review.service.js";
 import { readSignOffPage } from "../signOff/signOffPages.js";
 import { openEvaluations } from "./evaluations.js";
@@ -20,19 +21,24 @@ const nextAfter = (rows, cursorOf) => (rows.length > PAGE_SIZE ? cursorOf(rows[P
  * @param {User} user
  * @param {import("../../db/studentRecords.queries.js").Selection} selection
  * @param {{ startMs: number, id: string }} [after]
- * @returns {Promise<{ records: object[], next: string | null }>}
+ * @returns {Promise<{ records: object[], restOfPatients: object[], next: string | null }>}
  */
 export async function readStudentRecords({ db }, user, selection, after) {
   await findStudent(db, user, selection.studentId);
   const rows = await pageStudentRecords(db, selection, { ...NEWEST_PAGE, after });
   const { recordType } = selection;
-  const records = await withNames(
+  const page = rows.slice(0, PAGE_SIZE).map(({ copy }) => ({ recordType, copy: JSON.parse(copy) }));
+  const rest = await restOfPatients(
     db,
-    rows.slice(0, PAGE_SIZE).map(({ copy }) => ({ recordType, copy: JSON.parse(copy) })),
+    user,
+    page.map(({ copy }) => copy),
   );
-  const feedback = await feedbackByRecord(db, records);
+  const named = await withNames(db, [...page, ...rest]);
+  const feedback = await feedbackByRecord(db, named);
+  const records = named.map((record) => ({ ...record, feedback: feedback.get(record.id) ?? [] }));
   return {
-    records: records.map((record) => ({ ...record, feedback: feedback.get(record.id) ?? [] })),
+    records: records.slice(0, page.length),
+    restOfPatients: records.slice(page.length),
     next: nextAfter(rows, ({ startMs, id }) => `${startMs}.${id}`),
   };
 }

@@ -1,3 +1,4 @@
+import { groupByPatient, patientStatus } from "@practicum-logbook/domain";
 import { ChevronDown, NotebookPen } from "lucide-react";
 import { useState } from "react";
 import { History } from "@/components/records/History";
@@ -6,9 +7,14 @@ import { RecordTools } from "@/components/records/RecordTools";
 import { StatusSelect } from "@/components/records/StatusSelect";
 import { Card, EmptyState, Loaded, ShowMore, StatusBadge } from "@/components/ui";
 import { useApiPages } from "@/hooks/useApi";
-import { recordTitle } from "@/utils/records";
+import { recordTitle, restOfPatients } from "@/utils/records";
 
-/** A student's entries or shifts, latest first. Each opens to its signatures and history. */
+function groupsIn(pages) {
+  const listed = pages.flatMap(({ records }) => records);
+  return groupByPatient([...listed, ...restOfPatients(pages, listed)]);
+}
+
+/** A student's entries or shifts, latest first, with a patient as one. Each opens to its signatures and history. */
 export function StudentRecords({ student, recordType }) {
   const [status, setStatus] = useState("");
   const query = useApiPages(`/staff/students/${student.id}/records`, { recordType, status });
@@ -24,11 +30,9 @@ export function StudentRecords({ student, recordType }) {
           ) : (
             <Card flush>
               <ul className="divide-y divide-line">
-                {pages
-                  .flatMap(({ records }) => records)
-                  .map((record) => (
-                    <RecordRow key={record.id} record={record} />
-                  ))}
+                {groupsIn(pages).map((group) => (
+                  <RecordRow key={group.id} records={group.records} />
+                ))}
               </ul>
             </Card>
           )
@@ -39,7 +43,8 @@ export function StudentRecords({ student, recordType }) {
   );
 }
 
-function RecordRow({ record }) {
+function RecordRow({ records }) {
+  const [record, ...skills] = records;
   const [isOpen, setOpen] = useState(false);
   return (
     <li>
@@ -47,13 +52,14 @@ function RecordRow({ record }) {
         type="button"
         aria-expanded={isOpen}
         onClick={() => setOpen(!isOpen)}
-        className="flex w-full items-center gap-3 px-4 py-3 text-left -outline-offset-2 hover:bg-page active:bg-neutral-tint sm:px-5"
+        className="flex w-full flex-wrap items-center justify-end gap-x-3 gap-y-1 px-4 py-3 text-left -outline-offset-2 hover:bg-page active:bg-neutral-tint sm:px-5"
       >
-        <span className="min-w-0 flex-1 font-semibold">
+        <span className="min-w-0 flex-1 basis-32 font-semibold">
           {recordTitle(record)}
           <RecordPlace record={record} />
+          <span className="block text-sm font-normal text-label">{skills.map(recordTitle).join(", ")}</span>
         </span>
-        <StatusBadge status={record.status} />
+        <StatusBadge {...patientStatus(records)} />
         <ChevronDown className={`size-5 shrink-0 text-muted ${isOpen ? "rotate-180" : ""}`} aria-hidden />
       </button>
       {isOpen && (
@@ -61,6 +67,17 @@ function RecordRow({ record }) {
           <RecordContent record={record} />
           <History record={record} />
           <RecordTools record={record} />
+          {skills.map((skill) => (
+            <div key={skill.id} className="space-y-3 border-t border-line pt-3">
+              <p className="flex items-center justify-between gap-3 font-semibold">
+                {recordTitle(skill)}
+                <StatusBadge status={skill.status} />
+              </p>
+              <RecordContent record={skill} contact={record} />
+              <History record={skill} />
+              <RecordTools record={skill} />
+            </div>
+          ))}
         </div>
       )}
     </li>

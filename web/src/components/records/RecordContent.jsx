@@ -1,4 +1,4 @@
-import { factLine, factsOf } from "@practicum-logbook/domain";
+import { factLine, factsOf, factsUnderPatient } from "@practicum-logbook/domain";
 import { Photo } from "./Files";
 
 // `RecordPlace` and the title above it say these, and `RecordContent` all the rest.
@@ -31,9 +31,12 @@ export function FactList({ facts }) {
   );
 }
 
-/** All that a preceptor reads before signing. */
-export function RecordContent({ record }) {
-  const facts = factsOf(record, Date.now()).filter(({ name }) => !IN_HEADING.includes(name));
+/** All that a preceptor reads before signing. Under its patient's `contact`, a skill leaves out what they share. */
+export function RecordContent({ record, contact = record }) {
+  const facts =
+    contact === record
+      ? factsOf(record, Date.now()).filter(({ name }) => !IN_HEADING.includes(name))
+      : factsUnderPatient(record, contact, Date.now());
   const shaped = (wanted) => facts.filter(({ shape }) => shape === wanted);
   return (
     <>

@@ -7,13 +7,40 @@ import { recordTitle } from "@/utils/records";
 import { OtherCopies } from "./OtherCopies";
 import { Unconfirmed } from "./Unconfirmed";
 
+/** The classes of a card in Review. */
+export const cardLook = (isChosen) =>
+  `space-y-3 rounded-card border bg-white p-4 pt-3 sm:px-5 ${isChosen ? "border-primary ring-1 ring-primary" : "border-line"}`;
+
+/** What came before a waiting record: its other copies, verdicts that never counted, and its history. */
+export function RecordPast({ record }) {
+  return (
+    <>
+      <OtherCopies record={record} />
+      <Unconfirmed record={record} />
+      {(record.signOffs.length > 0 || record.feedback.length > 0) && <History record={record} />}
+    </>
+  );
+}
+
+/** Reject and Approve, for one record or for a `count` of them. */
+export function DecisionButtons({ count = 1, onDecide }) {
+  const all = count > 1 ? ` all ${count}` : "";
+  return (
+    <div className="flex grow flex-wrap justify-end gap-2">
+      <Button variant="secondary" icon={X} className="max-sm:grow" onClick={() => onDecide("reject")}>
+        Reject{all}
+      </Button>
+      <Button variant="secondary" icon={Check} className="max-sm:grow" onClick={() => onDecide("approve")}>
+        Approve{all}
+      </Button>
+    </div>
+  );
+}
+
 /** One record that waits for a decision. */
 export function ReviewCard({ record, isChosen, onChoose, onDecide }) {
-  const hasPast = record.signOffs.length > 0 || record.feedback.length > 0;
   return (
-    <li
-      className={`space-y-3 rounded-card border bg-white p-4 pt-3 sm:px-5 ${isChosen ? "border-primary ring-1 ring-primary" : "border-line"}`}
-    >
+    <li className={cardLook(isChosen)}>
       <Checkbox checked={isChosen} onChange={onChoose}>
         <span className="min-w-0">
           <span className="block text-sm font-semibold text-primary-ink">{record.studentName}</span>
@@ -22,24 +49,10 @@ export function ReviewCard({ record, isChosen, onChoose, onDecide }) {
         </span>
       </Checkbox>
       <RecordContent record={record} />
-      <OtherCopies record={record} />
-      <Unconfirmed record={record} />
-      {hasPast && <History record={record} />}
+      <RecordPast record={record} />
       <div className="flex flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <RecordTools record={record} />
-        <div className="flex grow justify-end gap-2">
-          <Button variant="secondary" icon={X} className="max-sm:grow" onClick={() => onDecide("reject")}>
-            Reject
-          </Button>
-          <Button
-            variant="secondary"
-            icon={Check}
-            className="max-sm:grow"
-            onClick={() => onDecide("approve")}
-          >
-            Approve
-          </Button>
-        </div>
+        <DecisionButtons onDecide={onDecide} />
       </div>
     </li>
   );

@@ -1,34 +1,47 @@
+import { groupByPatient } from "@practicum-logbook/domain";
 import { useState } from "react";
 import { Button, Checkbox, useOpenDialog } from "@/components/ui";
 import { DecisionDialog } from "./DecisionDialog";
+import { PatientReviewCard } from "./PatientReviewCard";
 import { ReviewCard } from "./ReviewCard";
 
 // A record that changes after it was ticked is no longer ticked, so that nobody signs what they didn't read.
 const keyOf = ({ id, revision }) => `${id} ${revision}`;
 
-/** Records to decide, one at a time or many at once. `onUndecided` is the decision dialog's. */
-export function ReviewList({ records, onUndecided, children }) {
+/**
+ * Records to decide, a card at a time or many at once. `context` is the entries of their patients that are not
+ * to be decided here. `onUndecided` is the decision dialog's.
+ */
+export function ReviewList({ records, context, onUndecided, children }) {
   const [ticked, setTicked] = useState(new Set());
   const openDialog = useOpenDialog();
   const chosen = records.filter((record) => ticked.has(keyOf(record)));
   const choose = (some) => setTicked(new Set(some.map(keyOf)));
   const decide = (decision, some) => openDialog(DecisionDialog, { decision, records: some, onUndecided });
 
+  function cardFor(group) {
+    const waiting = group.records.filter((record) => !context.includes(record));
+    if (waiting.length === 0) return null;
+    const others = () => chosen.filter((record) => !waiting.includes(record));
+    const choice = {
+      isChosen: waiting.every((record) => ticked.has(keyOf(record))),
+      onChoose: (isOn) => choose([...others(), ...(isOn ? waiting : [])]),
+    };
+    return group.contact ? (
+      <PatientReviewCard key={group.id} patient={group} waiting={waiting} onDecide={decide} {...choice} />
+    ) : (
+      <ReviewCard
+        key={group.id}
+        record={waiting[0]}
+        onDecide={(decision) => decide(decision, waiting)}
+        {...choice}
+      />
+    );
+  }
+
   return (
     <>
-      <ul className="space-y-3">
-        {records.map((record) => (
-          <ReviewCard
-            key={record.id}
-            record={record}
-            isChosen={ticked.has(keyOf(record))}
-            onChoose={(isOn) =>
-              choose(isOn ? [...chosen, record] : chosen.filter((other) => other !== record))
-            }
-            onDecide={(decision) => decide(decision, [record])}
-          />
-        ))}
-      </ul>
+      <ul className="space-y-3">{groupByPatient([...records, ...context]).map(cardFor)}</ul>
       {children}
       <div className="sticky bottom-0 flex flex-wrap items-center gap-2 border border-line bg-white px-4 py-2.5 shadow-lg max-sm:-mx-4 sm:rounded-t-card sm:px-5">
         <Checkbox

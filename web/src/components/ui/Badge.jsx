@@ -14,7 +14,7 @@ export function Badge({ tone = "neutral", children }) {
   );
 }
 
-/** The status of an entry or shift. */
-export function StatusBadge({ status }) {
-  return <Badge tone={STATUS_TONES[status]}>{STATUSES[status]}</Badge>;
+/** The status of an entry or shift, or that of a patient in its own `words`. */
+export function StatusBadge({ status, words = STATUSES[status] }) {
+  return <Badge tone={STATUS_TONES[status]}>{words}</Badge>;
 }
