@@ -9,6 +9,7 @@ import { ClassPage } from "./pages/ClassPage";
 import { ConfirmPage } from "./pages/ConfirmPage";
 import { GuestsPage } from "./pages/GuestsPage";
 import { ImportsPage } from "./pages/ImportsPage";
+import { MyStudentPage, MyStudentsPage } from "./pages/MyStudentsPage";
 import { PeoplePage } from "./pages/PeoplePage";
 import { PinPage } from "./pages/PinPage";
 import { ReportsPage } from "./pages/ReportsPage";
@@ -23,6 +24,8 @@ const pages = [
   { path: "class/:studentId/transcript", Component: TranscriptPage },
   { path: "attention", Component: AttentionPage },
   { path: "review", Component: ReviewPage },
+  { path: "my-students", Component: MyStudentsPage },
+  { path: "my-students/:studentId", Component: MyStudentPage },
   { path: "reports", Component: ReportsPage },
   { path: "reports/accreditation", Component: AccreditationPage },
   { path: "audit", Component: AuditPage },

@@ -1,4 +1,11 @@
-import { codeSchema, emailSchema, EVERYONE, textSchema } from "@practicum-logbook/domain";
+import {
+  codeSchema,
+  emailSchema,
+  EVERYONE,
+  serverIdSchema,
+  STAFF,
+  textSchema,
+} from "@practicum-logbook/domain";
 import { Router } from "express";
 import { z } from "zod";
 import { addressLimit } from "../middleware/addressLimit.js";
@@ -6,7 +13,13 @@ import { allow, tokenOf } from "../middleware/auth.js";
 import { reply } from "../middleware/envelope.js";
 import { enrolPasskey, passkeyEnrolOptions, removePasskeys } from "../services/auth/passkey.service.js";
 import { refreshSession, signOut } from "../services/auth/session.service.js";
-import { offerPasskey, sendCode, signIn } from "../services/auth/signIn.service.js";
+import {
+  listPrograms,
+  offerPasskey,
+  sendCode,
+  signIn,
+  switchProgram,
+} from "../services/auth/signIn.service.js";
 import { bodyOf } from "./input.js";
 
 // Only what is named here goes on to the WebAuthn library, which trusts the types that it is given.
@@ -33,6 +46,7 @@ const proofSchema = addressSchema
     passkey: answerSchema.nullish(),
   })
   .refine(({ code, passkey }) => !code !== !passkey, "Send either a code or a passkey.");
+const switchSchema = z.object({ programId: serverIdSchema });
 const refreshSchema = z.object({ refreshToken: z.string() });
 
 /**
@@ -58,6 +72,16 @@ export function authRoutes(context) {
       "/auth/verify",
       limited,
       reply((request) => signIn(context, bodyOf(proofSchema, request))),
+    )
+    .get(
+      "/auth/programs",
+      allow(context, STAFF),
+      reply(async ({ user }) => ({ programs: await listPrograms(context.db, user) })),
+    )
+    .post(
+      "/auth/switch",
+      allow(context, STAFF),
+      reply((request) => switchProgram(context, request.user, bodyOf(switchSchema, request).programId)),
     )
     .post(
       "/auth/refresh",

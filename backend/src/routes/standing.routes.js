@@ -4,6 +4,7 @@ import {
   LIMITS,
   oneOf,
   serverIdSchema,
+  STAFF,
   STUDENT_STATES,
   textSchema,
 } from "@practicum-logbook/domain";
@@ -15,6 +16,7 @@ import { replyOnce } from "../middleware/replyOnce.js";
 import { keepCohort } from "../services/program/cohort.service.js";
 import { readAccreditation } from "../services/reports/accreditation.service.js";
 import { readAttention } from "../services/reports/attention.service.js";
+import { readOwnStudent, readOwnStudents } from "../services/reports/ownStudents.service.js";
 import { readClassProgress } from "../services/reports/progress.service.js";
 import { completeStudent, readStudent, reopenStudent } from "../services/reports/transcript.service.js";
 import { bodyOf, idOf, queryOf } from "./input.js";
@@ -35,6 +37,16 @@ export function standingRoutes(context) {
   const reading = (read, schema) => reply((request) => read(context, request.user, queryOf(schema, request)));
   return Router()
     .get("/staff/progress", faculty, reading(readClassProgress, progressSchema))
+    .get(
+      "/staff/my-students",
+      allow(context, STAFF),
+      reply(({ user }) => readOwnStudents(context, user)),
+    )
+    .get(
+      "/staff/my-students/:id",
+      allow(context, STAFF),
+      reply((request) => readOwnStudent(context, request.user, idOf("student", request))),
+    )
     .get("/staff/attention", faculty, reading(readAttention, cohortFilterSchema))
     .get("/staff/accreditation", faculty, reading(readAccreditation, cohortFilterSchema))
     .get(

@@ -29,6 +29,17 @@ export async function signIn({ email, code, remember }) {
   setSession({ user, sessionToken, refreshToken, remember });
 }
 
+/**
+ * Moves to the user's login in another program, and ends the session that they had.
+ * @param {string} programId
+ */
+export async function switchProgram(programId) {
+  const { user, sessionToken, refreshToken } = await call("post", "/auth/switch", { data: { programId } });
+  const { remember, sessionToken: ending } = useSessionStore.getState().session;
+  setSession({ user, sessionToken, refreshToken, remember });
+  endSession(ending);
+}
+
 /** Ends the session in this browser at once, and on the server as soon as that can be reached. */
 export function signOut() {
   const ended = endSession(useSessionStore.getState().session.sessionToken);

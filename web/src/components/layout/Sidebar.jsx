@@ -5,6 +5,7 @@ import { pagesFor } from "@/config/navigation";
 import { useApiQuery } from "@/hooks/useApi";
 import { signOut } from "@/services/session.service";
 import { useUser } from "@/store/session.store";
+import { ProgramSwitcher } from "./ProgramSwitcher";
 
 const ROW =
   "flex min-h-11 w-full items-center gap-3 rounded-button px-3 font-medium text-label hover:bg-neutral-tint active:bg-line aria-[current]:bg-primary-tint aria-[current]:font-semibold aria-[current]:text-primary-ink";
@@ -24,6 +25,7 @@ export function Sidebar({ onNavigate }) {
   const leave = useMutation({ mutationFn: signOut });
   return (
     <nav aria-label="Pages" className="space-y-1">
+      <ProgramSwitcher />
       {pages.map(({ path, label, icon: Icon }) => (
         <NavLink key={path} to={path} onClick={onNavigate} className={ROW}>
           <Icon className="size-5 shrink-0" aria-hidden />
