@@ -14,6 +14,7 @@ import { upsertRows } from "./sql.js";
  * @property {string} [lastSyncAt]
  * @property {import("../services/clock.js").ClockCheck} [clockCheck]
  * @property {string} [lastPlacementId]
+ * @property {string} [lastEntryType]
  * @property {{ preceptorId: string, at: number }} [lastSigner]
  */
 
