@@ -16,6 +16,25 @@ import { pairWithSecrets } from "./db/installation.queries.js";
  */
 
 /**
+ * What a database keeps to know its own secrets by.
+ * @param {Context["secrets"]} secrets
+ * @returns {string}
+ */
+export const fingerprintOf = (secrets) => secrets.keyedHash("fingerprint");
+
+/**
+ * The refusal of a database that was made with other secrets.
+ * @param {import("./config/settings.js").Settings} settings
+ * @returns {RuleError}
+ */
+export const wrongSecrets = ({ secretsFile }) =>
+  new RuleError(
+    "wrong_secrets",
+    `This database was set up with other secrets than those in ${secretsFile}. ` +
+      "Put the original file there, or point SECRETS_FILE at it.",
+  );
+
+/**
  * Opens the secrets and the database. Close it with `context.db.destroy()`.
  * @param {import("./config/settings.js").Settings} settings
  * @param {Partial<Pick<Context, "clock" | "logger">>} [options]
@@ -25,14 +44,10 @@ import { pairWithSecrets } from "./db/installation.queries.js";
 export async function openContext(settings, { clock = Date, logger = createLogger(settings.logLevel) } = {}) {
   const secrets = openSecrets(settings.secretsFile);
   const db = await openDatabase(settings);
-  const fingerprint = secrets.keyedHash("fingerprint");
+  const fingerprint = fingerprintOf(secrets);
   if ((await pairWithSecrets(db, fingerprint)) !== fingerprint) {
     await db.destroy();
-    throw new RuleError(
-      "wrong_secrets",
-      `This database was set up with other secrets than those in ${settings.secretsFile}. ` +
-        "Put the original file there, or point SECRETS_FILE at it.",
-    );
+    throw wrongSecrets(settings);
   }
   return { db, clock, secrets, settings: { ...settings }, logger, outbox: new EventEmitter() };
 }

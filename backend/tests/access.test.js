@@ -57,6 +57,11 @@ const TABLE = [
   ["DELETE /auth/passkeys", ANY_LOGIN],
   ["POST /devices", ANY_LOGIN, () => ({ body: { pushToken: "ExponentPushToken[a]", platform: "ios" } })],
   [
+    "POST /sync/compare",
+    STUDENT,
+    ({ entry }) => ({ body: { records: [{ id: entry.id, contentHash: "0".repeat(64) }] } }),
+  ],
+  [
     "POST /sync/push",
     STUDENT,
     ({ draft, entry, unsent, request }) => ({

@@ -119,6 +119,7 @@ test("a push's item with a field of the wrong type is refused alone", async () =
     changeOf(entry, 0, { recordType: "message", record: { id: "a", readAt: entry.occurredAt } }),
     deletionOf(entry, 1),
     { ...deletionOf(entry, 1), action: "withdraw" },
+    { ...deletionOf(entry, 1), action: "restore", record: { id: entry.id, seal: "a" } },
   ];
 
   for (const item of items) {

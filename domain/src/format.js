@@ -8,7 +8,7 @@ export const RECORD_FORMAT = 2;
 /** The header in which each call and each reply names its sender's format. */
 export const FORMAT_HEADER = "Logbook-Format";
 
-const WITHDRAW_FORMAT = 2;
+const ACTION_FORMATS = { withdraw: 2, restore: 2 };
 const MAIL_SIGN_OFF_FORMAT = 2;
 
 /**
@@ -47,5 +47,5 @@ export function formatOf(recordType, record) {
  * @returns {number}
  */
 export function formatToTake({ recordType, action, record }) {
-  return action === "withdraw" ? WITHDRAW_FORMAT : formatOf(recordType, record);
+  return Math.max(ACTION_FORMATS[action] ?? 1, formatOf(recordType, record));
 }

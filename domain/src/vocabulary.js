@@ -31,7 +31,11 @@ export const STATUSES = {
 export const DECISIONS = { approve: "Approved", reject: "Rejected" };
 
 /** A sign-off that came after its record had moved on, and whose PIN was not found wrong. */
-export const LATE_SIGN_OFFS = { too_late: "Too late", unchecked: "Too late, PIN not checked" };
+export const LATE_SIGN_OFFS = {
+  too_late: "Too late",
+  unchecked: "Too late, PIN not checked",
+  counts_twice: "Restored, but would count twice",
+};
 
 /** Why a sign-off did not count. */
 export const SIGN_OFF_FAILURES = {

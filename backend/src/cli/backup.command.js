@@ -1,5 +1,7 @@
 import path from "node:path";
-import { backUpDatabase, restoreDatabase } from "../db/backup.js";
+import { openSecrets } from "../config/secrets.js";
+import { fingerprintOf, wrongSecrets } from "../context.js";
+import { backUpDatabase, backupMatches, restoreDatabase } from "../db/backup.js";
 import { utcStamp } from "../utils/time.js";
 import { loadExistingSettings, loadSettings, withContext } from "./installation.js";
 
@@ -16,11 +18,13 @@ export async function backup(file) {
 }
 
 /**
- * Restores a backup, and checks that it opens with this server's secrets.
+ * Restores a backup. The secrets are checked first, since a restored database would block the next try.
  * @param {string} file
  */
 export async function restore(file) {
   const settings = loadExistingSettings();
+  const fingerprint = fingerprintOf(openSecrets(settings.secretsFile));
+  if (!(await backupMatches(settings, file, fingerprint))) throw wrongSecrets(settings);
   await restoreDatabase(settings, file);
   await withContext(settings, async () => console.log("Restored. Phones will send back their newer work."));
 }

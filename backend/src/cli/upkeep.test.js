@@ -97,6 +97,16 @@ test("a restore needs the secrets and a whole file, and a failed one can be trie
   expect(await runCommand(elsewhere, "restore", file)).toMatchObject({ status: 0 });
 });
 
+test("a restore with the wrong secrets leaves nothing that blocks the next try", async () => {
+  const { environment } = await aRunningProgram();
+  const file = (await runCommand(environment, "backup")).stdout.trim();
+  const elsewhere = await withSecretsOf((await aRunningProgram()).environment);
+
+  expect(await runCommand(elsewhere, "restore", file)).toMatchObject(refusal("other secrets"));
+  const SECRETS_FILE = `${environment.DATA_DIR}/secrets.json`;
+  expect(await runCommand({ ...elsewhere, SECRETS_FILE }, "restore", file)).toMatchObject({ status: 0 });
+});
+
 test("after a key rotation phones get the new key, and proofs made with the old one still count", async () => {
   const { environment, student, preceptor } = await aRunningProgram();
   const { cursor } = await pull(student);

@@ -13,6 +13,8 @@ import { ensureSecretsFile, readSecretsFile } from "./secretsFile.js";
 const CIPHER = "aes-256-gcm";
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
+// 132 bits. A seal does not compress, and each copy in a download has one.
+const COPY_SEAL_LENGTH = 22;
 
 /** @typedef {ReturnType<typeof openSecrets>} Secrets */
 
@@ -43,7 +45,7 @@ export function openSecrets(file) {
   ensureSecretsFile(file);
   const secret = Buffer.from(readSecretsFile(file).secret, "hex");
   const keyFor = (use) => createSecretKey(Buffer.from(hkdfSync("sha256", secret, "", use, 32)));
-  const [hashKey, sealKey] = [keyFor("hash"), keyFor("seal")];
+  const [hashKey, sealKey, copyKey] = ["hash", "seal", "copy"].map(keyFor);
 
   return {
     sessionKey: keyFor("session"),
@@ -53,6 +55,13 @@ export function openSecrets(file) {
 
     /** A hash that only this server can make. The first part says what it is for. */
     keyedHash: (...parts) => createHmac("sha256", hashKey).update(JSON.stringify(parts)).digest("hex"),
+
+    /** Vouches for a server copy, given as JSON. */
+    copySeal: (recordType, json) =>
+      createHmac("sha256", copyKey)
+        .update(recordType + json)
+        .digest("base64url")
+        .slice(0, COPY_SEAL_LENGTH),
 
     /** Encrypts text for the database. */
     seal(text) {

@@ -30,33 +30,36 @@ async function writeNewFile(file, write) {
   }
 }
 
-// VACUUM INTO reads one snapshot, holds up no writer, and fails on a damaged page.
-function copySqlite(from, to) {
-  const source = new Sqlite(from, { fileMustExist: true });
+function readSqlite(file, work) {
+  const source = new Sqlite(file, { fileMustExist: true });
   try {
-    source.prepare("select secretsFingerprint from installation").get();
-    source.prepare("vacuum into ?").run(to);
+    return work(source, source.prepare("select secretsFingerprint from installation").pluck().get());
   } catch (error) {
-    throw refusal(`${from} could not be copied as a logbook's SQLite database: ${error.message}.`);
+    throw refusal(`${file} could not be copied as a logbook's SQLite database: ${error.message}.`);
   } finally {
     source.close();
   }
 }
 
-async function runPostgresTool(tool, databaseUrl, options) {
-  // Other users of the machine can read a command's arguments, but not its environment.
-  const url = new URL(databaseUrl);
-  const password = url.password ? { PGPASSWORD: decodeURIComponent(url.password) } : {};
-  url.password = "";
+// VACUUM INTO reads one snapshot, holds up no writer, and fails on a damaged page.
+const copySqlite = (from, to) => readSqlite(from, (source) => source.prepare("vacuum into ?").run(to));
+
+async function runTool(tool, options, environment) {
   try {
-    await promisify(execFile)(tool, ["--no-password", `--dbname=${url}`, ...options], {
-      env: { ...process.env, ...password },
-    });
+    return (await promisify(execFile)(tool, options, { env: { ...process.env, ...environment } })).stdout;
   } catch (error) {
     if (error.code === "ENOENT")
       throw refusal(`${tool} is not on the PATH. Install PostgreSQL's client tools.`);
     throw refusal(error.stderr.trim());
   }
+}
+
+function runPostgresTool(tool, databaseUrl, options) {
+  // Other users of the machine can read a command's arguments, but not its environment.
+  const url = new URL(databaseUrl);
+  const password = url.password ? { PGPASSWORD: decodeURIComponent(url.password) } : {};
+  url.password = "";
+  return runTool(tool, ["--no-password", `--dbname=${url}`, ...options], password);
 }
 
 async function holdsTables({ databaseUrl, databaseFile }) {
@@ -97,6 +100,21 @@ export async function backUpDatabase(location, file) {
 }
 
 /**
+ * Tells whether a backup was made with certain secrets, without restoring it.
+ * @param {Location} location
+ * @param {string} file
+ * @param {string} fingerprint
+ * @returns {Promise<boolean>}
+ * @throws {RuleError} if the file is no backup of this kind of database
+ */
+export async function backupMatches({ databaseUrl }, file, fingerprint) {
+  if (!fs.existsSync(file)) throw refusal(`${file} does not exist.`);
+  if (!databaseUrl) return readSqlite(file, (_source, stored) => stored === fingerprint);
+  const options = ["--data-only", "--table=installation", "--file=-", path.resolve(file)];
+  return (await runTool("pg_restore", options)).includes(fingerprint);
+}
+
+/**
  * Fills an empty database from a backup, wholly or not at all. It never overwrites.
  * @param {Location} location
  * @param {string} file
@@ -104,7 +122,6 @@ export async function backUpDatabase(location, file) {
  */
 export async function restoreDatabase(location, file) {
   const { databaseUrl, databaseFile } = location;
-  if (!fs.existsSync(file)) throw refusal(`${file} does not exist.`);
   if (await holdsTables(location)) {
     const cure = databaseUrl ? "point DATABASE_URL at an empty database" : `move ${databaseFile}* elsewhere`;
     throw refusal(`A restore never overwrites a logbook. Stop the server, and ${cure}.`);

@@ -62,7 +62,7 @@ export function findEventsByChange(db, studentId, changeIds) {
   return db("events")
     .where({ studentId })
     .where(among(db, "changeId", changeIds))
-    .select("changeId", "action", "recordType", "recordId", "revision", "detail");
+    .select("changeId", "action", "recordType", "recordId", "revision", "detail", "serverAt");
 }
 
 /**
@@ -75,4 +75,20 @@ export function findEventsByChange(db, studentId, changeIds) {
  */
 export function listEvents(db, studentId, afterSeq, limit) {
   return db("events").where({ studentId }).where("seq", ">", afterSeq).orderBy("seq").limit(limit);
+}
+
+/**
+ * The events that left some of a student's records with a known content, in order.
+ * @param {Database} db
+ * @param {string} studentId
+ * @param {string[]} recordIds
+ * @returns {Promise<{ recordId: string, contentHash: string, serverAt: string }[]>}
+ */
+export function listContentEvents(db, studentId, recordIds) {
+  return db("events")
+    .where({ studentId })
+    .where(among(db, "recordId", recordIds))
+    .whereNotNull("copyHash")
+    .orderBy("seq")
+    .select("recordId", "contentHash", "serverAt");
 }

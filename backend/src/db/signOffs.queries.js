@@ -16,6 +16,30 @@ export function insertSignOffs(trx, signOffs) {
 }
 
 /**
+ * Removes sign-offs that are about to be filed anew.
+ * @param {Database} trx
+ * @param {string[]} ids
+ */
+export async function deleteSignOffs(trx, ids) {
+  if (ids.length > 0)
+    await trx("signOffs")
+      .where(among(trx, "id", ids))
+      .delete();
+}
+
+/**
+ * Which of some signers the server knows, whether or not their logins are switched on.
+ * @param {Database} db
+ * @param {Iterable<string>} ids
+ * @returns {Promise<string[]>}
+ */
+export function findSignerIds(db, ids) {
+  return db("users")
+    .where(among(db, "id", ids))
+    .pluck("id");
+}
+
+/**
  * Which of some sign-off ids have been used.
  * @param {Database} db
  * @param {string[]} ids

@@ -52,3 +52,24 @@ export function signOffsWithContent(db, signOffs = db("signOffs")) {
   const on = Object.fromEntries(shared.map((column) => [`signedContents.${column}`, `signOffs.${column}`]));
   return signOffs.join("users", "users.id", "signOffs.studentId").leftJoin("signedContents", on);
 }
+
+/**
+ * Cuts text and photos out of all that was signed of an entry.
+ * @param {Database} trx
+ * @param {string} recordId
+ * @param {(content: object) => { narrative: string, photoIds: string[] }} cut gives what stays
+ * @returns {Promise<string[]>} the photos that were cut out
+ */
+export async function cutSignedContents(trx, recordId, cut) {
+  const dropped = [];
+  for (const { contentHash, content } of await trx("signedContents").where({ recordId })) {
+    const before = JSON.parse(content);
+    const after = { ...before, ...cut(before) };
+    await trx("signedContents")
+      .where({ recordId, contentHash })
+      .update({ content: JSON.stringify(after) });
+    await trx("signedPhotos").where({ recordId, contentHash }).whereNotIn("fileId", after.photoIds).delete();
+    dropped.push(...before.photoIds.filter((id) => !after.photoIds.includes(id)));
+  }
+  return dropped;
+}

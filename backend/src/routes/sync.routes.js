@@ -1,5 +1,6 @@
 import {
   clientIdSchema,
+  hashSchema,
   LIMITS,
   packedItemsSchema,
   receiptText,
@@ -16,6 +17,7 @@ import { jsonBody } from "../middleware/jsonBody.js";
 import { largeCall } from "../middleware/largeCall.js";
 import { pullChanges } from "../services/sync/pull.service.js";
 import { deleteDraft, pushChanges } from "../services/sync/push.service.js";
+import { compareContents } from "../services/sync/restores/compare.service.js";
 import { sha256Hex } from "../utils/crypto.js";
 import { assertAtMost, bodyOf, headSchema, limitSchema, queryOf } from "./input.js";
 
@@ -25,6 +27,9 @@ const marksSchema = headSchema.extend({ since: z.string().optional() });
 const pullSchema = marksSchema.extend({
   limit: limitSchema(LIMITS.pullRecords),
   ahead: z.coerce.number().int().min(0).max(LIMITS.pullPagesAhead).default(0),
+});
+const compareSchema = z.object({
+  records: z.array(z.object({ id: clientIdSchema, contentHash: hashSchema })),
 });
 const deleteSchema = headSchema.extend({
   changeId: clientIdSchema.optional(),
@@ -53,7 +58,7 @@ function withReceipt({ results, ...answer }) {
 }
 
 /**
- * A student's push, pull and delete.
+ * A student's push, pull and delete, and the comparison that follows a restore.
  * @param {import("../context.js").Context} context
  * @returns {Router}
  */
@@ -97,6 +102,15 @@ export function syncRoutes(context) {
           pullChanges(context, request.user, { ...queryOf(pullSchema, request), format: request.format }),
         ),
       ),
+    )
+    .post(
+      "/sync/compare",
+      student,
+      jsonBody(LIMITS.jsonBytes),
+      reply((request) => {
+        assertAtMost(request.body?.records, LIMITS.pushItems);
+        return compareContents(context, request.user, bodyOf(compareSchema, request).records);
+      }),
     )
     .delete("/entries/:id", student, deleting("entry"))
     .delete("/shifts/:id", student, deleting("shift"));

@@ -48,13 +48,21 @@ function anyValueLike(unset) {
   return { boolean: z.boolean(), number: z.number() }[typeof unset] ?? text;
 }
 
-const copySchemaOf = ({ fields }) =>
-  z.object({
-    ...serverFields,
-    ...mapValues(fields, (field) => orUnset(field, field.received ?? anyValueLike(field.unset))),
-  });
+// Parsing drops and reorders fields, and a seal is good only for the copy as it came. That is kept as `sealed`.
+const keepSealed = (copy) => (copy?.seal ? { ...copy, sealed: copy } : copy);
 
-export const entryCopySchema = copySchemaOf(KINDS.entry).extend({ score: orNull(scoreSchema) });
+const copySchemaOf = ({ fields }, more) =>
+  z.preprocess(
+    keepSealed,
+    z.object({
+      ...more,
+      sealed: z.unknown().optional(),
+      ...serverFields,
+      ...mapValues(fields, (field) => orUnset(field, field.received ?? anyValueLike(field.unset))),
+    }),
+  );
+
+export const entryCopySchema = copySchemaOf(KINDS.entry, { score: orNull(scoreSchema) });
 const shiftCopySchema = copySchemaOf(KINDS.shift);
 
 const messageSchema = z.object({
@@ -134,6 +142,7 @@ const resultSchema = z.object({
   id: text,
   result: z.enum(["accepted", "conflict", "pin_failed", "refused"]),
   revision: revisionSchema.nullish(),
+  updatedAt: text.nullish(),
   record: z.union([entryCopySchema, shiftCopySchema]).nullish(),
   // Always with `refused`; with `pin_failed` it says why the sign-off was discarded.
   error: z.object({ code: text, message: text }).nullish(),
@@ -164,6 +173,9 @@ export const pieceReplySchema = z.object({
 });
 export const signaturesReplySchema = z.object({
   signatures: z.array(z.object({ id: hashSchema, svg: text })),
+});
+export const compareReplySchema = z.object({
+  records: z.array(z.object({ id: text, held: z.boolean(), writtenAt: optionalText })),
 });
 export const missingFilesReplySchema = z.object({ missing: z.array(hashSchema) });
 

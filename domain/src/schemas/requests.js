@@ -44,9 +44,18 @@ const deletionSchema = z.object({
 
 const withdrawalSchema = deletionSchema.extend({ action: z.literal("withdraw"), revision: revisionSchema });
 
+// The seal vouches for the rest of the copy, which the server checks as it came.
+const handBackSchema = z.object({
+  ...change,
+  recordType: recordTypeSchema,
+  action: z.literal("restore"),
+  record: z.object({ id: clientIdSchema, seal: z.string() }),
+});
+
 const BY_ACTION = new Map([
   ["delete", deletionSchema],
   ["withdraw", withdrawalSchema],
+  ["restore", handBackSchema],
 ]);
 
 /**

@@ -4,9 +4,10 @@ import plainMarks from "./migrations/002-plain-marks.js";
 import messageSenders from "./migrations/003-message-senders.js";
 import verdictsAndNotices from "./migrations/004-verdicts-and-notices.js";
 import laterFields from "./migrations/005-later-fields.js";
+import sealedCopies from "./migrations/006-sealed-copies.js";
 
 // A released migration never changes. A new format is a new file at the end of this list.
-const MIGRATIONS = [logbook, plainMarks, messageSenders, verdictsAndNotices, laterFields];
+const MIGRATIONS = [logbook, plainMarks, messageSenders, verdictsAndNotices, laterFields, sealedCopies];
 
 /**
  * Runs the migrations that a database has not had, each in a transaction of its own.

@@ -34,32 +34,39 @@ export function enqueue(tx, { id, itemType, recordType, recordId, action, at, re
   );
 }
 
+/** Follows `FROM`: the signatures that the queue's row names, and that the server may lack. */
+export const UNSENT_SIGNATURES = `json_each(CASE
+    WHEN action = 'restore' THEN snapshot -> 'signOffs' WHEN action = 'sign' THEN '[' || snapshot || ']' END) AS named
+  CROSS JOIN signatures ON signatures.id = named.value ->> 'signatureId' AND NOT uploaded`;
+
+const READY = `action != 'restore' AND recordId NOT IN (SELECT recordId FROM server_copies WHERE inConflict)
+  AND recordId NOT IN (SELECT recordId FROM unconfirmed)`;
+
 /**
- * The next items in line, leaving out the records that are in conflict.
+ * The next items in line, leaving out the records that are in conflict or in doubt.
  * @param {Sql} tx
- * @param {number} afterSeq
+ * @param {{ afterSeq: number, handsBack: boolean }} line `handsBack` gives a restore's sealed copies instead
  * @param {number} limit
  * @returns {Promise<(QueueItem & { awaitsSignature: 0 | 1 })[]>}
  */
-export function itemsAfter(tx, afterSeq, limit) {
+export function itemsAfter(tx, { afterSeq, handsBack }, limit) {
   return tx.all(
-    `SELECT *, CASE WHEN itemType = 'signOff'
-       THEN EXISTS (SELECT 1 FROM signatures WHERE id = snapshot ->> 'signatureId' AND NOT uploaded)
-       ELSE 0 END AS awaitsSignature
-     FROM queue WHERE seq > ? AND recordId NOT IN (SELECT recordId FROM server_copies WHERE inConflict)
+    `SELECT *, CASE WHEN action IN ('sign', 'restore')
+       THEN EXISTS (SELECT 1 FROM ${UNSENT_SIGNATURES}) ELSE 0 END AS awaitsSignature
+     FROM queue WHERE seq > ? AND ${handsBack ? "action = 'restore'" : READY}
      ORDER BY seq LIMIT ?`,
     [afterSeq, limit],
   );
 }
 
 /**
- * A record's items, in order.
+ * A record's items, in the order that they go.
  * @param {Sql} tx
  * @param {string} recordId
  * @returns {Promise<QueueItem[]>}
  */
 export function itemsFor(tx, recordId) {
-  return tx.all("SELECT * FROM queue WHERE recordId = ? ORDER BY seq", [recordId]);
+  return tx.all("SELECT * FROM queue WHERE recordId = ? ORDER BY action != 'restore', seq", [recordId]);
 }
 
 /**

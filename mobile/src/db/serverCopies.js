@@ -67,11 +67,14 @@ export async function dropServerCopies(tx, recordIds) {
 /**
  * Which of some records a server copy must not simply overwrite.
  * @param {Sql} tx
+ * @param {string[]} recordIds
  * @returns {Promise<Map<string, "queued" | "contested">>} by record id; `contested` goes by the conflict rules
  */
-export async function guardedRecords(tx) {
-  const rows = await tx.all(`
-    SELECT DISTINCT recordId, 'queued' AS guard FROM queue
-    UNION ALL SELECT recordId, 'contested' FROM server_copies WHERE inConflict`);
+export async function guardedRecords(tx, recordIds) {
+  const rows = await tx.all(
+    `SELECT DISTINCT recordId, 'queued' AS guard FROM queue WHERE recordId IN ${LIST}
+     UNION ALL SELECT recordId, 'contested' FROM server_copies WHERE inConflict`,
+    [JSON.stringify(recordIds)],
+  );
   return new Map(rows.map(({ recordId, guard }) => [recordId, guard]));
 }

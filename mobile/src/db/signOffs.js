@@ -1,7 +1,6 @@
 import { LIST } from "./sql.js";
 
-// Sign-offs made on this phone, with their proofs: those still queued, and every approval,
-// which is kept so that it can be sent again to a server that was restored from a backup.
+// Sign-offs made on this phone, with their proofs, until a sealed copy holds them.
 
 /** @typedef {import("./connection.js").Sql} Sql */
 

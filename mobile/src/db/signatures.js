@@ -1,3 +1,4 @@
+import { UNSENT_SIGNATURES } from "./queue.js";
 import { LIST, upsertRows } from "./sql.js";
 
 /** @typedef {import("./connection.js").Sql} Sql */
@@ -35,15 +36,15 @@ export async function findSignaturePath(tx, id) {
 }
 
 /**
- * The queued sign-offs whose signature the server does not have yet.
+ * The queued sign-offs and sealed copies whose signature the server does not have yet.
  * @param {Sql} tx
  * @returns {Promise<object[]>} queue items, each with its `signatureId`
  */
 export function itemsAwaitingSignature(tx) {
   return tx.all(`
     SELECT seq, attempts, lastError, failedAt, retryAt, signatures.id AS signatureId
-    FROM queue CROSS JOIN signatures ON signatures.id = snapshot ->> 'signatureId'
-    WHERE itemType = 'signOff' AND NOT uploaded ORDER BY seq`);
+    FROM queue CROSS JOIN ${UNSENT_SIGNATURES}
+    WHERE action IN ('sign', 'restore') ORDER BY seq`);
 }
 
 /**

@@ -55,6 +55,7 @@ export function readyUploads(tx) {
   return tx.all(`
     SELECT * FROM uploads
     WHERE recordId NOT IN (SELECT recordId FROM queue) AND recordId NOT IN (SELECT recordId FROM server_copies)
+      AND recordId NOT IN (SELECT recordId FROM unconfirmed)
     ORDER BY attempts, rowid`);
 }
 

@@ -7,12 +7,11 @@ import {
   shiftInterval,
 } from "@practicum-logbook/domain";
 import { removeNotice } from "../db/notices.js";
-import { findRecord, putRecords, removeRecords } from "../db/records.js";
+import { findRecord, putRecords } from "../db/records.js";
 import { findScratch, removeScratch } from "../db/scratch.js";
 import { shiftsAround } from "../db/shifts.js";
 import { forgetSignOffs } from "../db/signOffs.js";
-import { pruneUploads } from "../db/uploads.js";
-import { audit, changeRecord, dropRefusedChanges, queueChange, skipRefusedSubmission } from "./change.js";
+import { audit, changeRecord, dropRefusedChanges, queueDeletion, skipRefusedSubmission } from "./change.js";
 import { releasePhotos } from "./photo.service.js";
 import { findPlacement } from "./reference.service.js";
 import { applyFreedCopies } from "./sync/serverCopy.js";
@@ -116,11 +115,9 @@ export async function deleteRecord(phone, id) {
     const { recordType, status, revision, photoIds = [] } = await requireRecord(tx, id);
     nextStatus(status, "delete");
     await dropRefusedChanges(tx, id);
-    await removeRecords(tx, recordType, [id]);
     await removeScratch(tx, id);
     await removeNotice(tx, id);
-    await pruneUploads(tx, [id]);
-    await queueChange(tx, phone, { recordType, recordId: id, action: "delete", revision, snapshot: { id } });
+    await queueDeletion(tx, phone, { recordType, id, revision });
     return photoIds;
   });
   await releasePhotos(phone, photoIds);

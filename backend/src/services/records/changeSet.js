@@ -1,8 +1,9 @@
 import { relinkPhotos } from "../../db/files.queries.js";
 import { deleteRecords, saveRecords } from "../../db/records.queries.js";
-import { keepSignedContents } from "../../db/signedContents.queries.js";
-import { insertSignOffs } from "../../db/signOffs.queries.js";
+import { cutSignedContents, keepSignedContents } from "../../db/signedContents.queries.js";
+import { deleteSignOffs, insertSignOffs, markDisowned } from "../../db/signOffs.queries.js";
 import { contentHashOf, sha256Hex } from "../../utils/crypto.js";
+import { utcStamp } from "../../utils/time.js";
 import { openLog } from "../audit/trail.service.js";
 import { deliverMessages } from "../messaging/mailbox.service.js";
 import { endingOf, openLedger } from "../signOff/byMail/ledger.js";
@@ -38,7 +39,10 @@ export async function openChangeSet(context, trx, studentIds, actor) {
   const touched = new Map();
   const deletions = [];
   const signOffs = [];
+  const unfiledIds = [];
+  const disownings = new Map();
   const signedContents = [];
+  const cuts = new Map();
   const messages = [];
   const byMail = openLedger();
 
@@ -71,43 +75,60 @@ export async function openChangeSet(context, trx, studentIds, actor) {
     });
   }
 
+  // A new status or content ends a request by mail.
+  function store(record, copy, event) {
+    touch(record);
+    const before = record.copy;
+    if (copy.status === "submitted" && before.status !== "submitted") record.submittedAt = log.serverAt;
+    const ending = endingOf(record.recordType, before, copy);
+    if (ending) {
+      copy.awaiting = null;
+      byMail.end(copy.id, ending);
+    }
+    record.copy = copy;
+    record.json = JSON.stringify(copy);
+    record.seq = note(record, event).seq;
+  }
+
+  // A restore orders a record's copies by this, so it rises even if the clock steps back.
+  const nextUpdate = ({ updatedAt = "" }) =>
+    updatedAt < log.serverAt ? log.serverAt : utcStamp(Date.parse(updatedAt) + 1);
+
   return {
     log,
     note,
     byMail,
     addSignOff: (signOff) => signOffs.push(signOff),
+    unfileSignOff: (id) => unfiledIds.push(id),
+    disown: (signOffId, disownedAt) => disownings.set(signOffId, disownedAt),
     keepSigned: (signed) => signedContents.push(signed),
+    /** Changes the text and photos of all that was signed of an entry. */
+    cutSigned: (recordId, cut) => cuts.set(recordId, cut),
     addMessage: (message) => messages.push(message),
 
     /**
-     * Makes a record's next revision. A new status joins its history. A new status or content ends a request by mail.
+     * Makes a record's next revision. A new status joins its history.
      * @param {StoredRecord} record at revision 0 if it is new
      * @param {object} fields of the server copy
      * @param {{ action: string, actorName: string, at?: string, signOffId?: string }} event and any other
      *   fields for the log
      */
     revise(record, fields, event) {
-      touch(record);
       const before = record.copy;
       // Object.assign is several times faster here than spreading into a literal.
       const copy = Object.assign({}, before, fields, {
         revision: before.revision + 1,
-        updatedAt: log.serverAt,
+        updatedAt: nextUpdate(before),
       });
       if (copy.status !== before.status) {
         const { at = log.serverAt, actorName, signOffId } = event;
         copy.history = [...before.history, { status: copy.status, at, actorName, signOffId }];
-        if (copy.status === "submitted") record.submittedAt = log.serverAt;
       }
-      const ending = endingOf(record.recordType, before, copy);
-      if (ending) {
-        copy.awaiting = null;
-        byMail.end(copy.id, ending);
-      }
-      record.copy = copy;
-      record.json = JSON.stringify(copy);
-      record.seq = note(record, event).seq;
+      store(record, copy, event);
     },
+
+    /** Gives a record a whole copy, with its own revision, time and history. */
+    replace: store,
 
     /** Deletes a record. Only its hash stays, in the log, and whatever of it was signed. */
     remove(record, event) {
@@ -125,8 +146,14 @@ export async function openChangeSet(context, trx, studentIds, actor) {
       await deleteRecords(trx, deletions);
       // First, since this is what saves a signed photo that the same push goes on to drop.
       await keepSignedContents(trx, signedContents);
+      for (const [recordId, cut] of cuts) {
+        const droppedPhotos = await cutSignedContents(trx, recordId, cut);
+        touched.get(recordId)?.namedPhotos.push(...droppedPhotos);
+      }
       await savePhotoLinks(trx, touched.values());
+      await deleteSignOffs(trx, unfiledIds);
       await insertSignOffs(trx, signOffs);
+      for (const [id, disownedAt] of disownings) await markDisowned(trx, id, disownedAt);
       await byMail.save(trx);
       await deliverMessages(context, trx, log, messages);
       await log.save();

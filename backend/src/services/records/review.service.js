@@ -9,7 +9,8 @@ import { decide, scoreIn } from "../signOff/decision.js";
 import { notFound } from "../../utils/refusal.js";
 import { accepted, conflict, refused } from "./results.js";
 import { findLabels } from "../../db/curriculum.queries.js";
-import { CORRECTED, openCorrectedCopies } from "./correctedCopies.js";
+import { openCorrectedCopies } from "./correctedCopies.js";
+import { openDoubleCounts } from "./doubleCounts.js";
 import { findQuestions } from "../program/questions.js";
 import { unconfirmedByRecord } from "../signOff/unconfirmed.js";
 
@@ -142,7 +143,7 @@ export function changeVisibleRecords(context, staff, recordIds, work) {
 export function signOffOnline(context, staff, { items, decision, comment }) {
   const recordIds = items.map(({ recordId }) => recordId);
   return changeVisibleRecords(context, staff, recordIds, async (records, changes, trx) => {
-    const copies = await openCorrectedCopies(trx, studentsOf(records.values()), records);
+    const doubles = await openDoubleCounts(trx, records);
     const verdict = {
       preceptor: staff,
       channel: "online",
@@ -155,7 +156,8 @@ export function signOffOnline(context, staff, { items, decision, comment }) {
       if (record?.recordType !== recordType) return refused(notFound(recordType));
       if (record.copy.revision !== revision || record.copy.status !== "submitted")
         return conflict(record.copy);
-      if (copies.wouldCountTwice(record, decision)) return refused(CORRECTED);
+      const refusal = doubles.refusalOf(record, decision);
+      if (refusal) return refused(refusal);
       decide(changes, record, {
         id: newServerId(),
         ...verdict,

@@ -33,6 +33,10 @@ export async function openShiftCalendar(trx, studentId, shifts, now) {
       add(shift);
     },
 
+    /** Goes by a shift that was restored, which takes its time whatever else has it. */
+    follow: (shift) =>
+      ["submitted", "verified"].includes(shift.status) ? add(shift) : standing.delete(shift.id),
+
     /** Frees the time of a shift that was rejected or taken back. */
     release: (shiftId) => standing.delete(shiftId),
   };

@@ -8,7 +8,6 @@ import { countFailure, lockedUntil, predatesPin } from "./pinLock.js";
 import { accepted, pinFailed, refused } from "../records/results.js";
 import { proofReader } from "./proofs.js";
 import { conflictWith, hasMovedOn, ownRecord, signatureMissing } from "./signedRecord.js";
-import { CORRECTED } from "../records/correctedCopies.js";
 
 async function loadFacts(trx, studentId, signOffs) {
   const each = (pick) => signOffs.map(pick);
@@ -92,7 +91,8 @@ export async function openDeviceSignOffs({ secrets }, trx, push, signOffs) {
     const proof = parsePinProof(signOff.pinProof);
     const isProvedBy = await readProof(proof);
     if (facts.usedIds.has(signOff.id)) return conflictWith(record);
-    if (!isLate && push.copies.wouldCountTwice(record, signOff.decision)) return refused(CORRECTED);
+    const refusal = !isLate && push.doubles.refusalOf(record, signOff.decision);
+    if (refusal) return refused(refusal);
 
     const { sittingPublic } = proof;
     const failure = await findFailure(signOff, signer, sittingPublic, isProvedBy);

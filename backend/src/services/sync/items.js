@@ -6,6 +6,7 @@ import {
   RuleError,
   subjectOf,
 } from "@practicum-logbook/domain";
+import { openSealed } from "./restores/seals.js";
 
 /**
  * @typedef {object} PushItem
@@ -27,8 +28,15 @@ function recordIdOf(item) {
   );
 }
 
-function parseItem(item, format) {
+function openCopy({ secrets, studentId }, { recordType, record }) {
+  const copy = openSealed(secrets, recordType, record);
+  if (copy?.studentId === studentId) return copy;
+  throw new RuleError("wrong_seal", "This is not a copy that the server gave you, exactly as it came.");
+}
+
+function parseItem(item, { format, ...caller }) {
   const change = parseOrRefuse(pushItemSchemaFor(item), item);
+  if (change.action === "restore") change.record = openCopy(caller, item);
   const needed = formatOf(change.recordType, change.record);
   if (needed <= format) return change;
   throw new RuleError("invalid", `This item needs the header ${FORMAT_HEADER}: ${needed}.`);
@@ -37,14 +45,14 @@ function parseItem(item, format) {
 /**
  * Parses one item of a push. A malformed one fails alone, and still holds back its record's later items.
  * @param {any} item
- * @param {number} format the caller's
+ * @param {{ format: number, studentId: string, secrets: import("../../config/secrets.js").Secrets }} caller
  * @returns {PushItem}
  */
-export function readItem(item, format) {
+export function readItem(item, caller) {
   const id = idOrNull(item?.id) ?? "";
   const recordId = recordIdOf(item);
   try {
-    return { id, recordId, change: parseItem(item, format) };
+    return { id, recordId, change: parseItem(item, caller) };
   } catch (fault) {
     if (!(fault instanceof RuleError)) throw fault;
     return { id, recordId, fault };

@@ -2,6 +2,7 @@ import { formatOf, LIMITS, RECORD_FORMAT } from "@practicum-logbook/domain";
 import { listMessagesSince } from "../../db/messages.queries.js";
 import { listDeletionsSince, listRecordSizesSince, listRecordsSince } from "../../db/records.queries.js";
 import { appTooOld } from "../../utils/refusal.js";
+import { sealedJson } from "./restores/seals.js";
 
 // Server copies are stored as JSON, so a page is joined from text. It is parsed only for an older app.
 
@@ -45,6 +46,7 @@ function assertReadable(records, format) {
 
 /**
  * Reads the page of a student's changes that follows a point in their log.
+ * @param {import("../../context.js").Context} context
  * @param {import("../../db/database.js").Database} trx
  * @param {string} studentId
  * @param {number} since
@@ -53,7 +55,7 @@ function assertReadable(records, format) {
  * @returns {Promise<{ changes: Change[], ends: number[] }>} where in the log this page and those end; the last
  *   page of all has no end
  */
-export async function readPage(trx, studentId, since, { limit, ahead, format }) {
+export async function readPage({ secrets }, trx, studentId, since, { limit, ahead, format }) {
   // Each source gives more than those pages hold if it has more, so what is left over shows that there is another.
   const pages = splitIntoPages(await outline(trx, studentId, since, (ahead + 1) * limit + 1), limit);
   const others = pages[0].map(({ change }) => change).filter(Boolean);
@@ -61,7 +63,10 @@ export async function readPage(trx, studentId, since, { limit, ahead, format }) 
   assertReadable(records, format);
   return {
     changes: [
-      ...records.map(({ recordType, copy }) => ({ list: LIST_OF[recordType], json: copy })),
+      ...records.map(({ recordType, copy }) => ({
+        list: LIST_OF[recordType],
+        json: sealedJson(secrets, recordType, copy),
+      })),
       ...others,
     ],
     ends: pages.slice(0, Math.min(ahead + 1, pages.length - 1)).map((page) => page.at(-1).seq),

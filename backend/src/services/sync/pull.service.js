@@ -12,7 +12,7 @@ async function pullPage(context, trx, student, { since: cursor, head: knownHead,
   const reset = cursorSeq === null || (await locateMark(trx, head, knownHead)) === null;
   const since = reset ? 0 : cursorSeq;
 
-  const { changes, ends } = await readPage(trx, student.id, since, paging);
+  const { changes, ends } = await readPage(context, trx, student.id, since, paging);
   const marks = [];
   for (const logSeq of ends)
     marks.push(markOf({ logSeq, logHash: await findEventHash(trx, student.id, logSeq) }));

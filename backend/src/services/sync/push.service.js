@@ -18,7 +18,9 @@ import { readItem } from "./items.js";
 import { openReadMarks } from "./readMarks.js";
 import { deleteRecord, withdrawRecord, writeRecord } from "./recordChanges.js";
 import { openShiftCalendar } from "../records/shiftCalendar.js";
-import { openCorrectedCopies } from "../records/correctedCopies.js";
+import { openDoubleCounts } from "../records/doubleCounts.js";
+import { openHandBacks } from "./restores/handBacks.js";
+import { sealedCopy } from "./restores/seals.js";
 
 // A push loads all that its items touch, takes them one by one in memory, and stores the outcome together.
 
@@ -38,7 +40,8 @@ import { openCorrectedCopies } from "../records/correctedCopies.js";
  * @property {import("../program/assignments.js").Assignments} assignments
  * @property {Awaited<ReturnType<typeof openShiftCalendar>>} calendar
  * @property {Awaited<ReturnType<typeof openReadMarks>>} readMarks
- * @property {Awaited<ReturnType<typeof openCorrectedCopies>>} [copies]
+ * @property {Awaited<ReturnType<typeof openDoubleCounts>>} [doubles]
+ * @property {Awaited<ReturnType<typeof openHandBacks>>} [handBacks]
  * @property {Awaited<ReturnType<typeof openDeviceSignOffs>>} [signOffs]
  * @property {Awaited<ReturnType<typeof openPushedRequests>>} [requests]
  */
@@ -69,11 +72,19 @@ async function loadPush(context, trx, student, changes, items, format) {
     readMarks: await openReadMarks(trx, changes.log, student.id, messageIds),
   };
   const signOffs = contentsOf("signOff");
-  if (signOffs.length > 0) {
-    const originalIds = contentsOf("entry").flatMap(({ correctsId }) => correctsId ?? []);
-    push.copies = await openCorrectedCopies(trx, [student.id], push.records, originalIds);
-    push.signOffs = await openDeviceSignOffs(context, trx, push, signOffs);
+  const handed = items
+    .filter(({ change }) => change?.action === "restore")
+    .map(({ change }) => change.record);
+  if (signOffs.length + handed.length > 0) {
+    const coming = [...contentsOf("entry"), ...contentsOf("shift")];
+    push.doubles = await openDoubleCounts(
+      trx,
+      push.records,
+      coming.map((copy) => ({ ...copy, studentId: student.id })),
+    );
   }
+  if (signOffs.length > 0) push.signOffs = await openDeviceSignOffs(context, trx, push, signOffs);
+  if (handed.length > 0) push.handBacks = await openHandBacks(trx, push, handed);
   const mailSignOffs = contentsOf("mailSignOff");
   if (mailSignOffs.length > 0) push.requests = await openPushedRequests(context, trx, push, mailSignOffs);
   return push;
@@ -86,18 +97,23 @@ function isNewerThanCaller({ student, records, format }, recordId) {
 }
 
 // A change that was taken is answered as taken, even if the caller can no longer read its record.
-function replay(push, { action, recordId, revision, detail }) {
+function replay(push, { action, recordId, revision, detail, serverAt }) {
   const { records, bases } = push;
   const copy = isNewerThanCaller(push, recordId) ? undefined : (records.get(recordId)?.copy ?? null);
   if (action === "pin_failed") return pinFailed(detail, revision, copy);
   if (revision !== null) bases.set(recordId, revision);
-  return accepted(revision, ["sign", "request"].includes(action) ? copy : undefined);
+  const updatedAt = copy?.revision === revision ? copy.updatedAt : serverAt;
+  return {
+    ...accepted(revision, ["sign", "request", "restore"].includes(action) ? copy : undefined),
+    updatedAt,
+  };
 }
 
 function apply(push, { change, fault, recordId }) {
   if (push.blocked.has(recordId)) return refused(WAITING);
   if (fault) return refused(fault);
   if (isNewerThanCaller(push, recordId)) return refused(appTooOld());
+  if (change.action === "restore") return push.handBacks.take(change);
   if (change.recordType === "message") return push.readMarks.take(change);
   if (change.recordType === "signOff") return push.signOffs.take(change);
   if (change.recordType === "mailSignOff") return push.requests.take(change);
@@ -119,7 +135,15 @@ async function take(push, item) {
   if (recordId && outcome.result === "accepted" && outcome.revision)
     push.bases.set(recordId, outcome.revision);
   if (recordId && ["conflict", "refused"].includes(outcome.result)) push.blocked.add(recordId);
+  if (outcome.result === "accepted")
+    outcome.updatedAt = push.records.get(recordId)?.copy.updatedAt ?? push.changes.log.serverAt;
   return outcome;
+}
+
+function withSeal({ secrets }, { records }, result) {
+  const { record } = result;
+  if (record) result.record = sealedCopy(secrets, records.get(record.id).recordType, record);
+  return result;
 }
 
 // A sign-off can send a message, and an edit clears an instructor's score. The phone learns those by pulling.
@@ -142,7 +166,9 @@ export async function pushChanges(
   rawItems,
   { head: knownHead, since, format = RECORD_FORMAT } = {},
 ) {
-  const items = rawItems.map((item) => readItem(item, format));
+  const items = rawItems.map((item) =>
+    readItem(item, { format, studentId: student.id, secrets: context.secrets }),
+  );
   const { reply, lockedIds = [] } = await writeTransaction(context.db, async (trx) => {
     const changes = await openChangeSet(context, trx, [student.id], student);
     const head = changes.log.headOf(student.id);
@@ -153,7 +179,8 @@ export async function pushChanges(
     const push = await loadPush(context, trx, student, changes, items, format);
     const skipsEcho = since === markOf(head) && isForeseeable(push);
     const results = [];
-    for (const item of items) results.push({ id: item.id, ...(await take(push, item)) });
+    for (const item of items)
+      results.push(withSeal(context, push, { id: item.id, ...(await take(push, item)) }));
     await push.requests?.save();
     await changes.save();
     await push.readMarks.save();

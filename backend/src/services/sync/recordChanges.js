@@ -8,7 +8,14 @@ import { scoreIn } from "../signOff/decision.js";
 // The same words whether the id is another student's or another kind of record's.
 const idTaken = () => new RuleError("not_found", "That record is not in your logbook.");
 
-function ownRecord({ student, records, deletedBy }, { recordType, record: { id } }) {
+/**
+ * The stored record that a change is about, if there is one.
+ * @param {Push} push
+ * @param {object} change
+ * @returns {import("../../db/records.queries.js").StoredRecord | undefined}
+ * @throws {RuleError} if the id is not the student's to use
+ */
+export function ownRecord({ student, records, deletedBy }, { recordType, record: { id } }) {
   const record = records.get(id);
   const ownerId = record?.copy.studentId ?? deletedBy.get(id) ?? student.id;
   if (ownerId !== student.id || (record && record.recordType !== recordType)) throw idTaken();
@@ -22,7 +29,14 @@ function locked(copy, message) {
   );
 }
 
-function blankRecord({ id: studentId, programId }, recordType, id) {
+/**
+ * A record before its first change.
+ * @param {Push["student"]} student
+ * @param {"entry" | "shift"} recordType
+ * @param {string} id
+ * @returns {import("../../db/records.queries.js").StoredRecord}
+ */
+export function blankRecord({ id: studentId, programId }, recordType, id) {
   const copy = { id, studentId, revision: 0, signOffs: [], history: [] };
   return { recordType, programId, submittedAt: null, scoredBy: null, copy };
 }

@@ -7,6 +7,7 @@ import { pacedSize } from "./pace.js";
 
 /**
  * @typedef {object} Line how far one run has gone through the queue, and what it has learned of the link
+ * @property {boolean} handsBack it takes only the sealed copies that go back after a restore
  * @property {number} afterSeq
  * @property {Set<string>} held records with an item that may not go now, so that their later items keep their order
  * @property {number} awaitedFormat the oldest format that an item was held back for, or `Infinity`
@@ -23,9 +24,11 @@ const CHARACTERS = { least: 64 * 1024, most: LIMITS.pushBytes / 5, aimMs: 10_000
 
 /**
  * The head of the queue, on a link of unknown width.
+ * @param {boolean} handsBack
  * @returns {Line}
  */
-export const startOfLine = () => ({
+export const startOfLine = (handsBack) => ({
+  handsBack,
   afterSeq: 0,
   held: new Set(),
   awaitedFormat: Infinity,
@@ -48,7 +51,7 @@ export async function nextBatch(tx, line, run, serverFormat) {
   let limit = line.mayPack ? LIMITS.packedItems : LIMITS.pushItems;
   let characters = 0;
   while (batch.length < limit) {
-    const items = await itemsAfter(tx, line.afterSeq, limit - batch.length);
+    const items = await itemsAfter(tx, line, limit - batch.length);
     if (items.length === 0) break;
     for (const item of items) {
       const awaited = awaitedFormatOf(item, serverFormat);

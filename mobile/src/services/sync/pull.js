@@ -6,7 +6,7 @@ import { storeReference } from "../reference.service.js";
 import { fetchPage, pagesFrom } from "./pages.js";
 import { notePosition } from "./position.js";
 import { reconcile } from "./reconcile.js";
-import { beginRestore, finishRestore, findDiverged, resendReadMarks } from "./restore.js";
+import { beginRestore, offerSealedCopies, resendReadMarks, withoutDoubted } from "./restore.js";
 import { applyCopies, forgetSpentSignOffs } from "./serverCopy.js";
 
 /** @typedef {import("../phone.js").Phone} Phone */
@@ -18,12 +18,13 @@ const copiesIn = ({ entries, shifts, deleted }) => [
 ];
 
 // A pull never overwrites unsent work.
-async function receiveCopies(tx, phone, copies, restoring) {
-  if (copies.length === 0) return;
-  const guards = await guardedRecords(tx);
-  if (restoring) {
-    for (const id of await findDiverged(tx, copies, guards)) guards.set(id, "contested");
-  }
+async function receiveCopies(tx, phone, pulled) {
+  if (pulled.length === 0) return;
+  const copies = await withoutDoubted(tx, pulled);
+  const guards = await guardedRecords(
+    tx,
+    copies.map(({ recordId }) => recordId),
+  );
   const guardedAs = (guard) => copies.filter(({ recordId }) => guards.get(recordId) === guard);
   await forgetSpentSignOffs(tx, copies);
   await applyCopies(tx, guardedAs(undefined));
@@ -35,7 +36,7 @@ async function storePage(tx, phone, page) {
   if (page.reset) await beginRestore(tx);
   const { restoring } = await readMeta(tx);
   if (page.reference) await storeReference(tx, page.reference);
-  await receiveCopies(tx, phone, copiesIn(page), restoring);
+  await receiveCopies(tx, phone, copiesIn(page));
   if (restoring) await resendReadMarks(tx, phone, page.messages);
   if (page.entries.length > 0) await linkEarlierCopies(tx);
   await putMessages(tx, page.messages);
@@ -56,7 +57,7 @@ async function storePages(phone, first) {
     wasReset ||= page.reset;
     received += page.entries.length + page.shifts.length;
     if (page.more) phone.onSyncState({ received });
-    else if (stored.restoring) await finishRestore(phone);
+    else if (stored.restoring) await offerSealedCopies(phone);
   }
   return { wasReset };
 }

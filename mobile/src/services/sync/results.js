@@ -1,20 +1,23 @@
 import { leaveNotice } from "../../db/notices.js";
-import { removeItems, storeItemFailures } from "../../db/queue.js";
+import { itemsFor, removeItems, storeItemFailures } from "../../db/queue.js";
 import { advanceRevisions, findRecord } from "../../db/records.js";
 import { keepServerCopies } from "../../db/serverCopies.js";
+import { noteAccepted, noteCopies } from "../../db/serverVersions.js";
 import { markSignatures } from "../../db/signatures.js";
 import { forgetSignOffs } from "../../db/signOffs.js";
 import { audit, skipRefusedSubmission } from "../change.js";
 import { reconcile } from "./reconcile.js";
+import { withoutDoubted } from "./restore.js";
 import { afterFailure } from "./retry.js";
-import { applyFreedCopies, forgetSpentSignOffs } from "./serverCopy.js";
+import { applyCopies, applyFreedCopies, forgetSpentSignOffs } from "./serverCopy.js";
 
 const PIN_FAILED = {
   message: "The PIN was not accepted, so this is not signed. Have it signed again, here or online.",
 };
 const REFUSED = { message: "Your program's server did not take this." };
 
-function outcomeOf({ itemType }, { result, error, record }) {
+function outcomeOf({ itemType, action }, { result, error, record }) {
+  if (action === "restore") return result === "refused" ? result : "handedBack";
   if (result !== "refused") return result;
   if (error?.code === "waiting") return "waiting";
   // A restored server may not have the message, and then there is nothing to mark.
@@ -40,7 +43,23 @@ async function settleDone(tx, done) {
     done.map(({ item }) => item),
   );
   await advanceRevisions(tx, Object.fromEntries(revisions));
+  const taken = done.filter(({ updatedAt, item }) => updatedAt && item.itemType !== "message");
+  await noteAccepted(
+    tx,
+    taken.map(({ item, updatedAt }) => ({ ...item, updatedAt })),
+  );
+  // A deleted draft leaves no text behind.
+  await noteCopies(tx, done.filter(({ item }) => item.action === "delete").map(copyFrom));
   await keepServerCopies(tx, done.filter(({ record }) => record).map(copyFrom), { inConflict: false });
+}
+
+async function settleHandedBack(tx, answers) {
+  if (answers.length === 0) return;
+  await removeItems(
+    tx,
+    answers.map(({ item }) => item),
+  );
+  await applyCopies(tx, await withoutDoubted(tx, answers.map(copyFrom)));
 }
 
 // The news may come so late that its record has been decided online, and needs no signing again.
@@ -49,6 +68,11 @@ async function tellOfFailedPins(tx, failed) {
     if ((await findRecord(tx, item.recordId))?.status !== "submitted") continue;
     await leaveNotice(tx, { ...item, kind: "pin_failed", ...(error ?? PIN_FAILED) });
   }
+}
+
+// The server has taken all that came before an item that it turned down.
+async function carriesNoContent(tx, { action, recordId }) {
+  return action === "sign" || (action === "withdraw" && (await itemsFor(tx, recordId)).length === 1);
 }
 
 async function holdRefused(tx, refused, now) {
@@ -85,6 +109,7 @@ export async function applyResults(tx, phone, batch, results) {
   const answers = batch.map((item, at) => ({ ...results[at], item, outcome: outcomeOf(item, results[at]) }));
   const having = (...outcomes) => answers.filter(({ outcome }) => outcomes.includes(outcome));
 
+  await settleHandedBack(tx, having("handedBack"));
   await settleDone(tx, having("accepted", "pin_failed"));
   await forgetSignOffs(
     tx,
@@ -93,7 +118,7 @@ export async function applyResults(tx, phone, batch, results) {
   await forgetSpentSignOffs(tx, answers.filter(({ record }) => record).map(copyFrom));
   const held = await holdRefused(tx, having("refused"), phone.host.clock.now());
   for (const answer of having("conflict")) {
-    await reconcile(tx, phone, copyFrom(answer), { turnedDown: answer.item });
+    await reconcile(tx, phone, copyFrom(answer), { hasNoNews: await carriesNoContent(tx, answer.item) });
   }
   await applyFreedCopies(tx);
   await tellOfFailedPins(tx, having("pin_failed"));

@@ -1,5 +1,6 @@
 import { findRecords, putRecords, RECORD_TYPES, removeRecords } from "../../db/records.js";
 import { takeFreedCopies } from "../../db/serverCopies.js";
+import { noteCopies } from "../../db/serverVersions.js";
 import { forgetSignOffs } from "../../db/signOffs.js";
 import { pruneUploads } from "../../db/uploads.js";
 
@@ -22,6 +23,7 @@ export async function applyCopies(tx, copies) {
       ofType.filter(({ copy }) => !copy).map(({ recordId }) => recordId),
     );
   }
+  await noteCopies(tx, copies);
   await pruneUploads(
     tx,
     copies.map(({ recordId }) => recordId),
@@ -45,14 +47,16 @@ export async function applyFreedCopies(tx) {
 }
 
 /**
- * Lets go of the kept sign-offs that must never be sent again: disowned ones, and rejections that arrived.
+ * Lets go of the kept sign-offs that will never be sent again. Only a 1.0.0 server, which seals nothing, can
+ * need an approval a second time.
  * @param {Sql} tx
  * @param {ServerCopy[]} copies
  */
 export function forgetSpentSignOffs(tx, copies) {
-  const signOffs = copies.flatMap(({ copy }) => copy?.signOffs ?? []);
+  const spentIn = ({ signOffs, sealed }) =>
+    signOffs.filter(({ disownedAt, decision }) => sealed || disownedAt || decision === "reject");
   return forgetSignOffs(
     tx,
-    signOffs.filter(({ disownedAt, decision }) => disownedAt || decision === "reject"),
+    copies.flatMap(({ copy }) => (copy ? spentIn(copy) : [])),
   );
 }

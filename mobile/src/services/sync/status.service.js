@@ -36,6 +36,7 @@ const ACTION_NAMES = {
   submit: "submission",
   withdraw: "take-back",
   delete: "deletion",
+  restore: "copy for the restored server",
 };
 
 function describeUnsent(items, uploads) {

@@ -1,4 +1,5 @@
 import { readMeta } from "../../db/meta.js";
+import { hasDoubts } from "../../db/unconfirmed.js";
 import { ApiError } from "../http.js";
 import { sweepPhotos } from "../photo.service.js";
 import { noteSynced } from "./position.js";
@@ -7,6 +8,7 @@ import { pull } from "./pull.js";
 import { push } from "./push.js";
 import { ServerRestored } from "./restore.js";
 import { isDue } from "./retry.js";
+import { resendUnsealedWork } from "./unsealedWork.js";
 import { uploadPhotos, uploadSignatures } from "./upload.js";
 
 /** @typedef {import("../phone.js").Phone} Phone */
@@ -29,8 +31,15 @@ async function exchange(phone, run) {
   return awaitedFormat !== Infinity && awaitedFormat <= (await phone.db.read(readMeta)).serverFormat;
 }
 
+async function repairRestore(phone, run) {
+  await uploadSignatures(phone, run);
+  await push(phone, run, { handsBack: true });
+  await resendUnsealedWork(phone);
+}
+
 async function syncRound(phone, run) {
   if ((await rewindIfUpdated(phone)).restoring) await pull(phone);
+  if (await phone.db.read(hasDoubts)) await repairRestore(phone, run);
   await uploadSignatures(phone, run);
   try {
     if (await exchange(phone, run)) await exchange(phone, run);

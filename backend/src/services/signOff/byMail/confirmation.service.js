@@ -9,7 +9,7 @@ import { newServerId, sha256Hex } from "../../../utils/crypto.js";
 import { notFound, Refusal } from "../../../utils/refusal.js";
 import { queueMail } from "../../messaging/outbox.service.js";
 import { findQuestions } from "../../program/questions.js";
-import { CORRECTED, openCorrectedCopies } from "../../records/correctedCopies.js";
+import { openDoubleCounts } from "../../records/doubleCounts.js";
 import { accepted, refused } from "../../records/results.js";
 import { withNames } from "../../records/review.service.js";
 import { decide } from "../decision.js";
@@ -125,14 +125,15 @@ export function confirm(context, confirmation) {
   return answerLink(context, confirmation, async ({ trx, signer, open, changes }) => {
     const waiting = new Map(confirmable(open).map((item) => [item.id, item]));
     const inHand = new Map(open.records.map((record) => [record.copy.id, record]));
-    const copies = await openCorrectedCopies(trx, [open.request.studentId], inHand);
+    const doubles = await openDoubleCounts(trx, inHand);
     const placementIds = new Set();
 
     function take({ id, ...verdict }) {
       const item = waiting.get(id);
       if (!item) return refused(open.items.some((own) => own.id === id) ? CHANGED : notFound("item"));
       const { record } = item;
-      if (copies.wouldCountTwice(record, verdict.decision)) return refused(CORRECTED);
+      const refusal = doubles.refusalOf(record, verdict.decision);
+      if (refusal) return refused(refusal);
       waiting.delete(id);
       placementIds.add(record.copy.placementId);
       changes.byMail.end(record.copy.id, "confirmed");
