@@ -16,7 +16,6 @@ import { countedSkills } from "../../db/skills.js";
 import { withTitles } from "../describe.js";
 import { readReference } from "../reference.service.js";
 import { pageSource } from "./pageMarkup.js";
-import { recordMarkup } from "./recordMarkup.js";
 import { openSignatureBook } from "./signatureBook.js";
 
 const RECORDS_PER_READ = 250;
@@ -90,14 +89,14 @@ export async function makeLogbookPdf(phone, placementId) {
     signatures: signatureBook.paths,
     hours: new Map(),
     verifiedBySkill: new Map(),
-    articles: { entry: [], shift: [] },
+    records: { entry: [], shift: [] },
   };
 
   await forEachPage(db, onePlacement?.id ?? null, async (records) => {
     await signatureBook.collect(records);
     for (const record of records) {
       tally(logbook, record);
-      logbook.articles[record.recordType].push(recordMarkup(record, logbook.signatures));
+      logbook.records[record.recordType].push(record);
     }
   });
 

@@ -8,8 +8,10 @@ import {
   overallProgress,
   skillProgress,
   skillsOnRecord,
+  groupByPatient,
 } from "@practicum-logbook/domain";
 import { markup } from "./markup.js";
+import { patientMarkup, recordMarkup } from "./recordMarkup.js";
 import { STYLESHEET } from "./stylesheet.js";
 
 const figure = (value) => markup`<td class="figure">${value}</td>`;
@@ -60,8 +62,11 @@ function skillsMarkup({ skills, onePlacement, verifiedBySkill }) {
     )}</tbody></table>`;
 }
 
-function listMarkup(title, articles) {
-  return markup`<h2>${title} (${formatCount(articles.length)})</h2>
+function listMarkup(title, records, { signatures }) {
+  const articles = groupByPatient(records).map((group) =>
+    group.contact ? patientMarkup(group, signatures) : recordMarkup(group.records[0], signatures),
+  );
+  return markup`<h2>${title} (${formatCount(records.length)})</h2>
     ${articles.length > 0 ? articles : markup`<p class="muted">None has been submitted.</p>`}`;
 }
 
@@ -81,6 +86,6 @@ export function pageSource(logbook) {
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <title>Practicum logbook: ${logbook.profile.name}</title><style>${STYLESHEET}</style></head><body>
     ${drawingsMarkup(logbook.signatures)}${headerMarkup(logbook)}${hoursMarkup(logbook)}${skillsMarkup(logbook)}
-    ${listMarkup("Entries", logbook.articles.entry)}${listMarkup("Shifts", logbook.articles.shift)}
+    ${listMarkup("Entries", logbook.records.entry, logbook)}${listMarkup("Shifts", logbook.records.shift, logbook)}
   </body></html>`.source;
 }

@@ -1,8 +1,12 @@
 import {
   factLine,
   factsOf,
+  factsUnderPatient,
+  fieldFact,
   fullStamp,
+  groupBy,
   inWords,
+  patientTitle,
   SIGNATURE_BOX,
   STATUSES,
   timelineOf,
@@ -11,6 +15,8 @@ import { markup } from "./markup.js";
 
 // Shorter text is kept on one page with its signature.
 const MAY_BREAK_OVER = 800;
+// The room that an entry's heading takes, in characters of text.
+const LINE_LENGTH = 150;
 
 function captionOf({ score }, facts) {
   const photos = facts.filter(({ shape }) => shape === "photos").map(({ words }) => `${words}, not printed`);
@@ -40,9 +46,9 @@ function howSigned({ channel, verified }) {
   return verified ? "signed on a phone, PIN verified" : "signed on a phone, PIN not verified yet";
 }
 
-function remarkMarkup({ title, at, comment, signOff, answers = [] }, signatures) {
+function remarkMarkup({ title, about, at, comment, signOff, answers = [] }, signatures) {
   return markup`<div class="remark row"><div>
-    <p><b>${title}</b></p>
+    <p><b>${title}</b>${about && `: ${about}`}</p>
     <p class="muted">${fullStamp(at)}${signOff && ` · ${howSigned(signOff)}`}</p>
     ${textMarkup(comment)}
     ${answers.map(({ label, words }) => textMarkup(`${label}: ${words}`))}
@@ -54,6 +60,21 @@ function statusMarkup({ status, syncState }) {
   return markup`<span class="status ${status}">${status !== "verified" && "NOT VERIFIED · "}${inWords(STATUSES, status)}</span>`;
 }
 
+const proseOf = (facts) => facts.flatMap(({ shape, words }) => (shape === "prose" ? words : [])).join("\n\n");
+
+const remarksOn = (record) =>
+  timelineOf(record, record.feedback)
+    .filter(({ kind }) => kind !== "status")
+    .reverse();
+
+function contentMarkup(heading, record, facts) {
+  return markup`<div class="heading row">
+      <div>${heading}<p class="muted">${captionOf(record, facts)}</p></div>
+      ${statusMarkup(record)}
+    </div>
+    ${textMarkup(proseOf(facts))}`;
+}
+
 /**
  * One entry or shift, with its status, sign-offs and feedback.
  * @param {object} record with its `title`, names and `feedback`
@@ -62,14 +83,40 @@ function statusMarkup({ status, syncState }) {
  */
 export function recordMarkup(record, signatures) {
   const facts = factsOf(record);
-  const text = facts.flatMap(({ shape, words }) => (shape === "prose" ? words : [])).join("\n\n");
-  const remarks = timelineOf(record, record.feedback).filter(({ kind }) => kind !== "status");
-  return markup`<article class="${text.length > MAY_BREAK_OVER && "long"}">
-    <div class="heading row">
-      <div><h3>${record.title}</h3><p class="muted">${captionOf(record, facts)}</p></div>
-      ${statusMarkup(record)}
-    </div>
-    ${textMarkup(text)}
-    ${remarks.reverse().map((remark) => remarkMarkup(remark, signatures))}
+  return markup`<article class="${proseOf(facts).length > MAY_BREAK_OVER && "long"}">
+    ${contentMarkup(markup`<h3>${record.title}</h3>`, record, facts)}
+    ${remarksOn(record).map((remark) => remarkMarkup(remark, signatures))}
+  </article>`;
+}
+
+// A sitting makes the same remark on each entry. It is printed once, and names the entries that it is about.
+function sharedRemarks(records, signatures) {
+  const remarks = records.flatMap((record) => remarksOn(record).map((remark) => ({ ...remark, record })));
+  const alike = [...groupBy(remarks, (remark) => remarkMarkup(remark, signatures).source).values()];
+  return alike
+    .map((same) => {
+      const subjects = [...new Set(same.map(({ record }) => record))];
+      const names = subjects.map((record) => (record === records[0] ? "the patient contact" : record.title));
+      return { ...same[0], about: subjects.length < records.length ? names.join(", ") : "every entry above" };
+    })
+    .sort((one, other) => Date.parse(one.at) - Date.parse(other.at));
+}
+
+/**
+ * One patient: the contact, a line with its own status for each skill, and the sign-offs and feedback of them all.
+ * @param {{ contact: object, records: object[] }} patient its entries as for `recordMarkup`, the contact first
+ * @param {Map<string, string | null>} signatures paths by id
+ * @returns {import("./markup.js").Markup}
+ */
+export function patientMarkup({ contact, records }, signatures) {
+  const lineOf = (entry) => {
+    const heading = markup`<h4>${fieldFact(entry, "skillId")?.words ?? entry.title}</h4>`;
+    return markup`<div class="line">${contentMarkup(heading, entry, factsUnderPatient(entry, contact))}</div>`;
+  };
+  const length = records.reduce((sum, { narrative }) => sum + narrative.length + LINE_LENGTH, 0);
+  return markup`<article class="${length > 2 * MAY_BREAK_OVER && "long"}">
+    ${contentMarkup(markup`<h3>${patientTitle(contact)}</h3>`, contact, factsOf(contact))}
+    ${records.slice(1).map(lineOf)}
+    ${sharedRemarks(records, signatures).map((remark) => remarkMarkup(remark, signatures))}
   </article>`;
 }

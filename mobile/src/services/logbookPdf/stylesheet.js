@@ -15,7 +15,7 @@ export const STYLESHEET = new Markup(`
   }
   body { margin: 0; font: 9.5pt/1.4 -apple-system, Roboto, system-ui, sans-serif; color: ${colors.text};
     overflow-wrap: anywhere; }
-  h1, h2, h3, p { margin: 0; }
+  h1, h2, h3, h4, p { margin: 0; }
   h1 { font-size: 20pt; line-height: 1.2; }
   h2 { margin: 18pt 0 4pt; font-size: 13pt; color: ${colors.primaryText}; break-after: avoid; }
   h3 { font-size: 10.5pt; }
@@ -42,6 +42,7 @@ export const STYLESHEET = new Markup(`
   .heading { break-after: avoid; }
   .status { flex: none; padding: 1pt 6pt; border: 0.75pt solid; border-radius: 5pt; font-size: 8pt; font-weight: 700; }
   ${statusRules.join("\n")}
+  .line { margin: 4pt 0 0 10pt; }
   .remark { margin-top: 5pt; padding-left: 8pt; border-left: 1.5pt solid ${colors.primaryBorder}; }
   .signature { flex: none; width: 85pt; height: 34pt; fill: none; stroke: ${colors.text}; stroke-width: 5;
     stroke-linecap: round; stroke-linejoin: round; }
