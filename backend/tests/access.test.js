@@ -146,6 +146,50 @@ const TABLE = [
   ]),
   ["GET /staff/people", FACULTY],
   ["PATCH /staff/people/:id", THEIR_FACULTY, ({ owner }) => ({ id: owner.id, body: { active: false } })],
+  [
+    "POST /staff/people",
+    [401, 403, 403, 400],
+    ({ owner }) => ({ body: { name: "Taken", email: owner.email, role: "student" } }),
+  ],
+  ["DELETE /staff/people/:id", THEIR_FACULTY, ({ owner }) => ({ id: owner.id })],
+  ["DELETE /staff/cohorts/:id", THEIR_FACULTY, ({ owner }) => ({ id: owner.profile.cohortId })],
+  [
+    "POST /staff/placements",
+    THEIR_FACULTY,
+    ({ owner }) => ({
+      body: {
+        studentId: owner.id,
+        siteName: "A",
+        siteType: "lab",
+        startDate: "2027-01-01",
+        endDate: "2027-01-02",
+      },
+    }),
+  ],
+  [
+    "PATCH /staff/placements/:id",
+    THEIR_FACULTY,
+    ({ owner }) => ({ id: owner.placements[0].id, body: { siteName: "A" } }),
+  ],
+  [
+    "POST /staff/placements/:id/merge",
+    THEIR_FACULTY,
+    ({ owner }) => ({ id: owner.placements[0].id, body: { intoId: "other" } }),
+  ],
+  [
+    "POST /staff/site-preceptors",
+    THEIR_FACULTY,
+    ({ owner }) => ({
+      body: { siteName: owner.placements[0].siteName, preceptorId: owner.preceptors[0].id },
+    }),
+  ],
+  [
+    "POST /staff/lab-sheets",
+    THEIR_FACULTY,
+    ({ owner, entry }) => ({
+      body: { occurredAt: entry.occurredAt, students: [{ id: owner.id, skillIds: [entry.skillId] }] },
+    }),
+  ],
   ["DELETE /staff/placements/:id", THEIR_FACULTY, ({ owner }) => ({ id: owner.placements[0].id })],
   [
     "POST /staff/imports/:kind",

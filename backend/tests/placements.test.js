@@ -32,7 +32,7 @@ test("a placement imported by mistake is removed, and the phone and the audit tr
   const { events } = await coordinator.ask(`GET /staff/students/${student.user.id}/events`);
   expect(events[0]).toMatchObject({
     actorName: coordinator.user.name,
-    detail: "placement removed: Wrong Clinic, from 2001-01-01",
+    detail: "Placement: Wrong Clinic (1 January 2001 to 1 January 2099) removed",
   });
   expect((await remove(mistake)).status).toBe(404);
 });

@@ -36,6 +36,23 @@ export function placementDateProblem(stamp, placement) {
 }
 
 /**
+ * The placements to list. One that was merged into another is kept only for the signed records that name it.
+ * @template {{ mergedInto?: string | null }} T
+ * @param {T[]} placements
+ * @returns {T[]}
+ */
+export const listedPlacements = (placements) => placements.filter(({ mergedInto }) => !mergedInto);
+
+/**
+ * The ids that a placement's records may name: its own, and those of any that were merged into it.
+ * @param {{ id: string, mergedInto?: string | null }[]} placements
+ * @param {string} id
+ * @returns {string[]}
+ */
+export const idsOfPlacement = (placements, id) =>
+  placements.filter((one) => one.id === id || one.mergedInto === id).map((one) => one.id);
+
+/**
  * Where a student is placed on a day.
  * @param {Placement[]} placements
  * @param {string} today `YYYY-MM-DD`
@@ -45,7 +62,7 @@ export function placementDateProblem(stamp, placement) {
  *   that began last. The likely one is for a new form: the current one, else the last to end, else the next.
  */
 export function placementsOn(placements, today, lastUsedId = null) {
-  const byStart = [...placements].sort((a, b) => a.startDate.localeCompare(b.startDate));
+  const byStart = listedPlacements(placements).sort((a, b) => a.startDate.localeCompare(b.startDate));
   const begun = byStart.filter(({ startDate }) => startDate <= today);
   const running = begun.filter(({ endDate }) => today <= endDate);
   const current = running.find(({ id }) => id === lastUsedId) ?? running.at(-1) ?? null;

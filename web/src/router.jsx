@@ -10,6 +10,7 @@ import { ConfirmPage } from "./pages/ConfirmPage";
 import { GuestsPage } from "./pages/GuestsPage";
 import { ImportsPage } from "./pages/ImportsPage";
 import { MyStudentPage, MyStudentsPage } from "./pages/MyStudentsPage";
+import { LabSheetPage } from "./pages/LabSheetPage";
 import { PeoplePage } from "./pages/PeoplePage";
 import { PinPage } from "./pages/PinPage";
 import { ReportsPage } from "./pages/ReportsPage";
@@ -26,6 +27,7 @@ const pages = [
   { path: "review", Component: ReviewPage },
   { path: "my-students", Component: MyStudentsPage },
   { path: "my-students/:studentId", Component: MyStudentPage },
+  { path: "lab", Component: LabSheetPage },
   { path: "reports", Component: ReportsPage },
   { path: "reports/accreditation", Component: AccreditationPage },
   { path: "audit", Component: AuditPage },

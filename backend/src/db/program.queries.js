@@ -1,4 +1,5 @@
 import { among } from "./bulk.js";
+import { idsMergedInto } from "./mergedPlacements.queries.js";
 
 /** @typedef {import("./database.js").Database} Database */
 
@@ -68,7 +69,7 @@ export async function clearPreceptors(trx, placementIds) {
 export function findPlacement(db, programId, id) {
   return db("placements")
     .join("users", "users.id", "studentId")
-    .where({ programId, "placements.id": id })
+    .where({ programId, "placements.id": id, mergedInto: null })
     .first("placements.*");
 }
 
@@ -79,7 +80,9 @@ export function findPlacement(db, programId, id) {
  * @returns {Promise<boolean>}
  */
 export async function hasRecords(db, { id, studentId }) {
-  return Boolean(await db("records").where({ studentId, placementId: id }).first("id"));
+  return Boolean(
+    await db("records").where({ studentId }).whereIn("placementId", idsMergedInto(db, id)).first("id"),
+  );
 }
 
 /**
@@ -90,7 +93,8 @@ export async function hasRecords(db, { id, studentId }) {
  */
 export async function countRecordsOutside(db, { id, studentId, startDate, endDate }) {
   const [{ total }] = await db("records")
-    .where({ studentId, placementId: id })
+    .where({ studentId })
+    .whereIn("placementId", idsMergedInto(db, id))
     .whereNot({ status: "draft" })
     .whereNotBetween("date", [startDate, endDate])
     .count("* as total");
@@ -103,6 +107,7 @@ export async function countRecordsOutside(db, { id, studentId, startDate, endDat
  * @param {string} id
  */
 export async function deletePlacement(trx, id) {
-  await clearPreceptors(trx, [id]);
-  await trx("placements").where({ id }).delete();
+  const ids = (await idsMergedInto(trx, id)).map((placement) => placement.id);
+  await clearPreceptors(trx, ids);
+  await trx("placements").whereIn("id", ids).delete();
 }

@@ -32,7 +32,7 @@ export async function listPlacements(db, studentId) {
   const rows = await db("placements")
     .where({ studentId })
     .orderBy(["startDate", "siteName"])
-    .select("id", "siteName", "siteType", "startDate", "endDate", "tags", "simulated");
+    .select("id", "siteName", "siteType", "startDate", "endDate", "tags", "simulated", "mergedInto");
   return rows.map(placementFrom);
 }
 

@@ -1,4 +1,5 @@
 import { among } from "./bulk.js";
+import { idsMergedInto } from "./mergedPlacements.queries.js";
 import { fromRow, visibleRecords } from "./records.queries.js";
 
 /** @typedef {import("./database.js").Database} Database */
@@ -29,7 +30,7 @@ export async function listWaiting(db, staff, page) {
   const { studentId, placementId, cohortId, siteName, skillId, from, to, type, after, limit } = page;
   const query = waitingFor(db, staff);
   if (studentId) query.where({ studentId });
-  if (placementId) query.where({ placementId });
+  if (placementId) query.whereIn("placementId", idsMergedInto(db, placementId));
   if (cohortId) query.whereIn("studentId", db("users").where({ cohortId }).select("id"));
   if (siteName) query.whereIn("placementId", db("placements").where({ siteName }).select("id"));
   if (skillId) query.where({ skillId });
@@ -54,7 +55,9 @@ export async function findWaitingChoices(db, staff) {
   const named = (table, field) => db(table).whereIn("id", waitingFor(db, staff).select(field));
   const sites = await named("placements", "placementId").distinct("siteName").orderBy("siteName");
   return {
-    students: await named("users", "studentId").orderBy("name").select("id", "name"),
+    students: await named("users", "studentId")
+      .orderByRaw('coalesce("familyName", name), name')
+      .select("id", "name", "email"),
     siteNames: sites.map(({ siteName }) => siteName),
     skills: await named("skills", "skillId").orderBy("code").select("id", "code", "title"),
   };

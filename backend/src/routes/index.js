@@ -7,6 +7,7 @@ import { fileRoutes } from "./files.routes.js";
 import { guestRoutes } from "./guests.routes.js";
 import { healthRoutes } from "./health.routes.js";
 import { importRoutes } from "./imports.routes.js";
+import { labSheetRoutes } from "./labSheets.routes.js";
 import { meRoutes } from "./me.routes.js";
 import { messageRoutes } from "./messages.routes.js";
 import { pagesRoutes } from "./pages.routes.js";
@@ -31,6 +32,7 @@ export const ROUTES = [
   appLinkRoutes,
   classRoutes,
   standingRoutes,
+  labSheetRoutes,
   peopleRoutes,
   guestRoutes,
   placementRoutes,

@@ -1,15 +1,25 @@
-import { COORDINATORS, emailSchema } from "@practicum-logbook/domain";
+import { COORDINATORS, emailSchema, STAFF, STUDENTS, textSchema } from "@practicum-logbook/domain";
 import { Router } from "express";
 import { z } from "zod";
 import { allow } from "../middleware/auth.js";
 import { reply } from "../middleware/envelope.js";
-import { changeLogin, readPeople } from "../services/program/people.service.js";
+import { replyOnce } from "../middleware/replyOnce.js";
+import { addPerson, changePerson } from "../services/program/byHand.service.js";
+import { readPeople } from "../services/program/people.service.js";
+import { removeCohort, removePerson } from "../services/program/removal.service.js";
 import { bodyOf, idOf } from "./input.js";
 
-const changeSchema = z.strictObject({ email: emailSchema.optional(), active: z.boolean().optional() });
+const personSchema = z.strictObject({
+  name: textSchema("The name", 200).regex(/\S/, "Enter their name."),
+  familyName: textSchema("The family name", 100).nullish(),
+  email: emailSchema,
+  role: z.enum([...STUDENTS, ...STAFF]),
+  cohortName: textSchema("The cohort's name", 120).nullish(),
+});
+const changeSchema = personSchema.extend({ active: z.boolean() }).partial();
 
 /**
- * The coordinator's list of logins.
+ * The coordinator's people and cohorts.
  * @param {import("../context.js").Context} context
  * @returns {Router}
  */
@@ -21,11 +31,26 @@ export function peopleRoutes(context) {
       coordinators,
       reply(({ user }) => readPeople(context, user)),
     )
+    .post(
+      "/staff/people",
+      coordinators,
+      replyOnce(context, (request, once) => addPerson(once, request.user, bodyOf(personSchema, request))),
+    )
+    .delete(
+      "/staff/people/:id",
+      coordinators,
+      replyOnce(context, (request, once) => removePerson(once, request.user, idOf("person", request))),
+    )
+    .delete(
+      "/staff/cohorts/:id",
+      coordinators,
+      replyOnce(context, (request, once) => removeCohort(once, request.user, idOf("cohort", request))),
+    )
     .patch(
       "/staff/people/:id",
       coordinators,
       reply((request) =>
-        changeLogin(context, request.user, idOf("person", request), bodyOf(changeSchema, request)),
+        changePerson(context, request.user, idOf("person", request), bodyOf(changeSchema, request)),
       ),
     );
 }

@@ -11,7 +11,11 @@ const rowsOf = (shape) => z.array(z.object(shape)).default([]);
 export const skillRuleShape = { elective: z.boolean().default(false), simulated: text.default("no") };
 
 /** The columns that a placement gained with curricula. */
-export const placementRuleShape = { tags: texts, simulated: z.boolean().default(false) };
+export const placementRuleShape = {
+  tags: texts,
+  simulated: z.boolean().default(false),
+  mergedInto: orNull(text),
+};
 
 export const curriculumShape = {
   lists: rowsOf({

@@ -44,14 +44,16 @@ export function AttentionPage() {
 
 function StudentReasons({ student }) {
   const open = useOpenDialog();
-  const { id, name, cohortName, reasons } = student;
+  const { id, name, email, cohortName, reasons } = student;
   return (
     <li className="flex flex-wrap items-start gap-3 p-4 sm:px-5">
       <div className="min-w-0 flex-1 basis-56">
         <Link to={`/class/${id}`} className="font-semibold text-primary-ink hover:underline">
           {name}
         </Link>{" "}
-        <span className="text-sm text-muted">{cohortName}</span>
+        <span className="text-sm wrap-anywhere text-muted">
+          {cohortName} · {email}
+        </span>
         {reasons.map(({ message }) => (
           <p key={message} className="text-sm">
             {message}

@@ -8,6 +8,7 @@ import { Page } from "@/components/layout/Page";
 import { EmptyState, Field, Loaded, Select, Tabs } from "@/components/ui";
 import { useApiQuery } from "@/hooks/useApi";
 import { useFilters } from "@/hooks/useFilters";
+import { optionsOf } from "@/utils/format";
 
 const ORDERS = {
   progress: { words: "Least progress", compare: (a, b) => a.percent - b.percent },
@@ -44,7 +45,8 @@ function Students() {
   const [{ search, cohortId, state, order, group }, setFilters] = useFilters(FILTERS);
   const progress = useApiQuery("/staff/progress", { cohortId, state });
   const arrange = (students) => {
-    const found = searchPeople(students, search);
+    const names = optionsOf(students);
+    const found = searchPeople(students, search).map((student) => ({ ...student, name: names[student.id] }));
     return ORDERS[order]?.compare ? found.sort(ORDERS[order].compare) : found;
   };
   return (

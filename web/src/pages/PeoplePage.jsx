@@ -2,6 +2,8 @@ import { searchPeople, STAFF_ROLES } from "@practicum-logbook/domain";
 import { Users } from "lucide-react";
 import { useState } from "react";
 import { Page } from "@/components/layout/Page";
+import { EmptyCohorts } from "@/components/people/EmptyCohorts";
+import { DeletePersonDialog, PersonDialog, SiteDialog } from "@/components/people/PersonDialog";
 import { AddressDialog, SwitchDialog } from "@/components/people/PersonDialogs";
 import { Badge, Button, Card, EmptyState, Field, Loaded, Tabs } from "@/components/ui";
 import { useApiQuery } from "@/hooks/useApi";
@@ -30,7 +32,12 @@ export function PeoplePage() {
       `${words} (${people.filter(holds).length})`,
     ]);
   return (
-    <Page title="People" lead="To add people, or to change a name, role or cohort, import them again.">
+    <Page
+      title="People"
+      lead="Everyone who has a login. To add many at once, import them."
+      action={<Button onClick={() => setDialog({ Component: PersonDialog })}>Add a person</Button>}
+    >
+      <EmptyCohorts />
       <Loaded query={query}>
         {({ people }) => (
           <>
@@ -53,13 +60,18 @@ export function PeoplePage() {
           </>
         )}
       </Loaded>
-      {dialog && <dialog.Component person={dialog.person} onClose={() => setDialog(null)} />}
+      {dialog && (
+        <dialog.Component
+          person={dialog.person}
+          role={group === "students" ? "student" : "preceptor"}
+          onClose={() => setDialog(null)}
+        />
+      )}
     </Page>
   );
 }
 
 function PeopleList({ people, onOpen }) {
-  const user = useUser();
   if (people.length === 0) {
     return (
       <EmptyState
@@ -90,26 +102,39 @@ function PeopleList({ people, onOpen }) {
                 {STAFF_ROLES[person.role] ?? person.cohortName} · {person.email}
               </p>
             </div>
-            {/* A slip with one's own login would lock one out. */}
-            <div className="-mx-4 flex text-sm" hidden={person.id === user.id}>
-              <Button
-                variant="quiet"
-                aria-label={`Correct address of ${person.name}`}
-                onClick={() => onOpen({ Component: AddressDialog, person })}
-              >
-                Correct address
-              </Button>
-              <Button
-                variant="quiet"
-                aria-label={`Switch ${person.active ? "off" : "on"} ${person.name}`}
-                onClick={() => onOpen({ Component: SwitchDialog, person })}
-              >
-                Switch {person.active ? "off" : "on"}
-              </Button>
-            </div>
+            <PersonActions person={person} onOpen={onOpen} />
           </li>
         ))}
       </ul>
     </Card>
+  );
+}
+
+function PersonActions({ person, onOpen }) {
+  const { id, name, role, active } = person;
+  // A slip with one's own login would lock one out.
+  const isOther = id !== useUser().id;
+  const toggle = `Switch ${active ? "off" : "on"}`;
+  const actions = [
+    ["Edit", `Edit ${name}`, PersonDialog],
+    role !== "student" && ["Add to a site", `Add to a site: ${name}`, SiteDialog],
+    isOther && ["Correct address", `Correct address of ${name}`, AddressDialog],
+    isOther && [toggle, `${toggle} ${name}`, SwitchDialog],
+    isOther && ["Delete", `Delete ${name}`, DeletePersonDialog],
+  ];
+  return (
+    <div className="-mx-2 flex basis-full flex-wrap text-sm">
+      {actions.filter(Boolean).map(([words, label, Component]) => (
+        <Button
+          key={words}
+          variant="quiet"
+          className="px-2!"
+          aria-label={label}
+          onClick={() => onOpen({ Component, person })}
+        >
+          {words}
+        </Button>
+      ))}
+    </div>
   );
 }

@@ -1,4 +1,11 @@
-import { formatDate, formatWhen, readerStamp, writtenDate } from "@practicum-logbook/domain";
+import {
+  formatDate,
+  formatWhen,
+  groupBy,
+  nameKey,
+  readerStamp,
+  writtenDate,
+} from "@practicum-logbook/domain";
 
 /**
  * Names a time, whether a phone or the server wrote it: "Today, 09:40".
@@ -19,10 +26,14 @@ export function day(stamp) {
 }
 
 /**
- * Turns a list of things with an `id` and a `name` into a select's options.
- * @param {{ id: string, name: string }[]} things
+ * Turns a list of things with an `id` and a `name` into a select's options. People who share a name are told
+ * apart by their address.
+ * @param {{ id: string, name: string, email?: string }[]} things
  * @returns {Record<string, string>}
  */
 export function optionsOf(things) {
-  return Object.fromEntries(things.map(({ id, name }) => [id, name]));
+  const namesakes = groupBy(things, ({ name }) => nameKey(name));
+  const wordsFor = ({ name, email }) =>
+    email && namesakes.get(nameKey(name)).length > 1 ? `${name} (${email})` : name;
+  return Object.fromEntries(things.map((thing) => [thing.id, wordsFor(thing)]));
 }

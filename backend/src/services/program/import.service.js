@@ -1,4 +1,4 @@
-import { IMPORT_SHEETS } from "@practicum-logbook/domain";
+import { IMPORT_SHEETS, RuleError } from "@practicum-logbook/domain";
 import { readTransaction, writeTransaction } from "../../db/database.js";
 import { findImportChoices, saveImportChoices } from "../../db/importChoices.queries.js";
 import { findProgram } from "../../db/program.queries.js";
@@ -12,7 +12,7 @@ import { REQUIREMENTS_SHEET } from "./imports/curriculum/requirements.import.js"
 import { SKILLS_SHEET } from "./imports/curriculum/skills.import.js";
 import { findHeader } from "./imports/files/header.js";
 import { readSheet } from "./imports/files/sheet.js";
-import { bareText } from "./imports/files/table.js";
+import { bareText, tidy } from "./imports/files/table.js";
 import { planStaff, planStudents } from "./imports/people.import.js";
 import { planPlacements } from "./imports/placements.import.js";
 import { collectFaults } from "./imports/rows.js";
@@ -26,6 +26,7 @@ import { collectFaults } from "./imports/rows.js";
  * @property {"dmy" | "mdy" | "ymd"} [dateOrder]
  * @property {boolean} [keepCohorts] keep on today's version the cohorts in which someone would lose something
  * @property {import("./imports/files/sheet.js").Choices} [choices]
+ * @property {(string | undefined)[]} [placementIds] the placement that each row is, where that is known
  */
 
 /**
@@ -104,5 +105,28 @@ export async function importSheet(context, user, kind, tables, { choices: given 
     // How the file was read is what the coordinator needs in order to choose otherwise.
     if (error instanceof Refusal) error.details = { ...error.details, source };
     throw error;
+  }
+}
+
+/**
+ * Imports rows that come from a form and not from a file.
+ * @param {Context} context
+ * @param {User} user
+ * @param {string} kind
+ * @param {Record<string, string>[]} rows each one's cells
+ * @param {Options} [options]
+ * @returns {Promise<object>} as for `importSheet`
+ */
+export async function importRows(context, user, kind, rows, options = {}) {
+  const tidied = (cells) =>
+    Object.fromEntries(Object.entries(cells).map(([column, text]) => [column, tidy(text)]));
+  const sheet = rows.map((cells, at) => ({ line: at + 1, cells: tidied(cells) }));
+  try {
+    return await writeTransaction(context.db, (trx) =>
+      runPlan(trx, context, user, kind, { ...options, sheet }),
+    );
+  } catch (error) {
+    // A form has no lines to name.
+    throw error.code === "bad_rows" ? new RuleError("invalid", error.details.rows[0].message) : error;
   }
 }

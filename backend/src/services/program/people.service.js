@@ -10,6 +10,7 @@ import {
 import { deletePin } from "../../db/pins.queries.js";
 import { findProgram } from "../../db/program.queries.js";
 import { listStudentsOfPreceptors } from "../../db/reference.queries.js";
+import { describeChange, inTrailWords } from "./imports/rows.js";
 import { invitationMail, movedLoginMail } from "./invitations.js";
 import { logReferenceChange } from "../audit/trail.service.js";
 import { queueMail } from "../messaging/outbox.service.js";
@@ -53,6 +54,8 @@ export async function readPeople({ db }, { programId }) {
   return { people: people.map((person) => ({ ...showPerson(person), hasPin: pinHolders.has(person.id) })) };
 }
 
+const loginWords = (email, isActive) => ({ Address: email, Switched: isActive ? "on" : "off" });
+
 /**
  * Corrects a person's address, or switches their login off or on. Either way, whoever was signed in is
  * signed out. A mistyped address may have reached a stranger, so a correction also removes the PIN.
@@ -82,7 +85,19 @@ export function changeLogin(context, user, id, change) {
 
     const isStudent = person.role === "student";
     const studentIds = isStudent ? [id] : await listStudentsOfPreceptors(trx, [id]);
-    await logReferenceChange(context, trx, studentIds, user, isStudent ? "login" : "preceptors");
+    await logReferenceChange(
+      context,
+      trx,
+      studentIds,
+      user,
+      inTrailWords("Login", [
+        describeChange(
+          { subject: person.name },
+          loginWords(person.email, !person.disabledAt),
+          loginWords(email, active),
+        ),
+      ]),
+    );
     const login = { email, disabledAt: active ? null : (person.disabledAt ?? utcStamp(context.clock.now())) };
     await updateLogin(trx, id, login);
     await revokeAccess(trx, id);

@@ -1,3 +1,4 @@
+import { describePlacement } from "@practicum-logbook/domain";
 import { writeTransaction } from "../../db/database.js";
 import { deletePlacement, findPlacement, findProgram, hasRecords } from "../../db/program.queries.js";
 import { logReferenceChange } from "../audit/trail.service.js";
@@ -19,7 +20,7 @@ export function removePlacement(context, user, id) {
     if (!placement) throw notFound("placement");
 
     // This locks the student, so no push can slip in between the check and the removal.
-    const detail = `placement removed: ${placement.siteName}, from ${placement.startDate}`;
+    const detail = `Placement: ${describePlacement(placement)} removed`;
     await logReferenceChange(context, trx, [placement.studentId], user, detail);
     if (await hasRecords(trx, placement)) {
       throw new Refusal(

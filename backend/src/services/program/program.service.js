@@ -1,4 +1,4 @@
-import { CURRICULUM_KEYS, nameKey } from "@practicum-logbook/domain";
+import { CURRICULUM_KEYS, listedPlacements, nameKey } from "@practicum-logbook/domain";
 import { listCredits, listVersions } from "../../db/curriculum.queries.js";
 import { listCohorts, listPeople } from "../../db/people.queries.js";
 import { listPlacementsOf } from "../../db/program.queries.js";
@@ -17,7 +17,7 @@ export async function readProgram({ db }, { programId }) {
   const people = await listPeople(db, programId);
   const students = people.filter(({ role }) => role === "student");
   const studentIds = students.map(({ id }) => id);
-  const placements = await listPlacementsOf(db, studentIds);
+  const placements = listedPlacements(await listPlacementsOf(db, studentIds));
   const curriculum = await loadCurriculum(db, programId);
   return {
     counts: {
@@ -30,7 +30,7 @@ export async function readProgram({ db }, { programId }) {
       credits: (await listCredits(db, studentIds)).length,
     },
     cohorts: await listCohorts(db, programId),
-    students: students.map(({ id, name, cohortId }) => ({ id, name, cohortId })),
+    students: students.map(({ id, name, email, cohortId }) => ({ id, name, email, cohortId })),
     siteNames: [...new Map(placements.map(({ siteName }) => [nameKey(siteName), siteName])).values()].sort(),
     skillLists: await listVersions(db, programId),
   };

@@ -1,5 +1,5 @@
 import { setImmediate as letOthersRun } from "node:timers/promises";
-import { nameKey, REPORTS } from "@practicum-logbook/domain";
+import { idsOfPlacement, nameKey, REPORTS } from "@practicum-logbook/domain";
 import { stringify } from "csv-stringify/sync";
 import { listPeople } from "../../db/people.queries.js";
 import { findProgram, listPlacementsOf } from "../../db/program.queries.js";
@@ -25,7 +25,7 @@ async function* sourcesOf(db, programId, { cohortId, studentId, placementId, sit
       selection.placementIds = placements
         .filter(
           (placement) =>
-            placement.id === (placementId ?? placement.id) &&
+            (!placementId || idsOfPlacement(placements, placementId).includes(placement.id)) &&
             nameKey(placement.siteName) === nameKey(siteName ?? placement.siteName),
         )
         .map(({ id }) => id);

@@ -1,4 +1,4 @@
-import { RuleError } from "@practicum-logbook/domain";
+import { idsOfPlacement, listedPlacements, RuleError } from "@practicum-logbook/domain";
 import { deleteCompletion, insertCompletion } from "../../db/completions.queries.js";
 import { readTransaction, writeTransaction } from "../../db/database.js";
 import { tallySigners, tallyWaiting } from "../../db/tallies.queries.js";
@@ -13,8 +13,9 @@ import { openCounters, readLogbooks } from "./standings.js";
 async function writeTranscript(trx, { student, version, logbook }) {
   const count = openCounters(trx, student.programId);
   const placements = [];
-  for (const placement of logbook.placements) {
-    const verified = logbook.verified.filter(({ placementId }) => placementId === placement.id);
+  for (const placement of listedPlacements(logbook.placements)) {
+    const ids = idsOfPlacement(logbook.placements, placement.id);
+    const verified = logbook.verified.filter(({ placementId }) => ids.includes(placementId));
     placements.push({ ...placement, hours: (await count(version, { ...logbook, verified })).hours });
   }
   return {

@@ -10,7 +10,6 @@ const THINGS = {
   shift: "a shift",
   message: "a message",
   file: "a file",
-  reference: "the set-up",
 };
 const VERBS = {
   create: "Drafted",
@@ -31,6 +30,7 @@ const VERBS = {
 
 // The detail of a decision or a disowning holds the sign-off's id, which is left to the report.
 function wordsFor({ action, recordType, detail }) {
+  if (recordType === "reference") return { what: detail[0].toUpperCase() + detail.slice(1) };
   const thing = THINGS[recordType];
   if (action === "sign") return { what: `${DECISIONS[detail?.split(" ")[0]] ?? "Signed"} ${thing}` };
   return {

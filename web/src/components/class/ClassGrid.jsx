@@ -62,7 +62,7 @@ function StudentRow({ student, columns }) {
   return (
     <tr onClick={openRecord} className="group cursor-pointer bg-white tabular-nums hover:bg-page">
       <th scope="row" className="sticky left-0 z-1 max-w-48 min-w-32 sm:min-w-40 bg-inherit font-normal">
-        <Link to={id} className="font-semibold text-primary-ink group-hover:underline">
+        <Link to={id} className="font-semibold wrap-anywhere text-primary-ink group-hover:underline">
           {name}
         </Link>
         <span className="block text-xs text-muted">{active ? cohortName : "Login switched off"}</span>

@@ -4,8 +4,9 @@ import { Field } from "./Field";
 
 const UNREADABLE = "invalid";
 
-// A browser gives 31 November, or half a date, the same value as an empty field, and may fire no change.
-function DateField({ value, onChange, ...rest }) {
+/** A date, which is given as `invalid` while it can't be read. */
+export function DateField({ value, onChange, ...rest }) {
+  // A browser gives 31 November, or half a date, the same value as an empty field, and may fire no change.
   const read = ({ target }) => {
     const typed = target.validity.badInput ? UNREADABLE : target.value;
     if (typed !== value) onChange(typed);

@@ -14,5 +14,6 @@ export * from "./PrintButton";
 export * from "./Revealed";
 export * from "./Table";
 export * from "./Tabs";
+export * from "./TickList";
 export * from "./Toast";
 export * from "./tones";

@@ -30,3 +30,31 @@ export function matchPlacements(rows, stored) {
     matchAtOnePlace(alike, storedByPlace.get(key) ?? [], matches);
   return matches;
 }
+
+/**
+ * Like `matchPlacements`, for rows from a form, which knows the placement that each is.
+ * @param {import("../import.service.js").ImportJob} job
+ * @param {object[]} rows
+ * @param {object[]} stored
+ * @returns {Map<object, object | undefined>} by row
+ */
+export function namedPlacements({ placementIds, faults }, rows, stored) {
+  const storedByPlace = groupBy(stored, placeKey);
+  const byId = new Map(stored.map((placement) => [placement.id, placement]));
+  return new Map(
+    rows.map((row) => {
+      const id = placementIds[row.line - 1];
+      if (
+        storedByPlace
+          .get(placeKey(row))
+          ?.some((other) => other.id !== id && other.startDate === row.startDate)
+      ) {
+        faults.add(
+          row.line,
+          "The student has a placement at that site from that date already. Edit it, or merge the two.",
+        );
+      }
+      return [row, byId.get(id)];
+    }),
+  );
+}

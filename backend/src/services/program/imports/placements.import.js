@@ -1,5 +1,13 @@
-import { describePlacementDates, formatDate, groupBy, nameKey, SITE_TYPES } from "@practicum-logbook/domain";
+import {
+  describePlacementDates,
+  formatDate,
+  groupBy,
+  listedPlacements,
+  nameKey,
+  SITE_TYPES,
+} from "@practicum-logbook/domain";
 import { insertRows } from "../../../db/bulk.js";
+import { mirrorMerged } from "../../../db/mergedPlacements.queries.js";
 import { listPeople } from "../../../db/people.queries.js";
 import { clearPreceptors, listPlacementsOf } from "../../../db/program.queries.js";
 import { stableIds } from "../../../utils/crypto.js";
@@ -7,7 +15,7 @@ import { logReferenceChanges } from "../../audit/trail.service.js";
 import { loadCurriculum } from "../curriculum.service.js";
 import { choiceCell, codeCell, emailCell, emailsCell, severalCell, textCell, yesNoCell } from "./cells.js";
 import { dateReader } from "./dates.js";
-import { matchPlacements } from "./placementMatching.js";
+import { matchPlacements, namedPlacements } from "./placementMatching.js";
 import { warnOfPlacement } from "./placementWarnings.js";
 import { describeChange, inTrailWords, notAStudent, readRows } from "./rows.js";
 
@@ -83,7 +91,7 @@ async function storedPlacements(trx, people) {
   }));
 }
 
-/** A site has one spelling: the program's, or else the first in the file. */
+/** A site has one spelling: the first that these give it. */
 function siteSpeller(placements) {
   const spellings = new Map(placements.toReversed().map(({ siteName }) => [nameKey(siteName), siteName]));
   return (siteName) => spellings.get(nameKey(siteName));
@@ -116,6 +124,10 @@ async function savePlacements({ context, trx, user }, rows, byEmail) {
     rows.map(({ id }) => id),
   );
   await insertRows(trx, "placementPreceptors", links);
+  await mirrorMerged(
+    trx,
+    rows.map(({ id }) => id),
+  );
 }
 
 /**
@@ -124,7 +136,7 @@ async function savePlacements({ context, trx, user }, rows, byEmail) {
  * @returns {Promise<import("../import.service.js").Plan>}
  */
 export async function planPlacements(job) {
-  const { trx, program, faults, defaults } = job;
+  const { trx, program, faults, defaults, placementIds } = job;
   const read = readRows(job, formatOf(job));
   const people = await listPeople(trx, program.id);
   const byEmail = new Map(people.map((person) => [person.email, person]));
@@ -132,9 +144,10 @@ export async function planPlacements(job) {
 
   const placements = await storedPlacements(trx, people);
   const sound = read.filter(({ line }) => !faults.has(line));
-  const matches = matchPlacements(sound, placements);
+  const listed = listedPlacements(placements);
+  const matches = placementIds ? namedPlacements(job, sound, listed) : matchPlacements(sound, listed);
   const choices = await placementChoices(trx, program);
-  const spell = siteSpeller([...placements, ...sound]);
+  const spell = siteSpeller(placementIds ? sound : [...listed, ...sound]);
   const rows = sound.map((row) => {
     const stored = matches.get(row);
     const tags = row.tags && { tags: tagsOf(row, stored, choices, faults) };

@@ -1,0 +1,51 @@
+import { RuleError } from "@practicum-logbook/domain";
+import { writeTransaction } from "../../db/database.js";
+import { listCohorts, listPeople } from "../../db/people.queries.js";
+import { findProgram } from "../../db/program.queries.js";
+import { listStudentsOfPreceptors } from "../../db/reference.queries.js";
+import { deleteCohort, deletePerson } from "../../db/removal.queries.js";
+import { notFound, Refusal } from "../../utils/refusal.js";
+import { logReferenceChange } from "../audit/trail.service.js";
+
+/** @typedef {import("../../context.js").Context} Context */
+/** @typedef {import("../auth/session.service.js").User} User */
+
+const inUse = (message) => new Refusal("conflict", "in_use", message);
+
+/**
+ * Deletes a person who was added by mistake.
+ * @param {Context} context
+ * @param {User} user
+ * @param {string} id
+ * @throws {Refusal} if they have logged, signed, sent or changed anything
+ */
+export async function removePerson(context, user, id) {
+  if (id === user.id)
+    throw new RuleError("own_login", "You can't delete your own login. Ask another coordinator.");
+  await writeTransaction(context.db, async (trx) => {
+    await findProgram(trx, user.programId, { lock: true });
+    const [person] = await listPeople(trx, user.programId, { id });
+    if (!person) throw notFound("person");
+    // This locks a student, so that no push can slip in while they are being deleted.
+    const studentIds = person.role === "student" ? [id] : await listStudentsOfPreceptors(trx, [id]);
+    await logReferenceChange(context, trx, studentIds, user, `Preceptor: ${person.name} deleted`);
+    if (!(await deletePerson(trx, id)))
+      throw inUse(`${person.name} has records, so the login stays. Switch it off instead.`);
+  });
+}
+
+/**
+ * Deletes a cohort that has no students.
+ * @param {Context} context
+ * @param {User} user
+ * @param {string} id
+ */
+export async function removeCohort({ db }, { programId }, id) {
+  await writeTransaction(db, async (trx) => {
+    await findProgram(trx, programId, { lock: true });
+    const cohort = (await listCohorts(trx, programId)).find((one) => one.id === id);
+    if (!cohort) throw notFound("cohort");
+    if (!(await deleteCohort(trx, id)))
+      throw inUse(`${cohort.name} has students. Move them to another cohort first.`);
+  });
+}
