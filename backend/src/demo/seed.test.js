@@ -37,13 +37,33 @@ test("the busy student has work of every type and status, with real signatures",
   const { entries, shifts, messages } = await pull(student);
 
   expect(distinct(entries, "status")).toEqual(["draft", "rejected", "submitted", "verified"]);
-  expect(distinct(entries, "type")).toEqual(["journal", "patient_contact", "skill_demonstration"]);
+  expect(distinct(entries, "type")).toEqual([
+    "evaluation",
+    "journal",
+    "patient_contact",
+    "skill_demonstration",
+  ]);
   expect(distinct(shifts, "status")).toEqual(["submitted", "verified"]);
   expect(distinct(messages, "kind")).toEqual(["broadcast", "feedback"]);
   const { signOffs } = entries.find((entry) => entry.signOffs.length === 2);
   expect(signOffs.map(({ decision }) => decision)).toEqual(["reject", "approve"]);
   const { bytes } = await student.call(`GET /files/${signOffs[1].signatureId}`);
   expect(readSignaturePath(bytes.toString())).toMatch(/^M/);
+});
+
+test("the busy student is part of the way through the paramedic curriculum, with credit", async () => {
+  const coordinator = await signIn(server, COORDINATOR.email);
+  const { user } = await signIn(server, BUSY_STUDENT.email);
+
+  const { total, percent, requirements, skills } = await coordinator.ask(`GET /staff/students/${user.id}`);
+
+  expect(total).toBe(107);
+  expect(percent).toBeGreaterThan(25);
+  expect(percent).toBeLessThan(75);
+  const begun = requirements.filter(({ value, credit }) => value > credit);
+  expect(distinct(begun, "counts")).toEqual(["entries", "hours", "patients"]);
+  expect(requirements.find(({ code }) => code === "FIELD-HOURS").credit).toBe(48);
+  expect(skills[0].attemptCount).toBeGreaterThan(skills[0].verifiedCount);
 });
 
 test("the class's audit trails are whole", async () => {
@@ -67,7 +87,7 @@ test("reopened a year later, it keeps its data, and the main job still works", a
       placements.filter(({ endDate }) => endDate > today),
       "siteType",
     ),
-  ).toEqual(["ambulance", "hospital", "pharmacy"]);
+  ).toEqual(["ambulance", "hospital", "lab"]);
 
   const student = await signIn(server, NEW_STUDENT.email);
   const preceptor = { ...PRECEPTOR, ...student.preceptors.find(({ name }) => name === PRECEPTOR.name) };
