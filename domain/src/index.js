@@ -1,4 +1,5 @@
 export * from "./answers.js";
+export * from "./awaiting.js";
 export * from "./backoff.js";
 export * from "./content.js";
 export * from "./copyFamilies.js";
@@ -17,6 +18,7 @@ export * from "./limits.js";
 export * from "./mapValues.js";
 export * from "./message.js";
 export * from "./names.js";
+export * from "./outline.js";
 export * from "./packing.js";
 export * from "./patientGroups.js";
 export * from "./pin.js";

@@ -1,6 +1,15 @@
 import { KINDS, foldText } from "@practicum-logbook/domain";
 import { CORRECTED_COPY_ID } from "./correctedCopies.js";
-import { LIST, readPage, REDRAFTED, REJECTED_ON_PHONE, standsRejected, syncStateOf } from "./sql.js";
+import {
+  awaitingColumn,
+  LIST,
+  readPage,
+  REDRAFTED,
+  REJECTED_ON_PHONE,
+  standsRejected,
+  syncStateOf,
+  withAwaiting,
+} from "./sql.js";
 
 /** How `records.js` stores an entry. */
 export const entryTable = {
@@ -57,7 +66,7 @@ function conditionOf({ id, status, type, skillId, terms }) {
 
 const LISTED = `id, type, status, skillId, role, occurredAt, sortKey AS listedAt, score, contactId,
   substr(narrative, 1, 200) AS narrative, ${CORRECTED_COPY_ID}, ${REJECTED_ON_PHONE} OR ${REDRAFTED} AS sentBack,
-  (SELECT title FROM skills WHERE id = skillId) AS skillTitle, ${syncStateOf("entries.id")}`;
+  (SELECT title FROM skills WHERE id = skillId) AS skillTitle, ${awaitingColumn("entries")}, ${syncStateOf("entries.id")}`;
 
 /**
  * One page of the Log, newest first. Rows hold only the start of the narrative.
@@ -84,11 +93,13 @@ export function entryPage(tx, filter, page, size) {
 export function entriesLinkedTo(tx, contactIds, filter) {
   const { sql, params } = conditionOf(filter);
   const ids = JSON.stringify(contactIds);
-  return tx.all(
-    `SELECT ${LISTED}, patientAgeBand, patientSex, tags, simulated, (${sql}) AS matches
+  return tx
+    .all(
+      `SELECT ${LISTED}, patientAgeBand, patientSex, tags, simulated, (${sql}) AS matches
      FROM entries WHERE id IN ${LIST} OR contactId IN ${LIST} ORDER BY sortKey, rowid`,
-    [...params, ids, ids],
-  );
+      [...params, ids, ids],
+    )
+    .then((rows) => rows.map(withAwaiting));
 }
 
 /**

@@ -5,9 +5,18 @@ import messageSenders from "./migrations/003-message-senders.js";
 import verdictsAndNotices from "./migrations/004-verdicts-and-notices.js";
 import laterFields from "./migrations/005-later-fields.js";
 import sealedCopies from "./migrations/006-sealed-copies.js";
+import signingByMail from "./migrations/007-signing-by-mail.js";
 
 // A released migration never changes. A new format is a new file at the end of this list.
-const MIGRATIONS = [logbook, plainMarks, messageSenders, verdictsAndNotices, laterFields, sealedCopies];
+const MIGRATIONS = [
+  logbook,
+  plainMarks,
+  messageSenders,
+  verdictsAndNotices,
+  laterFields,
+  sealedCopies,
+  signingByMail,
+];
 
 /**
  * Runs the migrations that a database has not had, each in a transaction of its own.

@@ -1,6 +1,6 @@
 import { DAY, toStamp, writtenDate } from "@practicum-logbook/domain";
 import { CORRECTED_COPY_ID } from "./correctedCopies.js";
-import { syncStateOf } from "./sql.js";
+import { awaitingOf, syncStateOf } from "./sql.js";
 
 // The reads that go by patient. What belongs to one is the domain's `groupByPatient`.
 
@@ -22,6 +22,7 @@ export async function idsLinkedTo(tx, contactId) {
 
 /**
  * How many patients have a submitted entry, and how many submitted entries belong to no patient.
+ * Those that wait for a signer by e-mail are left out.
  * @param {Sql} tx
  * @returns {Promise<{ patients: number, others: number }>}
  */
@@ -30,7 +31,7 @@ export function countSubmittedByPatient(tx) {
     SELECT count(DISTINCT patientId) AS patients, count(*) - count(patientId) AS others FROM (
       SELECT iif(entry.type = 'patient_contact', entry.id, contact.id) AS patientId FROM entries AS entry
       LEFT JOIN entries AS contact ON contact.id = entry.contactId AND contact.type = 'patient_contact'
-      WHERE entry.status = 'submitted')`);
+      WHERE entry.status = 'submitted' AND ${awaitingOf("entry")} IS NULL)`);
 }
 
 /**

@@ -1,7 +1,8 @@
 import { filledIn, laterFieldsOf } from "@practicum-logbook/domain";
 import { entryTable } from "./entries.js";
+import { keepOutlines } from "./rejectedOutlines.js";
 import { shiftTable } from "./shifts.js";
-import { LIST, syncStateOf, upsertRows } from "./sql.js";
+import { awaitingColumn, awaitingOf, LIST, syncStateOf, upsertRows } from "./sql.js";
 
 // Entries and shifts live and sync alike, so what they share is written once, here.
 // Format 1's fields have a column each. All later ones share one, so a new field needs no SQL.
@@ -15,7 +16,7 @@ const SHARED_FIELDS = ["id", "status", "revision", "updatedAt", "signOffs", "his
 export const RECORD_TYPES = Object.keys(TABLES);
 
 /**
- * Reads whole records, each with its `recordType` and `syncState`, and an entry with its `originalId`
+ * Reads whole records, each with its `recordType` and `syncState`, its `awaiting`, and an entry with its `originalId`
  * and `correctedCopyId`.
  * @param {Sql} tx
  * @param {RecordType} recordType
@@ -27,11 +28,12 @@ async function selectRecords(tx, recordType, condition, params) {
   const { name, fields, jsonFields, lookedUp = [] } = TABLES[recordType];
   const columns = [...SHARED_FIELDS, ...fields, "laterFields"].map((field) => `"${field}"`).concat(lookedUp);
   const rows = await tx.all(
-    `SELECT ${columns}, ${syncStateOf(`${name}.id`)} FROM ${name} WHERE ${condition}`,
+    `SELECT ${columns}, ${awaitingColumn(name)}, ${syncStateOf(`${name}.id`)} FROM ${name} WHERE ${condition}`,
     params,
   );
   return rows.map(({ laterFields, ...row }) => {
-    for (const field of ["signOffs", "history", ...jsonFields]) row[field] = JSON.parse(row[field]);
+    for (const field of ["signOffs", "history", "awaiting", ...jsonFields])
+      row[field] = JSON.parse(row[field]);
     return filledIn(recordType, Object.assign(row, JSON.parse(laterFields), { recordType }));
   });
 }
@@ -80,14 +82,15 @@ export async function recordsWithStatus(tx, status, limit) {
 }
 
 /**
- * How many entries and shifts have a status.
+ * How many entries and shifts have a status, and wait for no signer by e-mail.
  * @param {Sql} tx
  * @param {string} status
  * @returns {Promise<{ entries: number, shifts: number }>}
  */
 export function countWithStatus(tx, status) {
   const counts = Object.values(TABLES).map(
-    ({ name }) => `(SELECT count(*) FROM ${name} WHERE status = ?) AS ${name}`,
+    ({ name }) =>
+      `(SELECT count(*) FROM ${name} WHERE status = ? AND ${awaitingOf(name)} IS NULL) AS ${name}`,
   );
   return tx.get(`SELECT ${counts}`, [status, status]);
 }
@@ -98,15 +101,20 @@ export function countWithStatus(tx, status) {
  * @param {RecordType} recordType
  * @param {object[]} records
  */
-export function putRecords(tx, recordType, records) {
+export async function putRecords(tx, recordType, records) {
   const { name, fields, derived } = TABLES[recordType];
   const laterFields = (record) => {
     const set = laterFieldsOf(recordType, record);
     return set.length > 0 ? Object.fromEntries(set) : null;
   };
-  return upsertRows(tx, name, [...SHARED_FIELDS, ...fields], records, {
-    derived: { ...derived, laterFields },
+  const awaiting = (record) => (record.status === "submitted" ? record.awaiting : null);
+  await upsertRows(tx, name, [...SHARED_FIELDS, ...fields], records, {
+    derived: { ...derived, laterFields, awaiting },
   });
+  const rejections = records
+    .filter(({ status, signOffs }) => status === "rejected" && signOffs.length > 0)
+    .map((record) => ({ signOffId: record.signOffs.at(-1).id, record: { ...record, recordType } }));
+  await keepOutlines(tx, rejections);
 }
 
 /**

@@ -1,5 +1,5 @@
 import { KINDS, shiftHours } from "@practicum-logbook/domain";
-import { readPage, REJECTED_ON_PHONE, standsRejected, syncStateOf } from "./sql.js";
+import { awaitingColumn, readPage, REJECTED_ON_PHONE, standsRejected, syncStateOf } from "./sql.js";
 
 /** How `records.js` stores a shift. */
 export const shiftTable = {
@@ -14,7 +14,7 @@ export const shiftTable = {
 };
 
 const SUMMARY = `SELECT id, placementId, start, "end", absenceReason, status, hours,
-  ${REJECTED_ON_PHONE} AS sentBack, ${syncStateOf("shifts.id")} FROM shifts`;
+  ${REJECTED_ON_PHONE} AS sentBack, ${awaitingColumn("shifts")}, ${syncStateOf("shifts.id")} FROM shifts`;
 
 // A rejected shift gives up its time and its hours until it is corrected, as it does on the server.
 const STANDS = `status != 'rejected' AND NOT ${REJECTED_ON_PHONE}`;

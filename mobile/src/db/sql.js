@@ -26,6 +26,13 @@ export async function upsertRows(tx, table, columns, rows, { derived = {}, onUpd
 }
 
 /**
+ * Reads a row's `awaitingColumn`, if it has one.
+ * @param {object} row
+ * @returns {object}
+ */
+export const withAwaiting = (row) => (row.awaiting ? { ...row, awaiting: JSON.parse(row.awaiting) } : row);
+
+/**
  * Reads one page of a query.
  * @param {import("./connection.js").Sql} tx
  * @param {string} query with its `ORDER BY`
@@ -36,7 +43,7 @@ export async function upsertRows(tx, table, columns, rows, { derived = {}, onUpd
  */
 export async function readPage(tx, query, params, page, size = 40) {
   const rows = await tx.all(`${query} LIMIT ? OFFSET ?`, [...params, size + 1, page * size]);
-  return { items: rows.slice(0, size), more: rows.length > size };
+  return { items: rows.slice(0, size).map(withAwaiting), more: rows.length > size };
 }
 
 /** True of an entry or shift that a preceptor has rejected on this phone, until the server has checked that. */
@@ -67,3 +74,24 @@ export function syncStateOf(id) {
       OR EXISTS (SELECT 1 FROM uploads WHERE recordId = ${id} AND NOT mayBeSent) THEN 'queued'
     ELSE 'synced' END AS syncState`;
 }
+
+/**
+ * SQL for the request to sign by e-mail that an entry or shift waits in, as JSON, or NULL. One that is still
+ * queued stands in front of the server's.
+ * @param {string} table
+ * @returns {string}
+ */
+export const awaitingOf = (table) => `(CASE WHEN ${table}.status = 'submitted' THEN coalesce(
+  (SELECT json_object('name', snapshot ->> 'name', 'email', snapshot ->> 'email', 'state', 'unsent',
+     'signed', snapshot ->> 'decision' IS NOT NULL)
+   FROM queue WHERE itemType = 'mailSignOff' AND seq = (SELECT max(seq) FROM queue WHERE recordId = ${table}.id)),
+  json_set(${table}.awaiting, '$.signed', EXISTS (
+    SELECT 1 FROM mail_sign_offs WHERE recordId = ${table}.id AND signOff ->> 'decision' IS NOT NULL
+      AND signOff ->> 'email' = ${table}.awaiting ->> 'email'))) END)`;
+
+/**
+ * A column that gives a record's `awaiting` as JSON text, or `null`.
+ * @param {string} table
+ * @returns {string}
+ */
+export const awaitingColumn = (table) => `${awaitingOf(table)} AS awaiting`;

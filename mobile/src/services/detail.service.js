@@ -23,8 +23,13 @@ async function rejectionToAnswer(tx, record) {
   return original ? openRejection(original) : null;
 }
 
-// Of an entry and its copies only one counts.
-async function verifiedCopyId(tx, { id, originalId, correctedCopyId }) {
+/**
+ * Another copy of an entry that is verified. Of an entry and its copies only one counts.
+ * @param {import("../db/connection.js").Sql} tx
+ * @param {object} record
+ * @returns {Promise<string | null>} its id
+ */
+export async function verifiedCopyId(tx, { id, originalId, correctedCopyId }) {
   if (!originalId && !correctedCopyId) return null;
   const families = copyFamilies(new Map((await linkedEntries(tx)).map((entry) => [entry.id, entry])));
   return families.get(id)?.find((entry) => entry.id !== id && entry.status === "verified")?.id ?? null;

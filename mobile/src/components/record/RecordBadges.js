@@ -1,4 +1,4 @@
-import { patientStatus } from "@practicum-logbook/domain";
+import { describeAwaiting, patientStatus } from "@practicum-logbook/domain";
 import { StyleSheet, View } from "react-native";
 import { Badge } from "@/components/ui";
 import { space, statusTones } from "@/theme";
@@ -6,9 +6,12 @@ import { space, statusTones } from "@/theme";
 /** For a list's row: the status of a `record`, or of a patient's `records` together, and what that alone would hide. */
 export function RecordBadges({ record, records = [record] }) {
   const { status, words } = patientStatus(records);
+  const waiting = records.filter(({ awaiting }) => awaiting);
+  const request = waiting.length > 0 && describeAwaiting(waiting[0].awaiting);
   return (
     <View style={styles.badges}>
-      <Badge label={words} tone={statusTones[status]} />
+      {waiting.length < records.length && <Badge label={words} tone={statusTones[status]} />}
+      {request && <Badge label={request.title} tone={request.isStuck ? "danger" : "warning"} />}
       {records.some(({ sentBack }) => sentBack) && <Badge label="Sent back" tone="danger" />}
       {records.some(({ syncState }) => syncState === "conflict") && <Badge label="Conflict" tone="danger" />}
       {records.some(({ correctedCopyId }) => correctedCopyId) && <Badge label="Has a corrected copy" />}

@@ -1,4 +1,5 @@
 import { newId, sameContent, toStamp } from "@practicum-logbook/domain";
+import { doubtOpenRequests } from "../../db/mailSignOffs.js";
 import { findMessage } from "../../db/messages.js";
 import { writeMeta } from "../../db/meta.js";
 import { enqueue } from "../../db/queue.js";
@@ -34,6 +35,7 @@ export class ServerRestored extends Error {}
  */
 export async function beginRestore(tx) {
   await keepSealsSetAside(tx);
+  await doubtOpenRequests(tx);
   await doubtAllRecords(tx);
   await doubtAllSignatures(tx);
   await doubtAllPhotos(tx);

@@ -6,6 +6,7 @@ import { noteAccepted, noteCopies } from "../../db/serverVersions.js";
 import { markSignatures } from "../../db/signatures.js";
 import { forgetSignOffs } from "../../db/signOffs.js";
 import { audit, skipRefusedSubmission } from "../change.js";
+import { settleAnswered } from "./mailRequests.js";
 import { reconcile } from "./reconcile.js";
 import { withoutDoubted } from "./restore.js";
 import { afterFailure } from "./retry.js";
@@ -23,7 +24,9 @@ function outcomeOf({ itemType, action }, { result, error, record }) {
   // A restored server may not have the message, and then there is nothing to mark.
   if (itemType === "message" && error?.code === "not_found") return "accepted";
   // A sign-off is sent only after its record was accepted, so that record has since been deleted.
-  if (itemType === "signOff" && error?.code === "not_found") return "conflict";
+  if (action === "sign" && error?.code === "not_found") return "conflict";
+  // Asking again would change nothing, and would hold up a sign-off by someone else.
+  if (error?.code === "signer_not_allowed") return "signer_refused";
   // A refusal carries the server's copy when that has moved past the change: it is locked, or decided.
   return record ? "conflict" : "refused";
 }
@@ -110,7 +113,7 @@ export async function applyResults(tx, phone, batch, results) {
   const having = (...outcomes) => answers.filter(({ outcome }) => outcomes.includes(outcome));
 
   await settleHandedBack(tx, having("handedBack"));
-  await settleDone(tx, having("accepted", "pin_failed"));
+  await settleDone(tx, having("accepted", "pin_failed", "signer_refused"));
   await forgetSignOffs(
     tx,
     having("pin_failed").map(({ item }) => item),
@@ -122,6 +125,7 @@ export async function applyResults(tx, phone, batch, results) {
   }
   await applyFreedCopies(tx);
   await tellOfFailedPins(tx, having("pin_failed"));
+  await settleAnswered(tx, having("accepted", "conflict", "signer_refused"));
 
   await audit(tx, phone, { recordType: "student", recordId: phone.studentId, action: "sync" });
   return held;

@@ -4,6 +4,7 @@ import { ApiError } from "../http.js";
 import { sweepPhotos } from "../photo.service.js";
 import { noteSynced } from "./position.js";
 import { rewindIfUpdated } from "./formats.js";
+import { resendRequests } from "./mailRequests.js";
 import { pull } from "./pull.js";
 import { push } from "./push.js";
 import { ServerRestored } from "./restore.js";
@@ -40,6 +41,7 @@ async function repairRestore(phone, run) {
 async function syncRound(phone, run) {
   if ((await rewindIfUpdated(phone)).restoring) await pull(phone);
   if (await phone.db.read(hasDoubts)) await repairRestore(phone, run);
+  await resendRequests(phone);
   await uploadSignatures(phone, run);
   try {
     if (await exchange(phone, run)) await exchange(phone, run);
