@@ -32,6 +32,7 @@ const OPEN = [
   "GET /",
   "GET /{*link}",
   "GET /health",
+  "GET /ready",
   "GET /.well-known/apple-app-site-association",
   "GET /.well-known/assetlinks.json",
   "POST /auth/code",
