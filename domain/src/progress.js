@@ -1,8 +1,5 @@
 import { groupBy } from "./groupBy.js";
 
-/** Only entries with these values count towards a skill. Queries take them from here. */
-export const COUNTED_ENTRY = { status: "verified", role: "performed" };
-
 /** @typedef {{ requiredCount: number, verifiedCount: number, retired?: boolean, elective?: boolean }} CountedSkill */
 
 /**

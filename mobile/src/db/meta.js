@@ -1,4 +1,5 @@
 import { upsertRows } from "./sql.js";
+import { keptUntilChanged } from "./stamps.js";
 
 /**
  * @typedef {object} Meta
@@ -18,14 +19,21 @@ import { upsertRows } from "./sql.js";
  * @property {{ preceptorId: string, at: number }} [lastSigner]
  */
 
+async function readWhere(tx, condition) {
+  const rows = await tx.all(`SELECT key, value FROM meta WHERE ${condition}`);
+  return Object.fromEntries(rows.map(({ key, value }) => [key, JSON.parse(value)]));
+}
+
+// It holds the whole curriculum, and every save reads it.
+const readReferenceOnce = keptUntilChanged("reference", (tx) => readWhere(tx, "key = 'reference'"));
+
 /**
  * Reads the logbook's single values.
  * @param {import("./connection.js").Sql} tx
  * @returns {Promise<Meta>}
  */
 export async function readMeta(tx) {
-  const rows = await tx.all("SELECT key, value FROM meta");
-  return Object.fromEntries(rows.map(({ key, value }) => [key, JSON.parse(value)]));
+  return { ...(await readReferenceOnce(tx)), ...(await readWhere(tx, "key != 'reference'")) };
 }
 
 /**

@@ -6,6 +6,7 @@ import verdictsAndNotices from "./migrations/004-verdicts-and-notices.js";
 import laterFields from "./migrations/005-later-fields.js";
 import sealedCopies from "./migrations/006-sealed-copies.js";
 import signingByMail from "./migrations/007-signing-by-mail.js";
+import work from "./migrations/008-work.js";
 
 // A released migration never changes. A new format is a new file at the end of this list.
 const MIGRATIONS = [
@@ -16,6 +17,7 @@ const MIGRATIONS = [
   laterFields,
   sealedCopies,
   signingByMail,
+  work,
 ];
 
 /**

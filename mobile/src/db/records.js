@@ -1,4 +1,4 @@
-import { filledIn, laterFieldsOf } from "@practicum-logbook/domain";
+import { filledIn, laterFieldsOf, workOf } from "@practicum-logbook/domain";
 import { entryTable } from "./entries.js";
 import { keepOutlines } from "./rejectedOutlines.js";
 import { shiftTable } from "./shifts.js";
@@ -108,8 +108,9 @@ export async function putRecords(tx, recordType, records) {
     return set.length > 0 ? Object.fromEntries(set) : null;
   };
   const awaiting = (record) => (record.status === "submitted" ? record.awaiting : null);
+  const work = (record) => JSON.stringify(workOf(recordType, record));
   await upsertRows(tx, name, [...SHARED_FIELDS, ...fields], records, {
-    derived: { ...derived, laterFields, awaiting },
+    derived: { ...derived, laterFields, awaiting, work },
   });
   const rejections = records
     .filter(({ status, signOffs }) => status === "rejected" && signOffs.length > 0)

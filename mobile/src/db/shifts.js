@@ -61,18 +61,3 @@ export function shiftsAround(tx, { start, end }) {
     end,
   ]);
 }
-
-/**
- * Hours for each placement. A draft counts once it has ended, since until then it is only a plan.
- * @param {import("./connection.js").Sql} tx
- * @param {number} now
- * @returns {Promise<{ placementId: string, hours: number, verifiedHours: number }[]>}
- */
-export function hoursByPlacement(tx, now) {
-  return tx.all(
-    `
-    SELECT placementId, total(hours) AS hours, total(hours) FILTER (WHERE status = 'verified') AS verifiedHours
-    FROM shifts WHERE ${STANDS} AND (status != 'draft' OR endAt <= ?) GROUP BY placementId`,
-    [now],
-  );
-}

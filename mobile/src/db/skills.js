@@ -1,10 +1,19 @@
-import { COUNTED_ENTRY, skillSearchText } from "@practicum-logbook/domain";
-import { REJECTED_ON_PHONE, upsertRows } from "./sql.js";
+import { skillSearchText } from "@practicum-logbook/domain";
+import { upsertRows } from "./sql.js";
 
-const FIELDS = ["id", "code", "title", "category", "requiredCount", "version", "retired"];
-const AWAITING = `status IN ('submitted', 'signed_pending') AND NOT ${REJECTED_ON_PHONE}`;
+const FIELDS = [
+  "id",
+  "code",
+  "title",
+  "category",
+  "requiredCount",
+  "version",
+  "retired",
+  "elective",
+  "simulated",
+];
 
-const fromRow = (row) => ({ ...row, retired: Boolean(row.retired) });
+const fromRow = (row) => ({ ...row, retired: Boolean(row.retired), elective: Boolean(row.elective) });
 
 /**
  * Replaces the skill list. A skill that is left out stays, as retired, for the entries that name it.
@@ -33,18 +42,22 @@ export async function findSkill(tx, id) {
 }
 
 /**
- * Every skill in the program's order, with its `verifiedCount`, `awaitingCount` and whether it was ever `logged`.
+ * Every skill, in the program's order.
  * @param {import("./connection.js").Sql} tx
  * @returns {Promise<object[]>}
  */
-export async function countedSkills(tx) {
-  const count = (condition) =>
-    `(SELECT count(*) FROM entries WHERE skillId = skills.id AND ${condition} AND role = ?)`;
+export async function allSkills(tx) {
+  return (await tx.all(`SELECT ${FIELDS} FROM skills ORDER BY position`)).map(fromRow);
+}
+
+/**
+ * The retired skills that no entry names.
+ * @param {import("./connection.js").Sql} tx
+ * @returns {Promise<Set<string>>} their ids
+ */
+export async function unusedSkillIds(tx) {
   const rows = await tx.all(
-    `SELECT ${FIELDS}, ${count("status = ?")} AS verifiedCount, ${count(AWAITING)} AS awaitingCount,
-       EXISTS (SELECT 1 FROM entries WHERE skillId = skills.id) AS logged
-     FROM skills ORDER BY position`,
-    [COUNTED_ENTRY.status, COUNTED_ENTRY.role, COUNTED_ENTRY.role],
+    "SELECT id FROM skills WHERE retired AND NOT EXISTS (SELECT 1 FROM entries WHERE skillId = skills.id)",
   );
-  return rows.map((row) => ({ ...fromRow(row), logged: Boolean(row.logged) }));
+  return new Set(rows.map(({ id }) => id));
 }

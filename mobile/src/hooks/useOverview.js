@@ -2,8 +2,9 @@ import { keepPreviousData } from "@tanstack/react-query";
 import { unreadCount } from "@/services/message.service";
 import { getReference } from "@/services/reference.service";
 import { getSkills } from "@/services/skill.service";
+import { explainRecord, listCounted } from "@/services/standing.service";
 import { getSyncStatus } from "@/services/sync/status.service";
-import { useLogbookQuery } from "./useLogbook";
+import { useLogbookPages, useLogbookQuery } from "./useLogbook";
 import { useToday } from "./useToday";
 
 // What the tabs' header shows, and many screens use too.
@@ -12,8 +13,16 @@ import { useToday } from "./useToday";
 export const useReference = () =>
   useLogbookQuery(["reference", useToday()], getReference, { placeholderData: keepPreviousData });
 
-/** `skills` with their counts, the `recent` ones, and the overall `progress`. */
+/** The student's standing: `skills` and `requirements` with their counts, overall progress, and the `recent` skills. */
 export const useSkills = () => useLogbookQuery(["skills"], getSkills);
+
+/** The records that count towards a requirement, or wait to, a page at a time. */
+export const useCountedRecords = ({ code }) =>
+  useLogbookPages(["counted", code], (phone, page) => listCounted(phone, code, page));
+
+/** What a record counts towards, or why it counts for nothing. */
+export const useExplanation = (id) =>
+  useLogbookQuery(["explanation", id], (phone) => explainRecord(phone, id));
 
 /** How much is waiting to sync, and when the last sync was. */
 export const useSyncStatus = () => useLogbookQuery(["syncStatus"], getSyncStatus);

@@ -12,8 +12,10 @@ import {
 } from "@practicum-logbook/domain";
 import { startOfMinute } from "date-fns/startOfMinute";
 import { findScratch, putScratch } from "../db/scratch.js";
-import { findOpenShift, hoursByPlacement, shiftPage, shiftsAround } from "../db/shifts.js";
+import { findOpenShift, shiftPage, shiftsAround } from "../db/shifts.js";
+import { gatherEndedDrafts } from "../db/work.js";
 import { resumeForm, storeForm } from "./form.service.js";
+import { hoursAt } from "./hours.js";
 import { readReference } from "./reference.service.js";
 import { findRecord } from "../db/records.js";
 
@@ -136,15 +138,13 @@ export function getAttendance({ db, clock }) {
   return db.read(async (tx) => {
     const now = clock.now();
     const { placements } = await readReference(tx, now);
-    const hours = new Map(
-      (await hoursByPlacement(tx, now)).map(({ placementId, ...total }) => [placementId, total]),
+    const totals = (await hoursAt(tx, placements, await gatherEndedDrafts(tx, now))).map(
+      ({ placement, verifiedHours, awaitingHours }) => ({
+        placement,
+        hours: verifiedHours + awaitingHours,
+        verifiedHours,
+      }),
     );
-    const totals = placements.map((placement) => ({
-      placement,
-      hours: 0,
-      verifiedHours: 0,
-      ...hours.get(placement.id),
-    }));
     const openShift = await findOpenShift(tx);
     return { openShift, inTheWay: await findInTheWay(tx, openShift, now), totals };
   });

@@ -1,20 +1,23 @@
-import { overallProgress } from "@practicum-logbook/domain";
 import { recentSkillIds } from "../db/entries.js";
-import { countedSkills } from "../db/skills.js";
+import { unusedSkillIds } from "../db/skills.js";
+import { readStanding } from "./standing.service.js";
 
 const RECENT_SKILLS = 6;
 
 /**
- * The skill list with the student's progress.
+ * The student's standing, as `readStanding` gives it, with the skills that they logged last.
  * @param {import("./phone.js").Phone} phone
- * @returns {Promise<{ skills: object[], recent: object[], progress: ReturnType<typeof overallProgress> }>}
- *   each skill, retired ones too, has `verifiedCount` and `awaitingCount`; `recent` are those logged last
+ * @returns {Promise<object>} `skills` has a retired one only if it was logged or has credit; `recent` are in use
  */
 export function getSkills({ db }) {
   return db.read(async (tx) => {
-    const skills = await countedSkills(tx);
+    const standing = await readStanding(tx);
+    const unused = await unusedSkillIds(tx);
+    const skills = standing.skills.filter(
+      ({ id, retired, credit }) => !retired || !unused.has(id) || credit > 0,
+    );
     const current = new Map(skills.filter(({ retired }) => !retired).map((skill) => [skill.id, skill]));
     const recent = (await recentSkillIds(tx)).filter((id) => current.has(id)).map((id) => current.get(id));
-    return { skills, recent: recent.slice(0, RECENT_SKILLS), progress: overallProgress(skills) };
+    return { ...standing, skills, recent: recent.slice(0, RECENT_SKILLS) };
   });
 }

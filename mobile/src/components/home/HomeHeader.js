@@ -1,4 +1,4 @@
-import { countOf } from "@practicum-logbook/domain";
+import { describeProgress } from "@practicum-logbook/domain";
 import { ProgressRing, TopBar, TopBarTitle } from "@/components/ui";
 import { useReference, useSkills } from "@/hooks/useOverview";
 import { SyncBadge } from "./SyncBadge";
@@ -9,14 +9,17 @@ const placeOf = ({ currentPlacement, placements }) =>
 /** The header that all five tabs share: overall progress, the current placement and the sync badge. */
 export function HomeHeader() {
   const reference = useReference().data;
-  const progress = useSkills().data?.progress;
+  const standing = useSkills().data;
   return (
     <TopBar>
-      <ProgressRing label="Skills complete" percent={progress?.percent ?? 0} />
+      <ProgressRing
+        label={standing?.requirements.length > 0 ? "Requirements met" : "Skills complete"}
+        percent={standing?.percent ?? 0}
+      />
       <TopBarTitle
         variant="heading"
         title={reference ? placeOf(reference) : "Logbook"}
-        subtitle={progress && `${progress.completed} of ${countOf(progress.total, "skill")} complete`}
+        subtitle={standing && `${standing.finished ? "Finished · " : ""}${describeProgress(standing)}`}
       />
       <SyncBadge />
     </TopBar>

@@ -13,6 +13,7 @@ import {
 import { useRecord } from "@/hooks/useRecord";
 import { useToday } from "@/hooks/useToday";
 import { space } from "@/theme";
+import { CountsTowards } from "./CountsTowards";
 import { RecordFacts } from "./FieldRows";
 import { NoticeBanner, RejectionBanner, UnsavedBanner } from "./Notices";
 import { hasActions, RecordActions } from "./RecordActions";
@@ -76,6 +77,7 @@ function Body({ record, extras, today }) {
         <RecordFacts record={record} today={today} />
       </Card>
       {extras}
+      <CountsTowards record={record} />
       <SectionLabel>History</SectionLabel>
       <Timeline events={record.timeline} today={today} />
     </>

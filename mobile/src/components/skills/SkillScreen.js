@@ -1,24 +1,15 @@
+import { describeSkillRule, skillGoal } from "@practicum-logbook/domain";
 import { router } from "expo-router";
 import { EntryList } from "@/components/log/EntryList";
-import { Button, Card, EmptyState, QueryState, Screen, Text } from "@/components/ui";
+import { Button, EmptyState, QueryState, Screen } from "@/components/ui";
 import { useSkills } from "@/hooks/useOverview";
-import { SkillRow } from "./SkillRow";
+import { GoalSummary } from "./GoalSummary";
 
 function SkillEntries({ skill }) {
-  const summary = (
-    <Card>
-      <SkillRow skill={skill} />
-      <Text variant="caption">
-        {skill.retired
-          ? "Your program no longer asks for this skill. Your entries for it are kept."
-          : "An entry counts once it is verified, if you performed the skill yourself."}
-      </Text>
-    </Card>
-  );
   return (
     <EntryList
       filter={{ skillId: skill.id }}
-      header={summary}
+      header={<GoalSummary goal={skillGoal(skill)} rule={describeSkillRule(skill)} />}
       empty={<EmptyState icon="medkit-outline" message="You have not logged this skill yet." />}
     />
   );

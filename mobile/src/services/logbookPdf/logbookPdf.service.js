@@ -1,20 +1,13 @@
-import {
-  COUNTED_ENTRY,
-  foldText,
-  openRejection,
-  RuleError,
-  shiftHours,
-  toStamp,
-  writtenDate,
-} from "@practicum-logbook/domain";
+import { foldText, RuleError, toStamp, writtenDate } from "@practicum-logbook/domain";
 import { feedbackAbout } from "../../db/messages.js";
 import { readMeta } from "../../db/meta.js";
 import { printableIds } from "../../db/printable.js";
 import { findRecords, RECORD_TYPES } from "../../db/records.js";
 import { conflictIds } from "../../db/serverCopies.js";
-import { countedSkills } from "../../db/skills.js";
 import { withTitles } from "../describe.js";
+import { hoursAt } from "../hours.js";
 import { readReference } from "../reference.service.js";
+import { readStanding, readStandingAt } from "../standing.service.js";
 import { pageSource } from "./pageMarkup.js";
 import { openSignatureBook } from "./signatureBook.js";
 
@@ -42,16 +35,13 @@ async function forEachPage(db, placementId, take) {
   }
 }
 
-function tally({ hours, verifiedBySkill }, record) {
-  const { recordType, status, role, skillId, placementId } = record;
-  if (record.syncState === "conflict") return;
-  if (recordType === "shift" && status !== "rejected" && !openRejection(record)) {
-    const total = hours.get(placementId) ?? { verified: 0, awaiting: 0 };
-    total[status === "verified" ? "verified" : "awaiting"] += shiftHours(record);
-    hours.set(placementId, total);
-  } else if (status === COUNTED_ENTRY.status && role === COUNTED_ENTRY.role) {
-    verifiedBySkill.set(skillId, (verifiedBySkill.get(skillId) ?? 0) + 1);
-  }
+async function readCounts(tx, placements, onePlacement) {
+  const hours = await hoursAt(tx, placements);
+  return {
+    hours: hours.filter(({ placement }) => !onePlacement || placement.id === onePlacement.id),
+    standing: await readStanding(tx),
+    standingHere: onePlacement && (await readStandingAt(tx, onePlacement.id)),
+  };
 }
 
 function fileNameOf({ profile, onePlacement, madeAt }) {
@@ -60,7 +50,7 @@ function fileNameOf({ profile, onePlacement, madeAt }) {
 }
 
 /**
- * Lays out the logbook for printing: hours, progress by skill, and every entry and shift but drafts.
+ * Lays out the logbook for printing: hours, requirements, skills, credit, and every entry and shift but drafts.
  * It works with no signal.
  * @param {import("../phone.js").Phone} phone
  * @param {string | null} placementId `null` for every placement
@@ -76,26 +66,23 @@ export async function makeLogbookPdf(phone, placementId) {
       "Your logbook is still downloading to this phone. Sync until it has finished, then make the PDF.",
     );
   }
-  const { profile, placements } = await db.read((tx) => readReference(tx, clock.now()));
+  const { profile, placements, credits } = await db.read((tx) => readReference(tx, clock.now()));
   const onePlacement = placements.find(({ id }) => id === placementId) ?? null;
   const signatureBook = openSignatureBook(phone);
   const logbook = {
     profile,
     onePlacement,
-    placements: onePlacement ? [onePlacement] : placements,
     madeAt: toStamp(clock.now()),
-    skills: await db.read(countedSkills),
+    credits,
+    ...(await db.read((tx) => readCounts(tx, placements, onePlacement))),
     conflictCount: (await db.read(conflictIds)).length,
     signatures: signatureBook.paths,
-    hours: new Map(),
-    verifiedBySkill: new Map(),
     records: { entry: [], shift: [] },
   };
 
   await forEachPage(db, onePlacement?.id ?? null, async (records) => {
     await signatureBook.collect(records);
     for (const record of records) {
-      tally(logbook, record);
       logbook.records[record.recordType].push(record);
     }
   });

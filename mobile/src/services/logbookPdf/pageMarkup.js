@@ -4,62 +4,38 @@ import {
   formatCount,
   formatHours,
   fullStamp,
-  groupByCategory,
-  overallProgress,
-  skillProgress,
-  skillsOnRecord,
   groupByPatient,
 } from "@practicum-logbook/domain";
 import { markup } from "./markup.js";
 import { patientMarkup, recordMarkup } from "./recordMarkup.js";
+import { figure, progressMarkup, standingMarkup } from "./standingMarkup.js";
 import { STYLESHEET } from "./stylesheet.js";
-
-const figure = (value) => markup`<td class="figure">${value}</td>`;
 
 const conflictsMarkup = (count) =>
   markup`<p><b>This logbook has ${countOf(count, "unsettled conflict")}.</b> Where the phone and the program hold
     different copies of a record, it may be missing here or out of date, and its hours are not counted.</p>`;
 
-function headerMarkup({ profile, onePlacement, madeAt, conflictCount }) {
+function headerMarkup({ profile, onePlacement, madeAt, conflictCount, standing }) {
   const study = [profile.program.name, profile.cohortName, profile.email].filter(Boolean).join(" · ");
   return markup`<header>
     <p class="kicker">Practicum logbook · ${onePlacement?.siteName ?? "All placements"}</p>
     <h1>${profile.name}</h1>
-    <p>${study}</p>
+    <p>${study}</p>${progressMarkup(standing)}
     <p class="muted">Made on the student's phone on ${fullStamp(madeAt)}. Drafts are left out, and only verified
       items count. The program's website holds the official record.</p>
     ${conflictCount > 0 && conflictsMarkup(conflictCount)}
   </header>`;
 }
 
-function hoursMarkup({ placements, hours }) {
-  const rows = placements.map(({ id, siteName, ...dates }) => {
-    const { verified = 0, awaiting = 0 } = hours.get(id) ?? {};
-    return markup`<tr><td>${siteName}</td><td class="dates">${describePlacementDates(dates)}</td>
-      ${[awaiting, verified].map(formatHours).map(figure)}</tr>`;
-  });
+function hoursMarkup({ hours }) {
+  const rows = hours.map(
+    ({ placement, awaitingHours, verifiedHours }) =>
+      markup`<tr><td>${placement.siteName}</td><td class="dates">${describePlacementDates(placement)}</td>
+      ${[awaitingHours, verifiedHours].map(formatHours).map(figure)}</tr>`,
+  );
   return markup`<h2>Hours</h2><table>
     <thead><tr><th>Placement</th><th>Dates</th><th class="figure">Awaiting</th><th class="figure">Verified</th></tr></thead>
     <tbody>${rows}</tbody></table>`;
-}
-
-function skillsMarkup({ skills, onePlacement, verifiedBySkill }) {
-  const { completed, total, percent } = overallProgress(skills);
-  const skillRow = (skill) => {
-    const { complete, label } = skillProgress(skill);
-    return markup`<tr><td>${skill.title} <span class="muted">${skill.code}${skill.retired && " · retired"}</span></td>
-      ${onePlacement && figure(verifiedBySkill.get(skill.id) ?? 0)}
-      <td class="figure ${complete && "complete"}">${complete && "Complete · "}${label}</td></tr>`;
-  };
-  const groups = groupByCategory(skillsOnRecord(skills));
-  return markup`<h2>Progress by skill</h2>
-    <p>${completed} of ${total} skills complete (${percent}%), over all placements.</p>
-    <table><thead><tr><th>Skill</th>${onePlacement && markup`<th class="figure">At this placement</th>`}
-      <th class="figure">Verified / required</th></tr></thead>
-    <tbody>${groups.map(
-      (group) =>
-        markup`<tr class="category"><th colspan="3">${group.category}</th></tr>${group.skills.map(skillRow)}`,
-    )}</tbody></table>`;
 }
 
 function listMarkup(title, records, { signatures }) {
@@ -85,7 +61,7 @@ export function pageSource(logbook) {
   return markup`<!doctype html><html lang="en"><head><meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <title>Practicum logbook: ${logbook.profile.name}</title><style>${STYLESHEET}</style></head><body>
-    ${drawingsMarkup(logbook.signatures)}${headerMarkup(logbook)}${hoursMarkup(logbook)}${skillsMarkup(logbook)}
+    ${drawingsMarkup(logbook.signatures)}${headerMarkup(logbook)}${hoursMarkup(logbook)}${standingMarkup(logbook)}
     ${listMarkup("Entries", logbook.records.entry, logbook)}${listMarkup("Shifts", logbook.records.shift, logbook)}
   </body></html>`.source;
 }
