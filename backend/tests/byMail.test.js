@@ -144,6 +144,17 @@ test("a new request, a PIN, a decision online or taking back ends a request, and
   expect((await waitingFor(preceptor))[0].unconfirmed).toMatchObject([said]);
 });
 
+test("a rejection stays in sight when it is replaced by an approval from the same address", async () => {
+  const { student, preceptor } = await aClass(server, 1);
+  const entries = await submitEntries(student, 1);
+  await signByMail(student, preceptor, entries, { decision: "reject", comment: "Unsafe." });
+
+  const { token } = await signByMail(student, preceptor, entries);
+
+  const [{ record }] = (await openLink(server, token)).data.items;
+  expect(record.unconfirmed).toMatchObject([{ comment: "Unsafe.", failure: "replaced" }]);
+});
+
 test("reminders go after 3 and 7 days, and after 14 the student is told", async () => {
   const { student, preceptor } = await aClass(server, 1);
   const [entry] = await submitEntries(student, 1);

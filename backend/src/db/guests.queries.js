@@ -68,12 +68,12 @@ export function listApprovedRequests(db, wanted = {}) {
 export const listGuests = (db, programId) => db("guests").where({ programId }).orderBy("email");
 
 /**
- * Remembers an address for the coordinator. One that is known already stays as it is.
+ * Remembers an address for the coordinator. One that is known already takes the new name.
  * @param {Database} trx
  * @param {{ programId: string, email: string, name: string }} guest
  */
 export async function addGuest(trx, { programId, email, name }) {
-  await trx("guests").insert({ programId, email, name }).onConflict(["programId", "email"]).ignore();
+  await trx("guests").insert({ programId, email, name }).onConflict(["programId", "email"]).merge(["name"]);
 }
 
 /**

@@ -15,11 +15,18 @@ export function answerProblems({ asked }, verdict) {
 }
 
 /**
+ * Tells whether no part of a form has a problem.
+ * @param {Record<string, string>[]} problems of each part
+ * @returns {boolean}
+ */
+export const isAnswered = (problems) => problems.every((ofPart) => Object.keys(ofPart).length === 0);
+
+/**
  * Stops a form from being sent while any of its parts has a problem.
  * @param {Record<string, string>[]} problems of each part
  * @throws {RuleError}
  */
 export function assertAnswered(problems) {
-  if (problems.every((ofPart) => Object.keys(ofPart).length === 0)) return;
+  if (isAnswered(problems)) return;
   throw new RuleError("unanswered", "Nothing was sent yet. Fill in what is marked in red.");
 }

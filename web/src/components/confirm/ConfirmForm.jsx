@@ -12,13 +12,14 @@ import { Signature } from "@/components/records/Files";
 import { Button, Card, ErrorNotice, Field, Form, FormDialog, Notice } from "@/components/ui";
 import { useFirstFault } from "@/hooks/useFirstFault";
 import { callByLink } from "@/services/link.service";
-import { answerProblems, assertAnswered } from "@/utils/verdicts";
+import { answerProblems, assertAnswered, isAnswered } from "@/utils/verdicts";
 import { ConfirmItem } from "./ConfirmItem";
 
 const NAME_NEEDED = "Type your full name.";
 
+// Whoever held the phone could have entered the approval, so one that follows a rejection is chosen afresh.
 const startingVerdict = ({ record, decision, comment, answers }) => ({
-  decision: decision ?? openingVerdict(record, null).decision,
+  decision: decision === "reject" ? decision : openingVerdict(record, null).decision,
   comment,
   answers,
 });
@@ -60,9 +61,10 @@ export function ConfirmForm({ token, confirmation: { studentName, items, changed
   const [isDenying, setDenying] = useState(false);
   const ofVerdicts = verdicts.map(verdictProblems);
   const ofAnswers = items.map(({ record }, at) => answerProblems(record, verdicts[at]));
+  const problems = [...ofVerdicts, ...ofAnswers, nameProblems(name)];
   const send = useMutation({
     mutationFn() {
-      assertAnswered([...ofVerdicts, ...ofAnswers, nameProblems(name)]);
+      assertAnswered(problems);
       const decided = items.map(({ id, record }, at) => ({
         id,
         ...parseOrRefuse(verdictSchema, verdicts[at]),
@@ -73,6 +75,7 @@ export function ConfirmForm({ token, confirmation: { studentName, items, changed
     onSuccess: onDone,
   });
   const ref = useFirstFault(send.error);
+  const isMended = send.error?.code === "unanswered" && isAnswered(problems);
   const hasTried = !send.isIdle;
   const signatureIds = new Set(items.flatMap(({ signatureId }) => signatureId ?? []));
 
@@ -102,7 +105,7 @@ export function ConfirmForm({ token, confirmation: { studentName, items, changed
             </div>
           ))}
           <NameField name={name} error={hasTried ? nameProblems(name).name : undefined} onChange={setName} />
-          <ErrorNotice error={send.error} />
+          <ErrorNotice error={isMended ? null : send.error} />
           <Button type="submit" className="w-full" busy={send.isPending}>
             Confirm {countOf(items.length, "item")}
           </Button>
