@@ -139,8 +139,9 @@ const TABLE = [
   ],
   ["GET /staff/students/:id/records", THEIR_FACULTY, ({ owner }) => ({ id: owner.id })],
   ["GET /staff/students/:id/rejections", THEIR_FACULTY, ({ owner }) => ({ id: owner.id })],
+  ["GET /staff/students/:id/evaluations", THEIR_FACULTY, ({ owner }) => ({ id: owner.id })],
   ["GET /staff/students/:id/events", THEIR_FACULTY, ({ owner }) => ({ id: owner.id })],
-  ...["entries", "progress", "requirements", "attendance", "audit"].map((id) => [
+  ...["entries", "progress", "requirements", "attendance", "evaluations", "audit"].map((id) => [
     "GET /staff/reports/:name",
     FACULTY,
     ({ owner }) => ({ id, query: `studentId=${owner.id}` }),
