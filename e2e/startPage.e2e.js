@@ -27,7 +27,7 @@ test("a newcomer does the main job by the start page's five steps", async ({ ope
 
   await phone.tap("New entry");
   await phone.tap(/^Skill: /);
-  await phone.tap(frame.getByRole("radio", { name: "Oxygen therapy" }));
+  await phone.tap(frame.getByRole("radio", { name: "IV access" }));
   await phone.tap("Performed");
   await phone.tap("Submit for sign-off");
   await phone.tap(/^Sign off 1 item/);
@@ -42,7 +42,7 @@ test("a newcomer does the main job by the start page's five steps", async ({ ope
 
   await phone.seeNo("Signed, awaiting verification");
   await phone.openTab("Skills");
-  await frame.getByRole("button", { name: "Oxygen therapy" }).getByText("1/5").waitFor();
+  await frame.getByRole("button", { name: "IV access" }).getByText("1/25").waitFor();
 });
 
 test("the start page signs staff in to the site while the phone has no signal", async ({ openPage }) => {

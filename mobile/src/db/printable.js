@@ -10,14 +10,15 @@ const IN_ORDER = { entry: ["entries", "sortKey"], shift: ["shifts", "startAt"] }
  * The ids of all entries or shifts but drafts, oldest first.
  * @param {Sql} tx
  * @param {"entry" | "shift"} recordType
- * @param {string | null} placementId `null` for every placement
+ * @param {string[] | null} placementIds `null` for every placement
  * @returns {Promise<string[]>}
  */
-export async function printableIds(tx, recordType, placementId) {
+export async function printableIds(tx, recordType, placementIds) {
   const [table, time] = IN_ORDER[recordType];
+  const ids = placementIds && JSON.stringify(placementIds);
   const rows = await tx.all(
-    `SELECT id FROM ${table} WHERE status != 'draft' AND (? IS NULL OR placementId = ?) ORDER BY ${time}, rowid`,
-    [placementId, placementId],
+    `SELECT id FROM ${table} WHERE status != 'draft' AND (? IS NULL OR placementId IN ${LIST}) ORDER BY ${time}, rowid`,
+    [ids, ids],
   );
   return rows.map(({ id }) => id);
 }

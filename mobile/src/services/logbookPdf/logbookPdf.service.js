@@ -1,4 +1,4 @@
-import { foldText, RuleError, toStamp, writtenDate } from "@practicum-logbook/domain";
+import { foldText, idsOfPlacement, RuleError, toStamp, writtenDate } from "@practicum-logbook/domain";
 import { feedbackAbout } from "../../db/messages.js";
 import { readMeta } from "../../db/meta.js";
 import { printableIds } from "../../db/printable.js";
@@ -27,9 +27,9 @@ async function readRecords(tx, ids) {
 }
 
 // Each page is a read of its own, so that a long logbook doesn't hold up the screens or a sync.
-async function forEachPage(db, placementId, take) {
+async function forEachPage(db, placementIds, take) {
   for (const recordType of RECORD_TYPES) {
-    const ids = await db.read((tx) => printableIds(tx, recordType, placementId));
+    const ids = await db.read((tx) => printableIds(tx, recordType, placementIds));
     while (ids.length > 0)
       await take(await db.read((tx) => readRecords(tx, ids.splice(0, RECORDS_PER_READ))));
   }
@@ -80,11 +80,9 @@ export async function makeLogbookPdf(phone, placementId) {
     records: { entry: [], shift: [] },
   };
 
-  await forEachPage(db, onePlacement?.id ?? null, async (records) => {
+  await forEachPage(db, onePlacement && idsOfPlacement(placements, onePlacement.id), async (records) => {
     await signatureBook.collect(records);
-    for (const record of records) {
-      logbook.records[record.recordType].push(record);
-    }
+    for (const record of records) logbook.records[record.recordType].push(record);
   });
 
   const missingSignatures = [...logbook.signatures.values()].filter((path) => !path).length;

@@ -1,5 +1,6 @@
 import { DAY, HOUR, toStamp } from "@practicum-logbook/domain";
 import { expect, test } from "vitest";
+import { wordsIn } from "../../../testing/curriculum.js";
 import { NETWORKS } from "../../../testing/device.js";
 import { addShift, logEntry, signOff, submitEntry } from "../../../testing/student.js";
 import { signedInStudent } from "../../../testing/world.js";
@@ -13,7 +14,6 @@ import { makeLogbookPdf } from "./logbookPdf.service.js";
 
 const htmlOf = async (phone, placementId = null) => (await makeLogbookPdf(phone, placementId)).html;
 const articlesIn = (html) => html.match(/<article[^]*?<\/article>/g) ?? [];
-const wordsIn = (html) => html.replace(/<[^>]+>/g, " ").replace(/\s+/g, " ");
 
 function workedShift(phone, daysAgo, hours, status = "submitted") {
   const start = phone.clock.now() - daysAgo * DAY;
