@@ -153,6 +153,7 @@ const TABLE = [
     [401, 403, 403, 400],
     ({ owner }) => ({ body: { name: "Taken", email: owner.email, role: "student" } }),
   ],
+  ["POST /staff/people/:id/invitation", THEIR_FACULTY, ({ owner }) => ({ id: owner.id })],
   ["DELETE /staff/people/:id", THEIR_FACULTY, ({ owner }) => ({ id: owner.id })],
   ["DELETE /staff/cohorts/:id", THEIR_FACULTY, ({ owner }) => ({ id: owner.profile.cohortId })],
   [
@@ -271,6 +272,7 @@ test.each([
   "POST /staff/guests/decisions",
   "GET /staff/people",
   "PATCH /staff/people/:id",
+  "POST /staff/people/:id/invitation",
   "POST /staff/imports/:kind",
 ])("%s is for coordinators, not instructors", async (route) => {
   const [, , aim] = TABLE.find(([listed]) => listed === route);

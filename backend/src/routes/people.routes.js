@@ -5,7 +5,7 @@ import { allow } from "../middleware/auth.js";
 import { reply } from "../middleware/envelope.js";
 import { replyOnce } from "../middleware/replyOnce.js";
 import { addPerson, changePerson } from "../services/program/byHand.service.js";
-import { readPeople } from "../services/program/people.service.js";
+import { inviteAgain, readPeople } from "../services/program/people.service.js";
 import { removeCohort, removePerson } from "../services/program/removal.service.js";
 import { bodyOf, idOf } from "./input.js";
 
@@ -35,6 +35,11 @@ export function peopleRoutes(context) {
       "/staff/people",
       coordinators,
       replyOnce(context, (request, once) => addPerson(once, request.user, bodyOf(personSchema, request))),
+    )
+    .post(
+      "/staff/people/:id/invitation",
+      coordinators,
+      replyOnce(context, (request, once) => inviteAgain(once, request.user, idOf("person", request))),
     )
     .delete(
       "/staff/people/:id",

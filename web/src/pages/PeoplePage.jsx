@@ -2,6 +2,7 @@ import { searchPeople, STAFF_ROLES } from "@practicum-logbook/domain";
 import { Users } from "lucide-react";
 import { useState } from "react";
 import { Page } from "@/components/layout/Page";
+import { BouncedMail } from "@/components/people/BouncedMail";
 import { EmptyCohorts } from "@/components/people/EmptyCohorts";
 import { DeletePersonDialog, PersonDialog, SiteDialog } from "@/components/people/PersonDialog";
 import { AddressDialog, SwitchDialog } from "@/components/people/PersonDialogs";
@@ -13,10 +14,13 @@ import { useUser } from "@/store/session.store";
 const needsPin = ({ role, active, hasPin }) =>
   active && !hasPin && ["preceptor", "instructor"].includes(role);
 
+const hasBounced = ({ active, bounce }) => active && Boolean(bounce);
+
 const GROUPS = {
   staff: { words: "Staff", holds: ({ role }) => role !== "student" },
   students: { words: "Students", holds: ({ role }) => role === "student" },
   noPin: { words: "No PIN", holds: needsPin },
+  bounced: { words: "Mail bounced", holds: hasBounced },
   off: { words: "Switched off", holds: ({ active }) => !active },
 };
 
@@ -102,6 +106,7 @@ function PeopleList({ people, onOpen }) {
                 {STAFF_ROLES[person.role] ?? person.cohortName} · {person.email}
               </p>
             </div>
+            {hasBounced(person) && <BouncedMail person={person} />}
             <PersonActions person={person} onOpen={onOpen} />
           </li>
         ))}

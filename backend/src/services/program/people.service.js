@@ -1,5 +1,6 @@
 import { assertNoProblems, RuleError } from "@practicum-logbook/domain";
 import { writeTransaction } from "../../db/database.js";
+import { deleteBounce } from "../../db/mailBounces.queries.js";
 import {
   findPeopleByEmail,
   listPeople,
@@ -13,6 +14,7 @@ import { listStudentsOfPreceptors } from "../../db/reference.queries.js";
 import { describeChange, inTrailWords } from "./imports/rows.js";
 import { invitationMail, movedLoginMail } from "./invitations.js";
 import { logReferenceChange } from "../audit/trail.service.js";
+import { readBounces } from "../messaging/bounces.js";
 import { queueMail } from "../messaging/outbox.service.js";
 import { notFound } from "../../utils/refusal.js";
 import { utcStamp } from "../../utils/time.js";
@@ -51,7 +53,30 @@ export async function findStudent(db, { programId }, id) {
 export async function readPeople({ db }, { programId }) {
   const pinHolders = new Set(await listPinHolders(db, programId));
   const people = await listPeople(db, programId);
-  return { people: people.map((person) => ({ ...showPerson(person), hasPin: pinHolders.has(person.id) })) };
+  const bounces = await readBounces(db, programId);
+  return {
+    people: people.map((person) => ({
+      ...showPerson(person),
+      hasPin: pinHolders.has(person.id),
+      bounce: bounces.get(person.email) ?? null,
+    })),
+  };
+}
+
+/**
+ * Mails someone their invitation again, and forgets any bounce until that one has been tried.
+ * @param {Context} context
+ * @param {User} user
+ * @param {string} id
+ */
+export function inviteAgain(context, { programId }, id) {
+  return writeTransaction(context.db, async (trx) => {
+    const [person] = await listPeople(trx, programId, { id });
+    if (!person) throw notFound("person");
+    if (person.disabledAt) throw new RuleError("switched_off", `Switch ${person.name} on first.`);
+    await deleteBounce(trx, person.email);
+    await queueMail(context, trx, [invitationMail(context, await findProgram(trx, programId), person)]);
+  });
 }
 
 const loginWords = (email, isActive) => ({ Address: email, Switched: isActive ? "on" : "off" });
