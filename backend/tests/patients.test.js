@@ -32,6 +32,18 @@ test("a status filter on a student's records brings the rest of each patient, bu
   expect(idsOf(page.restOfPatients)).toEqual([contact.id, waiting.id]);
 });
 
+test("a page of Review that ends inside a patient comes with the rest of them", async () => {
+  const { student, preceptor } = await aClass(server);
+  const ids = idsOf(await store(student, ...aPatient(student, [{}, {}, {}])));
+
+  const first = await preceptor.ask("GET /staff/review?limit=2");
+  const second = await preceptor.ask(`GET /staff/review?limit=2&after=${encodeURIComponent(first.next)}`);
+
+  expect([first.entries, first.restOfPatients].map(idsOf)).toEqual([ids.slice(0, 2), ids.slice(2)]);
+  expect([second.entries, second.restOfPatients].map(idsOf)).toEqual([ids.slice(2), ids.slice(0, 2)]);
+  expect(first.restOfPatients[0]).toMatchObject({ asked: [], feedback: [], unconfirmed: [] });
+});
+
 test("a link to another student's contact brings nothing of theirs", async () => {
   const { students, coordinator } = await aClass(server, 2);
   const [contact] = await store(students[0], ...aPatient(students[0], []));

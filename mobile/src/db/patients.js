@@ -39,13 +39,15 @@ export function countSubmittedByPatient(tx) {
  * @param {Sql} tx
  * @param {string | null} placementId
  * @param {{ start: number, end: number }} span
- * @returns {Promise<object[]>} each with `id`, `type`, `status`, `skillId`, `correctedCopyId` and `syncState`
+ * @returns {Promise<object[]>} each with `id`, `type`, `status`, `skillId`, `correctedCopyId`, `syncState`,
+ *   and `isAwaited` if it waits for a signer by e-mail
  */
 export function entriesDuring(tx, placementId, { start, end }) {
   // The index holds times as written, in any offset, so it only narrows the search to a few days.
   const days = [start - 2 * DAY, end + 3 * DAY].map((moment) => writtenDate(toStamp(moment)));
   return tx.all(
-    `SELECT id, type, status, skillId, ${CORRECTED_COPY_ID}, ${syncStateOf("entries.id")}
+    `SELECT id, type, status, skillId, ${CORRECTED_COPY_ID}, ${syncStateOf("entries.id")},
+       ${awaitingOf("entries")} IS NOT NULL AS isAwaited
      FROM entries INDEXED BY entries_by_time
      WHERE sortKey BETWEEN ? AND ? AND placementId IS ? AND unixepoch(occurredAt) * 1000 BETWEEN ? AND ?
      ORDER BY unixepoch(occurredAt), rowid`,

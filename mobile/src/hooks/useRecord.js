@@ -19,12 +19,6 @@ import { useLogbookAction, useLogbookQuery } from "./useLogbook";
 
 // What entries and shifts share. Each service's own comment describes its data.
 
-const inTurn =
-  (step) =>
-  async (phone, ...ids) => {
-    for (const id of ids) await step(phone, id);
-  };
-
 /** Everything about one entry or shift; `null` if it is gone. Without an id it reads nothing. */
 export const useRecord = (id) =>
   useLogbookQuery(["record", id], (phone) => getRecord(phone, id), { enabled: Boolean(id) });
@@ -49,16 +43,16 @@ export const useSignaturePath = (id) =>
   useLogbookQuery(["signature", id], (phone) => getSignaturePath(phone, id), { readOnce: true });
 
 /** `run(...ids)` submits saved drafts. */
-export const useSubmitRecord = () => useLogbookAction(inTurn(submitRecord));
+export const useSubmitRecord = () => useLogbookAction(submitRecord);
 
 /** `run(ids)` submits the drafts that are ready, and gives the problems of the rest. */
 export const useSubmitRecords = () => useLogbookAction(submitRecords);
 
 /** `run(...ids)` turns submissions back into drafts. */
-export const useTakeBack = () => useLogbookAction(inTurn(takeBackSubmission));
+export const useTakeBack = () => useLogbookAction(takeBackSubmission);
 
 /** `run(...ids)` deletes drafts. */
-export const useDeleteRecord = () => useLogbookAction(inTurn(deleteRecord));
+export const useDeleteRecord = () => useLogbookAction(deleteRecord);
 
 /** `run(ids)` clears the notices about some records. */
 export const useDismissNotices = () => useLogbookAction(dismissNotices);

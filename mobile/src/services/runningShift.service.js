@@ -47,7 +47,7 @@ export function endForSignOff(phone, options) {
   return phone.db.transaction(async (tx) => {
     const shift = await endOpenShift(tx, phone, options, "submitted");
     const signable = (await workOf(tx, shift, Date.parse(shift.end))).filter(
-      ({ status, syncState }) => allows(status, "sign") && syncState !== "conflict",
+      ({ status, syncState, isAwaited }) => allows(status, "sign") && !isAwaited && syncState !== "conflict",
     );
     return [shift, ...signable].map(({ id }) => id);
   });

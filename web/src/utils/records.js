@@ -29,9 +29,7 @@ export function copiesTogether(records) {
  * @returns {object[]}
  */
 export function restOfPatients(pages, listed) {
-  const rest = new Map(
-    pages.flatMap((page) => page.restOfPatients ?? []).map((record) => [record.id, record]),
-  );
+  const rest = new Map(pages.flatMap((page) => page.restOfPatients).map((record) => [record.id, record]));
   for (const { id } of listed) rest.delete(id);
   return [...rest.values()];
 }

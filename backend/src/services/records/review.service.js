@@ -7,6 +7,7 @@ import { openChangeSet } from "./changeSet.js";
 import { newServerId } from "../../utils/crypto.js";
 import { decide, scoreIn } from "../signOff/decision.js";
 import { notFound } from "../../utils/refusal.js";
+import { restOfPatients } from "./patients.js";
 import { accepted, conflict, refused } from "./results.js";
 import { findLabels } from "../../db/curriculum.queries.js";
 import { openCorrectedCopies } from "./correctedCopies.js";
@@ -72,22 +73,28 @@ export async function feedbackByRecord(db, copies) {
  * @param {Context} context
  * @param {User} staff
  * @param {Parameters<typeof listWaiting>[2]} page
- * @returns {Promise<{ entries: object[], shifts: object[], next: string | null }>}
+ * @returns {Promise<{ entries: object[], shifts: object[], restOfPatients: object[], next: string | null }>}
  */
 export async function listForReview({ db }, staff, page) {
   const found = await listWaiting(db, staff, { ...page, limit: page.limit + 1 });
-  const records = found.slice(0, page.limit);
+  const listed = found.slice(0, page.limit);
+  const rest = await restOfPatients(
+    db,
+    staff,
+    listed.map(({ copy }) => copy),
+  );
+  const records = [...listed, ...rest];
   const copies = records.map(({ copy }) => copy);
   const feedback = await feedbackByRecord(db, copies);
   const unconfirmed = await unconfirmedByRecord(db, copies);
   const others = await otherCopies(db, staff, records);
   const asked = await findQuestions(db, staff.programId, records);
 
-  const lists = { entry: [], shift: [] };
+  const lists = { entry: [], shift: [], rest: [] };
   (await withNames(db, records)).forEach((item, at) => {
     const { recordType, submittedAt } = records[at];
     const suggestedScore = scoreIn(records[at], "verified").score;
-    lists[recordType].push({
+    lists[at < listed.length ? recordType : "rest"].push({
       ...item,
       ...(recordType === "entry" && { copies: others.get(item.id) ?? [] }),
       submittedAt,
@@ -97,9 +104,9 @@ export async function listForReview({ db }, staff, page) {
       unconfirmed: unconfirmed.get(item.id) ?? [],
     });
   });
-  const last = found.length > page.limit && records.at(-1);
+  const last = found.length > page.limit && listed.at(-1);
   const next = last ? [last.submittedAt, last.seq, last.copy.id].join("~") : null;
-  return { entries: lists.entry, shifts: lists.shift, next };
+  return { entries: lists.entry, shifts: lists.shift, restOfPatients: lists.rest, next };
 }
 
 /**
