@@ -66,7 +66,17 @@ export const newDataDir = () => fs.mkdtempSync(path.join(os.tmpdir(), "logbook-t
  * @param {string} dataDir
  */
 export async function removeData(dataDir) {
+  await removeDatabase(dataDir);
   fs.rmSync(dataDir, { recursive: true, force: true });
+}
+
+/**
+ * Removes a stopped server's database, as an operator does before a restore.
+ * @param {string} dataDir
+ */
+export async function removeDatabase(dataDir) {
+  for (const ending of ["", "-wal", "-shm"])
+    fs.rmSync(path.join(dataDir, `logbook.sqlite${ending}`), { force: true });
   if (!TEST_DATABASE_URL) return;
   await onPostgres((admin) => admin.query(`drop database if exists ${databaseNameOf(dataDir)} with (force)`));
 }

@@ -139,3 +139,6 @@ export const eventsOf = ({ server, id }) =>
 export async function failuresOf({ server, id }) {
   return (await server.context.db("pins").where({ preceptorId: id }).first()).failures;
 }
+
+/** The push item that hands a sealed copy back. */
+export const handBackOf = (copy) => changeOf(copy, 0, { action: "restore" });

@@ -1,18 +1,36 @@
-import { readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { setImmediate, setTimeout } from "node:timers/promises";
-import { call, spawnTestServer, startTestServer } from "../../backend/testing/server.js";
+import { readSettings } from "../../backend/src/config/settings.js";
+import { backUpDatabase, restoreDatabase } from "../../backend/src/db/backup.js";
+import { runCommand } from "../../backend/testing/cli.js";
+import {
+  call,
+  environmentFor,
+  removeDatabase,
+  spawnTestServer,
+  startTestServer,
+} from "../../backend/testing/server.js";
+
+const WITHOUT_A_PROCESS = { backup: backUpDatabase, restore: restoreDatabase };
 
 /**
  * The real server, with the things that go wrong with one: faults, kills and restores.
- * @param {{ dataDir: string, clock: object, ownProcess?: boolean }} options only a process of its own can be killed
+ * @param {{ dataDir: string, clock: object, ownProcess?: boolean, realCommands?: boolean }} options only a
+ *   process of its own can be killed; `realCommands` runs `backup` and `restore`, and not only what they call
  * @returns {Promise<object>}
  */
-export async function startFaultyServer({ dataDir, clock, ownProcess }) {
-  const databaseFile = join(dataDir, "logbook.sqlite");
+export async function startFaultyServer({ dataDir, clock, ownProcess, realCommands }) {
+  let backups = 0;
   const logLines = [];
   const logger = { info: (line) => logLines.push(line), error: (line, error) => console.error(line, error) };
   let running;
+
+  async function operate(command, file) {
+    const environment = await environmentFor({ dataDir });
+    if (!realCommands) return WITHOUT_A_PROCESS[command](readSettings(environment), file);
+    const { status, stderr } = await runCommand(environment, command, file);
+    if (status !== 0) throw new Error(`${command} failed: ${stderr}`);
+  }
 
   const server = {
     dataDir,
@@ -27,20 +45,19 @@ export async function startFaultyServer({ dataDir, clock, ownProcess }) {
     kill: () => running.kill("SIGKILL"),
     settings: () => running.context.settings,
     failNext: (path, fault, times = 1) => call(server, "POST /demo/faults", { body: { path, fault, times } }),
+    context: () => running.context,
     async backUp() {
-      const file = join(dataDir, "backup");
-      await running.context.db.raw("VACUUM INTO ?", [file]);
-      const backup = readFileSync(file);
-      rmSync(file);
-      return backup;
+      const file = join(dataDir, `backup-${(backups += 1)}`);
+      await operate("backup", file);
+      return file;
     },
     async restore(backup) {
       server.restores += 1;
       await server.stop();
       // Lets clients see that their kept-alive connections have closed.
       await setTimeout(5).then(setImmediate).then(setImmediate);
-      for (const ending of ["-wal", "-shm"]) rmSync(databaseFile + ending, { force: true });
-      writeFileSync(databaseFile, backup);
+      await removeDatabase(dataDir);
+      await operate("restore", backup);
       await server.start();
     },
     auditActions: (recordId) =>

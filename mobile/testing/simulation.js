@@ -1,4 +1,5 @@
 import { DAY, overlapProblems } from "@practicum-logbook/domain";
+import { recordsWithStatus } from "../src/db/records.js";
 import { listWaiting, skipFailedPhotos } from "../src/services/sync/status.service.js";
 import { EVENTS, giveIn } from "./storyEvents.js";
 import { allShifts, pendingCount } from "./student.js";
@@ -14,11 +15,23 @@ import { allShifts, pendingCount } from "./student.js";
  * @property {Set<string>} approvedOnline
  * @property {Set<string>} overruled marks that were rejected, disowned or withdrawn, so need not end as verified
  * @property {Set<string>} takenBack
+ * @property {string[]} savedIds the record of each save, in order
+ * @property {Set<string>} deletedIds
+ * @property {Map<string, { record: object, saves: number }>} shown by sign-off id: each record that a phone showed as
+ *   verified or rejected, and how many saves came before
  * @property {number} conflicts those that the student had to settle, overlapping shifts included
- * @property {boolean} disturbed staff edited an entry or undid a rejection, a decision raced a take-back, or the server was restored
+ * @property {boolean} disturbed staff edited an entry or undid a rejection, or decided on what the student had replaced
  */
 
-const MARK_SETS = ["kept", "submitted", "signedRight", "approvedOnline", "overruled", "takenBack"];
+const MARK_SETS = [
+  "kept",
+  "submitted",
+  "signedRight",
+  "approvedOnline",
+  "overruled",
+  "takenBack",
+  "deletedIds",
+];
 
 /**
  * The shifts that hold their time on the server.
@@ -45,6 +58,18 @@ async function takeBackOverlaps(world, device) {
   }
 }
 
+async function noteShown({ devices, ledger }) {
+  for (const { phone } of devices) {
+    for (const status of ["verified", "rejected"]) {
+      for (const record of await phone.db.read((tx) => recordsWithStatus(tx, status, 100))) {
+        const { signOffId } = record.history.at(-1);
+        if (!ledger.shown.has(signOffId))
+          ledger.shown.set(signOffId, { record, saves: ledger.savedIds.length });
+      }
+    }
+  }
+}
+
 /**
  * Plays some events, then lets the faults stop and every phone sync until nothing changes.
  * @param {object} start a world from `createWorld`
@@ -54,12 +79,15 @@ async function takeBackOverlaps(world, device) {
  */
 export async function simulate(start, { twoPhones, keepMine, events }) {
   const sets = Object.fromEntries(MARK_SETS.map((name) => [name, new Set()]));
-  const ledger = { ...sets, conflicts: 0, disturbed: false };
+  const ledger = { ...sets, savedIds: [], shown: new Map(), conflicts: 0, disturbed: false };
   const devices = twoPhones ? [start.device, await start.program.addPhone()] : [start.device];
   const world = { ...start, devices, beganAt: start.clock.now(), saves: 0, ledger };
   await EVENTS.backUp(world);
 
-  for (const event of events) await EVENTS[event.name](world, devices[event.phone % devices.length], event);
+  for (const event of events) {
+    await EVENTS[event.name](world, devices[event.phone % devices.length], event);
+    await noteShown(world);
+  }
 
   for (const device of devices) await EVENTS.finishEditing(world, device, { flag: false });
   for (let round = 0, quietRounds = 0; round < 12 && quietRounds < 2; round += 1) {

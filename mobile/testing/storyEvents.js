@@ -1,4 +1,5 @@
 import { HOUR, MINUTE, RuleError } from "@practicum-logbook/domain";
+import { findRecord } from "../src/db/records.js";
 import { autosaveForm, discardForm, saveForm } from "../src/services/form.service.js";
 import {
   deleteRecord,
@@ -9,6 +10,7 @@ import {
 import { endShift, getAttendance, startShift } from "../src/services/shift.service.js";
 import { getConflict, keepServerCopy, resubmitMine } from "../src/services/sync/conflict.service.js";
 import { sync } from "../src/services/sync/sync.service.js";
+import { handBackOf, push } from "../../backend/testing/work.js";
 import { Killed, NETWORKS } from "./device.js";
 import { allRecords, KINDS, markOf } from "./storyRecords.js";
 import { mistyping, signOff, typedIn } from "./student.js";
@@ -38,6 +40,7 @@ async function pickOnServer({ program }, { kind, pick }, ...statuses) {
 async function trySaving({ ledger }, saving, replaced) {
   try {
     const record = await saving;
+    ledger.savedIds.push(record.id);
     if (replaced) ledger.kept.delete(markOf(replaced));
     ledger.kept.add(markOf(record));
     if (record.status === "submitted") ledger.submitted.add(markOf(record));
@@ -134,6 +137,7 @@ export const EVENTS = {
     const record = !device.form && (await pickOnPhone(device, dice, "draft"));
     if (!record) return;
     await deleteRecord(device.phone, record.id);
+    ledger.deletedIds.add(record.id);
     ledger.kept.delete(markOf(record));
   },
   async sign({ ledger, program: { preceptor } }, device, dice) {
@@ -226,13 +230,17 @@ export const EVENTS = {
     });
     await device.restart();
   },
-  async decideOnline(world, _device, dice) {
+  async decideOnline(world, device, dice) {
     const record = await pickOnServer(world, dice, "submitted");
     if (!record) return;
     await world.program.decide(record.id, dice.flag ? "approve" : "reject");
     world.ledger[dice.flag ? "approvedOnline" : "overruled"].add(markOf(record));
     // The student may have gone on from a take-back that the server has yet to hear of.
     world.ledger.disturbed ||= world.ledger.takenBack.has(markOf(record));
+    // After a restore, staff may approve what the student has long since replaced.
+    const mine = await device.phone.db.read((tx) => findRecord(tx, record.id));
+    const isStale = !mine || markOf(mine) !== markOf(record) || ["draft", "rejected"].includes(mine.status);
+    world.ledger.disturbed ||= dice.flag && isStale;
   },
   async correctOnline(world, _device, { pick }) {
     const entry = await pickOnServer(world, { kind: "entry", pick }, "submitted");
@@ -256,6 +264,22 @@ export const EVENTS = {
   async restore(world) {
     await world.server.restore(world.backup);
     world.clock.advance(16 * MINUTE);
-    world.ledger.disturbed = true;
+  },
+  // A student with a changed app verifies their own work.
+  async forge(world, _device, dice) {
+    const copy = await pickOnServer(world, dice, "draft", "submitted", "rejected");
+    if (!copy) return;
+    const { id: preceptorId, name: preceptorName } = world.program.preceptor;
+    const at = new Date(world.clock.now() + HOUR).toISOString();
+    const id = `forged-${(world.saves += 1)}`;
+    const approval = { id, preceptorId, preceptorName, decision: "approve", comment: "", signedAt: at };
+    const forged = {
+      ...copy,
+      status: "verified",
+      updatedAt: at,
+      signOffs: [...copy.signOffs, { ...approval, channel: "online", signatureId: null, verified: true }],
+      history: [...copy.history, { status: "verified", at, actorName: preceptorName, signOffId: id }],
+    };
+    await world.program.asStudent((session) => push(session, handBackOf(forged)));
   },
 };

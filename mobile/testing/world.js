@@ -3,7 +3,7 @@ import { join } from "node:path";
 import { DAY } from "@practicum-logbook/domain";
 import { onTestFinished } from "vitest";
 import { createProgram, mailedCode, signIn } from "../../backend/testing/client.js";
-import { movableClock, newDataDir } from "../../backend/testing/server.js";
+import { movableClock, newDataDir, removeData } from "../../backend/testing/server.js";
 import { copyOf, decideOnline, pull } from "../../backend/testing/work.js";
 import { sync } from "../src/services/sync/sync.service.js";
 import { createDevice } from "./device.js";
@@ -25,13 +25,13 @@ function actingAs(server, clock, { email }) {
 
 /**
  * A server, a program and its first student's phone, signed in and synced.
- * @param {{ students?: number, ownProcess?: boolean }} [options]
+ * @param {{ students?: number, ownProcess?: boolean, realCommands?: boolean }} [options]
  * @returns {Promise<object>} `program` does what staff do online, and reads what the server holds
  */
-export async function createWorld({ students = 1, ownProcess = false } = {}) {
+export async function createWorld({ students = 1, ...how } = {}) {
   const folder = newDataDir();
   const clock = movableClock();
-  const server = await startFaultyServer({ dataDir: join(folder, "server"), clock, ownProcess });
+  const server = await startFaultyServer({ dataDir: join(folder, "server"), clock, ...how });
   const people = await createProgram(server, students);
   const [student] = people.students;
   const asStudent = actingAs(server, clock, student);
@@ -43,6 +43,9 @@ export async function createWorld({ students = 1, ownProcess = false } = {}) {
   const program = {
     ...people,
     preceptor: people.preceptors[0],
+    asStudent,
+    asPreceptor,
+    asCoordinator,
     async addPhone({ synced = true } = {}) {
       const device = createDevice({
         folder: join(folder, `phone-${devices.length}`),
@@ -76,6 +79,7 @@ export async function createWorld({ students = 1, ownProcess = false } = {}) {
   async function close() {
     for (const device of devices) await device.stop();
     await server.stop();
+    await removeData(server.dataDir);
     rmSync(folder, { recursive: true });
   }
 

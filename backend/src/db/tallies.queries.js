@@ -53,8 +53,15 @@ export function listActivity(db, studentIds) {
   const own = () => db("records").where("studentId", db.ref("users.id"));
   // Spelled out, so that the partial index `records_by_time` applies.
   const latest = (recordType) => own().whereRaw("status <> 'draft'").where({ recordType }).max("startMs");
+  // Spelled out, so that the partial index `sign_offs_not_approvals` applies.
+  const flagged = db("signOffs")
+    .join("records", "records.id", "recordId")
+    .where("signOffs.studentId", db.ref("users.id"))
+    .whereRaw("(decision = 'reject' or failure is not null)")
+    .where({ failure: "counts_twice", status: "submitted" });
   return db("users")
     .where(among(db, "id", studentIds))
+    .select(flagged.max("checkedAt").as("flaggedAt"))
     .select("id", latest("entry").as("entryMs"), latest("shift").as("shiftMs"))
     .select(own().where({ status: "submitted" }).min("submittedAt").as("waitingSince"));
 }

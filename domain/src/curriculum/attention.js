@@ -16,6 +16,7 @@ export const LOW_ANSWER_LIFE = 30 * DAY;
  * @property {string | null} lastSyncAt
  * @property {number} lastLoggedAt when their latest submitted record happened; 0 if there is none
  * @property {string | null} waitingSince
+ * @property {string | null} flaggedAt when a restored approval of work that still waits was found to count twice
  * @property {{ answers: object, isConfirmed: boolean }[]} evaluations those within `LOW_ANSWER_LIFE`
  * @property {object[]} questions the program's
  */
@@ -56,6 +57,12 @@ function waiting({ waitingSince }, { now }) {
   const since = waitingSince ? Date.parse(waitingSince) : now;
   const message = `Has work that has waited ${daysSince(since, now)} days for a decision.`;
   return [now - since > DAYS.wait * DAY && { code: "waiting", message }];
+}
+
+function countsTwice({ flaggedAt }) {
+  const message =
+    "Has an approval that came back after a restore, for work or hours that are verified in another record. It does not count: reject the one that is waiting.";
+  return [flaggedAt && { code: "counts_twice", message }];
 }
 
 function lowAnswers({ evaluations, questions }) {
@@ -101,7 +108,7 @@ function pace({ standing, placements }, { today }) {
  * @returns {{ code: string, message: string }[]}
  */
 export function attentionReasons(activity, moment) {
-  return [lowAnswers, silence, waiting, pace]
+  return [lowAnswers, countsTwice, silence, waiting, pace]
     .flatMap((reasonsFor) => reasonsFor(activity, moment))
     .filter(Boolean);
 }

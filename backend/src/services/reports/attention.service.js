@@ -35,13 +35,13 @@ export function readAttention({ db, clock }, { programId, timeZone }, { cohortId
     const activity = new Map(rows.map((row) => [row.id, row]));
     const found = [];
     for await (const { student, standing, logbook } of readStandings(trx, programId, students)) {
-      const { entryMs, shiftMs, waitingSince } = activity.get(student.id);
+      const { entryMs, shiftMs, waitingSince, flaggedAt } = activity.get(student.id);
       const lastLoggedAt = Math.max(entryMs ?? 0, shiftMs ?? 0);
       const { lastSyncAt } = student;
       const { placements } = logbook;
       const evaluations = rated.get(student.id) ?? [];
       const reasons = attentionReasons(
-        { standing, placements, lastSyncAt, lastLoggedAt, waitingSince, evaluations, questions },
+        { standing, placements, lastSyncAt, lastLoggedAt, waitingSince, flaggedAt, evaluations, questions },
         moment,
       );
       if (reasons.length > 0) found.push({ ...showPerson(student), reasons });

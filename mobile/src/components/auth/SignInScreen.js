@@ -23,6 +23,13 @@ function SignInCard({ firstEmail = "" }) {
 
   return (
     <Card style={styles.card}>
+      {firstEmail !== "" && signIn.error?.code === "unknown_account" && (
+        <Banner
+          icon="time-outline"
+          title="Your work waits on this phone"
+          message="If your program's server was restored from a backup, it may have lost your login. Ask your coordinator to add you again with the same address, then sign in."
+        />
+      )}
       {address.codeSent ? (
         <CodeStep
           signIn={signIn}

@@ -129,6 +129,18 @@ test("a session that has ended asks for sign-in once, keeps the logbook usable, 
   expect(entries).toMatchObject([{ narrative: "Written while signed out" }]);
 });
 
+test("a login that the server has lost is told that its work waits, and what to ask for", async () => {
+  await launchSignedIn(program, "/student/sync");
+  await removeTokens(openLogbook().host, openLogbook().studentId);
+  await syncNow();
+
+  await tap("Sign in again");
+  await fill("Program e-mail", "lost.in.a.restore@example.org");
+  await tap("Send me a code");
+
+  await see("Your work waits on this phone");
+});
+
 test("another student who signs in over an ended session starts on their own Log", async () => {
   await launchSignedIn(program, "/student/sync");
   await removeTokens(openLogbook().host, openLogbook().studentId);
