@@ -238,8 +238,8 @@ test("the Log, the form and their sheets are accessible", async ({ phone, progra
     ["entry-form", "Edit"],
     ["entry-skills", /^Skill: /],
     ["entry-when", "Close", /^When: /],
-    ["entry-contact", "Done", "Patient contact"],
-    ["entry-age", /^Age band: /],
+    ["entry-age", "Done", /^Age band: /],
+    ["entry-contact", "Close", "Patient contact"],
   ]) {
     for (const name of taps) await phone.tap(name);
     await phone.expectAccessible();

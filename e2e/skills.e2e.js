@@ -29,7 +29,7 @@ test("a skill counts what was performed and verified, and opens its entries", as
   await phone.expectAccessible();
   await phone.screenshot("skill");
   await phone.tap("Log this skill");
-  await phone.control(new RegExp(`^Skill: ${second.title}`)).waitFor();
+  await phone.page.getByRole("checkbox", { name: second.title, checked: true }).waitFor();
 });
 
 test("a new list of 500 skills is searched, shown a screenful at a time, and retires the old", async ({

@@ -1,10 +1,9 @@
 import { keepPreviousData } from "@tanstack/react-query";
-import { useId, useState } from "react";
 import { getAttention } from "@/services/detail.service";
-import { findDuplicate, findUnfinishedEntries, listEntries, openEntryForm } from "@/services/entry.service";
-import { listUnfinishedForms, saveForm } from "@/services/form.service";
+import { findDuplicate, findUnfinishedEntries, listEntries } from "@/services/entry.service";
+import { listUnfinishedForms } from "@/services/form.service";
 import { listCards, listDraftsToSubmit } from "@/services/logCards.service";
-import { useLogbookPages, useLogbookQuery, useQuietAction } from "./useLogbook";
+import { useLogbookPages, useLogbookQuery } from "./useLogbook";
 
 const listOf = (byPatient) => (byPatient ? listCards : listEntries);
 
@@ -41,15 +40,6 @@ export const useUnfinishedForms = (watch, filter) =>
     { enabled: watch, placeholderData: keepPreviousData },
   );
 
-/** Opens the entry form once, from what `source` held at first. See `openEntryForm`. */
-export function useOpenedEntryForm(source) {
-  const [first] = useState(source);
-  return useLogbookQuery(["entryForm", useId()], (phone) => openEntryForm(phone, first), { readOnce: true });
-}
-
 /** An entry for the same skill in the same minute, if there is one. */
 export const useDuplicate = (values) =>
   useLogbookQuery(["duplicate", values], (phone) => findDuplicate(phone, values), { gcTime: 0 });
-
-/** `run(form, status)` saves a form as a draft, or submits it. */
-export const useSaveForm = () => useQuietAction(saveForm);

@@ -1,19 +1,22 @@
 import { memo } from "react";
 import { useWatch } from "react-hook-form";
-import { PatientFields, RoleField, TypeField } from "./ChoiceFields";
-import { DuplicateWarning } from "./DuplicateWarning";
+import { PatientFields, RoleField, SexField, SimulatedField, TypeField } from "./ChoiceFields";
+import { InterviewFields } from "./InterviewFields";
 import { JournalFields } from "./JournalFields";
 import { NarrativeField } from "./NarrativeField";
-import { SkillField } from "./SkillField";
+import { SettledPatient } from "./SettledPatient";
+import { AgeField, TagsField } from "./TagFields";
+import { SkillsField } from "./ticks/SkillsField";
 import { WhenAndWhere } from "./WhenAndWhere";
 
 function DemonstrationFields() {
   return (
     <>
-      <SkillField />
-      <DuplicateWarning />
       <RoleField />
+      <SkillsField />
+      <TagsField target="skill" />
       <WhenAndWhere />
+      <SimulatedField />
       <PatientFields />
       <NarrativeField placeholder="What you did, and how it went" />
     </>
@@ -23,12 +26,24 @@ function DemonstrationFields() {
 function ContactFields() {
   return (
     <>
-      <PatientFields />
-      <WhenAndWhere />
-      <NarrativeField placeholder="Why you saw the patient, what you found and what was done" />
-      <SkillField optional />
-      <DuplicateWarning />
+      <AgeField />
+      <SexField />
+      <TagsField target="patient" />
       <RoleField optional />
+      <SkillsField />
+      <WhenAndWhere />
+      <SimulatedField />
+      <NarrativeField placeholder="Why you saw the patient, what you found and what was done" />
+    </>
+  );
+}
+
+function LaterSkillFields() {
+  return (
+    <>
+      <SettledPatient />
+      <RoleField />
+      <SkillsField />
     </>
   );
 }
@@ -37,14 +52,16 @@ const FIELDS = {
   skill_demonstration: DemonstrationFields,
   patient_contact: ContactFields,
   journal: JournalFields,
+  evaluation: InterviewFields,
 };
 
 /** The fields that fit the entry's type, with what that type needs first. */
-export const EntryFields = memo(function EntryFields() {
+export const EntryFields = memo(function EntryFields({ locked, keepsType }) {
   const Fields = FIELDS[useWatch({ name: "type" })];
+  if (locked) return <LaterSkillFields />;
   return (
     <>
-      <TypeField />
+      {!keepsType && <TypeField />}
       <Fields />
     </>
   );

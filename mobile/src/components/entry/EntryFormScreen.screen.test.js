@@ -68,9 +68,7 @@ test("each type asks for what it needs, and an error goes once it is put right",
   await seeNo("Choose a skill.");
   await tap("Submit for sign-off");
   await see("Choose an age band.");
-  await tap(/^Age band: /);
   await tap("65 and over");
-  await tap(/^Sex: /);
   await tap("Female");
   await tap("Submit for sign-off");
 

@@ -34,7 +34,7 @@ export function JournalFields() {
           </Text>
         )}
       </Field>
-      <NarrativeField journal placeholder="Your first sentence becomes the title." />
+      <NarrativeField journal label="Your reflection" placeholder="Your first sentence becomes the title." />
       <Banner
         tone="neutral"
         icon="lock-closed-outline"

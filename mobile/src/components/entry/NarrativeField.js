@@ -5,7 +5,7 @@ import { Banner, Text, TextField } from "@/components/ui";
 import { colors } from "@/theme";
 
 /** The entry's text, with its counter and the identifier warning. Text past the limit is kept, never cut. */
-export function NarrativeField({ journal, placeholder }) {
+export function NarrativeField({ journal, label = "Narrative", placeholder }) {
   const { field, fieldState } = useController({ name: "narrative" });
   const length = textLength(field.value);
   return (
@@ -13,7 +13,7 @@ export function NarrativeField({ journal, placeholder }) {
       <TextField
         multiline
         ref={field.ref}
-        label={journal ? "Your reflection" : "Narrative"}
+        label={label}
         placeholder={placeholder}
         value={field.value}
         onChangeText={field.onChange}

@@ -1,0 +1,26 @@
+import { isBlankEntry, newId, tidiedEntryForm, withOwnSkillTicked } from "@practicum-logbook/domain";
+import { useId, useState } from "react";
+import { openEntryForm } from "@/services/entry.service";
+import { getTickingAids, saveEntryForm } from "@/services/entryForm.service";
+import { useLogbookQuery } from "./useLogbook";
+import { useRecordForm } from "./useRecordForm";
+
+const RULES = { isBlank: isBlankEntry, store: saveEntryForm, bearsOnOthers: ["type", "placementId"] };
+
+async function openWithTicks(phone, source) {
+  const form = await openEntryForm(phone, source);
+  const { id, correctsId } = form.values;
+  // A new entry's skill is a tick like any other, and so gets its own entry if the form becomes a patient's.
+  const values = withOwnSkillTicked(form.values, form.base || correctsId ? id : newId(phone.crypto));
+  return { form: { ...form, values }, aids: await getTickingAids(phone, form) };
+}
+
+/** Opens the entry `form` once, from what `source` held at first, with its `aids`. See `openEntryForm`. */
+export function useOpenedEntryForm(source) {
+  const [first] = useState(source);
+  return useLogbookQuery(["entryForm", useId()], (phone) => openWithTicks(phone, first), { readOnce: true });
+}
+
+/** `useRecordForm` for an entry and its ticks. */
+export const useEntryFields = (form, reference) =>
+  useRecordForm(form, { ...RULES, tidy: (values) => tidiedEntryForm(values, reference) });
