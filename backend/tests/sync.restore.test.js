@@ -118,7 +118,8 @@ test("an approval whose corrected copy was verified meanwhile is flagged, and do
   await restore();
   await decideOnline(preceptor, await store(student, entryOf(student, { correctsId: entry.id })));
 
-  for (const _try of [1, 2]) await handBack(student, approved);
+  await handBack(student, approved);
+  await handBack(student, approved);
 
   expect(await copyOf(student, entry)).toMatchObject({ status: "submitted", signOffs: [], score: null });
   const { signOffs } = await coordinator.ask(`GET /staff/students/${student.id}/rejections`);
