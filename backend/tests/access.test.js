@@ -55,6 +55,12 @@ const TABLE = [
   ["POST /auth/sign-out", ANY_LOGIN],
   ["POST /auth/passkey/register/options", ANY_LOGIN],
   ["POST /auth/passkey/register", [401, 400, 400, 400]],
+  ["GET /auth/programs", STAFF],
+  [
+    "POST /auth/switch",
+    [401, 403, 200, 404],
+    ({ owner }) => ({ body: { programId: owner.profile.programId } }),
+  ],
   ["DELETE /auth/passkeys", ANY_LOGIN],
   ["POST /devices", ANY_LOGIN, () => ({ body: { pushToken: "ExponentPushToken[a]", platform: "ios" } })],
   [
@@ -118,6 +124,22 @@ const TABLE = [
     THEIR_STAFF,
     ({ entry }) => ({ body: { title: "Hi", body: "Hi", entryId: entry.id } }),
   ],
+  [
+    "POST /staff/overrulings",
+    THEIR_FACULTY,
+    ({ approval }) => ({
+      body: { recordType: "entry", recordId: approval.record.entryId, revision: 2, comment: "No." },
+    }),
+  ],
+  [
+    "POST /staff/redactions",
+    THEIR_FACULTY,
+    ({ approval }) => ({
+      body: { entryId: approval.record.entryId, revision: 2, narrative: "", photoIds: [], reason: "No." },
+    }),
+  ],
+  ["GET /staff/my-students", STAFF],
+  ["GET /staff/my-students/:id", THEIR_STAFF, ({ owner }) => ({ id: owner.id })],
   ["GET /staff/messages", FACULTY],
   ["GET /staff/audit/check", THEIR_FACULTY, ({ owner }) => ({ query: `studentId=${owner.id}` })],
   ["GET /staff/program", FACULTY],

@@ -172,7 +172,7 @@ test("reminders go after 3 and 7 days, and after 14 the student is told", async 
   await tendAfter(0.2 * DAY);
   expect(await copyOf(student, entry)).toMatchObject({ status: "submitted", awaiting: null });
   expect((await pull(student)).messages).toMatchObject([
-    { title: "A sign-off was not confirmed in time", authorName: null },
+    { title: `A sign-off was not confirmed in time: ${student.skills[0].title}`, authorName: null },
   ]);
 });
 
@@ -212,7 +212,7 @@ test('"This was not me" ends the request, and tells the student and the coordina
   await call(server, "POST /confirmations/deny", { body: { token, name: "Pat Real" } });
 
   expect((await openLink(server, token)).status).toBe(404);
-  expect(await titlesFor(student)).toEqual(["A sign-off was denied"]);
+  expect(await titlesFor(student)).toEqual([`A sign-off was denied: ${student.skills[0].title}`]);
   expect((await mailsTo(server, coordinator.email))[0].text).toContain("Pat Real");
   expect(await waitingFor(coordinator)).toMatchObject([{ awaiting: null, unconfirmed: [] }]);
 });
@@ -231,7 +231,7 @@ test("a mail that the server refuses is shown as undeliverable, and what was sig
   await delivery.flush();
 
   expect((await copyOf(student, entry)).awaiting.state).toBe("undeliverable");
-  expect(await titlesFor(student)).toEqual(["A link could not be delivered"]);
+  expect(await titlesFor(student)).toEqual([`A link could not be delivered: ${student.skills[0].title}`]);
   expect((await waitingFor(coordinator))[0].unconfirmed).toMatchObject([{ comment: "Well done." }]);
 });
 

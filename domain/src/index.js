@@ -48,3 +48,4 @@ export * from "./timeline.js";
 export * from "./verdicts.js";
 export * from "./vocabulary.js";
 export * from "./zone.js";
+export * from "./redaction.js";

@@ -5,12 +5,12 @@ const TRANSITIONS = {
   draft: { edit: "draft", submit: "submitted", delete: null },
   submitted: { sign: "signed_pending", approve: "verified", reject: "rejected", takeBack: "draft" },
   signed_pending: { approve: "verified", reject: "rejected", discardSignOff: "submitted" },
-  verified: { disown: "submitted" },
+  verified: { disown: "submitted", overrule: "rejected" },
   rejected: { edit: "draft", submit: "submitted", disown: "submitted" },
 };
 
 /**
- * @typedef {"edit" | "submit" | "delete" | "sign" | "approve" | "reject" | "takeBack" | "discardSignOff" | "disown"} Step
+ * @typedef {"edit" | "submit" | "delete" | "sign" | "approve" | "reject" | "takeBack" | "discardSignOff" | "disown" | "overrule"} Step
  */
 
 /**

@@ -24,8 +24,16 @@ export function shownSignedAt({ signedAt, checkedAt, verified }, record) {
   return Date.parse(latest) < Date.parse(signedAt) ? latest : signedAt;
 }
 
+/**
+ * What a sign-off decided, in a word.
+ * @param {{ decision: string, overrules?: string | null }} signOff
+ * @returns {string}
+ */
+export const decisionInWords = ({ decision, overrules }) =>
+  overrules ? "Overruled" : inWords(DECISIONS, decision);
+
 function signOffEvent(signOff, questions) {
-  const title = `${inWords(DECISIONS, signOff.decision)} by ${signOff.preceptorName}`;
+  const title = `${decisionInWords(signOff)} by ${signOff.preceptorName}`;
   return {
     kind: "signOff",
     title: signOff.disownedAt ? `${title} (disowned)` : title,

@@ -54,6 +54,7 @@ export function createDevice({ folder, serverUrl, clock, codeFor }) {
   };
 
   const device = {
+    folder,
     host,
     phone: null,
     network: NETWORKS.good,

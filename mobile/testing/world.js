@@ -5,6 +5,7 @@ import { onTestFinished } from "vitest";
 import { createProgram, mailedCode, signIn } from "../../backend/testing/client.js";
 import { movableClock, newDataDir, removeData } from "../../backend/testing/server.js";
 import { copyOf, decideOnline, pull } from "../../backend/testing/work.js";
+import { typeOfSample } from "../../domain/testing/index.js";
 import { sync } from "../src/services/sync/sync.service.js";
 import { createDevice } from "./device.js";
 import { startFaultyServer } from "./server.js";
@@ -69,6 +70,21 @@ export async function createWorld({ students = 1, ...how } = {}) {
     async correct(id, fields) {
       const { revision } = await program.serverCopy(id);
       await asCoordinator((session) => session.ask(`PATCH /staff/entries/${id}`, { revision, ...fields }));
+    },
+    async redact(entryId, told) {
+      const revision = (await program.serverCopy(entryId))?.revision;
+      const body = { entryId, revision, ...told, reason: "It names a patient." };
+      await asCoordinator((session) => session.ask("POST /staff/redactions", body));
+    },
+    async overrule(recordId) {
+      const copy = await program.serverCopy(recordId);
+      const body = {
+        recordType: typeOfSample(copy),
+        recordId,
+        revision: copy.revision,
+        comment: "Logged twice.",
+      };
+      await asCoordinator((session) => session.ask("POST /staff/overrulings", body));
     },
     disown: (signOffId) =>
       asPreceptor((session) => session.ask(`POST /staff/sign-offs/${signOffId}/disown`, {})),

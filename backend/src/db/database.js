@@ -126,6 +126,14 @@ export async function checkpoint(db) {
 }
 
 /**
+ * Copies all of SQLite's write-ahead log into its database, and cuts the log to nothing.
+ * @param {Database} db not a transaction
+ */
+export async function emptyLog(db) {
+  if (!isPostgres(db)) await db.raw("pragma wal_checkpoint(truncate)");
+}
+
+/**
  * Connects to PostgreSQL if there is a URL for it, else to the SQLite file, and migrates.
  * @param {{ databaseUrl?: string, databaseFile: string }} settings
  * @returns {Promise<Database>}

@@ -141,7 +141,17 @@ export async function relinkPhotos(trx, studentId, changes) {
   await insertRows(trx, "recordPhotos", links);
 
   const droppedIds = changes.flatMap(({ dropped }) => dropped);
-  await filesAmong(trx, studentId, droppedIds)
+  await removeUnusedPhotos(trx, studentId, droppedIds);
+}
+
+/**
+ * Removes those of some photos that no entry uses and nobody signed.
+ * @param {Database} trx
+ * @param {string} studentId
+ * @param {string[]} ids
+ */
+export async function removeUnusedPhotos(trx, studentId, ids) {
+  await filesAmong(trx, studentId, ids)
     .where({ mimeType: PHOTO })
     .whereNotExists(trx("recordPhotos").where({ fileId: trx.ref("files.id"), studentId }))
     .whereNotExists(trx("signedPhotos").where({ fileId: trx.ref("files.id"), studentId }))

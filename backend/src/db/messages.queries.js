@@ -29,15 +29,20 @@ export async function insertMessages(trx, messages, recipients) {
  * @param {number} limit
  * @returns {Promise<object[]>}
  */
-export function listMessagesSince(db, studentId, afterSeq, limit) {
-  return db("messageRecipients")
+export async function listMessagesSince(db, studentId, afterSeq, limit) {
+  const rows = await db("messageRecipients")
     .join("messages", "messages.id", "messageId")
     .join("users", "users.id", "authorId")
     .where({ studentId })
     .where("seq", ">", afterSeq)
     .orderBy("seq")
     .limit(limit)
-    .select(...withAuthor(db), "readAt", "seq");
+    .select(...withAuthor(db), "readAt", "seq", "recordIds", "redactionId");
+  return rows.map(({ recordIds, redactionId, ...message }) => ({
+    ...message,
+    ...(recordIds && { recordIds: JSON.parse(recordIds) }),
+    ...(redactionId && { redactionId }),
+  }));
 }
 
 /**

@@ -15,12 +15,15 @@ const keySchema = z
  * @param {Context} context
  * @param {(request: import("express").Request, context: Context) => unknown} produce must reach the database
  *   only through the context that it is given
+ * @param {() => Promise<void>} [afterCommit] also run for a repeat
  * @returns {import("express").RequestHandler}
  */
-export function replyOnce(context, produce) {
-  return reply((request) => {
+export function replyOnce(context, produce, afterCommit) {
+  return reply(async (request) => {
     const key = parseOrRefuse(keySchema, request.get("Idempotency-Key"));
     const work = (within) => produce(request, within);
-    return key ? doOnce(context, { userId: request.user.id, key }, work) : work(context);
+    const outcome = await (key ? doOnce(context, { userId: request.user.id, key }, work) : work(context));
+    await afterCommit?.();
+    return outcome;
   });
 }

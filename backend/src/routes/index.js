@@ -15,6 +15,7 @@ import { peopleRoutes } from "./people.routes.js";
 import { placementRoutes } from "./placements.routes.js";
 import { reportRoutes } from "./reports.routes.js";
 import { reviewRoutes } from "./review.routes.js";
+import { rulingRoutes } from "./rulings.routes.js";
 import { standingRoutes } from "./standing.routes.js";
 import { syncRoutes } from "./sync.routes.js";
 
@@ -29,6 +30,7 @@ export const ROUTES = [
   fileRoutes,
   meRoutes,
   reviewRoutes,
+  rulingRoutes,
   appLinkRoutes,
   classRoutes,
   standingRoutes,

@@ -35,6 +35,8 @@ const serverFields = {
       channel: text,
       verified: z.boolean(),
       disownedAt: optionalText,
+      // The approval that this rejection overrules.
+      overrules: text.nullish(),
     }),
   ),
   // Set while a request to sign by e-mail is open.
@@ -62,7 +64,10 @@ const copySchemaOf = ({ fields }, more) =>
     }),
   );
 
-export const entryCopySchema = copySchemaOf(KINDS.entry, { score: orNull(scoreSchema) });
+export const entryCopySchema = copySchemaOf(KINDS.entry, {
+  score: orNull(scoreSchema),
+  redactions: z.array(z.object({ id: text, at: text })).nullish(),
+});
 const shiftCopySchema = copySchemaOf(KINDS.shift);
 
 const messageSchema = z.object({
@@ -74,6 +79,9 @@ const messageSchema = z.object({
   shiftId: optionalText,
   // Set when the message carries a sign-off's comment.
   signOffId: optionalText,
+  // Set when it is about several records.
+  recordIds: z.array(text).nullish(),
+  redactionId: text.nullish(),
   authorName: optionalText,
   sentAt: text,
   readAt: optionalText,

@@ -14,6 +14,7 @@ import { explainFullStorage } from "./storageError.js";
  * @property {<T>(work: (tx: Sql) => Promise<T>, topic?: string | null) => Promise<T>} transaction
  *   tells subscribers the topic once it has committed, unless that is `null`
  * @property {<T>(work: () => Promise<T>) => Promise<T>} inBulk for a series of large transactions
+ * @property {() => Promise<void>} rebuild writes the files afresh, with no trace of what was changed or deleted
  * @property {(listener: (topic: string) => void) => () => void} subscribe
  * @property {() => Promise<void>} close
  */
@@ -99,6 +100,7 @@ export async function openDatabase(sqlite, name) {
         await takeTurn(() => driver.exec(BULK_ENDS));
       }
     },
+    rebuild: () => takeTurn(() => driver.exec("VACUUM; PRAGMA wal_checkpoint(TRUNCATE)")),
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

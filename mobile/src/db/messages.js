@@ -10,6 +10,7 @@ const FIELDS = [
   "entryId",
   "shiftId",
   "signOffId",
+  "recordIds",
   "authorName",
   "sentAt",
   "readAt",

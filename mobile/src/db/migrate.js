@@ -7,6 +7,7 @@ import laterFields from "./migrations/005-later-fields.js";
 import sealedCopies from "./migrations/006-sealed-copies.js";
 import signingByMail from "./migrations/007-signing-by-mail.js";
 import work from "./migrations/008-work.js";
+import redactions from "./migrations/009-redactions.js";
 
 // A released migration never changes. A new format is a new file at the end of this list.
 const MIGRATIONS = [
@@ -18,6 +19,7 @@ const MIGRATIONS = [
   sealedCopies,
   signingByMail,
   work,
+  redactions,
 ];
 
 /**

@@ -18,6 +18,7 @@ import { LIST } from "./sql.js";
  * @property {number | null} failedAt
  * @property {number | null} retryAt
  * @property {0 | 1} refused its latest send stands refused, so the server is known not to hold it
+ * @property {string | null} replaced as JSON, the narrative and photos that an entry had before this change
  * @property {number | null} batchLimit the largest batch that it may travel in
  */
 
@@ -26,11 +27,14 @@ import { LIST } from "./sql.js";
  * @param {Sql} tx
  * @param {object} change
  */
-export function enqueue(tx, { id, itemType, recordType, recordId, action, at, revision, snapshot }) {
+export function enqueue(
+  tx,
+  { id, itemType, recordType, recordId, action, at, revision, snapshot, replaced = null },
+) {
   return tx.run(
-    `INSERT INTO queue (id, itemType, recordType, recordId, action, at, revision, snapshot)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
-    [id, itemType, recordType, recordId, action, at, revision, JSON.stringify(snapshot)],
+    `INSERT INTO queue (id, itemType, recordType, recordId, action, at, revision, snapshot, replaced)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+    [id, itemType, recordType, recordId, action, at, revision, JSON.stringify(snapshot), replaced],
   );
 }
 

@@ -73,6 +73,7 @@ export async function changeRecord(tx, phone, { recordType, previous, content, s
     at: updatedAt,
     revision: record.revision,
     snapshot: action ? { id: record.id } : snapshot,
+    replaced: recordType === "entry" && previous ? JSON.stringify(previous, ["narrative", "photoIds"]) : null,
   });
   if (recordType === "entry") {
     const added = record.photoIds.filter((id) => !previous?.photoIds.includes(id));

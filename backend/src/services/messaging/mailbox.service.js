@@ -13,6 +13,8 @@ import { queuePush } from "./outbox.service.js";
  * @property {string} body
  * @property {{ recordType: "entry" | "shift", recordId: string }} [about]
  * @property {string} [signOffId] the sign-off whose comment this is
+ * @property {string[] | null} [recordIds] all that it is about, if there are several
+ * @property {string} [redactionId] the redaction that it tells of
  */
 
 /**
@@ -39,7 +41,11 @@ export async function deliverMessages(context, trx, log, newMessages) {
     const link = about ? linkTo(about.recordType, about.recordId) : { entryId: null, shiftId: null };
     const from = { programId: author.programId, authorId: author.id };
     const audience = message.audience ? JSON.stringify(message.audience) : null;
-    return { id, ...from, kind, title, body, ...link, audience, signOffId, sentAt: log.serverAt };
+    const more = {
+      recordIds: message.recordIds ? JSON.stringify(message.recordIds) : null,
+      redactionId: message.redactionId ?? null,
+    };
+    return { id, ...from, ...more, kind, title, body, ...link, audience, signOffId, sentAt: log.serverAt };
   });
   await insertMessages(trx, messages, recipients);
   await queuePush(context, trx, pushes);

@@ -1,12 +1,14 @@
 import { relinkPhotos } from "../../db/files.queries.js";
 import { deleteRecords, saveRecords } from "../../db/records.queries.js";
-import { cutSignedContents, keepSignedContents } from "../../db/signedContents.queries.js";
+import { keepSignedContents } from "../../db/signedContents.queries.js";
 import { deleteSignOffs, insertSignOffs, markDisowned } from "../../db/signOffs.queries.js";
 import { contentHashOf, sha256Hex } from "../../utils/crypto.js";
 import { utcStamp } from "../../utils/time.js";
 import { openLog } from "../audit/trail.service.js";
+import { gatherFeedback } from "../messaging/feedback.js";
 import { deliverMessages } from "../messaging/mailbox.service.js";
 import { endingOf, openLedger } from "../signOff/byMail/ledger.js";
+import { cutTraces } from "./traces.js";
 
 /** @typedef {import("../../db/records.queries.js").StoredRecord} StoredRecord */
 /** @typedef {Awaited<ReturnType<typeof openChangeSet>>} ChangeSet */
@@ -42,7 +44,7 @@ export async function openChangeSet(context, trx, studentIds, actor) {
   const unfiledIds = [];
   const disownings = new Map();
   const signedContents = [];
-  const cuts = new Map();
+  const cuts = [];
   const messages = [];
   const byMail = openLedger();
 
@@ -102,8 +104,8 @@ export async function openChangeSet(context, trx, studentIds, actor) {
     unfileSignOff: (id) => unfiledIds.push(id),
     disown: (signOffId, disownedAt) => disownings.set(signOffId, disownedAt),
     keepSigned: (signed) => signedContents.push(signed),
-    /** Changes the text and photos of all that was signed of an entry. */
-    cutSigned: (recordId, cut) => cuts.set(recordId, cut),
+    /** @param {import("./traces.js").Cut} cut */
+    cutTraces: (cut) => cuts.push(cut),
     addMessage: (message) => messages.push(message),
 
     /**
@@ -146,16 +148,14 @@ export async function openChangeSet(context, trx, studentIds, actor) {
       await deleteRecords(trx, deletions);
       // First, since this is what saves a signed photo that the same push goes on to drop.
       await keepSignedContents(trx, signedContents);
-      for (const [recordId, cut] of cuts) {
-        const droppedPhotos = await cutSignedContents(trx, recordId, cut);
-        touched.get(recordId)?.namedPhotos.push(...droppedPhotos);
-      }
       await savePhotoLinks(trx, touched.values());
       await deleteSignOffs(trx, unfiledIds);
       await insertSignOffs(trx, signOffs);
       for (const [id, disownedAt] of disownings) await markDisowned(trx, id, disownedAt);
       await byMail.save(trx);
-      await deliverMessages(context, trx, log, messages);
+      for (const cut of cuts) await cutTraces(context, trx, log, cut);
+      const gathered = await gatherFeedback(trx, messages, (id) => touched.get(id)?.record);
+      await deliverMessages(context, trx, log, gathered);
       await log.save();
     },
   };

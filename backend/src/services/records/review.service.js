@@ -5,7 +5,7 @@ import { findVisibleRecords } from "../../db/records.queries.js";
 import { findNamesFor, findWaitingChoices, listWaiting } from "../../db/review.queries.js";
 import { openChangeSet } from "./changeSet.js";
 import { newServerId } from "../../utils/crypto.js";
-import { decide, scoreIn } from "../signOff/decision.js";
+import { decide, scoreIn, signerRefusal } from "../signOff/decision.js";
 import { notFound } from "../../utils/refusal.js";
 import { restOfPatients } from "./patients.js";
 import { accepted, conflict, refused } from "./results.js";
@@ -163,7 +163,7 @@ export function signOffOnline(context, staff, { items, decision, comment }) {
       if (record?.recordType !== recordType) return refused(notFound(recordType));
       if (record.copy.revision !== revision || record.copy.status !== "submitted")
         return conflict(record.copy);
-      const refusal = doubles.refusalOf(record, decision);
+      const refusal = signerRefusal(record, decision, staff) ?? doubles.refusalOf(record, decision);
       if (refusal) return refused(refusal);
       decide(changes, record, {
         id: newServerId(),

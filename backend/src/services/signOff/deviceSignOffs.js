@@ -3,7 +3,7 @@ import { findStoredFileIds, SIGNATURE } from "../../db/files.queries.js";
 import { lockPins, updatePinFailures } from "../../db/pins.queries.js";
 import { listPreceptorAssignments } from "../../db/reference.queries.js";
 import { findSpoiledSittings, findUsedSignOffIds } from "../../db/signOffs.queries.js";
-import { decide, fileSignOff } from "./decision.js";
+import { decide, fileSignOff, signerRefusal } from "./decision.js";
 import { countFailure, lockedUntil, predatesPin } from "./pinLock.js";
 import { accepted, pinFailed, refused } from "../records/results.js";
 import { proofReader } from "./proofs.js";
@@ -91,7 +91,10 @@ export async function openDeviceSignOffs({ secrets }, trx, push, signOffs) {
     const proof = parsePinProof(signOff.pinProof);
     const isProvedBy = await readProof(proof);
     if (facts.usedIds.has(signOff.id)) return conflictWith(record);
-    const refusal = !isLate && push.doubles.refusalOf(record, signOff.decision);
+    const refusal =
+      !isLate &&
+      (signerRefusal(record, signOff.decision, signer.preceptor) ??
+        push.doubles.refusalOf(record, signOff.decision));
     if (refusal) return refused(refusal);
 
     const { sittingPublic } = proof;

@@ -1,4 +1,4 @@
-import { RuleError, subjectOf } from "@practicum-logbook/domain";
+import { RuleError, signableHashes, subjectOf } from "@practicum-logbook/domain";
 import { contentHashOf } from "../../utils/crypto.js";
 import { notFound } from "../../utils/refusal.js";
 import { conflict } from "../records/results.js";
@@ -22,9 +22,9 @@ export function ownRecord({ student, records, deletedBy }, signOff) {
   return record;
 }
 
-/** Tells whether a record no longer waits with the content that was signed. */
+/** Tells whether a record no longer waits with the content that was signed, redactions apart. */
 export const hasMovedOn = ({ recordType, copy }, { contentHash }) =>
-  copy.status !== "submitted" || contentHashOf(recordType, copy) !== contentHash;
+  copy.status !== "submitted" || !signableHashes(copy, contentHashOf(recordType, copy)).includes(contentHash);
 
 /** The result for a sign-off whose record has moved on. */
 export const conflictWith = ({ copy, isDeleted }) => conflict(isDeleted ? null : copy);

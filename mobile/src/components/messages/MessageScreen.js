@@ -1,4 +1,4 @@
-import { formatWhen, readerStamp, subjectOf } from "@practicum-logbook/domain";
+import { formatWhen, readerStamp } from "@practicum-logbook/domain";
 import { router } from "expo-router";
 import { detailRoute } from "@/components/record";
 import { summaryOf } from "@/components/signOff/wording";
@@ -16,7 +16,6 @@ import {
   Text,
 } from "@/components/ui";
 import { useOpenedMessage } from "@/hooks/useMessages";
-import { useRecord } from "@/hooks/useRecord";
 import { useSyncNow, useSyncReport } from "@/hooks/useSync";
 import { currentTime } from "@/store/clock";
 import { looksOf } from "./messageLooks";
@@ -50,23 +49,29 @@ function Letter({ message }) {
   );
 }
 
-/** One message in full, with a way to the entry or shift that it is about. Opening it marks it read. */
+/** One message in full, with a way to each entry or shift that it is about. Opening it marks it read. */
 export function MessageScreen({ id }) {
   const { query, markError } = useOpenedMessage(id);
   const message = query.data;
-  const subject = useRecord(message && subjectOf(message)?.recordId).data;
-  const link = subject && (
-    <Button title={`Open the ${subject.recordType}`} onPress={() => router.push(detailRoute(subject))} />
+  const records = message?.records ?? [];
+  const open = (record) => router.push(detailRoute(record));
+  const link = records.length === 1 && (
+    <Button title={`Open the ${records[0].recordType}`} onPress={() => open(records[0])} />
   );
   return (
     <Screen title={looksOf(message?.kind).name} footer={link}>
       <ErrorBanner error={markError} />
       <QueryState query={query}>{() => (message ? <Letter message={message} /> : <NotHereYet />)}</QueryState>
-      {subject && (
-        <ListRow title={subject.title} subtitle={summaryOf(subject)}>
-          <StatusChip status={subject.status} />
+      {records.map((record) => (
+        <ListRow
+          key={record.id}
+          title={record.title}
+          subtitle={summaryOf(record)}
+          onPress={() => open(record)}
+        >
+          <StatusChip status={record.status} />
         </ListRow>
-      )}
+      ))}
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { storeReference } from "../reference.service.js";
 import { fetchPage, pagesFrom } from "./pages.js";
 import { notePosition } from "./position.js";
 import { reconcile } from "./reconcile.js";
+import { noteWhatToErase, takeRedactions } from "./redactions.js";
 import { beginRestore, offerSealedCopies, resendReadMarks, withoutDoubted } from "./restore.js";
 import { applyCopies, forgetSpentSignOffs } from "./serverCopy.js";
 
@@ -20,6 +21,7 @@ const copiesIn = ({ entries, shifts, deleted }) => [
 // A pull never overwrites unsent work.
 async function receiveCopies(tx, phone, pulled) {
   if (pulled.length === 0) return;
+  await takeRedactions(tx, phone, pulled);
   const copies = await withoutDoubted(tx, pulled);
   const guards = await guardedRecords(
     tx,
@@ -40,6 +42,7 @@ async function storePage(tx, phone, page) {
   if (restoring) await resendReadMarks(tx, phone, page.messages);
   if (page.entries.length > 0) await linkEarlierCopies(tx);
   await putMessages(tx, page.messages);
+  await noteWhatToErase(tx, page);
   await notePosition(tx, phone, page);
   if (page.more) await writeMeta(tx, { pullLimit: page.pullLimit });
   return { restoring };

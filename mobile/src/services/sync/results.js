@@ -8,6 +8,7 @@ import { forgetSignOffs } from "../../db/signOffs.js";
 import { audit, skipRefusedSubmission } from "../change.js";
 import { settleAnswered } from "./mailRequests.js";
 import { reconcile } from "./reconcile.js";
+import { takeRedactions } from "./redactions.js";
 import { withoutDoubted } from "./restore.js";
 import { afterFailure } from "./retry.js";
 import { applyCopies, applyFreedCopies, forgetSpentSignOffs } from "./serverCopy.js";
@@ -112,6 +113,7 @@ export async function applyResults(tx, phone, batch, results) {
   const answers = batch.map((item, at) => ({ ...results[at], item, outcome: outcomeOf(item, results[at]) }));
   const having = (...outcomes) => answers.filter(({ outcome }) => outcomes.includes(outcome));
 
+  await takeRedactions(tx, phone, answers.map(copyFrom));
   await settleHandedBack(tx, having("handedBack"));
   await settleDone(tx, having("accepted", "pin_failed", "signer_refused"));
   await forgetSignOffs(

@@ -7,6 +7,7 @@ import { rewindIfUpdated } from "./formats.js";
 import { resendRequests } from "./mailRequests.js";
 import { pull } from "./pull.js";
 import { push } from "./push.js";
+import { eraseRedacted } from "./redactions.js";
 import { ServerRestored } from "./restore.js";
 import { isDue } from "./retry.js";
 import { resendUnsealedWork } from "./unsealedWork.js";
@@ -75,6 +76,7 @@ async function runOnce(phone, ignoreBackoff) {
     await phone.db.transaction((tx) => noteSynced(tx, phone), "syncStatus");
     if (!phone.runner.swept) await sweepPhotos(phone);
     phone.runner.swept = true;
+    await eraseRedacted(phone);
   } catch (error) {
     run.problem = error instanceof ApiError ? error : { kind: "phone", message: error.message };
     if (!(error instanceof ApiError)) throw error;

@@ -23,6 +23,8 @@ const VERBS = {
   request_moved: "Updated the request on",
   request_ended: "Ended the request on",
   disown: "Disowned a sign-off on",
+  overrule: "Overruled the approval of",
+  redact: "Redacted",
   upload: "Uploaded",
   send: "Sent",
   read: "Read",
@@ -35,7 +37,7 @@ function wordsFor({ action, recordType, detail }) {
   if (action === "sign") return { what: `${DECISIONS[detail?.split(" ")[0]] ?? "Signed"} ${thing}` };
   return {
     what: `${VERBS[action] ?? action} ${thing}`,
-    note: action !== "disown" && detail?.replaceAll("_", " "),
+    note: !["disown", "overrule"].includes(action) && detail?.replaceAll("_", " "),
   };
 }
 

@@ -1,5 +1,7 @@
 import { Undo2 } from "lucide-react";
+import { RedactDialog } from "@/components/records/RulingDialogs";
 import { SignOffList, verdictLine } from "@/components/records/SignOffList";
+import { Button, useOpenDialog } from "@/components/ui";
 
 const NONE = {
   icon: Undo2,
@@ -10,5 +12,19 @@ const NONE = {
 
 /** Every rejection in a student's record, and the sign-offs that failed their check, came too late or were never confirmed. */
 export function StudentRejections({ student }) {
-  return <SignOffList url={`/staff/students/${student.id}/rejections`} empty={NONE} leadOf={verdictLine} />;
+  const openDialog = useOpenDialog();
+  const redactButton = ({ id, signed }) =>
+    signed?.recordType === "entry" && (
+      <Button variant="secondary" onClick={() => openDialog(RedactDialog, { record: signed, signOffId: id })}>
+        Redact
+      </Button>
+    );
+  return (
+    <SignOffList
+      url={`/staff/students/${student.id}/rejections`}
+      empty={NONE}
+      leadOf={verdictLine}
+      actionOf={redactButton}
+    />
+  );
 }

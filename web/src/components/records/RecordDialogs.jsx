@@ -1,4 +1,4 @@
-import { assertNoProblems, linkTo, scoreSchema } from "@practicum-logbook/domain";
+import { assertNoProblems, feedbackSubject, LIMITS, linkTo, scoreSchema } from "@practicum-logbook/domain";
 import { useState } from "react";
 import { Field, FormDialog } from "@/components/ui";
 import { useDialogChange } from "@/hooks/useApi";
@@ -9,7 +9,10 @@ import { recordTitle } from "@/utils/records";
 /** Sends the student a note about a record, without deciding it. It starts as `text`. */
 export function FeedbackDialog({ record, text = "", onClose }) {
   const [body, setBody] = useState(text);
-  const title = `Feedback from ${useUser().name}`;
+  const title = `Feedback from ${useUser().name}: ${feedbackSubject([record])}`.slice(
+    0,
+    LIMITS.messageTitleLength,
+  );
   const data = { title, body, ...linkTo(record.recordType, record.id) };
   const send = useDialogChange(() => call("post", "/staff/messages", { data }), "Feedback sent.", onClose);
   return (

@@ -12,7 +12,7 @@ import { findQuestions } from "../../program/questions.js";
 import { openDoubleCounts } from "../../records/doubleCounts.js";
 import { accepted, refused } from "../../records/results.js";
 import { withNames } from "../../records/review.service.js";
-import { decide } from "../decision.js";
+import { decide, signerRefusal } from "../decision.js";
 import { hasMovedOn } from "../signedRecord.js";
 import { unconfirmedByRecord } from "../unconfirmed.js";
 import { expiryOf } from "./links.js";
@@ -132,7 +132,8 @@ export function confirm(context, confirmation) {
       const item = waiting.get(id);
       if (!item) return refused(open.items.some((own) => own.id === id) ? CHANGED : notFound("item"));
       const { record } = item;
-      const refusal = doubles.refusalOf(record, verdict.decision);
+      const refusal =
+        signerRefusal(record, verdict.decision, signer) ?? doubles.refusalOf(record, verdict.decision);
       if (refusal) return refused(refusal);
       waiting.delete(id);
       placementIds.add(record.copy.placementId);

@@ -1,3 +1,4 @@
+import { signableHashes } from "@practicum-logbook/domain";
 import { saveItems } from "../../../db/mailRequests.queries.js";
 import { contentHashOf } from "../../../utils/crypto.js";
 
@@ -13,7 +14,8 @@ const ENDING_IN = { draft: "withdrawn", verified: "decided", rejected: "decided"
 export function endingOf(recordType, before, after) {
   if (!before.awaiting || after.awaiting !== before.awaiting) return null;
   if (after.status !== "submitted") return ENDING_IN[after.status];
-  return contentHashOf(recordType, before) === contentHashOf(recordType, after) ? null : "changed";
+  const signable = signableHashes(after, contentHashOf(recordType, after));
+  return signable.includes(contentHashOf(recordType, before)) ? null : "changed";
 }
 
 /** Gathers a change set's new and ended sign-offs by mail. A record has at most one that is open. */

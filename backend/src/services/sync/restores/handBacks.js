@@ -1,4 +1,4 @@
-import { RuleError, sameContent } from "@practicum-logbook/domain";
+import { cutterFor, removedFrom, RuleError, sameContent } from "@practicum-logbook/domain";
 import { findSignerIds, findUsedSignOffIds } from "../../../db/signOffs.queries.js";
 import { contentHashOf } from "../../../utils/crypto.js";
 import { accepted, conflict } from "../../records/results.js";
@@ -87,7 +87,13 @@ export async function openHandBacks(trx, push, copies) {
   // Content that was signed and kept, here or before the backup, may hold what a redaction removed.
   function redactSigned({ copy: stored }, handed, merged) {
     const missed = [...newsIn(merged, stored, "redactions"), ...newsIn(merged, handed, "redactions")];
-    if (missed.length > 0) changes.cutSigned(merged.id, (content) => keptBy(content, merged));
+    if (missed.length === 0) return;
+    const versions = [stored, handed].filter(({ revision }) => revision > 0);
+    const cutter = cutterFor(versions.map((version) => removedFrom(version, merged)));
+    const { id: studentId, programId } = push.student;
+    const cutSigned = (content) => keptBy(content, merged);
+    merged.signOffs = merged.signOffs.map(cutter.verdict);
+    changes.cutTraces({ entryId: merged.id, studentId, programId, cutter, cutSigned });
   }
 
   return {
