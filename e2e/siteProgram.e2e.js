@@ -103,7 +103,7 @@ test("an import names its bad lines, asks about unclear dates, and changes nothi
   await site.see("nobody@example.org is not a student here.");
   await site.inspect("import-faults");
   await site.chooseFile(fileFor(program.student.email));
-  await site.see(/or 2031-04-06, or say whether the day or the month comes first.$/);
+  await site.see(/or 2031-04-06, or say which part comes first.$/);
   await site.choose("How are the dates in this file written?", "Day first (31/03/2027)");
   await site.see("1 March 2031 to 4 June 2031");
   await site.inspect("import-preview");

@@ -1,4 +1,5 @@
 import { isPostgres } from "./database.js";
+import { connectionOf } from "./sqliteDriver.js";
 
 // Knex's multi-row insert is slow and capped at 500 rows on SQLite. These take any number of rows, which
 // must share their keys and hold only text, numbers and null. Call the writers inside a transaction.
@@ -8,7 +9,7 @@ const listOf = (columns) => columns.map(quote).join(", ");
 const postgresRows = (table) => `json_populate_recordset(null::${quote(table)}, ?::json)`;
 
 async function runForEach(trx, sql, rows, columns) {
-  const statement = (await trx.client.acquireConnection()).prepare(sql);
+  const statement = (await connectionOf(trx)).prepare(sql);
   for (const row of rows) statement.run(...columns.map((column) => row[column]));
 }
 

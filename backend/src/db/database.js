@@ -5,11 +5,11 @@ import { fileURLToPath } from "node:url";
 import knex from "knex";
 import pg from "pg";
 import { inSharedCommit } from "./sharedCommit.js";
+import { reuseStatements } from "./sqliteDriver.js";
 
 const MIGRATIONS = fileURLToPath(new URL("migrations", import.meta.url));
 const MIGRATION_LOCK = 7_201_027;
 const BUSY_TIMEOUT_MS = 20_000;
-const STATEMENTS_KEPT = 300;
 // The write-ahead log is copied at SQLite's usual size. A commit does that itself only if it grows far past it.
 const LOG_PAGES = { usual: 1000, most: 4000 };
 const PAGE_BYTES = 4096;
@@ -35,17 +35,6 @@ async function retrying(shouldRetry, work) {
       await sleep(Math.random() * 50 * attempt);
     }
   }
-}
-
-// Knex compiles every statement afresh, which for a small sync costs as much as running it.
-function reuseStatements(connection) {
-  const compile = connection.prepare.bind(connection);
-  const statements = new Map();
-  connection.prepare = (sql) => {
-    if (statements.size >= STATEMENTS_KEPT) statements.clear();
-    if (!statements.has(sql)) statements.set(sql, compile(sql));
-    return statements.get(sql);
-  };
 }
 
 function sqliteConfig(filename) {

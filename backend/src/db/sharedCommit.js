@@ -1,4 +1,5 @@
 import { setImmediate as afterReadyRequests } from "node:timers/promises";
+import { connectionOf } from "./sqliteDriver.js";
 
 /** @typedef {import("./database.js").Database} Database */
 
@@ -24,7 +25,7 @@ async function transact(db, work) {
 async function attempt(trx, work) {
   const [outcome] = await Promise.allSettled([transact(trx, work)]);
   // On a full or failing disk SQLite may roll back the whole transaction, with the others' work in it.
-  if (!(await trx.client.acquireConnection()).inTransaction) throw outcome.reason;
+  if (!(await connectionOf(trx)).inTransaction) throw outcome.reason;
   return outcome;
 }
 

@@ -1,0 +1,26 @@
+// All that relies on how Knex drives better-sqlite3, beyond what either documents. Each point has a test beside
+// this file, which fails if a new version of either changes it.
+
+const STATEMENTS_KEPT = 300;
+
+/**
+ * Makes a connection compile each statement once. Knex compiles afresh every time, which for a small sync costs
+ * as much as running it.
+ * @param {import("better-sqlite3").Database} connection
+ */
+export function reuseStatements(connection) {
+  const compile = connection.prepare.bind(connection);
+  const statements = new Map();
+  connection.prepare = (sql) => {
+    if (statements.size >= STATEMENTS_KEPT) statements.clear();
+    if (!statements.has(sql)) statements.set(sql, compile(sql));
+    return statements.get(sql);
+  };
+}
+
+/**
+ * The connection that a transaction is running on.
+ * @param {import("./database.js").Database} trx
+ * @returns {Promise<import("better-sqlite3").Database>}
+ */
+export const connectionOf = (trx) => trx.client.acquireConnection();
