@@ -1,5 +1,4 @@
 import { join } from "node:path";
-import { MINUTE } from "@practicum-logbook/domain";
 import { expect, test } from "vitest";
 import { logEntry, signOff, typedIn } from "../../../testing/student.js";
 import { aPhoto, filesUnder, signedInStudent } from "../../../testing/world.js";
