@@ -19,16 +19,13 @@ const STAGES = {
 
 // One long text is several times quicker to fetch than a row for each group.
 async function groupsWhere(tx, table, condition, params) {
-  const rows = await tx.all(
-    `SELECT placementId, group_concat('{"total":' || total || ',"work":' || work || '}') AS groups
+  const { groups } = await tx.get(
+    `SELECT group_concat('[' || json_quote(placementId) || ',' || total || ',' || work || ']') AS groups
      FROM (SELECT placementId, work, count(*) AS total FROM ${table} WHERE ${condition}
-       GROUP BY status, placementId, work)
-     GROUP BY placementId`,
+       GROUP BY status, placementId, work)`,
     params,
   );
-  return rows.flatMap(({ placementId, groups }) =>
-    JSON.parse(`[${groups}]`).map((group) => Object.assign(group, { placementId })),
-  );
+  return JSON.parse(`[${groups ?? ""}]`).map(([placementId, total, work]) => ({ placementId, total, work }));
 }
 
 /**

@@ -3,6 +3,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import { Fragment } from "react";
 import { StyleSheet, View } from "react-native";
 import {
+  CountsTowards,
   detailRoute,
   editRoute,
   hasActions,
@@ -107,6 +108,7 @@ function Patient({ contact, records }) {
           </Fragment>
         ))}
       </Card>
+      <CountsTowards record={contact} />
     </>
   );
 }

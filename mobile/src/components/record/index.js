@@ -1,3 +1,4 @@
+export * from "./CountsTowards";
 export * from "./DiscardButton";
 export * from "./FieldRows";
 export * from "./Notices";

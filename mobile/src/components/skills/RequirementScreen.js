@@ -2,6 +2,9 @@ import {
   coversSkill,
   describeRequirement,
   formatDay,
+  isContact,
+  patientDetails,
+  patientTitle,
   requirementGoal,
   skillGoal,
 } from "@practicum-logbook/domain";
@@ -17,8 +20,8 @@ function CountedRecords({ requirement, header }) {
   const today = useToday();
   const renderRow = (record) => (
     <ListRow
-      title={record.title}
-      subtitle={[formatDay(record.occurredAt ?? record.start, today), record.ageLabel, record.siteName]
+      title={isContact(record) ? patientTitle(record) : record.title}
+      subtitle={[formatDay(record.occurredAt ?? record.start, today), patientDetails(record), record.siteName]
         .filter(Boolean)
         .join(" · ")}
       onPress={() => router.push(detailRoute(record))}
