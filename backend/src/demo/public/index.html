@@ -54,6 +54,29 @@
             </p>
           </li>
         </ol>
+        <details class="more">
+          <summary>Then try a signer who has no PIN</summary>
+          <ol class="steps">
+            <li>
+              <h2>Be a guest</h2>
+              <p>
+                Log another skill and hand it over. Choose <b>Someone else</b>, give a name and
+                <code id="guest-email">jo@example.org</code>, and sign.
+              </p>
+            </li>
+            <li>
+              <h2>Approve the address, once</h2>
+              <p>Sign in as <b>Cora Demo</b>, open <b>Guest signers</b>, tick the address and approve it.</p>
+            </li>
+            <li>
+              <h2>Confirm from the mail</h2>
+              <p>
+                Open the guest's mail on this page, follow its link and confirm. After <b>Sync now</b> in the
+                phone's Profile, the entry is <b>Verified</b>.
+              </p>
+            </li>
+          </ol>
+        </details>
       </section>
 
       <section class="phone" aria-label="The student's phone">
@@ -104,7 +127,7 @@
             <span><b data-field="subject"></b><span class="muted" data-field="to"></span></span>
             <code data-field="code"></code>
           </summary>
-          <p class="mail-text" data-field="text"></p>
+          <p class="mail-text"></p>
         </details>
       </li>
     </template>

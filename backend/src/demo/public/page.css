@@ -88,6 +88,17 @@ ol {
   width: 32px;
 }
 
+.more > summary {
+  margin-top: 8px;
+  padding: 11px 0;
+  color: var(--primary);
+  font-weight: 600;
+}
+
+.more .steps {
+  margin-top: 8px;
+}
+
 .steps {
   margin-top: 22px;
   counter-reset: step;

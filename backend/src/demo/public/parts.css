@@ -185,4 +185,5 @@ summary b {
   padding-bottom: 10px;
   color: var(--label);
   white-space: pre-wrap;
+  overflow-wrap: anywhere;
 }
