@@ -92,6 +92,7 @@ function Body({ list, ref, children, ...scrollProps }) {
  * @param {string} [props.title] without one there is no top bar
  * @param {string} [props.subtitle]
  * @param {"back" | "close"} [props.leave] which button leads out
+ * @param {() => void} [props.onLeave] what that button does, if not going back
  * @param {React.ReactNode} [props.action] stands at the end of the top bar
  * @param {React.ReactNode} [props.footer]
  * @param {boolean} [props.scroll] turn it off when the body is a list, which scrolls by itself
@@ -99,7 +100,7 @@ function Body({ list, ref, children, ...scrollProps }) {
  * @param {object} [props.scrollProps] for the body's ScrollView, such as its `ref`
  */
 export function Screen(props) {
-  const { title, subtitle, leave = "back", action, footer, scroll = true } = props;
+  const { title, subtitle, leave = "back", onLeave = goBack, action, footer, scroll = true } = props;
   const { top, bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
@@ -109,8 +110,8 @@ export function Screen(props) {
     >
       {title ? (
         <TopBar>
-          {leave === "back" && <IconButton icon="arrow-back" label="Back" onPress={goBack} />}
-          {leave === "close" && <IconButton icon="close" label="Close" onPress={goBack} />}
+          {leave === "back" && <IconButton icon="arrow-back" label="Back" onPress={onLeave} />}
+          {leave === "close" && <IconButton icon="close" label="Close" onPress={onLeave} />}
           <TopBarTitle title={title} subtitle={subtitle} />
           {action}
         </TopBar>

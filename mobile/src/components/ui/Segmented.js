@@ -14,10 +14,11 @@ export function optionsOf(vocabulary) {
 
 /**
  * One choice among a few, side by side.
- * @param {{ label: string, options: { value: string, label: string, tone?: string }[],
- *   value: string | null, onChange: (value: string) => void }} props `label` is for screen readers
+ * @param {{ label: string, options: { value: string, label: string, name?: string, tone?: string }[],
+ *   value: string | null, onChange: (value: string) => void, narrow?: boolean }} props `label` and an option's `name`
+ *   are for screen readers; `narrow` is for options as short as a digit
  */
-export function Segmented({ label, options, value, onChange, style }) {
+export function Segmented({ label, options, value, onChange, narrow, style }) {
   return (
     <View role="radiogroup" aria-label={label} style={[styles.row, style]}>
       {options.map((option) => {
@@ -27,11 +28,12 @@ export function Segmented({ label, options, value, onChange, style }) {
           <Touchable
             key={option.value}
             role="radio"
+            aria-label={option.name}
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
-              { minWidth: options.length > 2 ? `${75 / options.length}%` : "45%" },
+              !narrow && { minWidth: options.length > 2 ? `${75 / options.length}%` : "45%" },
               chosen && { borderColor: tone.accent, backgroundColor: tone.tint },
             ]}
           >
