@@ -1,11 +1,18 @@
 import { DAY, HOUR } from "@practicum-logbook/domain";
 import { expect, onTestFinished, test } from "vitest";
+import { readSettings } from "../src/config/settings.js";
 import { backUpDatabase, restoreDatabase } from "../src/db/backup.js";
 import { queueDailyMail } from "../src/services/messaging/dailyMail.service.js";
 import { sealedCopy } from "../src/services/sync/restores/seals.js";
 import { aClass, mailsTo, signIn } from "../testing/client.js";
 import { importSheets } from "../testing/curriculum.js";
-import { movableClock, removeData, removeDatabase, startTestServer } from "../testing/server.js";
+import {
+  environmentFor,
+  movableClock,
+  removeData,
+  removeDatabase,
+  startTestServer,
+} from "../testing/server.js";
 import {
   aPhoto,
   changeOf,
@@ -15,10 +22,12 @@ import {
   eventsOf,
   handBackOf,
   outcomes,
+  pull,
   push,
   store,
   submitEntries,
   upload,
+  withdrawalOf,
 } from "../testing/work.js";
 
 // `backUp` gives the function that restores.
@@ -33,7 +42,7 @@ async function aProgram() {
     return async () => {
       await server.close();
       await removeDatabase(dataDir);
-      await restoreDatabase(settings, `${dataDir}/backup`);
+      await restoreDatabase(readSettings(await environmentFor({ dataDir })), `${dataDir}/backup`);
       Object.assign(server, await startTestServer({ clock, dataDir }));
     };
   }
@@ -128,6 +137,23 @@ test("an approval whose corrected copy was verified meanwhile is flagged, and do
   expect(students.find(({ id }) => id === student.id).reasons).toContainEqual(
     expect.objectContaining({ code: "counts_twice" }),
   );
+});
+
+test("text that another phone wrote since, and that a restored approval replaces, becomes a draft", async () => {
+  const { student, preceptor, backUp } = await aProgram();
+  const [entry] = await submitEntries(student, 1);
+  const restore = await backUp();
+  await decideOnline(preceptor, [entry]);
+  const approved = await copyOf(student, entry);
+  await restore();
+  await push(student, withdrawalOf(entry, 1), changeOf({ ...entry, narrative: "New.", status: "draft" }));
+
+  await handBack(student, approved);
+
+  expect((await pull(student)).entries).toMatchObject([
+    { status: "draft", narrative: "New.", correctsId: entry.id },
+    { id: entry.id, status: "verified", narrative: entry.narrative },
+  ]);
 });
 
 test("a copy waits for its signer to be added again, who gets the id that they had", async () => {

@@ -146,9 +146,9 @@ function withSeal({ secrets }, { records }, result) {
   return result;
 }
 
-// A sign-off can send a message, and an edit clears an instructor's score. The phone learns those by pulling.
-function isForeseeable({ signOffs, requests, records }) {
-  return !signOffs && !requests && ![...records.values()].some(({ scoredBy }) => scoredBy);
+// A sign-off can send a message, a restore can make a draft, and an edit clears an instructor's score. The phone learns those by pulling.
+function isForeseeable({ handBacks, signOffs, requests, records }) {
+  return !handBacks && !signOffs && !requests && ![...records.values()].some(({ scoredBy }) => scoredBy);
 }
 
 /**

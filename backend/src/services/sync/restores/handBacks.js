@@ -4,6 +4,7 @@ import { contentHashOf } from "../../../utils/crypto.js";
 import { accepted, conflict } from "../../records/results.js";
 import { fileSignOff } from "../../signOff/decision.js";
 import { blankRecord, ownRecord } from "../recordChanges.js";
+import { keepDisplacedText } from "./displacedText.js";
 import { beforeApproval, decisionOf, hasOwnScore, keptBy, mergeCopies, newsIn } from "./mergeCopies.js";
 
 // A copy doesn't say which instructor gave its score.
@@ -115,6 +116,7 @@ export async function openHandBacks(trx, push, copies) {
         redactSigned(record, handed, merged ?? record.copy);
         if (!merged) return conflict(stored.copy);
       }
+      if (stored) keepDisplacedText(push, stored, handed, merged);
       fileNews(record, counted, merged);
       redactSigned(record, counted, merged);
       record.scoredBy = hasOwnScore(merged) ? (record.scoredBy ?? UNKNOWN_SCORER) : null;

@@ -1,0 +1,30 @@
+import { contentOf, sameContent } from "@practicum-logbook/domain";
+import { newServerId } from "../../../utils/crypto.js";
+import { blankRecord } from "../recordChanges.js";
+import { newsIn } from "./mergeCopies.js";
+
+// The student wrote the server's text on another phone, and the copy that replaces it did not come from it.
+function isDisplaced(student, { recordType, copy: stored }, handed, merged) {
+  if (sameContent(recordType, stored, merged) || newsIn(merged, stored, "redactions").length > 0)
+    return false;
+  const last = stored.history.at(-1);
+  if (last.signOffId || last.actorName !== student.name) return false;
+  const wentOnFromIt = handed.history.some(({ status, at }) => status === last.status && at === last.at);
+  return !wentOnFromIt || (stored.status === "draft" && stored.updatedAt > handed.updatedAt);
+}
+
+/**
+ * Saves as a new draft any unsigned text that a restored copy is about to replace, and that would then be on no phone.
+ * @param {import("../push.service.js").Push} push
+ * @param {import("../../../db/records.queries.js").StoredRecord} record as the server has it
+ * @param {object} handed
+ * @param {object} merged
+ */
+export function keepDisplacedText({ student, changes }, record, handed, merged) {
+  if (!isDisplaced(student, record, handed, merged)) return;
+  const { recordType, copy } = record;
+  const content = contentOf(recordType, { ...copy, id: newServerId(), correctsId: copy.id });
+  const fields = { ...content, status: "draft", ...(recordType === "entry" && { score: null }) };
+  const event = { action: "create", actorName: student.name, at: copy.history[0].at };
+  changes.revise(blankRecord(student, recordType, content.id), fields, event);
+}
