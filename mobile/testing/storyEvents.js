@@ -1,5 +1,6 @@
-import { HOUR, MINUTE, RuleError } from "@practicum-logbook/domain";
+import { HOUR, isContact, MINUTE, RuleError } from "@practicum-logbook/domain";
 import { findRecord } from "../src/db/records.js";
+import { saveEntryForm } from "../src/services/entryForm.service.js";
 import { autosaveForm, discardForm, saveForm } from "../src/services/form.service.js";
 import {
   deleteRecord,
@@ -8,10 +9,12 @@ import {
   withdrawSignOff,
 } from "../src/services/record.service.js";
 import { endShift, getAttendance, startShift } from "../src/services/shift.service.js";
+import { getSkills } from "../src/services/skill.service.js";
 import { getConflict, keepServerCopy, resubmitMine } from "../src/services/sync/conflict.service.js";
 import { sync } from "../src/services/sync/sync.service.js";
 import { handBackOf, push } from "../../backend/testing/work.js";
 import { Killed, NETWORKS } from "./device.js";
+import { logPatient, saveChanged, ticksFor } from "./patients.js";
 import { allRecords, KINDS, markOf } from "./storyRecords.js";
 import { mistyping, signOff, typedIn } from "./student.js";
 
@@ -49,6 +52,13 @@ async function trySaving({ ledger }, saving, replaced) {
     if (error instanceof RuleError && (SHIFT_RULES.includes(error.code) || error.fields.end)) return false;
     throw error;
   }
+}
+
+// The ledger follows each of a patient's entries by a narrative of its own.
+function markedSkill(world, at) {
+  const narrative = `skill ${(world.saves += 1)}`;
+  world.ledger.kept.add(narrative);
+  return { at, narrative };
 }
 
 async function syncThrough(world, device, network) {
@@ -91,6 +101,27 @@ export const EVENTS = {
     const content = await KINDS[kind].newContent(world, phone, pick);
     await trySaving(world, KINDS[kind].add(phone, content, flag ? "submitted" : "draft"));
   },
+  async logPatient(world, { phone }, { kind, pick, flag }) {
+    if (kind !== "entry") return;
+    const content = await KINDS.entry.newContent(world, phone, pick);
+    const skills = [0, 1].map((at) => markedSkill(world, at));
+    await trySaving(world, logPatient(phone, skills, content, flag ? "submitted" : "draft"));
+  },
+  async addForgottenSkill(world, { phone, form }, { pick, flag }) {
+    const records = await KINDS.entry.onPhone(phone);
+    const contact =
+      !form &&
+      oneOf(
+        records.filter((it) => isContact(it) && it.syncState !== "conflict"),
+        pick,
+      );
+    if (!contact) return;
+    const logged = records.filter(({ contactId }) => contactId === contact.id).map(({ skillId }) => skillId);
+    const at = (await getSkills(phone)).skills.findIndex(({ id }) => !logged.includes(id));
+    const more = await ticksFor(phone, [markedSkill(world, at)]);
+    const adding = ({ ticks }) => ({ ticks: [...ticks, ...more] });
+    await saveChanged(phone, await KINDS.entry.open(phone, contact.id), adding, flag ? "submitted" : "draft");
+  },
   // Neither phone knows of the other's, so two shifts overlap. Either may be signed before it is sent.
   async logOnBothPhones(world, _device, dice) {
     const devices = dice.phone ? world.devices.toReversed() : world.devices;
@@ -112,7 +143,8 @@ export const EVENTS = {
     const { form, phone } = device;
     if (!form) return;
     device.form = null;
-    const saved = await trySaving(world, saveForm(phone, form, flag ? "submitted" : "draft"), form.base);
+    const save = form.recordType === "entry" ? saveEntryForm : saveForm;
+    const saved = await trySaving(world, save(phone, form, flag ? "submitted" : "draft"), form.base);
     if (!saved) await discardForm(phone, form.values.id);
   },
   async edit(world, device, dice) {
