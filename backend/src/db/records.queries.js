@@ -50,6 +50,8 @@ function toRow({ recordType, programId, seq, submittedAt, scoredBy, copy, json }
   };
 }
 
+const SEARCHED_BY = Object.keys(toRow({ copy: {} })).filter((column) => column !== "copy");
+
 /** A condition on `records` for those that go to the preceptors of their placement. A journal may be about one. */
 export const IS_FOR_PRECEPTORS = "coalesce(records.type, '') <> 'journal'";
 
@@ -202,7 +204,9 @@ export function pageRecordRows(db, studentId, { after, limit }) {
  * @returns {boolean}
  */
 export function agreesWithCopy(row) {
-  return Object.entries(toRow(fromRow(row))).every(([column, value]) => row[column] === value);
+  const { recordType, programId, seq, submittedAt, scoredBy } = row;
+  const made = toRow({ recordType, programId, seq, submittedAt, scoredBy, copy: JSON.parse(row.copy) });
+  return SEARCHED_BY.every((column) => row[column] === made[column]);
 }
 
 /**

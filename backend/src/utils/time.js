@@ -1,5 +1,5 @@
-import { TZDate } from "@date-fns/tz";
-import { toStamp, writtenDate } from "@practicum-logbook/domain";
+import { TZDate, tzOffset } from "@date-fns/tz";
+import { MINUTE, toStamp, writtenDate } from "@practicum-logbook/domain";
 import { addDays } from "date-fns/addDays";
 import { startOfDay } from "date-fns/startOfDay";
 
@@ -26,3 +26,21 @@ export const nextMidnight = (moment, timeZone) =>
  * @returns {string}
  */
 export const todayIn = (timeZone, moment) => writtenDate(toStamp(new TZDate(moment, timeZone)));
+
+/**
+ * Makes a reader of the time that a wall clock showed. A phone's time stays as it was written, and the server's,
+ * which is in UTC, moves to a zone. Only the date and time of the result mean anything.
+ * @param {string} timeZone
+ * @returns {(stamp: string) => string}
+ */
+export function wallClockIn(timeZone) {
+  // Looking up an offset is slow, and offsets change only on the quarter hour.
+  const offsets = new Map();
+  return (stamp) => {
+    if (!stamp.endsWith("Z")) return stamp;
+    const moment = Date.parse(stamp);
+    const quarter = Math.floor(moment / (15 * MINUTE));
+    if (!offsets.has(quarter)) offsets.set(quarter, tzOffset(timeZone, new Date(moment)) * MINUTE);
+    return utcStamp(moment + offsets.get(quarter));
+  };
+}

@@ -73,8 +73,23 @@ async function checkLog(context, studentId) {
 }
 
 /**
- * Checks the hash chains of a page of a program's students, and their records against them.
- * It reports the first break for each student.
+ * Checks some students' hash chains, and their records against them. It reports the first break for each.
+ * @param {Context} context
+ * @param {{ id: string, name: string }[]} students
+ * @returns {Promise<{ students: number, events: number, broken: Break[] }>}
+ */
+export async function checkStudents(context, students) {
+  const report = { students: students.length, events: 0, broken: [] };
+  for (const { id, name } of students) {
+    const { events, fault } = await checkLog(context, id);
+    report.events += events;
+    if (fault) report.broken.push({ studentId: id, studentName: name, ...fault });
+  }
+  return report;
+}
+
+/**
+ * Checks a page of a program's students.
  * @param {Context} context
  * @param {import("../auth/session.service.js").User} staff
  * @param {{ studentId?: string, after?: string }} page
@@ -84,11 +99,5 @@ export async function checkAuditTrail(context, { programId }, page) {
   const students = await listStudentsById(context.db, programId, { ...page, limit: STUDENTS_PER_PAGE });
   if (page.studentId && students.length === 0) throw notFound("student");
   const next = students.length === STUDENTS_PER_PAGE ? students.at(-1).id : null;
-  const report = { students: students.length, events: 0, broken: [], next };
-  for (const { id, name } of students) {
-    const { events, fault } = await checkLog(context, id);
-    report.events += events;
-    if (fault) report.broken.push({ studentId: id, studentName: name, ...fault });
-  }
-  return report;
+  return { ...(await checkStudents(context, students)), next };
 }

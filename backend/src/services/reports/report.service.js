@@ -1,15 +1,17 @@
 import { setImmediate as letOthersRun } from "node:timers/promises";
 import { idsOfPlacement, nameKey, REPORTS } from "@practicum-logbook/domain";
-import { stringify } from "csv-stringify/sync";
+import Papa from "papaparse";
 import { listPeople } from "../../db/people.queries.js";
 import { findProgram, listPlacementsOf } from "../../db/program.queries.js";
 import { findLabels, listSkills } from "../../db/curriculum.queries.js";
+import { wallClockIn } from "../../utils/time.js";
 import { ROWS_OF } from "./rows.js";
 import { openCounters } from "./standings.js";
 
 // Text is always quoted, so that no spreadsheet splits it at a semicolon, tab or line break,
 // and is marked as text wherever it would be run as a formula.
-const CSV = { record_delimiter: "windows", quoted_string: true, escape_formulas: true };
+const CSV = { quotes: (cell) => typeof cell === "string", escapeFormulae: /^[=+\-@\t\r＝＋－＠]/ };
+const csvOf = (rows) => `${Papa.unparse(rows, CSV)}\r\n`;
 
 const byId = (things) => new Map(things.map((thing) => [thing.id, thing]));
 
@@ -18,6 +20,7 @@ async function* sourcesOf(db, programId, { cohortId, studentId, placementId, sit
   const labels = await findLabels(db, programId);
   const skills = byId(await listSkills(db, programId));
   const count = openCounters(db, programId);
+  const wallClock = wallClockIn(program.timeZone);
   for (const student of await listPeople(db, programId, { role: "student", cohortId, id: studentId })) {
     const placements = await listPlacementsOf(db, [student.id]);
     const selection = { ...limits, studentId: student.id };
@@ -31,7 +34,7 @@ async function* sourcesOf(db, programId, { cohortId, studentId, placementId, sit
         .map(({ id }) => id);
       if (selection.placementIds.length === 0) continue;
     }
-    yield { db, program, labels, count, skills, student, placements: byId(placements), selection };
+    yield { db, program, labels, count, wallClock, skills, student, placements: byId(placements), selection };
   }
 }
 
@@ -50,16 +53,14 @@ export async function* writeReport(
   { columns = Object.keys(REPORTS[name].columns), ...filters },
 ) {
   // Without the byte-order mark, Excel garbles accents.
-  yield stringify([columns.map((column) => REPORTS[name].columns[column])], { ...CSV, bom: true });
+  yield `\uFEFF${csvOf([columns.map((column) => REPORTS[name].columns[column])])}`;
   for await (const source of sourcesOf(db, user.programId, filters)) {
     const { name: student, email, cohortName: cohort } = source.student;
     const whose = { student, email, cohort };
+    const shared = columns.map((column) => whose[column]);
     for await (const rows of ROWS_OF[name](source)) {
       if (rows.length > 0)
-        yield stringify(
-          rows.map((row) => columns.map((column) => whose[column] ?? row[column])),
-          CSV,
-        );
+        yield csvOf(rows.map((row) => columns.map((column, at) => shared[at] ?? row[column])));
       // SQLite answers without leaving the event loop, so other requests would wait for the whole report.
       await letOthersRun();
     }

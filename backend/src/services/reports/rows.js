@@ -1,9 +1,8 @@
-import { TZDate, tzOffset } from "@date-fns/tz";
+import { TZDate } from "@date-fns/tz";
 import {
   answerFacts,
   fieldCell,
   LATER_FIELDS,
-  MINUTE,
   namesOf,
   shiftHours,
   shownSignedAt,
@@ -24,25 +23,19 @@ import { utcStamp } from "../../utils/time.js";
  * @property {import("../../db/people.queries.js").Person} student
  * @property {ReturnType<typeof import("./standings.js").openCounters>} count
  * @property {{ lists?: object[], forms?: object[] }} labels
+ * @property {(stamp: string) => string} wallClock
  * @property {Map<string, object>} skills by id
  * @property {Map<string, object>} placements by id
  * @property {Omit<import("../../db/studentRecords.queries.js").Selection, "recordType">} selection
  */
 
-// Small pages die young, which keeps the heap small.
-const PAGE_SIZE = 100;
+// A small page is dropped before the garbage collector would move it to the part of the heap that it seldom frees.
+const PAGE_SIZE = 250;
 // Stamps are compared as text, which holds only while the year has four digits.
 const LAST_MOMENT = Date.parse("9999-12-31T23:59:59.999Z");
 const CHANNELS = { device: "Student's phone", online: "Online" };
 
 const asWritten = (stamp) => `${writtenDate(stamp)} ${writtenTime(stamp)}`;
-
-/** A phone's time stays as it was written. The server's, which is in UTC, moves to the program's zone. */
-function wallClock(stamp, timeZone) {
-  if (!stamp.endsWith("Z")) return asWritten(stamp);
-  const moment = Date.parse(stamp);
-  return asWritten(new Date(moment + tzOffset(timeZone, new Date(moment)) * MINUTE).toISOString());
-}
 
 /** Each page is a query of its own, so that a slow download holds no connection or snapshot. */
 async function* pagesOf(readPage) {
@@ -53,7 +46,7 @@ async function* pagesOf(readPage) {
   } while (rows.length === PAGE_SIZE);
 }
 
-function recordCells(record, { placements, program }) {
+function recordCells(record, { placements, wallClock }) {
   const placement = placements.get(record.placementId);
   const signOff = record.signOffs.find(
     ({ id, disownedAt }) => id === record.history.at(-1).signOffId && !disownedAt,
@@ -63,7 +56,7 @@ function recordCells(record, { placements, program }) {
     siteType: SITE_TYPES[placement?.siteType],
     status: STATUSES[record.status],
     signedBy: signOff?.preceptorName,
-    signedAt: signOff && wallClock(shownSignedAt(signOff, record), program.timeZone),
+    signedAt: signOff && asWritten(wallClock(shownSignedAt(signOff, record))),
     channel: CHANNELS[signOff?.channel],
     comment: signOff?.comment,
     recordId: record.id,
