@@ -13,7 +13,7 @@ export function TypeField() {
   const hasSkills = useSkills().data.skills.some(({ retired }) => !retired);
   const types = [typeAtFirst, ...offeredTypes({ hasSkills, forms: useReference().data?.forms })];
   const options = optionsOf(SHORT_TYPES).filter(({ value }) => types.includes(value));
-  return <Segmented label="Type" options={options} value={field.value} onChange={field.onChange} />;
+  return <Segmented narrow label="Type" options={options} value={field.value} onChange={field.onChange} />;
 }
 
 function SegmentedField({ name, label, vocabulary, clearable }) {

@@ -16,7 +16,7 @@ export function optionsOf(vocabulary) {
  * One choice among a few, side by side.
  * @param {{ label: string, options: { value: string, label: string, name?: string, tone?: string }[],
  *   value: string | null, onChange: (value: string) => void, narrow?: boolean }} props `label` and an option's `name`
- *   are for screen readers; `narrow` is for options as short as a digit
+ *   are for screen readers; `narrow` lets an option be as narrow as its words
  */
 export function Segmented({ label, options, value, onChange, narrow, style }) {
   return (
