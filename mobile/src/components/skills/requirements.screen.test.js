@@ -1,6 +1,8 @@
+import { replaceSkills } from "@/db/skills";
 import {
   launchSignedIn,
   newProgram,
+  openLogbook,
   see,
   seeNo,
   syncNow,
@@ -87,4 +89,15 @@ test("a finished student is told that their counts are frozen", async () => {
 
   await see("Finished · 0 of 2 requirements met");
   await see(/^Finished on .+, as attested by Demo Coordinator 1\./);
+});
+
+test("a program with no skills shows its requirements alone", async () => {
+  const { program } = await programWith(radiography);
+  await launchSignedIn(program, "/student/skills");
+  await see("Chest");
+
+  await openLogbook().db.transaction((tx) => replaceSkills(tx, []));
+
+  await see("Elective procedures");
+  await seeNo("Requirements");
 });
