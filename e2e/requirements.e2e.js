@@ -85,7 +85,7 @@ test("with no signal, a paramedic student sees what to look out for and what eac
   await phone.screenshot("requirements");
 
   await phone.tap(/^Pediatric patients.*18\/30/);
-  await phone.see(/^You need 30 patients, tagged Neonate, /);
+  await phone.see(/^Required: 30 patients, tagged Neonate, /);
   await expect.poll(() => phone.text("Verified").count()).toBe(2);
   await phone.expectAccessible();
   await phone.screenshot("requirement");

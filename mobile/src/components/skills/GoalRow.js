@@ -23,15 +23,19 @@ export function GoalRow({ goal }) {
   return (
     <View style={styles.goal}>
       <View style={styles.top}>
-        <View style={styles.words}>
-          <Text variant="strong">{title}</Text>
-          {note ? <Text variant="caption">{note}</Text> : null}
-          {(skill?.retired || elective) && <Badge label={skill.retired ? "retired" : "elective"} />}
-        </View>
+        <Text variant="strong" style={styles.title}>
+          {title}
+        </Text>
         <Text variant="button" color={isMet ? colors.success : colors.text} style={styles.count}>
           {goalLabel(goal)}
         </Text>
       </View>
+      {note ? (
+        <Text variant="caption" style={styles.note}>
+          {note}
+        </Text>
+      ) : null}
+      {(skill?.retired || elective) && <Badge label={skill.retired ? "retired" : "elective"} />}
       <ProgressBar
         fraction={Math.min(1, value / minimum)}
         label={`${value} of ${goalAmount(goal, minimum)} verified`}
@@ -44,6 +48,7 @@ export function GoalRow({ goal }) {
 const styles = StyleSheet.create({
   goal: { gap: 6 },
   top: { flexDirection: "row", alignItems: "center", gap: space.md },
-  words: { flex: 1, gap: 1 },
+  title: { flex: 1 },
+  note: { marginTop: -space.xs },
   count: { maxWidth: "45%", textAlign: "right" },
 });

@@ -43,7 +43,7 @@ function CountedRecords({ requirement, header }) {
 
 function Requirement({ requirement, skills }) {
   const { lists = [], forms = [] } = useReference().data ?? {};
-  const rule = `You need ${describeRequirement(requirement, { skills, lists, forms })}`;
+  const rule = `Required: ${describeRequirement(requirement, { skills, lists, forms })}`;
   const header = <GoalSummary goal={requirementGoal(requirement)} rule={rule} />;
   if (requirement.counts !== "skills") return <CountedRecords requirement={requirement} header={header} />;
   const covered = skills.filter((skill) => !skill.retired && coversSkill(requirement, skill));

@@ -43,7 +43,7 @@ test("a requirement shows what waits and its credit, and opens to its sentence a
   await see("8 h awaiting sign-off · 100 h as credit");
   await tap(/108\/2,300 h/);
 
-  await see("You need 2,300 hours, live only.");
+  await see("Required: 2,300 hours, live only.");
   await see("Your program gave you 100 h as credit: Paper logbook");
   await see("Submitted");
   await tap(/Verified/);
@@ -62,7 +62,7 @@ test("electives and success rates show on Skills, and a count of skills opens to
   await seeNo("Chest");
   await tap(/0\/1/);
 
-  await see("You need 1 complete skill, in the category Elective.");
+  await see("Required: 1 complete skill, in the category Elective.");
   await see("Skull");
 });
 
