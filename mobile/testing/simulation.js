@@ -1,7 +1,8 @@
-import { DAY, overlapProblems } from "@practicum-logbook/domain";
+import { DAY, isOverruled, overlapProblems } from "@practicum-logbook/domain";
 import { recordsWithStatus } from "../src/db/records.js";
 import { listWaiting, skipFailedPhotos } from "../src/services/sync/status.service.js";
 import { EVENTS, giveIn } from "./storyEvents.js";
+import { allRecords } from "./storyRecords.js";
 import { allShifts, pendingCount } from "./student.js";
 
 // Random days in a student's life. Every save writes a narrative or times that are used nowhere else, and the
@@ -19,6 +20,7 @@ import { allShifts, pendingCount } from "./student.js";
  * @property {Set<string>} deletedIds
  * @property {Map<string, { record: object, saves: number }>} shown by sign-off id: each record that a phone showed as
  *   verified or rejected, and how many saves came before
+ * @property {Map<string, string>} redacted names that must stay out, each with its entry's id
  * @property {number} conflicts those that the student had to settle, overlapping shifts included
  * @property {boolean} disturbed staff edited an entry or undid a rejection, or decided on what the student had replaced
  */
@@ -70,6 +72,14 @@ async function noteShown({ devices, ledger }) {
   }
 }
 
+// Only faculty can approve an overruled record, so a preceptor's approval of one stays refused.
+async function withdrawOverruled(world, device) {
+  for (const record of (await allRecords(device.phone)).filter(({ waiting }) => waiting?.canWithdraw)) {
+    const copy = await world.program.serverCopy(record.id);
+    if (copy && isOverruled(copy)) await giveIn(world, device, record);
+  }
+}
+
 /**
  * Plays some events, then lets the faults stop and every phone sync until nothing changes.
  * @param {object} start a world from `createWorld`
@@ -79,7 +89,7 @@ async function noteShown({ devices, ledger }) {
  */
 export async function simulate(start, { twoPhones, keepMine, events }) {
   const sets = Object.fromEntries(MARK_SETS.map((name) => [name, new Set()]));
-  const ledger = { ...sets, savedIds: [], shown: new Map(), conflicts: 0, disturbed: false };
+  const ledger = { ...sets, savedIds: [], shown: new Map(), redacted: new Map(), conflicts: 0, disturbed: false };
   const devices = twoPhones ? [start.device, await start.program.addPhone()] : [start.device];
   const world = { ...start, devices, beganAt: start.clock.now(), saves: 0, ledger };
   await EVENTS.backUp(world);
@@ -98,6 +108,7 @@ export async function simulate(start, { twoPhones, keepMine, events }) {
       busy ||= device.requests.length > 1 || (await pendingCount(device.phone)) > 0;
       await EVENTS.resolve(world, device, { flag: keepMine });
       await takeBackOverlaps(world, device);
+      await withdrawOverruled(world, device);
       if (twoPhones) await giveUpOnLostPhotos(device);
     }
     quietRounds = busy ? 0 : quietRounds + 1;

@@ -15,7 +15,7 @@ import { sync } from "../src/services/sync/sync.service.js";
 import { handBackOf, push } from "../../backend/testing/work.js";
 import { Killed, NETWORKS } from "./device.js";
 import { logPatient, saveChanged, ticksFor } from "./patients.js";
-import { allRecords, KINDS, markOf } from "./storyRecords.js";
+import { allRecords, KINDS, markOf, NAMING } from "./storyRecords.js";
 import { mistyping, signOff, typedIn } from "./student.js";
 
 /** @typedef {{ phone: number, kind: "entry" | "shift", pick: number, flag: boolean }} Dice */
@@ -280,6 +280,23 @@ export const EVENTS = {
     await world.program.correct(entry.id, { narrative: `corrected ${(world.saves += 1)}` });
     world.ledger.kept.delete(markOf(entry));
     world.ledger.disturbed = true;
+  },
+  async redact(world, device, { pick, flag }) {
+    const entry = await pickOnServer(world, { kind: "entry", pick }, "submitted", "verified", "rejected");
+    const [mark, name] = entry?.narrative.split(NAMING) ?? [];
+    if (!name) return;
+    await world.program.redact(entry.id, { narrative: mark, photoIds: [] });
+    world.ledger.disturbed = true;
+    if (!flag) return;
+    // A redaction outlasts a restore only once a phone has it. The first sync may only sign in again.
+    for (let syncs = 0; syncs < 2; syncs += 1) await EVENTS.sync(world, device);
+    world.ledger.redacted.set(name, entry.id);
+  },
+  async overrule(world, _device, dice) {
+    const record = await pickOnServer(world, dice, "verified");
+    if (!record) return;
+    await world.program.overrule(record.id);
+    world.ledger.overruled.add(markOf(record));
   },
   async disown(world, _device, dice) {
     const record = await pickOnServer(world, dice, "verified", "rejected");

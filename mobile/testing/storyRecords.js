@@ -10,6 +10,9 @@ import { aPhoto } from "./world.js";
 const SLOT = 6 * HOUR;
 const SLOTS = 7;
 
+/** What comes before the name that each narrative ends with, for a redaction to remove. */
+export const NAMING = ", ";
+
 /** For each type of record: how to list, add and open one, and content that no other save has used. */
 export const KINDS = {
   entry: {
@@ -19,7 +22,7 @@ export const KINDS = {
     open: (phone, id) => openEntryForm(phone, { id }),
     async newContent(world, phone, pick) {
       const photoIds = pick % 4 === 0 ? [await addPhoto(phone, aPhoto())] : [];
-      return { narrative: `text ${(world.saves += 1)}`, photoIds };
+      return { narrative: `text ${(world.saves += 1)}${NAMING}Patient${world.saves}x`, photoIds };
     },
   },
   shift: {
@@ -41,7 +44,7 @@ export const KINDS = {
  * @param {object} record an entry or shift
  * @returns {string}
  */
-export const markOf = ({ narrative, start, end }) => narrative ?? `${start} to ${end}`;
+export const markOf = ({ narrative, start, end }) => narrative?.split(NAMING)[0] ?? `${start} to ${end}`;
 
 /**
  * Every entry and shift on a phone, whole.
