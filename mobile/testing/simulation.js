@@ -89,7 +89,14 @@ async function withdrawOverruled(world, device) {
  */
 export async function simulate(start, { twoPhones, keepMine, events }) {
   const sets = Object.fromEntries(MARK_SETS.map((name) => [name, new Set()]));
-  const ledger = { ...sets, savedIds: [], shown: new Map(), redacted: new Map(), conflicts: 0, disturbed: false };
+  const ledger = {
+    ...sets,
+    savedIds: [],
+    shown: new Map(),
+    redacted: new Map(),
+    conflicts: 0,
+    disturbed: false,
+  };
   const devices = twoPhones ? [start.device, await start.program.addPhone()] : [start.device];
   const world = { ...start, devices, beganAt: start.clock.now(), saves: 0, ledger };
   await EVENTS.backUp(world);
