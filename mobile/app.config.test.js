@@ -6,6 +6,8 @@ const KEYS = [{ id: "k1", publicKey: "ab".repeat(32) }];
 const RELEASE = {
   APP_VARIANT: "release",
   APP_ID: "org.example.logbook",
+  APP_BUILD: "7",
+  APP_PRIVACY_URL: "https://example.org/privacy",
   EXPO_PUBLIC_SERVER_URL: "https://logbook.example.org/",
   APP_PIN_KEYS: JSON.stringify(KEYS),
 };
@@ -19,7 +21,11 @@ afterEach(() => vi.unstubAllEnvs());
 
 test("a release carries the server's address and PIN keys, and ties passkeys to its domain", () => {
   expect(configure(RELEASE)).toMatchObject({
-    extra: { serverUrl: "https://logbook.example.org", pinKeys: KEYS },
+    extra: {
+      serverUrl: "https://logbook.example.org",
+      pinKeys: KEYS,
+      privacyUrl: "https://example.org/privacy",
+    },
     ios: {
       bundleIdentifier: "org.example.logbook",
       associatedDomains: ["webcredentials:logbook.example.org"],
@@ -48,6 +54,13 @@ test.each([undefined, "", "[]", "{}", "null", "[1]", "k1", '[{"id":"k1","publicK
   "a release is refused when its PIN keys are %j",
   (keys) => {
     expect(() => configure({ ...RELEASE, APP_PIN_KEYS: keys })).toThrow("practicum-logbook pin-keys");
+  },
+);
+
+test.each([undefined, "0", "1.2", "two", "2100000001"])(
+  "a release is refused when its build is %j",
+  (build) => {
+    expect(() => configure({ ...RELEASE, APP_BUILD: build })).toThrow("APP_BUILD");
   },
 );
 

@@ -2,7 +2,6 @@ import { fork, spawn } from "node:child_process";
 import { once } from "node:events";
 import { networkInterfaces } from "node:os";
 import { join } from "node:path";
-import { EXPO_ENV } from "./lib/builds.js";
 import { announce, ROOT } from "./lib/commands.js";
 
 // Runs the demo server where a phone on the same network can reach it, and Expo's server beside it.
@@ -30,10 +29,16 @@ await once(server, "message");
 announce(`Anyone on this network can use the demo at ${url}. Sign-in codes show there.`);
 const given = process.argv.slice(2);
 const expoOptions = given.includes("--dev-client") ? given : ["--go", ...given];
+// Not in Expo's offline mode, which hides the account that Expo Go on an iPhone must share with this computer.
 const expo = spawn(process.execPath, [join(ROOT, "node_modules/expo/bin/cli"), "start", ...expoOptions], {
   cwd: join(ROOT, "mobile"),
   stdio: "inherit",
-  env: { ...process.env, ...EXPO_ENV, EXPO_PUBLIC_SERVER_URL: url, REACT_NATIVE_PACKAGER_HOSTNAME: host },
+  env: {
+    ...process.env,
+    EXPO_NO_TELEMETRY: "1",
+    EXPO_PUBLIC_SERVER_URL: url,
+    REACT_NATIVE_PACKAGER_HOSTNAME: host,
+  },
 });
 expo.on("exit", (code) => process.exit(code ?? 0));
 process.on("exit", () => expo.kill());

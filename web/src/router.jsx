@@ -13,6 +13,7 @@ import { MyStudentPage, MyStudentsPage } from "./pages/MyStudentsPage";
 import { LabSheetPage } from "./pages/LabSheetPage";
 import { PeoplePage } from "./pages/PeoplePage";
 import { PinPage } from "./pages/PinPage";
+import { PrivacyPage } from "./pages/PrivacyPage";
 import { ReportsPage } from "./pages/ReportsPage";
 import { ReviewPage } from "./pages/ReviewPage";
 import { SignedPage } from "./pages/SignedPage";
@@ -41,6 +42,7 @@ const pages = [
 
 export const router = createBrowserRouter(
   [
+    { path: "privacy", Component: PrivacyPage, ErrorBoundary: PageFailure },
     { path: "confirm", Component: ConfirmPage, ErrorBoundary: PageFailure },
     {
       Component: SiteLayout,

@@ -8,4 +8,9 @@ if (!__DEV__) assertFitForRelease(extra);
 if (!extra.serverUrl) throw new Error("Start with `npm run phone`, or set EXPO_PUBLIC_SERVER_URL.");
 
 /** What this build was made with. */
-export const settings = { serverUrl: extra.serverUrl, pinKeys: extra.pinKeys ?? null, version };
+export const settings = {
+  serverUrl: extra.serverUrl,
+  pinKeys: extra.pinKeys ?? null,
+  privacyUrl: extra.privacyUrl,
+  version,
+};

@@ -1,6 +1,7 @@
 import { Image } from "expo-image";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { PrivacyLink } from "@/components/app/PrivacyLink";
 import { Banner, Card, QueryState, Screen, Text } from "@/components/ui";
 import { useReference } from "@/hooks/useOverview";
 import { useAccess, useSignIn } from "@/hooks/useSession";
@@ -64,6 +65,7 @@ function FirstSignIn() {
       <Text variant="caption" style={[styles.centred, styles.foot]}>
         Your program creates your login. If you have none, ask your coordinator.
       </Text>
+      <PrivacyLink />
     </Screen>
   );
 }

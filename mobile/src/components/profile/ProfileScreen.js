@@ -2,6 +2,7 @@ import { describePlacementDates, SITE_TYPES } from "@practicum-logbook/domain";
 import { router } from "expo-router";
 import { Fragment } from "react";
 import { ScrollView, StyleSheet } from "react-native";
+import { PrivacyLink } from "@/components/app/PrivacyLink";
 import { LogbookPdfCard } from "@/components/pdf/LogbookPdfCard";
 import { FieldRows } from "@/components/record";
 import { SyncButton, SyncSummary } from "@/components/sync/SyncSummary";
@@ -96,6 +97,7 @@ export function ProfileScreen() {
         )}
       </QueryState>
       <SignOutButton />
+      <PrivacyLink />
       <Text variant="caption" style={styles.version}>
         Practicum Logbook {settings.version}
       </Text>
