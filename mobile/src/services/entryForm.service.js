@@ -2,8 +2,10 @@ import {
   allows,
   assertNoProblems,
   contentOf,
+  entryContentSchema,
   filledIn,
   mainEntryOf,
+  parseOrRefuse,
   RuleError,
   sameContent,
   skillEntriesOf,
@@ -17,7 +19,7 @@ import { findSkill } from "../db/skills.js";
 import { mostUsedSkillIds, skillEntryIds } from "../db/ticks.js";
 import { changeRecord } from "./change.js";
 import { storeForm } from "./form.service.js";
-import { removeDraft, requireRecord } from "./record.service.js";
+import { assertAllowed, removeDraft, requireRecord } from "./record.service.js";
 
 // The entry form as a whole: the entry that has its id, and one more for each skill that is ticked.
 
@@ -69,8 +71,16 @@ export async function openPatient(tx, id) {
   };
 }
 
+// A new skill has no form of its own and nothing to clash with, so it needs half the queries of `storeForm`.
+async function addEntry(tx, phone, values, status) {
+  const content = parseOrRefuse(entryContentSchema, values);
+  await assertAllowed(tx, recordType, content, status, phone.clock.now());
+  return changeRecord(tx, phone, { recordType, previous: null, content, status });
+}
+
 // What the student left as it was must not undo, or clash with, a change that was made to it elsewhere.
 async function storePart(tx, phone, { values, base, stored }, status) {
+  if (!base && !stored) return addEntry(tx, phone, values, status);
   if (!isSame(values, base)) return storeForm(tx, phone, { recordType, values, base }, status);
   if (status === "draft" || !stored || !isEditable(stored)) return stored;
   return storeForm(tx, phone, { recordType, values: contentIn(stored), base: stored }, status);
@@ -96,10 +106,8 @@ async function storeSkills(tx, phone, { values, base }, contact, store) {
   const entries = skillEntriesOf(values, opened, contact);
   const present = await skillEntriesFor(tx, [contact.id]);
   const asOpened = ({ id }) => opened.find((entry) => entry.id === id) ?? null;
-  const stored = await findRecords(
-    tx,
-    opened.map(({ id }) => id),
-  );
+  const ids = new Set([...opened, ...entries, ...present].map(({ id }) => id));
+  const stored = await findRecords(tx, [...ids]);
 
   for (const entry of entries) {
     // The same skill may have come from another phone since this form was opened.
