@@ -72,11 +72,14 @@ async function noteShown({ devices, ledger }) {
   }
 }
 
-// Only faculty can approve an overruled record, so a preceptor's approval of one stays refused.
-async function withdrawOverruled(world, device) {
+// A preceptor's approval stays refused for an overruled record, and for a shift that a restore has put beside a verified one.
+async function withdrawHopeless(world, device) {
   for (const record of (await allRecords(device.phone)).filter(({ waiting }) => waiting?.canWithdraw)) {
     const copy = await world.program.serverCopy(record.id);
-    if (copy && isOverruled(copy)) await giveIn(world, device, record);
+    if (!copy) continue;
+    const verified = (await standingShifts(world.program)).filter(({ status }) => status === "verified");
+    const isTaken = copy.start && overlapProblems(copy, verified, world.clock.now()).start;
+    if (isOverruled(copy) || isTaken) await giveIn(world, device, record);
   }
 }
 
@@ -115,7 +118,7 @@ export async function simulate(start, { twoPhones, keepMine, events }) {
       busy ||= device.requests.length > 1 || (await pendingCount(device.phone)) > 0;
       await EVENTS.resolve(world, device, { flag: keepMine });
       await takeBackOverlaps(world, device);
-      await withdrawOverruled(world, device);
+      await withdrawHopeless(world, device);
       if (twoPhones) await giveUpOnLostPhotos(device);
     }
     quietRounds = busy ? 0 : quietRounds + 1;
