@@ -124,7 +124,7 @@ test("Review shows a patient whole though a page ends inside it, and one line ca
   const site = await signInToSite(page, program, program.coordinator, "/site/review");
   await site.control("Approve all 4").waitFor();
 
-  await site.press(`Reject only: ${skills[1].title}`);
+  await site.press(`Reject this: ${skills[1].title}`);
   await site.fill("What should the student fix?", "You assisted with this.");
   await site.press("Reject");
   await site.control("Approve all 3").waitFor();

@@ -12,7 +12,7 @@ function Line({ record, contact, isWaiting, onReject }) {
       <div className="flex min-h-11 items-center justify-between gap-3">
         <b className="min-w-0 font-semibold wrap-anywhere">{title}</b>
         {isWaiting ? (
-          <Button variant="quiet" aria-label={`Reject only: ${title}`} onClick={onReject}>
+          <Button variant="quiet" aria-label={`Reject this: ${title}`} onClick={onReject}>
             Reject this
           </Button>
         ) : (
