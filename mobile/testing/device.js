@@ -23,7 +23,12 @@ export const NETWORKS = {
  * @returns {object} `phone` is the open logbook; `requests` lists each call as "METHOD /path"
  */
 export function createDevice({ folder, serverUrl, clock, codeFor }) {
-  const host = createNodeHost({ folder, serverUrl, clock: { now: () => clock.now() + device.clockError } });
+  const host = createNodeHost({
+    folder,
+    serverUrl,
+    keepsStatements: true,
+    clock: { now: () => clock.now() + device.clockError },
+  });
   const { http, sqlite } = host;
   let stepsLeft = Infinity;
 

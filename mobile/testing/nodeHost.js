@@ -8,14 +8,20 @@ import Database from "better-sqlite3";
 
 // A phone's hardware under Node: real SQLite, real files and real HTTP, in a folder of its own.
 
-function sqliteIn(folderOf) {
+function sqliteIn(folderOf, keepsStatements) {
   return {
     async open(name) {
       const connection = new Database(join(folderOf(), name));
+      const kept = new Map();
+      const prepare = (sql) => {
+        const statement = kept.get(sql) ?? connection.prepare(sql);
+        if (keepsStatements) kept.set(sql, statement);
+        return statement;
+      };
       return {
         exec: async (sql) => connection.exec(sql),
-        run: async (sql, params) => connection.prepare(sql).run(params),
-        all: async (sql, params) => connection.prepare(sql).all(params),
+        run: async (sql, params) => prepare(sql).run(params),
+        all: async (sql, params) => prepare(sql).all(params),
         close: async () => connection.close(),
       };
     },
@@ -44,10 +50,11 @@ function filesIn(folder) {
 
 /**
  * Makes what the services are given on a phone.
- * @param {{ folder: string, serverUrl: string, clock?: { now: () => number } }} options
+ * @param {{ folder: string, serverUrl: string, clock?: { now: () => number }, keepsStatements?: boolean }} options
+ *   `keepsStatements` is quicker than a phone, which prepares each anew, so benchmarks leave it off
  * @returns {import("../src/services/phone.js").Host & { folder: string, keychain: Map<string, string> }}
  */
-export function createNodeHost({ folder, serverUrl, clock = Date }) {
+export function createNodeHost({ folder, serverUrl, clock = Date, keepsStatements = false }) {
   mkdirSync(folder, { recursive: true });
   const keychain = new Map();
   const host = {
@@ -66,7 +73,7 @@ export function createNodeHost({ folder, serverUrl, clock = Date }) {
       set: async (key, value) => void keychain.set(key, value),
       remove: async (key) => void keychain.delete(key),
     },
-    sqlite: sqliteIn(() => host.folder),
+    sqlite: sqliteIn(() => host.folder, keepsStatements),
     openFiles: (name) => filesIn(join(host.folder, name)),
   };
   return host;
