@@ -378,5 +378,5 @@ test("a patient contact's row says what it is once", async ({ phone, program }) 
 
   await phone.signIn();
 
-  await phone.control(/^Patient contact \d\d:\d\d Draft$/).waitFor();
+  await phone.control(/^Patient contact Draft \d\d:\d\d$/).waitFor();
 });
