@@ -5,6 +5,7 @@ import { DECISIONS, inWords } from "./vocabulary.js";
  * @property {object[]} signOffs
  * @property {object[]} unconfirmed each signer's latest verdict, if it never counted, as after a wrong PIN
  * @property {Judged} [original] what it is a corrected copy of
+ * @property {string | null} [verifiedCopyId] another copy of it that counts already
  */
 
 const isRejection = ({ decision, disownedAt }) => decision === "reject" && !disownedAt;
@@ -38,13 +39,14 @@ export const wasRejected = (record) => earlierVerdicts(record).some(isRejection)
 
 /**
  * What a signer's form starts with: their own unconfirmed words, if the record still says what they read.
- * A record that was rejected before never starts as approved.
+ * A record that was rejected before, or whose other copy is verified, never starts as approved.
  * @param {Judged} record each of `unconfirmed` has `outdated` set if the record has changed since
  * @param {string | null} preceptorId
- * @returns {{ decision: "approve" | "reject" | null, comment: string }}
+ * @returns {{ decision: "approve" | "reject" | null, comment: string, answers?: object }}
  */
 export function openingVerdict(record, preceptorId) {
   const own = record.unconfirmed.find((verdict) => verdict.preceptorId === preceptorId && !verdict.outdated);
-  const { decision = "approve", comment = "" } = own ?? {};
-  return { decision: decision === "approve" && wasRejected(record) ? null : decision, comment };
+  const { decision = "approve", comment = "", answers } = own ?? {};
+  const mustChoose = decision === "approve" && (wasRejected(record) || record.verifiedCopyId);
+  return { decision: mustChoose ? null : decision, comment, answers };
 }

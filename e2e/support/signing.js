@@ -34,18 +34,25 @@ export async function drawSignature({ page }, points = SIGNATURE_STROKES[0]) {
   await page.mouse.up();
 }
 
+/** Goes past the list of items, unless the sitting on screen is past it or has only one. */
+export async function toSignStep(phone) {
+  await phone.see(/^(Who are you\?|Step 1 of .*)$/);
+  if (await phone.text(/^Step 1 of/).count()) await phone.tap(/^(Approve|Reject) \d/);
+}
+
 /**
- * Does the preceptor's part of a sitting that is on screen, up to tapping its button.
+ * Does the preceptor's part of a sitting with no questions, from any step up to tapping its last button.
  * @param {ReturnType<typeof import("./phone.js").phoneIn>} phone
  * @param {{ name: string, pin: string }} preceptor
  * @param {{ twice?: boolean }} [options] `twice` when the PIN will be asked for again
  */
 export async function signAs(phone, { name, pin }, { twice = false } = {}) {
+  await toSignStep(phone);
   await phone.tap(name);
   await phone.fill(PIN_FIELD, pin);
   if (twice) await phone.fill("Your PIN again", pin);
   await drawSignature(phone);
-  await phone.tap(/^(Approve|Reject) \d/);
+  await phone.tap(/^(Approve|Reject|Sign)( 1)? as /);
 }
 
 /** Signs the student in, with a submitted demonstration of each of the first few skills. */
@@ -65,9 +72,10 @@ export async function withSubmitted({ phone, program }, count, fieldsOf = () => 
 
 /** Goes from the Log to the preceptor's screen, with what is ticked at first. */
 export async function handOver(phone) {
-  await phone.tap(/^Sign off \d+ item/);
+  await phone.tap(/^Sign off \d+ (item|patient)/);
   await phone.tap(/^Hand over/);
-  await phone.see(PIN_FIELD);
+  await phone.control("Close").waitFor();
+  await phone.control(/^(Approve|Reject|Decide) \d/).waitFor();
 }
 
 /** The statuses of a student's entries on the server, sorted. */

@@ -1,21 +1,54 @@
+import { keepOutlines } from "./rejectedOutlines.js";
 import { LIST } from "./sql.js";
 
 // What each signer last said of a record on this phone. It outlasts its sign-off, which may be discarded.
 
 /** @typedef {import("./connection.js").Sql} Sql */
 
+const SITTING = "json_extract(verdict, '$.preceptorId', '$.signatureId', '$.signedAt')";
+const fromRow = ({ recordId, verdict }) => ({ ...JSON.parse(verdict), recordId });
+
 /**
  * Keeps all of a sign-off but its proof, in place of its signer's earlier one on the same record.
  * @param {Sql} tx
- * @param {string} recordId
+ * @param {object} record
  * @param {object} signOff
  */
-export function keepVerdict(tx, recordId, { pinProof: _proof, ...verdict }) {
-  return tx.run("INSERT OR REPLACE INTO verdicts (recordId, preceptorId, verdict) VALUES (?, ?, ?)", [
-    recordId,
+export async function keepVerdict(tx, record, { pinProof: _proof, ...verdict }) {
+  if (verdict.decision === "reject") await keepOutlines(tx, [{ signOffId: verdict.id, record }]);
+  await tx.run("INSERT OR REPLACE INTO verdicts (recordId, preceptorId, verdict) VALUES (?, ?, ?)", [
+    record.id,
     verdict.preceptorId,
     JSON.stringify(verdict),
   ]);
+}
+
+/**
+ * Drops the verdicts on a record that bear a signature, which is about to go under another address.
+ * @param {Sql} tx
+ * @param {string} recordId
+ * @param {string} signatureId
+ */
+export function dropVerdicts(tx, recordId, signatureId) {
+  return tx.run("DELETE FROM verdicts WHERE recordId = ? AND verdict ->> 'signatureId' = ?", [
+    recordId,
+    signatureId,
+  ]);
+}
+
+/**
+ * The verdicts that were signed together with a record's latest.
+ * @param {Sql} tx
+ * @param {string} recordId
+ * @returns {Promise<object[]>} each with its `recordId`
+ */
+export async function sittingOfVerdict(tx, recordId) {
+  const rows = await tx.all(
+    `SELECT recordId, verdict FROM verdicts
+     WHERE ${SITTING} = (SELECT ${SITTING} FROM verdicts WHERE recordId = ? ORDER BY rowid DESC LIMIT 1)`,
+    [recordId],
+  );
+  return rows.map(fromRow);
 }
 
 /**
@@ -29,5 +62,5 @@ export async function verdictsOn(tx, recordIds) {
     `SELECT recordId, verdict FROM verdicts WHERE recordId IN ${LIST} ORDER BY rowid`,
     [JSON.stringify(recordIds)],
   );
-  return rows.map(({ recordId, verdict }) => ({ ...JSON.parse(verdict), recordId }));
+  return rows.map(fromRow);
 }

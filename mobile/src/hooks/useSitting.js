@@ -1,13 +1,21 @@
-import { openingVerdict, PIN_LENGTH } from "@practicum-logbook/domain";
-import { useCallback, useEffect, useState } from "react";
-import { onForegroundChange } from "@/device/appState";
+import { answersTo, openingVerdict, PIN_LENGTH } from "@practicum-logbook/domain";
+import { useCallback, useMemo, useState } from "react";
 import { tick } from "@/device/haptics";
-import { openSitting, signSitting, sittingProblems } from "@/services/signOff.service";
+import {
+  answerProblems,
+  openSitting,
+  signSitting,
+  sittingProblems,
+  verdictProblems,
+} from "@/services/signOff.service";
 import { canCheckPin, checkSitting, sittingOutcome } from "@/services/sittingCheck.service";
 import { useLogbookAction, useLogbookQuery } from "./useLogbook";
+import { useSigner } from "./useSigner";
 
-const NO_PIN = { pin: "", repeat: "" };
-const DIFFERENT_PINS = "The two PINs were different. Type your PIN again.";
+const STEP_PROBLEMS = { check: verdictProblems, evaluate: answerProblems };
+const STEP_OF_FIELD = { records: "check", verdict: "check", answer: "evaluate" };
+const FIELD_OF_SETBACK = { wrong_pin: "pin", pin_changed: "pin", signer_not_allowed: "email" };
+const OTHER_WORDS = "Earlier decisions and answers go with the name that is chosen. Check each item again.";
 
 /** What a preceptor is asked to sign. A sync doesn't change it under their eyes. */
 export function useSitting(ids) {
@@ -19,128 +27,120 @@ export function useSittingOutcome(ids) {
   return useLogbookQuery(["sittingOutcome", ids], (phone) => sittingOutcome(phone, ids), { gcTime: 0 });
 }
 
-// Unlike the records, the preceptors follow each sync, which may bring a lock or a first PIN.
-function usePreceptors({ records, preceptors }) {
-  const firstId = records[0].id;
-  const { data } = useLogbookQuery(["preceptors", firstId], (phone) => openSitting(phone, [firstId]));
-  return data?.placement ? data.preceptors : preceptors;
+function useProblems() {
+  const [problems, setProblems] = useState({});
+  // With nothing to clear they stay the same object, so a keystroke redraws only its own item.
+  const settle = useCallback((...fields) => {
+    const without = (all) =>
+      Object.fromEntries(Object.entries(all).filter(([field]) => !fields.includes(field)));
+    setProblems((all) => (fields.some((field) => field in all) ? without(all) : all));
+  }, []);
+  return { problems, setProblems, settle, add: (more) => setProblems((all) => ({ ...all, ...more })) };
 }
 
-// The digits live in this state and nowhere else, so they go when the screen does.
-function usePins() {
-  const [pins, setPins] = useState(NO_PIN);
-  useEffect(() => onForegroundChange(() => setPins(NO_PIN)), []);
-  return [pins, setPins];
+function useVerdicts(records, signerId, settle) {
+  const [decided, setDecided] = useState({});
+  const opening = useMemo(
+    () => records.map((record) => ({ record, ...openingVerdict(record, signerId) })),
+    [records, signerId],
+  );
+  const saidBy = (record, id) => JSON.stringify({ ...openingVerdict(record, id), ...decided[record.id] });
+  return {
+    verdicts: opening.map((verdict) => ({ ...verdict, ...decided[verdict.record.id] })),
+    touched: Object.keys(decided).length > 0,
+    differFor: (id) => records.some((record) => saidBy(record, id) !== saidBy(record, signerId)),
+    /** Changes part of a record's verdict, and clears the problem of one field. */
+    change: useCallback(
+      (id, part, field = `verdict.${id}`) => {
+        setDecided((all) => ({ ...all, [id]: { ...all[id], ...part } }));
+        settle(field);
+      },
+      [settle],
+    ),
+  };
 }
+
+function stepsFor(records) {
+  if (records.some(({ asked }) => asked.length > 0)) return ["check", "evaluate", "sign"];
+  return records.length > 1 ? ["check", "sign"] : ["all"];
+}
+
+// A copy whose twin is verified can only be rejected, or left as it is.
+const isLeftOut = ({ record, decision }) => Boolean(record.verifiedCopyId) && !decision;
 
 /**
- * A preceptor's decisions, PIN and signature, from the first tap until the server's answer.
+ * A signer's steps, decisions, answers and signature, from the first tap until the server's answer.
  * @param {ReturnType<typeof useSitting>} query with at least one record in its data
- * @param {{ onProblem: (field: string) => void, onSigned: (signed: object) => void }} listeners
- *   `field` is the first key of `problems`; `signed` has `preceptor`, `verdicts` and `checkSitting`'s `outcome`
+ * @param {(signed: object) => void} onSigned gets `preceptor`, `byMail`, `verdicts` and `checkSitting`'s `outcome`
  */
-export function useSittingForm(query, { onProblem, onSigned }) {
-  const { records, preselectedId } = query.data;
-  const preceptors = usePreceptors(query.data);
+export function useSittingForm(query, onSigned) {
+  const { records } = query.data;
   const connection = useLogbookQuery(["connection"], canCheckPin, { readOnce: true });
-  const [preceptorId, setPreceptorId] = useState(preselectedId);
-  const [decided, setDecided] = useState({});
-  const [strokes, setStrokes] = useState([]);
-  const [{ pin, repeat }, setPins] = usePins();
-  const [problems, setProblems] = useState({});
+  const { problems, setProblems, settle, add } = useProblems();
+  const signer = useSigner(query.data, { settle, add });
+  const { verdicts, touched, differFor, change } = useVerdicts(records, signer.id, settle);
+  const [wanted, setStep] = useState("check");
 
-  const preceptor = preceptors.find(({ id }) => id === preceptorId) ?? null;
-  const verdicts = records.map((record) => ({
-    record,
-    ...(decided[record.id] ?? openingVerdict(record, preceptorId)),
-  }));
+  const steps = stepsFor(records);
+  const at = Math.max(0, steps.indexOf(wanted));
+  const toSign = verdicts
+    .filter((verdict) => !isLeftOut(verdict))
+    .map((verdict) => ({ ...verdict, answers: answersTo(verdict.record.asked, verdict.answers) }));
+  const { person: preceptor, byMail, pin, repeat, strokes } = signer;
   // With nobody to check it, one slip would undo many items after the preceptor has gone.
-  const needsRepeat = (connected) => records.length > 1 && !connected;
-
-  const settle = useCallback((field) => {
-    setProblems(({ [field]: _settled, ...others }) => others);
-  }, []);
+  const mayRepeat = toSign.length > 1 && !byMail;
 
   function report(found) {
     setProblems(found);
-    onProblem(Object.keys(found)[0]);
+    setStep(STEP_OF_FIELD[Object.keys(found)[0].split(".")[0]] ?? "sign");
   }
 
   async function showSetback({ code, message }) {
     await query.refetch();
-    report({ [code === "wrong_pin" ? "pin" : "records"]: message });
+    report({ [FIELD_OF_SETBACK[code] ?? "records"]: message });
   }
 
   const signing = useLogbookAction(async (phone) => {
-    const sitting = { preceptor, pin, strokes, verdicts };
+    const sitting = { preceptor, byMail, pin, strokes, verdicts: toSign };
     const found = sittingProblems(sitting, phone.clock.now());
     if (Object.keys(found).length > 0) return report(found);
 
     let connected = connection.data;
     // The signal may have gone since the screen opened.
-    if (records.length > 1 && repeat !== pin && connected !== false)
-      connected = (await connection.refetch()).data;
-    if (needsRepeat(connected) && repeat !== pin) return report({ repeat: "Type your PIN once more." });
+    if (mayRepeat && repeat !== pin && connected !== false) connected = (await connection.refetch()).data;
+    if (mayRepeat && repeat !== pin && !connected) return report({ repeat: "Type your PIN once more." });
 
     try {
       await signSitting(phone, sitting);
     } catch (error) {
+      if (error.fields?.email) return report(error.fields);
       if (!["changed", "not_found", "in_conflict"].includes(error.code)) throw error;
       return showSetback(error);
     }
-    const ids = records.map(({ id }) => id);
-    const outcome = await checkSitting(phone, ids, { connected }).finally(() => setPins(NO_PIN));
+    const ids = toSign.map(({ record }) => record.id);
+    const outcome = await checkSitting(phone, ids, { connected }).finally(signer.clearPins);
     if (outcome.setback) return showSetback(outcome.setback);
     tick();
-    return onSigned({ outcome, preceptor, verdicts });
+    return onSigned({ outcome, preceptor, byMail, verdicts: toSign });
   });
 
   return {
-    preceptors,
-    preceptor,
-    verdicts,
-    strokes,
-    pin,
-    repeat,
-    problems,
-    signing,
-    asksTwice: pin.length === PIN_LENGTH && needsRepeat(connection.data),
-    begun: strokes.length > 0 || Object.keys(decided).length > 0,
-
-    decide: useCallback(
-      (id, verdict) => {
-        setDecided((all) => ({ ...all, [id]: verdict }));
-        settle(`verdict.${id}`);
-      },
-      [settle],
-    ),
-    choosePreceptor(id) {
-      // Whoever takes over must not sign with the first one's signature or PIN.
-      if (preceptorId && id !== preceptorId) {
-        setStrokes([]);
-        setPins(NO_PIN);
-        ["pin", "repeat"].forEach(settle);
-      }
-      setPreceptorId(id);
-      settle("preceptor");
+    ...{ signer, verdicts, toSign, problems, signing, change },
+    step: { name: steps[at], number: at + 1, of: steps.length },
+    asksTwice: pin.length === PIN_LENGTH && mayRepeat && !connection.data,
+    begun: strokes.length > 0 || touched,
+    back: () => setStep(steps[at - 1]),
+    /** Goes on to the next step or signs, unless something on this one is missing. */
+    next() {
+      if (at === steps.length - 1) return signing.run();
+      const found = STEP_PROBLEMS[steps[at]](toSign);
+      setProblems(found);
+      return Object.keys(found).length === 0 && setStep(steps[at + 1]);
     },
-    typePin(digits) {
-      setPins({ pin: digits, repeat: "" });
-      ["pin", "repeat"].forEach(settle);
+    chooseSigner(id) {
+      signer.choose(id);
+      // Earlier words fill in only their own signer's form, and nobody signs what they have not seen.
+      if (at > 0 && differFor(id)) report({ records: OTHER_WORDS });
     },
-    typeRepeat(digits) {
-      const mistyped = digits.length === PIN_LENGTH && digits !== pin;
-      setPins(mistyped ? NO_PIN : { pin, repeat: digits });
-      settle("repeat");
-      if (mistyped) setProblems((others) => ({ ...others, pin: DIFFERENT_PINS }));
-    },
-    addStroke: useCallback(
-      (stroke) => {
-        setStrokes((earlier) => [...earlier, stroke]);
-        settle("signature");
-      },
-      [settle],
-    ),
-    clearStrokes: () => setStrokes([]),
   };
 }

@@ -1,14 +1,20 @@
-import { groupBy, hashContent } from "@practicum-logbook/domain";
+import { changesSince, earlierVerdicts, groupBy, hashContent } from "@practicum-logbook/domain";
 import { findRecords } from "../db/records.js";
+import { findOutline } from "../db/rejectedOutlines.js";
 import { verdictsOn } from "../db/verdicts.js";
+import { withTitles } from "./describe.js";
 
 /**
- * Tells whether a verdict is one of a record's sign-offs.
+ * Tells whether a verdict is one of a record's sign-offs. One that was confirmed from a link has a new id there.
  * @param {{ signOffs: object[] }} record
  * @param {{ id: string }} verdict
  * @returns {boolean}
  */
-export const isOn = ({ signOffs }, verdict) => signOffs.some(({ id }) => id === verdict.id);
+export function isOn({ signOffs }, verdict) {
+  const confirms = ({ channel, signatureId }) =>
+    verdict.email && channel === "online" && signatureId === verdict.signatureId;
+  return signOffs.some((signOff) => signOff.id === verdict.id || confirms(signOff));
+}
 
 async function withUnconfirmed(tx, { crypto, studentId }, records) {
   const ids = records.map(({ id }) => id);
@@ -24,9 +30,18 @@ async function withUnconfirmed(tx, { crypto, studentId }, records) {
   return Promise.all(records.map(describe));
 }
 
+async function changesSinceRejection(tx, record) {
+  const rejection = earlierVerdicts(record).findLast(({ decision }) => decision === "reject");
+  const outline = rejection && (await findOutline(tx, rejection.id));
+  if (!outline) return null;
+  const [then] = await withTitles(tx, [{ ...record, ...outline }]);
+  return changesSince(then, record);
+}
+
 /**
  * Gives records what `earlierVerdicts` and `openingVerdict` read: their `unconfirmed` verdicts, and for a
- * corrected copy its `original`, which has those too.
+ * corrected copy its `original`, which has those too. `changes` lists what differs from the latest
+ * rejection, or is `null` if there is none or this phone never saw what was rejected.
  * @param {import("../db/connection.js").Sql} tx
  * @param {import("./phone.js").Phone} phone
  * @param {object[]} records
@@ -35,8 +50,10 @@ async function withUnconfirmed(tx, { crypto, studentId }, records) {
 export async function withEarlierVerdicts(tx, phone, records) {
   const originalIds = new Set(records.map(({ correctsId }) => correctsId).filter(Boolean));
   const originals = await withUnconfirmed(tx, phone, await findRecords(tx, [...originalIds]));
-  return (await withUnconfirmed(tx, phone, records)).map((record) => ({
-    ...record,
-    original: originals.find(({ id }) => id === record.correctsId),
-  }));
+  const judged = [];
+  for (const record of await withUnconfirmed(tx, phone, records)) {
+    record.original = originals.find(({ id }) => id === record.correctsId);
+    judged.push({ ...record, changes: await changesSinceRejection(tx, record) });
+  }
+  return judged;
 }

@@ -18,6 +18,7 @@ export async function openSitting(entryFields, network = "online") {
   await setNetwork(network);
   await visit("/student/sign-off");
   await tap(/Hand over/);
+  if (entries.length > 1) await tap(`Approve ${entries.length}`);
   const preceptor = await preceptorOf(program);
   await tap(preceptor.name);
   return { program, student, entries, preceptor };

@@ -14,6 +14,7 @@ import {
   SyncProblem,
   UnsavedBanner,
 } from "@/components/record";
+import { AwaitingBanner } from "@/components/record/ByMail";
 import {
   Banner,
   Button,
@@ -47,6 +48,9 @@ function Problems({ contact, records }) {
       ))}
       {noticed.map(([key, some]) => (
         <NoticeBanner key={key} notices={some.map((record) => ({ ...record.notice, record }))} />
+      ))}
+      {alike(records, ({ awaiting }) => awaiting?.email).map(([email, [first]]) => (
+        <AwaitingBanner key={email} record={first} />
       ))}
       <UnsavedBanner record={contact} />
       {rejected.map(([key, some]) => (

@@ -3,6 +3,7 @@ import { router, useIsFocused } from "expo-router";
 import { Banner, Button, ButtonRow, ErrorBanner, grow } from "@/components/ui";
 import { useUnfinishedForms } from "@/hooks/useEntries";
 import { useDismissNotices } from "@/hooks/useRecord";
+import { ConfirmByMailButton, CorrectAddressButton, PIN_SETBACKS } from "./ByMail";
 import { editRoute, signOffRoute } from "./routes";
 
 const NAMED_AT_MOST = 3;
@@ -28,8 +29,8 @@ function namesOf(notices, contacts) {
  */
 export function NoticeBanner({ notices, contacts }) {
   const dismiss = useDismissNotices();
-  const { kind, message } = notices[0];
-  const failed = kind === "pin_failed";
+  const { kind, code, message, recordId } = notices[0];
+  const failed = kind === "pin_failed" || kind === "signer_refused";
   const signable = notices.filter(
     ({ record }) => UNDOES_A_SIGN_OFF.includes(kind) && record?.status === "submitted",
   );
@@ -49,6 +50,8 @@ export function NoticeBanner({ notices, contacts }) {
           onPress={() => dismiss.run(idsOf(notices))}
           style={grow}
         />
+        {kind === "signer_refused" && <CorrectAddressButton id={recordId} />}
+        {PIN_SETBACKS.includes(code) && signable.length > 0 && <ConfirmByMailButton ids={idsOf(signable)} />}
         {signable.length > 0 && (
           <Button
             compact

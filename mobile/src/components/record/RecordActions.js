@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { Banner, Button, ButtonRow, ConfirmDialog, ErrorBanner, grow } from "@/components/ui";
 import { useDeleteRecord, useSubmitRecord, useTakeBack } from "@/hooks/useRecord";
+import { askRoute } from "./ByMail";
 import { ConfirmAndLeave } from "./ConfirmAndLeave";
 import { editRoute, signOffRoute } from "./routes";
 
@@ -101,6 +102,7 @@ export function RecordActions({ record, records = [record] }) {
   const [deletable, retractable, editable, signable] = ["delete", "takeBack", "edit", "sign"].map(allowed);
   // A rejected record is edited first, so that its feedback gets an answer.
   const drafts = allowed("submit").filter(({ status }) => status === "draft");
+  const unasked = signable.filter(({ awaiting }) => !awaiting);
   const isEditNext = drafts.length + signable.length === 0 && editable.some((each) => !each.correctedCopyId);
   return (
     <>
@@ -127,9 +129,17 @@ export function RecordActions({ record, records = [record] }) {
             style={grow}
           />
         )}
+        {unasked.length > 0 && (
+          <Button
+            variant="secondary"
+            title="Ask by e-mail"
+            onPress={() => router.navigate(askRoute(idsOf(unasked)))}
+            style={grow}
+          />
+        )}
         {signable.length > 0 && (
           <Button
-            variant={drafts.length > 0 ? "secondary" : "primary"}
+            variant={drafts.length > 0 || unasked.length === 0 ? "secondary" : "primary"}
             icon="create-outline"
             title="Sign off now"
             onPress={() => router.navigate(signOffRoute(idsOf(signable)))}

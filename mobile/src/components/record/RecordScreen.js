@@ -1,3 +1,4 @@
+import { shownStatus } from "@practicum-logbook/domain";
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import {
@@ -14,6 +15,7 @@ import { useRecord } from "@/hooks/useRecord";
 import { useToday } from "@/hooks/useToday";
 import { space } from "@/theme";
 import { CountsTowards } from "./CountsTowards";
+import { AwaitingBanner } from "./ByMail";
 import { RecordFacts } from "./FieldRows";
 import { NoticeBanner, RejectionBanner, UnsavedBanner } from "./Notices";
 import { hasActions, RecordActions } from "./RecordActions";
@@ -64,13 +66,14 @@ function Body({ record, extras, today }) {
     <>
       <SyncProblem id={record.id} waiting={record.waiting} />
       {record.notice && <NoticeBanner notices={[{ ...record.notice, record }]} />}
+      <AwaitingBanner record={record} />
       <UnsavedBanner record={record} />
       <CopyBanner record={record} />
       <RejectionBanner rejection={record.rejection} />
       <Card>
         <View style={[styles.row, styles.apart]}>
           <View style={styles.status}>
-            <StatusChip status={record.status} />
+            <StatusChip status={shownStatus(record)} />
           </View>
           <Score score={record.score} />
         </View>

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { Banner, Button, ButtonRow, ConfirmDialog, grow } from "@/components/ui";
 import { useSyncRemedy } from "@/hooks/useRecord";
+import { ConfirmByMailButton } from "./ByMail";
 import { conflictRoute } from "./routes";
 
 const REMEDIES = {
@@ -33,6 +34,7 @@ export function SyncRemedies({ id, waiting }) {
 
   return (
     <ButtonRow>
+      {waiting.canWithdraw && <ConfirmByMailButton ids={[id]} />}
       {offered.map((flag) => (
         <Button
           key={flag}

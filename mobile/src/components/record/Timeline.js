@@ -3,7 +3,6 @@ import { StyleSheet, View } from "react-native";
 import { Button, Card, Signature, Text } from "@/components/ui";
 import { useSignaturePath } from "@/hooks/useRecord";
 import { colors, radius, space, statusTones, tones } from "@/theme";
-import { FactRows } from "./FieldRows";
 
 const CHANNELS = { device: ", in person", online: ", online" };
 
@@ -36,7 +35,12 @@ function Event({ event: { title, at, status, comment, signOff, answers = [] }, t
             {comment}
           </Text>
         ) : null}
-        <FactRows facts={answers} />
+        {answers.map(({ name, label, words }) => (
+          <View key={name} accessible style={styles.answer}>
+            <Text variant="caption">{label}</Text>
+            <Text selectable>{words}</Text>
+          </View>
+        ))}
         {signOff?.signatureId ? <SignOffSignature signOff={signOff} /> : null}
       </View>
     </View>
@@ -67,5 +71,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.input,
     backgroundColor: colors.page,
   },
+  answer: { marginTop: space.xs },
   start: { alignSelf: "flex-start", paddingHorizontal: 0 },
 });

@@ -1,6 +1,7 @@
-import { DECISIONS, STATUSES } from "@practicum-logbook/domain";
-import { useEffect } from "react";
+import { DECISIONS, describeAwaiting, STATUSES } from "@practicum-logbook/domain";
+import { useEffect, useState } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { ConfirmByMailButton, CorrectAddressButton, PIN_SETBACKS } from "@/components/record/ByMail";
 import { Badge, Banner, Button, goBack, IconTile, Screen, Text } from "@/components/ui";
 import { useSittingOutcome } from "@/hooks/useSitting";
 import { colors, space } from "@/theme";
@@ -8,7 +9,15 @@ import { tallyOf } from "./wording";
 
 const TITLE = "Hand the phone back";
 
-function Thanks({ preceptor, verdicts, outcome: { checked, refusal } }) {
+function whatIsNext({ checked, awaiting }) {
+  if (checked) return "The program's website has your decisions.";
+  if (!awaiting) return "Your decisions are saved on this phone. Your PIN is checked when it next syncs.";
+  return `${describeAwaiting(awaiting).reason} It counts once you confirm from the link that goes to ${awaiting.email}.`;
+}
+
+function Thanks({ preceptor, verdicts, ids, byMail, outcome }) {
+  const { checked, refusal } = outcome;
+  const verified = byMail ? STATUSES.verified : "PIN verified";
   useEffect(() => AccessibilityInfo.announceForAccessibility(`Signed. ${TITLE}`), []);
   return (
     <Screen
@@ -34,40 +43,53 @@ function Thanks({ preceptor, verdicts, outcome: { checked, refusal } }) {
         </Text>
         <View>
           <Badge
-            label={checked ? "PIN verified" : STATUSES.signed_pending}
+            label={checked ? verified : STATUSES.signed_pending}
             tone={checked ? "success" : "warning"}
           />
         </View>
       </View>
       {refusal ? (
-        <Banner tone="warning" role="alert" message={refusal} style={styles.refusal} />
+        <Banner tone="warning" role="alert" message={refusal} style={styles.refusal}>
+          {!byMail && <ConfirmByMailButton ids={ids} />}
+        </Banner>
       ) : (
         <Text variant="caption" style={styles.centred}>
-          {checked
-            ? "The program's website has your decisions."
-            : "Your decisions are saved on this phone. Your PIN is checked when it next syncs."}
+          {whatIsNext(outcome)}
         </Text>
       )}
     </Screen>
   );
 }
 
-function NotSigned({ setback, onSignAgain }) {
+function NotSigned({ setback, ids, onSignAgain }) {
+  const footer = (
+    <>
+      {PIN_SETBACKS.includes(setback.code) && <ConfirmByMailButton ids={ids} compact={false} />}
+      {setback.kind === "signer_refused" ? (
+        <CorrectAddressButton id={setback.recordId} compact={false} />
+      ) : (
+        <Button title="Sign again" onPress={onSignAgain} />
+      )}
+    </>
+  );
   return (
-    <Screen leave="close" title="Not signed" footer={<Button title="Sign again" onPress={onSignAgain} />}>
+    <Screen leave="close" title="Not signed" footer={footer}>
       <Banner tone="danger" role="alert" message={setback.message} />
     </Screen>
   );
 }
 
 /**
- * Thanks the preceptor and says whether their PIN has been checked, which may change while they look.
+ * Thanks the preceptor and says whether their sign-off has been checked, which may change while they look.
  * It shows nothing of the logbook.
  */
-export function HandBack({ preceptor, verdicts, outcome: atFirst, onSignAgain }) {
-  const outcome = useSittingOutcome(verdicts.map(({ record }) => record.id)).data ?? atFirst;
-  if (outcome.setback) return <NotSigned setback={outcome.setback} onSignAgain={onSignAgain} />;
-  return <Thanks preceptor={preceptor} verdicts={verdicts} outcome={outcome} />;
+export function HandBack({ outcome: atFirst, onSignAgain, ...signed }) {
+  const ids = signed.verdicts.map(({ record }) => record.id);
+  const outcome = useSittingOutcome(ids).data ?? atFirst;
+  const [byMail, setByMail] = useState(signed.byMail);
+  if (outcome.awaiting && !byMail) setByMail(true);
+  if (outcome.setback) return <NotSigned setback={outcome.setback} ids={ids} onSignAgain={onSignAgain} />;
+  return <Thanks {...signed} ids={ids} byMail={byMail} outcome={outcome} />;
 }
 
 const styles = StyleSheet.create({

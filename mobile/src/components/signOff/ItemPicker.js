@@ -1,14 +1,18 @@
-import { countOf } from "@practicum-logbook/domain";
+import { countOf, describeAwaiting } from "@practicum-logbook/domain";
+import { router } from "expo-router";
 import { useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { TYPE_ICONS } from "@/components/entry/entryLooks";
+import { askRoute } from "@/components/record/ByMail";
 import {
   bodyStyle,
   Button,
+  ButtonRow,
   CheckRow,
   Chip,
   ChipGroup,
   EmptyState,
+  grow,
   QueryState,
   Screen,
   SectionLabel,
@@ -30,6 +34,15 @@ const UNLISTED = {
   title: "Nobody is listed to sign these",
   message: "Your program no longer lists their placement. Ask your coordinator to add it again.",
 };
+
+const captionOf = (item) =>
+  [
+    summaryOf(item, { brief: true }),
+    item.correctedCopyId && "Has a corrected copy",
+    item.awaiting && describeAwaiting(item.awaiting).title,
+  ]
+    .filter(Boolean)
+    .join(" · ");
 
 // A sitting is at one placement, since each has its own preceptors.
 function usePlacementChoice(records) {
@@ -69,8 +82,10 @@ export function ItemPicker({ onPicked }) {
   const [ticks, setTicks] = useState({});
   const items = placement.chosen?.items ?? [];
   // A journal is personal, so the student decides to show it. An entry and its corrected copy would count twice.
-  const isTicked = ({ id, type, correctedCopyId }) => ticks[id] ?? (type !== "journal" && !correctedCopyId);
+  const isTicked = ({ id, type, correctedCopyId, awaiting }) =>
+    ticks[id] ?? (type !== "journal" && !correctedCopyId && !awaiting);
   const picked = items.filter(isTicked);
+  const pickedIds = picked.map(({ id }) => id);
   const all = picked.length === items.length;
   const tick = (some, checked) =>
     setTicks({ ...ticks, ...Object.fromEntries(some.map(({ id }) => [id, checked])) });
@@ -93,13 +108,24 @@ export function ItemPicker({ onPicked }) {
       scroll={false}
       footer={
         items.length > 0 && (
-          <Button
-            title={
-              picked.length > 0 ? `Hand over ${countOf(picked.length, "item")}` : "Tick an item to go on"
-            }
-            disabled={picked.length === 0}
-            onPress={() => onPicked(picked.map(({ id }) => id))}
-          />
+          <ButtonRow>
+            {picked.length > 0 && (
+              <Button
+                variant="secondary"
+                title="Ask by e-mail"
+                onPress={() => router.replace(askRoute(pickedIds))}
+                style={grow}
+              />
+            )}
+            <Button
+              style={grow}
+              title={
+                picked.length > 0 ? `Hand over ${countOf(picked.length, "item")}` : "Tick an item to go on"
+              }
+              disabled={picked.length === 0}
+              onPress={() => onPicked(pickedIds)}
+            />
+          </ButtonRow>
         )
       }
     >
@@ -117,9 +143,7 @@ export function ItemPicker({ onPicked }) {
               <CheckRow
                 icon={TYPE_ICONS[item.type] ?? "time-outline"}
                 title={item.title}
-                subtitle={
-                  summaryOf(item, { brief: true }) + (item.correctedCopyId ? " · Has a corrected copy" : "")
-                }
+                subtitle={captionOf(item)}
                 checked={isTicked(item)}
                 onChange={(checked) => tick([item], checked)}
               />

@@ -10,9 +10,9 @@ const PLACES = Array.from({ length: PIN_LENGTH }, (_, place) => place);
  * Six boxes that fill with dots. The input lies behind them and takes their touches, so a digit is never shown,
  * not even for the moment that phones usually allow. Transparent text would not do: Android draws it black.
  * @param {{ label: string, value: string, onChange: (pin: string) => void, error?: string,
- *   hint?: string, autoFocus?: boolean }} props
+ *   hint?: string, aside?: React.ReactNode, autoFocus?: boolean }} props
  */
-export function PinField({ label, value, onChange, error, hint, autoFocus }) {
+export function PinField({ label, value, onChange, error, hint, aside, autoFocus }) {
   const input = useRef(null);
   const [focused, setFocused] = useState(false);
   const next = Math.min(value.length, PIN_LENGTH - 1);
@@ -25,7 +25,7 @@ export function PinField({ label, value, onChange, error, hint, autoFocus }) {
   }
 
   return (
-    <Field label={label} error={error} hint={hint}>
+    <Field label={label} error={error} hint={hint} aside={aside}>
       <View style={styles.frame}>
         <TextInput
           ref={input}

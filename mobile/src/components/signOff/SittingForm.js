@@ -1,45 +1,40 @@
-import { countOf } from "@practicum-logbook/domain";
+import { countOf, DECISIONS } from "@practicum-logbook/domain";
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { useDeferredValue, useRef, useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { Banner, Button, ConfirmDialog, ErrorBanner, Screen, Text } from "@/components/ui";
+import { useEffect, useState } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { Banner, Button, ConfirmDialog, ErrorBanner, FormScreen, useFormErrors } from "@/components/ui";
 import { useSittingForm } from "@/hooks/useSitting";
 import { space } from "@/theme";
-import { PinField } from "./PinField";
-import { OtherWays, PreceptorField } from "./PreceptorField";
-import { SignaturePad } from "./SignaturePad";
-import { VerdictCard } from "./VerdictCard";
+import { CheckStep } from "./CheckStep";
+import { EvaluateStep } from "./EvaluateStep";
+import { SignStep } from "./SignStep";
 import { tallyOf } from "./wording";
 
 const VERBS = { approve: "Approve", reject: "Reject" };
-// With more, the PIN is below the fold.
-const ITEMS_IN_SIGHT = 2;
-const ITEMS_DRAWN_FIRST = 6;
 
-function actionOf(verdicts, preceptor) {
+function tallyOrGaps(verdicts, ending = "") {
   const undecided = verdicts.filter(({ decision }) => !decision).length;
   if (undecided > 0) return `Decide ${undecided} more to sign`;
-  return tallyOf(verdicts, VERBS) + (preceptor ? ` as ${preceptor.name}` : "");
+  return verdicts.length > 0 ? tallyOf(verdicts, VERBS) + ending : "Nothing to sign";
 }
 
-// The button is always in sight, but in a long sitting the field at fault may not be.
-function useScrollToField() {
-  const scroll = useRef(null);
-  const body = useRef(null);
-  const fields = useRef({});
-  const room = useRef(Infinity);
-  const onLayout = ({ nativeEvent }) => (room.current = nativeEvent.layout.height - 2 * space.md);
-  const anchor = (field) => ({ collapsable: false, ref: (view) => void (fields.current[field] = view) });
-  // The wait lets the messages take their room first. Each is at its field's foot, which must be in sight.
-  const scrollTo = (field) =>
-    setTimeout(() =>
-      fields.current[field === "repeat" ? "pin" : field]?.measureLayout(
-        body.current,
-        (_x, y, _width, height) => scroll.current?.scrollTo({ y: y + Math.max(0, height - room.current) }),
-      ),
-    );
-  return { scrollProps: { ref: scroll, onLayout }, body, anchor, scrollTo };
+function wordsFor({ step, toSign, signer }, { studentName, placement, records }, firstName) {
+  const name = signer.person?.name.trim();
+  const as = name ? ` as ${name}` : "";
+  const where = `${studentName} · ${placement.siteName}`;
+  const shifts = records.filter(({ recordType }) => recordType === "shift");
+  const forms = new Set(records.flatMap(({ asked }) => asked.map(({ title }) => title)));
+  return {
+    all: { title: "Sign off 1 item", about: where, action: tallyOrGaps(toSign, as) },
+    check: {
+      title: shifts.length === 1 ? "Check the shift" : `Check ${countOf(records.length, "item")}`,
+      about: where,
+      action: tallyOrGaps(toSign),
+    },
+    evaluate: { title: `How did ${firstName} do?`, about: [...forms].join(", "), action: "Next: sign" },
+    sign: { title: "Sign", about: tallyOf(toSign, DECISIONS), action: `Sign${as}` },
+  }[step.name];
 }
 
 function LeaveGuard({ active }) {
@@ -60,87 +55,57 @@ function LeaveGuard({ active }) {
   );
 }
 
-/** The preceptor's screen: the items, who they are, their PIN and their signature. */
+function NextButton({ title, form: { signing, toSign, next } }) {
+  const errors = useFormErrors();
+  async function press() {
+    await next();
+    errors.showFirst();
+  }
+  return (
+    <>
+      <ErrorBanner error={signing.error} />
+      <Button
+        title={signing.pending ? "Signing…" : title}
+        busy={signing.pending}
+        disabled={toSign.length === 0}
+        onPress={press}
+      />
+    </>
+  );
+}
+
+/** The signer's steps: check the items, evaluate the student, and sign. One item with no questions is one screen. */
 export function SittingForm({ query, onSigned }) {
-  const { studentName, placement } = query.data;
-  const { scrollProps, body, anchor, scrollTo } = useScrollToField();
-  const form = useSittingForm(query, { onProblem: scrollTo, onSigned });
-  const { verdicts, preceptor, problems, signing } = form;
-  // A long sitting opens at once, and the rest of its items follow the first frame.
-  const drawn = useDeferredValue(Infinity, ITEMS_DRAWN_FIRST);
+  const form = useSittingForm(query, onSigned);
+  const { step, problems, signing } = form;
+  const [firstName] = query.data.studentName.split(" ");
+  const { title, about, action } = wordsFor(form, query.data, firstName);
+  const shows = (name) => step.name === name || step.name === "all";
+  useEffect(() => void AccessibilityInfo.announceForAccessibility(title), [title]);
 
   return (
-    <Screen
-      leave="close"
-      title={`Sign off ${countOf(verdicts.length, "item")}`}
-      subtitle={`${studentName} · ${placement.siteName}`}
-      scrollProps={scrollProps}
-      footer={
-        <>
-          <ErrorBanner error={signing.error} />
-          <Button
-            title={signing.pending ? "Signing…" : actionOf(verdicts, preceptor)}
-            busy={signing.pending}
-            onPress={() => signing.run()}
-          />
-        </>
-      }
-    >
-      <View ref={body} collapsable={false} style={[styles.body, signing.pending && styles.frozen]}>
-        {problems.records ? (
-          <View {...anchor("records")}>
-            <Banner tone="warning" role="alert" message={problems.records} />
-          </View>
-        ) : null}
-        {verdicts.length > ITEMS_IN_SIGHT && (
-          <Text variant="caption">Check each item, then sign once at the end.</Text>
-        )}
-        {verdicts.slice(0, drawn).map((verdict) => {
-          const field = `verdict.${verdict.record.id}`;
-          return (
-            <View key={field} {...anchor(field)}>
-              <VerdictCard {...verdict} error={problems[field]} onDecide={form.decide} />
-            </View>
-          );
-        })}
-        <View {...anchor("preceptor")}>
-          <PreceptorField
-            preceptors={form.preceptors}
-            chosen={preceptor}
-            onChoose={form.choosePreceptor}
-            error={problems.preceptor}
-          />
+    <>
+      {/* Each step starts at its top. */}
+      <FormScreen
+        key={step.name}
+        {...(step.number === 1 ? { leave: "close" } : { onLeave: () => signing.pending || form.back() })}
+        title={title}
+        subtitle={step.of > 1 ? `Step ${step.number} of ${step.of} · ${about}` : about}
+        footer={
+          <>
+            {problems.records ? <Banner tone="warning" role="alert" message={problems.records} /> : null}
+            <NextButton title={action} form={form} />
+          </>
+        }
+      >
+        <View style={[styles.body, signing.pending && styles.frozen]}>
+          {shows("check") && <CheckStep groups={query.data.groups} form={form} />}
+          {step.name === "evaluate" && <EvaluateStep firstName={firstName} form={form} />}
+          {shows("sign") && <SignStep form={form} />}
         </View>
-        <View {...anchor("pin")} style={styles.body}>
-          <PinField
-            label="Your 6-digit PIN"
-            value={form.pin}
-            onChange={form.typePin}
-            error={preceptor?.lockedUntil ? undefined : problems.pin}
-          />
-          {form.asksTwice && (
-            <PinField
-              autoFocus
-              label="Your PIN again"
-              hint="It can't be checked now, so this catches a slip."
-              value={form.repeat}
-              onChange={form.typeRepeat}
-              error={problems.repeat}
-            />
-          )}
-        </View>
-        <View {...anchor("signature")}>
-          <SignaturePad
-            strokes={form.strokes}
-            onStroke={form.addStroke}
-            onClear={form.clearStrokes}
-            error={problems.signature}
-          />
-        </View>
-        <OtherWays />
-      </View>
+      </FormScreen>
       <LeaveGuard active={form.begun && !signing.pending} />
-    </Screen>
+    </>
   );
 }
 

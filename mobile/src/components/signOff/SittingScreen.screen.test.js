@@ -52,11 +52,11 @@ test("behind a Wi-Fi login page, two items need the PIN twice", async () => {
   const { preceptor } = await openSitting([{}, {}], "login page");
   await fill(PIN_FIELD, preceptor.pin);
   await drawSignature();
-  await tap(/Approve 2 as/);
+  await tap(/^Sign as/);
   await see("Type your PIN once more.");
 
   await fill("Your PIN again", preceptor.pin);
-  await tap(/Approve 2 as/);
+  await tap(/^Sign as/);
 
   await see(/^Your decisions are saved on this phone/);
 });
@@ -118,6 +118,7 @@ test("a preceptor with no PIN yet is warned, and each placement is a sitting of 
   await tap("Hill Pharmacy (1)");
   await tap("Hand over 1 item");
 
-  await see("No PIN yet");
+  await see("You had no PIN when this phone last synced.");
+  await see("Sign with no PIN");
   await see("Approve 1 as Demo Newcomer");
 });

@@ -69,6 +69,7 @@ test("an item that was rejected before shows why, and can't be signed until it i
 
   await see(`Rejected by ${preceptor.name}`);
   await see(UNSAFE);
+  await see("Changed since: Narrative.");
   expect(screen.queryByRole("radio", { name: "Approve", checked: true })).toBeNull();
   await fill(PIN_FIELD, preceptor.pin);
   await drawSignature();

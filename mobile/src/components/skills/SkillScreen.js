@@ -4,12 +4,18 @@ import { EntryList } from "@/components/log/EntryList";
 import { Button, EmptyState, QueryState, Screen } from "@/components/ui";
 import { useSkills } from "@/hooks/useOverview";
 import { GoalSummary } from "./GoalSummary";
+import { SkillRatings } from "./SkillRatings";
 
 function SkillEntries({ skill }) {
   return (
     <EntryList
       filter={{ skillId: skill.id }}
-      header={<GoalSummary goal={skillGoal(skill)} rule={describeSkillRule(skill)} />}
+      header={
+        <>
+          <GoalSummary goal={skillGoal(skill)} rule={describeSkillRule(skill)} />
+          <SkillRatings skillId={skill.id} />
+        </>
+      }
       empty={<EmptyState icon="medkit-outline" message="You have not logged this skill yet." />}
     />
   );

@@ -1,0 +1,15 @@
+import { askByMail, confirmByMail, correctAddress, getAddressee } from "@/services/mailSignOff.service";
+import { useLogbookAction, useLogbookQuery } from "./useLogbook";
+
+/** `run(ids, { name, email })` asks someone who is not here to decide. */
+export const useAskByMail = () => useLogbookAction(askByMail);
+
+/** `run(id, { name, email })` sends a record's whole request to another address. */
+export const useCorrectAddress = () => useLogbookAction(correctAddress);
+
+/** `run(ids)` has sittings whose PIN did not count confirmed by e-mail. */
+export const useConfirmByMail = () => useLogbookAction(confirmByMail);
+
+/** The name and address that a record's request went to. */
+export const useAddressee = (id) =>
+  useLogbookQuery(["addressee", id], (phone) => getAddressee(phone, id), { readOnce: true });
