@@ -49,6 +49,17 @@ async function aProgram() {
   return { ...(await aClass(server)), server, clock, backUp };
 }
 
+async function anApprovalLost() {
+  const program = await aProgram();
+  const { student, preceptor, backUp } = program;
+  const [entry] = await submitEntries(student, 1);
+  const restore = await backUp();
+  await decideOnline(preceptor, [entry]);
+  const approved = await copyOf(student, entry);
+  await restore();
+  return { ...program, entry, approved };
+}
+
 const handBack = (student, ...copies) => push(student, ...copies.map(handBackOf));
 
 test("a forged, foreign or out-of-date copy changes nothing", async () => {
@@ -103,12 +114,7 @@ test("a restored sign-off is in the next daily mail and can be disowned, and the
 });
 
 test("when both sides have a decision, both are kept and the later stands", async () => {
-  const { student, preceptor, backUp } = await aProgram();
-  const [entry] = await submitEntries(student, 1);
-  const restore = await backUp();
-  await decideOnline(preceptor, [entry]);
-  const approved = await copyOf(student, entry);
-  await restore();
+  const { student, preceptor, entry, approved } = await anApprovalLost();
   await decideOnline(preceptor, [entry], "reject", "No.");
 
   const [{ record }] = await handBack(student, approved);
@@ -119,12 +125,7 @@ test("when both sides have a decision, both are kept and the later stands", asyn
 });
 
 test("an approval whose corrected copy was verified meanwhile is flagged, and does not count", async () => {
-  const { student, preceptor, coordinator, backUp } = await aProgram();
-  const [entry] = await submitEntries(student, 1);
-  const restore = await backUp();
-  await decideOnline(preceptor, [entry]);
-  const approved = await copyOf(student, entry);
-  await restore();
+  const { student, preceptor, coordinator, entry, approved } = await anApprovalLost();
   await decideOnline(preceptor, await store(student, entryOf(student, { correctsId: entry.id })));
 
   await handBack(student, approved);
@@ -140,12 +141,7 @@ test("an approval whose corrected copy was verified meanwhile is flagged, and do
 });
 
 test("text that another phone wrote since, and that a restored approval replaces, becomes a draft", async () => {
-  const { student, preceptor, backUp } = await aProgram();
-  const [entry] = await submitEntries(student, 1);
-  const restore = await backUp();
-  await decideOnline(preceptor, [entry]);
-  const approved = await copyOf(student, entry);
-  await restore();
+  const { student, entry, approved } = await anApprovalLost();
   await push(student, withdrawalOf(entry, 1), changeOf({ ...entry, narrative: "New.", status: "draft" }));
 
   await handBack(student, approved);
@@ -171,6 +167,22 @@ test("a copy waits for its signer to be added again, who gets the id that they h
   ]);
   await importSheets(coordinator, sheets);
   expect(await handBack(student, copy)).toMatchObject([{ record: { status: "verified" } }]);
+});
+
+test("a copy waits for its placement to be imported again", async () => {
+  const { student, preceptor, coordinator, backUp } = await aProgram();
+  const row = `${student.email},New Wing,hospital,2020-01-01,2020-02-01,${preceptor.email}`;
+  const sheets = { placements: ["studentEmail,siteName,siteType,startDate,endDate,preceptorEmails", row] };
+  const restore = await backUp();
+  await importSheets(coordinator, sheets);
+  const { id } = (await pull(student)).reference.placements.find(({ siteName }) => siteName === "New Wing");
+  const [draft] = await store(student, entryOf(student, { placementId: id, status: "draft" }));
+  const copy = await copyOf(student, draft);
+  await restore();
+
+  expect(outcomes(await handBack(student, copy))).toEqual(["unknown_placement"]);
+  await importSheets(coordinator, sheets);
+  expect(outcomes(await handBack(student, copy))).toEqual(["accepted"]);
 });
 
 test("a redaction comes back, and a copy that missed it never undoes it", async () => {

@@ -184,6 +184,8 @@ export const EVENTS = {
       throw error;
     }
     if (rightPin) ledger[verdict.decision ? "overruled" : "signedRight"].add(markOf(record));
+    // The phone frees a rejected shift's hours at once, and a wrong PIN takes them back.
+    else ledger.disturbed ||= dice.kind === "shift" && Boolean(verdict.decision);
   },
   async takeBack({ ledger }, device, dice) {
     const record = await pickOnPhone(device, dice, "submitted");
