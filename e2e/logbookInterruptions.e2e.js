@@ -64,7 +64,7 @@ test("left open past midnight, the form, the entry and the Log stop calling it t
   await phone.tap("New entry");
   await phone.tap("Performed");
   await phone.tap("Save draft");
-  await phone.tap(/^Patient contact .*Draft/);
+  await phone.tap(/^Skill demonstration .*Draft/);
   await phone.tap("Edit");
   await phone.control(/^When: Today/).waitFor();
 
@@ -88,7 +88,7 @@ test("long feedback does not hide what stopped a submission", async ({ openPhone
   await phone.tap("Edit");
   await phone.tap("Patient contact");
 
-  await phone.tap("Submit for sign-off");
+  await phone.tap("Submit with 1 skill");
 
   await phone.expectInSight("Choose an age band.");
 });
@@ -138,7 +138,7 @@ test("with no placement or skills, the form says what to do, asks for no skill, 
   expect(await phone.control(/^Skill/).count()).toBe(0);
   await phone.tap("Performed");
   await phone.tap("Save draft");
-  await phone.control(/^Skill demonstration .*Draft/).waitFor();
+  await phone.control(/^Patient contact .*Draft/).waitFor();
 });
 
 test("more drafts than fit on the screen can be submitted at once", async ({ phone, program }) => {
