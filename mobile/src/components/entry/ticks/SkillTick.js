@@ -13,7 +13,7 @@ import { Ticking } from "./Ticking";
 export function SkillCount({ skill }) {
   const { complete, label } = skillProgress(skill);
   return (
-    <Text variant="caption" color={complete ? colors.success : colors.muted}>
+    <Text variant="caption" color={complete ? colors.success : colors.label}>
       {skill.retired ? "retired" : label}
     </Text>
   );
