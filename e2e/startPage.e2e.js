@@ -119,5 +119,5 @@ test("a guest signs by the start page's further steps, from the phone to the mai
   await phone.openTab("Profile");
   await phone.tap("Sync now");
   await phone.openTab("Log");
-  await phone.see("Verified");
+  await phone.control(/IV access.*Verified/).waitFor();
 });

@@ -200,3 +200,12 @@ ol {
     border-radius: 28px;
   }
 }
+
+/* The guide grows past the window when its further steps are open. */
+@media (width >= 1140px) {
+  .phone,
+  .side {
+    position: sticky;
+    top: var(--gap);
+  }
+}
