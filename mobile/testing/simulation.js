@@ -3,6 +3,7 @@ import { recordsWithStatus } from "../src/db/records.js";
 import { listWaiting, skipFailedPhotos } from "../src/services/sync/status.service.js";
 import { EVENTS, giveIn } from "./storyEvents.js";
 import { allRecords } from "./storyRecords.js";
+import { readmitGuests } from "./storyGuests.js";
 import { allShifts, pendingCount } from "./student.js";
 
 // Random days in a student's life. Every save writes a narrative or times that are used nowhere else, and the
@@ -21,6 +22,7 @@ import { allShifts, pendingCount } from "./student.js";
  * @property {Map<string, { record: object, saves: number }>} shown by sign-off id: each record that a phone showed as
  *   verified or rejected, and how many saves came before
  * @property {Map<string, string>} redacted names that must stay out, each with its entry's id
+ * @property {Map<string, string>} asked the address that a guest gave for each mark
  * @property {number} conflicts those that the student had to settle, overlapping shifts included
  * @property {boolean} disturbed staff edited an entry or undid a rejection, or decided on what the student had replaced
  */
@@ -94,6 +96,7 @@ export async function simulate(start, { twoPhones, keepMine, events }) {
   const sets = Object.fromEntries(MARK_SETS.map((name) => [name, new Set()]));
   const ledger = {
     ...sets,
+    asked: new Map(),
     savedIds: [],
     shown: new Map(),
     redacted: new Map(),
@@ -118,6 +121,7 @@ export async function simulate(start, { twoPhones, keepMine, events }) {
       busy ||= device.requests.length > 1 || (await pendingCount(device.phone)) > 0;
       await EVENTS.resolve(world, device, { flag: keepMine });
       await takeBackOverlaps(world, device);
+      await readmitGuests(world, device.phone);
       await withdrawHopeless(world, device);
       if (twoPhones) await giveUpOnLostPhotos(device);
     }

@@ -15,6 +15,7 @@ import { sync } from "../src/services/sync/sync.service.js";
 import { handBackOf, push } from "../../backend/testing/work.js";
 import { Killed, NETWORKS } from "./device.js";
 import { logPatient, saveChanged, ticksFor } from "./patients.js";
+import { guestConfirms, guestSigns } from "./storyGuests.js";
 import { allRecords, KINDS, markOf, NAMING } from "./storyRecords.js";
 import { mistyping, signOff, typedIn } from "./student.js";
 
@@ -178,15 +179,25 @@ export const EVENTS = {
     const rightPin = dice.pick % 3 !== 0;
     const verdict = dice.flag || dice.pick % 2 ? {} : { decision: "reject", comment: "Again, please." };
     try {
-      await signOff(device.phone, [record.id], rightPin ? preceptor : mistyping(preceptor), verdict);
+      await signOff(device.phone, [record.id], rightPin ? preceptor : mistyping(preceptor), {
+        ...verdict,
+        answers: { mark: markOf(record) },
+      });
     } catch (error) {
       if (error instanceof RuleError && error.fields.preceptor) return;
       throw error;
     }
+    ledger.asked.delete(markOf(record));
     if (rightPin) ledger[verdict.decision ? "overruled" : "signedRight"].add(markOf(record));
     // The phone frees a rejected shift's hours at once, and a wrong PIN takes them back.
     else ledger.disturbed ||= dice.kind === "shift" && Boolean(verdict.decision);
   },
+  async guestSigns(world, device, dice) {
+    const record = await pickOnPhone(device, dice, "submitted");
+    if (record) await guestSigns(world, device.phone, record, dice);
+    if (dice.flag) await EVENTS.sync(world, device);
+  },
+  guestConfirms: (world, _device, dice) => guestConfirms(world, dice),
   async takeBack({ ledger }, device, dice) {
     const record = await pickOnPhone(device, dice, "submitted");
     if (!record) return;

@@ -86,6 +86,15 @@ export async function createWorld({ students = 1, ...how } = {}) {
       };
       await asCoordinator((session) => session.ask("POST /staff/overrulings", body));
     },
+    approveGuests: () =>
+      asCoordinator(async (session) => {
+        const emails = (await session.ask("GET /staff/guests")).guests.map(({ email }) => email);
+        if (emails.length > 0) await session.ask("POST /staff/guests/decisions", { emails, approve: true });
+      }),
+    addPreceptor: ({ name, email }) =>
+      asCoordinator((session) =>
+        session.ask("POST /staff/imports/staff", `name,email,role\n${name},${email},preceptor`),
+      ),
     disown: (signOffId) =>
       asPreceptor((session) => session.ask(`POST /staff/sign-offs/${signOffId}/disown`, {})),
     broadcast: (title) =>

@@ -1,4 +1,4 @@
-import { CONTENT_FIELDS, factsOf, fieldFact } from "@practicum-logbook/domain";
+import { CONTENT_FIELDS, factsOf, fieldFact, patientTitle } from "@practicum-logbook/domain";
 import { factsMissingFrom } from "@practicum-logbook/domain/testing";
 import { getRecord } from "@/services/detail.service";
 import { openEntryForm } from "@/services/entry.service";
@@ -43,15 +43,15 @@ test("an entry's and a shift's own screens show every field", async () => {
   expect(entry.tagLabels).toEqual(["Injury", "Small child"]);
 });
 
-test("a sitting shows every field, the skill and the hours in a title", async () => {
+test("a sitting shows every field, the patient and the hours in a title", async () => {
   const { entry, shift } = await launchWithEveryField();
   await visit("/student/sign-off");
   await tap(/Hand over/);
   await see(entry.narrative);
 
-  expect(missingFromScreen(factsOf(entry, Date.now()))).toEqual(["skillId"]);
+  expect(missingFromScreen(factsOf(entry, Date.now()))).toEqual(["type", "patient"]);
   expect(missingFromScreen(factsOf(shift, Date.now()))).toEqual(["hours"]);
-  await see(entry.skillTitle);
+  await see(patientTitle(entry));
   await see(shift.title);
 });
 

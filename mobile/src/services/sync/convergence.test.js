@@ -4,6 +4,7 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 import { simulate, standingShifts } from "../../../testing/simulation.js";
 import { EVENTS } from "../../../testing/storyEvents.js";
+import { expectGuestsHeard } from "../../../testing/storyGuests.js";
 import { allRecords, markOf } from "../../../testing/storyRecords.js";
 import { pendingCount } from "../../../testing/student.js";
 import { createWorld } from "../../../testing/world.js";
@@ -28,7 +29,8 @@ const COMMON = [
 ];
 const DISTURBANCES = ["correctOnline", "redact", "disown", "raceTakeBack"];
 
-const everything = [...Object.keys(EVENTS), ...COMMON, "restore"];
+const GUESTS = ["guestSigns", "guestConfirms"];
+const everything = [...Object.keys(EVENTS).filter((name) => !GUESTS.includes(name)), ...COMMON, "restore"];
 const undisturbed = everything.filter((name) => !DISTURBANCES.includes(name));
 
 const eventsFrom = ([names, kinds]) =>
@@ -112,6 +114,7 @@ async function expectNothingLost({ program, server, clock }, { twoPhones }, { le
   }
   await expectDecisionsBack(server, onServer, ledger);
   // A restore can bring a submitted shift back beside another, and only one of them can then be approved.
+  expectGuestsHeard(onServer, ledger, twoPhones);
   const standing = (await standingShifts(program)).filter(
     ({ status }) => status === "verified" || server.restores === 0,
   );
@@ -121,15 +124,30 @@ async function expectNothingLost({ program, server, clock }, { twoPhones }, { le
   if (!twoPhones && !ledger.disturbed) expect(ledger.conflicts).toBe(0);
 }
 
-test.each(SEEDS)(
-  "whatever goes wrong, nothing is lost and all sides end up the same (seed %i)",
-  async (seed) => {
-    const [events] = fc.sample(fc.noBias(story), { seed, numRuns: 1 });
-    const world = await createWorld();
-    try {
-      await expectNothingLost(world, events, await simulate(world, events));
-    } finally {
-      await world.close();
-    }
-  },
+async function play(stories, seed) {
+  const [events] = fc.sample(fc.noBias(stories), { seed, numRuns: 1 });
+  const world = await createWorld();
+  try {
+    await expectNothingLost(world, events, await simulate(world, events));
+  } finally {
+    await world.close();
+  }
+}
+
+const storyWithGuests = fc.record({
+  twoPhones: fc.constant(false),
+  keepMine: fc.boolean(),
+  events: eventsFrom([
+    [...everything, ...Array(5).fill(GUESTS).flat(), "restore", "restore"],
+    ["entry", "shift"],
+  ]),
+});
+
+test.each(SEEDS)("whatever goes wrong, nothing is lost and all sides end up the same (seed %i)", (seed) =>
+  play(story, seed),
+);
+
+test.each(SEEDS.slice(0, SEEDS.length / 5))(
+  "on one phone, guests' requests and answers outlast it all (seed %i)",
+  (seed) => play(storyWithGuests, seed),
 );
