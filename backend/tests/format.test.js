@@ -75,7 +75,7 @@ test("a sign-off that was taken is answered as taken, without a record that has 
   await push(student, rejection, changeOf({ ...entry, attempts: 2 }));
 
   expect(await pushIn(1, student, rejection)).toEqual([
-    { id: rejection.id, result: "accepted", revision: 2 },
+    { id: rejection.id, result: "accepted", revision: 2, updatedAt: expect.any(String) },
   ]);
 });
 
