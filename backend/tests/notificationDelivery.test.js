@@ -1,8 +1,9 @@
-import { MINUTE } from "@practicum-logbook/domain";
+import { MINUTE, SESSION_LIFE } from "@practicum-logbook/domain";
 import { beforeEach, expect, onTestFinished, test } from "vitest";
 import { aClass, useServer } from "../testing/fixture.js";
 import { call, createProgram, signIn } from "../testing/server.js";
 import { decideOnline, submitEntries } from "../testing/work.js";
+import { insertSession } from "../src/db/sessions.queries.js";
 import { registerDevice } from "../src/services/messaging/device.service.js";
 import { createPushClient } from "../src/services/messaging/delivery/notificationClient.js";
 
@@ -42,6 +43,18 @@ test("a broadcast rings each registered phone once, with the message's id", asyn
   expect(await server.context.db("pushOutbox")).toEqual([]);
 });
 
+test("a phone whose session has run out is not rung, though its student is signed in elsewhere", async () => {
+  const { student, coordinator } = await aClass(server);
+  await register(student);
+  server.clock.advance(SESSION_LIFE);
+  await register(await signIn(server, student.email, "new-phone"), tokenOf(student, "new"));
+
+  await broadcast(await signIn(server, coordinator.email));
+
+  expect(await pushesTo(tokenOf(student, "new"))).toHaveLength(1);
+  expect(await pushesTo(tokenOf(student))).toEqual([]);
+});
+
 test("feedback on several entries rings once, and says nothing of what was written", async () => {
   const { student, preceptor } = await aClass(server);
   await register(student);
@@ -56,6 +69,12 @@ test("feedback on several entries rings once, and says nothing of what was writt
 test("a large class is sent in batches that the service takes", async () => {
   const { students, coordinator } = await createProgram(server, 250);
   for (const { id } of students) {
+    const now = server.clock.now();
+    await insertSession(
+      server.context.db,
+      { id, userId: id, deviceId: "phone", expiresAt: now + SESSION_LIFE },
+      now,
+    );
     await registerDevice(
       server.context,
       { id, deviceId: "phone" },

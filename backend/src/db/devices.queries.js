@@ -39,15 +39,20 @@ export async function dropDeadToken(db, pushToken, deadAt) {
 }
 
 /**
- * Some users' push tokens.
+ * Some users' push tokens. A device whose session has run out has none, since it may be in other hands.
  * @param {Database} db
  * @param {Iterable<string>} userIds
+ * @param {number} now
  * @returns {Promise<Map<string, string[]>>} by user
  */
-export async function findPushTokens(db, userIds) {
+export async function findPushTokens(db, userIds, now) {
+  const liveSession = db("sessions")
+    .where({ userId: db.ref("devices.userId"), deviceId: db.ref("devices.deviceId") })
+    .where("expiresAt", ">", now);
   const devices = await db("devices")
     .select("userId", "pushToken")
-    .where(among(db, "userId", userIds));
+    .where(among(db, "userId", userIds))
+    .whereExists(liveSession);
   const tokens = new Map();
   for (const { userId, pushToken } of devices) tokens.set(userId, [...(tokens.get(userId) ?? []), pushToken]);
   return tokens;

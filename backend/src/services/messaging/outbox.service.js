@@ -73,7 +73,7 @@ const wordingOf = ({ kind, title }) =>
 export async function queuePush(context, trx, pushes) {
   const now = context.clock.now();
   const lastByUser = new Map(pushes.map((push) => [push.userId, push]));
-  const tokens = await findPushTokens(trx, lastByUser.keys());
+  const tokens = await findPushTokens(trx, lastByUser.keys(), now);
   const rows = [...tokens].flatMap(([userId, pushTokens]) => {
     const push = lastByUser.get(userId);
     const notification = JSON.stringify({ ...wordingOf(push), data: { messageId: push.messageId } });

@@ -88,7 +88,7 @@ export async function sendDuePushes(context, expo) {
   if (rows.length === 0) return false;
 
   // A phone may have signed out, or passed to another student, while its notification waited.
-  const tokens = await findPushTokens(db, new Set(rows.map(({ userId }) => userId)));
+  const tokens = await findPushTokens(db, new Set(rows.map(({ userId }) => userId)), clock.now());
   const [wanted, unwanted] = [[], []];
   for (const row of rows) (tokens.get(row.userId)?.includes(row.pushToken) ? wanted : unwanted).push(row);
   await removeRows(db, UNSENT_PUSHES, unwanted);
