@@ -1,5 +1,8 @@
+import { signByMail } from "../backend/testing/byMail.js";
+import { aClass } from "../backend/testing/client.js";
+import { submitEntries } from "../backend/testing/work.js";
 import { expect, test } from "./support/index.js";
-import { signInToSite } from "./support/site.js";
+import { signInToSite, siteIn } from "./support/site.js";
 
 const UNREACHABLE = "The server can't be reached.";
 
@@ -73,4 +76,19 @@ test("feedback and an approval whose replies are lost are each done once, and sa
   await site.fill("Your feedback", "Add the flow rate.");
   await site.press("Send feedback");
   await expect.poll(async () => (await student.pull()).messages).toHaveLength(2);
+});
+
+test("a confirmation from a link whose reply is lost is said to be recorded", async ({
+  server,
+  openPage,
+}) => {
+  const { student, preceptor } = await aClass(server, 1);
+  const { token } = await signByMail(student, preceptor, await submitEntries(student, 1));
+  const site = siteIn(await openPage());
+  await site.page.goto(`${server.url}/site/confirm#${token}`);
+  await site.fill("Your full name", preceptor.name);
+
+  await pressAgainAfterLoss(site, "/confirmations", "Confirm 1 item");
+
+  await site.see("1 decision recorded");
 });

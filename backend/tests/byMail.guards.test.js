@@ -132,6 +132,24 @@ test("a link that is used again, even at the same moment", async () => {
   expect((await copyOf(student, entry)).signOffs).toHaveLength(1);
 });
 
+test.each(["", "/deny"])(
+  "a link's answer to %j, repeated under its key, gets its first reply",
+  async (path) => {
+    const { token, items } = await aMailedEntry();
+    const body = { token, name: "Gwen Guest", items: [{ id: items[0].record.id, decision: "approve" }] };
+    const answer = (changed) =>
+      call(server, `POST /confirmations${path}`, {
+        body: { ...body, ...changed },
+        headers: { "Idempotency-Key": "one" },
+      });
+
+    const first = await answer();
+
+    expect(await answer()).toMatchObject({ status: 200, data: first.data });
+    expect((await answer({ token: "another" })).status).toBe(404);
+  },
+);
+
 test("a link for other items, though they wait for the same signer", async () => {
   const { student, classmate, otherPreceptor, token } = await aMailedEntry();
   for (const owner of [student, classmate]) {

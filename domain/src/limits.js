@@ -26,6 +26,7 @@ export const LIMITS = {
   jsonDepth: 16,
   jsonValues: 200_000,
   bytesInFlight: 64 * MB,
+  downloadsInFlight: 6,
   fileLookups: 1000,
   signatureFetches: 100,
   pinFailuresPerDay: 5,

@@ -11,6 +11,19 @@ const keySchema = z
   .optional();
 
 /**
+ * Does a request's work, but only once for each `Idempotency-Key` of a caller's.
+ * @param {Context} context
+ * @param {import("express").Request} request
+ * @param {string} callerId
+ * @param {(context: Context) => Promise<unknown>} work must reach the database only through that context
+ * @returns {Promise<unknown>}
+ */
+export function onceForKey(context, request, callerId, work) {
+  const key = parseOrRefuse(keySchema, request.get("Idempotency-Key"));
+  return key ? doOnce(context, { userId: callerId, key }, work) : work(context);
+}
+
+/**
  * Like `reply`, for a change that a signed-in caller may repeat under an `Idempotency-Key`.
  * @param {Context} context
  * @param {(request: import("express").Request, context: Context) => unknown} produce must reach the database
@@ -20,9 +33,7 @@ const keySchema = z
  */
 export function replyOnce(context, produce, afterCommit) {
   return reply(async (request) => {
-    const key = parseOrRefuse(keySchema, request.get("Idempotency-Key"));
-    const work = (within) => produce(request, within);
-    const outcome = await (key ? doOnce(context, { userId: request.user.id, key }, work) : work(context));
+    const outcome = await onceForKey(context, request, request.user.id, (within) => produce(request, within));
     await afterCommit?.();
     return outcome;
   });

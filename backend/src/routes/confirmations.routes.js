@@ -10,14 +10,17 @@ import {
 import { Router } from "express";
 import { z } from "zod";
 import { addressLimit } from "../middleware/addressLimit.js";
-import { reply, replyWithFile } from "../middleware/envelope.js";
+import { download } from "../middleware/download.js";
+import { reply } from "../middleware/envelope.js";
 import { jsonBody } from "../middleware/jsonBody.js";
+import { onceForKey } from "../middleware/replyOnce.js";
 import {
   confirm,
   deny,
   readConfirmation,
   readConfirmationFile,
 } from "../services/signOff/byMail/confirmation.service.js";
+import { sha256Hex } from "../utils/crypto.js";
 import { assertAtMost, bodyOf } from "./input.js";
 
 // The token comes in the body, and in the page's address only after the #, so no log or proxy sees it.
@@ -46,6 +49,11 @@ function noStore(_request, response, next) {
 export function confirmationRoutes(context) {
   const limit = addressLimit(context, "calls about mailed links");
   const open = (mostBytes) => [limit, noStore, jsonBody(mostBytes)];
+  // An answer ends its link, so only a kept reply can tell a retry that it was recorded.
+  const answerOnce = (request, schema, answer) => {
+    const body = bodyOf(schema, request);
+    return onceForKey(context, request, sha256Hex(body.token), (once) => answer(once, body));
+  };
   return Router()
     .post(
       "/confirmations/read",
@@ -55,7 +63,7 @@ export function confirmationRoutes(context) {
     .post(
       "/confirmations/file",
       open(),
-      replyWithFile((request) => {
+      download((request) => {
         const { token, id } = bodyOf(fileSchema, request);
         return readConfirmationFile(context, token, id);
       }),
@@ -65,12 +73,12 @@ export function confirmationRoutes(context) {
       open(CONFIRMATION_BYTES),
       reply((request) => {
         assertAtMost(request.body?.items, LIMITS.pushItems);
-        return confirm(context, bodyOf(confirmationSchema, request));
+        return answerOnce(request, confirmationSchema, confirm);
       }),
     )
     .post(
       "/confirmations/deny",
       open(),
-      reply((request) => deny(context, bodyOf(answerSchema, request))),
+      reply((request) => answerOnce(request, answerSchema, deny)),
     );
 }

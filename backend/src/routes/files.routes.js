@@ -2,7 +2,8 @@ import { EVERYONE, hashSchema, LIMITS, STUDENTS } from "@practicum-logbook/domai
 import { Router } from "express";
 import { z } from "zod";
 import { allow } from "../middleware/auth.js";
-import { reply, replyWithFile } from "../middleware/envelope.js";
+import { download } from "../middleware/download.js";
+import { reply } from "../middleware/envelope.js";
 import { largeCall } from "../middleware/largeCall.js";
 import { upload } from "../middleware/upload.js";
 import { findMissingFiles, readFile, readSignatures, storeFiles } from "../services/records/files.service.js";
@@ -73,6 +74,6 @@ export function fileRoutes(context) {
     .get(
       "/files/:id",
       allow(context, EVERYONE),
-      replyWithFile((request) => readFile(context, request.user, idOf("file", request))),
+      download((request) => readFile(context, request.user, idOf("file", request))),
     );
 }

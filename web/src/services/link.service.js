@@ -1,4 +1,5 @@
 import { send, unwrapData, unwrapFile } from "./api";
+import { sendOnce } from "./idempotency";
 
 // A mailed link speaks for itself, so these never use the session of whoever is signed in on this browser.
 
@@ -9,7 +10,9 @@ import { send, unwrapData, unwrapFile } from "./api";
  * @returns {Promise<any>} the reply's `data`
  */
 export const callByLink = (path, data) =>
-  send({ method: "post", url: `/confirmations${path}`, data }).then(unwrapData);
+  sendOnce({ method: "post", url: `/confirmations${path}`, data }, (request) =>
+    send(request).then(unwrapData),
+  );
 
 /**
  * Fetches a photo or signature of a link's items.
