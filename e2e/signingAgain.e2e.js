@@ -30,6 +30,7 @@ test("a rejection under a wrong PIN is shown on the phone and in Review, and is 
 
   const site = await signInToSite(await openPage({ viewport: PHONE_SIZE }), program, program.preceptor);
   await site.see(unconfirmed);
+  expect(await site.field("All 0 not rejected before").isDisabled()).toBe(true);
   await site.inspect("review-unconfirmed");
   await site.press("Approve");
   await site.see("1 item was rejected before.");

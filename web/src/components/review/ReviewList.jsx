@@ -1,4 +1,4 @@
-import { groupByPatient } from "@practicum-logbook/domain";
+import { groupByPatient, wasRejected } from "@practicum-logbook/domain";
 import { useState } from "react";
 import { Button, Checkbox, useOpenDialog } from "@/components/ui";
 import { DecisionDialog } from "./DecisionDialog";
@@ -19,9 +19,13 @@ export function ReviewList({ records, context, onUndecided, children }) {
   const choose = (some) => setTicked(new Set(some.map(keyOf)));
   const decide = (decision, some) => openDialog(DecisionDialog, { decision, records: some, onUndecided });
 
-  function cardFor(group) {
-    const waiting = group.records.filter((record) => !context.includes(record));
-    if (waiting.length === 0) return null;
+  const cards = groupByPatient([...records, ...context])
+    .map((group) => ({ group, waiting: group.records.filter((record) => !context.includes(record)) }))
+    .filter(({ waiting }) => waiting.length > 0);
+  // A card with something that was rejected before is ticked only by hand.
+  const routine = cards.flatMap(({ waiting }) => (waiting.some(wasRejected) ? [] : waiting));
+
+  function cardFor({ group, waiting }) {
     const others = () => chosen.filter((record) => !waiting.includes(record));
     const choice = {
       isChosen: waiting.every((record) => ticked.has(keyOf(record))),
@@ -41,15 +45,17 @@ export function ReviewList({ records, context, onUndecided, children }) {
 
   return (
     <>
-      <ul className="space-y-3">{groupByPatient([...records, ...context]).map(cardFor)}</ul>
+      <ul className="space-y-3">{cards.map(cardFor)}</ul>
       {children}
       <div className="sticky bottom-0 flex flex-wrap items-center gap-2 border border-line bg-white px-4 py-2.5 shadow-lg max-sm:-mx-4 sm:rounded-t-card sm:px-5">
         <Checkbox
           className="grow font-semibold"
-          checked={chosen.length === records.length}
-          onChange={(isOn) => choose(isOn ? records : [])}
+          checked={routine.length > 0 && routine.every((record) => ticked.has(keyOf(record)))}
+          disabled={routine.length === 0}
+          onChange={(isOn) => choose(isOn ? [...chosen, ...routine] : [])}
         >
-          All {records.length}
+          All {routine.length}
+          {routine.length < records.length && " not rejected before"}
         </Checkbox>
         <Button variant="secondary" disabled={chosen.length === 0} onClick={() => decide("reject", chosen)}>
           Reject {chosen.length}
