@@ -3,12 +3,31 @@ import { DECISIONS, inWords } from "./vocabulary.js";
 /**
  * @typedef {object} Judged an entry or shift, with what has been said of it
  * @property {object[]} signOffs
- * @property {object[]} unconfirmed each signer's latest verdict, if it never counted, as after a wrong PIN
+ * @property {object[]} unconfirmed those that never counted, as after a wrong PIN; see `stillUnconfirmed`
  * @property {Judged} [original] what it is a corrected copy of
  * @property {string | null} [verifiedCopyId] another copy of it that counts already
  */
 
 const isRejection = ({ decision, disownedAt }) => decision === "reject" && !disownedAt;
+
+/**
+ * Of one record's verdicts, those that never counted and that their signer has not replaced. Anyone who holds
+ * the phone can enter an approval, so one that never counted does not replace a rejection.
+ * @template {{ preceptorId?: string, signerEmail?: string, decision: string }} Verdict
+ * @param {Verdict[]} verdicts oldest first, without any that were disowned
+ * @param {(verdict: Verdict) => boolean} counted
+ * @returns {Verdict[]} oldest first
+ */
+export function stillUnconfirmed(verdicts, counted) {
+  const standing = new Map();
+  for (const verdict of verdicts) {
+    const keyOf = (decision) => `${verdict.preceptorId ?? verdict.signerEmail} ${decision}`;
+    standing.delete(keyOf("approve"));
+    if (counted(verdict) || verdict.decision === "reject") standing.delete(keyOf("reject"));
+    if (!counted(verdict)) standing.set(keyOf(verdict.decision), verdict);
+  }
+  return [...standing.values()];
+}
 
 /**
  * What the next signer of a record must be shown: its original's rejections, its own latest one, and every
@@ -45,7 +64,9 @@ export const wasRejected = (record) => earlierVerdicts(record).some(isRejection)
  * @returns {{ decision: "approve" | "reject" | null, comment: string, answers?: object }}
  */
 export function openingVerdict(record, preceptorId) {
-  const own = record.unconfirmed.find((verdict) => verdict.preceptorId === preceptorId && !verdict.outdated);
+  const own = record.unconfirmed.findLast(
+    (verdict) => verdict.preceptorId === preceptorId && !verdict.outdated,
+  );
   const { decision = "approve", comment = "", answers } = own ?? {};
   const mustChoose = decision === "approve" && (wasRejected(record) || record.verifiedCopyId);
   return { decision: mustChoose ? null : decision, comment, answers };

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { earlierVerdicts, openingVerdict } from "./verdicts.js";
+import { earlierVerdicts, openingVerdict, stillUnconfirmed } from "./verdicts.js";
 
 const said = (decision, fields) => ({
   preceptorId: "ann",
@@ -16,6 +16,7 @@ test.each([
   ["her rejection of other words", [], [said("reject", { outdated: true })], null, ""],
   ["a colleague's unconfirmed rejection", [], [said("reject", { preceptorId: "bo" })], null, ""],
   ["a colleague's unconfirmed approval", [], [said("approve", { preceptorId: "bo" })], "approve", ""],
+  ["her unconfirmed rejection, then approval", [], [said("reject"), said("approve")], null, "Why"],
   ["a rejection", [said("reject")], [], null, ""],
   ["a rejection, then her unconfirmed approval", [said("reject")], [said("approve")], null, "Why"],
   ["a disowned rejection", [said("reject", { disownedAt: "2026-01-01T00:00:00Z" })], [], "approve", ""],
@@ -30,4 +31,18 @@ test("a signer is shown the latest rejection, and what was never confirmed is ma
     { title: "Rejected by Ann", comment: "Still no" },
     { title: "Approved by Ann (unconfirmed)" },
   ]);
+});
+
+test.each([
+  ["approve reject", "reject"],
+  ["reject approve", "reject approve"],
+  ["reject approve reject", "reject"],
+  ["reject approve APPROVE", ""],
+  ["REJECT approve", "approve"],
+])("of one signer's %s, where capitals counted, %j is still unconfirmed", (history, left) => {
+  const verdicts = history.split(" ").map((word) => said(word.toLowerCase(), { word }));
+
+  const unconfirmed = stillUnconfirmed(verdicts, ({ word, decision }) => word !== decision);
+
+  expect(unconfirmed.map(({ word }) => word).join(" ")).toBe(left);
 });

@@ -160,7 +160,7 @@ export function listRejections(db, studentId, page) {
 }
 
 /**
- * All that was signed on some records, whether or not it counted, oldest first, with `answers` as JSON.
+ * All that was signed on some records, counted or not, unless it was disowned. Oldest first, with `answers` as JSON.
  * @param {Database} db
  * @param {string[]} recordIds
  * @returns {Promise<object[]>}
@@ -169,10 +169,11 @@ export function listSignOffsOn(db, recordIds) {
   return db("signOffs")
     .join("users", "users.id", "preceptorId")
     .where(among(db, "recordId", recordIds))
+    .whereNull("disownedAt")
     .orderBy(["checkedAt", "signedAt"])
     .select(
       ...["signOffs.id", "recordId", "preceptorId", "users.name as preceptorName"],
-      ...["decision", "comment", "answers", "checkedAt", "failure"],
+      ...["decision", "comment", "answers", "contentHash", "signatureId", "signedAt", "checkedAt", "failure"],
     );
 }
 

@@ -34,5 +34,30 @@ export function listUnconfirmedOn(db, recordIds) {
     .whereNot({ failure: "denied" })
     .orderBy(["checkedAt", "signedAt"])
     .select("id", "recordId", "signerName as preceptorName", "signerEmail")
-    .select("decision", "comment", "answers", "checkedAt", "failure");
+    .select(
+      "decision",
+      "comment",
+      "answers",
+      "contentHash",
+      "signatureId",
+      "signedAt",
+      "checkedAt",
+      "failure",
+    );
+}
+
+/**
+ * A student's records that have a rejection that never counted, made with a PIN or without.
+ * @param {Database} db
+ * @param {string} studentId
+ * @returns {Promise<{ id: string }[]>}
+ */
+export async function listRejectedInVain(db, studentId) {
+  const rejectedIn = (signOffs) =>
+    signOffs
+      .join("records", "records.id", "recordId")
+      .where("signOffs.studentId", studentId)
+      .whereRaw("decision = 'reject' and failure is not null")
+      .distinct("records.id");
+  return [...(await rejectedIn(db("signOffs"))), ...(await rejectedIn(unconfirmedByMail(db)))];
 }

@@ -16,29 +16,29 @@ export const failureSchema = z.object({
   error: z.object({ code: text, message: text }),
 });
 
+const signOffSchema = z.object({
+  id: text,
+  preceptorId: text,
+  preceptorName: text,
+  decision: text,
+  comment: text,
+  answers: z.record(text, z.union([z.number(), z.boolean(), text])).nullish(),
+  signedAt: text,
+  checkedAt: text.optional(),
+  signatureId: orNull(hashSchema),
+  channel: text,
+  verified: z.boolean(),
+  disownedAt: optionalText,
+  // The approval that this rejection overrules.
+  overrules: text.nullish(),
+});
+
 const serverFields = {
   id: text,
   status: text,
   revision: revisionSchema,
   updatedAt: text,
-  signOffs: z.array(
-    z.object({
-      id: text,
-      preceptorId: text,
-      preceptorName: text,
-      decision: text,
-      comment: text,
-      answers: z.record(text, z.union([z.number(), z.boolean(), text])).nullish(),
-      signedAt: text,
-      checkedAt: text.optional(),
-      signatureId: orNull(hashSchema),
-      channel: text,
-      verified: z.boolean(),
-      disownedAt: optionalText,
-      // The approval that this rejection overrules.
-      overrules: text.nullish(),
-    }),
-  ),
+  signOffs: z.array(signOffSchema),
   // Set while a request to sign by e-mail is open.
   awaiting: z.object({ name: text, email: text, state: text }).nullish(),
   // `signOffId` marks the change that a sign-off's decision caused.
@@ -136,6 +136,27 @@ export const referenceSchema = z.object({
   ...curriculumShape,
   skillListVersion: z.int(),
   earlierCopies: z.array(z.object({ id: text, originalId: text })).default([]),
+  // Rejections that never counted, as under a wrong PIN. One by e-mail has `signerEmail` and no `preceptorId`.
+  unconfirmedRejections: z
+    .array(
+      signOffSchema
+        .pick({
+          id: true,
+          preceptorName: true,
+          decision: true,
+          comment: true,
+          answers: true,
+          signedAt: true,
+          signatureId: true,
+        })
+        .extend({
+          recordId: text,
+          contentHash: text,
+          preceptorId: text.optional(),
+          signerEmail: text.optional(),
+        }),
+    )
+    .default([]),
   pinKey: z.object({ id: text, publicKey: hashSchema }),
 });
 

@@ -8,6 +8,7 @@ import sealedCopies from "./migrations/006-sealed-copies.js";
 import signingByMail from "./migrations/007-signing-by-mail.js";
 import work from "./migrations/008-work.js";
 import redactions from "./migrations/009-redactions.js";
+import failureCodesAndRejections from "./migrations/010-failure-codes-and-rejections.js";
 
 // A released migration never changes. A new format is a new file at the end of this list.
 const MIGRATIONS = [
@@ -20,6 +21,7 @@ const MIGRATIONS = [
   signingByMail,
   work,
   redactions,
+  failureCodesAndRejections,
 ];
 
 /**

@@ -14,7 +14,8 @@ import { LIST } from "./sql.js";
  * @property {number} revision the server revision that the change was made on
  * @property {string} snapshot JSON
  * @property {number} attempts
- * @property {string | null} lastError
+ * @property {string | null} lastError in words
+ * @property {string | null} lastCode
  * @property {number | null} failedAt
  * @property {number | null} retryAt
  * @property {0 | 1} refused its latest send stands refused, so the server is known not to hold it
@@ -91,7 +92,7 @@ export async function removeItems(tx, items) {
 export async function storeItemFailures(tx, failures) {
   if (failures.length === 0) return;
   await tx.run(
-    `UPDATE queue SET attempts = value ->> 'attempts', lastError = value ->> 'lastError',
+    `UPDATE queue SET attempts = value ->> 'attempts', lastError = value ->> 'lastError', lastCode = value ->> 'lastCode',
        failedAt = value ->> 'failedAt', retryAt = value ->> 'retryAt', refused = coalesce(value ->> 'refused', 0),
        batchLimit = coalesce(value ->> 'batchLimit', batchLimit)
      FROM json_each(?) WHERE seq = value ->> 'seq'`,

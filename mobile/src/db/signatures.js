@@ -42,7 +42,7 @@ export async function findSignaturePath(tx, id) {
  */
 export function itemsAwaitingSignature(tx) {
   return tx.all(`
-    SELECT seq, attempts, lastError, failedAt, retryAt, signatures.id AS signatureId
+    SELECT seq, attempts, lastCode, failedAt, retryAt, signatures.id AS signatureId
     FROM queue CROSS JOIN ${UNSENT_SIGNATURES}
     WHERE action IN ('sign', 'restore') ORDER BY seq`);
 }

@@ -74,11 +74,14 @@ export function uploadsFor(tx, recordId) {
  * @param {Sql} tx
  * @param {object} upload
  */
-export function storeUploadFailure(tx, { recordId, photoId, attempts, lastError, failedAt, retryAt }) {
+export function storeUploadFailure(
+  tx,
+  { recordId, photoId, attempts, lastError, lastCode, failedAt, retryAt },
+) {
   return tx.run(
-    `UPDATE uploads SET mayBeSent = 0, attempts = ?, lastError = ?, failedAt = ?, retryAt = ?
+    `UPDATE uploads SET mayBeSent = 0, attempts = ?, lastError = ?, lastCode = ?, failedAt = ?, retryAt = ?
      WHERE recordId = ? AND photoId = ?`,
-    [attempts, lastError, failedAt, retryAt, recordId, photoId],
+    [attempts, lastError, lastCode, failedAt, retryAt, recordId, photoId],
   );
 }
 

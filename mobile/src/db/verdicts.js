@@ -1,7 +1,8 @@
 import { keepOutlines } from "./rejectedOutlines.js";
 import { LIST } from "./sql.js";
 
-// What each signer last said of a record on this phone. It outlasts its sign-off, which may be discarded.
+// Each signer's last approval and last rejection of a record on this phone. They outlast their sign-offs,
+// which may be discarded.
 
 /** @typedef {import("./connection.js").Sql} Sql */
 
@@ -9,7 +10,7 @@ const SITTING = "json_extract(verdict, '$.preceptorId', '$.signatureId', '$.sign
 const fromRow = ({ recordId, verdict }) => ({ ...JSON.parse(verdict), recordId });
 
 /**
- * Keeps all of a sign-off but its proof, in place of its signer's earlier one on the same record.
+ * Keeps all of a sign-off but its proof, in place of its signer's earlier one with that decision on that record.
  * @param {Sql} tx
  * @param {object} record
  * @param {object} signOff
@@ -37,15 +38,16 @@ export function dropVerdicts(tx, recordId, signatureId) {
 }
 
 /**
- * The verdicts that were signed together with a record's latest.
+ * The verdicts that were signed together with a record's latest, but for any that their signer has since changed.
  * @param {Sql} tx
  * @param {string} recordId
  * @returns {Promise<object[]>} each with its `recordId`
  */
 export async function sittingOfVerdict(tx, recordId) {
   const rows = await tx.all(
-    `SELECT recordId, verdict FROM verdicts
-     WHERE ${SITTING} = (SELECT ${SITTING} FROM verdicts WHERE recordId = ? ORDER BY rowid DESC LIMIT 1)`,
+    `SELECT recordId, verdict FROM verdicts AS said
+     WHERE ${SITTING} = (SELECT ${SITTING} FROM verdicts WHERE recordId = ? ORDER BY rowid DESC LIMIT 1)
+       AND rowid = (SELECT max(rowid) FROM verdicts WHERE recordId = said.recordId AND preceptorId = said.preceptorId)`,
     [recordId],
   );
   return rows.map(fromRow);

@@ -1,4 +1,11 @@
-import { changesSince, earlierVerdicts, groupBy, hashContent } from "@practicum-logbook/domain";
+import {
+  changesSince,
+  earlierVerdicts,
+  groupBy,
+  hashContent,
+  stillUnconfirmed,
+} from "@practicum-logbook/domain";
+import { readMeta } from "../db/meta.js";
 import { findRecords } from "../db/records.js";
 import { findOutline } from "../db/rejectedOutlines.js";
 import { verdictsOn } from "../db/verdicts.js";
@@ -16,11 +23,28 @@ export function isOn({ signOffs }, verdict) {
   return signOffs.some((signOff) => signOff.id === verdict.id || confirms(signOff));
 }
 
+// This phone's own come last, so they stand in for the server's copies of them.
+async function verdictsKnown(tx, ids) {
+  const { preceptors, unconfirmedRejections = [] } = (await readMeta(tx)).reference;
+  const signerAt = (address) => preceptors.find(({ email }) => email === address)?.id ?? address;
+  const heard = unconfirmedRejections.map(({ signerEmail: email, ...verdict }) =>
+    email ? { ...verdict, email, preceptorId: signerAt(email) } : verdict,
+  );
+  return groupBy([...heard, ...(await verdictsOn(tx, ids))], ({ recordId }) => recordId);
+}
+
+function unconfirmedOn(record, known = []) {
+  const counted = record.signOffs.filter(({ disownedAt }) => !disownedAt);
+  const verdicts = [...counted, ...known.filter((verdict) => !isOn(record, verdict))];
+  verdicts.sort((one, other) => Date.parse(one.signedAt) - Date.parse(other.signedAt));
+  return stillUnconfirmed(verdicts, (verdict) => counted.includes(verdict));
+}
+
 async function withUnconfirmed(tx, { crypto, studentId }, records) {
   const ids = records.map(({ id }) => id);
-  const verdicts = groupBy(await verdictsOn(tx, ids), ({ recordId }) => recordId);
+  const verdicts = await verdictsKnown(tx, ids);
   const describe = async (record) => {
-    const unconfirmed = (verdicts.get(record.id) ?? []).filter((verdict) => !isOn(record, verdict));
+    const unconfirmed = unconfirmedOn(record, verdicts.get(record.id));
     const hash = unconfirmed.length > 0 && (await hashContent(crypto, record.recordType, studentId, record));
     return {
       ...record,

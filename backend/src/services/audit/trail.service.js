@@ -124,6 +124,12 @@ export async function openLog({ clock, secrets }, trx, studentIds, actor) {
       return event;
     },
 
+    /** Has a student's phones fetch their reference data again, because of the event that was just appended. */
+    resendReference(studentId) {
+      const head = heads.get(studentId);
+      head.referenceSeq = head.logSeq;
+    },
+
     async save() {
       const moved = [...new Set(events.map(({ studentId }) => heads.get(studentId)))];
       for (const head of moved) head.logSeal = sealHead(secrets, head);

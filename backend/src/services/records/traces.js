@@ -61,6 +61,8 @@ export async function cutTraces(context, trx, log, cut) {
   await removeUnusedPhotos(trx, studentId, photoIds);
   await removeUnfinishedFiles(trx, studentId, photoIds);
   await cutVerdicts(trx, entryId, cutter.verdict);
+  // Reference data holds the comments of rejections that never counted.
+  log.resendReference(studentId);
   await cutMessages(trx, log, cut);
   await cutKeptReplies(context, trx, cut);
 }

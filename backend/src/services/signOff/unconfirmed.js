@@ -1,23 +1,35 @@
-import { groupBy } from "@practicum-logbook/domain";
+import { groupBy, stillUnconfirmed } from "@practicum-logbook/domain";
 import { listSignOffsOn } from "../../db/signOffs.queries.js";
-import { listUnconfirmedOn } from "../../db/unconfirmed.queries.js";
+import { listRejectedInVain, listUnconfirmedOn } from "../../db/unconfirmed.queries.js";
 
-// A student can enter an approval under any address, so it must not hide a rejection from that address.
-const keyOf = ({ recordId, preceptorId, signerEmail, decision }) =>
-  `${recordId} ${preceptorId ?? `${signerEmail} ${decision}`}`;
+/** @typedef {import("../../db/database.js").Database} Database */
 
 /**
- * Each signer's last word on some records, if it never counted. What they have disowned was not their word.
- * @param {import("../../db/database.js").Database} db
+ * What signers last said of some records, if it never counted. What they have disowned was not their word.
+ * @param {Database} db
  * @param {{ id: string }[]} copies
- * @returns {Promise<Map<string, object[]>>} by record id, for those that have any
+ * @returns {Promise<Map<string, object[]>>} by record id
  */
 export async function unconfirmedByRecord(db, copies) {
   const ids = copies.map(({ id }) => id);
-  const signOffs = [...(await listSignOffsOn(db, ids)), ...(await listUnconfirmedOn(db, ids))];
-  const latest = new Map(signOffs.map((signOff) => [keyOf(signOff), signOff]));
-  const unconfirmed = [...latest.values()]
-    .filter(({ failure }) => failure && failure !== "sitting_disowned")
-    .map((signOff) => ({ ...signOff, answers: JSON.parse(signOff.answers) ?? {} }));
-  return groupBy(unconfirmed, ({ recordId }) => recordId);
+  const verdicts = [...(await listSignOffsOn(db, ids)), ...(await listUnconfirmedOn(db, ids))]
+    .filter(({ failure }) => failure !== "sitting_disowned")
+    .map((verdict) => ({ ...verdict, answers: JSON.parse(verdict.answers) ?? {} }));
+  return new Map(
+    [...groupBy(verdicts, ({ recordId }) => recordId)].map(([id, own]) => [
+      id,
+      stillUnconfirmed(own, ({ failure }) => !failure),
+    ]),
+  );
+}
+
+/**
+ * The rejections of a student's records that never counted, which each of their phones must show its next signer.
+ * @param {Database} db
+ * @param {string} studentId
+ * @returns {Promise<object[]>}
+ */
+export async function unconfirmedRejections(db, studentId) {
+  const byRecord = await unconfirmedByRecord(db, await listRejectedInVain(db, studentId));
+  return [...byRecord.values()].flat().filter(({ decision }) => decision === "reject");
 }

@@ -5,6 +5,7 @@ import { findPinFailures } from "../../db/pins.queries.js";
 import { findProfile, listPlacements, listPreceptorAssignments } from "../../db/reference.queries.js";
 import { loadCurriculum } from "../program/curriculum.service.js";
 import { lockedUntil } from "../signOff/pinLock.js";
+import { unconfirmedRejections } from "../signOff/unconfirmed.js";
 import { listEarlierCopies } from "../../db/correctedCopies.queries.js";
 
 /** @typedef {import("../../context.js").Context} Context */
@@ -71,6 +72,7 @@ export async function loadReference({ clock, secrets }, db, studentId) {
     })),
     completion: await completionOf(db, studentId),
     earlierCopies: await listEarlierCopies(db, studentId),
+    unconfirmedRejections: await unconfirmedRejections(db, studentId),
     pinKey: { id, publicKey },
   };
 }

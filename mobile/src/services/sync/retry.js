@@ -14,16 +14,16 @@ export function isDue({ failedAt, retryAt }, now) {
 
 /**
  * The retry fields of a queue item or upload after one more failed attempt.
- * @param {{ attempts: number, lastError: string | null }} work
- * @param {{ message: string, kind?: string, retryAfter?: number }} error
+ * @param {{ attempts: number, lastCode: string | null }} work
+ * @param {{ message: string, code?: string, retryAfter?: number }} error
  * @param {number} now
- * @returns {{ attempts: number, lastError: string, failedAt: number, retryAt: number }}
+ * @returns {{ attempts: number, lastError: string, lastCode: string | null, failedAt: number, retryAt: number }}
  */
-export function afterFailure({ attempts, lastError }, { message, kind, retryAfter = 0 }, now) {
+export function afterFailure({ attempts, lastCode }, { message, code = null, retryAfter = 0 }, now) {
   // One cut is most often a blink of the signal, so only a second in a row waits.
-  const backoff = kind === "cut" && lastError !== message ? 0 : retryDelay(attempts + 1);
+  const backoff = code === "cut" && lastCode !== "cut" ? 0 : retryDelay(attempts + 1);
   const wait = Math.min(Math.max(backoff, retryAfter), retryDelay(Infinity));
-  return { attempts: attempts + 1, lastError: message, failedAt: now, retryAt: now + wait };
+  return { attempts: attempts + 1, lastError: message, lastCode: code, failedAt: now, retryAt: now + wait };
 }
 
 /**

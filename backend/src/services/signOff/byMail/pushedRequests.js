@@ -128,6 +128,7 @@ export async function openPushedRequests(context, trx, push, mailSignOffs) {
       const detail = `${sent.decision ?? "ask"} ${sent.id} ${sent.email}`;
       changes.revise(record, { awaiting: awaitingOf(request) }, { action: "request", detail, changeId, at });
       if (sent.decision) changes.keepSigned({ ...record, contentHash: sent.contentHash });
+      if (sent.decision === "reject") changes.log.resendReference(studentId);
       facts.items.set(sent.id, said);
       taken.push({ item, record });
       return accepted(record.copy.revision, record.copy);
