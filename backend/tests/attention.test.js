@@ -31,6 +31,19 @@ test.each([
   expect(await reasonsOf(coordinator, student)).toEqual(reasons);
 });
 
+test("hours that will fall short are not hidden by other work that is ahead", async () => {
+  const { student, preceptor, coordinator } = await halfWay(100);
+  const requirements = ["code,title,counts,minimum", "H,Hours,hours,100", "E,Entries,entries,1"];
+  await importSheets(coordinator, { requirements });
+  const skillId = (await pull(student)).reference.skills.find(({ code }) => code === "IV").id;
+  await verify(student, preceptor, entryOf(student, { skillId }));
+
+  const { students } = await coordinator.ask("GET /staff/attention");
+  expect(students.find(({ id }) => id === student.id).reasons).toEqual([
+    { code: "pace", message: 'At this pace will have about 16 of 100 hours for "Hours".' },
+  ]);
+});
+
 test("silence and waiting work are named as the days pass, and a draft changes nothing", async () => {
   const { student, coordinator } = await halfWay(8);
   await store(student, entryOf(student));

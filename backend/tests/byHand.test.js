@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, test } from "vitest";
+import { aGuest, confirmLink, settleGuest, signByMail, tokensOf } from "../testing/byMail.js";
 import { importLines, reportRows, verify } from "../testing/curriculum.js";
 import { aClass, addStaff, useServer } from "../testing/fixture.js";
 import { signIn } from "../testing/server.js";
@@ -40,6 +41,14 @@ describe("people", () => {
     expect(
       (await coordinator.call("POST /staff/people", { name: "Twin", email, role: "preceptor" })).error.code,
     ).toBe("address_taken");
+  });
+
+  test("a family name that is no longer part of the name is asked about, and never added to it", async () => {
+    const rename = (name) =>
+      coordinator.call(`PATCH /staff/people/${student.id}`, { name, familyName: "de Demo" });
+
+    expect((await rename("Ana De Demo")).data.name).toBe("Ana De Demo");
+    expect((await rename("Ana Example")).error.fields).toHaveProperty("familyName");
   });
 
   test("a corrected address and a switched login are in the trail in words", async () => {
@@ -142,6 +151,40 @@ describe("placements", () => {
     ]);
     expect((await coordinator.call(`DELETE /staff/placements/${twin.id}`)).status).toBe(404);
     expect((await coordinator.ask("GET /staff/audit/check")).broken).toEqual([]);
+  });
+
+  test("a new one takes its site's spelling", async () => {
+    const { siteName } = student.placements[0];
+    expect(await addTwin({ siteName: siteName.toLowerCase() })).toMatchObject({ siteName });
+  });
+
+  test("simulated hours don't become live ones by a merge, nor by an edit without a warning", async () => {
+    const twin = await addTwin({ simulated: true });
+    await verify(student, coordinator, shiftOf(student, 9, 1, { placementId: twin.id }));
+    const intoId = student.placements[0].id;
+    const { error } = await coordinator.call(`POST /staff/placements/${twin.id}/merge`, { intoId });
+    const edit = await coordinator.ask(`PATCH /staff/placements/${twin.id}?dryRun=true`, {
+      simulated: false,
+    });
+
+    expect(error.fields.intoId).toMatch(/Only one of the two is simulated/);
+    expect(edit.warnings).toEqual([expect.stringContaining("counted again")]);
+  });
+
+  test.each(["before", "after"])("a guest who confirms %s a merge may sign at both twins", async (when) => {
+    const [kept] = student.placements;
+    const twin = await addTwin();
+    const merge = () => coordinator.ask(`POST /staff/placements/${twin.id}/merge`, { intoId: kept.id });
+    const guest = aGuest();
+    const { items } = await signByMail(student, guest, await submitEntries(student, 1));
+    await settleGuest(coordinator, guest);
+    if (when === "after") await merge();
+    await confirmLink(server, (await tokensOf(server, guest))[0], items);
+    if (when === "before") await merge();
+
+    const { placements } = (await pull(student)).reference;
+    const signers = await server.context.db("placementGuests").whereIn("placementId", [kept.id, twin.id]);
+    expect([placements.length, signers.length]).toEqual([2, 2]);
   });
 
   test("a merged twin is not matched by an import, and two students' placements don't merge", async () => {

@@ -127,6 +127,32 @@ describe("requirements", () => {
   });
 });
 
+test("a requirement that moves to a code with the same label has changed, and says which it means", async () => {
+  const others = ["Illness,other-illness,Other,patient,one", "Injury,other-injury,Other,patient,one"];
+  const tagged = (code) => ["code,title,counts,minimum,tags", `R,Others,patients,1,${code}`];
+  await importSheets(coordinator, {
+    requirements: ["code,title,counts,minimum"],
+    lists: ["list,code,label,on,pick", ...others],
+  });
+  await send("requirements", tagged("other-illness"));
+  const { data } = await send("requirements", tagged("other-injury"));
+
+  expect(data.changes[0].details[0]).toMatch(/Other \(other-illness\).* → .*Other \(other-injury\)/);
+  expect((await rowOf("requirements", "R")).tags).toEqual([["other-injury"]]);
+});
+
+test("a requirement that no work can meet is warned of, and too many are refused", async () => {
+  const header = "code,title,counts,minimum,skills,categories";
+  const rows = ["A,A,skills,2,ALS-01,", "B,B,entries,1,ALS-01,Basic skills", "C,C,skills,1,ALS-01,"];
+  const many = Array.from({ length: 501 }, (_, at) => `R${at},R,hours,1,,`);
+
+  expect((await send("requirements", [header, ...rows])).data.warnings).toMatchObject([
+    { line: 2, message: expect.stringContaining("covers 1 skill") },
+    { line: 3, message: expect.stringContaining("covers 0 skills") },
+  ]);
+  expect((await send("requirements", [header, ...many])).error.message).toMatch(/at most 500 requirements/);
+});
+
 test("bad lists and forms name their lines", async () => {
   const lists = ["Age,baby,Baby,skill,one,", "Site,a|b,A,placement,one,", "Size,big,Big,patient,many,adult"];
   const forms = ["f,F,shift,q1,Q,scale,One,yes,", "f,G,shift,q2,Q,yesno,,yes,2", "f,F,shift,SAFE,Q,text,,,"];

@@ -68,7 +68,51 @@ describe("versions", () => {
   });
 });
 
+describe("a cohort that is kept back", () => {
+  const warningsOf = async (kind, lines) =>
+    (await importLines(coordinator, kind, lines, "?dryRun=true")).data.warnings.map(({ message }) => message);
+
+  beforeEach(async () => {
+    await importSheets(coordinator, {
+      lists: ["list,code,label,on,pick", "Stage,final,Final,placement,one"],
+    });
+    await coordinator.ask(`PATCH /staff/cohorts/${cohortId}`, { skillListVersion: 4 });
+    await importSheets(coordinator, {
+      lists: ["list,code,label,on,pick"],
+      requirements: [...requirements, "LATER,Journals,journals,1"],
+    });
+  });
+
+  test("can still be given a tag that only its version has", async () => {
+    await coordinator.ask(`PATCH /staff/placements/${student.placements[0].id}`, { tags: ["final"] });
+    expect((await standingOf(student)).placements[0].tags).toEqual(["final"]);
+  });
+
+  test("is warned of credit for what it is not asked, and of a move to another version", async () => {
+    const credits = ["studentEmail,code,amount,reason", `${student.email},LATER,1,Paper`];
+    const moved = ["name,email,cohort", `${student.user.name},${student.email},Year 1`];
+
+    expect(await warningsOf("credits", credits)).toEqual([expect.stringContaining("meets nothing")]);
+    expect(await warningsOf("students", moved)).toEqual([expect.stringContaining("version 6")]);
+  });
+});
+
 describe("finishing", () => {
+  test("an import says when it changes what a finished student's transcript has frozen", async () => {
+    await complete(student);
+    const sheets = {
+      credits: ["studentEmail,code,amount,reason", `${student.email},H,3,Paper log`],
+      placements: [
+        "studentEmail,siteName,siteType,startDate,endDate",
+        `${student.email},North Clinic,clinic,2020-01-01,2020-02-01`,
+      ],
+    };
+    for (const [kind, lines] of Object.entries(sheets)) {
+      const { warnings } = (await importLines(coordinator, kind, lines)).data;
+      expect(warnings).toEqual([{ line: 2, message: expect.stringContaining("has finished") }]);
+    }
+  });
+
   test("freezes the standing, with its version and the head of the audit trail, until it is reopened", async () => {
     await complete(student);
     const { seq, hash } = (await eventsOf(student)).at(-1);

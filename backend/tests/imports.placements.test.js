@@ -66,6 +66,16 @@ test.each([
   expect(await atClinic()).toHaveLength(count);
 });
 
+test.each([
+  ["a corrected site on the same dates", "Northern Clinic,clinic,2027-03-01,2027-03-31", 1],
+  ["dates that overlap two", "North Clinic,clinic,2027-03-15,2027-06-15", 1],
+  ["another site at the same time", "South Clinic,clinic,2027-03-08,2027-03-31", 0],
+])("a row with %s is warned of only if it may be a twin", async (_, row, count) => {
+  await place("2027-03-01,2027-03-31", "2027-06-01,2027-06-30");
+  const { data } = await importLines(coordinator, "placements", [HEADER, `${student.email},${row},`]);
+  expect(data.warnings.filter(({ message }) => message.includes("beside North Clinic"))).toHaveLength(count);
+});
+
 test("a placement on the start date that another has moved from doesn't overwrite it", async () => {
   for (const span of ["2027-03-01,2027-03-31", "2027-03-20,2027-03-31", "2027-03-01,2027-03-10"])
     await place(span);

@@ -3,7 +3,7 @@ import { beforeEach, expect, test } from "vitest";
 import { utcStamp } from "../src/utils/time.js";
 import { importSheets, PARAMEDIC_SHEETS } from "../testing/curriculum.js";
 import { aClass, addStaff, useServer } from "../testing/fixture.js";
-import { pull } from "../testing/work.js";
+import { decideOnline, pull } from "../testing/work.js";
 
 const server = useServer();
 let student, classmate, coordinator, instructor, sheet;
@@ -45,6 +45,28 @@ test("each tick is one verified, simulated entry in the instructor's name, howev
   expect(skills.filter(({ verifiedCount }) => verifiedCount).map(({ code }) => code)).toEqual(["ALS-05"]);
   expect(requirements.filter(({ value }) => value).map(({ code }) => code)).toEqual(["LAB-01", "LAB-05"]);
   expect((await coordinator.ask("GET /staff/audit/check")).broken).toEqual([]);
+});
+
+test("an entry at no placement can be overruled, or disowned and approved again", async () => {
+  await instructor.ask("POST /staff/lab-sheets", sheet);
+  const current = async () => (await pull(classmate)).entries[0];
+  const countOf = async () =>
+    (await coordinator.ask(`GET /staff/students/${classmate.id}`)).skills.find(
+      ({ code }) => code === "ALS-05",
+    ).verifiedCount;
+
+  await instructor.ask(`POST /staff/sign-offs/${(await current()).signOffs[0].id}/disown`, {});
+  expect([await countOf(), (await coordinator.ask("GET /staff/review")).entries.length]).toEqual([0, 1]);
+  await decideOnline(coordinator, [await current()]);
+  expect(await countOf()).toBe(1);
+  const { id, revision } = await current();
+  await coordinator.ask("POST /staff/overrulings", {
+    recordType: "entry",
+    recordId: id,
+    revision,
+    comment: "A wrong tick",
+  });
+  expect([await countOf(), (await current()).status]).toEqual([0, "rejected"]);
 });
 
 test("a future date, a stranger or another program's skill refuses the whole sheet", async () => {

@@ -62,6 +62,21 @@ async function anApprovalLost() {
 
 const handBack = (student, ...copies) => push(student, ...copies.map(handBackOf));
 
+test("an entry from a lab sheet, at no placement, comes back from the phone", async () => {
+  const { student, coordinator, clock, backUp } = await aProgram();
+  const restore = await backUp();
+  const students = [{ id: student.id, skillIds: [student.skills[0].id] }];
+  await coordinator.ask("POST /staff/lab-sheets", {
+    occurredAt: new Date(clock.now()).toISOString(),
+    students,
+  });
+  const [copy] = (await pull(student)).entries;
+  await restore();
+
+  expect(outcomes(await handBack(student, copy))).toEqual(["accepted"]);
+  expect(await copyOf(student, copy)).toMatchObject({ status: "verified", placementId: null });
+});
+
 test("a forged, foreign or out-of-date copy changes nothing", async () => {
   const { student, classmate, preceptor } = await aProgram();
   const [entry] = await submitEntries(student, 1);

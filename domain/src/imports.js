@@ -1,7 +1,7 @@
 import { MB } from "./limits.js";
 
 /** The most that one import takes. */
-export const IMPORT_LIMITS = { bytes: 2 * MB, unpackedBytes: 24 * MB, rows: 10_000 };
+export const IMPORT_LIMITS = { bytes: 2 * MB, unpackedBytes: 24 * MB, rows: 10_000, requirements: 500 };
 
 /**
  * @typedef {object} Sheet

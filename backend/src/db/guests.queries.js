@@ -1,5 +1,6 @@
 import { among } from "./bulk.js";
 import { openRequests } from "./mailRequests.queries.js";
+import { withTwins } from "./mergedPlacements.queries.js";
 
 /** @typedef {import("./database.js").Database} Database */
 
@@ -136,7 +137,7 @@ export function tallyUnapproved(db, programId) {
  */
 export async function admitToPlacements(trx, preceptorId, placementIds) {
   const listed = await trx("placementPreceptors").where({ preceptorId }).pluck("placementId");
-  const rows = [...placementIds]
+  const rows = (await withTwins(trx, [...placementIds]))
     .filter((placementId) => !listed.includes(placementId))
     .map((placementId) => ({ placementId, preceptorId }));
   if (rows.length === 0) return false;

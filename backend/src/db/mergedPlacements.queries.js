@@ -8,16 +8,30 @@ import { among } from "./bulk.js";
 const MIRRORED = ["siteName", "siteType", "startDate", "endDate", "tags", "simulated"];
 
 /**
- * Marks a placement, and any that were merged into it, as merged into another, which gains its guests.
+ * Marks a placement, and any that were merged into it, as merged into another. They pool their guests.
  * @param {Database} trx
  * @param {string} id
  * @param {string} intoId
  */
 export async function markMerged(trx, id, intoId) {
   await trx("placements").where({ id }).orWhere({ mergedInto: id }).update({ mergedInto: intoId });
-  for (const preceptorId of await trx("placementGuests").where({ placementId: id }).pluck("preceptorId")) {
-    await trx("placementGuests").insert({ placementId: intoId, preceptorId }).onConflict().ignore();
+  const ids = await withTwins(trx, [intoId]);
+  for (const preceptorId of await trx("placementGuests").whereIn("placementId", ids).pluck("preceptorId")) {
+    const rows = ids.map((placementId) => ({ placementId, preceptorId }));
+    await trx("placementGuests").insert(rows).onConflict().ignore();
   }
+}
+
+/**
+ * The ids of some placements, and of all that a merge has made one with them.
+ * @param {Database} db
+ * @param {string[]} ids
+ * @returns {Promise<string[]>}
+ */
+export async function withTwins(db, ids) {
+  const given = await db("placements").whereIn("id", ids).select("id", "mergedInto");
+  const keptIds = given.map(({ id, mergedInto }) => mergedInto ?? id);
+  return db("placements").whereIn("id", keptIds).orWhereIn("mergedInto", keptIds).pluck("id");
 }
 
 /**

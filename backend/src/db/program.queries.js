@@ -86,6 +86,17 @@ export async function hasRecords(db, { id, studentId }) {
 }
 
 /**
+ * Whether any entry or shift at a placement is verified.
+ * @param {Database} db
+ * @param {{ id: string, studentId: string }} placement
+ * @returns {Promise<boolean>}
+ */
+export async function hasVerifiedWork(db, { id, studentId }) {
+  const verified = db("records").where({ studentId, status: "verified" });
+  return Boolean(await verified.whereIn("placementId", idsMergedInto(db, id)).first("studentId"));
+}
+
+/**
  * How many of a placement's entries and shifts lie outside some dates. Drafts are not staff's to know of.
  * @param {Database} db
  * @param {{ id: string, studentId: string, startDate: string, endDate: string }} placement

@@ -44,7 +44,14 @@ export function createExplainer(curriculum) {
   };
 }
 
-function fitsPlacement({ siteTypes = [], tags = [], ...rule }, placement, ownCodes) {
+/**
+ * Tells whether work towards a skill or a requirement can be done at a placement.
+ * @param {object} rule a skill or a requirement
+ * @param {object} placement
+ * @param {Set<string>} [ownCodes] the tags that a record can have of its own
+ * @returns {boolean}
+ */
+export function fitsPlacement({ siteTypes = [], tags = [], ...rule }, placement, ownCodes = new Set()) {
   const isLab = placement.simulated || placement.siteType === "lab";
   const simulated = simulationOf(rule);
   return (

@@ -1,7 +1,9 @@
 import { answerFacts } from "../answers.js";
 import { placementsOn } from "../placement.js";
 import { answerTo, isAlarming } from "../questions.js";
+import { formatCount } from "../text.js";
 import { DAY, formatDate } from "../time.js";
+import { fitsPlacement } from "./advice.js";
 import { goalsOf } from "./goals.js";
 
 const DAYS = { sync: 7, log: 14, wait: 7, pace: 14 };
@@ -77,10 +79,28 @@ function lowAnswers({ evaluations, questions }) {
   return Array.from(new Set(messages), (message) => ({ code: "low_answer", message }));
 }
 
+const daysGoneAndAll = (placements, today) =>
+  [dayNumber(today) - 1, Infinity].map((lastDay) => placedDays(placements, lastDay));
+
+// Hours come day by day, so each count of them has a pace of its own, which other work must not hide.
+function hoursPace({ standing, placements }, { today }) {
+  return standing.requirements
+    .filter(({ counts, met }) => counts === "hours" && !met)
+    .flatMap((requirement) => {
+      const { title, value, credit, minimum } = requirement;
+      const fitting = placements.filter((placement) => fitsPlacement(requirement, placement));
+      const [gone, all] = daysGoneAndAll(fitting, today);
+      const expected = Math.floor(credit + ((value - credit) * all) / gone);
+      if (gone < DAYS.pace || expected >= minimum) return [];
+      const message = `At this pace will have about ${formatCount(expected)} of ${formatCount(minimum)} hours for "${title}".`;
+      return { code: "pace", message };
+    });
+}
+
 // The pace is of all the work together, since some requirements can be met only at a later placement.
-function pace({ standing, placements }, { today }) {
+function overallPace({ standing, placements }, { today }) {
   const goals = goalsOf(standing).filter(({ elective }) => !elective);
-  const [gone, all] = [dayNumber(today) - 1, Infinity].map((lastDay) => placedDays(placements, lastDay));
+  const [gone, all] = daysGoneAndAll(placements, today);
   if (gone < DAYS.pace || standing.completed === standing.total) return [];
   const share = (amountOf) =>
     goals.reduce((sum, goal) => sum + Math.min(1, amountOf(goal) / goal.minimum), 0) / goals.length;
@@ -99,6 +119,11 @@ function pace({ standing, placements }, { today }) {
       ? `Had done about ${percent}% of the work when their last placement ended, on ${end}.`
       : `At this pace will have done about ${percent}% of the work when their last placement ends, on ${end}.`;
   return [{ code: "pace", message }];
+}
+
+function pace(activity, moment) {
+  const overall = overallPace(activity, moment);
+  return overall.length > 0 ? overall : hoursPace(activity, moment);
 }
 
 /**

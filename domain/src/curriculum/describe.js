@@ -1,3 +1,4 @@
+import { groupBy } from "../groupBy.js";
 import { countOf, formatAmount, formatCount, nameKey } from "../text.js";
 import { formatDate, toStamp } from "../time.js";
 import { AGE_BANDS, SITE_TYPES } from "../vocabulary.js";
@@ -8,10 +9,35 @@ import { COUNTABLES, SIMULATION_RULES } from "./vocabulary.js";
 const either = (words) => [words.slice(0, -1).join(", "), words.at(-1)].filter(Boolean).join(" or ");
 const clause = (lead, words) => words.length > 0 && `${lead} ${either(words)}`;
 
-const wordsBy = (rows, key, words) => (code) => rows.find((row) => row[key] === code)?.[words] ?? code;
+// Rows that read alike, such as two lists' "Other", are told apart by their codes.
+function wordsBy(rows, key, words) {
+  const wordsOf = new Map(rows.map((row) => [row[key], row[words]]));
+  const alike = groupBy([...wordsOf.keys()], (code) => wordsOf.get(code));
+  return (code) => {
+    const said = wordsOf.get(code);
+    return alike.get(said)?.length > 1 ? `${said} (${code})` : (said ?? code);
+  };
+}
 
-function answerClause({ question, level }, forms) {
-  const { label = question, kind, options = [] } = forms.find((row) => row.question === question) ?? {};
+const namings = new WeakMap();
+
+// An import words each of its requirements against the one curriculum.
+function namingOf(curriculum) {
+  const { skills, lists, forms } = curriculum;
+  if (!namings.has(curriculum)) {
+    namings.set(curriculum, {
+      skill: wordsBy(skills, "code", "title"),
+      tag: wordsBy(lists, "code", "label"),
+      form: wordsBy(forms, "form", "title"),
+      question: wordsBy(forms, "question", "label"),
+    });
+  }
+  return namings.get(curriculum);
+}
+
+function answerClause({ question, level }, curriculum) {
+  const label = namingOf(curriculum).question(question);
+  const { kind, options = [] } = curriculum.forms.find((row) => row.question === question) ?? {};
   if (kind === "yesno") return `with a yes to "${label}"`;
   return `rated at least ${level}${options[level - 1] ? ` (${options[level - 1]})` : ""} for "${label}"`;
 }
@@ -30,14 +56,14 @@ function simulationClause(requirement) {
  * @param {{ skills: object[], lists: object[], forms: object[] }} curriculum
  * @returns {string} such as "2 patients, tagged Toddler or Infant, that the student performed, live only."
  */
-export function describeRequirement(requirement, { skills, lists, forms }) {
+export function describeRequirement(requirement, curriculum) {
   const { counts, minimum, answer } = requirement;
-  const labelOf = wordsBy(lists, "code", "label");
+  const naming = namingOf(curriculum);
   const clauses = [
     countOf(minimum, ...(COUNTABLES[counts]?.nouns ?? [counts, counts])),
-    clause(counts === "skills" ? "out of" : "for", requirement.skills.map(wordsBy(skills, "code", "title"))),
+    clause(counts === "skills" ? "out of" : "for", requirement.skills.map(naming.skill)),
     clause("in the category", requirement.categories),
-    clause("on the form", requirement.forms.map(wordsBy(forms, "form", "title"))),
+    clause("on the form", requirement.forms.map(naming.form)),
     clause(
       "with a patient's age of",
       requirement.ageBands.map((band) => AGE_BANDS[band]?.toLowerCase() ?? band),
@@ -47,9 +73,9 @@ export function describeRequirement(requirement, { skills, lists, forms }) {
       requirement.siteTypes.map((type) => SITE_TYPES[type] ?? type),
     ),
     requirement.tags.length > 0 &&
-      `tagged ${requirement.tags.map((codes) => either(codes.map(labelOf))).join(" and also ")}`,
+      `tagged ${requirement.tags.map((codes) => either(codes.map(naming.tag))).join(" and also ")}`,
     clause("where the student", rolesOf(requirement).filter(Boolean)),
-    answer && answerClause(answer, forms),
+    answer && answerClause(answer, curriculum),
     simulationClause(requirement),
   ];
   return `${clauses.filter(Boolean).join(", ")}.`;

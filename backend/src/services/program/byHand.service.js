@@ -6,6 +6,7 @@ import { findPlacement, listPlacementsOf } from "../../db/program.queries.js";
 import { notFound } from "../../utils/refusal.js";
 import { logReferenceChange } from "../audit/trail.service.js";
 import { importRows } from "./import.service.js";
+import { holdsFamilyName } from "./imports/people.import.js";
 import { changeLogin, showPerson } from "./people.service.js";
 
 // A change that is made by hand is an import of a row or two, so it has the same rules, warnings and trail.
@@ -22,6 +23,9 @@ async function findPerson(db, { programId }, which) {
 }
 
 function importPerson(context, user, { name, familyName, email, role, cohortName }) {
+  if (familyName?.trim() && !holdsFamilyName(name, familyName)) {
+    assertNoProblems("invalid", { familyName: "Enter a part of the full name, or leave this empty." });
+  }
   const cells = { name, lastName: familyName ?? "", email };
   return role === "student"
     ? importRows(context, user, "students", [{ ...cells, cohort: cohortName ?? "" }])
@@ -162,6 +166,12 @@ export function mergePlacement(context, user, id, intoId) {
     ];
     if (twin.studentId !== kept.studentId || id === intoId) {
       assertNoProblems("invalid", { intoId: "Choose another placement of the same student." });
+    }
+    if (twin.simulated !== kept.simulated) {
+      assertNoProblems("invalid", {
+        intoId:
+          "Only one of the two is simulated, so merging would change what its work counts for. If they are the same placement, edit that first.",
+      });
     }
     const whole = {
       ...kept,

@@ -1,5 +1,5 @@
 import { CURRICULUM_KEYS, IMPORT_SHEETS } from "@practicum-logbook/domain";
-import { findVersion, listSkills } from "../../db/curriculum.queries.js";
+import { findStudentVersions, findVersion, listSkills } from "../../db/curriculum.queries.js";
 import { notFound } from "../../utils/refusal.js";
 
 /**
@@ -50,6 +50,23 @@ export async function loadCurriculum(db, programId, version) {
     forms: asKept(forms, kept.forms, "question"),
     requirements: kept.requirements,
   };
+}
+
+/**
+ * Something of the curriculum that each of some students is held to.
+ * @template T
+ * @param {import("../../db/database.js").Database} db
+ * @param {string} programId
+ * @param {string[]} studentIds
+ * @param {(curriculum: Curriculum) => T} pick called once for each version
+ * @returns {Promise<Map<string, T>>} by student
+ */
+export async function pickPerStudent(db, programId, studentIds, pick) {
+  const versions = await findStudentVersions(db, studentIds);
+  const picked = new Map();
+  for (const version of new Set(versions.values()))
+    picked.set(version, pick(await loadCurriculum(db, programId, version)));
+  return new Map(Array.from(versions, ([id, version]) => [id, picked.get(version)]));
 }
 
 /**

@@ -3,8 +3,9 @@ import { insertRows } from "../../../db/bulk.js";
 import { clearCredits, listCredits } from "../../../db/curriculum.queries.js";
 import { listPeople } from "../../../db/people.queries.js";
 import { logReferenceChanges } from "../../audit/trail.service.js";
-import { loadCurriculum } from "../curriculum.service.js";
+import { inUse, loadCurriculum, pickPerStudent } from "../curriculum.service.js";
 import { emailCell, numberCell, textCell } from "./cells.js";
+import { openFinishedWarning } from "./finished.js";
 import { describeChange, inTrailWords, notAStudent, readRows } from "./rows.js";
 
 const FORMAT = {
@@ -34,6 +35,25 @@ function changeOf({ line, subject, ...credit }, stored) {
   if (credit.amount > 0)
     return describeChange({ line, subject }, stored && wordsFor(stored), wordsFor(credit));
   return stored && { line, subject, action: "retire", details: [`A credit of ${stored.amount} is removed.`] };
+}
+
+async function warnOfIdleCredit(job, rows, students) {
+  const { trx, program, warn } = job;
+  const warnIfFinished = await openFinishedWarning(job);
+  const asked = await pickPerStudent(
+    trx,
+    program.id,
+    [...new Set(rows.map(({ studentId }) => studentId))],
+    ({ skills, requirements }) =>
+      new Set(inUse([...skills, ...requirements]).map(({ code }) => nameKey(code))),
+  );
+  for (const { line, studentEmail, code, amount } of rows) {
+    const student = students.get(studentEmail);
+    warnIfFinished(line, student);
+    if (amount > 0 && !asked.get(student.id).has(nameKey(code))) {
+      warn(line, `${code} is not in the curriculum that ${student.name} is held to, so this meets nothing.`);
+    }
+  }
 }
 
 async function saveCredits({ context, trx, user }, stored, changed) {
@@ -83,6 +103,7 @@ export async function planCredits(job) {
   const changed = rows
     .map((row) => ({ ...row, change: changeOf(row, stored.get(keyOf(row))) }))
     .filter(({ change }) => change);
+  await warnOfIdleCredit(job, changed, students);
   return {
     changes: changed.map(({ change }) => change),
     counts: { unchanged: rows.length - changed.length },

@@ -24,12 +24,21 @@ const wordsFor = ({ name, familyName, role, cohortName }) => ({
   ...(role === "student" ? { Cohort: cohortName } : { Role: role }),
 });
 
+/**
+ * Tells whether a name is a whole one, with the family name in it.
+ * @param {string} name
+ * @param {string} familyName
+ * @returns {boolean}
+ */
+export function holdsFamilyName(name, familyName) {
+  const [whole, family] = [name, familyName].map(nameKey);
+  return whole !== family && [` ${family} `, ` ${family}, `].some((part) => ` ${whole} `.includes(part));
+}
+
 // With a column of family names, the other may hold the whole name or only what comes before it.
 function namesOf({ name, lastName }, stored) {
   if (!lastName) return { name, familyName: name === stored?.name ? stored.familyName : null };
-  const isWhole =
-    [` ${lastName} `, ` ${lastName}, `].some((part) => ` ${name} `.includes(part)) && name !== lastName;
-  return { name: isWhole ? name : `${name} ${lastName}`, familyName: lastName };
+  return { name: holdsFamilyName(name, lastName) ? name : `${name} ${lastName}`, familyName: lastName };
 }
 
 /** Warns of a new address that is probably someone who is here already, under a corrected one. */
@@ -149,6 +158,14 @@ export async function planStaff(job) {
   return planFor(job, await matchPeople(job, rows));
 }
 
+function warnOfVersion({ program, warn }, { line, name, cohortName, stored }, cohorts) {
+  const [from, to] = [stored.cohortName, cohortName].map(
+    (cohort) => cohorts.get(nameKey(cohort)).skillListVersion ?? program.skillListVersion,
+  );
+  if (from !== to)
+    warn(line, `In ${cohortName}, ${name} will be held to version ${to} of the curriculum, and not ${from}.`);
+}
+
 /**
  * Plans students' logins, and the cohorts that they name.
  * @param {ImportJob} job
@@ -186,6 +203,7 @@ export async function planStudents(job) {
       cohorts.set(key, newCohorts.at(-1));
     }
     Object.assign(student, { cohortId: cohorts.get(key).id, cohortName: cohorts.get(key).name });
+    if (student.stored?.cohortName) warnOfVersion(job, student, cohorts);
   }
   return planFor(job, students, newCohorts);
 }

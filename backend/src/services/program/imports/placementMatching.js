@@ -1,7 +1,14 @@
 import { groupBy, nameKey } from "@practicum-logbook/domain";
 
 const placeKey = ({ studentEmail, siteName }) => `${studentEmail} ${nameKey(siteName)}`;
-const overlap = (one, other) => one.startDate <= other.endDate && other.startDate <= one.endDate;
+
+/**
+ * Tells whether two placements share a day.
+ * @param {{ startDate: string, endDate: string }} one
+ * @param {{ startDate: string, endDate: string }} other
+ * @returns {boolean}
+ */
+export const overlap = (one, other) => one.startDate <= other.endDate && other.startDate <= one.endDate;
 
 function matchAtOnePlace(rows, stored, matches) {
   const byStart = new Map(stored.map((placement) => [placement.startDate, placement]));

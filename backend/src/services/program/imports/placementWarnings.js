@@ -1,6 +1,7 @@
-import { countOf } from "@practicum-logbook/domain";
-import { countRecordsOutside } from "../../../db/program.queries.js";
+import { countOf, describePlacement, nameKey } from "@practicum-logbook/domain";
+import { countRecordsOutside, hasVerifiedWork } from "../../../db/program.queries.js";
 import { todayIn } from "../../../utils/time.js";
+import { overlap } from "./placementMatching.js";
 
 async function warnOfDates({ trx, warn }, { line, startDate, endDate, stored }, student, today) {
   const isCutBefore = startDate > stored.startDate && stored.startDate <= today;
@@ -14,6 +15,35 @@ async function warnOfDates({ trx, warn }, { line, startDate, endDate, stored }, 
   warn(
     line,
     `${held}Any work from the days that are cut which is still on the phone of ${student.name} will be refused, with its signatures.`,
+  );
+}
+
+async function warnOfCounts({ trx, warn }, { line, siteType, tags, simulated, stored }, student) {
+  const isAlike =
+    siteType === stored.siteType && simulated === stored.simulated && tags.join() === stored.tags.join();
+  if (isAlike || !(await hasVerifiedWork(trx, stored))) return;
+  warn(
+    line,
+    `${student.name} has verified work there. It will be counted again, by the placement's new type, tags and simulation.`,
+  );
+}
+
+/**
+ * Warns of a new placement that is probably an old one, with a mistake in its site's name or its dates.
+ * @param {import("../import.service.js").ImportJob} job
+ * @param {object} row
+ * @param {object[]} unnamed the student's placements that no row means
+ */
+export function warnOfTwin({ warn }, row, unnamed) {
+  const twin = unnamed.find((other) =>
+    nameKey(other.siteName) === nameKey(row.siteName)
+      ? overlap(other, row)
+      : other.startDate === row.startDate && other.endDate === row.endDate,
+  );
+  if (!twin) return;
+  warn(
+    row.line,
+    `This adds a placement beside ${describePlacement(twin)}. If they are the same, edit that one on the student's page first.`,
   );
 }
 
@@ -35,6 +65,7 @@ export async function warnOfPlacement(job, row, byEmail) {
   const student = byEmail.get(row.studentEmail);
   const today = todayIn(user.timeZone, context.clock.now());
   await warnOfDates(job, row, student, today);
+  await warnOfCounts(job, row, student);
   if (stored.startDate > today) return;
   for (const email of stored.preceptorEmails.filter((one) => !preceptorEmails.includes(one))) {
     warn(

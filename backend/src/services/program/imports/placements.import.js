@@ -12,11 +12,12 @@ import { listPeople } from "../../../db/people.queries.js";
 import { clearPreceptors, listPlacementsOf } from "../../../db/program.queries.js";
 import { stableIds } from "../../../utils/crypto.js";
 import { logReferenceChanges } from "../../audit/trail.service.js";
-import { loadCurriculum } from "../curriculum.service.js";
+import { inUse, loadCurriculum, pickPerStudent } from "../curriculum.service.js";
 import { choiceCell, codeCell, emailCell, emailsCell, severalCell, textCell, yesNoCell } from "./cells.js";
 import { dateReader } from "./dates.js";
+import { openFinishedWarning } from "./finished.js";
 import { matchPlacements, namedPlacements } from "./placementMatching.js";
-import { warnOfPlacement } from "./placementWarnings.js";
+import { warnOfPlacement, warnOfTwin } from "./placementWarnings.js";
 import { describeChange, inTrailWords, notAStudent, readRows } from "./rows.js";
 
 const keyOf = ({ studentEmail, siteName, startDate }) => `${studentEmail} ${startDate} ${nameKey(siteName)}`;
@@ -68,9 +69,14 @@ function tagsOf({ line, tags }, stored, choices, faults) {
   return distinct.map(({ code }) => code).sort();
 }
 
-async function placementChoices(trx, program) {
-  const { lists } = await loadCurriculum(trx, program.id);
-  return new Map(lists.filter(({ on }) => on === "placement").map((row) => [nameKey(row.code), row]));
+/** Each student's tags: the latest, and those that their cohort's version still uses. */
+async function placementChoices(trx, program, people) {
+  const latest = await loadCurriculum(trx, program.id);
+  const studentIds = people.filter(({ role }) => role === "student").map(({ id }) => id);
+  return pickPerStudent(trx, program.id, studentIds, ({ lists }) => {
+    const choices = [...latest.lists, ...inUse(lists)].filter(({ on }) => on === "placement");
+    return new Map(choices.map((row) => [nameKey(row.code), row]));
+  });
 }
 
 const wordsFor = ({ siteName, siteType, preceptorEmails, tags, simulated, ...dates }) => ({
@@ -146,24 +152,34 @@ export async function planPlacements(job) {
   const sound = read.filter(({ line }) => !faults.has(line));
   const listed = listedPlacements(placements);
   const matches = placementIds ? namedPlacements(job, sound, listed) : matchPlacements(sound, listed);
-  const choices = await placementChoices(trx, program);
-  const spell = siteSpeller(placementIds ? sound : [...listed, ...sound]);
+  const choices = await placementChoices(trx, program, people);
+  // Editing a placement is the one way to respell its site.
+  const spell = siteSpeller(placementIds?.some(Boolean) ? sound : [...listed, ...sound]);
   const rows = sound.map((row) => {
     const stored = matches.get(row);
-    const tags = row.tags && { tags: tagsOf(row, stored, choices, faults) };
+    const offered = choices.get(byEmail.get(row.studentEmail).id);
+    const tags = row.tags && { tags: tagsOf(row, stored, offered, faults) };
     // Spreading several objects into one takes many times the memory, which shows at 10,000 rows.
     return Object.assign({}, defaults, stored, row, tags, { siteName: spell(row.siteName), stored });
   });
   faults.assertNone();
 
   const idFor = stableIds(placements.map(({ id }) => id));
+  const named = new Set(matches.values());
+  const unnamed = groupBy(
+    listed.filter((placement) => !named.has(placement)),
+    ({ studentId }) => studentId,
+  );
+  const warnIfFinished = await openFinishedWarning(job);
   const changed = [];
   for (const row of rows) {
     const { line, stored, startDate, siteName } = row;
     const student = byEmail.get(row.studentEmail);
     const change = describeChange({ line, subject: student.name }, stored && wordsFor(stored), wordsFor(row));
     if (!change) continue;
+    warnIfFinished(line, student);
     await warnOfPlacement(job, row, byEmail);
+    if (!stored) warnOfTwin(job, row, unnamed.get(student.id) ?? []);
     row.id ??= idFor(`${student.id} ${startDate} ${nameKey(siteName)}`);
     changed.push(Object.assign(row, { change }));
   }

@@ -1,11 +1,16 @@
 import {
   AGE_BANDS,
   COUNTABLES,
+  countOf,
+  coversSkill,
   describeRequirement,
   ENTRY_ROLES,
+  IMPORT_LIMITS,
   SITE_TYPES,
 } from "@practicum-logbook/domain";
+import { inUse } from "../../curriculum.service.js";
 import { choiceCell, codeCell, numberCell, severalCell, simulationCell, textCell } from "../cells.js";
+import { unreadable } from "../files/table.js";
 import { requireOwnCodes, spelledAlike } from "./groups.js";
 import { reportProblems, resolveReferences } from "./references.js";
 
@@ -33,6 +38,26 @@ function shapeFaults(row) {
   return faults;
 }
 
+// Every student's work is tried against each of them, on the phone too.
+function withinLimit({ sheet }) {
+  if (sheet.length <= IMPORT_LIMITS.requirements) return sheet;
+  throw unreadable(
+    `A curriculum takes at most ${IMPORT_LIMITS.requirements} requirements. A count of one skill belongs in the skills' own file.`,
+  );
+}
+
+function warnIfOutOfReach(requirement, skills, warn) {
+  const { line, counts, minimum } = requirement;
+  const needed = { skills: minimum, entries: 1 }[counts];
+  const covered = needed && skills.filter((skill) => coversSkill(requirement, skill)).length;
+  if (covered < needed) {
+    warn(
+      line,
+      `No work can meet this, since it covers ${countOf(covered, "skill")}. Check skills and categories.`,
+    );
+  }
+}
+
 /** @type {import("./plan.js").CurriculumSheet} */
 export const REQUIREMENTS_SHEET = {
   name: "requirements",
@@ -53,7 +78,9 @@ export const REQUIREMENTS_SHEET = {
     simulated: simulationCell,
     maxSimulated: numberCell({ least: 0, most: LARGEST_MINIMUM }),
   },
-  settle(rows, curriculum, { faults }) {
+  prepare: withinLimit,
+  settle(rows, curriculum, { faults, warn }) {
+    const skills = inUse(curriculum.skills);
     requireOwnCodes(rows, curriculum.skills, "skill", faults);
     return spelledAlike(rows, "group").map((row) => {
       const misshapen = shapeFaults(row);
@@ -61,6 +88,7 @@ export const REQUIREMENTS_SHEET = {
       if (misshapen.length > 0) return row;
       const { resolved, problems } = resolveReferences(row, curriculum);
       reportProblems(faults, row, problems);
+      warnIfOutOfReach(resolved, skills, warn);
       return resolved;
     });
   },

@@ -44,12 +44,11 @@ function linesUnder({ table, line, headings }) {
 
 /** The values under each heading that has few enough to choose among. */
 function valuesUnder(headings, lines) {
-  const entries = headings.map((heading, place) => {
-    const values = new Map(
-      lines.toReversed().map(({ cells }) => [nameKey(cells[place] ?? ""), cells[place]]),
-    );
-    return [heading, [...values.values()].filter(Boolean).sort()];
-  });
+  const seen = headings.map(() => new Map());
+  for (const { cells } of lines.toReversed()) {
+    for (const [place, cell] of cells.entries()) if (cell) seen[place]?.set(nameKey(cell), cell);
+  }
+  const entries = headings.map((heading, place) => [heading, [...seen[place].values()].sort()]);
   return Object.fromEntries(
     entries.filter(([heading, { length }]) => heading && length > 0 && length <= MOST_VALUES_OFFERED),
   );
