@@ -6,7 +6,7 @@ import { DownloadReport } from "@/components/records/DownloadReport";
 import { Card, EmptyState, Loaded, PrintButton, Table } from "@/components/ui";
 import { useApiQuery } from "@/hooks/useApi";
 import { useFilters } from "@/hooks/useFilters";
-import { day } from "@/utils/format";
+import { day, optionsOf } from "@/utils/format";
 
 const HEADINGS = [
   "Requirement or skill",
@@ -22,7 +22,9 @@ const HEADINGS = [
 export function AccreditationPage() {
   const [{ cohortId }, setFilters] = useFilters(["cohortId"]);
   const query = useApiQuery("/staff/accreditation", { cohortId });
-  const cohort = useApiQuery("/staff/program").data?.cohorts.find(({ id }) => id === cohortId);
+  const program = useApiQuery("/staff/program").data;
+  const cohort = program?.cohorts.find(({ id }) => id === cohortId);
+  const names = optionsOf(program?.students ?? []);
   const programName = useApiQuery("/staff/me").data?.program.name;
   return (
     <Page
@@ -53,7 +55,7 @@ export function AccreditationPage() {
             >
               <Table label="Requirements and skills" headings={HEADINGS}>
                 {rows.map((row) => (
-                  <GoalRow key={`${row.minimum} ${row.code}`} {...row} />
+                  <GoalRow key={`${row.minimum} ${row.code}`} names={names} {...row} />
                 ))}
               </Table>
             </Card>
@@ -64,7 +66,7 @@ export function AccreditationPage() {
   );
 }
 
-function GoalRow({ code, title, elective, minimum, met, students, lowest, mean, successRate, short }) {
+function GoalRow({ code, title, elective, minimum, met, students, lowest, mean, successRate, short, names }) {
   return (
     <tr className="break-inside-avoid align-baseline tabular-nums">
       <td className="min-w-48">
@@ -79,7 +81,9 @@ function GoalRow({ code, title, elective, minimum, met, students, lowest, mean, 
       <td>{formatAmount(mean)}</td>
       <td>{successRate === null ? "" : `${successRate}%`}</td>
       <td className="min-w-48 text-xs">
-        {short.map(({ name, shortfall }) => `${name} (${formatAmount(shortfall)})`).join(", ")}
+        {short
+          .map(({ id, name, shortfall }) => `${names[id] ?? name} (${formatAmount(shortfall)})`)
+          .join(", ")}
       </td>
     </tr>
   );

@@ -3,7 +3,17 @@ import { useState } from "react";
 import { CohortSelect } from "@/components/class/CohortSelect";
 import { LabGrid, tickOf } from "@/components/lab/LabGrid";
 import { Page } from "@/components/layout/Page";
-import { Button, Card, DateField, Field, FormDialog, Loaded, TickList, useOpenDialog } from "@/components/ui";
+import {
+  Button,
+  Card,
+  DateField,
+  Field,
+  FormDialog,
+  Loaded,
+  Notice,
+  TickList,
+  useOpenDialog,
+} from "@/components/ui";
 import { useApiQuery, useDialogChange } from "@/hooks/useApi";
 import { call } from "@/services/api";
 import { useUser } from "@/store/session.store";
@@ -43,6 +53,9 @@ function Sheet({ cohortId, version }) {
   const titles = Object.fromEntries(
     (curriculum.data?.skills ?? []).map(({ id, code, title }) => [id, `${code} ${title}`]),
   );
+  const liveOnly = (curriculum.data?.skills ?? [])
+    .filter(({ id, simulated }) => simulated === "no" && skillIds.includes(id))
+    .map(({ title }) => title);
   const students = (roster.data?.students ?? [])
     .map(({ id }) => ({ id, skillIds: skillIds.filter((skillId) => ticks.includes(tickOf(id, skillId))) }))
     .filter((student) => student.skillIds.length > 0);
@@ -56,6 +69,13 @@ function Sheet({ cohortId, version }) {
           {() => <TickList label="Skills" options={titles} value={skillIds} onChange={setSkillIds} />}
         </Loaded>
       </Card>
+      {liveOnly.length > 0 && (
+        <Notice tone="warning">
+          A lab won't add to the count of a skill that takes live work only: {liveOnly.join("; ")}. It still
+          goes in the logbook, and towards any requirement that takes simulated work. A coordinator can change
+          that in the skills' simulated column.
+        </Notice>
+      )}
       {skillIds.length > 0 && (
         <Loaded query={roster}>
           {(data) => (

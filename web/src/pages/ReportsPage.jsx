@@ -18,7 +18,8 @@ const ABOUT = {
   evaluations: "One row for each answer that a signer gave, and each required one that is missing.",
   audit: "One row for each change: who made it, when, and on which device.",
 };
-const NAMES = Object.fromEntries(Object.entries(REPORTS).map(([name, { title }]) => [name, title]));
+// The sheet that a report would be empty without.
+const NEEDS = { progress: "skills", evaluations: "forms" };
 const FILTERS = [...new Set(Object.values(REPORTS).flatMap(({ filters }) => filters))];
 
 /** Builds a CSV report. The filters live in the address, so that a report can be bookmarked. */
@@ -36,6 +37,9 @@ export function ReportsPage() {
     columns: chosen.join(),
   };
   const hasDates = !filters.includes("from") || isSoundRange(values);
+  const offered = Object.entries(REPORTS)
+    .filter(([report]) => report === name || program.data?.counts[NEEDS[report]] !== 0)
+    .map(([report, { title }]) => [report, title]);
   const hasAll = chosen.length === Object.keys(columns).length;
   return (
     <Page
@@ -47,7 +51,12 @@ export function ReportsPage() {
         </Button>
       }
     >
-      <Tabs label="Report" options={NAMES} value={name} onChange={(report) => setValues({ report })} />
+      <Tabs
+        label="Report"
+        options={Object.fromEntries(offered)}
+        value={name}
+        onChange={(report) => setValues({ report })}
+      />
       <Loaded query={program}>
         {(choices) => (
           <Card title="Rows" hint={ABOUT[name]}>

@@ -39,16 +39,17 @@ export function StudentPage() {
 
 function Student({ student }) {
   const [filters, setFilters] = useFilters(["tab"]);
+  const hasSkills = student.skills.length > 0;
   const hasRequirements = student.requirements.length > 0;
   const hasForms = useApiQuery("/staff/program").data?.counts.forms > 0;
-  const isOfUse = { requirements: hasRequirements, evaluations: hasForms };
+  const isOfUse = { skills: hasSkills, requirements: hasRequirements, evaluations: hasForms };
   const tabs = Object.fromEntries(Object.entries(TABS).filter(([name]) => isOfUse[name] ?? true));
   const tab = Object.hasOwn(tabs, filters.tab) ? filters.tab : "entry";
   const Panel = PANELS[tab];
   const { name, email, cohortName, completion, completed, total, percent, hours, waiting, lastSyncAt } =
     student;
   const figures = {
-    [hasRequirements ? "Skills and requirements met" : "Skills complete"]:
+    [hasRequirements ? `${hasSkills ? "Skills and requirements" : "Requirements"} met` : "Skills complete"]:
       `${completed} of ${total} (${percent}%)`,
     "Verified hours": formatHours(hours),
     Waiting: waiting,

@@ -3,7 +3,8 @@ import { Button, Card, EmptyState, TONES } from "@/components/ui";
 import { useUser } from "@/store/session.store";
 
 const STEPS = {
-  skills: "The mandated list, with how often each skill must be performed.",
+  skills:
+    "The mandated list, with how often each skill must be performed. A program that counts no skills imports requirements instead.",
   staff: "Preceptors and instructors. Their invitation leads to setting a PIN.",
   students: "Each one is invited to sign in to the app.",
   placements: "Where each student works, when, and who may sign for them.",
@@ -14,13 +15,14 @@ export function FirstDay({ counts }) {
   if (useUser().role !== "coordinator") {
     return (
       <EmptyState icon={Hourglass} title="The program is still being set up">
-        Progress shows here once your coordinator has imported the skills, students and placements.
+        Progress shows here once your coordinator has imported the curriculum, students and placements.
       </EmptyState>
     );
   }
   const kinds = Object.keys(STEPS);
   // The coordinator is on the staff from the start.
-  const isDone = (kind) => counts[kind] > (kind === "staff" ? 1 : 0);
+  const added = { ...counts, staff: counts.staff - 1, skills: counts.skills + counts.requirements };
+  const isDone = (kind) => added[kind] > 0;
   const next = kinds.find((kind) => !isDone(kind));
   return (
     <Card
@@ -38,7 +40,9 @@ export function FirstDay({ counts }) {
               {isDone(kind) ? <Check className="size-4" role="img" aria-label="Done" /> : at + 1}
             </span>
             <p className="flex-1 basis-48">
-              <b className="block capitalize">{kind}</b>
+              <b className="block first-letter:uppercase">
+                {kind === "skills" ? "skills or requirements" : kind}
+              </b>
               <span className="text-sm text-muted">{STEPS[kind]}</span>
             </p>
             {kind === next && <Button to={`/imports?kind=${kind}`}>Import {kind}</Button>}

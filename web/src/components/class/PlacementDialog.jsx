@@ -1,10 +1,12 @@
-import { describePlacement, SITE_TYPES } from "@practicum-logbook/domain";
+import { assertNoProblems, describePlacement, SITE_TYPES } from "@practicum-logbook/domain";
 import { useState } from "react";
 import { Checkbox, DateRange, Field, FormDialog, Notice, Select, TickList } from "@/components/ui";
 import { useApiChange, useApiQuery, useDialogChange } from "@/hooks/useApi";
 import { call } from "@/services/api";
 import { showToast } from "@/store/toast.store";
+import { rangeProblems } from "@/utils/dates";
 import { optionsOf } from "@/utils/format";
+import { withoutBlanks } from "@/utils/withoutBlanks";
 
 const BLANK = {
   siteName: "",
@@ -28,8 +30,18 @@ function formOf({ siteName, siteType, startDate, endDate, preceptors, tags, simu
   };
 }
 
+function dateProblems({ startDate, endDate }) {
+  const { from, to } = rangeProblems({ from: startDate, to: endDate });
+  const problems = {
+    from: startDate ? from : "Enter the first day.",
+    to: endDate ? to : "Enter the last day.",
+  };
+  return withoutBlanks(problems);
+}
+
 // A change with warnings is saved only once they have been seen.
 async function save({ student, placement, data, isWarned }) {
+  assertNoProblems("invalid", dateProblems(data));
   if (!placement) return call("post", "/staff/placements", { data: { ...data, studentId: student.id } });
   const send = (params) => call("patch", `/staff/placements/${placement.id}`, { data, params });
   const { warnings = [] } = isWarned ? {} : await send({ dryRun: true });
@@ -58,7 +70,7 @@ export function PlacementDialog({ student, placement, onClose }) {
     <FormDialog
       title={`${placement ? "Edit the" : "Add a"} placement of ${student.name}`}
       action={warnings.length > 0 ? "Save anyway" : "Save"}
-      fields={["siteName"]}
+      fields={["siteName", "from", "to"]}
       mutation={saving}
       onClose={onClose}
     >
@@ -67,6 +79,7 @@ export function PlacementDialog({ student, placement, onClose }) {
       <div className="grid grid-cols-2 gap-3">
         <DateRange
           range={{ from: data.startDate, to: data.endDate }}
+          errors={saving.error ? dateProblems(data) : {}}
           onChange={({ from = data.startDate, to = data.endDate }) =>
             change({ startDate: from, endDate: to })
           }
@@ -107,6 +120,7 @@ export function MergeDialog({ student, placement, onClose }) {
       title={`Merge ${describePlacement(placement)}`}
       action="Merge"
       variant="danger"
+      fields={["intoId"]}
       mutation={merge}
       onClose={onClose}
     >
@@ -115,10 +129,12 @@ export function MergeDialog({ student, placement, onClose }) {
         options={Object.fromEntries(others.map((other) => [other.id, describePlacement(other)]))}
         value={intoId}
         onChange={setIntoId}
+        error={merge.error?.fields?.intoId}
       />
       <p>
         The one that you choose keeps its name, type and tags, and gains the dates, preceptors and work of
-        this one. Every signature stays good. This can't be undone.
+        this one. That work is then counted by its type and tags. Every signature stays good. This can't be
+        undone.
       </p>
     </FormDialog>
   );

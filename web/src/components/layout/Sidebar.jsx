@@ -10,13 +10,17 @@ import { ProgramSwitcher } from "./ProgramSwitcher";
 const ROW =
   "flex min-h-11 w-full items-center gap-3 rounded-button px-3 font-medium text-label hover:bg-neutral-tint active:bg-line aria-[current]:bg-primary-tint aria-[current]:font-semibold aria-[current]:text-primary-ink";
 
-// Guest signers is listed only while it has someone to show.
+// A page that has nothing to show is not listed.
 function useListedPages() {
   const pages = pagesFor(useUser().role);
-  const isGuests = ({ path }) => path === "/guests";
-  const { data } = useApiQuery("/staff/guests", {}, { enabled: pages.some(isGuests) });
-  const hasGuests = data?.guests.length > 0 || data?.declined.length > 0;
-  return pages.filter((page) => hasGuests || !isGuests(page));
+  const forPage = (wanted) => ({ enabled: pages.some(({ path }) => path === wanted) });
+  const signers = useApiQuery("/staff/guests", {}, forPage("/guests")).data;
+  const program = useApiQuery("/staff/program", {}, forPage("/lab")).data;
+  const isOfUse = {
+    "/guests": signers?.guests.length > 0 || signers?.declined.length > 0,
+    "/lab": program?.counts.skills !== 0,
+  };
+  return pages.filter(({ path }) => isOfUse[path] ?? true);
 }
 
 /** The pages of the user's role, and the way out. */

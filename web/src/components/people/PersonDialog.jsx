@@ -1,6 +1,6 @@
 import { STAFF_ROLES } from "@practicum-logbook/domain";
 import { useId, useState } from "react";
-import { Field, FormDialog, Select } from "@/components/ui";
+import { Field, FormDialog, Notice, Select } from "@/components/ui";
 import { useApiQuery, useDialogChange } from "@/hooks/useApi";
 import { call } from "@/services/api";
 
@@ -82,6 +82,14 @@ export function DeletePersonDialog({ person, onClose }) {
         This is for someone who was added by mistake, and is refused if they have any records. Take{" "}
         {person.email} out of your spreadsheet too, since importing it again brings them back.
       </p>
+      {(person.lastSyncAt || person.hasPin) && (
+        <Notice tone="warning">
+          {person.hasPin
+            ? "They have a PIN. Whatever they have signed on a phone that hasn't synced will be refused."
+            : "They have used the app. Whatever is still only on their phone can never be sent."}{" "}
+          If in doubt, switch them off instead.
+        </Notice>
+      )}
     </FormDialog>
   );
 }

@@ -15,6 +15,7 @@ import { showToast } from "@/store/toast.store";
 import { recordTitle } from "@/utils/records";
 import { answerProblems, assertAnswered } from "@/utils/verdicts";
 import { Evaluations } from "./Evaluations";
+import { StudentName } from "./StudentName";
 
 const WORDS = {
   approve: { verb: "Approve", label: "Comment (optional)", variant: "primary" },
@@ -81,7 +82,10 @@ export function DecisionDialog({ records, decision, onUndecided, onClose }) {
       >
         {records.map((record) => (
           <li key={record.id}>
-            <b className="font-semibold">{record.studentName}</b>: {recordTitle(record)}
+            <b className="font-semibold">
+              <StudentName record={record} />
+            </b>
+            : {recordTitle(record)}
             {rejected.includes(record) && <b className="font-semibold"> (rejected before)</b>}
           </li>
         ))}

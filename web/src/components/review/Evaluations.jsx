@@ -2,6 +2,7 @@ import { Questions } from "@/components/records/Questions";
 import { RecordPlace } from "@/components/records/RecordContent";
 import { useFirstFault } from "@/hooks/useFirstFault";
 import { recordTitle } from "@/utils/records";
+import { StudentName } from "./StudentName";
 
 /** The questions of each record in a decision that has any. `answers` and `errors` go by the records' places. */
 export function Evaluations({ records, answers, errors, failure, onChange }) {
@@ -13,7 +14,7 @@ export function Evaluations({ records, answers, errors, failure, onChange }) {
           record.asked.length > 0 && (
             <section key={record.id} className="space-y-3 border-t border-line pt-3">
               <p className="font-semibold">
-                {record.studentName}: {recordTitle(record)}
+                <StudentName record={record} />: {recordTitle(record)}
                 <RecordPlace record={record} />
               </p>
               <Questions

@@ -4,6 +4,7 @@ import { RecordTools } from "@/components/records/RecordTools";
 import { Button, Checkbox, StatusBadge } from "@/components/ui";
 import { recordTitle } from "@/utils/records";
 import { cardLook, DecisionButtons, RecordPast } from "./ReviewCard";
+import { StudentName } from "./StudentName";
 
 function Line({ record, contact, isWaiting, onReject }) {
   const title = isContact(record) ? "The patient contact" : recordTitle(record);
@@ -35,7 +36,9 @@ export function PatientReviewCard({ patient: { contact, records }, waiting, isCh
     <li className={cardLook(isChosen)}>
       <Checkbox checked={isChosen} onChange={onChoose}>
         <span className="min-w-0">
-          <span className="block text-sm font-semibold text-primary-ink">{contact.studentName}</span>
+          <span className="block text-sm font-semibold text-primary-ink">
+            <StudentName record={contact} />
+          </span>
           <span className="block text-base font-bold">{recordTitle(contact)}</span>
           <RecordPlace record={contact} />
         </span>

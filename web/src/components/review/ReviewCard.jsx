@@ -5,6 +5,7 @@ import { RecordTools } from "@/components/records/RecordTools";
 import { Button, Checkbox } from "@/components/ui";
 import { recordTitle } from "@/utils/records";
 import { OtherCopies } from "./OtherCopies";
+import { StudentName } from "./StudentName";
 import { Unconfirmed } from "./Unconfirmed";
 
 /** The classes of a card in Review. */
@@ -43,7 +44,9 @@ export function ReviewCard({ record, isChosen, onChoose, onDecide }) {
     <li className={cardLook(isChosen)}>
       <Checkbox checked={isChosen} onChange={onChoose}>
         <span className="min-w-0">
-          <span className="block text-sm font-semibold text-primary-ink">{record.studentName}</span>
+          <span className="block text-sm font-semibold text-primary-ink">
+            <StudentName record={record} />
+          </span>
           <span className="block text-base font-bold">{recordTitle(record)}</span>
           <RecordPlace record={record} />
         </span>

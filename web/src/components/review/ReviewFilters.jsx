@@ -30,14 +30,16 @@ export function ReviewFilters({ filters, isFiltered, onChange }) {
               blank="All sites"
               {...bind("siteName", Object.fromEntries(siteNames.map((site) => [site, site])))}
             />
-            <Select
-              label="Skill"
-              blank="All skills"
-              {...bind(
-                "skillId",
-                Object.fromEntries(skills.map(({ id, code, title }) => [id, `${code} ${title}`])),
-              )}
-            />
+            {(skills.length > 0 || filters.skillId) && (
+              <Select
+                label="Skill"
+                blank="All skills"
+                {...bind(
+                  "skillId",
+                  Object.fromEntries(skills.map(({ id, code, title }) => [id, `${code} ${title}`])),
+                )}
+              />
+            )}
             <DateRange range={filters} onChange={onChange} />
           </div>
         )

@@ -25,14 +25,14 @@ export function DateField({ value, onChange, ...rest }) {
 }
 
 /** A first and a last date, each with its error. Check them with `isSoundRange` before using them. */
-export function DateRange({ range, onChange }) {
+export function DateRange({ range, errors = {}, onChange }) {
   const problems = rangeProblems(range);
   return Object.entries({ from: "From", to: "To" }).map(([end, label]) => (
     <DateField
       key={end}
       label={label}
       value={range[end]}
-      error={problems[end]}
+      error={problems[end] ?? errors[end]}
       onChange={(date) => onChange({ [end]: date })}
     />
   ));
