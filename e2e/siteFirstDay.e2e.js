@@ -124,3 +124,55 @@ test("a program's first day: from an empty database to an approved entry in the 
     ]),
   );
 });
+
+const NURSING = {
+  forms: "form,title,on,question,label,kind,required\nfinal,Final interview,interview,passed,Passed?,yesno,yes",
+  requirements:
+    'code,title,counts,minimum,forms,answer,maxSimulated\nHOURS,Practice hours,hours,"2,300",,,600\nFINALS,Placements passed,evaluations,1,final,passed>=1,',
+  staff: FILES.staff,
+  students: FILES.students,
+  credits: `studentEmail,code,amount,reason\n${student.email},hours,2300,Transfer from another school`,
+};
+
+test("a program that counts only hours and interviews meets no skills, from its first day to a transcript", async ({
+  openPage,
+}) => {
+  const program = await startProduction();
+  const office = await signInToSite(await openPage(), program, coordinator);
+  await office.see("Set up your program");
+  for (const [kind, file] of Object.entries(NURSING)) {
+    await office.page.goto(`${program.url}/site/imports?kind=${kind}`);
+    await office.chooseFile(file);
+    await office.control("Import").waitFor();
+    if (kind === "requirements") await office.inspect("nursing-requirements");
+    await office.press("Import");
+    await office.see("Imported:");
+  }
+  await office.goTo("Class");
+  await office.control("Import placements").waitFor();
+  await office.inspect("nursing-class");
+  expect(await office.control("Lab sheet").count()).toBe(0);
+
+  await office.press("Zoë Example");
+  await office.press("Placements");
+  expect(await office.control("Skills").count()).toBe(0);
+  await office.press("Add a placement");
+  await office.fill("Site", "City Hospital");
+  await office.press("Save");
+  await office.see("Enter the first day.");
+  await office.inspect("placement-no-dates");
+  await office.fill("From", "2020-01-01");
+  await office.fill("To", "2099-01-01");
+  await office.press("Save");
+  await office.see("Placement saved.");
+  await office.inspect("nursing-student");
+
+  await office.press("Transcript");
+  await office.press("Record as finished");
+  await office.press("Attest and freeze");
+  await office.see(/1 of 2 .* unmet/);
+  await office.fill("Why may they finish with something unmet?", "Interviewed on paper.");
+  await office.press("Attest and freeze");
+  await office.see("Attested by Cora Example");
+  await office.inspect("nursing-transcript");
+});
