@@ -1,5 +1,6 @@
 import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
+import { setImmediate } from "node:timers/promises";
 import { pathToFileURL } from "node:url";
 import { gzipSync } from "node:zlib";
 import { testCrypto } from "@practicum-logbook/domain/testing";
@@ -20,7 +21,11 @@ function sqliteIn(folderOf, keepsStatements) {
       };
       return {
         exec: async (sql) => connection.exec(sql),
-        run: async (sql, params) => prepare(sql).run(params),
+        async run(sql, params) {
+          // A phone's network goes on while it writes. Here no request would leave until the commit.
+          if (!keepsStatements) await setImmediate();
+          return prepare(sql).run(params);
+        },
         all: async (sql, params) => prepare(sql).all(params),
         close: async () => connection.close(),
       };
