@@ -5,6 +5,7 @@ export * from "./content.js";
 export * from "./copyFamilies.js";
 export * from "./correction.js";
 export * from "./curriculum/index.js";
+export * from "./edits.js";
 export * from "./entry.js";
 export * from "./entryForm.js";
 export * from "./facts.js";

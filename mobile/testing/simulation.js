@@ -18,13 +18,15 @@ import { allShifts, pendingCount } from "./student.js";
  * @property {Set<string>} overruled marks that were rejected, disowned or withdrawn, so need not end as verified
  * @property {Set<string>} takenBack
  * @property {string[]} savedIds the record of each save, in order
+ * @property {Map<string, string>} savedAs the record that each mark was saved in
  * @property {Set<string>} deletedIds
  * @property {Map<string, { record: object, saves: number }>} shown by sign-off id: each record that a phone showed as
  *   verified or rejected, and how many saves came before
  * @property {Map<string, string>} redacted names that must stay out, each with its entry's id
  * @property {Map<string, string>} asked the address that a guest gave for each mark
  * @property {number} conflicts those that the student had to settle, overlapping shifts included
- * @property {boolean} disturbed staff edited an entry or undid a rejection, or decided on what the student had replaced
+ * @property {boolean} disturbed staff edited an entry or undid a rejection, or decided on what an unsent change replaces
+ * @property {boolean} hasStaleApproval staff approved what the student had replaced, whose hours may be in other use
  */
 
 const MARK_SETS = [
@@ -57,13 +59,19 @@ async function giveUpOnLostPhotos({ phone }) {
 async function takeBackOverlaps(world, device) {
   for (const shift of (await allShifts(device.phone)).filter(({ waiting }) => waiting?.canTakeBack)) {
     if (!overlapProblems(shift, await standingShifts(world.program), world.clock.now()).start) continue;
-    world.ledger.conflicts += 1;
+    if (!world.ledger.hasStaleApproval) world.ledger.conflicts += 1;
     await giveIn(world, device, shift);
   }
 }
 
+// Most events write nothing to one phone or to both, and reading their records again is slow.
+const writesSeen = new WeakMap();
+
 async function noteShown({ devices, ledger }) {
   for (const { phone } of devices) {
+    const { writes } = await phone.db.read((tx) => tx.get("SELECT total_changes() AS writes"));
+    if (writesSeen.get(phone) === writes) continue;
+    writesSeen.set(phone, writes);
     for (const status of ["verified", "rejected"]) {
       for (const record of await phone.db.read((tx) => recordsWithStatus(tx, status, 100))) {
         const { signOffId } = record.history.at(-1);
@@ -98,10 +106,12 @@ export async function simulate(start, { twoPhones, keepMine, events }) {
     ...sets,
     asked: new Map(),
     savedIds: [],
+    savedAs: new Map(),
     shown: new Map(),
     redacted: new Map(),
     conflicts: 0,
     disturbed: false,
+    hasStaleApproval: false,
   };
   const devices = twoPhones ? [start.device, await start.program.addPhone()] : [start.device];
   const world = { ...start, devices, beganAt: start.clock.now(), saves: 0, ledger };

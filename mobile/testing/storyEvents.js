@@ -45,6 +45,7 @@ async function trySaving({ ledger }, saving, replaced) {
   try {
     const record = await saving;
     ledger.savedIds.push(record.id);
+    ledger.savedAs.set(markOf(record), record.id);
     if (replaced) ledger.kept.delete(markOf(replaced));
     ledger.kept.add(markOf(record));
     if (record.status === "submitted") ledger.submitted.add(markOf(record));
@@ -280,12 +281,12 @@ export const EVENTS = {
     if (!record) return;
     await world.program.decide(record.id, dice.flag ? "approve" : "reject");
     world.ledger[dice.flag ? "approvedOnline" : "overruled"].add(markOf(record));
-    // The student may have gone on from a take-back that the server has yet to hear of.
-    world.ledger.disturbed ||= world.ledger.takenBack.has(markOf(record));
-    // After a restore, staff may approve what the student has long since replaced.
     const mine = await device.phone.db.read((tx) => findRecord(tx, record.id));
     const isStale = !mine || markOf(mine) !== markOf(record) || ["draft", "rejected"].includes(mine.status);
-    world.ledger.disturbed ||= dice.flag && isStale;
+    world.ledger.hasStaleApproval ||= dice.flag && isStale;
+    // A decision that meets unsent work is a conflict, restore or none. One that meets only restored work is not.
+    const isContested = world.ledger.takenBack.has(markOf(record)) || (dice.flag && isStale);
+    world.ledger.disturbed ||= isContested && mine?.syncState !== "synced";
   },
   async correctOnline(world, _device, { pick }) {
     const entry = await pickOnServer(world, { kind: "entry", pick }, "submitted");

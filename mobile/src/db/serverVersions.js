@@ -1,6 +1,6 @@
 import { LIST, upsertRows } from "./sql.js";
 
-// What the phone would need if the server were restored from a backup. A deleted record keeps only its time.
+// What the phone would need if the server were restored from a backup.
 
 /** @typedef {import("./connection.js").Sql} Sql */
 
@@ -11,6 +11,10 @@ import { LIST, upsertRows } from "./sql.js";
  */
 
 const LATEST = "max(updatedAt, excluded.updatedAt)";
+// A deleted record keeps only its time, unless its copy holds a rejection or a redaction, which outlast it.
+const OUTLASTS_RECORD = `sealed ->> 'status' != 'verified'
+  AND (sealed ->> '$.signOffs[0]' IS NOT NULL OR sealed ->> '$.redactions[0]' IS NOT NULL)`;
+const SEALED = `iif(excluded.sealed = 'null' AND ${OUTLASTS_RECORD}, sealed, coalesce(excluded.sealed, sealed))`;
 const KEY = ["recordId", "recordType"];
 
 /**
@@ -24,7 +28,7 @@ export function noteCopies(tx, copies) {
       updatedAt: ({ copy }) => copy?.sealed?.updatedAt ?? "",
       sealed: ({ copy }) => (copy ? copy.sealed : "null"),
     },
-    onUpdate: { updatedAt: LATEST, sealed: "coalesce(excluded.sealed, sealed)" },
+    onUpdate: { updatedAt: LATEST, sealed: SEALED },
   });
 }
 
@@ -37,6 +41,20 @@ export function noteAccepted(tx, changes) {
   return upsertRows(tx, "server_versions", [...KEY, "updatedAt"], changes, {
     onUpdate: { updatedAt: LATEST },
   });
+}
+
+/**
+ * Lets go of an entry's sealed copy if it is from before a redaction, unless a restored server may need it back.
+ * @param {Sql} tx
+ * @param {{ entryId: string, redactionId: string }} redaction
+ */
+export function forgetUnredactedCopy(tx, { entryId, redactionId }) {
+  return tx.run(
+    `UPDATE server_versions SET sealed = NULL WHERE recordId = ?
+     AND NOT EXISTS (SELECT 1 FROM json_each(sealed, '$.redactions') WHERE value ->> 'id' = ?)
+     AND recordId NOT IN (SELECT recordId FROM unconfirmed WHERE copy IS NOT 'null')`,
+    [entryId, redactionId],
+  );
 }
 
 /**

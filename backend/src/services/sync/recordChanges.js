@@ -1,4 +1,4 @@
-import { allows, contentOf, nextStatus, RuleError, STATUSES } from "@practicum-logbook/domain";
+import { allows, contentOf, nextStatus, RuleError, STATUSES, withEditOn } from "@practicum-logbook/domain";
 import { assertAcceptable } from "../program/assignments.js";
 import { accepted, conflict, refused } from "../records/results.js";
 import { scoreIn } from "../signOff/decision.js";
@@ -67,6 +67,7 @@ export function writeRecord(push, change, base) {
   const fields = contentOf(recordType, content);
   fields.status = content.status;
   if (recordType === "entry") fields.score = null;
+  if (stored) fields.editedOn = withEditOn(stored.copy, student.deviceId, changes.log.serverAt);
   changes.revise(record, fields, {
     action: stored || step === "submit" ? step : "create",
     actorName: student.name,

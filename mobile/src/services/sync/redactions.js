@@ -3,7 +3,8 @@ import { itemsFor } from "../../db/queue.js";
 import { findRecord, putRecords } from "../../db/records.js";
 import { hasUnerased, markErased, noteRedactions, rewriteJson } from "../../db/redactions.js";
 import { findScratch } from "../../db/scratch.js";
-import { noteCopies } from "../../db/serverVersions.js";
+import { forgetUnredactedCopy, noteCopies } from "../../db/serverVersions.js";
+import { findDoubts } from "../../db/unconfirmed.js";
 import { pruneUploads } from "../../db/uploads.js";
 import { sweepPhotos } from "../photo.service.js";
 
@@ -42,7 +43,8 @@ async function cutFromUnsent(tx, phone, theirs) {
   if (mine) await putRecords(tx, "entry", [{ ...cut(mine), signOffs: mine.signOffs.map(cutter.verdict) }]);
   for (const place of CONTENTS) await rewriteJson(tx, recordId, place, cut);
   await rewriteJson(tx, recordId, ["verdicts", "verdict"], cutter.verdict);
-  await noteCopies(tx, [theirs]);
+  // After a restore, the phone's sealed copy may hold a decision that this one lacks, so it is handed back first.
+  if (!(await findDoubts(tx, [recordId])).has(recordId)) await noteCopies(tx, [theirs]);
   await pruneUploads(tx, [recordId]);
   for (const id of cutter.photoIds) phone.pickedPhotos.delete(id);
 }
@@ -71,9 +73,11 @@ export async function takeRedactions(tx, phone, copies) {
  */
 export async function noteWhatToErase(tx, { reset, messages }) {
   if (reset) await markErased(tx, false);
+  const redactions = messages.filter(({ redactionId }) => redactionId);
+  for (const redaction of redactions) await forgetUnredactedCopy(tx, redaction);
   await noteRedactions(
     tx,
-    messages.filter(({ redactionId }) => redactionId).map(({ id }) => id),
+    redactions.map(({ id }) => id),
   );
 }
 

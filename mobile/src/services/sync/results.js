@@ -52,7 +52,6 @@ async function settleDone(tx, done) {
     tx,
     taken.map(({ item, updatedAt }) => ({ ...item, updatedAt })),
   );
-  // A deleted draft leaves no text behind.
   await noteCopies(tx, done.filter(({ item }) => item.action === "delete").map(copyFrom));
   await keepServerCopies(tx, done.filter(({ record }) => record).map(copyFrom), { inConflict: false });
 }

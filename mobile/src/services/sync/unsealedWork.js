@@ -1,11 +1,13 @@
-import { compareReplySchema, hashContent, sameContent } from "@practicum-logbook/domain";
+import { compareReplySchema, hashContent, missedEdits, sameContent } from "@practicum-logbook/domain";
 import { leaveNotice } from "../../db/notices.js";
 import { itemsFor } from "../../db/queue.js";
 import { findRecord } from "../../db/records.js";
+import { markErased } from "../../db/redactions.js";
 import { findConflict } from "../../db/serverCopies.js";
-import { findVersions } from "../../db/serverVersions.js";
+import { findVersions, noteCopies } from "../../db/serverVersions.js";
 import { confirmRecords, listAnswered } from "../../db/unconfirmed.js";
 import { queueDeletion, queueDraft } from "../change.js";
+import { saveAsNewDraft } from "../form.service.js";
 import { isUnknownRoute } from "../http.js";
 import { reconcile, resendOnTop, takeServerCopy } from "./reconcile.js";
 
@@ -18,6 +20,8 @@ const RECORDS_PER_STEP = 50;
 const NO_VERSION = { updatedAt: "", sealed: null };
 const NOT_COUNTED =
   "Your program's server was restored from a backup, and the same work or hours are verified in another record. This approval is on file for your instructors, and does not count.";
+const KEPT_AS_COPY =
+  "Your program's server was restored from a backup, and your earlier version was then approved. Your later version is this draft. No sign-off came with it.";
 
 // Both sides of a record that is in doubt, with what is known of how they came to differ.
 async function loadSides(tx, phone, limit) {
@@ -34,7 +38,9 @@ async function loadSides(tx, phone, limit) {
     const written = items.map(({ snapshot }) => JSON.parse(snapshot)).filter(({ status }) => status);
     // A change whose reply was lost is later than the last one accepted, and is still the phone's own.
     const isOwn = (change) => change.status === copy.status && sameContent(recordType, change, copy);
-    const isBehind = Boolean(copy) && (copy.updatedAt <= builtOn || written.some(isOwn));
+    // An earlier time is not enough: between two restores, another phone may have edited what this one never saw.
+    const hasUnseenEdit = missedEdits(sealed, copy?.sealed).some((deviceId) => deviceId !== phone.deviceId);
+    const isBehind = Boolean(copy) && ((copy.updatedAt <= builtOn && !hasUnseenEdit) || written.some(isOwn));
     const differs = mine && copy !== undefined && !isBehind && !(copy && sameContent(recordType, mine, copy));
     sides.push({
       theirs: { recordType, recordId, copy: copy ?? null },
@@ -42,6 +48,7 @@ async function loadSides(tx, phone, limit) {
       builtOn,
       sealed,
       isBehind,
+      hasUnseenEdit,
       isMissing: copy === undefined,
       hasQueued: items.length > 0,
       hasWritten: written.length > 0,
@@ -87,8 +94,18 @@ async function takeTheirs(tx, { mine, theirs }) {
     await leaveNotice(tx, { ...theirs, kind: "not_counted", message: NOT_COUNTED });
 }
 
+// Nothing goes on top of an approval, and only the student changed the text, so there is nothing to ask.
+async function keepBeside(tx, phone, { mine, theirs }) {
+  const { recordType } = theirs;
+  await takeServerCopy(tx, theirs);
+  const draft = await saveAsNewDraft(tx, phone, recordType, mine);
+  await leaveNotice(tx, { recordType, recordId: draft.id, kind: "saved_as_copy", message: KEPT_AS_COPY });
+}
+
 function putOnTop(tx, phone, { mine, theirs }) {
   const { recordType, copy } = theirs;
+  if (copy.status === "verified" && !sameContent(recordType, mine, copy))
+    return keepBeside(tx, phone, { mine, theirs });
   const saysTheSame =
     sameContent(recordType, mine, copy) && (mine.status === "draft") === (copy.status === "draft");
   const isSettled = copy.status === "verified" || saysTheSame;
@@ -109,7 +126,8 @@ function settleLater(tx, phone, sides, { held = false, writtenAt = null } = {}) 
     return wentOnFromMine && !hasQueued ? takeTheirs(tx, sides) : reconcile(tx, phone, theirs);
   }
   const wasKnown = sealed && sealed.updatedAt <= builtOn && sameContent(recordType, sealed, copy);
-  if (wasKnown || (writtenAt && writtenAt <= builtOn)) return putOnTop(tx, phone, sides);
+  const isEarlier = writtenAt && writtenAt <= builtOn && !sides.hasUnseenEdit;
+  if (wasKnown || isEarlier) return putOnTop(tx, phone, sides);
   return reconcile(tx, phone, theirs, { hasNoNews: held && !hasWritten });
 }
 
@@ -119,8 +137,11 @@ async function settle(tx, phone, sides, compared) {
   if (sides.isMissing) return resendOnTop(tx, phone, mine, theirs);
   if (await findConflict(tx, theirs.recordId)) return reconcile(tx, phone, theirs);
   // What the phone has may hold the text that was removed, so it never goes on top.
-  if (redactionsIn(theirs.copy?.sealed) > redactionsIn(sealed))
+  if (redactionsIn(theirs.copy?.sealed) > redactionsIn(sealed)) {
+    await noteCopies(tx, [theirs]);
+    await markErased(tx, false);
     return reconcile(tx, phone, theirs, { hasNoNews: !sides.hasWritten });
+  }
   if (!sides.isBehind) return settleLater(tx, phone, sides, compared.get(sides.contentHash));
   const hasUnsealedWork = sides.hasQueued || !sealed || sealed.updatedAt < builtOn;
   return hasUnsealedWork ? putOnTop(tx, phone, sides) : takeTheirs(tx, sides);
