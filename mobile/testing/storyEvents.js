@@ -123,6 +123,11 @@ export const EVENTS = {
     const more = await ticksFor(phone, [markedSkill(world, at)]);
     const adding = ({ ticks }) => ({ ticks: [...ticks, ...more] });
     await saveChanged(phone, await KINDS.entry.open(phone, contact.id), adding, flag ? "submitted" : "draft");
+    // The form also saves those of the patient's entries that were rejected.
+    for (const { id, status } of await KINDS.entry.onPhone(phone)) {
+      const wasRejected = records.some((before) => before.id === id && before.status === "rejected");
+      if (wasRejected && status !== "rejected") world.ledger.savedIds.push(id);
+    }
   },
   // Neither phone knows of the other's, so two shifts overlap. Either may be signed before it is sent.
   async logOnBothPhones(world, _device, dice) {
@@ -236,6 +241,7 @@ export const EVENTS = {
         ledger.submitted.delete(markOf(mine));
         ledger.overruled.add(markOf(mine));
       }
+      if (keepMine && !becomesNewDraft) ledger.savedIds.push(id);
       await (keepMine ? resubmitMine : keepServerCopy)(phone, id);
     }
   },
