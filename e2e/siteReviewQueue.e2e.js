@@ -1,9 +1,23 @@
 import { DAY, toStamp, writtenDate } from "@practicum-logbook/domain";
+import { signIn } from "../backend/testing/server.js";
 import { expect, test } from "./support/index.js";
 import { signInToSite } from "./support/site.js";
 
 const atReview = async (openPage, program) =>
   signInToSite(await openPage(), program, program.preceptor, "/site/review");
+
+test("students of one name are told apart on their cards", async ({ openPage, program, server }) => {
+  const coordinator = await signIn(server, program.coordinator.email);
+  for (const student of program.students) {
+    await coordinator.ask(`PATCH /staff/people/${student.id}`, { name: "Sam Demo" });
+    await (await program.as(student)).saveEntries([{}]);
+  }
+  const site = await signInToSite(await openPage(), program, program.coordinator, "/site/review");
+
+  for (const { email } of program.students)
+    await site.page.getByRole("checkbox", { name: `Sam Demo (${email})` }).waitFor();
+  await site.inspect("review-namesakes");
+});
 
 test("feedback being typed stays when someone else decides the item", async ({ openPage, program }) => {
   const student = await program.as(program.student);

@@ -47,6 +47,16 @@ test("each tick is one verified, simulated entry in the instructor's name, howev
   expect((await coordinator.ask("GET /staff/audit/check")).broken).toEqual([]);
 });
 
+test("a lab that has been logged already is signed a second time only on purpose", async () => {
+  await instructor.ask("POST /staff/lab-sheets", sheet);
+  const { error } = await coordinator.call("POST /staff/lab-sheets", sheet);
+  expect(error).toMatchObject({ code: "already_logged", message: expect.stringMatching(/^2 students/) });
+  expect((await pull(classmate)).entries).toHaveLength(1);
+
+  await coordinator.ask("POST /staff/lab-sheets", { ...sheet, again: true });
+  expect((await pull(classmate)).entries).toHaveLength(2);
+});
+
 test("an entry at no placement can be overruled, or disowned and approved again", async () => {
   await instructor.ask("POST /staff/lab-sheets", sheet);
   const current = async () => (await pull(classmate)).entries[0];

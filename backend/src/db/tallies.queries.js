@@ -44,6 +44,21 @@ export function tallyWaiting(db, studentIds) {
 }
 
 /**
+ * The skills that some students have demonstrated on a day, verified or waiting to be.
+ * @param {Database} db
+ * @param {string[]} studentIds
+ * @param {string} date as written in the records
+ * @returns {Promise<{ studentId: string, skillId: string, work: string }[]>}
+ */
+export function listSkillsOfDay(db, studentIds, date) {
+  return db("records")
+    .where(among(db, "studentId", studentIds))
+    .whereIn("status", ["verified", "submitted"])
+    .where({ date, type: "skill_demonstration" })
+    .select("studentId", "skillId", "work");
+}
+
+/**
  * For each of some students, when their latest record happened and since when their oldest has waited.
  * @param {Database} db
  * @param {string[]} studentIds

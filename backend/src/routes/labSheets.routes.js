@@ -11,6 +11,7 @@ const MOST_TICKS = 2000;
 const sheetSchema = z.object({
   occurredAt: stampSchema,
   narrative: textSchema("The note", LIMITS.narrativeLength).default(""),
+  again: z.boolean().default(false),
   students: z
     .array(z.object({ id: serverIdSchema, skillIds: z.array(serverIdSchema).min(1) }))
     .min(1, "Tick at least one student.")

@@ -97,11 +97,18 @@ function Sheet({ cohortId, version }) {
 
 function SignDialog({ date, students, onSigned, onClose }) {
   const [narrative, setNarrative] = useState("");
+  const [again, setAgain] = useState(false);
   // Fixed when the dialog opens, so that a retry is the same request.
   const [occurredAt] = useState(() => (date === today() ? toStamp(Date.now()) : stampAt(date, "12:00")));
   const entries = countOf(students.flatMap(({ skillIds }) => skillIds).length, "entry", "entries");
   const sign = useDialogChange(
-    () => call("post", "/staff/lab-sheets", { data: { occurredAt, narrative, students } }),
+    () =>
+      call("post", "/staff/lab-sheets", { data: { occurredAt, narrative, students, again } }).catch(
+        (error) => {
+          if (error.details?.code === "already_logged") setAgain(true);
+          throw error;
+        },
+      ),
     `${entries} verified.`,
     () => {
       onSigned();
@@ -111,7 +118,7 @@ function SignDialog({ date, students, onSigned, onClose }) {
   return (
     <FormDialog
       title={`Verify ${entries}?`}
-      action={`Sign as ${useUser().name}`}
+      action={`Sign ${again ? "anyway " : ""}as ${useUser().name}`}
       fields={["narrative"]}
       mutation={sign}
       onClose={onClose}

@@ -18,8 +18,6 @@ const ABOUT = {
   evaluations: "One row for each answer that a signer gave, and each required one that is missing.",
   audit: "One row for each change: who made it, when, and on which device.",
 };
-// The sheet that a report would be empty without.
-const NEEDS = { progress: "skills", evaluations: "forms" };
 const FILTERS = [...new Set(Object.values(REPORTS).flatMap(({ filters }) => filters))];
 
 /** Builds a CSV report. The filters live in the address, so that a report can be bookmarked. */
@@ -37,8 +35,9 @@ export function ReportsPage() {
     columns: chosen.join(),
   };
   const hasDates = !filters.includes("from") || isSoundRange(values);
+  const isOfUse = { progress: program.data?.counts.skills !== 0, evaluations: program.data?.hasHadForms };
   const offered = Object.entries(REPORTS)
-    .filter(([report]) => report === name || program.data?.counts[NEEDS[report]] !== 0)
+    .filter(([report]) => report === name || isOfUse[report] !== false)
     .map(([report, { title }]) => [report, title]);
   const hasAll = chosen.length === Object.keys(columns).length;
   return (

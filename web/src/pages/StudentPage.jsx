@@ -41,7 +41,7 @@ function Student({ student }) {
   const [filters, setFilters] = useFilters(["tab"]);
   const hasSkills = student.skills.length > 0;
   const hasRequirements = student.requirements.length > 0;
-  const hasForms = useApiQuery("/staff/program").data?.counts.forms > 0;
+  const hasForms = useApiQuery("/staff/program").data?.hasHadForms === true;
   const isOfUse = { skills: hasSkills, requirements: hasRequirements, evaluations: hasForms };
   const tabs = Object.fromEntries(Object.entries(TABS).filter(([name]) => isOfUse[name] ?? true));
   const tab = Object.hasOwn(tabs, filters.tab) ? filters.tab : "entry";

@@ -29,6 +29,8 @@ export async function readProgram({ db }, { programId }) {
       placements: placements.length,
       credits: (await listCredits(db, studentIds)).length,
     },
+    // Answers outlive the forms that asked for them.
+    hasHadForms: curriculum.forms.length > 0,
     cohorts: await listCohorts(db, programId),
     students: students.map(({ id, name, email, cohortId }) => ({ id, name, email, cohortId })),
     siteNames: [...new Map(placements.map(({ siteName }) => [nameKey(siteName), siteName])).values()].sort(),

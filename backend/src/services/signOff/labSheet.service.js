@@ -2,6 +2,7 @@ import {
   assertNoProblems,
   CONTENT_SCHEMAS,
   contentOf,
+  countOf,
   groupBy,
   isTooFarAhead,
   placementsOn,
@@ -10,8 +11,9 @@ import {
 import { listSkillIds } from "../../db/curriculum.queries.js";
 import { writeTransaction } from "../../db/database.js";
 import { listPlacementsOf } from "../../db/program.queries.js";
+import { listSkillsOfDay } from "../../db/tallies.queries.js";
 import { newServerId } from "../../utils/crypto.js";
-import { notFound } from "../../utils/refusal.js";
+import { notFound, Refusal } from "../../utils/refusal.js";
 import { blankRecord } from "../sync/recordChanges.js";
 import { openChangeSet } from "../records/changeSet.js";
 import { listStudents } from "../reports/standings.js";
@@ -21,6 +23,21 @@ import { decide } from "./decision.js";
 function labPlacementId(placements = [], date) {
   const labs = placements.filter(({ siteType, simulated }) => siteType === "lab" || simulated);
   return placementsOn(labs, date).currentPlacement?.id ?? null;
+}
+
+// A second instructor, or the student, may have logged the same lab.
+async function assertNotLogged(trx, done, date) {
+  const repeated = (await listSkillsOfDay(trx, [...done.keys()], date)).filter(
+    ({ studentId, skillId, work }) =>
+      JSON.parse(work).simulated && done.get(studentId).some(({ skillIds }) => skillIds.includes(skillId)),
+  );
+  const students = new Set(repeated.map(({ studentId }) => studentId)).size;
+  if (students === 0) return;
+  throw new Refusal(
+    "conflict",
+    "already_logged",
+    `${countOf(students, "student has", "students have")} a simulated entry for a ticked skill on that day already. Sign only if they did it again.`,
+  );
 }
 
 function logAndApprove(changes, instructor, student, content) {
@@ -47,10 +64,10 @@ function logAndApprove(changes, instructor, student, content) {
  * Gives students a verified, simulated entry for each skill that an instructor saw them perform in a lab.
  * @param {import("../../context.js").Context} context
  * @param {import("../auth/session.service.js").User} user
- * @param {{ occurredAt: string, narrative: string, students: { id: string, skillIds: string[] }[] }} sheet
+ * @param {{ occurredAt: string, narrative: string, again: boolean, students: { id: string, skillIds: string[] }[] }} sheet
  * @returns {Promise<{ entries: number, students: number }>}
  */
-export function signLabSheet(context, user, { occurredAt, narrative, students: marks }) {
+export function signLabSheet(context, user, { occurredAt, narrative, again, students: marks }) {
   if (isTooFarAhead(occurredAt, context.clock.now())) {
     assertNoProblems("invalid", { occurredAt: "That lab has not happened yet. Check the date." });
   }
@@ -64,6 +81,7 @@ export function signLabSheet(context, user, { occurredAt, narrative, students: m
     if (marks.some((mark) => mark.skillIds.some((id) => !skillIds.has(id)))) throw notFound("skill");
 
     const changes = await openChangeSet(context, trx, done.keys(), user);
+    if (!again) await assertNotLogged(trx, done, writtenDate(occurredAt));
     const placements = groupBy(await listPlacementsOf(trx, done.keys()), ({ studentId }) => studentId);
     let entries = 0;
     for (const [studentId, own] of done) {

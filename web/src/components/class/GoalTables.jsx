@@ -1,11 +1,12 @@
-import { formatAmount, goalsOf, groupBy, successRate } from "@practicum-logbook/domain";
+import { goalAmount, goalLabel, goalsOf, groupBy, successRate } from "@practicum-logbook/domain";
 import { Badge, Card, Table } from "@/components/ui";
 
-function notesOf({ credit, elective, skill }) {
+function notesOf(goal) {
+  const { credit, elective, skill } = goal;
   const missedSome = skill && skill.attemptCount > skill.verifiedCount - skill.credit;
   return [
     elective && "Elective",
-    credit > 0 && `${formatAmount(credit)} of it is credit`,
+    credit > 0 && `${goalAmount(goal, credit)} of it is credit`,
     missedSome && `${successRate(skill)}% of ${skill.attemptCount} attempts succeeded`,
   ].filter(Boolean);
 }
@@ -22,9 +23,7 @@ function GoalRow({ goal }) {
         {skill?.retired && <Badge>Retired</Badge>}
         {!skill?.retired && value >= minimum && <Badge tone="success">{skill ? "Complete" : "Met"}</Badge>}
       </td>
-      <td className="w-28 text-right font-bold whitespace-nowrap tabular-nums">
-        {formatAmount(value)}/{formatAmount(minimum)}
-      </td>
+      <td className="w-28 text-right font-bold whitespace-nowrap tabular-nums">{goalLabel(goal)}</td>
     </tr>
   );
 }
