@@ -1,8 +1,7 @@
-import { addDays } from "date-fns/addDays";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { parseISO } from "date-fns/parseISO";
 import { isTooFarAhead } from "./entry.js";
-import { formatDate, stampAt, toStamp, writtenDate, writtenTime } from "./time.js";
+import { DAY, formatDate, stampAt, toStamp, writtenDate, writtenTime } from "./time.js";
 
 // A shift is stored as two stamps. People type it, and read it, as a date and two times of day.
 
@@ -19,7 +18,7 @@ import { formatDate, stampAt, toStamp, writtenDate, writtenTime } from "./time.j
 
 const MIDNIGHT = "00:00";
 
-const dateAfter = (date, days) => writtenDate(toStamp(addDays(parseISO(date), days)));
+const dateAfter = (date, days) => writtenDate(new Date(Date.parse(date) + days * DAY).toISOString());
 const impliedDays = (from, to) => (to <= from ? 1 : 0);
 const hasImpliedEnd = (shift) =>
   daysBetween(shift.start, shift.end) === impliedDays(writtenTime(shift.start), writtenTime(shift.end));

@@ -1,6 +1,5 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
-import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
 
 // A "stamp" is an ISO 8601 time with the offset at which it was written. It is shown as written.
@@ -9,13 +8,32 @@ export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
+let minutesEastAt = (moment) => -new Date(moment).getTimezoneOffset();
+
+/**
+ * Takes this device's offset from somewhere other than the JavaScript engine. Every stamp and "Today" follows it.
+ * @param {(moment: number) => number} source the minutes east of UTC at a moment
+ */
+export function takeOffsetsFrom(source) {
+  minutesEastAt = source;
+}
+
+const offsetAt = (moment) => Math.round(minutesEastAt(moment)) * MINUTE;
+
+function offsetText(offset) {
+  if (offset === 0) return "Z";
+  return (offset > 0 ? "+" : "-") + writtenTime(new Date(Math.abs(offset)).toISOString());
+}
+
 /**
  * Writes a moment at this device's offset, to the second.
  * @param {Date | number} moment
  * @returns {string}
  */
 export function toStamp(moment) {
-  return formatISO(moment);
+  const at = new Date(moment).getTime();
+  const offset = offsetAt(at);
+  return new Date(at + offset).toISOString().slice(0, 19) + offsetText(offset);
 }
 
 /**
@@ -46,13 +64,17 @@ export function writtenOffset(stamp) {
 }
 
 /**
- * The stamp of a date and a time of day where this device is.
+ * The stamp of a date and a time of day where this device is. A time that a change of clocks skips or repeats
+ * is read at the offset from before the change.
  * @param {string} date `YYYY-MM-DD`
  * @param {string} time `HH:mm`
  * @returns {string}
  */
 export function stampAt(date, time) {
-  return toStamp(parseISO(`${date}T${time}`));
+  const wallClock = parseISO(`${date}T${time}Z`).getTime();
+  const [before, after] = [wallClock - DAY, wallClock + DAY].map(offsetAt);
+  const offset = [before, after].find((one) => offsetAt(wallClock - one) === one) ?? before;
+  return toStamp(wallClock - offset);
 }
 
 /**
@@ -72,10 +94,11 @@ export function formatDate(dateOrStamp) {
  */
 export function formatDay(dateOrStamp, now) {
   const day = parseISO(writtenDate(dateOrStamp));
-  const daysAgo = differenceInCalendarDays(now, day);
+  const today = parseISO(writtenDate(toStamp(now)));
+  const daysAgo = differenceInCalendarDays(today, day);
   if (daysAgo === 0) return "Today";
   if (daysAgo === 1) return "Yesterday";
-  return format(day, day.getFullYear() === new Date(now).getFullYear() ? "EEEE d MMMM" : "EEE d MMM yyyy");
+  return format(day, day.getFullYear() === today.getFullYear() ? "EEEE d MMMM" : "EEE d MMM yyyy");
 }
 
 /**

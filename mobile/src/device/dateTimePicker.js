@@ -1,17 +1,25 @@
+import { toStamp, writtenDate, writtenTime } from "@practicum-logbook/domain";
 import NativePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { format } from "date-fns/format";
-import { parse } from "date-fns/parse";
+import { parseISO } from "date-fns/parseISO";
 import { Platform, Pressable, StyleSheet, Text, View } from "react-native";
 import { TARGET, colors, inputBox, typography } from "@/theme";
 
+// The picker only turns a wall clock, so it is kept in UTC, where no zone or change of clocks can move it.
 const MODES = {
-  date: { stored: "yyyy-MM-dd", shown: "d MMM yyyy", prompt: "Choose a date" },
-  time: { stored: "HH:mm", shown: "HH:mm", prompt: "Choose a time" },
+  date: {
+    partOf: writtenDate,
+    inUtc: (date) => `${date}T12:00:00Z`,
+    shown: (date) => format(parseISO(date), "d MMM yyyy"),
+    prompt: "Choose a date",
+  },
+  time: {
+    partOf: writtenTime,
+    inUtc: (time) => `2001-01-15T${time}:00Z`,
+    shown: (time) => time,
+    prompt: "Choose a time",
+  },
 };
-
-// A time alone is placed on a day on which no clocks change, so that every time of day exists. It is in
-// this year because Hermes misreads older dates in a zone whose offset has since changed, as Istanbul's has.
-const PLAIN_DAY = new Date(new Date().getFullYear(), 0, 15);
 
 /**
  * The platform's own picker for a date or a time of day.
@@ -23,10 +31,15 @@ const PLAIN_DAY = new Date(new Date().getFullYear(), 0, 15);
  * @param {string} props.label its name for screen readers
  */
 export function DateTimePicker({ mode, value, now, onChange, label }) {
-  const { stored, shown, prompt } = MODES[mode];
-  const moment = value ? parse(value, stored, PLAIN_DAY) : new Date(now());
-  const choose = (chosen) => onChange(format(chosen, stored));
-  const picker = { mode, value: moment, onValueChange: (_event, chosen) => choose(chosen) };
+  const { partOf, inUtc, shown, prompt } = MODES[mode];
+  const moment = new Date(inUtc(value || partOf(toStamp(now()))));
+  const choose = (chosen) => onChange(partOf(chosen.toISOString()));
+  const picker = {
+    mode,
+    value: moment,
+    timeZoneName: "UTC",
+    onValueChange: (_event, chosen) => choose(chosen),
+  };
 
   if (Platform.OS === "ios" && value) {
     return (
@@ -45,7 +58,7 @@ export function DateTimePicker({ mode, value, now, onChange, label }) {
   // The iOS picker can't be empty, so a first tap fills in the present.
   const open = () =>
     Platform.OS === "ios" ? choose(moment) : DateTimePickerAndroid.open({ ...picker, is24Hour: true });
-  const text = value ? format(moment, shown) : prompt;
+  const text = value ? shown(value) : prompt;
   return (
     <Pressable
       role="button"

@@ -60,7 +60,7 @@ describe("photos", () => {
   test("one taken while the system ended the app comes back once", async () => {
     hardware.pendingPhotos = [JPEG];
 
-    expect([await recoverPickedPhotos(), await recoverPickedPhotos()]).toMatchObject([
+    expect([await recoverPickedPhotos("library"), await recoverPickedPhotos("library")]).toMatchObject([
       { photos: [JPEG] },
       { photos: [] },
     ]);
@@ -91,8 +91,8 @@ test("only a change to a connected network counts as coming online", async () =>
 });
 
 test.each([
-  ["date", "2027-03-01", new Date(2027, 2, 9, 12), "2027-03-09"],
-  ["time", "07:10", new Date(2001, 0, 15, 19, 5), "19:05"],
+  ["date", "2027-03-01", new Date("2027-03-09T12:00Z"), "2027-03-09"],
+  ["time", "07:10", new Date("2001-01-15T19:05Z"), "19:05"],
 ])("the platform's %s picker gives back what was chosen, as text", async (mode, value, chosen, text) => {
   const onChange = jest.fn();
   render(<DateTimePicker mode={mode} value={value} label="When" onChange={onChange} />);
@@ -107,18 +107,14 @@ test.each([
   await waitFor(() => expect(onChange.mock.calls).toEqual([[text]]));
 });
 
-test("a time is put to the picker in this year, whose offset Hermes and the system agree on", () => {
+test("a time is put to the picker in UTC, so that no zone can move it", () => {
   const open = Platform.OS === "android" && jest.spyOn(DateTimePickerAndroid, "open");
   render(<DateTimePicker mode="time" value="07:10" label="When" onChange={jest.fn()} />);
 
   if (open) fireEvent.press(screen.getByLabelText("When"));
-  const given = new Date(open ? open.mock.lastCall[0].value : screen.getByLabelText("When").props.date);
+  const { value, date, timeZoneName } = open ? open.mock.lastCall[0] : screen.getByLabelText("When").props;
 
-  expect([given.getFullYear(), given.getHours(), given.getMinutes()]).toEqual([
-    new Date().getFullYear(),
-    7,
-    10,
-  ]);
+  expect([new Date(value ?? date).toISOString(), timeZoneName]).toEqual(["2001-01-15T07:10:00.000Z", "UTC"]);
 });
 
 describe("passkeys", () => {

@@ -6,6 +6,10 @@ import { gzipBody } from "./gzipBody";
 import { secrets } from "./secrets";
 import { settings } from "./settings";
 import { sqlite } from "./sqlite";
+import { followTimeZone } from "./timeZone";
+
+// Here, because the screens and a background sync both begin with the host.
+followTimeZone();
 
 /** All that the services know of the device. Tests and benchmarks give them another, built on Node. */
 export const host = {

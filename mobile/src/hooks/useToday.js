@@ -1,5 +1,7 @@
-import { startOfDay } from "date-fns/startOfDay";
+import { stampAt, toStamp, writtenDate } from "@practicum-logbook/domain";
 import { useNow } from "./useNow";
+
+const startOfDay = (moment) => new Date(stampAt(writtenDate(toStamp(moment)), "00:00"));
 
 /**
  * The start of today, kept up to date so that "Today" stays true.

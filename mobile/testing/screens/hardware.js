@@ -4,13 +4,15 @@ const fresh = () => ({
   /** "online", "none" or "login page". Change it with `setNetwork`. */
   network: "online",
   expoGo: false,
+  /** The minutes east of UTC of a zone that the phone has moved to, unknown to JavaScript. */
+  movedToOffset: null,
   keychain: new Map(),
   cameraAllowed: true,
   /** The JPEGs, as bytes, that the camera or the library gives next. With none, the student backs out. */
   photos: [],
-  /** The JPEGs that were being picked when Android killed the app. */
+  /** The JPEGs that were being picked when Android destroyed the activity, but not the process. */
   pendingPhotos: [],
-  /** The Date that Android's date or time dialog gives next. With none, the student cancels. */
+  /** The Date that Android's date or time dialog gives next, read in UTC. With none, the student cancels. */
   pickedMoment: null,
   /** What the student answers when asked about notifications. */
   notificationsAllowed: true,

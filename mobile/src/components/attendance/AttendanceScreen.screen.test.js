@@ -17,7 +17,8 @@ import {
 const timeOfDay = (hours, minutes) => new Date(2001, 0, 15, hours, minutes);
 
 /** Answers the platform's picker: a dialog on Android, a control in the form on iOS. */
-async function pick(label, moment) {
+async function pick(label, local) {
+  const moment = new Date(local.getTime() - local.getTimezoneOffset() * 60_000);
   await screen.findByLabelText(label);
   if (Platform.OS === "android") {
     hardware.pickedMoment = moment;

@@ -1,5 +1,6 @@
 import { formatCount, readerStamp, toStamp, writtenDate, writtenTime } from "@practicum-logbook/domain";
 import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import { Icon, Text, Touchable } from "@/components/ui";
@@ -25,7 +26,7 @@ function lastSyncText(lastSyncAt, today) {
   if (!lastSyncAt) return "Not synced";
   const stamp = readerStamp(lastSyncAt);
   const sameDay = writtenDate(stamp) === writtenDate(toStamp(today));
-  return `Synced ${sameDay ? writtenTime(stamp) : format(Date.parse(stamp), "d MMM")}`;
+  return `Synced ${sameDay ? writtenTime(stamp) : format(parseISO(writtenDate(stamp)), "d MMM")}`;
 }
 
 /** How much waits to be sent, and when the last sync was. It opens the list of what is waiting. */

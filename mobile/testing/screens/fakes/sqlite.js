@@ -1,6 +1,7 @@
 // The part of expo-sqlite that the app uses, on real SQLite in memory.
 import Database from "better-sqlite3";
 import { File, Paths } from "expo-file-system";
+import { hardware } from "../hardware.js";
 
 const databases = new Map();
 
@@ -31,4 +32,11 @@ export async function openDatabaseAsync(name) {
     prepareAsync,
     closeAsync: async () => void (database = null),
   };
+}
+
+/** A scratch database, whose `localtime` is the faked phone's. */
+export function openDatabaseSync(name) {
+  const database = new Database(name);
+  const zone = () => (hardware.movedToOffset === null ? "localtime" : `${hardware.movedToOffset} minutes`);
+  return { getFirstSync: (sql, params) => database.prepare(sql.replace("localtime", zone())).get(params) };
 }

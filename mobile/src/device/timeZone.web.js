@@ -1,0 +1,2 @@
+/** A browser follows its computer's zone by itself. */
+export function followTimeZone() {}
