@@ -12,6 +12,7 @@ import { keptUntilChanged } from "./stamps.js";
  * @property {number} [serverFormat] the one that the server last named
  * @property {number} [pullLimit]
  * @property {string} [photoBegun] the photo whose upload was last begun
+ * @property {{ formId: string, source: "camera" | "library" } | null} [openPick] a form that waits for photos
  * @property {string} [lastSyncAt]
  * @property {import("../services/clock.js").ClockCheck} [clockCheck]
  * @property {string} [lastPlacementId]

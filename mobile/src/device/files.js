@@ -29,6 +29,16 @@ export function writeTemporaryFile(bytes) {
   return file.uri;
 }
 
+/**
+ * What the picker has left in the cache, largest first. Android's camera writes there, even if the app is killed.
+ * @returns {{ uri: string, size: number }[]}
+ */
+export function leftByPicker() {
+  const folder = new Directory(Paths.cache, "ImagePicker");
+  const files = folder.exists ? folder.list().filter((item) => item instanceof File) : [];
+  return files.map(({ uri, size }) => ({ uri, size })).sort((one, other) => other.size - one.size);
+}
+
 // Where our libraries put pictures and PDFs. The rest of the cache is the system's and Expo's.
 const CACHE_FOLDERS = ["ImagePicker", "ImageManipulator", "Print"];
 

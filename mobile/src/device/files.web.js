@@ -13,6 +13,9 @@ export function discardTemporaryFile(uri) {
  */
 export const writeTemporaryFile = (bytes) => URL.createObjectURL(new Blob([bytes]));
 
+/** A browser's picker leaves nothing behind. */
+export const leftByPicker = () => [];
+
 /**
  * A folder of files, kept in the browser's cache storage so that it outlives a reload.
  * @param {string} folderName

@@ -1,7 +1,7 @@
 import { LIMITS, RuleError } from "@practicum-logbook/domain";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
-import { discardTemporaryFile, writeTemporaryFile } from "./files";
+import { discardTemporaryFile, leftByPicker, writeTemporaryFile } from "./files";
 import { hasTransparency, onWhite } from "./transparency";
 
 const JPEG = { format: SaveFormat.JPEG, compress: 0.8 };
@@ -104,10 +104,16 @@ export async function pickPhotos({ source, limit }) {
 }
 
 /**
- * The photos that were being picked when Android killed the app behind the camera, if any.
+ * The photos that were being picked when the system ended the app, if any. It empties the picker's cache, so that
+ * whatever is found there next time belongs to the pick that was cut short. No pick may be under way.
+ * @param {"camera" | "library" | undefined} source what was open, if anything
  * @returns {Promise<Picked>}
  */
-export async function recoverPickedPhotos() {
-  const result = await ImagePicker.getPendingResultAsync();
-  return cleanCopies(result?.assets ?? [], LIMITS.photosPerEntry);
+export async function recoverPickedPhotos(source) {
+  const pending = source && (await ImagePicker.getPendingResultAsync())?.assets;
+  // A killed process has no pending result, but the camera's file is there. It is empty if no photo was taken.
+  const shot = source === "camera" ? leftByPicker().filter(({ size }) => size > 0) : [];
+  const picked = await cleanCopies(pending ?? shot.slice(0, 1), LIMITS.photosPerEntry);
+  for (const { uri } of leftByPicker()) discardTemporaryFile(uri);
+  return picked;
 }

@@ -2,12 +2,16 @@ import { countOf, LIMITS } from "@practicum-logbook/domain";
 import { useCallback, useEffect } from "react";
 import { pickPhotos, recoverPickedPhotos } from "@/device/photos";
 import { openEntryForm } from "@/services/entry.service";
-import { autosaveForm, listUnfinishedForms } from "@/services/form.service";
-import { addPhoto } from "@/services/photo.service";
+import { autosaveForm } from "@/services/form.service";
+import { addPhoto, noteOpenPick, takeOpenPick } from "@/services/photo.service";
 import { pickOf, setPick, usePicksStore } from "@/store/picks.store";
 import { useLogbookQuery, usePhone } from "./useLogbook";
 
 const MOST = LIMITS.photosPerEntry;
+
+const CUT_SHORT = "The phone closed the app while you were adding a photo.";
+const CHECK_IT = `${CUT_SHORT} Check that the right one came back.`;
+const NONE_CAME = `${CUT_SHORT} None came back, so add it again.`;
 
 const joined = (photoIds, more) => [...new Set([...photoIds, ...more])];
 
@@ -59,11 +63,20 @@ export function usePhotoPicker({ getValues, setValue }, keepNow) {
     const earlier = pickOf(id);
     if (earlier?.pending) setPick(id, { ...earlier, receive });
     // They may have arrived after this form read its values.
-    else if (earlier?.photoIds?.length > 0) receive(earlier.photoIds);
+    if (earlier?.photoIds?.length > 0) receive(earlier.photoIds);
     return () => {
       if (!pickOf(id)?.pending) setPick(id, undefined);
     };
   }, [id, receive]);
+
+  async function fetchPhotos(source) {
+    const has = getValues("photoIds");
+    const { denied, ...picked } = await pickPhotos({ source, limit: MOST - has.length });
+    const { photoIds, problem } = await keepPicked(phone, has, picked);
+    setPick(id, { ...pickOf(id), photoIds });
+    const wanted = photoIds.length === 0 || (await pickOf(id).receive(photoIds));
+    return wanted ? { denied, problem, photoIds } : undefined;
+  }
 
   async function run(source) {
     if (pickOf(id)?.pending) return;
@@ -71,11 +84,8 @@ export function usePhotoPicker({ getValues, setValue }, keepNow) {
     // The app may be ended behind the camera.
     await keepNow(getValues());
     try {
-      const has = getValues("photoIds");
-      const { denied, ...picked } = await pickPhotos({ source, limit: MOST - has.length });
-      const { photoIds, problem } = await keepPicked(phone, has, picked);
-      const wanted = photoIds.length === 0 || (await pickOf(id).receive(photoIds));
-      setPick(id, wanted ? { denied, problem, photoIds } : undefined);
+      await noteOpenPick(phone, { formId: id, source });
+      setPick(id, await fetchPhotos(source).finally(() => noteOpenPick(phone, null)));
     } catch (error) {
       setPick(id, { problem: error.message });
     }
@@ -84,20 +94,22 @@ export function usePhotoPicker({ getValues, setValue }, keepNow) {
   return { ...pick, run };
 }
 
-async function recoverIntoLastForm(phone) {
-  const picked = await recoverPickedPhotos();
-  if (picked.photos.length + picked.unreadable === 0) return null;
-  const last = (await listUnfinishedForms(phone)).find(({ recordType }) => recordType === "entry");
-  const { values, ...form } = await openEntryForm(phone, { id: last?.id });
+async function recoverIntoItsForm(phone) {
+  if (Object.values(usePicksStore.getState()).some((pick) => pick?.pending)) return null;
+  const cutShort = await takeOpenPick(phone);
+  const picked = await recoverPickedPhotos(cutShort?.source);
+  if (!cutShort) return null;
+  const { values, ...form } = await openEntryForm(phone, { id: cutShort.formId });
   const { photoIds, problem } = await keepPicked(phone, values.photoIds, picked);
   await autosaveForm(phone, { ...form, values: { ...values, photoIds: joined(values.photoIds, photoIds) } });
-  setPick(values.id, { problem });
+  setPick(values.id, { problem: problem || (photoIds.length > 0 ? CHECK_IT : NONE_CAME) });
   return values.id;
 }
 
 /**
- * Android may end the app while the camera is open. This puts the photo into the form that asked for it.
+ * Android may end the app while the camera is open. This puts the photo into the form that asked for it, or
+ * has that form say that none came back.
  * @returns {import("@tanstack/react-query").UseQueryResult} that form's id, or `null` if nothing was left over
  */
 export const useRecoveredPhotos = () =>
-  useLogbookQuery(["recoveredPhotos"], recoverIntoLastForm, { readOnce: true });
+  useLogbookQuery(["recoveredPhotos"], recoverIntoItsForm, { readOnce: true });

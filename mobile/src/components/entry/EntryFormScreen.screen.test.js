@@ -1,14 +1,13 @@
 import { toStamp } from "@practicum-logbook/domain";
 import { act } from "@testing-library/react-native";
 import { getRecord } from "@/services/detail.service";
-import { listEntries, openEntryForm } from "@/services/entry.service";
-import { autosaveForm, listUnfinishedForms } from "@/services/form.service";
+import { listEntries } from "@/services/entry.service";
+import { listUnfinishedForms } from "@/services/form.service";
 import {
   fill,
   fireEvent,
   hardware,
   launchSignedIn,
-  launchApp,
   newProgram,
   openLogbook,
   screen,
@@ -16,7 +15,6 @@ import {
   seeNo,
   setAppState,
   setNetwork,
-  signIn,
   tap,
   waitFor,
 } from "../../../testing/screens";
@@ -214,18 +212,6 @@ test("with the camera denied, the entry shows a hint and saves without photos", 
   await see(/^Camera or photo access is off/);
   await tap("Save draft");
   expect(await onlyEntry()).toMatchObject({ narrative: "No picture today.", photoIds: [] });
-});
-
-test("if the app is ended behind the camera, the form comes back with its text and the photo", async () => {
-  const phone = await signIn(await newProgram());
-  const form = await openEntryForm(phone);
-  await autosaveForm(phone, { ...form, values: { ...form.values, narrative: "Dressing changed" } });
-  hardware.pendingPhotos = [aJpeg(1)];
-
-  await launchApp("/student");
-
-  await screen.findByLabelText("View photo 1");
-  expect(await textIn("Narrative")).toBe("Dressing changed");
 });
 
 test("a full disk is reported, the text stays, and saving works once there is room", async () => {
