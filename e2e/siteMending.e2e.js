@@ -1,6 +1,8 @@
+import { DAY, toStamp, writtenDate } from "@practicum-logbook/domain";
 import { signIn } from "../backend/testing/server.js";
 import { pull } from "../backend/testing/work.js";
 import { expect, test } from "./support/index.js";
+import { handOver, signAs, statusesOn, withSubmitted } from "./support/signing.js";
 import { signInToSite } from "./support/site.js";
 
 const inOffice = async (openPage, program, path) =>
@@ -52,7 +54,37 @@ test("a twin placement is added and merged, and the audit trail says so in words
   await site.see(/Dates: .* → 1 March 2020 to/);
 });
 
-test("an instructor signs a lab once", async ({ openPage, program, server }) => {
+test("a placement is moved and renamed while a phone holds signed work there", async ({
+  openPage,
+  phone,
+  program,
+}) => {
+  const { student, preceptor } = await withSubmitted({ phone, program }, 2);
+  await phone.goOffline();
+  await handOver(phone);
+  await signAs(phone, preceptor, { twice: true });
+  await phone.tap("Done");
+  const startDate = writtenDate(toStamp(Date.now() - 3 * DAY));
+
+  const site = await inOffice(openPage, program, `/site/class/${program.student.id}?tab=placements`);
+  await site.press(/^Edit Riverside/);
+  await site.fill("Site", "Riverside General Hospital");
+  await site.fill("From", startDate);
+  await site.press("Save");
+  await site.press("Save anyway");
+  await site.control(/^Edit Riverside General/).waitFor();
+  expect(await statusesOn(student)).toEqual(["submitted", "submitted"]);
+  await phone.goOnline();
+
+  await expect.poll(() => statusesOn(student), { timeout: 30_000 }).toEqual(["verified", "verified"]);
+  const { entries, reference } = await student.pull();
+  expect(reference.placements).toMatchObject([{ id: entries[0].placementId, startDate }]);
+  await phone.see("Riverside General Hospital");
+  await phone.seeNo(/^Sign off \d/);
+  await phone.see("Verified");
+});
+
+test("an instructor signs a lab once", async ({ openPage, phone, program, server }) => {
   const [first, second] = await Promise.all(program.students.map(({ email }) => signIn(server, email)));
   const skills = first.skills.slice(0, 2).map(({ code, title }) => `${code} ${title}`);
   const site = await inOffice(openPage, program, "/site/lab");
@@ -70,4 +102,9 @@ test("an instructor signs a lab once", async ({ openPage, program, server }) => 
   const verified = { status: "verified", simulated: true };
   expect((await pull(first)).entries).toMatchObject([verified, verified]);
   expect((await pull(second)).entries).toMatchObject([verified]);
+
+  await phone.signIn();
+  await phone.tap(phone.page.getByRole("button", { name: first.skills[0].title }).filter({ visible: true }));
+  await phone.see(`Approved by ${program.coordinator.name}`);
+  await phone.screenshot("lab-entry");
 });

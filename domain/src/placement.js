@@ -53,6 +53,14 @@ export const idsOfPlacement = (placements, id) =>
   placements.filter((one) => one.id === id || one.mergedInto === id).map((one) => one.id);
 
 /**
+ * The id under which a record's placement is listed: its own, or that of the one that it was merged into.
+ * @param {{ id: string, mergedInto?: string | null }[]} placements
+ * @param {string | null} id
+ * @returns {string | null}
+ */
+export const listedIdOf = (placements, id) => placements.find((one) => one.id === id)?.mergedInto ?? id;
+
+/**
  * Where a student is placed on a day.
  * @param {Placement[]} placements
  * @param {string} today `YYYY-MM-DD`
@@ -65,7 +73,8 @@ export function placementsOn(placements, today, lastUsedId = null) {
   const byStart = listedPlacements(placements).sort((a, b) => a.startDate.localeCompare(b.startDate));
   const begun = byStart.filter(({ startDate }) => startDate <= today);
   const running = begun.filter(({ endDate }) => today <= endDate);
-  const current = running.find(({ id }) => id === lastUsedId) ?? running.at(-1) ?? null;
+  const current =
+    running.find(({ id }) => id === listedIdOf(placements, lastUsedId)) ?? running.at(-1) ?? null;
   const lastToEnd = begun.sort((a, b) => a.endDate.localeCompare(b.endDate)).at(-1);
   return {
     runningPlacements: running,

@@ -1,4 +1,12 @@
-import { allows, isContact, isForgottenShift, MINUTE } from "@practicum-logbook/domain";
+import {
+  allows,
+  idsOfPlacement,
+  isContact,
+  isForgottenShift,
+  listedIdOf,
+  MINUTE,
+} from "@practicum-logbook/domain";
+import { readMeta } from "../db/meta.js";
 import { entriesDuring } from "../db/patients.js";
 import { findOpenShift } from "../db/shifts.js";
 import { endOpenShift, findInTheWay } from "./shift.service.js";
@@ -8,8 +16,10 @@ import { endOpenShift, findInTheWay } from "./shift.service.js";
 // A shift is kept to the minute, so its last minute belongs to it whole.
 async function workOf(tx, { placementId, start }, end) {
   const span = { start: Date.parse(start), end: end - (end % MINUTE) + MINUTE - 1 };
+  const { placements } = (await readMeta(tx)).reference;
+  const placementIds = idsOfPlacement(placements, listedIdOf(placements, placementId));
   // A journal is shown only when the student picks it. An entry and its corrected copy are one piece of work.
-  return (await entriesDuring(tx, placementId, span)).filter(
+  return (await entriesDuring(tx, placementIds, span)).filter(
     ({ type, correctedCopyId }) => type !== "journal" && !correctedCopyId,
   );
 }

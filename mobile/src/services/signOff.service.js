@@ -10,6 +10,7 @@ import {
   hashHex,
   isSignature,
   linkTo,
+  listedIdOf,
   newId,
   pinProblem,
   questionsFor,
@@ -68,8 +69,9 @@ export function openSitting(phone, ids) {
     const now = phone.clock.now();
     const { reference, lastSigner } = await readMeta(tx);
     const signable = (await findRecords(tx, [...new Set(ids)])).filter(isSignable);
-    const placement = reference.placements.find(({ id }) => id === signable[0]?.placementId) ?? null;
-    const here = signable.filter(({ placementId }) => placementId === placement?.id);
+    const placeOf = (record) => listedIdOf(reference.placements, record?.placementId);
+    const placement = reference.placements.find(({ id }) => id === placeOf(signable[0])) ?? null;
+    const here = signable.filter((record) => placeOf(record) === placement?.id);
     const records = await withEarlierVerdicts(tx, phone, await withTitles(tx, here));
     for (const record of records) {
       record.asked = questionsFor(record, { forms: reference.forms, skill: record.skill });

@@ -14,6 +14,7 @@ import {
   SectionLabel,
   Text,
 } from "@/components/ui";
+import { useReference } from "@/hooks/useOverview";
 import { useAttendance, useShifts } from "@/hooks/useShifts";
 import { useToday } from "@/hooks/useToday";
 import { space } from "@/theme";
@@ -59,8 +60,8 @@ const ShiftRow = memo(function ShiftRow({ shift, siteName, today }) {
 
 function Attendance({ openShift, inTheWay, totals, refetch }) {
   const today = useToday();
-  const siteOf = (shift) =>
-    totals.find(({ placement }) => placement.id === shift?.placementId)?.placement.siteName;
+  const placements = useReference().data?.placements;
+  const siteOf = (shift) => placements?.find(({ id }) => id === shift?.placementId)?.siteName;
   const header = (
     <View style={styles.header}>
       <ShiftClock

@@ -1,4 +1,4 @@
-import { describePlacementDates, SITE_TYPES } from "@practicum-logbook/domain";
+import { describePlacementDates, listedPlacements, SITE_TYPES } from "@practicum-logbook/domain";
 import { router } from "expo-router";
 import { Fragment } from "react";
 import { ScrollView, StyleSheet } from "react-native";
@@ -88,7 +88,10 @@ export function ProfileScreen() {
             <SectionLabel>Sync</SectionLabel>
             <Sync />
             <SectionLabel>Placements</SectionLabel>
-            <Placements {...reference} />
+            <Placements
+              placements={listedPlacements(reference.placements)}
+              currentPlacement={reference.currentPlacement}
+            />
             <SectionLabel>Export</SectionLabel>
             <LogbookPdfCard />
             <SectionLabel>Your login</SectionLabel>

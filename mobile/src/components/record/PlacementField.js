@@ -1,4 +1,4 @@
-import { describePlacementDates } from "@practicum-logbook/domain";
+import { describePlacementDates, listedIdOf, listedPlacements } from "@practicum-logbook/domain";
 import { useController } from "react-hook-form";
 import { StyleSheet } from "react-native";
 import { Banner, SelectField } from "@/components/ui";
@@ -21,12 +21,12 @@ export function PlacementField({ style }) {
   return (
     <SelectField
       label="Placement"
-      options={(placements ?? []).map(({ id, siteName, ...dates }) => ({
+      options={listedPlacements(placements ?? []).map(({ id, siteName, ...dates }) => ({
         value: id,
         label: siteName,
         detail: describePlacementDates(dates),
       }))}
-      value={field.value}
+      value={listedIdOf(placements ?? [], field.value)}
       onChange={field.onChange}
       error={fieldState.error?.message}
       style={style}

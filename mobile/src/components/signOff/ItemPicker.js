@@ -1,4 +1,4 @@
-import { countOf, describeAwaiting } from "@practicum-logbook/domain";
+import { countOf, describeAwaiting, listedIdOf } from "@practicum-logbook/domain";
 import { router } from "expo-router";
 import { useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
@@ -52,7 +52,7 @@ function usePlacementChoice(records) {
   const waiting = placements
     .map((placement) => ({
       ...placement,
-      items: records.filter((record) => record.placementId === placement.id),
+      items: records.filter((record) => listedIdOf(placements, record.placementId) === placement.id),
     }))
     .filter(({ items }) => items.length > 0);
   const chosen = waiting.find(({ id }) => id === (chosenId ?? currentPlacement?.id)) ?? waiting[0];
