@@ -5,7 +5,7 @@ import { reportRows, verify } from "../../../backend/testing/curriculum.js";
 import { entryOf, shiftOf } from "../../../backend/testing/work.js";
 import { naiveStanding, RANDOM_LOGBOOK_SHEETS, randomLogbook } from "../../../domain/testing/curriculum.js";
 import { placementLines, studentUnder, wordsIn } from "../../testing/curriculum.js";
-import { makeLogbookPdf } from "./logbookPdf/logbookPdf.service.js";
+import { firstPdfPart } from "../../testing/pdf.js";
 import { getAttendance } from "./shift.service.js";
 import { getSkills } from "./skill.service.js";
 import { listCounted } from "./standing.service.js";
@@ -112,7 +112,7 @@ test.for(LOGBOOKS.map((logbook, at) => [at, logbook]))(
       ).toHaveLength(value - credit);
     }
 
-    const pdf = wordsIn((await makeLogbookPdf(phone, null)).html);
+    const pdf = wordsIn((await firstPdfPart(phone, null)).html);
     const printed = [...pdf.matchAll(/(?:Requirement|Skill) (\w+) \1 [^/]*?([\d.]+)\//g)];
     expect(Object.fromEntries(printed.map(([, code, value]) => [code, Number(value)]))).toEqual(values);
     expect(pdf).toMatch(new RegExp(`${completed} of ${total} [a-z ]+ \\(${percent}%\\)`));

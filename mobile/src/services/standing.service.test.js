@@ -2,8 +2,8 @@ import { expect, test } from "vitest";
 import { importSheets } from "../../../backend/testing/curriculum.js";
 import { readMeta, writeMeta } from "../db/meta.js";
 import { studentUnder, wordsIn } from "../../testing/curriculum.js";
+import { firstPdfPart } from "../../testing/pdf.js";
 import { logEntry, signOff, submitEntry } from "../../testing/student.js";
-import { makeLogbookPdf } from "./logbookPdf/logbookPdf.service.js";
 import { getSkills } from "./skill.service.js";
 import { explainRecord, listCounted } from "./standing.service.js";
 import { sync } from "./sync/sync.service.js";
@@ -31,7 +31,7 @@ async function verifyOne({ phone, program }) {
   return entry;
 }
 
-const pdfOf = async (phone) => wordsIn((await makeLogbookPdf(phone, null)).html);
+const pdfOf = async (phone) => wordsIn((await firstPdfPart(phone, null)).html);
 
 test("a requirement shows what is verified, what waits and its credit, and lists those records", async () => {
   const { phone, program, entry } = await oneVerified();

@@ -1,26 +1,66 @@
-import { countOf, formatDate } from "@practicum-logbook/domain";
+import { countOf, formatDate, listedPlacements } from "@practicum-logbook/domain";
 import { useState } from "react";
-import { Banner, Button, ButtonRow, Card, ErrorBanner, grow, ListRow, SelectField } from "@/components/ui";
+import {
+  Banner,
+  Button,
+  ButtonRow,
+  Card,
+  ErrorBanner,
+  grow,
+  ListRow,
+  ProgressBar,
+  SelectField,
+  Text,
+} from "@/components/ui";
 import { useLogbookPdf } from "@/hooks/useLogbookPdf";
 import { useReference } from "@/hooks/useOverview";
 
 const DELIVERIES = [
-  { delivery: "share", title: "Share PDF", icon: "share-outline" },
-  { delivery: "print", title: "Print", icon: "print-outline" },
+  { delivery: "share", title: "Share PDF", verb: "Share", icon: "share-outline" },
+  { delivery: "print", title: "Print", verb: "Print", icon: "print-outline" },
 ];
+
+const spanOf = (outlines) => `${countOf(outlines.length, "item")}, from ${formatDate(outlines[0].at)}`;
+
+function PartChoice({ parts, index, choosePart }) {
+  const options = parts.map((outlines, at) => ({
+    value: String(at),
+    label: `Part ${at + 1} of ${parts.length}`,
+    detail: spanOf(outlines),
+  }));
+  return (
+    <>
+      <Banner
+        tone="primary"
+        role="alert"
+        message={`This is too long for a phone to make as one PDF, so it comes in ${parts.length} parts. Share or print each one.`}
+      />
+      <SelectField
+        hideLabel
+        label="Part"
+        options={options}
+        value={String(index)}
+        onChange={(at) => choosePart(Number(at))}
+      />
+    </>
+  );
+}
+
+function Progress({ fraction }) {
+  const step = fraction < 1 ? "Reading your logbook" : "Making the pages";
+  return (
+    <>
+      <Text variant="caption">{step}…</Text>
+      <ProgressBar fraction={fraction} label={step} />
+    </>
+  );
+}
 
 /** Shares or prints the logbook, for one placement or all. */
 export function LogbookPdfCard() {
-  const placements = useReference().data?.placements ?? [];
-  const pdf = useLogbookPdf();
+  const placements = listedPlacements(useReference().data?.placements ?? []);
   const [placementId, setPlacementId] = useState(null);
-  const [latest, setLatest] = useState({});
-
-  async function deliver(delivery) {
-    if (pdf.pending) return;
-    setLatest({ delivery });
-    setLatest({ missingSignatures: (await pdf.run(delivery, placementId)).value });
-  }
+  const pdf = useLogbookPdf(placementId);
 
   const options = placements.map(({ id, siteName, startDate }) => ({
     value: id,
@@ -44,24 +84,27 @@ export function LogbookPdfCard() {
           onChange={(id) => setPlacementId(id || null)}
         />
       )}
+      {pdf.parts && <PartChoice {...pdf} />}
+      {pdf.progress && <Progress {...pdf.progress} />}
       <ErrorBanner error={pdf.error} />
-      {latest.missingSignatures > 0 && (
+      {pdf.missingSignatures > 0 && (
         <Banner
           tone="warning"
           role="alert"
-          message={`${countOf(latest.missingSignatures, "signature")} drawn on another phone could not be fetched. Make the PDF again when you have a signal.`}
+          message={`${countOf(pdf.missingSignatures, "signature")} drawn on another phone could not be fetched. Make the PDF again when you have a signal.`}
         />
       )}
       <ButtonRow>
-        {DELIVERIES.map(({ delivery, ...look }) => (
+        {DELIVERIES.map(({ delivery, title, verb, icon }) => (
           <Button
             key={delivery}
             compact
             variant="secondary"
-            busy={latest.delivery === delivery}
-            onPress={() => deliver(delivery)}
+            busy={pdf.progress?.delivery === delivery}
+            onPress={() => pdf.run(delivery)}
             style={grow}
-            {...look}
+            title={pdf.parts ? `${verb} part ${pdf.index + 1}` : title}
+            icon={icon}
           />
         ))}
       </ButtonRow>

@@ -1,7 +1,14 @@
-import { foldText, idsOfPlacement, RuleError, toStamp, writtenDate } from "@practicum-logbook/domain";
+import {
+  foldText,
+  idsOfPlacement,
+  listedIdOf,
+  RuleError,
+  toStamp,
+  writtenDate,
+} from "@practicum-logbook/domain";
 import { feedbackAbout } from "../../db/messages.js";
 import { readMeta } from "../../db/meta.js";
-import { printableIds } from "../../db/printable.js";
+import { printableIds, signaturesAmong } from "../../db/printable.js";
 import { findRecords, RECORD_TYPES } from "../../db/records.js";
 import { conflictIds } from "../../db/serverCopies.js";
 import { withTitles } from "../describe.js";
@@ -9,7 +16,9 @@ import { hoursAt } from "../hours.js";
 import { readReference } from "../reference.service.js";
 import { readStanding, readStandingAt } from "../standing.service.js";
 import { pageSource } from "./pageMarkup.js";
-import { openSignatureBook } from "./signatureBook.js";
+import { cutIntoParts } from "./parts.js";
+import { drawNothing, recordMarkup } from "./recordMarkup.js";
+import { openSignatureBook, signatureIdsOf } from "./signatureBook.js";
 
 const RECORDS_PER_READ = 250;
 const NAME_LENGTH = 60;
@@ -26,13 +35,34 @@ async function readRecords(tx, ids) {
   return [...records.values()];
 }
 
+const outlineOf = (record) => ({
+  id: record.id,
+  recordType: record.recordType,
+  type: record.type,
+  contactId: record.contactId,
+  at: record.occurredAt ?? record.start,
+  length: recordMarkup(record, drawNothing).source.length,
+  signatureIds: signatureIdsOf(record),
+});
+
 // Each page is a read of its own, so that a long logbook doesn't hold up the screens or a sync.
-async function forEachPage(db, placementIds, take) {
-  for (const recordType of RECORD_TYPES) {
-    const ids = await db.read((tx) => printableIds(tx, recordType, placementIds));
-    while (ids.length > 0)
-      await take(await db.read((tx) => readRecords(tx, ids.splice(0, RECORDS_PER_READ))));
+async function planParts(phone, placementIds, onProgress) {
+  const signatureBook = openSignatureBook(phone);
+  const outlines = [];
+  let ids = [];
+  for (const recordType of RECORD_TYPES)
+    ids = ids.concat(await phone.db.read((tx) => printableIds(tx, recordType, placementIds)));
+  for (let at = 0; at < ids.length; at += RECORDS_PER_READ) {
+    onProgress(at / ids.length);
+    const records = await phone.db.read((tx) => readRecords(tx, ids.slice(at, at + RECORDS_PER_READ)));
+    await signatureBook.collect(records);
+    outlines.push(...records.map(outlineOf));
   }
+  const totalOf = (type) => [type, outlines.filter(({ recordType }) => recordType === type).length];
+  return {
+    parts: cutIntoParts(outlines, signatureBook.lengths),
+    totals: Object.fromEntries(RECORD_TYPES.map(totalOf)),
+  };
 }
 
 async function readCounts(tx, placements, onePlacement) {
@@ -44,21 +74,26 @@ async function readCounts(tx, placements, onePlacement) {
   };
 }
 
-function fileNameOf({ profile, onePlacement, madeAt }) {
-  const words = foldText(`logbook ${profile.name} ${onePlacement?.siteName ?? ""}`).match(/[a-z0-9]+/g);
-  return `${words.join("-").slice(0, NAME_LENGTH)}-${writtenDate(madeAt)}.pdf`;
+function fileNameOf({ profile, onePlacement, madeAt, partName }) {
+  const slug = (text) =>
+    foldText(text)
+      .match(/[a-z0-9]+/g)
+      .join("-");
+  const name = slug(`logbook ${profile.name} ${onePlacement?.siteName ?? ""}`).slice(0, NAME_LENGTH);
+  return `${name}-${slug(`${writtenDate(madeAt)} ${partName}`)}.pdf`;
 }
 
 /**
- * Lays out the logbook for printing: hours, requirements, skills, credit, and every entry and shift but drafts.
+ * Plans the printed logbook: hours, requirements, skills, credit, and every entry and shift but drafts.
+ * It settles which part each record is in, so that none is missed or doubled if a sync comes between two parts.
  * It works with no signal.
  * @param {import("../phone.js").Phone} phone
  * @param {string | null} placementId `null` for every placement
- * @returns {Promise<{ html: string, fileName: string, missingSignatures: number }>} `missingSignatures` were
- *   drawn on another phone and could not be fetched; the page says so in their place
+ * @param {(fraction: number) => void} [onProgress]
+ * @returns {Promise<{ parts: import("./parts.js").Outline[][] }>} a plan for `layOutPdfPart`
  * @throws {RuleError} until the first download has ended, since part of a logbook would pass for the whole
  */
-export async function makeLogbookPdf(phone, placementId) {
+export async function planLogbookPdf(phone, placementId, onProgress = () => {}) {
   const { db, clock } = phone;
   if (!(await db.read(readMeta)).downloaded) {
     throw new RuleError(
@@ -67,24 +102,38 @@ export async function makeLogbookPdf(phone, placementId) {
     );
   }
   const { profile, placements, credits } = await db.read((tx) => readReference(tx, clock.now()));
-  const onePlacement = placements.find(({ id }) => id === placementId) ?? null;
-  const signatureBook = openSignatureBook(phone);
-  const logbook = {
+  const onePlacement = placements.find(({ id }) => id === listedIdOf(placements, placementId)) ?? null;
+  return {
     profile,
     onePlacement,
     madeAt: toStamp(clock.now()),
     credits,
     ...(await db.read((tx) => readCounts(tx, placements, onePlacement))),
     conflictCount: (await db.read(conflictIds)).length,
-    signatures: signatureBook.paths,
-    records: { entry: [], shift: [] },
+    ...(await planParts(phone, onePlacement && idsOfPlacement(placements, onePlacement.id), onProgress)),
   };
+}
 
-  await forEachPage(db, onePlacement && idsOfPlacement(placements, onePlacement.id), async (records) => {
-    await signatureBook.collect(records);
-    for (const record of records) logbook.records[record.recordType].push(record);
-  });
-
-  const missingSignatures = [...logbook.signatures.values()].filter((path) => !path).length;
-  return { html: pageSource(logbook), fileName: fileNameOf(logbook), missingSignatures };
+/**
+ * Lays out one part of a planned logbook. Only its records are read.
+ * @param {import("../phone.js").Phone} phone
+ * @param {Awaited<ReturnType<typeof planLogbookPdf>>} plan
+ * @param {number} index
+ * @returns {Promise<{ html: string, fileName: string, missingSignatures: number }>} `missingSignatures` were
+ *   drawn on another phone and could not be fetched; the page says so in their place
+ */
+export async function layOutPdfPart({ db }, { parts, ...logbook }, index) {
+  const ids = parts[index].map(({ id }) => id);
+  const records = await db.read((tx) => readRecords(tx, ids));
+  const signatureIds = [...new Set(records.flatMap(signatureIdsOf))];
+  const drawn = (await db.read((tx) => signaturesAmong(tx, signatureIds))).filter(({ path }) => path);
+  const part = {
+    ...logbook,
+    records,
+    signatures: new Map(drawn.map(({ id, path }) => [id, path])),
+    isFirst: index === 0,
+    partName: parts.length > 1 ? `Part ${index + 1} of ${parts.length}` : "",
+  };
+  const missingSignatures = signatureIds.length - drawn.length;
+  return { html: pageSource(part), fileName: fileNameOf(part), missingSignatures };
 }

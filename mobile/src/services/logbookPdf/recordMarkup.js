@@ -34,11 +34,27 @@ function textMarkup(text) {
   return text && markup`<p class="text">${lines.join("\n").replace(/\n{3,}/g, "\n\n")}</p>`;
 }
 
-function signatureMarkup({ signatureId, preceptorName }, signatures) {
-  if (!signatures.get(signatureId)) return markup`<p class="missing">Signature not on this phone</p>`;
-  return markup`<svg class="signature" role="img" aria-label="Signature of ${preceptorName}"
-    viewBox="0 0 ${SIGNATURE_BOX.width} ${SIGNATURE_BOX.height}"><use href="#s${signatureId}"/></svg>`;
+/** @typedef {(signOff: object) => import("./markup.js").Markup} DrawSignature */
+
+/**
+ * One signature covers a whole sitting, so it is drawn at its first record, and the others give its number.
+ * @param {Map<string, string>} paths by id
+ * @returns {DrawSignature} for one document, to be called in the order of printing
+ */
+export function drawingEachOnce(paths) {
+  const numbers = new Map();
+  return ({ signatureId: id, preceptorName }) => {
+    if (!paths.get(id)) return markup`<p class="signed missing">Signature not on this phone</p>`;
+    if (numbers.has(id)) return markup`<p class="signed muted">Signature ${numbers.get(id)}, above</p>`;
+    numbers.set(id, numbers.size + 1);
+    return markup`<p class="signed muted"><svg class="signature" role="img" aria-label="Signature of ${preceptorName}"
+      viewBox="0 0 ${SIGNATURE_BOX.width} ${SIGNATURE_BOX.height}"><path d="${paths.get(id)}"/></svg>
+      Signature ${numbers.get(id)}</p>`;
+  };
 }
+
+/** @type {DrawSignature} for markup that is only compared or measured */
+export const drawNothing = ({ signatureId }) => markup`${signatureId}`;
 
 function howSigned({ channel, verified }) {
   if (channel === "online") return "signed online";
@@ -46,13 +62,13 @@ function howSigned({ channel, verified }) {
   return verified ? "signed on a phone, PIN verified" : "signed on a phone, PIN not verified yet";
 }
 
-function remarkMarkup({ title, about, at, comment, signOff, answers = [] }, signatures) {
+function remarkMarkup({ title, about, at, comment, signOff, answers = [] }, draw) {
   return markup`<div class="remark row"><div>
     <p><b>${title}</b>${about && `: ${about}`}</p>
     <p class="muted">${fullStamp(at)}${signOff && ` · ${howSigned(signOff)}`}</p>
     ${textMarkup(comment)}
     ${answers.map(({ label, words }) => textMarkup(`${label}: ${words}`))}
-  </div>${signOff?.signatureId && !signOff.disownedAt && signatureMarkup(signOff, signatures)}</div>`;
+  </div>${signOff?.signatureId && !signOff.disownedAt && draw(signOff)}</div>`;
 }
 
 function statusMarkup({ status, syncState }) {
@@ -78,21 +94,21 @@ function contentMarkup(heading, record, facts) {
 /**
  * One entry or shift, with its status, sign-offs and feedback.
  * @param {object} record with its `title`, names and `feedback`
- * @param {Map<string, string | null>} signatures paths by id
+ * @param {DrawSignature} draw
  * @returns {import("./markup.js").Markup}
  */
-export function recordMarkup(record, signatures) {
+export function recordMarkup(record, draw) {
   const facts = factsOf(record);
   return markup`<article class="${proseOf(facts).length > MAY_BREAK_OVER && "long"}">
     ${contentMarkup(markup`<h3>${record.title}</h3>`, record, facts)}
-    ${remarksOn(record).map((remark) => remarkMarkup(remark, signatures))}
+    ${remarksOn(record).map((remark) => remarkMarkup(remark, draw))}
   </article>`;
 }
 
 // A sitting makes the same remark on each entry. It is printed once, and names the entries that it is about.
-function sharedRemarks(records, signatures) {
+function sharedRemarks(records) {
   const remarks = records.flatMap((record) => remarksOn(record).map((remark) => ({ ...remark, record })));
-  const alike = [...groupBy(remarks, (remark) => remarkMarkup(remark, signatures).source).values()];
+  const alike = [...groupBy(remarks, (remark) => remarkMarkup(remark, drawNothing).source).values()];
   return alike
     .map((same) => {
       const subjects = [...new Set(same.map(({ record }) => record))];
@@ -105,10 +121,10 @@ function sharedRemarks(records, signatures) {
 /**
  * One patient: the contact, a line with its own status for each skill, and the sign-offs and feedback of them all.
  * @param {{ contact: object, records: object[] }} patient its entries as for `recordMarkup`, the contact first
- * @param {Map<string, string | null>} signatures paths by id
+ * @param {DrawSignature} draw
  * @returns {import("./markup.js").Markup}
  */
-export function patientMarkup({ contact, records }, signatures) {
+export function patientMarkup({ contact, records }, draw) {
   const lineOf = (entry) => {
     const heading = markup`<h4>${fieldFact(entry, "skillId")?.words ?? entry.title}</h4>`;
     return markup`<div class="line">${contentMarkup(heading, entry, factsUnderPatient(entry, contact))}</div>`;
@@ -117,6 +133,6 @@ export function patientMarkup({ contact, records }, signatures) {
   return markup`<article class="${length > 2 * MAY_BREAK_OVER && "long"}">
     ${contentMarkup(markup`<h3>${patientTitle(contact)}</h3>`, contact, factsOf(contact))}
     ${records.slice(1).map(lineOf)}
-    ${sharedRemarks(records, signatures).map((remark) => remarkMarkup(remark, signatures))}
+    ${sharedRemarks(records).map((remark) => remarkMarkup(remark, draw))}
   </article>`;
 }

@@ -1,7 +1,7 @@
 import { factsOf, KINDS } from "@practicum-logbook/domain";
 import { EVERY_FIELD, factsMissingFrom } from "@practicum-logbook/domain/testing";
 import { expect, test } from "vitest";
-import { recordMarkup } from "./recordMarkup.js";
+import { drawNothing, recordMarkup } from "./recordMarkup.js";
 
 const AT = "2027-03-02T20:00:00+11:00";
 const SIGNED = {
@@ -26,7 +26,7 @@ test.each(Object.keys(KINDS))(
   (recordType) => {
     const record = { ...EVERY_FIELD[recordType], ...SIGNED, ...NAMES, recordType };
 
-    const html = recordMarkup(record, new Map()).source;
+    const html = recordMarkup(record, drawNothing).source;
 
     expect(factsMissingFrom(html, factsOf(record))).toEqual([]);
     expect(html).toContain("Manner: &lt;b&gt;Calm");

@@ -4,19 +4,28 @@ import { fetchSignatures } from "../file.service.js";
 import { ApiError } from "../http.js";
 
 /**
- * Collects the signatures of the records being printed. Those drawn on another phone are fetched for as long
- * as the server answers; once it doesn't, the rest are not waited for.
+ * The signatures that a record is printed with.
+ * @param {{ signOffs: object[] }} record
+ * @returns {string[]}
+ */
+export const signatureIdsOf = ({ signOffs }) =>
+  signOffs.flatMap(({ signatureId, disownedAt }) => (signatureId && !disownedAt ? signatureId : []));
+
+/**
+ * Gets the signatures of the records being printed onto the phone. Those drawn on another phone are fetched for
+ * as long as the server answers; once it doesn't, the rest are not waited for.
  * @param {import("../phone.js").Phone} phone
- * @returns {{ paths: Map<string, string | null>, collect: (records: object[]) => Promise<void> }}
- *   a path is `null` if it could not be had
+ * @returns {{ lengths: Map<string, number>, collect: (records: object[]) => Promise<void> }}
+ *   the length of each one's path, or 0 if it could not be had
  */
 export function openSignatureBook(phone) {
-  const paths = new Map();
+  const lengths = new Map();
+  const note = ({ id, path }) => lengths.set(id, path?.length ?? 0);
   let reachable = true;
 
   async function fetchSome(ids) {
     try {
-      for (const { id, path } of await fetchSignatures(phone, ids)) paths.set(id, path);
+      (await fetchSignatures(phone, ids)).forEach(note);
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       if (error.kind !== "refused") reachable = false;
@@ -24,16 +33,13 @@ export function openSignatureBook(phone) {
   }
 
   async function collect(records) {
-    const standing = records.flatMap(({ signOffs }) => signOffs).filter(({ disownedAt }) => !disownedAt);
-    const ids = [...new Set(standing.map(({ signatureId }) => signatureId))].filter(
-      (id) => id && !paths.has(id),
-    );
-    for (const id of ids) paths.set(id, null);
-    for (const { id, path } of await phone.db.read((tx) => signaturesAmong(tx, ids))) paths.set(id, path);
+    const ids = [...new Set(records.flatMap(signatureIdsOf))].filter((id) => !lengths.has(id));
+    for (const id of ids) lengths.set(id, 0);
+    (await phone.db.read((tx) => signaturesAmong(tx, ids))).forEach(note);
 
-    const missing = ids.filter((id) => !paths.get(id));
+    const missing = ids.filter((id) => !lengths.get(id));
     while (reachable && missing.length > 0) await fetchSome(missing.splice(0, LIMITS.signatureFetches));
   }
 
-  return { paths, collect };
+  return { lengths, collect };
 }

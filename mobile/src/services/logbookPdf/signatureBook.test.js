@@ -4,6 +4,7 @@ import { upload } from "../../../../backend/testing/work.js";
 import { signIn } from "../../../../backend/testing/client.js";
 import { NETWORKS } from "../../../testing/device.js";
 import { signedInStudent } from "../../../testing/world.js";
+import { signaturesAmong } from "../../db/printable.js";
 import { openSignatureBook } from "./signatureBook.js";
 
 const NEVER_SENT = "0".repeat(64);
@@ -19,7 +20,8 @@ async function signedElsewhere(count) {
   async function collected() {
     const book = openSignatureBook(world.phone);
     await book.collect([NEVER_SENT, ...ids].map((signatureId) => ({ signOffs: [{ signatureId }] })));
-    return [...book.paths.values()];
+    const kept = await world.phone.db.read((tx) => signaturesAmong(tx, ids));
+    return [...book.lengths].map(([id, length]) => (length ? kept.find((one) => one.id === id).path : null));
   }
   return { ...world, paths, collected };
 }

@@ -44,8 +44,8 @@ export const STYLESHEET = new Markup(`
   ${statusRules.join("\n")}
   .line { margin: 4pt 0 0 10pt; }
   .remark { margin-top: 5pt; padding-left: 8pt; border-left: 1.5pt solid ${colors.primaryBorder}; }
-  .signature { flex: none; width: 85pt; height: 34pt; fill: none; stroke: ${colors.text}; stroke-width: 5;
+  .signed { flex: none; width: 85pt; text-align: right; }
+  .signature { display: block; width: 85pt; height: 34pt; fill: none; stroke: ${colors.text}; stroke-width: 5;
     stroke-linecap: round; stroke-linejoin: round; }
-  .missing { flex: none; width: 85pt; font-size: 8pt; font-style: italic; color: ${colors.warning}; }
-  .drawings { position: absolute; width: 0; height: 0; }
+  .missing { font-size: 8pt; font-style: italic; color: ${colors.warning}; }
 `);
