@@ -57,12 +57,14 @@ export function ReviewList({ records, context, onUndecided, children }) {
           All {routine.length}
           {routine.length < records.length && " not rejected before"}
         </Checkbox>
-        <Button variant="secondary" disabled={chosen.length === 0} onClick={() => decide("reject", chosen)}>
-          Reject {chosen.length}
-        </Button>
-        <Button disabled={chosen.length === 0} onClick={() => decide("approve", chosen)}>
-          Approve {chosen.length}
-        </Button>
+        <div className="flex flex-wrap gap-2">
+          <Button variant="secondary" disabled={chosen.length === 0} onClick={() => decide("reject", chosen)}>
+            Reject {chosen.length}
+          </Button>
+          <Button disabled={chosen.length === 0} onClick={() => decide("approve", chosen)}>
+            Approve {chosen.length}
+          </Button>
+        </div>
       </div>
     </>
   );
