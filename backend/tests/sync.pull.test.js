@@ -57,7 +57,7 @@ describe("pulling", () => {
     const { student, preceptor } = await aClass(server);
     const entries = await submitEntries(student, 4);
     const [draft] = await store(student, entryOf(student, { status: "draft" }));
-    await decideOnline(preceptor, entries.slice(0, 2), "reject", "Again.");
+    for (const entry of entries.slice(0, 2)) await decideOnline(preceptor, [entry], "reject", "Again.");
     await student.ask(`DELETE /entries/${draft.id}`);
 
     const pages = await pullAll(student, `&limit=${limit}`);
