@@ -43,7 +43,6 @@ async function startTokenService(provider) {
  */
 export async function startMailProvider(tls) {
   const provider = { tokens: [], throttled: 0, isTokenServiceDown: false };
-  const started = [];
   const smtp = await startSmtpServer({
     ...(tls && { ...tls, disabledCommands: [] }),
     authOptional: false,
@@ -56,11 +55,10 @@ export async function startMailProvider(tls) {
     },
     onMailFrom({ address }, _session, done) {
       if (address !== MAILBOX) return done(smtpError("550 5.7.60 Not allowed to send as this sender"));
-      if (started.at(-MAILS_PER_MINUTE) > Date.now() - MINUTE) {
+      if (smtp.mails.at(-MAILS_PER_MINUTE)?.at > Date.now() - MINUTE) {
         provider.throttled += 1;
         return done(smtpError("421 4.4.2 Too many messages"));
       }
-      started.push(Date.now());
       return done();
     },
   });

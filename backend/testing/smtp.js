@@ -34,11 +34,14 @@ export async function startSmtpServer(options) {
       const reply = await smtp.gate(address);
       done(reply && smtpError(reply));
     },
-    async onData(stream, { envelope }, done) {
-      const { to, from, subject, text } = await simpleParser(stream);
-      const recipients = envelope.rcptTo.map(({ address }) => address);
-      smtp.mails.push({ to: to.text, from: from.text, subject, text, recipients, at: Date.now() });
-      done();
+    onData(stream, { envelope }, done) {
+      function keep({ to, from, subject, text }) {
+        const recipients = envelope.rcptTo.map(({ address }) => address);
+        smtp.mails.push({ to: to.text, from: from.text, subject, text, recipients, at: Date.now() });
+        done();
+      }
+      // A client that hangs up in the middle has sent nothing.
+      simpleParser(stream).then(keep, done);
     },
     ...options,
   });

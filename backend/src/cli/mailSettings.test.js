@@ -1,8 +1,8 @@
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test } from "vitest";
 import { anInstallation, runCommand, startCommand } from "../../testing/cli.js";
 import { PASSWORD, REFRESH_TOKEN, startMailProvider } from "../../testing/mailProvider.js";
 import { call } from "../../testing/server.js";
-import { startSmtpServer } from "../../testing/smtp.js";
+import { smtpError, startSmtpServer } from "../../testing/smtp.js";
 
 const email = "lee@example.org";
 const INIT = ["init", "--program", "Nursing", "--discipline", "Nursing", "--name", "Lee", "--email", email];
@@ -28,6 +28,12 @@ const inUrl = (from, to) => (settings) => ({ SMTP_URL: settings.SMTP_URL.replace
 test.each([
   ["a wrong password", (settings) => withPassword(settings, "hidden"), "the user and password in SMTP_URL"],
   ["no password", (settings) => withPassword(settings, ""), "the user and password in SMTP_URL"],
+  [
+    "no login",
+    (settings) => ({ ...withPassword(settings, ""), ...inUrl(/logbook.*@/, "")(settings) }),
+    "SMTP_URL has a login",
+  ],
+  ["another sender", () => ({ MAIL_FROM: "Dean <dean@example.org>" }), "it may send as MAIL_FROM"],
   ["a slash in the password", inUrl("@", ":hid/den@"), "SMTP_URL: must look like"],
   ["smtps on a plain port", inUrl("smtp:", "smtps:"), "smtps:// is for port 465"],
   ["a port with no STARTTLS", inUrl(/$/, "?requireTLS=true"), "Give SMTP_URL a port that offers STARTTLS"],
@@ -49,6 +55,47 @@ test.each([
   expect([status, stdout]).toEqual([1, ""]);
   expect(stderr).toContain(words);
   expect(stderr).not.toMatch(/hid\/?den/);
+});
+
+async function initWith(options, gate = () => {}) {
+  const smtp = Object.assign(await startSmtpServer(options), { gate });
+  onTestFinished(smtp.close);
+  const environment = await anInstallation({
+    SMTP_URL: smtp.url,
+    MAIL_FROM: "Logbook <logbook@example.org>",
+  });
+  return { smtp, ...(await runCommand(environment, ...INIT)) };
+}
+
+test.each([{}, { hidePIPELINING: true }])(
+  "the check names the postmaster, and delivers nothing: %o",
+  async (options) => {
+    const named = [];
+
+    const { smtp, status, stderr } = await initWith(options, (address) => void named.push(address));
+
+    await expect.poll(smtp.openConnections, patiently).toBe(0);
+    expect([status, stderr, named, smtp.mails]).toEqual([0, "", ["postmaster@example.org"], []]);
+  },
+);
+
+test.each([
+  ["554 5.7.1 Client host rejected: Access denied", 1],
+  ["550 relay not permitted", 1],
+  ["550 5.1.1 No such user", 0],
+  ["550 5.4.1 Recipient address rejected: Access denied", 0],
+  ["451 4.7.1 Try again later", 0],
+])("when the check's recipient gets '%s', the exit status is %i", async (reply, status) => {
+  expect(await initWith({}, () => reply)).toMatchObject({ status });
+});
+
+test("a daily limit is not taken for a wrong setting", async () => {
+  const onMailFrom = (_from, _session, done) => done(smtpError("550 5.4.5 Daily sending limit exceeded"));
+
+  expect(await initWith({ onMailFrom })).toMatchObject({
+    status: 0,
+    stderr: expect.stringContaining("mail will wait"),
+  });
 });
 
 test("a wrong setting makes no program and loses no mail", async () => {

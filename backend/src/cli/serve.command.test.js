@@ -113,6 +113,11 @@ test("the app's web preview is off until the operator turns it on", async () => 
   }
 });
 
+// The check at start-up names the postmaster, and is let through.
+function holdMail(smtp, wait) {
+  smtp.gate = (address) => (address.startsWith("postmaster@") ? undefined : wait());
+}
+
 test("two servers on one database send each mail once", async () => {
   const { smtp, environment } = await production();
   const addresses = Array.from({ length: 60 }, (_, at) => `person${at}@example.org`).sort();
@@ -121,7 +126,7 @@ test("two servers on one database send each mail once", async () => {
     writeTransaction(context.db, (trx) => queueMail(context, trx, mails)),
   );
   const starting = Promise.all([1, 2].map(() => startCommand(environment, "serve")));
-  smtp.gate = () => starting.then(() => {});
+  holdMail(smtp, () => starting.then(() => {}));
   const servers = await starting;
 
   await expect.poll(() => smtp.mails.length, patiently).toBeGreaterThanOrEqual(mails.length);
@@ -133,7 +138,7 @@ test("two servers on one database send each mail once", async () => {
 test("stopping lets a mail in progress finish, so that it isn't sent twice", async () => {
   const { smtp, environment } = await production();
   await runCommand(environment, ...INIT);
-  const reached = new Promise((resolve) => (smtp.gate = () => new Promise(resolve)));
+  const reached = new Promise((resolve) => holdMail(smtp, () => new Promise(resolve)));
   const server = await startCommand(environment, "serve");
   const letThrough = await reached;
 

@@ -6,7 +6,7 @@ import { BULK_MAIL, ORDINARY_MAIL, URGENT_MAIL } from "./outbox.queries.js";
 /** @typedef {import("./database.js").Database} Database */
 /** @typedef {{ name: string, queues: import("./outbox.queries.js").Queue[] }} Line its queues, the most pressing first */
 
-export const CODE_LINES = ["codes-1", "codes-2"].map((name) => ({ name, queues: [URGENT_MAIL] }));
+const CODE_LINES = ["codes-1", "codes-2"].map((name) => ({ name, queues: [URGENT_MAIL] }));
 export const PACED_LINE = { name: "paced", queues: [ORDINARY_MAIL, BULK_MAIL] };
 export const MAIL_LINES = [...CODE_LINES, PACED_LINE];
 

@@ -2,8 +2,9 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { RuleError } from "@practicum-logbook/domain";
 import { MAIL_LINES } from "../../../../db/mailLines.queries.js";
 import { lineConnection } from "./connection.js";
-import { faultOf } from "./faults.js";
+import { faultOf, mayBeUnknownAddress } from "./faults.js";
 import { mailersFor } from "./mailer.js";
+import { rehearseMail } from "./rehearsal.js";
 
 const TRIES = 20;
 const PAUSE = 250;
@@ -12,7 +13,7 @@ async function takeAnyLine(connection) {
   for (let tries = 0; tries < TRIES; tries++) {
     for (const line of MAIL_LINES.toReversed()) {
       const taken = await connection.take(line);
-      if (taken) return taken.mailer.transport;
+      if (taken) return taken.mailer;
     }
     await sleep(PAUSE);
   }
@@ -20,8 +21,8 @@ async function takeAnyLine(connection) {
 }
 
 /**
- * Connects to the mail server and signs in, sending nothing. One that is only out of reach is logged,
- * since phones can sync without it and mail waits.
+ * Has the mail server judge the login and the sender, sending nothing. One that is only out of reach is
+ * logged, since phones can sync without it and mail waits.
  * @param {import("../../../../context.js").Context} context
  * @param {string} outcome the first words of a refusal, such as "The server can't start"
  * @throws {RuleError} naming a setting that is wrong, and its cure
@@ -30,10 +31,14 @@ export async function checkMailSettings(context, outcome) {
   const { settings, logger } = context;
   const connection = lineConnection(context, mailersFor(settings));
   try {
-    await (await takeAnyLine(connection)).verify();
+    const mailer = await takeAnyLine(connection);
+    // `init` can run before MAIL_FROM is set.
+    await (settings.mailFrom ? rehearseMail(mailer, settings.mailFrom) : mailer.transport.verify());
   } catch (error) {
     const { kind, words } = faultOf(error, settings);
-    if (kind === "wrongSetting") {
+    // The login and the sender were accepted, and only the postmaster's mailbox is missing or full.
+    if (kind === "noSuchAddress" || kind === "addressBusy") return;
+    if (kind === "wrongSetting" || (kind === "addressBarred" && !mayBeUnknownAddress(error))) {
       throw new RuleError("bad_settings", `${outcome}, because mail can't be sent. ${words}`);
     }
     logger.error(`The mail settings could not be checked, and mail will wait until it can be sent. ${words}`);

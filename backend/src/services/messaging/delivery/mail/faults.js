@@ -7,20 +7,29 @@
 // Enhanced status codes are from RFC 3463. Those that end in 1.0, 1.7 and 1.8 can be about the sender.
 const STATUS = /\b[45]\.\d{1,3}\.\d{1,3}\b(?!\.\d)/;
 const ABOUT_THE_ADDRESS = /^\d\.(1\.(1|2|3|6|10)|2\.[12])$/;
+// Microsoft 365 answers this for a mailbox that it does not have, and also when it will not relay.
+const UNCLEAR = "5.4.1";
+// Google's daily limit passes, though its code says "for good".
+const DAILY_LIMIT = "5.4.5";
 // A server that gives no such code leaves only its wording to go by.
 const ABOUT_PERMISSION = /relay|auth|sender|denied|permit|polic|block/i;
 const UNTRUSTED_CERTIFICATE = /SELF_SIGNED|UNABLE_TO_(VERIFY|GET_ISSUER)/;
 
-function kindOfRefusedRecipient({ response, responseCode }) {
-  const status = STATUS.exec(response)?.[0];
-  if (responseCode < 500) return ABOUT_THE_ADDRESS.test(status) ? "addressBusy" : "unavailable";
-  const wording = response.replace(/\S+@\S+/g, "");
+const statusOf = (response) => STATUS.exec(response)?.[0];
+const isPermanent = ({ response, responseCode }) => responseCode >= 500 && statusOf(response) !== DAILY_LIMIT;
+
+function kindOfRefusedRecipient(error) {
+  const status = statusOf(error.response);
+  if (!isPermanent(error)) return ABOUT_THE_ADDRESS.test(status) ? "addressBusy" : "unavailable";
+  const wording = error.response.replace(/\S+@\S+/g, "");
   const isGone = status ? ABOUT_THE_ADDRESS.test(status) : !ABOUT_PERMISSION.test(wording);
   return isGone ? "noSuchAddress" : "addressBarred";
 }
 
-function cureOf({ code, originalCode, command, responseCode, tokenStatus }, { smtpOAuth }) {
-  const isForGood = responseCode >= 500;
+function cureOf(error, { smtpOAuth }) {
+  const { code, originalCode, command, tokenStatus, cause } = error;
+  const isForGood = isPermanent(error);
+  if (code === "EAUTH" && cause?.code === "ENOTFOUND") return "Check the host in SMTP_OAUTH_TOKEN_URL.";
   if (tokenStatus < 500 && tokenStatus !== 429) {
     const refresh = smtpOAuth.refreshToken
       ? ", and SMTP_OAUTH_REFRESH_TOKEN, which may have been revoked"
@@ -55,6 +64,13 @@ const ADVICE = {
     "Check that SMTP_URL has a login, and ask the mail server's owner to let it send from MAIL_FROM to any address.",
   unavailable: "If the mail server is not down or busy, check the host and port in SMTP_URL.",
 };
+
+/**
+ * Tells whether a refusal of the recipient may mean only that there is no such mailbox.
+ * @param {Error} error
+ * @returns {boolean}
+ */
+export const mayBeUnknownAddress = (error) => statusOf(error.response) === UNCLEAR;
 
 /**
  * Works out whose fault one of nodemailer's errors is.
