@@ -1,27 +1,22 @@
+import { hmac } from "@noble/hashes/hmac.js";
+import { sha256 } from "@noble/hashes/sha2.js";
 import { bytesToHex, concatBytes, hexToBytes, utf8ToBytes } from "@noble/hashes/utils.js";
 import { laterFieldsOf } from "./content.js";
 import { KINDS } from "./kinds/index.js";
 
-// The formulas of docs/sign-off.md. Phone and server each pass in their own SHA-256 and X25519.
+// The formulas of docs/sign-off.md. Phone and server each pass in their own SHA-256, which also hashes
+// photos and so must be native, and do their own X25519.
 
 /** @typedef {{ sha256: (bytes: Uint8Array) => Uint8Array | Promise<Uint8Array> }} Hasher */
 
 const KEY_LABEL = "practicum-logbook/pin-proof/v1";
 const PROOF = /^v1\.([\w-]{1,64})\.([0-9a-f]{64})\.([0-9a-f]{64})$/;
-const SHA256_BLOCK_BYTES = 64;
 
 const jsonBytes = (value) => utf8ToBytes(JSON.stringify(value));
 
 // What came after format 1 is one more element, and only if there is any, so older hashes stay as they were.
 // `<` compares UTF-16 code units, which no locale changes.
 const ifAny = (pairs) => (pairs.length > 0 ? [pairs.sort(([one], [other]) => (one < other ? -1 : 1))] : []);
-
-// RFC 2104 over the given digest, because the phone's crypto module has no HMAC.
-async function hmac(crypto, key, message) {
-  const padded = (mask) => Uint8Array.from({ length: SHA256_BLOCK_BYTES }, (_, at) => (key[at] ?? 0) ^ mask);
-  const inner = await crypto.sha256(concatBytes(padded(0x36), message));
-  return crypto.sha256(concatBytes(padded(0x5c), inner));
-}
 
 /**
  * The lower-case hex SHA-256 of some bytes, which is also a file's id.
@@ -85,13 +80,12 @@ export async function deriveSittingKey(crypto, sharedSecret, sittingPublic, serv
 
 /**
  * The MAC that ties a PIN to one decision on one record.
- * @param {Hasher} crypto
  * @param {Uint8Array} sittingKey
  * @param {string} pinHash
  * @param {object} signOff
- * @returns {Promise<string>} hex
+ * @returns {string} hex
  */
-export async function signOffMac(crypto, sittingKey, pinHash, signOff) {
+export function signOffMac(sittingKey, pinHash, signOff) {
   const { id, preceptorId, decision, comment, signedAt, signatureId, contentHash } = signOff;
   const message = jsonBytes([
     pinHash,
@@ -104,7 +98,7 @@ export async function signOffMac(crypto, sittingKey, pinHash, signOff) {
     contentHash,
     ...ifAny(Object.entries(signOff.answers ?? {})),
   ]);
-  return bytesToHex(await hmac(crypto, sittingKey, message));
+  return bytesToHex(hmac(sha256, sittingKey, message));
 }
 
 /**

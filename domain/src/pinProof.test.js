@@ -55,7 +55,7 @@ describe.each(vectors.cases)(
       const parts = {
         keyId: pinKey.id,
         sittingPublic,
-        mac: await signOffMac(testCrypto, sittingKey, pinHash, signOff),
+        mac: signOffMac(sittingKey, pinHash, signOff),
       };
 
       expect(await hashContent(testCrypto, recordType, record.studentId, record)).toBe(signOff.contentHash);
@@ -73,10 +73,8 @@ describe.each(vectors.cases)(
 
     test.each(["id", "preceptorId", "decision", "comment", "signedAt", "signatureId", "contentHash"])(
       "covers the sign-off's %s",
-      async (field) => {
-        expect(
-          await signOffMac(testCrypto, sittingKey, pinHash, { ...signOff, [field]: "altered" }),
-        ).not.toBe(mac);
+      (field) => {
+        expect(signOffMac(sittingKey, pinHash, { ...signOff, [field]: "altered" })).not.toBe(mac);
       },
     );
   },
@@ -91,10 +89,10 @@ test.each(format2.cases)("the worked example of $name gives its hash and proof",
 
   expect(signedContent(recordType, record.studentId, record)).toBe(example.signedContent);
   expect(await hashContent(testCrypto, recordType, record.studentId, record)).toBe(signOff.contentHash);
-  expect(await signOffMac(testCrypto, key, hash, signOff)).toBe(proof.mac);
+  expect(signOffMac(key, hash, signOff)).toBe(proof.mac);
 });
 
-test("the MAC is a standard HMAC, also over a long comment and a digest that answers later", async () => {
+test("the MAC is a standard HMAC, also over a long comment", () => {
   const signOff = { ...vectors.cases[0].signOff, comment: "Très bien 👍 ".repeat(150) };
   const { id, preceptorId, decision, comment, signedAt, signatureId, contentHash } = signOff;
   const message = JSON.stringify([
@@ -107,9 +105,8 @@ test("the MAC is a standard HMAC, also over a long comment and a digest that ans
     signatureId,
     contentHash,
   ]);
-  const phoneCrypto = { sha256: async (bytes) => testCrypto.sha256(bytes) };
 
-  expect(await signOffMac(phoneCrypto, sittingKey, pinHash, signOff)).toBe(
+  expect(signOffMac(sittingKey, pinHash, signOff)).toBe(
     createHmac("sha256", sittingKey).update(message).digest("hex"),
   );
 });

@@ -29,7 +29,7 @@ export async function proveSitting(crypto, pinKey, pin, signOffs) {
   const shared = x25519.getSharedSecret(secret, hexToBytes(pinKey.publicKey));
   const key = await deriveSittingKey(crypto, shared, sittingPublic, pinKey.publicKey);
   const pinHash = await hashPin(crypto, signOffs[0].preceptorId, pin);
-  const macs = await Promise.all(signOffs.map((signOff) => signOffMac(crypto, key, pinHash, signOff)));
+  const macs = signOffs.map((signOff) => signOffMac(key, pinHash, signOff));
   for (const bytes of [secret, shared, key]) bytes.fill(0);
   return signOffs.map((signOff, at) => ({
     ...signOff,

@@ -39,6 +39,6 @@ export function proofReader(pinKeys) {
       sittingKeys.set(sitting, await deriveSittingKey(nodeCrypto, secret, sittingPublic, pinKey.publicKey));
     }
     const key = sittingKeys.get(sitting);
-    return async (pinHash, signOff) => sameHash(mac, await signOffMac(nodeCrypto, key, pinHash, signOff));
+    return async (pinHash, signOff) => sameHash(mac, signOffMac(key, pinHash, signOff));
   };
 }
