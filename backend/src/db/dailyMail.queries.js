@@ -1,4 +1,4 @@
-import { IS_FOR_PRECEPTORS } from "./records.queries.js";
+import { IS_FOR_PRECEPTORS } from "./visibleRecords.js";
 import { signOffsWithContent } from "./signedContents.queries.js";
 
 /** @typedef {import("./database.js").Database} Database */

@@ -1,6 +1,6 @@
 import { FACULTY } from "@practicum-logbook/domain";
 import { among, insertRows } from "./bulk.js";
-import { isVisible } from "./records.queries.js";
+import { isVisible } from "./visibleRecords.js";
 import { visibleSignOffs } from "./signOffs.queries.js";
 
 /** @typedef {import("./database.js").Database} Database */

@@ -1,6 +1,7 @@
 import { among } from "./bulk.js";
 import { idsMergedInto } from "./mergedPlacements.queries.js";
-import { fromRow, visibleRecords } from "./records.queries.js";
+import { fromRow } from "./records.queries.js";
+import { visibleRecords } from "./visibleRecords.js";
 
 /** @typedef {import("./database.js").Database} Database */
 
