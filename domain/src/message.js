@@ -16,12 +16,20 @@ export const messageTextSchema = z.object({
   body: requiredText("The message", LIMITS.messageBodyLength),
 });
 
-// Never from the narrative, which a redaction may change.
+/**
+ * Names a record by its skill or its kind. Never by its narrative, which may describe a patient or be redacted.
+ * @param {{ recordType: string, type?: string, skillTitle?: string | null }} record
+ * @returns {string | undefined}
+ */
+export function skillOrKind({ recordType, type, skillTitle }) {
+  return recordType === "shift" ? "Shift" : (skillTitle ?? (type && inWords(ENTRY_TYPES, type)));
+}
+
 function subjectName(record) {
   if (record.recordType === "shift")
     return `${record.absenceReason ? "Absence" : "Shift"} on ${formatDate(record.start)}`;
   const patient = record.type === "patient_contact" && describePatient(record);
-  return patient ? `Patient (${patient})` : (record.skillTitle ?? inWords(ENTRY_TYPES, record.type));
+  return patient ? `Patient (${patient})` : skillOrKind(record);
 }
 
 /**

@@ -1,12 +1,18 @@
+import { nameKey } from "./text.js";
+
 // A record holds ids and codes. These are the names that are shown in their place.
 
 /**
- * Tells whether two of a program's codes are one. Letter case does not matter.
+ * Tells whether two of a program's codes are one, by the rule that its imports go by.
  * @param {string} one
  * @param {string} other
  * @returns {boolean}
  */
-export const sameCode = (one, other) => one.toLowerCase() === other.toLowerCase();
+export const sameCode = (one, other) => nameKey(one) === nameKey(other);
+
+// A report names the tags of every record, and nearly all are spelled as their list spells them.
+const choiceOf = (lists, tag) =>
+  lists.find(({ code }) => code === tag) ?? lists.find(({ code }) => sameCode(code, tag)) ?? { label: tag };
 
 /**
  * The names that a record's displays need, to be put beside its fields. An unknown code is its own name.
@@ -28,7 +34,7 @@ export function namesOf(record, { placement, skill, lists = [], forms = [] }) {
     names.skillRetired = Boolean(skill?.retired);
   }
   if (tags?.length > 0) {
-    const choices = tags.map((tag) => lists.find(({ code }) => sameCode(code, tag)) ?? { label: tag });
+    const choices = tags.map((tag) => choiceOf(lists, tag));
     names.tagLabels = choices.map(({ label }) => label);
     const age = choices.find(({ ageBand }) => ageBand && ageBand === record.patientAgeBand);
     if (age) names.ageLabel = age.label;

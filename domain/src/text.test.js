@@ -1,12 +1,16 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { forAll } from "../testing/properties.js";
-import { countOf, escapeHtml, textLength } from "./index.js";
+import { countOf, escapeHtml, sameCode, textLength } from "./index.js";
 
 test("length is counted in code points", () => {
   forAll(fc.string({ unit: "binary" }), (text) => {
     expect(textLength(text)).toBe([...text].length);
   });
+});
+
+test("a code is the same in another case, or with a word processor's dash", () => {
+  expect([sameCode("OB-1", "ob–1"), sameCode("OB-1", "OB-2")]).toEqual([true, false]);
 });
 
 test("counts carry their noun and separators", () => {

@@ -1,7 +1,7 @@
 import { describe, expect, test } from "vitest";
 import { aRequirement, aSkill, naiveStanding, randomLogbook } from "../../testing/curriculum.js";
 import { forAll } from "../../testing/properties.js";
-import { createCounter, createExplainer, groupOf, lookOutFor, successRate } from "./index.js";
+import { createCounter, createExplainer, lookOutFor, successRate, workOf } from "./index.js";
 
 const place = (id, fields) => ({ id, siteType: "ambulance", tags: [], simulated: false, ...fields });
 const PLACEMENTS = [
@@ -11,6 +11,11 @@ const PLACEMENTS = [
 ];
 const IV = aSkill("IV", { requiredCount: 5 });
 
+const groupOf = (recordType, record) => ({
+  placementId: record.placementId,
+  total: 1,
+  work: workOf(recordType, record),
+});
 const entry = (fields) =>
   groupOf("entry", {
     type: "skill_demonstration",

@@ -51,15 +51,3 @@ export function workOf(recordType, record) {
     levels: approvalLevels(record),
   };
 }
-
-/**
- * One record as a group of its own, for counting records that are in memory.
- * @param {"entry" | "shift"} recordType
- * @param {object} record
- * @returns {WorkGroup}
- */
-export const groupOf = (recordType, record) => ({
-  placementId: record.placementId,
-  total: 1,
-  work: workOf(recordType, record),
-});

@@ -3,11 +3,11 @@ import {
   countOf,
   DAY,
   DECISIONS,
-  ENTRY_TYPES,
   formatDate,
   groupBy,
   LATE_SIGN_OFFS,
   MINUTE,
+  skillOrKind,
 } from "@practicum-logbook/domain";
 import { setHours } from "date-fns/setHours";
 import { startOfDay } from "date-fns/startOfDay";
@@ -32,9 +32,8 @@ function lastMailHour(now, timeZone, hour) {
   return [today, subDays(today, 1)].map((day) => setHours(day, hour).getTime()).find((time) => time <= now);
 }
 
-// A journal's title is its first line, which may describe a patient, so records go by their kind or skill.
-function describeRecord({ studentName, recordType, type, skillTitle, date }) {
-  const what = recordType === "shift" ? "Shift" : (skillTitle ?? ENTRY_TYPES[type] ?? "Entry");
+function describeRecord({ studentName, date, ...record }) {
+  const what = skillOrKind(record) ?? "Entry";
   return `${studentName}: ${what}${date ? `, ${formatDate(date)}` : ""}`;
 }
 

@@ -1,10 +1,10 @@
 import {
   answerFacts,
   DECISIONS,
-  ENTRY_TYPES,
   isAlarming,
   sameCode,
   SIGN_OFF_FAILURES,
+  skillOrKind,
   writtenDate,
   yesOrNo,
 } from "@practicum-logbook/domain";
@@ -24,7 +24,7 @@ function signOffCells(signOff) {
   return {
     site: signed?.siteName,
     date: dateOf(signOff),
-    about: recordType === "shift" ? "Shift" : (signed?.skillTitle ?? ENTRY_TYPES[signed?.type]),
+    about: skillOrKind({ ...signed, recordType }),
     signedBy: preceptorName,
     decision: DECISIONS[decision],
     notCounted: disownedAt ? "Disowned" : SIGN_OFF_FAILURES[failure],

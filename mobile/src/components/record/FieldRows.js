@@ -5,7 +5,7 @@ import { space } from "@/theme";
 import { PhotoStrip } from "./PhotoStrip";
 
 /** Labels, each with its words. */
-export function FactRows({ facts }) {
+function FactRows({ facts }) {
   return facts.map(({ name, label, words }) => (
     <View key={name} accessible style={styles.row}>
       <Text variant="caption" style={styles.label}>

@@ -1,10 +1,9 @@
-import { automaticScore } from "@practicum-logbook/domain";
+import { automaticScore, REMOVED } from "@practicum-logbook/domain";
 
 // What becomes of a sealed copy that a phone hands back. The table is in docs/sync.md.
 
 /** The lists on a copy that only ever grow. Each item has an `id`, and a restore merges them by it. */
 const NEWS = ["signOffs", "redactions"];
-const REMOVED = "[removed]";
 
 /**
  * The items of one copy's list that another copy lacks.
