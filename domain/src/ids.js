@@ -1,3 +1,6 @@
+import { sha256 } from "@noble/hashes/sha2.js";
+import { utf8ToBytes } from "@noble/hashes/utils.js";
+
 const ALPHABET = "ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789_-";
 const ID_LENGTH = 21;
 
@@ -8,4 +11,13 @@ const ID_LENGTH = 21;
  */
 export function newId(crypto) {
   return Array.from(crypto.randomBytes(ID_LENGTH), (byte) => ALPHABET[byte % ALPHABET.length]).join("");
+}
+
+/**
+ * Makes an id that every phone makes alike from the same parts.
+ * @param {...(string | number)} parts at least one of them a random id
+ * @returns {string}
+ */
+export function idFrom(...parts) {
+  return newId({ randomBytes: (count) => sha256(utf8ToBytes(JSON.stringify(parts))).slice(0, count) });
 }

@@ -1,4 +1,5 @@
 import { newId, newTick } from "@practicum-logbook/domain";
+import { skillEntryIds } from "../src/db/ticks.js";
 import { openEntryForm } from "../src/services/entry.service.js";
 import { saveEntryForm } from "../src/services/entryForm.service.js";
 import { getSkills } from "../src/services/skill.service.js";
@@ -38,7 +39,9 @@ export async function logPatient(phone, places, values, status = "submitted") {
     role: "performed",
   };
   const filled = { ...form, values: { ...form.values, ...patient, ticks, ...values } };
-  return { ...(await saveEntryForm(phone, filled, status)), skillEntryIds: ticks.map(({ id }) => id) };
+  const contact = await saveEntryForm(phone, filled, status);
+  const skills = await phone.db.read((tx) => skillEntryIds(tx, [contact.id]));
+  return { ...contact, skillEntryIds: skills.map(({ id }) => id) };
 }
 
 /**

@@ -30,6 +30,18 @@ export function skillEntryIds(tx, contactIds) {
 }
 
 /**
+ * Tells whether an entry has this id, or had it until it was deleted.
+ * @param {Sql} tx
+ * @param {string} id
+ * @returns {Promise<boolean>}
+ */
+export async function isIdUsed(tx, id) {
+  const query = `SELECT 1 FROM entries WHERE id = ? UNION ALL SELECT 1 FROM queue WHERE recordId = ?
+    UNION ALL SELECT 1 FROM server_versions WHERE recordId = ?`;
+  return Boolean(await tx.get(query, [id, id, id]));
+}
+
+/**
  * Tells whether the program has any skill that is not retired.
  * @param {Sql} tx
  * @returns {Promise<boolean>}

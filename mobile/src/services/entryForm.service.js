@@ -4,6 +4,7 @@ import {
   contentOf,
   entryContentSchema,
   filledIn,
+  idFrom,
   mainEntryOf,
   parseOrRefuse,
   RuleError,
@@ -16,7 +17,7 @@ import { readMeta, writeMeta } from "../db/meta.js";
 import { findRecord, findRecords } from "../db/records.js";
 import { findScratch, removeScratch } from "../db/scratch.js";
 import { findSkill } from "../db/skills.js";
-import { mostUsedSkillIds, skillEntryIds } from "../db/ticks.js";
+import { isIdUsed, mostUsedSkillIds, skillEntryIds } from "../db/ticks.js";
 import { changeRecord } from "./change.js";
 import { storeForm } from "./form.service.js";
 import { assertAllowed, removeDraft, requireRecord } from "./record.service.js";
@@ -101,6 +102,15 @@ async function removeUnticked(tx, phone, stored) {
   await removeDraft(tx, phone, stored.status === "draft" ? stored : await changeRecord(tx, phone, change));
 }
 
+// Two phones that add the same skill to a patient make the same entry, which sync then settles like any other.
+async function newEntryId(tx, { id, contactId, skillId }) {
+  if (!contactId) return id;
+  for (let earlier = 0; ; earlier += 1) {
+    const shared = idFrom(contactId, skillId, earlier);
+    if (!(await isIdUsed(tx, shared))) return shared;
+  }
+}
+
 async function storeSkills(tx, phone, { values, base }, contact, store) {
   const opened = base?.skillEntries ?? [];
   const entries = skillEntriesOf(values, opened, contact);
@@ -113,7 +123,8 @@ async function storeSkills(tx, phone, { values, base }, contact, store) {
     // The same skill may have come from another phone since this form was opened.
     const twin = !asOpened(entry) && present.find((it) => it.skillId === entry.skillId && !asOpened(it));
     if (twin && isSame(twin, entry) && !isEditable(twin)) continue;
-    const id = twin && !twin.correctedCopyId ? twin.id : entry.id;
+    const saved = twin && !twin.correctedCopyId ? twin : asOpened(entry);
+    const id = saved?.id ?? (await newEntryId(tx, entry));
     await store({
       values: { ...entry, id },
       base: asOpened(entry),
