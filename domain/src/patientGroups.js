@@ -58,7 +58,9 @@ export function patientDetails({ tagLabels = [], ageLabel, simulated }) {
   return [tags, simulated && "Simulated"].filter(Boolean).join(" · ");
 }
 
-const SAID_BY_THE_CARD = ["type", "contactId", "skillId"];
+const isSaidByTheCard = ({ name, value }) =>
+  name === "type" ? value === "skill_demonstration" : ["contactId", "skillId"].includes(name);
+
 const TAKEN_FROM_THE_PATIENT = ["occurredAt", "placementId", "patient", "tags", "simulated"];
 
 /**
@@ -70,7 +72,7 @@ const TAKEN_FROM_THE_PATIENT = ["occurredAt", "placementId", "patient", "tags", 
  * @returns {import("./facts.js").Fact[]}
  */
 export function factsUnderPatient(entry, contact, now) {
-  const facts = factsOf(entry, now).filter(({ name }) => !SAID_BY_THE_CARD.includes(name));
+  const facts = factsOf(entry, now).filter((fact) => !isSaidByTheCard(fact));
   const heading = factsOf(contact, now).filter(({ name }) => TAKEN_FROM_THE_PATIENT.includes(name));
   const isInHeading = (fact) => heading.some(({ name, words }) => name === fact.name && words === fact.words);
   const lacking = heading

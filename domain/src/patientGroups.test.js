@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { factLine } from "./facts.js";
+import { factLine, factsOf } from "./facts.js";
 import { namesOf } from "./names.js";
 import {
   factsUnderPatient,
@@ -79,6 +79,14 @@ describe("a patient in words", () => {
     expect(line(skill("a", "P", { patientSex: "male", tags: [] }), contact("P", { simulated: true }))).toBe(
       "Patient: 65 and over, male · Simulated: No · Tags: None",
     );
+  });
+
+  it("hides neither a line's unusual type nor the title of a contact's own skill", () => {
+    expect(factLine(factsUnderPatient(skill("a", "P", { type: "evaluation" }), contact("P")))).toBe(
+      "Evaluation",
+    );
+    const own = { skillId: "s", skillCode: "IV", skillTitle: "Cannula", title: "Cannula" };
+    expect(factLine(factsOf({ ...contact("P"), ...own }))).toContain("IV · Cannula");
   });
 
   it.each([

@@ -1,3 +1,4 @@
+import { HOUR, toStamp } from "@practicum-logbook/domain";
 import { EVERY_FIELD } from "@practicum-logbook/domain/testing";
 
 const LISTS = [
@@ -30,4 +31,22 @@ export async function saveEveryField(program, status = "submitted") {
     ...(await student.saveEntries([{ ...without(EVERY_FIELD.entry), status }])),
     ...(await student.saveShifts([{ ...without(EVERY_FIELD.shift), status }])),
   ];
+}
+
+/**
+ * Stores a patient and a skill of theirs that has a value in every field but the photos, none of them the patient's.
+ * @param {Awaited<ReturnType<typeof import("./program.js").createProgram>>} program
+ * @returns {Promise<object[]>} the contact, then the skill
+ */
+export async function saveEveryFieldUnderPatient(program) {
+  await (await program.as(program.coordinator)).ask("POST /staff/imports/lists", LISTS.join("\n"));
+  const student = await program.as(program.student);
+  const patient = {
+    patientAgeBand: "adult",
+    patientSex: "female",
+    occurredAt: toStamp(Date.now() - 3 * HOUR),
+  };
+  const [contact] = await student.saveEntries([{ ...patient, type: "patient_contact", skillId: null }]);
+  const skill = { ...without(EVERY_FIELD.entry), type: "skill_demonstration", contactId: contact.id };
+  return [contact, ...(await student.saveEntries([skill]))];
 }

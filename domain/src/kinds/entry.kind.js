@@ -63,8 +63,9 @@ export const entryKind = {
       label: "Skill",
       words: (_id, { skillCode, skillTitle, skillRetired }) =>
         skillCode ? `${skillCode} · ${skillTitle}${skillRetired ? " (retired)" : ""}` : "No longer listed",
-      // Under a title that is the skill's already, its code is enough.
-      phrase: (words, { title, skillCode, skillTitle }) => (title === skillTitle ? skillCode : words),
+      // Under a title that is the skill's already, its code is enough. A contact is headed by its patient instead.
+      phrase: (words, { type, title, skillCode, skillTitle }) =>
+        title === skillTitle && type !== "patient_contact" ? skillCode : words,
     },
     role: { format: 1, ...choice("Role", ENTRY_ROLES), unset: null, types: CLINICAL },
     simulated: { format: 2, ...flag("Simulated") },
