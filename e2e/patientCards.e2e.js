@@ -64,6 +64,25 @@ test("two taps lead from a running shift to the preceptor's screen, with no sign
     .toMatchObject([{ status: "submitted", breakMinutes: 30 }]);
 });
 
+test("a slip is put right and a forgotten skill added, with no signal", async ({ phone, program }) => {
+  const { student, skills, savePatient } = await aParamedic(program);
+  await savePatient(TODDLER, 2, 2);
+  await phone.signIn();
+  await phone.goOffline();
+
+  for (const name of [/^Toddler, male/, "Take back", "Take back", "Edit", "Female", "Submit with 2 skills"])
+    await phone.tap(name);
+  await phone.see("Toddler, female");
+  for (const name of ["Add a skill", skills[2].title, "Submit 1 skill"]) await phone.tap(name);
+  await phone.control(new RegExp(`^${skills[2].title}.*Performed`)).waitFor();
+  await phone.screenshot("patient-put-right");
+
+  await phone.goOnline();
+  await expect
+    .poll(async () => (await student.pull()).entries)
+    .toMatchObject(Array(4).fill({ status: "submitted", patientSex: "female" }));
+});
+
 test("search and a status filter find a patient by any of its entries", async ({ phone, program }) => {
   const { skills, savePatient, saveHalfRejected } = await aParamedic(program);
   await saveHalfRejected(30);

@@ -2,7 +2,7 @@ import { filledIn, laterFieldsOf, workOf } from "@practicum-logbook/domain";
 import { entryTable } from "./entries.js";
 import { keepOutlines } from "./rejectedOutlines.js";
 import { shiftTable } from "./shifts.js";
-import { awaitingColumn, awaitingOf, LIST, syncStateOf, upsertRows } from "./sql.js";
+import { awaitingColumn, LIST, syncStateOf, upsertRows } from "./sql.js";
 
 // Entries and shifts live and sync alike, so what they share is written once, here.
 // Format 1's fields have a column each. All later ones share one, so a new field needs no SQL.
@@ -79,20 +79,6 @@ export async function recordsWithStatus(tx, status, limit) {
     ])),
     ...(await selectRecords(tx, "shift", "status = ? ORDER BY startAt DESC LIMIT ?", [status, limit])),
   ];
-}
-
-/**
- * How many entries and shifts have a status, and wait for no signer by e-mail.
- * @param {Sql} tx
- * @param {string} status
- * @returns {Promise<{ entries: number, shifts: number }>}
- */
-export function countWithStatus(tx, status) {
-  const counts = Object.values(TABLES).map(
-    ({ name }) =>
-      `(SELECT count(*) FROM ${name} WHERE status = ? AND ${awaitingOf(name)} IS NULL) AS ${name}`,
-  );
-  return tx.get(`SELECT ${counts}`, [status, status]);
 }
 
 /**

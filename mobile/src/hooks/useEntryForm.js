@@ -2,6 +2,7 @@ import { isBlankEntry, newId, tidiedEntryForm, withOwnSkillTicked } from "@pract
 import { useId, useState } from "react";
 import { openEntryForm } from "@/services/entry.service";
 import { getTickingAids, saveEntryForm } from "@/services/entryForm.service";
+import { getRunningShift } from "@/services/runningShift.service";
 import { useLogbookQuery } from "./useLogbook";
 import { useRecordForm } from "./useRecordForm";
 
@@ -12,10 +13,18 @@ async function openWithTicks(phone, source) {
   const { id, correctsId } = form.values;
   // A new entry's skill is a tick like any other, and so gets its own entry if the form becomes a patient's.
   const values = withOwnSkillTicked(form.values, form.base || correctsId ? id : newId(phone.crypto));
-  return { form: { ...form, values }, aids: await getTickingAids(phone, form) };
+  const running = form.base || correctsId ? null : await getRunningShift(phone);
+  return {
+    form: { ...form, values },
+    aids: await getTickingAids(phone, form),
+    patientNumber: running && running.patients + 1,
+  };
 }
 
-/** Opens the entry `form` once, from what `source` held at first, with its `aids`. See `openEntryForm`. */
+/**
+ * Opens the entry `form` once, from what `source` held at first, with its `aids`. See `openEntryForm`.
+ * While a shift runs, a new one has the `patientNumber` that the shift's next patient takes.
+ */
 export function useOpenedEntryForm(source) {
   const [first] = useState(source);
   return useLogbookQuery(["entryForm", useId()], (phone) => openWithTicks(phone, first), { readOnce: true });

@@ -1,3 +1,4 @@
+import { offeredTypes } from "@practicum-logbook/domain";
 import { keepPreviousData } from "@tanstack/react-query";
 import { unreadCount } from "@/services/message.service";
 import { getReference } from "@/services/reference.service";
@@ -15,6 +16,16 @@ export const useReference = () =>
 
 /** The student's standing: `skills` and `requirements` with their counts, overall progress, and the `recent` skills. */
 export const useSkills = () => useLogbookQuery(["skills"], getSkills);
+
+/** Whether the program has skills to log. Until its curriculum is here, it is taken to. */
+export function useHasSkills() {
+  const { skills = [], requirements = [] } = useSkills().data ?? {};
+  return skills.some(({ retired }) => !retired) || skills.length + requirements.length === 0;
+}
+
+/** The types of entry that the program has a use for. */
+export const useOfferedTypes = () =>
+  offeredTypes({ hasSkills: useHasSkills(), forms: useReference().data?.forms });
 
 /** The records that count towards a requirement, or wait to, a page at a time. */
 export const useCountedRecords = ({ code }) =>

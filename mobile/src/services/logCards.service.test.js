@@ -2,6 +2,7 @@ import { HOUR, MINUTE, patientStatus, patientTitle, toStamp } from "@practicum-l
 import { expect, test } from "vitest";
 import { logEntry, submitEntry, typedIn } from "../../testing/student.js";
 import { signedInStudent } from "../../testing/world.js";
+import { countSignable } from "../db/signable.js";
 import { getAttention, getPatient, getRecord } from "./detail.service.js";
 import { autosaveForm } from "./form.service.js";
 import { listCards, listDraftsToSubmit } from "./logCards.service.js";
@@ -45,7 +46,9 @@ test("a patient is one card, which a filter finds by any of its entries", async 
     "2 submitted, 1 rejected",
   ]);
   expect(idsOf(records.filter(({ matches }) => matches))).toEqual([patient[1]]);
-  expect((await getAttention(phone)).submittedByPatient).toEqual({ patients: 1, others: 1 });
+  expect((await getAttention(phone)).signable).toMatchObject({ patients: 1, others: 1, isOver: false });
+  const isOver = async (limit) => (await phone.db.read((tx) => countSignable(tx, limit))).isOver;
+  expect([await isOver(2), await isOver(3)]).toEqual([true, false]);
 });
 
 test("a patient that straddles two pages is listed once, and whole", async () => {

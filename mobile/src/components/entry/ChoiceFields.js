@@ -1,8 +1,8 @@
-import { AGE_BANDS, ENTRY_ROLES, offeredTypes, SEXES } from "@practicum-logbook/domain";
+import { AGE_BANDS, ENTRY_ROLES, SEXES } from "@practicum-logbook/domain";
 import { useState } from "react";
 import { useController, useFormContext, useWatch } from "react-hook-form";
 import { CheckRow, Field, FieldRow, half, optionsOf, Segmented, SelectField, Text } from "@/components/ui";
-import { useReference, useSkills } from "@/hooks/useOverview";
+import { useOfferedTypes, useReference } from "@/hooks/useOverview";
 import { SHORT_TYPES } from "./entryLooks";
 import { useWithoutAges } from "./TagFields";
 
@@ -10,8 +10,7 @@ import { useWithoutAges } from "./TagFields";
 export function TypeField() {
   const { field } = useController({ name: "type" });
   const [typeAtFirst] = useState(field.value);
-  const hasSkills = useSkills().data.skills.some(({ retired }) => !retired);
-  const types = [typeAtFirst, ...offeredTypes({ hasSkills, forms: useReference().data?.forms })];
+  const types = [typeAtFirst, ...useOfferedTypes()];
   const options = optionsOf(SHORT_TYPES).filter(({ value }) => types.includes(value));
   return <Segmented narrow label="Type" options={options} value={field.value} onChange={field.onChange} />;
 }

@@ -20,8 +20,9 @@ import { Ticking } from "./ticks/Ticking";
 const takesTicks = (type) => KINDS.entry.fields.skillId.types.includes(type);
 const renderRow = ({ item }) => <CategoryRow {...item} />;
 
-function titleOf({ base }, type) {
+function titleOf({ form: { base }, patientNumber }, type) {
   if (base?.locked) return "Add skills";
+  if (patientNumber && type === "patient_contact") return `Patient ${patientNumber}`;
   return `${base ? "Edit" : "New"} ${type === "patient_contact" ? "patient" : "entry"}`;
 }
 
@@ -75,7 +76,7 @@ function EntryForm({ opened, source, reference, skillList }) {
     <FormProvider {...fields}>
       <Ticking value={ticking}>
         <FormScreen
-          title={titleOf(form, type)}
+          title={titleOf(opened, type)}
           subtitle={autosave.kept ? "Autosaved on this phone" : undefined}
           action={<DiscardButton autosave={autosave} />}
           footer={<Buttons locked={locked} error={error} disabled={picker.pending} onSave={saveAndLeave} />}

@@ -3,13 +3,13 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { hideWhenCovered } from "@/components/app/covering";
 import { Icon, Text, Touchable } from "@/components/ui";
-import { useUnreadCount } from "@/hooks/useOverview";
+import { useHasSkills, useUnreadCount } from "@/hooks/useOverview";
 import { colors, tones } from "@/theme";
 import { HomeHeader } from "./HomeHeader";
 
-const TABS = [
+const tabsFor = (hasSkills) => [
   { name: "index", title: "Log", icon: "book" },
-  { name: "skills", title: "Skills", icon: "ribbon" },
+  { name: "skills", title: hasSkills ? "Skills" : "Progress", icon: "ribbon" },
   { name: "attendance", title: "Attendance", icon: "time" },
   { name: "messages", title: "Messages", icon: "chatbubbles" },
   { name: "profile", title: "Profile", icon: "person" },
@@ -52,6 +52,7 @@ function tabOptions({ title, icon }, unread) {
 /** Home: the shared header over five tabs, with the unread count on Messages. */
 export function HomeTabs() {
   const unread = useUnreadCount().data;
+  const tabs = tabsFor(useHasSkills());
   const { bottom } = useSafeAreaInsets();
   return (
     <View role="main" style={styles.home}>
@@ -68,7 +69,7 @@ export function HomeTabs() {
           tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
         }}
       >
-        {TABS.map((tab) => (
+        {tabs.map((tab) => (
           <Tabs.Screen
             key={tab.name}
             name={tab.name}

@@ -28,8 +28,8 @@ function Refusals() {
   );
 }
 
-function describeSignable({ submitted, submittedByPatient: { patients, others } }) {
-  const rest = others + submitted.shifts;
+function describeSignable({ patients, others: rest, isOver, limit }) {
+  if (isOver) return `over ${limit} items`;
   if (patients === 0) return countOf(rest, "item");
   return countOf(patients, "patient") + (rest > 0 ? ` and ${countOf(rest, "other item")}` : "");
 }
@@ -38,8 +38,7 @@ function describeSignable({ submitted, submittedByPatient: { patients, others } 
 export function Attention({ onShowRejected }) {
   const { data, error } = useAttention();
   if (!data) return <ErrorBanner error={error} />;
-  const { notices, contacts, conflictIds, rejected, submitted, openShift } = data;
-  const signable = submitted.entries + submitted.shifts;
+  const { notices, contacts, conflictIds, rejected, signable, openShift } = data;
   return (
     <>
       {[...groupBy(notices, ({ kind, code }) => `${kind} ${code}`)].map(([reason, alike]) => (
@@ -72,10 +71,10 @@ export function Attention({ onShowRejected }) {
       )}
       {openShift && <ForgottenShift shift={openShift} />}
       <UnfinishedForms />
-      {signable > 0 && (
+      {signable.patients + signable.others > 0 && (
         <Banner
           icon="create-outline"
-          title={`Sign off ${describeSignable(data)}`}
+          title={`Sign off ${describeSignable(signable)}`}
           onPress={() => router.navigate("/student/sign-off")}
         />
       )}

@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { SHORT_TYPES } from "@/components/entry/entryLooks";
 import { Chip, ChipGroup, half, Icon, OptionSheet, optionsOf, PickerBox, SearchInput } from "@/components/ui";
+import { useOfferedTypes } from "@/hooks/useOverview";
 import { space } from "@/theme";
 
 export const NO_FILTER = { status: null, type: null, search: "" };
@@ -11,7 +12,6 @@ const STATUS_OPTIONS = [
   { value: null, label: "All" },
   ...optionsOf({ ...STATUSES, signed_pending: "Signed" }),
 ];
-const TYPE_OPTIONS = [{ value: null, label: "All types" }, ...optionsOf(SHORT_TYPES)];
 const TYPING_PAUSE = 150;
 
 // The text is held here, so that a keystroke renders the box and not the list.
@@ -22,6 +22,12 @@ function Search({ onSearch }) {
     return () => clearTimeout(timer);
   }, [text, onSearch]);
   return <SearchInput label="Search your log" value={text} onChangeText={setText} />;
+}
+
+function TypeSheet(props) {
+  const types = useOfferedTypes();
+  const offered = optionsOf(SHORT_TYPES).filter(({ value }) => types.includes(value));
+  return <OptionSheet title="Type" options={[{ value: null, label: "All types" }, ...offered]} {...props} />;
 }
 
 /** The Log's search box and its type and status filters. `onChange` gets the part that changed. */
@@ -59,9 +65,7 @@ export function LogFilters({ filter, onChange }) {
         ))}
       </ChipGroup>
       {choosingType && (
-        <OptionSheet
-          title="Type"
-          options={TYPE_OPTIONS}
+        <TypeSheet
           value={filter.type}
           onChange={(type) => onChange({ type })}
           onClose={() => setChoosingType(false)}

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { useCallback, useEffect, useState } from "react";
 import { EmptyState, FloatingButton } from "@/components/ui";
 import { useUnfinishedForms } from "@/hooks/useEntries";
-import { useSyncStatus } from "@/hooks/useOverview";
+import { useHasSkills, useSyncStatus } from "@/hooks/useOverview";
 import { noteJustSaved, useLogStore } from "@/store/log.store";
 import { Attention } from "./Attention";
 import { CameraRecovery } from "./CameraRecovery";
@@ -20,8 +20,9 @@ function NoMatch({ filter }) {
 }
 
 function EmptyLog() {
+  const first = useHasSkills() ? "record your first skill" : "write your first";
   if (!useSyncStatus().data?.downloaded) return null;
-  return <EmptyState icon="book-outline" message="No entries yet. Tap + to record your first skill." />;
+  return <EmptyState icon="book-outline" message={`No entries yet. Tap + to ${first}.`} />;
 }
 
 /** The Log: every entry, with filters, and above them whatever the student should act on. */

@@ -10,20 +10,23 @@ import { colors, radius, space } from "@/theme";
 
 function describeWork({ patients, skills }) {
   const counts = [patients > 0 && countOf(patients, "patient"), skills > 0 && countOf(skills, "skill")];
-  return counts.filter(Boolean).join(", ") || "No patients or skills yet";
+  return counts.filter(Boolean).join(", ");
 }
 
 function Running({ running }) {
   const [ending, setEnding] = useState(false);
   const { start } = running.shift;
+  const work = describeWork(running);
   const isFromYesterday = daysBetween(start, toStamp(useNow())) > 0;
   return (
     <View style={styles.card}>
       <View accessible style={styles.words}>
         <Text variant="strong">{`On shift since ${writtenTime(start)}${isFromYesterday ? " yesterday" : ""}`}</Text>
-        <Text variant="caption" color={colors.label}>
-          {describeWork(running)}
-        </Text>
+        {work ? (
+          <Text variant="caption" color={colors.label}>
+            {work}
+          </Text>
+        ) : null}
       </View>
       <Button
         compact

@@ -1,4 +1,11 @@
-import { factLine, factsUnderPatient, groupBy, isContact, patientTitle } from "@practicum-logbook/domain";
+import {
+  factLine,
+  factsUnderPatient,
+  groupBy,
+  isContact,
+  patientStatus,
+  patientTitle,
+} from "@practicum-logbook/domain";
 import { router, useLocalSearchParams } from "expo-router";
 import { Fragment } from "react";
 import { StyleSheet, View } from "react-native";
@@ -27,6 +34,7 @@ import {
   SectionLabel,
   Text,
 } from "@/components/ui";
+import { useHasSkills } from "@/hooks/useOverview";
 import { usePatient } from "@/hooks/useRecord";
 import { useToday } from "@/hooks/useToday";
 import { colors } from "@/theme";
@@ -66,7 +74,7 @@ function Problems({ contact, records }) {
   );
 }
 
-function EntryLine({ entry, contact, today }) {
+function EntryLine({ entry, contact, today, isStatusKnown }) {
   const facts = isContact(entry) ? [] : factsUnderPatient(entry, contact, today);
   const rest = facts.filter(({ shape }) => shape !== "line").map(({ words }) => words);
   return (
@@ -81,13 +89,18 @@ function EntryLine({ entry, contact, today }) {
           {rest.join(" · ")}
         </Text>
       )}
-      <RecordBadges record={{ ...entry, sentBack: entry.rejection && entry.status !== "rejected" }} />
+      <RecordBadges
+        isStatusKnown={isStatusKnown}
+        record={{ ...entry, sentBack: entry.rejection && entry.status !== "rejected" }}
+      />
     </ListRow>
   );
 }
 
 function Patient({ contact, records }) {
   const today = useToday();
+  const hasSkills = useHasSkills();
+  const { isMixed } = patientStatus(records);
   return (
     <>
       <Problems contact={contact} records={records} />
@@ -97,18 +110,20 @@ function Patient({ contact, records }) {
       </Card>
       <View style={styles.listTop}>
         <SectionLabel>Entries</SectionLabel>
-        <Button
-          variant="link"
-          icon="add"
-          title="Add a skill"
-          onPress={() => router.navigate(editRoute(contact))}
-        />
+        {hasSkills && (
+          <Button
+            variant="link"
+            icon="add"
+            title="Add a skill"
+            onPress={() => router.navigate(editRoute(contact))}
+          />
+        )}
       </View>
       <Card>
         {records.map((entry, at) => (
           <Fragment key={entry.id}>
             {at > 0 && <Divider />}
-            <EntryLine entry={entry} contact={contact} today={today} />
+            <EntryLine entry={entry} contact={contact} today={today} isStatusKnown={!isMixed} />
           </Fragment>
         ))}
       </Card>
@@ -148,6 +163,7 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
+    minHeight: 44,
     marginVertical: -8,
   },
 });

@@ -1,8 +1,21 @@
 import { HOUR, toStamp } from "@practicum-logbook/domain";
-import { fill, launchSignedIn, newProgram, screen, see, seeNo, tap } from "../../../testing/screens";
+import { signAsGuest } from "../../../testing/guests";
+import {
+  fill,
+  launchSignedIn,
+  newProgram,
+  openLogbook,
+  screen,
+  see,
+  seeNo,
+  setNetwork,
+  tap,
+} from "../../../testing/screens";
 
 const PATIENT = { patientAgeBand: "older_adult", patientSex: "female", narrative: "" };
 const TITLE = "65 and over, female";
+
+const runningFor = (hours) => ({ start: toStamp(Date.now() - hours * HOUR), end: null, status: "draft" });
 
 async function withPatient(status) {
   const program = await newProgram();
@@ -50,7 +63,7 @@ test("a half-decided patient says so, and a step leaves alone what its status do
 
 test("the running shift ends in a sitting, once its breaks fit", async () => {
   const { program, student } = await withPatient("submitted");
-  await student.saveShifts([{ start: toStamp(Date.now() - 2 * HOUR), end: null, status: "draft" }]);
+  await student.saveShifts([runningFor(2)]);
   await launchSignedIn(program);
   await see("1 patient, 2 skills");
 
@@ -62,4 +75,57 @@ test("the running shift ends in a sitting, once its breaks fit", async () => {
 
   expect(await see(/^Shift, 1\.5 h/)).toBeOnTheScreen();
   expect(screen).toHavePathname("/student/sign-off");
+});
+
+test("a card says who it waits for", async () => {
+  const { program, contact, skills } = await withPatient("submitted");
+  await launchSignedIn(program);
+  await see("Sign off 1 patient");
+  await setNetwork("none");
+
+  const ids = [contact, ...skills].map(({ id }) => id);
+  await signAsGuest(openLogbook(), ids, { name: "Jo Demo", email: "jo@example.org" });
+
+  expect(await see("Waiting for Jo Demo")).toBeOnTheScreen();
+  await seeNo("Sign off 1 patient");
+});
+
+test("a shift's patients are numbered on their form", async () => {
+  const { program, student } = await withPatient("submitted");
+  await student.saveShifts([runningFor(2)]);
+  await launchSignedIn(program);
+  await see("1 patient, 2 skills");
+
+  await tap("New entry");
+  await tap("Patient contact");
+
+  expect(await see("Patient 2")).toBeOnTheScreen();
+});
+
+test("a shift of over 16 hours is ended from the Log once it is confirmed, with its breaks", async () => {
+  const { program, student } = await withPatient("submitted");
+  await student.saveShifts([runningFor(18)]);
+  await launchSignedIn(program);
+
+  await tap("End and sign off");
+  await tap("60 min");
+  await see("Over 16 hours?");
+  await tap("Yes, that is right");
+
+  expect(await see(/^Shift, 17 h/)).toBeOnTheScreen();
+});
+
+test("a shift that overlaps another can't be ended from the Log, which leads to both", async () => {
+  const { program, student } = await withPatient("submitted");
+  await student.saveShifts([
+    { ...runningFor(3), end: toStamp(Date.now() - HOUR), status: "submitted" },
+    runningFor(2),
+  ]);
+  await launchSignedIn(program);
+
+  await see("This overlaps another shift");
+  expect(screen.getByRole("button", { name: "End and sign off" })).toBeDisabled();
+  await tap("Open the other shift");
+
+  expect(await see("Take back")).toBeOnTheScreen();
 });

@@ -3,14 +3,19 @@ import { StyleSheet, View } from "react-native";
 import { Badge } from "@/components/ui";
 import { space, statusTones } from "@/theme";
 
-/** For a list's row: the status of a `record`, or of a patient's `records` together, and what that alone would hide. */
-export function RecordBadges({ record, records = [record] }) {
+/**
+ * For a list's row: the status of a `record`, or of a patient's `records` together, and what that alone would hide.
+ * `isStatusKnown` is for a row under a heading that gives its status already.
+ */
+export function RecordBadges({ record, records = [record], isStatusKnown = false }) {
   const { status, words } = patientStatus(records);
   const waiting = records.filter(({ awaiting }) => awaiting);
   const request = waiting.length > 0 && describeAwaiting(waiting[0].awaiting);
   return (
     <View style={styles.badges}>
-      {waiting.length < records.length && <Badge label={words} tone={statusTones[status]} />}
+      {!isStatusKnown && waiting.length < records.length && (
+        <Badge label={words} tone={statusTones[status]} />
+      )}
       {request && <Badge label={request.title} tone={request.isStuck ? "danger" : "warning"} />}
       {records.some(({ sentBack }) => sentBack) && <Badge label="Sent back" tone="danger" />}
       {records.some(({ syncState }) => syncState === "conflict") && <Badge label="Conflict" tone="danger" />}

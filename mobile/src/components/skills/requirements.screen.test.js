@@ -91,7 +91,7 @@ test("a finished student is told that their counts are frozen", async () => {
   await see(/^Finished on .+, as attested by Demo Coordinator 1\./);
 });
 
-test("a program with no skills shows its requirements alone", async () => {
+test("a program with no skills shows its requirements alone, and offers no skills", async () => {
   const { program } = await programWith(radiography);
   await launchSignedIn(program, "/student/skills");
   await see("Chest");
@@ -100,4 +100,9 @@ test("a program with no skills shows its requirements alone", async () => {
 
   await see("Elective procedures");
   await seeNo("Requirements");
+  await see("Progress");
+  await tap("Log");
+  await tap(/^Type/);
+  await see("All types");
+  await seeNo("Skill");
 });
