@@ -21,20 +21,6 @@ export async function idsLinkedTo(tx, contactId) {
 }
 
 /**
- * How many patients have a submitted entry, and how many submitted entries belong to no patient.
- * Those that wait for a signer by e-mail are left out.
- * @param {Sql} tx
- * @returns {Promise<{ patients: number, others: number }>}
- */
-export function countSubmittedByPatient(tx) {
-  return tx.get(`
-    SELECT count(DISTINCT patientId) AS patients, count(*) - count(patientId) AS others FROM (
-      SELECT iif(entry.type = 'patient_contact', entry.id, contact.id) AS patientId FROM entries AS entry
-      LEFT JOIN entries AS contact ON contact.id = entry.contactId AND contact.type = 'patient_contact'
-      WHERE entry.status = 'submitted' AND ${awaitingOf("entry")} IS NULL)`);
-}
-
-/**
  * The entries at a placement that happened in a span of time, both ends included, oldest first.
  * @param {Sql} tx
  * @param {string[]} placementIds those that its records may name

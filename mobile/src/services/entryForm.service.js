@@ -18,7 +18,7 @@ import { findRecord, findRecords } from "../db/records.js";
 import { findScratch, removeScratch } from "../db/scratch.js";
 import { findSkill } from "../db/skills.js";
 import { isIdUsed, mostUsedSkillIds, skillEntryIds } from "../db/ticks.js";
-import { changeRecord } from "./change.js";
+import { addEntries, changeRecord } from "./change.js";
 import { storeForm } from "./form.service.js";
 import { assertAllowed, removeDraft, requireRecord } from "./record.service.js";
 
@@ -72,16 +72,14 @@ export async function openPatient(tx, id) {
   };
 }
 
-// A new skill has no form of its own and nothing to clash with, so it needs half the queries of `storeForm`.
-async function addEntry(tx, phone, values, status) {
+async function checkedContent(tx, phone, values, status) {
   const content = parseOrRefuse(entryContentSchema, values);
   await assertAllowed(tx, recordType, content, status, phone.clock.now());
-  return changeRecord(tx, phone, { recordType, previous: null, content, status });
+  return content;
 }
 
 // What the student left as it was must not undo, or clash with, a change that was made to it elsewhere.
 async function storePart(tx, phone, { values, base, stored }, status) {
-  if (!base && !stored) return addEntry(tx, phone, values, status);
   if (!isSame(values, base)) return storeForm(tx, phone, { recordType, values, base }, status);
   if (status === "draft" || !stored || !isEditable(stored)) return stored;
   return storeForm(tx, phone, { recordType, values: contentIn(stored), base: stored }, status);
@@ -103,11 +101,11 @@ async function removeUnticked(tx, phone, stored) {
 }
 
 // Two phones that add the same skill to a patient make the same entry, which sync then settles like any other.
-async function newEntryId(tx, { id, contactId, skillId }) {
+async function newEntryId(tx, { id, contactId, skillId }, taken) {
   if (!contactId) return id;
   for (let earlier = 0; ; earlier += 1) {
     const shared = idFrom(contactId, skillId, earlier);
-    if (!(await isIdUsed(tx, shared))) return shared;
+    if (!taken.includes(shared) && !(await isIdUsed(tx, shared))) return shared;
   }
 }
 
@@ -119,12 +117,14 @@ async function storeSkills(tx, phone, { values, base }, contact, store) {
   const ids = new Set([...opened, ...entries, ...present].map(({ id }) => id));
   const stored = await findRecords(tx, [...ids]);
 
+  const taken = [];
   for (const entry of entries) {
     // The same skill may have come from another phone since this form was opened.
     const twin = !asOpened(entry) && present.find((it) => it.skillId === entry.skillId && !asOpened(it));
     if (twin && isSame(twin, entry) && !isEditable(twin)) continue;
     const saved = twin && !twin.correctedCopyId ? twin : asOpened(entry);
-    const id = saved?.id ?? (await newEntryId(tx, entry));
+    const id = saved?.id ?? (await newEntryId(tx, entry, taken));
+    taken.push(id);
     await store({
       values: { ...entry, id },
       base: asOpened(entry),
@@ -163,10 +163,15 @@ export function saveEntryForm(phone, form, status) {
     }
 
     const main = await storeMain(tx, phone, form, status).catch(noteProblems);
-    await storeSkills(tx, phone, form, main ?? values, (part) =>
-      storePart(tx, phone, part, status).catch(noteProblems),
-    );
+    // A new skill has no form of its own and nothing to clash with, so all such are written together.
+    const added = [];
+    async function storeSkill(part) {
+      if (part.base || part.stored) await storePart(tx, phone, part, status);
+      else added.push(await checkedContent(tx, phone, part.values, status));
+    }
+    await storeSkills(tx, phone, form, main ?? values, (part) => storeSkill(part).catch(noteProblems));
     assertNoProblems("not_submittable", problems);
+    await addEntries(tx, phone, added, status);
     await removeScratch(tx, values.id);
     if (!base) await writeMeta(tx, { lastEntryType: values.type });
     return main;

@@ -1,7 +1,7 @@
 import { factsOf, KINDS } from "@practicum-logbook/domain";
 import { EVERY_FIELD, factsMissingFrom } from "@practicum-logbook/domain/testing";
 import { expect, test } from "vitest";
-import { drawNothing, recordMarkup } from "./recordMarkup.js";
+import { drawNothing, patientMarkup, recordMarkup } from "./recordMarkup.js";
 
 const AT = "2027-03-02T20:00:00+11:00";
 const SIGNED = {
@@ -32,3 +32,13 @@ test.each(Object.keys(KINDS))(
     expect(html).toContain("Manner: &lt;b&gt;Calm");
   },
 );
+
+test("under its patient, the PDF prints every field of a skill that the card's shape does not say", () => {
+  const printed = { ...SIGNED, ...NAMES, recordType: "entry" };
+  const contact = { ...printed, type: "patient_contact", patientSex: "female", narrative: "" };
+  const skill = { ...EVERY_FIELD.entry, ...printed, type: "skill_demonstration" };
+
+  const html = patientMarkup({ contact, records: [contact, skill] }, drawNothing).source;
+
+  expect(factsMissingFrom(html, factsOf(skill))).toEqual(["type", "contactId"]);
+});
