@@ -72,6 +72,33 @@ test("a coordinator approves a guest, who confirms at phone size", async ({ serv
   await desk.inspect("evaluations");
 });
 
+test("a link shows a patient as one card, whose skills are decided one by one", async ({
+  server,
+  openPage,
+}) => {
+  const { student, preceptor } = await aClass(server, 1);
+  const contact = entryOf(student, { type: "patient_contact", skillId: null, narrative: "Short of breath." });
+  const skill = entryOf(student, { contactId: contact.id });
+  const { token } = await signByMail(
+    student,
+    preceptor,
+    await store(student, skill, shiftOf(student, 9, 1), contact),
+  );
+  const site = await openOnPhone(openPage, server, token);
+  const card = site.page.locator("section", { hasText: "Short of breath." });
+
+  await card.getByRole("heading", { level: 3, name: student.skills[0].title }).waitFor();
+  await card.getByRole("radio", { name: "Reject" }).last().check();
+  await site.fill("What should the student fix?", "That was me.");
+  await site.inspect("confirm-patient");
+  await site.fill("Your full name", preceptor.name);
+  await site.press("Confirm 3 items");
+
+  await site.see("3 decisions recorded");
+  expect((await copyOf(student, contact)).status).toBe("verified");
+  expect((await copyOf(student, skill)).status).toBe("rejected");
+});
+
 test("pressing a link's buttons does nothing until a name is typed", async ({ server, openPage }) => {
   const { student, preceptor } = await aClass(server, 1);
   const [entry] = await store(student, entryOf(student));

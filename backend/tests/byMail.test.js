@@ -102,6 +102,21 @@ test("a guest who has confirmed signs by PIN there whatever imports say, and see
   expect(outcomes(await decideOnline(login, [unseen]))).toEqual(["not_found"]);
 });
 
+test("a guest who decides in Review signs by PIN there too", async () => {
+  const { student, coordinator } = await aClass(server, 1);
+  const guest = aGuest();
+  const [sent, next] = await submitEntries(student, 2);
+  await signByMail(student, guest, [sent]);
+  await settleGuest(coordinator, guest);
+  const login = await signIn(server, guest.email);
+  await login.ask("PUT /staff/pin", { pin: "730518" });
+
+  await decideOnline(login, await waitingFor(login));
+
+  const signer = { id: login.user.id, pin: "730518" };
+  expect(outcomes(await push(student, await signed(student, signer, next)))).toEqual(["accepted"]);
+});
+
 test("a sitting gets one mail, though it comes in two pushes and is sent again", async () => {
   const { student, preceptor } = await aClass(server, 1);
   const [first, second] = await submitEntries(student, 2);
@@ -191,6 +206,24 @@ test("coordinators are mailed of new addresses at most once an hour", async () =
   await countAfter(HOUR);
   await countAfter(2 * HOUR);
   expect(counts).toEqual([1, 1, 2, 2]);
+});
+
+test("an address that waits again, after its first request was taken back, is announced again", async () => {
+  const { student, coordinator } = await aClass(server, 1);
+  const guest = aGuest();
+  const [first, second, third] = await submitEntries(student, 3);
+  await signByMail(student, guest, [first]);
+  await tendAfter(MINUTE);
+  await push(student, withdrawalOf(first, 2));
+
+  for (const entry of [second, third]) {
+    await tendAfter(MINUTE);
+    await signByMail(student, guest, [entry]);
+    await tendAfter(HOUR);
+  }
+
+  const mails = await mailsTo(server, coordinator.email);
+  expect(mails.filter(({ text }) => text.includes("/site/guests"))).toHaveLength(2);
 });
 
 test("a waiting address that is imported as staff gets its link", async () => {

@@ -1,4 +1,5 @@
 import { beforeEach, expect, test } from "vitest";
+import { confirmLink, signByMail } from "../testing/byMail.js";
 import { aClass, useServer } from "../testing/fixture.js";
 import {
   changeOf,
@@ -70,6 +71,16 @@ test("only faculty can approve it again, online or by PIN", async () => {
   expect(outcomes(await decideOnline(preceptor, [waiting]))).toEqual(["faculty_only"]);
   expect(outcomes(await push(student, await signed(student, preceptor, entry)))).toEqual(["faculty_only"]);
   expect(outcomes(await decideOnline(coordinator, [waiting]))).toEqual(["accepted"]);
+});
+
+test("nor can a preceptor approve it from a link, though they can reject it there", async () => {
+  await overrule();
+  await push(student, changeOf(entry, 3));
+  const { items, token } = await signByMail(student, preceptor, [entry]);
+  const answer = async (verdict) => outcomes((await confirmLink(server, token, items, verdict)).data.results);
+
+  expect(await answer()).toEqual(["faculty_only"]);
+  expect(await answer({ decision: "reject", comment: "It is a duplicate." })).toEqual(["accepted"]);
 });
 
 test("an overruled shift gives up its hours", async () => {

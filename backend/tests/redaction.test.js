@@ -1,5 +1,6 @@
 import { randomBytes } from "node:crypto";
 import { beforeEach, expect, test } from "vitest";
+import { confirmLink, openLink, signByMail } from "../testing/byMail.js";
 import { aClass, useServer } from "../testing/fixture.js";
 import { serverHolds } from "../testing/search.js";
 import {
@@ -99,6 +100,73 @@ test("a signature made before two redactions still counts, but not one made befo
 
   expect(outcomes(await push(student, ...signOffs))).toEqual(["accepted", "conflict"]);
   await expectNoTrace();
+});
+
+test("a link that is out still works, and neither shows nor takes back what was removed", async () => {
+  const comment = `${name} was at ease.`;
+  const { items, token } = await signByMail(student, preceptor, [entry], { comment });
+  await redact();
+
+  expect((await openLink(server, token)).data.items).toMatchObject([
+    { record: { narrative: CLEAN }, comment: "[removed] was at ease." },
+  ]);
+  await confirmLink(server, token, items, { comment });
+
+  expect((await copyOf(student, entry)).status).toBe("verified");
+  await expectNoTrace();
+});
+
+test.each(["a PIN", "a wrong PIN", "an address"])(
+  "a comment that comes later with %s loses the name",
+  async (how) => {
+    const said = { comment: `Good with ${name}.`, answers: { NOTE: `Kind to ${name}.` } };
+    await redact();
+
+    if (how === "an address") await signByMail(student, preceptor, [entry], said);
+    else
+      await push(
+        student,
+        await signed(student, preceptor, entry, { ...said, ...(how !== "a PIN" && { pin: "000111" }) }),
+      );
+
+    expect(await serverHolds(server, "Good with [removed].")).toBe(true);
+    await expectNoTrace();
+  },
+);
+
+test("the same patient's other entries, their copies and any entry with the photo lose it too", async () => {
+  const narrative = `Oxygen for Zelda ${name}.`;
+  const contact = entryOf(student, { type: "patient_contact", skillId: null, narrative, status: "draft" });
+  const sibling = entryOf(student, { contactId: contact.id, narrative });
+  const quiet = entryOf(student, { contactId: contact.id });
+  const copy = entryOf(student, { correctsId: entry.id, contactId: contact.id, narrative });
+  const pictured = entryOf(student, { photoIds: entry.photoIds });
+  const unrelated = entryOf(student, { narrative: "Zelda, our driver, watched." });
+  await store(student, contact, sibling, quiet, copy, pictured, unrelated);
+  await push(student, await signed(student, preceptor, sibling));
+  await preceptor.ask("POST /staff/messages", {
+    entryId: quiet.id,
+    title: "Well done",
+    body: `${name} was at ease.`,
+  });
+
+  await redact();
+
+  const cut = { narrative: "Oxygen for [removed].", redactions: [{ byName: coordinator.name }] };
+  expect(await copyOf(student, sibling)).toMatchObject({ ...cut, status: "verified" });
+  expect((await copyOf(student, pictured)).photoIds).toEqual([keptPhotoId]);
+  for (const untouched of [quiet, unrelated]) expect((await copyOf(student, untouched)).revision).toBe(1);
+  await expectNoTrace();
+});
+
+test("a link to another student's entry does not carry a redaction there", async () => {
+  const other = await aClass(server, 1);
+  const [theirs] = await store(other.student, entryOf(other.student, { narrative: "With Zelda." }));
+  await store(student, entryOf(student, { correctsId: entry.id, contactId: theirs.id }));
+
+  await redact();
+
+  expect(await copyOf(other.student, theirs)).toMatchObject({ revision: 1, narrative: "With Zelda." });
 });
 
 test("what was signed is redacted after its entry has been deleted", async () => {

@@ -1,8 +1,11 @@
+import { DAY, MINUTE } from "@practicum-logbook/domain";
 import { beforeEach, expect, test } from "vitest";
+import { queueDailyMail } from "../src/services/messaging/dailyMail.service.js";
 import { anAuthenticator } from "../testing/authenticator.js";
-import { ask, call, mailedCode, signIn } from "../testing/client.js";
+import { aGuest, confirmLink, openLink, settleGuest, signByMail, tokensOf } from "../testing/byMail.js";
+import { ask, call, mailedCode, mailsTo, signIn } from "../testing/client.js";
 import { aClass, useServer } from "../testing/fixture.js";
-import { submitEntries } from "../testing/work.js";
+import { decideOnline, outcomes, submitEntries } from "../testing/work.js";
 
 const ORIGIN = "https://logbook.example.org";
 const server = useServer({ environment: { PUBLIC_URL: ORIGIN } });
@@ -35,6 +38,41 @@ test("one code opens each program, with its own role, PIN and students", async (
   expect((await there.ask("GET /staff/review")).entries).toEqual([]);
   server.clock.advance(1000);
   expect((await signIn(server, first.preceptor.email)).user.id).toBe(there.user.id);
+});
+
+test("each program sends its own daily mail, about its own students", async () => {
+  await addTo(second, first.preceptor);
+  const here = await signIn(server, first.preceptor.email);
+  await queueDailyMail(server.context);
+  await submitEntries(first.student, 3);
+  await decideOnline(holding(here, await switchTo(here, second)), await submitEntries(second.student, 1));
+
+  server.clock.advance(DAY + MINUTE);
+  await queueDailyMail(server.context);
+
+  const subjects = (await mailsTo(server, first.preceptor.email)).map(({ subject }) => subject);
+  expect(subjects.filter((subject) => subject.startsWith("Your sign-offs")).sort()).toEqual([
+    "Your sign-offs: 1 signed",
+    "Your sign-offs: 3 waiting",
+  ]);
+});
+
+test("a guest who is approved in one program is still a stranger in another", async () => {
+  const guest = aGuest();
+  const { items } = await signByMail(second.student, guest, await submitEntries(second.student, 1));
+  await signByMail(first.student, guest, await submitEntries(first.student, 1));
+  await settleGuest(first.coordinator, guest);
+
+  const [token, ...others] = await tokensOf(server, guest);
+  expect(others).toEqual([]);
+  expect((await openLink(server, token)).data.items).toMatchObject([
+    { record: { studentId: first.student.id } },
+  ]);
+  expect(outcomes((await confirmLink(server, token, items)).data.results)).toEqual(["not_found"]);
+  expect((await (await signIn(server, guest.email)).ask("GET /staff/review")).entries).toHaveLength(1);
+  expect((await second.coordinator.ask("GET /staff/guests")).guests).toMatchObject([
+    { ...guest, waiting: 1 },
+  ]);
 });
 
 test("switching a login off closes that program alone, and an earlier session can't reopen it", async () => {

@@ -1,6 +1,6 @@
 import { isSet } from "./content.js";
 import { forEachKind, KINDS } from "./kinds/index.js";
-import { formatDate, formatDay, formatWhen, writtenTime } from "./time.js";
+import { formatDate, formatDay, formatWhen, readerStamp, writtenTime } from "./time.js";
 
 // What every display of a record shows. A display lays these out, and so can't forget a field.
 
@@ -40,8 +40,15 @@ const SHOWN = forEachKind(({ fields, together }) =>
   }),
 );
 
+// The latest is enough to tell a reader that these are not all the words that were written.
+function redactionFacts({ redactions }, wording) {
+  const words = ({ byName, at }) => `${byName}, ${wording.when(readerStamp(at))}`;
+  const field = { label: "Redacted", words, phrase: (said) => `Redacted by ${said}` };
+  return (redactions ?? []).slice(-1).map((latest) => factOf("redactions", field, latest));
+}
+
 /**
- * All that a record says, in words.
+ * All that a record says, in words, and whether it was redacted.
  * @param {object} record with its `recordType`, and what `namesOf` gives
  * @param {Date | number} [now] days are then named from it, such as "Today"; without it they are written in full
  * @returns {Fact[]} none for what is unset
@@ -51,7 +58,8 @@ export function factsOf(record, now) {
   const wording = wordingAt(now);
   return SHOWN[record.recordType]
     .filter(([, fact]) => fact.fields.some((name) => isSet(fields[name], record[name])))
-    .map(([name, fact]) => factOf(name, fact, record[fact.fields[0]], record, wording));
+    .map(([name, fact]) => factOf(name, fact, record[fact.fields[0]], record, wording))
+    .concat(redactionFacts(record, wording));
 }
 
 /**

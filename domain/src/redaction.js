@@ -11,7 +11,13 @@ export const REMOVED = "[removed]";
 const LETTER = "[\\p{L}\\p{M}\\p{N}]";
 const WORD = new RegExp(`${LETTER}+`, "gu");
 
-const wordsIn = (text) => text.match(WORD) ?? [];
+/**
+ * The words and numbers of a text.
+ * @param {string} text
+ * @returns {string[]}
+ */
+export const wordsIn = (text) => text.match(WORD) ?? [];
+
 const isNameOrNumber = (word) => /[\p{Lu}\p{Lo}\p{N}]/u.test(word);
 
 // Each stretch of `before` that has no word of `after`.
@@ -50,14 +56,15 @@ export function removedFrom(before, after) {
  */
 export function cutterFor(removals) {
   const photoIds = removals.flatMap((removed) => removed.photoIds);
-  const patterns = removals
-    .flatMap(({ passages }) => passages)
+  const passages = removals.flatMap((removed) => removed.passages);
+  const patterns = [...passages]
     .sort((one, other) => other.length - one.length)
     .map((passage) => passage.replace(/[\\^$.*+?()[\]{}|/]/g, "\\$&"));
   const anyPassage = new RegExp(`(?<!${LETTER})(?:${patterns.join("|")})(?!${LETTER})`, "gu");
   const text = (words) => (patterns.length > 0 ? words.replace(anyPassage, REMOVED) : words);
   const answers = (given) => given && mapValues(given, (one) => (typeof one === "string" ? text(one) : one));
   return {
+    passages,
     photoIds,
     text,
     answers,
@@ -68,6 +75,21 @@ export function cutterFor(removals) {
     }),
     verdict: (verdict) => ({ ...verdict, comment: text(verdict.comment), answers: answers(verdict.answers) }),
   };
+}
+
+/**
+ * Brings some work into line with a redaction that was made to the versions which it was written on.
+ * @param {Told[]} versions
+ * @param {Told} redacted
+ * @returns {{ cutter: ReturnType<typeof cutterFor>, cut: <Content extends Told>(content: Content) => Content }}
+ */
+export function followRedaction(versions, redacted) {
+  const cutter = cutterFor(versions.map((version) => removedFrom(version, redacted)));
+  function cut(content) {
+    const isUntouched = versions.some(({ narrative }) => narrative === content.narrative);
+    return { ...content, ...cutter.told(content), ...(isUntouched && { narrative: redacted.narrative }) };
+  }
+  return { cutter, cut };
 }
 
 /**

@@ -92,21 +92,18 @@ export async function updateGuests(trx, programId, emails, change) {
 }
 
 /**
- * The programs with a waiting guest that their coordinators have not been mailed about.
+ * Each address that waits for approval, with when its oldest waiting item came and when it was last announced.
  * @param {Database} db
- * @returns {Promise<string[]>}
+ * @returns {Promise<{ programId: string, waitsSince: string, announcedAt: number | null }[]>}
  */
-export function listProgramsWithNewGuests(db) {
-  const waiting = openRequests(db).where({
-    state: "unapproved",
-    "mailRequests.programId": db.ref("guests.programId"),
-    "mailRequests.email": db.ref("guests.email"),
-  });
-  return db("guests")
-    .whereNull("announcedAt")
-    .whereExists(waiting.select("id"))
-    .distinct()
-    .pluck("programId");
+export function listWaitingGuests(db) {
+  return db("mailRequests")
+    .join("mailSignOffs", "requestId", "mailRequests.id")
+    .join("guests", { "guests.programId": "mailRequests.programId", "guests.email": "mailRequests.email" })
+    .where({ state: "unapproved", ending: null })
+    .groupBy("guests.programId", "guests.email", "announcedAt")
+    .select("guests.programId", "announcedAt")
+    .min("checkedAt as waitsSince");
 }
 
 /**
@@ -119,7 +116,7 @@ export function tallyUnapproved(db, programId) {
   return db("mailRequests")
     .join("mailSignOffs", "requestId", "mailRequests.id")
     .join("records", "records.id", "recordId")
-    .join("placements", "placements.id", "placementId")
+    .leftJoin("placements", "placements.id", "placementId")
     .join("users", "users.id", "mailRequests.studentId")
     .where({ "mailRequests.programId": programId, state: "unapproved", ending: null })
     .groupBy("mailRequests.email", "users.id", "users.name", "siteName")

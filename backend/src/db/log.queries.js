@@ -92,3 +92,18 @@ export function listContentEvents(db, studentId, recordIds) {
     .orderBy("seq")
     .select("recordId", "contentHash", "serverAt");
 }
+
+/**
+ * The revisions of some records that only say how a request by mail has fared.
+ * @param {Database} db
+ * @param {string} studentId
+ * @param {string[]} recordIds
+ * @returns {Promise<{ recordId: string, revision: number }[]>}
+ */
+export function listRequestNews(db, studentId, recordIds) {
+  return db("events")
+    .where({ studentId })
+    .where(among(db, "recordId", recordIds))
+    .whereIn("action", ["request_moved", "request_ended"])
+    .select("recordId", "revision");
+}

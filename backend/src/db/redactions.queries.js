@@ -89,3 +89,32 @@ export async function removeUnfinishedFiles(trx, studentId, ids) {
     .where(among(trx, "id", ids))
     .delete();
 }
+
+/**
+ * A student's entries that name a patient contact, or an entry that they correct.
+ * @param {Database} db
+ * @param {string} studentId
+ * @returns {Promise<{ id: string, contactId: string | null, originalId: string | null }[]>}
+ */
+export function listEntryLinks(db, studentId) {
+  return db("records")
+    .where({ studentId })
+    .whereRaw('coalesce("contactId", "correctsId", "earlierCorrectsId") is not null')
+    .select("id", "contactId", { originalId: db.raw('coalesce("correctsId", "earlierCorrectsId")') });
+}
+
+/**
+ * The ids of a student's entries that have one of some photos, or had it when they were signed.
+ * @param {Database} db
+ * @param {string} studentId
+ * @param {string[]} photoIds
+ * @returns {Promise<string[]>}
+ */
+export async function listEntriesWithPhotos(db, studentId, photoIds) {
+  const within = (table) =>
+    db(table)
+      .where({ studentId })
+      .where(among(db, "fileId", photoIds))
+      .select("recordId");
+  return (await within("recordPhotos").union(within("signedPhotos"))).map(({ recordId }) => recordId);
+}

@@ -11,12 +11,15 @@ import {
   withAwaiting,
 } from "./sql.js";
 
+const REDACTIONS = `coalesce(
+  (SELECT sealed ->> 'redactions' FROM server_versions WHERE recordId = entries.id), '[]') AS redactions`;
+
 /** How `records.js` stores an entry. */
 export const entryTable = {
   name: "entries",
   fields: [...KINDS.entry.hashedFirst, "score"],
-  jsonFields: ["photoIds"],
-  lookedUp: ["originalId", CORRECTED_COPY_ID],
+  jsonFields: ["photoIds", "redactions"],
+  lookedUp: ["originalId", CORRECTED_COPY_ID, REDACTIONS],
   derived: {
     // Sorting by the time as written keeps each day's entries together, whatever their offsets.
     sortKey: (entry) => entry.occurredAt ?? entry.updatedAt,

@@ -8,6 +8,7 @@ import { openLog } from "../audit/trail.service.js";
 import { gatherFeedback } from "../messaging/feedback.js";
 import { deliverMessages } from "../messaging/mailbox.service.js";
 import { endingOf, openLedger } from "../signOff/byMail/ledger.js";
+import { withoutRemovedWords } from "./removedWords.js";
 import { cutTraces } from "./traces.js";
 
 /** @typedef {import("../../db/records.queries.js").StoredRecord} StoredRecord */
@@ -106,6 +107,7 @@ export async function openChangeSet(context, trx, studentIds, actor) {
     keepSigned: (signed) => signedContents.push(signed),
     /** @param {import("./traces.js").Cut} cut */
     cutTraces: (cut) => cuts.push(cut),
+    withoutRemovedWords: (copy, verdict) => withoutRemovedWords(context, copy, verdict),
     addMessage: (message) => messages.push(message),
 
     /**

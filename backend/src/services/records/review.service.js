@@ -13,6 +13,7 @@ import { findLabels } from "../../db/curriculum.queries.js";
 import { openCorrectedCopies } from "./correctedCopies.js";
 import { openDoubleCounts } from "./doubleCounts.js";
 import { findQuestions } from "../program/questions.js";
+import { admitSigner } from "../signOff/byMail/requests.js";
 import { unconfirmedByRecord } from "../signOff/unconfirmed.js";
 
 /** @typedef {import("../../context.js").Context} Context */
@@ -158,6 +159,7 @@ export function signOffOnline(context, staff, { items, decision, comment }) {
       comment,
       signedAt: changes.log.serverAt,
     };
+    const askedOfThem = [];
     const take = ({ recordType, recordId, revision, answers }) => {
       const record = records.get(recordId);
       if (record?.recordType !== recordType) return refused(notFound(recordType));
@@ -165,6 +167,7 @@ export function signOffOnline(context, staff, { items, decision, comment }) {
         return conflict(record.copy);
       const refusal = signerRefusal(record, decision, staff) ?? doubles.refusalOf(record, decision);
       if (refusal) return refused(refusal);
+      if (record.copy.awaiting?.email === staff.email) askedOfThem.push(record.copy);
       decide(changes, record, {
         id: newServerId(),
         ...verdict,
@@ -174,6 +177,8 @@ export function signOffOnline(context, staff, { items, decision, comment }) {
       });
       return accepted(record.copy.revision, record.copy);
     };
-    return { results: items.map((item) => ({ id: item.recordId, ...take(item) })) };
+    const results = items.map((item) => ({ id: item.recordId, ...take(item) }));
+    await admitSigner(trx, changes, staff, askedOfThem);
+    return { results };
   });
 }

@@ -55,9 +55,10 @@ export function fileSignOff(
   const storedHash = isDeleted ? null : contentHashOf(recordType, copy);
   const contentHash = signedHash ?? storedHash;
   if (contentHash === storedHash) changes.keepSigned({ recordType, contentHash, copy });
+  const said = changes.withoutRemovedWords(copy, verdict);
   changes.addSignOff({
-    ...verdict,
-    answers: JSON.stringify(answersOf(verdict)) ?? null,
+    ...said,
+    answers: JSON.stringify(answersOf(said)) ?? null,
     preceptorId: preceptor.id,
     studentId: copy.studentId,
     recordType,
@@ -88,10 +89,11 @@ export function signerRefusal({ copy }, decision, { role }) {
  * Verifies or rejects a submitted record, or overrules a verified one, and sends any comment to its student.
  * @param {import("../records/changeSet.js").ChangeSet} changes
  * @param {StoredRecord} record
- * @param {Verdict} verdict one whose maker has been proved
+ * @param {Verdict} given one whose maker has been proved
  * @param {string} [changeId] the device's id for the change
  */
-export function decide(changes, record, verdict, changeId) {
+export function decide(changes, record, given, changeId) {
+  const verdict = changes.withoutRemovedWords(record.copy, given);
   const { preceptor, sittingPublic, ...shown } = verdict;
   const { id: signOffId, decision, comment, overrules } = verdict;
   const status = nextStatus(record.copy.status, overrules ? "overrule" : decision);

@@ -1,6 +1,6 @@
 import { formatOf, RECORD_FORMAT, RuleError } from "@practicum-logbook/domain";
 import { writeTransaction } from "../../db/database.js";
-import { findEventsByChange } from "../../db/log.queries.js";
+import { findEventsByChange, listRequestNews } from "../../db/log.queries.js";
 import { findDeletions, findRecords } from "../../db/records.queries.js";
 import { loadAssignments } from "../program/assignments.js";
 import { assertMayChange } from "./changeLimit.js";
@@ -36,6 +36,7 @@ import { sealedCopy } from "./restores/seals.js";
  * @property {Map<string, import("../../db/records.queries.js").StoredRecord>} records by id, anyone's
  * @property {Map<string, string>} deletedBy the student of each deleted id
  * @property {Map<string, number>} bases the revision that this request has left each record at
+ * @property {Set<string>} requestNews each `recordId revision` that only says how a request by mail has fared
  * @property {Set<string>} blocked records whose later items must wait
  * @property {import("../program/assignments.js").Assignments} assignments
  * @property {Awaited<ReturnType<typeof openShiftCalendar>>} calendar
@@ -48,6 +49,17 @@ import { sealedCopy } from "./restores/seals.js";
 
 const RECORD_STEPS = { delete: deleteRecord, withdraw: withdrawRecord };
 const WAITING = { code: "waiting", message: "This waits for an earlier change to the same record." };
+
+async function loadRequestNews(trx, student, items, records) {
+  const revisedIds = new Set(
+    items.filter(({ change }) => change?.action !== "sign").map(({ recordId }) => recordId),
+  );
+  const askedIds = records
+    .filter(({ copy }) => "awaiting" in copy && revisedIds.has(copy.id))
+    .map(({ copy }) => copy.id);
+  const news = askedIds.length > 0 ? await listRequestNews(trx, student.id, askedIds) : [];
+  return new Set(news.map(({ recordId, revision }) => `${recordId} ${revision}`));
+}
 
 async function loadPush(context, trx, student, changes, items, format) {
   const contentsOf = (recordType) =>
@@ -66,6 +78,7 @@ async function loadPush(context, trx, student, changes, items, format) {
     records: new Map(records.map((record) => [record.copy.id, record])),
     deletedBy: new Map(deletions.map(({ recordId, studentId }) => [recordId, studentId])),
     bases: new Map(),
+    requestNews: await loadRequestNews(trx, student, items, records),
     blocked: new Set(),
     assignments: await loadAssignments(trx, student.id, student.programId),
     calendar: await openShiftCalendar(trx, student.id, contentsOf("shift"), changes.log.now),
@@ -117,7 +130,9 @@ function apply(push, { change, fault, recordId }) {
   if (change.recordType === "message") return push.readMarks.take(change);
   if (change.recordType === "signOff") return push.signOffs.take(change);
   if (change.recordType === "mailSignOff") return push.requests.take(change);
-  const base = push.bases.get(recordId) ?? change.revision;
+  let base = push.bases.get(recordId) ?? change.revision;
+  // That a guest was approved, or a link ran out, is nothing for the student to choose between.
+  while (push.requestNews.has(`${recordId} ${base + 1}`)) base += 1;
   return (RECORD_STEPS[change.action] ?? writeRecord)(push, change, base);
 }
 

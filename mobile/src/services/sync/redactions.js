@@ -1,4 +1,4 @@
-import { cutterFor, removedFrom } from "@practicum-logbook/domain";
+import { followRedaction } from "@practicum-logbook/domain";
 import { itemsFor } from "../../db/queue.js";
 import { findRecord, putRecords } from "../../db/records.js";
 import { hasUnerased, markErased, noteRedactions, rewriteJson } from "../../db/redactions.js";
@@ -20,6 +20,10 @@ const CONTENTS = [
   ["scratch", "form"],
   ["scratch", "base"],
 ];
+const VERDICTS = [
+  ["verdicts", "verdict"],
+  ["mail_sign_offs", "signOff"],
+];
 
 // The versions that the student's unsent work was made on.
 async function versionsBefore(tx, recordId, mine) {
@@ -33,16 +37,14 @@ async function cutFromUnsent(tx, phone, theirs) {
   const { recordId, copy } = theirs;
   const mine = await findRecord(tx, recordId);
   const versions = await versionsBefore(tx, recordId, mine);
-  const cutter = cutterFor(versions.map((version) => removedFrom(version, copy)));
-  const cut = (content) => {
-    if (!("narrative" in content) || content.seal) return content;
-    const isUntouched = versions.some(({ narrative }) => narrative === content.narrative);
-    return { ...content, ...cutter.told(content), ...(isUntouched && { narrative: copy.narrative }) };
-  };
+  const { cutter, cut: cutContent } = followRedaction(versions, copy);
+  const cut = (content) => ("narrative" in content && !content.seal ? cutContent(content) : content);
+  // A request that only asks has no comment.
+  const cutVerdict = (verdict) => (verdict.decision ? cutter.verdict(verdict) : verdict);
 
   if (mine) await putRecords(tx, "entry", [{ ...cut(mine), signOffs: mine.signOffs.map(cutter.verdict) }]);
   for (const place of CONTENTS) await rewriteJson(tx, recordId, place, cut);
-  await rewriteJson(tx, recordId, ["verdicts", "verdict"], cutter.verdict);
+  for (const place of VERDICTS) await rewriteJson(tx, recordId, place, cutVerdict);
   // After a restore, the phone's sealed copy may hold a decision that this one lacks, so it is handed back first.
   if (!(await findDoubts(tx, [recordId])).has(recordId)) await noteCopies(tx, [theirs]);
   await pruneUploads(tx, [recordId]);

@@ -1,6 +1,7 @@
 import {
   answersTo,
   countOf,
+  groupByPatient,
   openingVerdict,
   parseOrRefuse,
   signerNameSchema,
@@ -77,6 +78,7 @@ export function ConfirmForm({ token, confirmation: { studentName, items, changed
   const ref = useFirstFault(send.error);
   const isMended = send.error?.code === "unanswered" && isAnswered(problems);
   const hasTried = !send.isIdle;
+  const records = items.map(({ record }) => record);
   const signatureIds = new Set(items.flatMap(({ signatureId }) => signatureId ?? []));
 
   return (
@@ -88,14 +90,22 @@ export function ConfirmForm({ token, confirmation: { studentName, items, changed
             {changed.length === 1 ? "is" : "are"} left out.
           </Notice>
         )}
-        {items.map(({ id, record }, at) => (
-          <ConfirmItem
-            key={id}
-            record={record}
-            verdict={verdicts[at]}
-            errors={hasTried ? { ...ofVerdicts[at], answers: ofAnswers[at] } : undefined}
-            onChange={(verdict) => setVerdicts(verdicts.with(at, verdict))}
-          />
+        {groupByPatient(records).map((group) => (
+          <Card key={group.id}>
+            {group.records.map((record) => {
+              const at = records.indexOf(record);
+              return (
+                <ConfirmItem
+                  key={record.id}
+                  record={record}
+                  contact={group.contact ?? record}
+                  verdict={verdicts[at]}
+                  errors={hasTried ? { ...ofVerdicts[at], answers: ofAnswers[at] } : undefined}
+                  onChange={(verdict) => setVerdicts(verdicts.with(at, verdict))}
+                />
+              );
+            })}
+          </Card>
         ))}
         <Card>
           {Array.from(signatureIds, (id) => (

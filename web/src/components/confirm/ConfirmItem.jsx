@@ -2,7 +2,7 @@ import { earlierVerdicts } from "@practicum-logbook/domain";
 import { useState } from "react";
 import { Questions } from "@/components/records/Questions";
 import { Prose, RecordContent, RecordPlace } from "@/components/records/RecordContent";
-import { Button, Card, Choices, Field, Notice } from "@/components/ui";
+import { Button, Choices, Field, Notice } from "@/components/ui";
 import { recordTitle } from "@/utils/records";
 
 const DECISIONS = [
@@ -10,18 +10,22 @@ const DECISIONS = [
   { value: "reject", words: "Reject" },
 ];
 
-/** One record on a link's page, with the signer's verdict on it. */
-export function ConfirmItem({ record, verdict, errors = {}, onChange }) {
+/** One record on a link's page, with the signer's verdict on it. A skill stands under its patient's `contact`. */
+export function ConfirmItem({ record, contact, verdict, errors = {}, onChange }) {
   const { decision, comment, answers } = verdict;
   const [wantsComment, setWantsComment] = useState(comment !== "");
   const change = (field) => (value) => onChange({ ...verdict, [field]: value });
   return (
-    <Card>
-      <h2 className="text-base font-bold">
-        {recordTitle(record)}
-        <RecordPlace record={record} />
-      </h2>
-      <RecordContent record={record} />
+    <div className="space-y-4 border-line not-first:border-t not-first:pt-4">
+      {contact === record ? (
+        <h2 className="text-base font-bold">
+          {recordTitle(record)}
+          <RecordPlace record={record} />
+        </h2>
+      ) : (
+        <h3 className="font-semibold wrap-anywhere">{recordTitle(record)}</h3>
+      )}
+      <RecordContent record={record} contact={contact} />
       {earlierVerdicts(record).map((earlier) => (
         <Notice key={earlier.id} tone={earlier.decision === "reject" ? "warning" : "info"}>
           <b className="font-semibold">{earlier.title}</b>
@@ -56,6 +60,6 @@ export function ConfirmItem({ record, verdict, errors = {}, onChange }) {
         errors={errors.answers}
         onChange={change("answers")}
       />
-    </Card>
+    </div>
   );
 }

@@ -1,5 +1,4 @@
 import { factLine, factsOf, factsUnderPatient } from "@practicum-logbook/domain";
-import { when } from "@/utils/format";
 import { Photo } from "./Files";
 
 // `RecordPlace` and the title above it say these, and `RecordContent` all the rest.
@@ -16,9 +15,6 @@ function scoreFacts({ score, suggestedScore }) {
   const [label, words] = Number.isInteger(score) ? ["Score", score] : ["Suggested score", suggestedScore];
   return Number.isInteger(words) ? [{ name: "score", label, words }] : [];
 }
-
-const redactionFacts = ({ redactions = [] }) =>
-  redactions.map(({ id, at, byName }) => ({ name: id, label: "Redacted", words: `${byName}, ${when(at)}` }));
 
 /** Labels, each over its words. */
 export function FactList({ facts }) {
@@ -44,7 +40,7 @@ export function RecordContent({ record, contact = record }) {
   const shaped = (wanted) => facts.filter(({ shape }) => shape === wanted);
   return (
     <>
-      <FactList facts={[...shaped("line"), ...scoreFacts(record), ...redactionFacts(record)]} />
+      <FactList facts={[...shaped("line"), ...scoreFacts(record)]} />
       {shaped("prose").map(({ name, words }) => (
         <Prose key={name}>{words}</Prose>
       ))}

@@ -1,7 +1,7 @@
 import { LIMITS } from "@practicum-logbook/domain";
 import { readTransaction, writeTransaction } from "../../../db/database.js";
 import { findOwnFile } from "../../../db/files.queries.js";
-import { admitToPlacements, findSigner, listCoordinatorEmails } from "../../../db/guests.queries.js";
+import { findSigner, listCoordinatorEmails } from "../../../db/guests.queries.js";
 import { findLinkedRequest } from "../../../db/mailRequests.queries.js";
 import { findPinFailures } from "../../../db/pins.queries.js";
 import { findProfile } from "../../../db/reference.queries.js";
@@ -17,7 +17,7 @@ import { hasMovedOn } from "../signedRecord.js";
 import { unconfirmedByRecord } from "../unconfirmed.js";
 import { expiryOf } from "./links.js";
 import { denialMail } from "./mails.js";
-import { changeRequests, endRequest, noteSigners, withItems } from "./requests.js";
+import { admitSigner, changeRequests, endRequest, withItems } from "./requests.js";
 
 /** @typedef {import("../../../context.js").Context} Context */
 
@@ -126,7 +126,7 @@ export function confirm(context, confirmation) {
     const waiting = new Map(confirmable(open).map((item) => [item.id, item]));
     const inHand = new Map(open.records.map((record) => [record.copy.id, record]));
     const doubles = await openDoubleCounts(trx, inHand);
-    const placementIds = new Set();
+    const decided = [];
 
     function take({ id, ...verdict }) {
       const item = waiting.get(id);
@@ -136,7 +136,7 @@ export function confirm(context, confirmation) {
         signerRefusal(record, verdict.decision, signer) ?? doubles.refusalOf(record, verdict.decision);
       if (refusal) return refused(refusal);
       waiting.delete(id);
-      placementIds.add(record.copy.placementId);
+      decided.push(record.copy);
       changes.byMail.end(record.copy.id, "confirmed");
       decide(changes, record, {
         ...verdict,
@@ -151,7 +151,7 @@ export function confirm(context, confirmation) {
     }
 
     const results = confirmation.items.map((item) => ({ id: item.id, ...take(item) }));
-    if (await admitToPlacements(trx, signer.id, placementIds)) noteSigners(changes, open.request);
+    await admitSigner(trx, changes, { id: signer.id, email: open.request.email }, decided);
     return { results };
   });
 }

@@ -26,7 +26,7 @@ function describeGuest({ email, name }, tallies) {
     email,
     name,
     students: [...students.values()],
-    siteNames: [...new Set(tallies.map(({ siteName }) => siteName))],
+    siteNames: [...new Set(tallies.flatMap(({ siteName }) => siteName ?? []))],
     waiting: tallies.reduce((sum, { total }) => sum + total, 0),
   };
 }

@@ -16,11 +16,12 @@ const mail = (to, subject, ...paragraphs) => ({ to, subject, text: paragraphs.jo
 export function linkMail({ settings }, about) {
   const { program, email, studentName, siteNames, count, token, expiresAt, isReminder } = about;
   const items = countOf(count, "item");
+  const from = siteNames.length > 0 ? ` from ${siteNames.join(" and ")}` : "";
   const lastDay = formatDate(writtenDate(toStamp(new TZDate(expiresAt, program.timeZone))));
   return mail(
     email,
     `${isReminder ? "Reminder: confirm" : "Confirm"} ${items} for ${studentName}`,
-    `${studentName}, a student of ${program.name}, asks you to confirm ${items} from ${siteNames.join(" and ")}. Nothing counts until you do.`,
+    `${studentName}, a student of ${program.name}, asks you to confirm ${items}${from}. Nothing counts until you do.`,
     `Read and confirm here, with no login:\n${settings.publicUrl}/site/confirm#${token}`,
     `The link ends on ${lastDay}. It signs in your name, so don't pass it on. If you did not work with this student, open it and choose "This was not me".`,
   );

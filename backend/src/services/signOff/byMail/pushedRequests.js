@@ -112,7 +112,7 @@ export async function openPushedRequests(context, trx, push, mailSignOffs) {
     /** Takes one, and gives its result. It throws a `RuleError` to refuse it. */
     take({ id: changeId, at, record: sent }) {
       const record = ownRecord(push, sent);
-      const row = toRow(studentId, sent);
+      const row = toRow(studentId, changes.withoutRemovedWords(record.copy, sent));
       const said = { ...row, email: sent.email };
       const earlier = facts.items.get(sent.id);
       const isRepeat = earlier && REPEATED.every((field) => earlier[field] === said[field]);

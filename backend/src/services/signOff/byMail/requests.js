@@ -1,4 +1,5 @@
 import { countOf, groupBy } from "@practicum-logbook/domain";
+import { admitToPlacements } from "../../../db/guests.queries.js";
 import { findOpenRequests, listItemsOf, saveRequests } from "../../../db/mailRequests.queries.js";
 import { findRecords } from "../../../db/records.queries.js";
 import { openChangeSet } from "../../records/changeSet.js";
@@ -84,6 +85,21 @@ export function showState(changes, { request, records }) {
  */
 export function noteSigners(changes, { studentId, email }) {
   changes.log.append({ studentId, action: "edit", recordType: "reference", detail: `Signer ${email}` });
+}
+
+/**
+ * Lets someone sign by PIN from now on at the placements of some records that they were asked to decide, and did.
+ * @param {import("../../../db/database.js").Database} trx
+ * @param {ChangeSet} changes
+ * @param {{ id: string, email: string }} signer
+ * @param {object[]} copies
+ */
+export async function admitSigner(trx, changes, { id, email }, copies) {
+  const placed = copies.filter(({ placementId }) => placementId);
+  for (const [studentId, own] of groupBy(placed, (copy) => copy.studentId)) {
+    const placementIds = new Set(own.map(({ placementId }) => placementId));
+    if (await admitToPlacements(trx, id, placementIds)) noteSigners(changes, { studentId, email });
+  }
 }
 
 /**

@@ -5,7 +5,7 @@ import {
   listApprovedRequests,
   listCoordinatorEmails,
   listGuests,
-  listProgramsWithNewGuests,
+  listWaitingGuests,
   tallyUnapproved,
   updateGuests,
 } from "../../../db/guests.queries.js";
@@ -80,7 +80,10 @@ export async function tendMailRequests(context) {
     );
   }
   await writeTransaction(db, (trx) => retireEndedRequests(trx, clock.now()));
-  for (const programId of await listProgramsWithNewGuests(db)) {
+  const unannounced = (await listWaitingGuests(db)).filter(
+    ({ waitsSince, announcedAt }) => Date.parse(waitsSince) > (announcedAt ?? 0),
+  );
+  for (const programId of new Set(unannounced.map((guest) => guest.programId))) {
     await writeTransaction(db, (trx) => announceGuests(context, trx, programId));
   }
 }
