@@ -1,6 +1,7 @@
 import { TZDate, tzOffset } from "@date-fns/tz";
-import { MINUTE, toStamp, writtenDate } from "@practicum-logbook/domain";
+import { MINUTE } from "@practicum-logbook/domain";
 import { addDays } from "date-fns/addDays";
+import { lightFormat } from "date-fns/lightFormat";
 import { startOfDay } from "date-fns/startOfDay";
 
 /**
@@ -25,7 +26,7 @@ export const nextMidnight = (moment, timeZone) =>
  * @param {number} moment
  * @returns {string}
  */
-export const todayIn = (timeZone, moment) => writtenDate(toStamp(new TZDate(moment, timeZone)));
+export const todayIn = (timeZone, moment) => lightFormat(new TZDate(moment, timeZone), "yyyy-MM-dd");
 
 /**
  * Makes a reader of the time that a wall clock showed. A phone's time stays as it was written, and the server's,
