@@ -1,7 +1,7 @@
 import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
 import { expect, test } from "vitest";
-import { DAY, stampAt, toStamp, writtenDate } from "./time.js";
+import { DAY, HOUR, stampAt, startOfMinute, toStamp, writtenDate } from "./time.js";
 
 test("a typed time is the engine's on every day of a year, those on which clocks change included", () => {
   for (let day = 0; day < 365; day += 1) {
@@ -11,4 +11,10 @@ test("a typed time is the engine's on every day of a year, those on which clocks
       expect([stampAt(date, time), toStamp(local)]).toEqual([formatISO(local), formatISO(local)]);
     }
   }
+});
+
+test("a minute starts within itself in every hour of a year, the repeated one included", () => {
+  const hours = Array.from({ length: 365 * 24 }, (_, hour) => Date.UTC(2027, 0, 1) + hour * HOUR);
+
+  expect(hours.filter((hour) => startOfMinute(hour + 59_999) !== hour)).toEqual([]);
 });

@@ -8,6 +8,13 @@ export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
+/**
+ * Drops a moment's seconds. date-fns does that on the wall clock, and so loses an hour when clocks go back.
+ * @param {number} moment
+ * @returns {number}
+ */
+export const startOfMinute = (moment) => moment - (moment % MINUTE);
+
 let minutesEastAt = (moment) => -new Date(moment).getTimezoneOffset();
 
 /**

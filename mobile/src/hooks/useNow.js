@@ -1,5 +1,4 @@
-import { MINUTE } from "@practicum-logbook/domain";
-import { startOfMinute } from "date-fns/startOfMinute";
+import { MINUTE, startOfMinute } from "@practicum-logbook/domain";
 import { useSyncExternalStore } from "react";
 import { onForegroundChange } from "@/device/appState";
 import { currentTime } from "@/store/clock";
@@ -20,9 +19,9 @@ function watchClock(onChange) {
 
 /**
  * The start of the present minute, or other unit. The component renders again as that turns.
- * @param {(moment: number) => Date} [startOfUnit]
+ * @param {(moment: number) => number} [startOfUnit]
  * @returns {number}
  */
 export function useNow(startOfUnit = startOfMinute) {
-  return useSyncExternalStore(watchClock, () => startOfUnit(currentTime()).getTime());
+  return useSyncExternalStore(watchClock, () => startOfUnit(currentTime()));
 }

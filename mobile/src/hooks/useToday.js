@@ -1,7 +1,7 @@
 import { stampAt, toStamp, writtenDate } from "@practicum-logbook/domain";
 import { useNow } from "./useNow";
 
-const startOfDay = (moment) => new Date(stampAt(writtenDate(toStamp(moment)), "00:00"));
+const startOfDay = (moment) => Date.parse(stampAt(writtenDate(toStamp(moment)), "00:00"));
 
 /**
  * The start of today, kept up to date so that "Today" stays true.

@@ -8,9 +8,9 @@ import {
   RuleError,
   sameContent,
   shiftInterval,
+  startOfMinute,
   toStamp,
 } from "@practicum-logbook/domain";
-import { startOfMinute } from "date-fns/startOfMinute";
 import { findScratch, putScratch } from "../db/scratch.js";
 import { findOpenShift, shiftPage, shiftsAround } from "../db/shifts.js";
 import { gatherEndedDrafts } from "../db/work.js";
