@@ -1,5 +1,4 @@
 import { HOUR, isContact, MINUTE, RuleError } from "@practicum-logbook/domain";
-import { findRecord } from "../src/db/records.js";
 import { saveEntryForm } from "../src/services/entryForm.service.js";
 import { autosaveForm, discardForm, saveForm } from "../src/services/form.service.js";
 import {
@@ -16,6 +15,7 @@ import { handBackOf, push } from "../../backend/testing/work.js";
 import { Killed, NETWORKS } from "./device.js";
 import { logPatient, saveChanged, ticksFor } from "./patients.js";
 import { guestConfirms, guestSigns } from "./storyGuests.js";
+import { noteDecision, notingAnswers } from "./storyLedger.js";
 import { allRecords, KINDS, markOf, NAMING } from "./storyRecords.js";
 import { mistyping, signOff, typedIn } from "./student.js";
 
@@ -122,12 +122,10 @@ export const EVENTS = {
     const at = (await getSkills(phone)).skills.findIndex(({ id }) => !logged.includes(id));
     const more = await ticksFor(phone, [markedSkill(world, at)]);
     const adding = ({ ticks }) => ({ ticks: [...ticks, ...more] });
-    await saveChanged(phone, await KINDS.entry.open(phone, contact.id), adding, flag ? "submitted" : "draft");
-    // The form also saves those of the patient's entries that were rejected.
-    for (const { id, status } of await KINDS.entry.onPhone(phone)) {
-      const wasRejected = records.some((before) => before.id === id && before.status === "rejected");
-      if (wasRejected && status !== "rejected") world.ledger.savedIds.push(id);
-    }
+    const opened = await KINDS.entry.open(phone, contact.id);
+    await notingAnswers(world.ledger, phone, () =>
+      saveChanged(phone, opened, adding, flag ? "submitted" : "draft"),
+    );
   },
   // Neither phone knows of the other's, so two shifts overlap. Either may be signed before it is sent.
   async logOnBothPhones(world, _device, dice) {
@@ -151,7 +149,8 @@ export const EVENTS = {
     if (!form) return;
     device.form = null;
     const save = form.recordType === "entry" ? saveEntryForm : saveForm;
-    const saved = await trySaving(world, save(phone, form, flag ? "submitted" : "draft"), form.base);
+    const saving = notingAnswers(world.ledger, phone, () => save(phone, form, flag ? "submitted" : "draft"));
+    const saved = await trySaving(world, saving, form.base);
     if (!saved) await discardForm(phone, form.values.id);
   },
   async edit(world, device, dice) {
@@ -203,7 +202,13 @@ export const EVENTS = {
     if (record) await guestSigns(world, device.phone, record, dice);
     if (dice.flag) await EVENTS.sync(world, device);
   },
-  guestConfirms: (world, _device, dice) => guestConfirms(world, dice),
+  guestConfirms: (world, { phone }, dice) => guestConfirms(world, phone, dice),
+  // A request needs three steps to be decided, which few stories would take by chance.
+  async guestSignsAndConfirms(world, device, dice) {
+    await EVENTS.guestSigns(world, device, { ...dice, flag: true });
+    await EVENTS.guestConfirms(world, device, dice);
+    if (dice.flag) await EVENTS.sync(world, device);
+  },
   async takeBack({ ledger }, device, dice) {
     const record = await pickOnPhone(device, dice, "submitted");
     if (!record) return;
@@ -285,14 +290,9 @@ export const EVENTS = {
   async decideOnline(world, device, dice) {
     const record = await pickOnServer(world, dice, "submitted");
     if (!record) return;
-    await world.program.decide(record.id, dice.flag ? "approve" : "reject");
-    world.ledger[dice.flag ? "approvedOnline" : "overruled"].add(markOf(record));
-    const mine = await device.phone.db.read((tx) => findRecord(tx, record.id));
-    const isStale = !mine || markOf(mine) !== markOf(record) || ["draft", "rejected"].includes(mine.status);
-    world.ledger.hasStaleApproval ||= dice.flag && isStale;
-    // A decision that meets unsent work is a conflict, restore or none. One that meets only restored work is not.
-    const isContested = world.ledger.takenBack.has(markOf(record)) || (dice.flag && isStale);
-    world.ledger.disturbed ||= isContested && mine?.syncState !== "synced";
+    const decision = dice.flag ? "approve" : "reject";
+    await world.program.decide(record.id, decision);
+    await noteDecision(world.ledger, device.phone, record, decision);
   },
   async correctOnline(world, _device, { pick }) {
     const entry = await pickOnServer(world, { kind: "entry", pick }, "submitted");

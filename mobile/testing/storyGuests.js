@@ -3,6 +3,7 @@ import { openLink, tokensOf } from "../../backend/testing/byMail.js";
 import { call } from "../../backend/testing/client.js";
 import { listWaiting } from "../src/services/sync/status.service.js";
 import { signAsGuest } from "./guests.js";
+import { noteDecision } from "./storyLedger.js";
 import { markOf } from "./storyRecords.js";
 
 // Signing with no PIN, in the stories. Each answer names the words that it was given on.
@@ -26,9 +27,10 @@ export async function guestSigns({ ledger }, phone, record, { pick }) {
 /**
  * The coordinator approves the guests who wait, and one of them confirms each link that still works.
  * @param {object} world
+ * @param {import("../src/services/phone.js").Phone} phone
  * @param {import("./storyEvents.js").Dice} dice
  */
-export async function guestConfirms({ server, program, ledger }, { pick }) {
+export async function guestConfirms({ server, program, ledger }, phone, { pick }) {
   await program.approveGuests();
   const guest = GUESTS[pick % GUESTS.length];
   for (const token of await tokensOf(server, guest)) {
@@ -36,10 +38,7 @@ export async function guestConfirms({ server, program, ledger }, { pick }) {
     if (items.length === 0) continue;
     const verdicts = items.map(({ id, decision, comment, answers }) => ({ id, decision, comment, answers }));
     await call(server, "POST /confirmations", { body: { token, name: guest.name, items: verdicts } });
-    for (const { record, decision } of items) {
-      ledger[decision === "approve" ? "approvedOnline" : "overruled"].add(markOf(record));
-      ledger.disturbed ||= ledger.takenBack.has(markOf(record));
-    }
+    for (const { record, decision } of items) await noteDecision(ledger, phone, record, decision);
   }
 }
 

@@ -1,6 +1,15 @@
 import { MINUTE } from "@practicum-logbook/domain";
 import { expect, test } from "vitest";
-import { editEntry, logEntry, submitEntry, wholeLog } from "../../../testing/student.js";
+import {
+  addShift,
+  editEntry,
+  lastWeek,
+  logEntry,
+  pendingCount,
+  signOff,
+  submitEntry,
+  wholeLog,
+} from "../../../testing/student.js";
 import { filesUnder, signedInStudent } from "../../../testing/world.js";
 import { getRecord } from "../detail.service.js";
 import { deleteRecord, takeBackSubmission } from "../record.service.js";
@@ -155,4 +164,29 @@ test("a redaction made after the restore doesn't cost an approval that only the 
   expect(await getRecord(device.phone, id)).toMatchObject({ status: "verified", ...REDACTED });
   expect(await program.serverCopy(id)).toMatchObject({ status: "verified", ...REDACTED });
   expect(filesUnder(device.folder).some((bytes) => bytes.includes("Marguerite"))).toBe(false);
+});
+
+test("hours that another phone has verified since the restore count once, and the first phone says why", async () => {
+  const world = await signedInStudent();
+  const { device, program, server } = world;
+  const other = await program.addPhone();
+  const backup = await server.backUp();
+  const first = await addShift(device.phone, lastWeek("08:00", "12:00"), "submitted");
+  const second = await addShift(other.phone, lastWeek("09:00", "13:00"), "submitted");
+  await signOff(device.phone, [first.id], program.preceptor);
+  await signOff(other.phone, [second.id], program.preceptor);
+  await sync(device.phone);
+  expect(await getRecord(device.phone, first.id)).toMatchObject({ status: "verified" });
+
+  await restore(world, backup);
+  for (const each of [other, device]) await syncAgain(world, each);
+
+  expect(await getRecord(device.phone, second.id)).toMatchObject({ status: "verified" });
+  expect(await getRecord(device.phone, first.id)).toMatchObject({
+    status: "submitted",
+    notice: { kind: "not_counted" },
+  });
+  expect(await pendingCount(device.phone)).toBe(0);
+  const filed = await server.context().db("signOffs").where({ recordId: first.id });
+  expect(filed).toMatchObject([{ decision: "approve", failure: "counts_twice" }]);
 });
