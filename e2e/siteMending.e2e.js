@@ -107,4 +107,12 @@ test("an instructor signs a lab once", async ({ openPage, phone, program, server
   await phone.tap(phone.page.getByRole("button", { name: first.skills[0].title }).filter({ visible: true }));
   await phone.see(`Approved by ${program.coordinator.name}`);
   await phone.screenshot("lab-entry");
+
+  await site.see(/A lab won't add to the count/);
+  await site.field(`Everyone: ${skills[0]}`).check();
+  await site.press("Sign for 2 students");
+  await site.press(`Sign as ${program.coordinator.name}`);
+  await site.see(/2 students have a simulated entry/);
+  await site.press(`Sign anyway as ${program.coordinator.name}`);
+  await site.see("2 entries verified.");
 });

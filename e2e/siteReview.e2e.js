@@ -167,6 +167,7 @@ test("a preceptor gets only a preceptor's pages, and leaves no session behind", 
   await site.press("Menu");
   expect(await site.page.getByRole("dialog").getByRole("link").allInnerTexts()).toEqual([
     "Review",
+    "My students",
     "Signed in my name",
     "Sign-off PIN",
   ]);
