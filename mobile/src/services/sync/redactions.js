@@ -3,6 +3,7 @@ import { itemsFor } from "../../db/queue.js";
 import { findRecord, putRecords } from "../../db/records.js";
 import { hasUnerased, markErased, noteRedactions, rewriteJson } from "../../db/redactions.js";
 import { findScratch } from "../../db/scratch.js";
+import { findConflict } from "../../db/serverCopies.js";
 import { forgetUnredactedCopy, noteCopies } from "../../db/serverVersions.js";
 import { findDoubts } from "../../db/unconfirmed.js";
 import { pruneUploads } from "../../db/uploads.js";
@@ -25,8 +26,11 @@ const VERDICTS = [
   ["mail_sign_offs", "signOff"],
 ];
 
-// The versions that the student's unsent work was made on.
+// What the phone knows of the text that was redacted: the server's side of a conflict, or else the versions
+// that the student's unsent work was made on.
 async function versionsBefore(tx, recordId, mine) {
+  const conflict = await findConflict(tx, recordId);
+  if (conflict?.copy) return [conflict.copy];
   const items = (await itemsFor(tx, recordId)).filter(({ action }) => action !== "restore");
   const edits = items.filter(({ snapshot }) => "narrative" in JSON.parse(snapshot));
   if (edits.length > 0) return [JSON.parse(edits[0].replaced)].filter(Boolean);
