@@ -208,3 +208,23 @@ export async function skipRefusedSubmission(tx, recordId) {
   for (const item of later) await enqueue(tx, { ...item, snapshot: JSON.parse(item.snapshot) });
   return true;
 }
+
+/**
+ * Queues a draft in place of a shift's submission that was refused for its hours, if it has since been rejected here.
+ * The rejection freed those hours, and would otherwise wait behind the submission for ever.
+ * @param {Sql} tx
+ * @param {string} recordId
+ * @returns {Promise<boolean>} whether it had been
+ */
+export async function skipRejectedSubmission(tx, recordId) {
+  const items = await itemsFor(tx, recordId);
+  const [submission, ...later] = items.map((item) => ({ ...item, snapshot: JSON.parse(item.snapshot) }));
+  const last = later.at(-1);
+  const isRejected = last?.itemType === "signOff" && last.snapshot.decision === "reject";
+  if (!isRejected || submission.action !== "submit") return false;
+
+  await removeItems(tx, items);
+  await enqueue(tx, { ...submission, action: "edit", snapshot: { ...submission.snapshot, status: "draft" } });
+  for (const item of later) await enqueue(tx, item);
+  return true;
+}

@@ -107,6 +107,13 @@ async function expectNothingLost({ program, server, clock }, { twoPhones }, { le
     .db("signOffs")
     .where({ failure: "counts_twice" })
     .pluck("recordId");
+  // A shift that was rejected on the phone arrives as a draft if its hours have gone to another.
+  const lateRejectedIds = await server
+    .context()
+    .db("signOffs")
+    .where({ decision: "reject" })
+    .whereNotNull("failure")
+    .pluck("recordId");
   for (const mark of ledger.kept) {
     const holders = onServer.filter((record) => markOf(record) === mark);
     const statuses = holders.map(({ status }) => status);
@@ -115,7 +122,8 @@ async function expectNothingLost({ program, server, clock }, { twoPhones }, { le
     // If a restored server's earlier version is approved, the later one is kept as a draft.
     const original = onServer.find(({ id }) => id === ledger.savedAs.get(mark));
     const isBeside = server.restores > 0 && original?.status === "verified" && markOf(original) !== mark;
-    if (ledger.submitted.has(mark) && !isBeside)
+    const isSentBack = holders.some(({ id, start }) => start && lateRejectedIds.includes(id));
+    if (ledger.submitted.has(mark) && !isBeside && !isSentBack)
       expect(statuses, `${mark} is submitted`).not.toEqual(["draft"]);
     const isExcused =
       isBeside || ledger.overruled.has(mark) || holders.some(({ id }) => doubledIds.includes(id));

@@ -18,7 +18,7 @@ const NOTICES = {
   not_deleted: "This changed on the server after you last saw it, so it was not deleted.",
   not_taken_back: "This was changed or decided on the server first, so it was not taken back.",
   sign_off_dropped:
-    "This was changed or decided online first, so the sign-off made on this phone was not used.",
+    "This was changed, decided or back in draft before the sign-off made on this phone arrived, so that was not used.",
 };
 
 const notify = (tx, { recordType, recordId }, kind) =>

@@ -5,7 +5,7 @@ import { keepServerCopies } from "../../db/serverCopies.js";
 import { noteAccepted, noteCopies } from "../../db/serverVersions.js";
 import { markSignatures } from "../../db/signatures.js";
 import { forgetSignOffs } from "../../db/signOffs.js";
-import { audit, skipRefusedSubmission } from "../change.js";
+import { audit, skipRefusedSubmission, skipRejectedSubmission } from "../change.js";
 import { settleAnswered } from "./mailRequests.js";
 import { reconcile } from "./reconcile.js";
 import { takeRedactions } from "./redactions.js";
@@ -94,8 +94,10 @@ async function holdRefused(tx, refused, now) {
     );
   }
   const held = [];
-  for (const { item } of refused) {
-    if (!(await skipRefusedSubmission(tx, item.recordId))) held.push(item.recordId);
+  for (const { item, error } of refused) {
+    if (await skipRefusedSubmission(tx, item.recordId)) continue;
+    if (error?.code === "overlap" && (await skipRejectedSubmission(tx, item.recordId))) continue;
+    held.push(item.recordId);
   }
   return held;
 }
