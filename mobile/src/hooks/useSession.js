@@ -88,7 +88,7 @@ export function useOwedSignOuts() {
 
   useEffect(() => {
     if (!hasStarted) return undefined;
-    // The secure store may be locked. They stay owed until the next try.
+    // The secure store may be locked. The sign-outs then wait for the next try.
     const finish = () => finishSignOuts(host).catch((error) => console.warn(error.message));
     finish();
     const timer = setInterval(finish, MINUTE);

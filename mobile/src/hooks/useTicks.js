@@ -51,7 +51,7 @@ export function useTicks({ getValues, setValue, clearErrors }, { form, aids }, l
   const actions = useMemo(() => {
     function tick(skillId) {
       if (skillIdsOf(getValues("ticks")).includes(skillId)) return;
-      // A tick that is put back is the entry that it was.
+      // A skill that is unticked and ticked again keeps its entry's id and details.
       const earlier = form.values.ticks.find((it) => it.skillId === skillId);
       update((ticks) => [...ticks, earlier ?? newTick(newId(phone.crypto), skillId)]);
       clearErrors("skillId");

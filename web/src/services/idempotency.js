@@ -1,7 +1,7 @@
 import { replaceEqualDeep } from "@tanstack/react-query";
 import { randomId } from "@/utils/randomId";
 
-// Only the latest is kept: after any other change, asking for the same thing is a new wish.
+// Only the latest change is kept: after any other, the same request is meant as a new one, and gets a new key.
 let unconfirmed = null;
 
 const isSame = (one, other) => replaceEqualDeep(one, other) === one;

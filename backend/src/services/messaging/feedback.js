@@ -3,7 +3,7 @@ import { findNamesFor } from "../../db/review.queries.js";
 
 /** @typedef {import("./mailbox.service.js").NewMessage} NewMessage */
 
-// A sign-off's comment is also on its record, so one message can stand for many. Other news is not.
+// Only sign-offs' comments are merged, since each is also shown on its own record.
 const alikeKey = ({ signOffId, author, studentIds, title, body }, at) =>
   signOffId ? JSON.stringify([author.id, studentIds, title, body]) : at;
 

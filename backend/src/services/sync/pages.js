@@ -56,7 +56,7 @@ function assertReadable(records, format) {
  *   page of all has no end
  */
 export async function readPage({ secrets }, trx, studentId, since, { limit, ahead, format }) {
-  // Each source gives more than those pages hold if it has more, so what is left over shows that there is another.
+  // One more change is read than the pages hold, to tell whether another page follows them.
   const pages = splitIntoPages(await outline(trx, studentId, since, (ahead + 1) * limit + 1), limit);
   const others = pages[0].map(({ change }) => change).filter(Boolean);
   const records = await listRecordsSince(trx, studentId, since, pages[0].length - others.length);

@@ -32,7 +32,7 @@ export function LogScreen() {
   const [resets, setResets] = useState(0);
 
   const narrow = useCallback((change) => {
-    // It stands above the list whatever the filter, so a new filter lets it go.
+    // The entry that was just saved is pinned above the list, where it would look like a match.
     if (Object.values(change).some(Boolean)) noteJustSaved(null);
     setFilter((current) => ({ ...current, ...change }));
   }, []);

@@ -21,7 +21,7 @@ export function List({ pages, renderRow, shows = everyRow, header, empty, ref })
   const { data, error, hasNextPage, fetchNextPage } = pages;
   const items = useMemo(() => data?.pages.flatMap((page) => page.items).filter(shows) ?? [], [data, shows]);
 
-  // The end is reported once, maybe during a refresh, which asking for a page would cancel. So the wish is kept.
+  // FlatList reports its end only once. Fetching a page would cancel a refresh, so it waits for that to finish.
   const [endReachedAt, setEndReachedAt] = useState(null);
   const readsOn = endReachedAt === items.length && hasNextPage && !error && !pages.isFetching;
   useEffect(() => {

@@ -69,7 +69,7 @@ export async function push(phone, run, { handsBack = false } = {}) {
       if (!countsAsAttempt(error)) throw error;
       caughtUp = false;
       if (callsForHalving(error) && outgrewLimits(batch)) {
-        // It grew too soon, which is no fault of its items: they go again at the sizes that they had.
+        // The batch grew past what the link carries. That counts against no item, and they go again in smaller ones.
         Object.assign(line, before, { keepsLimits: true });
         continue;
       }

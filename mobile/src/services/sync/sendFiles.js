@@ -10,7 +10,7 @@ import { mayBeTooLong } from "./retry.js";
 /** @typedef {{ id: string, bytes: Uint8Array, signals: AbortSignal[] }} Photo `signals` call its upload off */
 
 const PHOTO = "image/jpeg";
-// The least takes under 3 seconds at 50 kbit/s.
+// The smallest piece takes under 3 seconds at 50 kbit/s.
 const PIECE_BYTES = { least: 16 * 1024, most: LIMITS.photoBytes, aimMs: 5000 };
 // One name serves every piece, so that a kill leaves at most one behind.
 const PIECE_NAME = "upload.piece";

@@ -13,7 +13,7 @@ import { unlessReset } from "./restore.js";
 /** @typedef {import("../phone.js").Phone} Phone */
 
 const DELETE_PATHS = { entry: "/entries", shift: "/shifts" };
-// Fewer items than this save too little by it.
+// Packing fewer items than this saves too few bytes to be worth it.
 const PACKED_FROM = 20;
 
 async function sendDelete(phone, { id, recordType, recordId, revision, at }, { head }) {

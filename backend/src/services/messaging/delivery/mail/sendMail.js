@@ -23,7 +23,7 @@ async function claimNext({ db, clock }, line) {
   return null;
 }
 
-// Time lost between two polls is made up, so a fast pace is kept too.
+// The delay counts from one poll ago. Otherwise no more than one mail would go for each poll.
 function keepPace({ db, clock, settings }, line) {
   const cost = line === PACED_LINE ? PACED_COST : 1;
   return delayPacedLine(db, clock.now() - MAIL_POLL, (cost * MINUTE) / settings.mailPerMinute);

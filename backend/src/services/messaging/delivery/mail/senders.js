@@ -23,7 +23,7 @@ export function mailSenders(context) {
       try {
         const taken =
           (await isTimeToSend(db, line, connection.holder, clock.now())) && (await connection.take(line));
-        // Another process may have sent between the look and the taking.
+        // Another process may have sent since `isTimeToSend`, so the pace is checked again.
         if (taken && taken.nextAt <= clock.now()) wasTried = await sendNextMail(context, line, taken.mailer);
       } finally {
         if (!wasTried) await connection.release();

@@ -8,7 +8,7 @@ import { inUse, loadCurriculum } from "../../curriculum.service.js";
 import { describeChange, inTrailWords, readRows } from "../rows.js";
 import { resolveReferences } from "./references.js";
 
-// The four sheets of a curriculum are each imported whole, in the same way. This is that way.
+// The steps that a curriculum's four sheets share. Each sheet is imported whole.
 
 /**
  * @typedef {object} CurriculumSheet
