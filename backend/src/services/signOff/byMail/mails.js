@@ -1,5 +1,5 @@
-import { TZDate } from "@date-fns/tz";
-import { countOf, formatDate, toStamp, writtenDate } from "@practicum-logbook/domain";
+import { countOf, formatDate } from "@practicum-logbook/domain";
+import { todayIn } from "../../../utils/time.js";
 
 // These go to hospitals' shared mailboxes, so none holds anything that a student wrote about a patient.
 
@@ -17,7 +17,7 @@ export function linkMail({ settings }, about) {
   const { program, email, studentName, siteNames, count, token, expiresAt, isReminder } = about;
   const items = countOf(count, "item");
   const from = siteNames.length > 0 ? ` from ${siteNames.join(" and ")}` : "";
-  const lastDay = formatDate(writtenDate(toStamp(new TZDate(expiresAt, program.timeZone))));
+  const lastDay = formatDate(todayIn(program.timeZone, expiresAt));
   return mail(
     email,
     `${isReminder ? "Reminder: confirm" : "Confirm"} ${items} for ${studentName}`,
