@@ -1,4 +1,4 @@
-import { DECISIONS, inWords } from "./vocabulary.js";
+import { decisionInWords } from "./timeline.js";
 
 /**
  * @typedef {object} Judged an entry or shift, with what has been said of it
@@ -38,7 +38,7 @@ export function stillUnconfirmed(verdicts, counted) {
 export function earlierVerdicts({ signOffs, unconfirmed, original }) {
   const titled = (mark) => (verdict) => ({
     ...verdict,
-    title: `${inWords(DECISIONS, verdict.decision)} by ${verdict.preceptorName}${mark}`,
+    title: `${decisionInWords(verdict)} by ${verdict.preceptorName}${mark}`,
   });
   const rejections = signOffs.filter(isRejection);
   const inherited = original ? earlierVerdicts(original).filter(isRejection) : [];

@@ -1,4 +1,4 @@
-import { earlierVerdicts, factsOf } from "@practicum-logbook/domain";
+import { earlierVerdicts, factsOf, isOverruled } from "@practicum-logbook/domain";
 import { PhotoStrip } from "@/components/record";
 import { Banner, Text } from "@/components/ui";
 
@@ -32,6 +32,12 @@ export function Evidence({ record }) {
         return shape === "prose" && words.trim() ? <Text key={name}>{words.trim()}</Text> : null;
       })}
       <EarlierVerdicts record={record} />
+      {isOverruled(record) && (
+        <Banner
+          tone="neutral"
+          message="Faculty overruled this, so only an instructor or coordinator can approve it."
+        />
+      )}
       {record.verifiedCopyId ? (
         <Banner tone="neutral" message="Another copy of this is verified, so it can't be approved." />
       ) : null}

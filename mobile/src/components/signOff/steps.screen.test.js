@@ -1,6 +1,7 @@
 import { factsOf, factsUnderPatient } from "@practicum-logbook/domain";
 import { factsMissingFrom } from "@practicum-logbook/domain/testing";
 import { getRecord } from "@/services/detail.service";
+import { submitRecord } from "@/services/record.service";
 import { PIN_FIELD, preceptorOf } from "../../../../e2e/support/signing.js";
 import {
   fill,
@@ -198,4 +199,19 @@ test("a copy whose twin is verified can be rejected or left out, but not approve
   expect(screen.queryByText("Approve")).toBeNull();
   await tap(/Left out$/);
   await see(/^Reject 1/);
+});
+
+test("a signer is told that only faculty can approve what faculty overruled", async () => {
+  const program = await newProgram();
+  const [entry] = await (await program.as(program.student)).saveEntries([{}]);
+  await (await program.as(program.preceptor)).signOff([entry]);
+  const overruling = { recordType: "entry", recordId: entry.id, revision: 2, comment: "Logged twice." };
+  await (await program.as(program.coordinator)).ask("POST /staff/overrulings", overruling);
+  await launchSignedIn(program);
+  await submitRecord(openLogbook(), entry.id);
+
+  await visit(`/student/sign-off?ids=${entry.id}`);
+
+  await see(`Overruled by ${program.coordinator.name}`);
+  await see(/only an instructor or coordinator can approve it/);
 });
