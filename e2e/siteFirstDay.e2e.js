@@ -126,7 +126,8 @@ test("a program's first day: from an empty database to an approved entry in the 
 });
 
 const NURSING = {
-  forms: "form,title,on,question,label,kind,required\nfinal,Final interview,interview,passed,Passed?,yesno,yes",
+  forms:
+    "form,title,on,question,label,kind,required\nfinal,Final interview,interview,passed,Passed?,yesno,yes",
   requirements:
     'code,title,counts,minimum,forms,answer,maxSimulated\nHOURS,Practice hours,hours,"2,300",,,600\nFINALS,Placements passed,evaluations,1,final,passed>=1,',
   staff: FILES.staff,
