@@ -4,6 +4,7 @@ import { readSettings } from "../src/config/settings.js";
 import { backUpDatabase, restoreDatabase } from "../src/db/backup.js";
 import { queueDailyMail } from "../src/services/messaging/dailyMail.service.js";
 import { sealedCopy } from "../src/services/sync/restores/seals.js";
+import { contentHashOf } from "../src/utils/crypto.js";
 import { aClass, mailsTo, signIn } from "../testing/client.js";
 import { importSheets } from "../testing/curriculum.js";
 import {
@@ -212,11 +213,9 @@ test("a redaction comes back, and a copy that missed it never undoes it", async 
   const verified = await copyOf(student, entry);
   await restore();
   const updatedAt = new Date(Date.parse(rejected.updatedAt) + 1).toISOString();
-  const redacted = {
-    narrative: "Saw a patient today.",
-    photoIds: [],
-    redactions: [{ id: "r", at: updatedAt }],
-  };
+  const clean = { narrative: "Saw a patient today.", photoIds: [] };
+  const [before, after] = [rejected, { ...rejected, ...clean }].map((copy) => contentHashOf("entry", copy));
+  const redacted = { ...clean, redactions: [{ id: "r", at: updatedAt, before, after }] };
 
   await handBack(
     student,

@@ -4,7 +4,7 @@ import { call } from "../../backend/testing/client.js";
 import { listWaiting } from "../src/services/sync/status.service.js";
 import { signAsGuest } from "./guests.js";
 import { noteDecision } from "./storyLedger.js";
-import { markOf } from "./storyRecords.js";
+import { isCut, markOf } from "./storyRecords.js";
 
 // Signing with no PIN, in the stories. Each answer names the words that it was given on.
 
@@ -60,7 +60,7 @@ export async function readmitGuests({ program }, phone) {
  * @param {boolean} twoPhones the other phone may have replaced a request
  */
 export function expectGuestsHeard(onServer, ledger, twoPhones) {
-  for (const record of onServer) {
+  for (const record of onServer.filter((each) => !isCut(each))) {
     const mark = markOf(record);
     const { answers, channel } = record.signOffs.at(-1) ?? {};
     if (record.status === "verified" && (answers || channel === "device")) expect(answers).toEqual({ mark });

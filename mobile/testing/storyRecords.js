@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE, toStamp } from "@practicum-logbook/domain";
+import { DAY, HOUR, MINUTE, REMOVED, toStamp } from "@practicum-logbook/domain";
 import { openEntryForm } from "../src/services/entry.service.js";
 import { addPhoto } from "../src/services/photo.service.js";
 import { openShiftForm } from "../src/services/shift.service.js";
@@ -52,3 +52,10 @@ export const markOf = ({ narrative, start, end }) => narrative?.split(NAMING)[0]
  * @returns {Promise<object[]>}
  */
 export const allRecords = async (phone) => [...(await wholeLog(phone)), ...(await allShifts(phone))];
+
+/**
+ * Tells whether a record's mark went to a redaction of another of its versions.
+ * @param {object} record
+ * @returns {boolean}
+ */
+export const isCut = (record) => markOf(record).includes(REMOVED);

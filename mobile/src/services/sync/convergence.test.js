@@ -5,7 +5,7 @@ import { expect, test } from "vitest";
 import { simulate, standingShifts } from "../../../testing/simulation.js";
 import { EVENTS } from "../../../testing/storyEvents.js";
 import { expectGuestsHeard } from "../../../testing/storyGuests.js";
-import { allRecords, markOf } from "../../../testing/storyRecords.js";
+import { allRecords, isCut, markOf } from "../../../testing/storyRecords.js";
 import { pendingCount } from "../../../testing/student.js";
 import { createWorld } from "../../../testing/world.js";
 import { filesMissingOnServer } from "../file.service.js";
@@ -65,6 +65,13 @@ const comparable = (records) =>
     }))
     .sort((a, b) => a.id.localeCompare(b.id));
 
+// A restore can leave a redaction and another version of its entry that never met. The removed words are by then
+// known to nobody, so the other version gives way whole.
+function gaveWayToRedaction(server, onServer, ledger, mark) {
+  const copy = onServer.find(({ id }) => id === ledger.savedAs.get(mark));
+  return server.restores > 0 && Boolean(copy?.redactions) && markOf(copy) !== mark;
+}
+
 // Only a later word may undo a decision: a disowning, another decision, or the student's answer to a rejection.
 async function expectDecisionsBack(server, onServer, ledger, twoPhones) {
   const filed = new Map((await server.context().db("signOffs")).map((signOff) => [signOff.id, signOff]));
@@ -83,8 +90,10 @@ async function expectDecisionsBack(server, onServer, ledger, twoPhones) {
     const { disownedAt, checkedAt } = copy.signOffs.find(({ id }) => id === signOffId);
     const isOvertaken = copy.signOffs.some((other) => other.checkedAt > checkedAt);
     const isAnswered = record.status === "rejected" && ledger.savedIds.includes(record.id, saves);
-    if (!disownedAt && !isOvertaken && !isAnswered)
-      expect([copy.status, markOf(copy)], what).toEqual([record.status, markOf(record)]);
+    if (disownedAt || isOvertaken || isAnswered) continue;
+    expect(copy.status, what).toBe(record.status);
+    if (!gaveWayToRedaction(server, onServer, ledger, markOf(record)))
+      expect(markOf(copy), what).toBe(markOf(record));
   }
 }
 
@@ -116,6 +125,7 @@ async function expectNothingLost({ program, server, clock }, { twoPhones }, { le
     .pluck("recordId");
   for (const mark of ledger.kept) {
     const holders = onServer.filter((record) => markOf(record) === mark);
+    if (holders.length === 0 && gaveWayToRedaction(server, onServer, ledger, mark)) continue;
     const statuses = holders.map(({ status }) => status);
     expect(statuses, `${mark} is kept`).not.toEqual([]);
     if (!twoPhones) expect(statuses, `${mark} is not doubled`).toHaveLength(1);
@@ -133,7 +143,9 @@ async function expectNothingLost({ program, server, clock }, { twoPhones }, { le
       expect(await filesMissingOnServer(phones[0], photoIds), `${mark} has its photo`).toEqual(new Set());
   }
   for (const record of onServer.filter(({ status }) => status === "verified")) {
-    expect([...ledger.signedRight, ...ledger.approvedOnline]).toContain(markOf(record));
+    const approved = [...ledger.signedRight, ...ledger.approvedOnline];
+    if (isCut(record)) expect(approved.map((mark) => ledger.savedAs.get(mark))).toContain(record.id);
+    else expect(approved).toContain(markOf(record));
   }
   await expectDecisionsBack(server, onServer, ledger, twoPhones);
   expectGuestsHeard(onServer, ledger, twoPhones);

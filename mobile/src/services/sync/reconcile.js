@@ -35,7 +35,9 @@ export async function takeServerCopy(tx, theirs) {
   const arrived = new Set(copy?.signOffs.map(({ id }) => id));
   const unsent = (await keptSignOffs(tx, recordId)).filter(({ id }) => !arrived.has(id));
   await forgetSignOffs(tx, unsent);
-  await removeItems(tx, await itemsFor(tx, recordId));
+  // A sealed copy that waits to be handed back is not the student's to give up.
+  const changes = (await itemsFor(tx, recordId)).filter(({ action }) => action !== "restore");
+  await removeItems(tx, changes);
   await dropServerCopies(tx, [recordId]);
   await applyCopies(tx, [theirs]);
   await addUploads(tx, recordId, copy?.photoIds ?? [], { mayBeSent: true });

@@ -1,5 +1,7 @@
 import { MINUTE } from "@practicum-logbook/domain";
 import { expect, test } from "vitest";
+import { aGuest, confirmLink, openLink, tokensOf } from "../../../../backend/testing/byMail.js";
+import { signAsGuest } from "../../../testing/guests.js";
 import {
   addShift,
   editEntry,
@@ -13,6 +15,7 @@ import {
 import { filesUnder, signedInStudent } from "../../../testing/world.js";
 import { getRecord } from "../detail.service.js";
 import { deleteRecord, takeBackSubmission } from "../record.service.js";
+import { resubmitMine } from "./conflict.service.js";
 import { getSyncStatus } from "./status.service.js";
 import { sync } from "./sync.service.js";
 
@@ -189,4 +192,50 @@ test("hours that another phone has verified since the restore count once, and th
   expect(await pendingCount(device.phone)).toBe(0);
   const filed = await server.context().db("signOffs").where({ recordId: first.id });
   expect(filed).toMatchObject([{ decision: "approve", failure: "counts_twice" }]);
+});
+
+test("an approval that comes back does not pass to an earlier version that was redacted meanwhile", async () => {
+  const world = await signedInStudent();
+  const { device, program, server } = world;
+  const { id } = await submitEntry(device.phone, { narrative: `Wrong dose. ${NAMED}` });
+  await sync(device.phone);
+  const backup = await server.backUp();
+  await takeBackSubmission(device.phone, id);
+  await editEntry(device.phone, id, { narrative: NAMED }, "submitted");
+  await signOff(device.phone, [id], program.preceptor);
+  await sync(device.phone);
+  await restore(world, backup);
+  await program.redact(id, { ...REDACTED, narrative: `Wrong dose. ${REDACTED.narrative}` });
+
+  await syncAgain(world, device);
+
+  expect(await getRecord(device.phone, id)).toMatchObject({ status: "verified", ...REDACTED });
+});
+
+test("settling a conflict keeps the sealed copy that waits for its guest to be added again", async () => {
+  const world = await signedInStudent();
+  const { device, program, server } = world;
+  const [backup, guest] = [await server.backUp(), aGuest()];
+  const { id } = await submitEntry(device.phone);
+  await signAsGuest(device.phone, [id], guest, { decision: "reject", comment: "Again, please." });
+  await sync(device.phone);
+  const other = await program.addPhone();
+  await takeBackSubmission(other.phone, id);
+  await editEntry(other.phone, id, { narrative: "Rewritten." });
+  await program.approveGuests();
+  const [token] = await tokensOf(server, guest);
+  const [item] = (await openLink(server, token)).data.items;
+  await confirmLink(server, token, [{ record: item }], { decision: "reject", comment: item.comment });
+  await sync(other.phone);
+  await restore(world, backup);
+  await syncAgain(world, other);
+
+  await resubmitMine(other.phone, id);
+  await program.addPreceptor(guest);
+  await syncAgain(world, other);
+
+  expect(await program.serverCopy(id)).toMatchObject({
+    narrative: "Rewritten.",
+    signOffs: [{ decision: "reject" }],
+  });
 });

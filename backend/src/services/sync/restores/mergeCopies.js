@@ -1,4 +1,5 @@
-import { automaticScore, REMOVED } from "@practicum-logbook/domain";
+import { automaticScore, REMOVED, signableHashes } from "@practicum-logbook/domain";
+import { contentHashOf } from "../../../utils/crypto.js";
 
 // What becomes of a sealed copy that a phone hands back. The table is in docs/sync.md.
 
@@ -66,10 +67,16 @@ export function keptBy(content, redacted) {
 }
 
 // A copy that missed a redaction may hold what was removed. If each missed one, only what both kept is safe.
+// An approval never passes to the words of another version.
 function safeContent(leader, other) {
   if (newsIn(other, leader, "redactions").length === 0) return {};
   const kept = keptBy(leader, other);
-  return newsIn(leader, other, "redactions").length > 0 ? kept : { ...kept, narrative: other.narrative };
+  const isSameVersion = signableHashes(other, contentHashOf("entry", other)).includes(
+    contentHashOf("entry", leader),
+  );
+  const keepsOwnWords =
+    newsIn(leader, other, "redactions").length > 0 || (leader.status === "verified" && !isSameVersion);
+  return keepsOwnWords ? kept : { ...kept, narrative: other.narrative };
 }
 
 /**
