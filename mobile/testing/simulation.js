@@ -17,6 +17,7 @@ import { allShifts, pendingCount } from "./student.js";
  * @property {Set<string>} approvedOnline
  * @property {Set<string>} overruled marks that were rejected, disowned or withdrawn, so need not end as verified
  * @property {Set<string>} takenBack
+ * @property {Set<string>} sentBack shifts rejected on a phone, with any PIN
  * @property {string[]} savedIds the record of each save, in order
  * @property {Map<string, string>} savedAs the record that each mark was saved in
  * @property {Set<string>} deletedIds
@@ -36,6 +37,7 @@ const MARK_SETS = [
   "approvedOnline",
   "overruled",
   "takenBack",
+  "sentBack",
   "deletedIds",
 ];
 

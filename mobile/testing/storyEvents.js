@@ -193,6 +193,7 @@ export const EVENTS = {
       throw error;
     }
     ledger.asked.delete(markOf(record));
+    if (dice.kind === "shift" && verdict.decision) ledger.sentBack.add(markOf(record));
     if (rightPin) ledger[verdict.decision ? "overruled" : "signedRight"].add(markOf(record));
     // The phone frees a rejected shift's hours at once, and a wrong PIN takes them back.
     else ledger.disturbed ||= dice.kind === "shift" && Boolean(verdict.decision);

@@ -116,13 +116,6 @@ async function expectNothingLost({ program, server, clock }, { twoPhones }, { le
     .db("signOffs")
     .where({ failure: "counts_twice" })
     .pluck("recordId");
-  // A shift that was rejected on the phone arrives as a draft if its hours have gone to another.
-  const lateRejectedIds = await server
-    .context()
-    .db("signOffs")
-    .where({ decision: "reject" })
-    .whereNotNull("failure")
-    .pluck("recordId");
   for (const mark of ledger.kept) {
     const holders = onServer.filter((record) => markOf(record) === mark);
     if (holders.length === 0 && gaveWayToRedaction(server, onServer, ledger, mark)) continue;
@@ -132,7 +125,8 @@ async function expectNothingLost({ program, server, clock }, { twoPhones }, { le
     // If a restored server's earlier version is approved, the later one is kept as a draft.
     const original = onServer.find(({ id }) => id === ledger.savedAs.get(mark));
     const isBeside = server.restores > 0 && original?.status === "verified" && markOf(original) !== mark;
-    const isSentBack = holders.some(({ id, start }) => start && lateRejectedIds.includes(id));
+    // A shift that was rejected on the phone arrives as a draft if its hours have gone to another.
+    const isSentBack = ledger.sentBack.has(mark);
     if (ledger.submitted.has(mark) && !isBeside && !isSentBack)
       expect(statuses, `${mark} is submitted`).not.toEqual(["draft"]);
     const isExcused =
