@@ -1,4 +1,4 @@
-import { DAY } from "./time.js";
+import { DAY } from "./utils/time.js";
 
 const KB = 1024;
 export const MB = 1024 * KB;

@@ -68,7 +68,7 @@ export const laterValues = (recordType) =>
 /**
  * The facts that a display's text leaves out. Photos are not text, so they are not looked for.
  * @param {string} text
- * @param {import("../src/facts.js").Fact[]} facts
+ * @param {import("../src/records/facts.js").Fact[]} facts
  * @returns {string[]} their names
  */
 export function factsMissingFrom(text, facts) {

@@ -1,6 +1,6 @@
 import { defineBackgroundTask } from "@/device/backgroundTask";
 import { host } from "@/device/host";
-import { finishSignOuts } from "@/services/signOuts";
+import { finishSignOuts } from "@/services/session/signOuts";
 import { sync } from "@/services/sync/sync.service";
 import { startSession } from "@/store/session.store";
 

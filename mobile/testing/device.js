@@ -1,6 +1,6 @@
 import { AxiosError } from "axios";
 import { closePhone } from "../src/services/phone.js";
-import { resumeSession, signIn } from "../src/services/session.service.js";
+import { resumeSession, signIn } from "../src/services/session/session.service.js";
 import { createNodeHost } from "./nodeHost.js";
 
 /** Thrown by every step that the app tries after it has been killed. */

@@ -1,5 +1,5 @@
 import { SIGNATURE_STROKES } from "@practicum-logbook/domain/testing";
-import { openSitting, signSitting } from "../src/services/signOff.service.js";
+import { openSitting, signSitting } from "../src/services/signOff/signOff.service.js";
 
 /**
  * Has someone sign some records in one sitting, with no PIN.

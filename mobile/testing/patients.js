@@ -1,8 +1,8 @@
 import { newId, newTick } from "@practicum-logbook/domain";
-import { skillEntryIds } from "../src/db/ticks.js";
-import { openEntryForm } from "../src/services/entry.service.js";
-import { saveEntryForm } from "../src/services/entryForm.service.js";
-import { getSkills } from "../src/services/skill.service.js";
+import { skillEntryIds } from "../src/db/logbook/ticks.js";
+import { openEntryForm } from "../src/services/logbook/entry.service.js";
+import { saveEntryForm } from "../src/services/logbook/entryForm.service.js";
+import { getSkills } from "../src/services/program/skill.service.js";
 
 // A student at the patient form, through the services that it calls.
 

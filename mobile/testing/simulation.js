@@ -1,5 +1,5 @@
 import { DAY, isOverruled, overlapProblems } from "@practicum-logbook/domain";
-import { recordsWithStatus } from "../src/db/records.js";
+import { recordsWithStatus } from "../src/db/logbook/records.js";
 import { listWaiting, skipFailedPhotos } from "../src/services/sync/status.service.js";
 import { EVENTS, giveIn } from "./storyEvents.js";
 import { allRecords } from "./storyRecords.js";

@@ -1,14 +1,14 @@
 import { HOUR, isContact, MINUTE, RuleError } from "@practicum-logbook/domain";
-import { saveEntryForm } from "../src/services/entryForm.service.js";
-import { autosaveForm, discardForm, saveForm } from "../src/services/form.service.js";
+import { saveEntryForm } from "../src/services/logbook/entryForm.service.js";
+import { autosaveForm, discardForm, saveForm } from "../src/services/logbook/form.service.js";
 import {
   deleteRecord,
   submitRecord,
   takeBackSubmission,
   withdrawSignOff,
-} from "../src/services/record.service.js";
-import { endShift, getAttendance, startShift } from "../src/services/shift.service.js";
-import { getSkills } from "../src/services/skill.service.js";
+} from "../src/services/logbook/record.service.js";
+import { endShift, getAttendance, startShift } from "../src/services/logbook/shift.service.js";
+import { getSkills } from "../src/services/program/skill.service.js";
 import { getConflict, keepServerCopy, resubmitMine } from "../src/services/sync/conflict.service.js";
 import { sync } from "../src/services/sync/sync.service.js";
 import { handBackOf, push } from "../../backend/testing/work.js";

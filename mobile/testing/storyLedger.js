@@ -1,4 +1,4 @@
-import { findRecord, recordsWithStatus } from "../src/db/records.js";
+import { findRecord, recordsWithStatus } from "../src/db/logbook/records.js";
 import { markOf } from "./storyRecords.js";
 
 // What several kinds of event write in a story's ledger.

@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE, REMOVED, toStamp } from "@practicum-logbook/domain";
-import { openEntryForm } from "../src/services/entry.service.js";
-import { addPhoto } from "../src/services/photo.service.js";
-import { openShiftForm } from "../src/services/shift.service.js";
+import { openEntryForm } from "../src/services/logbook/entry.service.js";
+import { addPhoto } from "../src/services/logbook/photo.service.js";
+import { openShiftForm } from "../src/services/logbook/shift.service.js";
 import { addShift, allShifts, logEntry, wholeLog } from "./student.js";
 import { aPhoto } from "./world.js";
 

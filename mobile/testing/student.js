@@ -1,13 +1,13 @@
 import { DAY, shiftSpan, toStamp, writtenDate } from "@practicum-logbook/domain";
 import { SIGNATURE_STROKES } from "@practicum-logbook/domain/testing";
-import { getRecord } from "../src/services/detail.service.js";
-import { listEntries, openEntryForm } from "../src/services/entry.service.js";
-import { saveForm } from "../src/services/form.service.js";
-import { listShifts, openShiftForm } from "../src/services/shift.service.js";
-import { openSitting, signSitting } from "../src/services/signOff.service.js";
-import { getSkills } from "../src/services/skill.service.js";
+import { getRecord } from "../src/services/logbook/detail.service.js";
+import { listEntries, openEntryForm } from "../src/services/logbook/entry.service.js";
+import { saveForm } from "../src/services/logbook/form.service.js";
+import { listShifts, openShiftForm } from "../src/services/logbook/shift.service.js";
+import { openSitting, signSitting } from "../src/services/signOff/signOff.service.js";
+import { getSkills } from "../src/services/program/skill.service.js";
 import { getSyncStatus } from "../src/services/sync/status.service.js";
-import { readTokens } from "../src/services/tokens.js";
+import { readTokens } from "../src/services/session/tokens.js";
 
 // What a student and a preceptor do on the phone, through the services that the screens call.
 

@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import { Worker } from "node:worker_threads";
 import { countOf } from "@practicum-logbook/domain";
-import { listStudentsById } from "../db/accounts.queries.js";
+import { listStudentsById } from "../db/auth/accounts.queries.js";
 import { listProgramIds } from "../db/installation.queries.js";
 import { checkStudents } from "../services/audit/audit.service.js";
 import { withExistingLogbook } from "./installation.js";

@@ -1,7 +1,7 @@
 import { MINUTE } from "@practicum-logbook/domain";
 import { rateLimit } from "express-rate-limit";
 import { writeTransaction } from "../db/database.js";
-import { countHit } from "../db/signIn.queries.js";
+import { countHit } from "../db/auth/signIn.queries.js";
 import { tooOften } from "../utils/refusal.js";
 
 const WINDOW = 15 * MINUTE;

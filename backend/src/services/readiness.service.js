@@ -3,7 +3,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { MINUTE } from "@practicum-logbook/domain";
 import { writeTransaction } from "../db/database.js";
 import { rewriteInstallation } from "../db/installation.queries.js";
-import { isStuck, MAIL_LINES } from "../db/mailLines.queries.js";
+import { isStuck, MAIL_LINES } from "../db/messaging/mailLines.queries.js";
 import { Refusal } from "../utils/refusal.js";
 
 /** @typedef {import("../context.js").Context} Context */

@@ -1,6 +1,6 @@
 import { DAY } from "@practicum-logbook/domain";
 import { writeTransaction } from "../db/database.js";
-import { claimKey, keepReply } from "../db/keptReplies.queries.js";
+import { claimKey, keepReply } from "../db/sync/keptReplies.queries.js";
 
 /** @typedef {import("../context.js").Context} Context */
 
@@ -11,7 +11,7 @@ const REPLY_LIFE = 7 * DAY;
  * its outcome are one transaction, so work that fails leaves the key unused.
  * @template T
  * @param {Context} context
- * @param {import("../db/keptReplies.queries.js").RequestName} name
+ * @param {import("../db/sync/keptReplies.queries.js").RequestName} name
  * @param {(context: Context) => Promise<T>} work given a context whose `db` is that transaction
  * @returns {Promise<T>}
  */

@@ -1,8 +1,8 @@
-import { answerFacts } from "../answers.js";
-import { placementsOn } from "../placement.js";
-import { answerTo, isAlarming } from "../questions.js";
-import { formatCount } from "../text.js";
-import { DAY, formatDate } from "../time.js";
+import { answerFacts } from "../signOff/answers.js";
+import { placementsOn } from "../program/placement.js";
+import { answerTo, isAlarming } from "../signOff/questions.js";
+import { formatCount } from "../utils/text.js";
+import { DAY, formatDate } from "../utils/time.js";
 import { fitsPlacement } from "./advice.js";
 import { goalsOf } from "./goals.js";
 

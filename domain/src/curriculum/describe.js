@@ -1,6 +1,6 @@
-import { groupBy } from "../groupBy.js";
-import { countOf, formatAmount, formatCount, nameKey } from "../text.js";
-import { formatDate, toStamp } from "../time.js";
+import { groupBy } from "../utils/groupBy.js";
+import { countOf, formatAmount, formatCount, nameKey } from "../utils/text.js";
+import { formatDate, toStamp } from "../utils/time.js";
 import { AGE_BANDS, SITE_TYPES } from "../vocabulary.js";
 import { rolesOf, simulationOf } from "./rules.js";
 import { successRate } from "./standing.js";

@@ -1,4 +1,4 @@
-import { nameKey } from "../text.js";
+import { nameKey } from "../utils/text.js";
 
 /** @typedef {import("./standing.js").Standing} Standing */
 

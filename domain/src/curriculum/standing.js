@@ -1,5 +1,5 @@
-import { overallProgress } from "../progress.js";
-import { nameKey } from "../text.js";
+import { overallProgress } from "../program/progress.js";
+import { nameKey } from "../utils/text.js";
 import { compileRules, coversSkill, isSimulated, missOf, NO_SETTING } from "./rules.js";
 
 // The one place where work is counted, for the phone, the PDF, the site and reports. Databases only gather it.

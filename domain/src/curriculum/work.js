@@ -1,4 +1,4 @@
-import { shiftHours } from "../shift.js";
+import { shiftHours } from "../shifts/shift.js";
 
 /**
  * @typedef {object} Work all that counting needs of a record. What is unset is left out, so that a database can

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { describePatient } from "../entry.js";
+import { describePatient } from "../entries/entry.js";
 import { LIMITS } from "../limits.js";
 import {
   clientIdSchema,
@@ -11,7 +11,7 @@ import {
   stampSchema,
   textSchema,
 } from "../schemas/fields.js";
-import { countOf } from "../text.js";
+import { countOf } from "../utils/text.js";
 import { AGE_BANDS, ENTRY_ROLES, ENTRY_TYPES, SEXES } from "../vocabulary.js";
 import { alone, placementId, yesOrNo } from "./common.js";
 

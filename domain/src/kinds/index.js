@@ -1,4 +1,4 @@
-import { mapValues } from "../mapValues.js";
+import { mapValues } from "../utils/mapValues.js";
 import { entryKind } from "./entry.kind.js";
 import { shiftKind } from "./shift.kind.js";
 

@@ -1,9 +1,9 @@
 import { z } from "zod";
 import { LIMITS } from "../limits.js";
 import { stampSchema, textSchema } from "../schemas/fields.js";
-import { formatHours, shiftHours } from "../shift.js";
-import { describeShiftTimes, isOvernight } from "../shiftTimes.js";
-import { MINUTE } from "../time.js";
+import { formatHours, shiftHours } from "../shifts/shift.js";
+import { describeShiftTimes, isOvernight } from "../shifts/shiftTimes.js";
+import { MINUTE } from "../utils/time.js";
 import { alone, placementId } from "./common.js";
 
 const time = (label) => ({

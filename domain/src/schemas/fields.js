@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { CODE_DIGITS } from "../limits.js";
-import { assertNoProblems } from "../ruleError.js";
-import { formatCount, textLength } from "../text.js";
+import { assertNoProblems } from "../utils/ruleError.js";
+import { formatCount, textLength } from "../utils/text.js";
 
 // PostgreSQL can't store NUL, and half of a surrogate pair doesn't survive UTF-8.
 // eslint-disable-next-line no-control-regex
@@ -82,7 +82,7 @@ export const listSchema = (itemSchema, limit, tooMany) =>
  * @param {z.ZodType} schema
  * @param {unknown} value
  * @returns {any} the parsed value
- * @throws {import("../ruleError.js").RuleError} code `invalid`, with a message for each field at fault
+ * @throws {import("../utils/ruleError.js").RuleError} code `invalid`, with a message for each field at fault
  */
 export function parseOrRefuse(schema, value) {
   const { data, error } = schema.safeParse(value);

@@ -1,9 +1,9 @@
 import { z } from "zod";
-import { answersOf, answersSchema } from "../answers.js";
+import { answersOf, answersSchema } from "../signOff/answers.js";
 import { forEachKind } from "../kinds/index.js";
 import { LIMITS } from "../limits.js";
-import { mapValues } from "../mapValues.js";
-import { parsePinProof } from "../pinProof.js";
+import { mapValues } from "../utils/mapValues.js";
+import { parsePinProof } from "../signOff/pinProof.js";
 import { DECISIONS } from "../vocabulary.js";
 import {
   clientIdSchema,

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { curriculumShape, placementRuleShape, skillRuleShape } from "../curriculum/schemas.js";
 import { KINDS } from "../kinds/index.js";
-import { mapValues } from "../mapValues.js";
+import { mapValues } from "../utils/mapValues.js";
 import { hashSchema, orNull, revisionSchema, scoreSchema, serverIdSchema } from "./fields.js";
 import { orUnset } from "./records.js";
 

@@ -1,5 +1,5 @@
 import { formatDay, stampAt, toStamp } from "@practicum-logbook/domain";
-import { openEntryForm } from "@/services/entry.service";
+import { openEntryForm } from "@/services/logbook/entry.service";
 import { hardware, launchSignedIn, newProgram, openLogbook, see, setAppState } from "../../testing/screens";
 
 test("stamps, typed times and today follow the phone into a zone that JavaScript knows nothing of", () => {

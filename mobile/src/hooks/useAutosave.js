@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import { onForegroundChange } from "@/device/appState";
-import { autosaveForm, discardForm } from "@/services/form.service";
+import { autosaveForm, discardForm } from "@/services/logbook/form.service";
 import { useLogbookAction, usePhone } from "./useLogbook";
 
 function createKeeper(phone, form, isBlank, report) {
@@ -58,7 +58,7 @@ function createKeeper(phone, form, isBlank, report) {
 /**
  * Keeps what is typed in a form, without holding up the typing: on each change, and again when the
  * app goes to the background or the screen closes.
- * @param {import("@/services/form.service").Form} form as it was opened
+ * @param {import("@/services/logbook/form.service").Form} form as it was opened
  * @param {(values: object) => boolean} [isBlank] tells a new form that is not worth coming back to
  * @returns {{ keep: (values: object) => void, keepNow: (values: object) => Promise<boolean>,
  *   finish: (save: () => Promise<{ ok: boolean }>) => Promise<object>, discard: object, kept: boolean,

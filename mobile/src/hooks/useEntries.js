@@ -1,8 +1,8 @@
 import { keepPreviousData } from "@tanstack/react-query";
-import { getAttention } from "@/services/detail.service";
-import { findDuplicate, findUnfinishedEntries, listEntries } from "@/services/entry.service";
-import { listUnfinishedForms } from "@/services/form.service";
-import { listCards, listDraftsToSubmit } from "@/services/logCards.service";
+import { getAttention } from "@/services/logbook/detail.service";
+import { findDuplicate, findUnfinishedEntries, listEntries } from "@/services/logbook/entry.service";
+import { listUnfinishedForms } from "@/services/logbook/form.service";
+import { listCards, listDraftsToSubmit } from "@/services/logbook/logCards.service";
 import { useLogbookPages, useLogbookQuery } from "./useLogbook";
 
 const listOf = (byPatient) => (byPatient ? listCards : listEntries);

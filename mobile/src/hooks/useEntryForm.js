@@ -1,8 +1,8 @@
 import { isBlankEntry, newId, tidiedEntryForm, withOwnSkillTicked } from "@practicum-logbook/domain";
 import { useId, useState } from "react";
-import { openEntryForm } from "@/services/entry.service";
-import { getTickingAids, saveEntryForm } from "@/services/entryForm.service";
-import { getRunningShift } from "@/services/runningShift.service";
+import { openEntryForm } from "@/services/logbook/entry.service";
+import { getTickingAids, saveEntryForm } from "@/services/logbook/entryForm.service";
+import { getRunningShift } from "@/services/logbook/runningShift.service";
 import { useLogbookQuery } from "./useLogbook";
 import { useRecordForm } from "./useRecordForm";
 

@@ -1,4 +1,9 @@
-import { askByMail, confirmByMail, correctAddress, getAddressee } from "@/services/mailSignOff.service";
+import {
+  askByMail,
+  confirmByMail,
+  correctAddress,
+  getAddressee,
+} from "@/services/signOff/mailSignOff.service";
 import { useLogbookAction, useLogbookQuery } from "./useLogbook";
 
 /** `run(ids, { name, email })` asks someone who is not here to decide. */

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from "react";
-import { getMessage, listMessages, markMessageRead } from "@/services/message.service";
+import { getMessage, listMessages, markMessageRead } from "@/services/program/message.service";
 import { useLogbookAction, useLogbookPages, useLogbookQuery } from "./useLogbook";
 
 /** Broadcasts and feedback, a few pages at a time. */

@@ -2,7 +2,7 @@ import { retryDelay, serverIdSchema } from "@practicum-logbook/domain";
 import { router } from "expo-router";
 import { useEffect } from "react";
 import { getPushToken, onNotificationOpened } from "@/device/notifications";
-import { registerPushToken } from "@/services/session.service";
+import { registerPushToken } from "@/services/session/session.service";
 import { sync } from "@/services/sync/sync.service";
 import { useLogbookQuery } from "./useLogbook";
 import { useAccess } from "./useSession";

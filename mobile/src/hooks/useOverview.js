@@ -1,9 +1,9 @@
 import { offeredTypes } from "@practicum-logbook/domain";
 import { keepPreviousData } from "@tanstack/react-query";
-import { unreadCount } from "@/services/message.service";
-import { getReference } from "@/services/reference.service";
-import { getSkills } from "@/services/skill.service";
-import { explainRecord, listCounted } from "@/services/standing.service";
+import { unreadCount } from "@/services/program/message.service";
+import { getReference } from "@/services/program/reference.service";
+import { getSkills } from "@/services/program/skill.service";
+import { explainRecord, listCounted } from "@/services/program/standing.service";
 import { getSyncStatus } from "@/services/sync/status.service";
 import { useLogbookPages, useLogbookQuery } from "./useLogbook";
 import { useToday } from "./useToday";

@@ -1,9 +1,9 @@
 import { countOf, LIMITS } from "@practicum-logbook/domain";
 import { useCallback, useEffect } from "react";
 import { pickPhotos, recoverPickedPhotos } from "@/device/photos";
-import { openEntryForm } from "@/services/entry.service";
-import { autosaveForm } from "@/services/form.service";
-import { addPhoto, noteOpenPick, takeOpenPick } from "@/services/photo.service";
+import { openEntryForm } from "@/services/logbook/entry.service";
+import { autosaveForm } from "@/services/logbook/form.service";
+import { addPhoto, noteOpenPick, takeOpenPick } from "@/services/logbook/photo.service";
 import { pickOf, setPick, usePicksStore } from "@/store/picks.store";
 import { useLogbookQuery, usePhone } from "./useLogbook";
 

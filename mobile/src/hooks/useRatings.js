@@ -1,4 +1,4 @@
-import { getRatings } from "@/services/rating.service";
+import { getRatings } from "@/services/program/rating.service";
 import { useLogbookQuery } from "./useLogbook";
 
 /** How signers have rated a skill lately. */

@@ -4,16 +4,16 @@ import {
   getRecord,
   getRejectionToAnswer,
   listWithStatus,
-} from "@/services/detail.service";
-import { getSignaturePath } from "@/services/file.service";
-import { photoUri } from "@/services/photo.service";
+} from "@/services/logbook/detail.service";
+import { getSignaturePath } from "@/services/logbook/file.service";
+import { photoUri } from "@/services/logbook/photo.service";
 import {
   deleteRecord,
   submitRecord,
   submitRecords,
   takeBackSubmission,
   withdrawSignOff,
-} from "@/services/record.service";
+} from "@/services/logbook/record.service";
 import { skipFailedPhotos } from "@/services/sync/status.service";
 import { useLogbookAction, useLogbookQuery } from "./useLogbook";
 

@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { CONTENT_SCHEMAS } from "@practicum-logbook/domain";
 import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
-import { saveForm } from "@/services/form.service";
+import { saveForm } from "@/services/logbook/form.service";
 import { useAutosave } from "./useAutosave";
 import { useQuietAction } from "./useLogbook";
 
@@ -10,7 +10,7 @@ const NOTHING_TO_SAVE = { message: "There is nothing to save yet. Fill something
 
 /**
  * Runs the form of an entry or shift: its fields, its autosave and its saving.
- * @param {import("@/services/form.service").Form} form as it was opened
+ * @param {import("@/services/logbook/form.service").Form} form as it was opened
  * @param {object} rules those of its type
  * @param {(values: object) => boolean} rules.isBlank tells a new form that is not worth saving or coming back to
  * @param {(values: object) => object} rules.tidy turns what was typed into what is saved

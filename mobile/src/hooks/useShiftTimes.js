@@ -4,7 +4,7 @@ import { usePhone } from "./useLogbook";
 
 /**
  * Keeps a shift form's two stamps in step with the date and times that the student types.
- * @param {import("@/services/form.service").Form} form as it was opened
+ * @param {import("@/services/logbook/form.service").Form} form as it was opened
  * @param {import("react-hook-form").UseFormReturn} fields
  * @returns {{ typed: import("@practicum-logbook/domain").TypedTimes, change: (part?: object) => void }}
  *   call `change` with what was typed, and with nothing once the absence reason has changed

@@ -1,7 +1,13 @@
 import { keepPreviousData } from "@tanstack/react-query";
 import { useId } from "react";
-import { endForSignOff, getRunningShift } from "@/services/runningShift.service";
-import { endShift, getAttendance, listShifts, openShiftForm, startShift } from "@/services/shift.service";
+import { endForSignOff, getRunningShift } from "@/services/logbook/runningShift.service";
+import {
+  endShift,
+  getAttendance,
+  listShifts,
+  openShiftForm,
+  startShift,
+} from "@/services/logbook/shift.service";
 import { useLogbookAction, useLogbookPages, useLogbookQuery } from "./useLogbook";
 import { useNow } from "./useNow";
 

@@ -1,7 +1,7 @@
 import { PIN_LENGTH } from "@practicum-logbook/domain";
 import { useCallback, useEffect, useState } from "react";
 import { onForegroundChange } from "@/device/appState";
-import { openSitting } from "@/services/signOff.service";
+import { openSitting } from "@/services/signOff/signOff.service";
 import { useLogbookQuery } from "./useLogbook";
 
 /** The id of a signer who types their name and address. */

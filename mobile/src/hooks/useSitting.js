@@ -7,8 +7,8 @@ import {
   signSitting,
   sittingProblems,
   verdictProblems,
-} from "@/services/signOff.service";
-import { canCheckPin, checkSitting, sittingOutcome } from "@/services/sittingCheck.service";
+} from "@/services/signOff/signOff.service";
+import { canCheckPin, checkSitting, sittingOutcome } from "@/services/signOff/sittingCheck.service";
 import { useLogbookAction, useLogbookQuery } from "./useLogbook";
 import { useSigner } from "./useSigner";
 

@@ -4,7 +4,7 @@ import { signIn } from "../../../backend/testing/client.js";
 import { NETWORKS } from "../../testing/device.js";
 import { logEntry, signOff, submitEntry } from "../../testing/student.js";
 import { signedInStudent } from "../../testing/world.js";
-import { getRecord } from "./detail.service.js";
+import { getRecord } from "./logbook/detail.service.js";
 import { getSyncStatus } from "./sync/status.service.js";
 import { sync } from "./sync/sync.service.js";
 

@@ -1,6 +1,6 @@
 import { openDatabase } from "../db/connection.js";
 import { readMeta } from "../db/meta.js";
-import { createStudentApi } from "./api.service.js";
+import { createStudentApi } from "./network/api.service.js";
 import { correctedClock } from "./clock.js";
 
 /**

@@ -1,6 +1,6 @@
 import { create } from "zustand";
 import { host } from "@/device/host";
-import { resumeSession, signIn, signOut } from "@/services/session.service";
+import { resumeSession, signIn, signOut } from "@/services/session/session.service";
 import { queryClient, refreshQueries } from "./queryClient";
 import { useSyncStore } from "./sync.store";
 

@@ -8,10 +8,10 @@ import { store as routerStore } from "expo-router/build/global-state/router-stor
 import { getMockContext } from "expo-router/testing-library";
 import { AppState } from "react-native";
 import { host } from "@/device/host";
-import { openEntryForm } from "@/services/entry.service";
-import { saveForm } from "@/services/form.service";
+import { openEntryForm } from "@/services/logbook/entry.service";
+import { saveForm } from "@/services/logbook/form.service";
 import { closePhone } from "@/services/phone";
-import { requestCode } from "@/services/session.service";
+import { requestCode } from "@/services/session/session.service";
 import { sync } from "@/services/sync/sync.service";
 import { queryClient } from "@/store/queryClient";
 import { beginSession, useSessionStore } from "@/store/session.store";

@@ -1,7 +1,7 @@
 import { setImmediate as yieldToRequests } from "node:timers/promises";
-import { listStudentsById } from "../../db/accounts.queries.js";
-import { findHead, listEvents } from "../../db/log.queries.js";
-import { agreesWithCopy, listRecordsSince, pageRecordRows } from "../../db/records.queries.js";
+import { listStudentsById } from "../../db/auth/accounts.queries.js";
+import { findHead, listEvents } from "../../db/audit/log.queries.js";
+import { agreesWithCopy, listRecordsSince, pageRecordRows } from "../../db/records/records.queries.js";
 import { sha256Hex } from "../../utils/crypto.js";
 import { hashEvent, sealHead } from "./trail.service.js";
 import { notFound } from "../../utils/refusal.js";

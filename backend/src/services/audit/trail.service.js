@@ -1,4 +1,4 @@
-import { findEventHash, insertEvents, lockHeads } from "../../db/log.queries.js";
+import { findEventHash, insertEvents, lockHeads } from "../../db/audit/log.queries.js";
 import { utcStamp } from "../../utils/time.js";
 
 // Each student has one append-only log. It is the audit trail, the memory of which changes were taken,
@@ -57,7 +57,7 @@ export const markOf = ({ logSeq, logHash }) => `${logSeq}.${logHash}`;
 /**
  * Finds a client's mark in a student's log.
  * @param {Database} db
- * @param {import("../../db/log.queries.js").Head} head
+ * @param {import("../../db/audit/log.queries.js").Head} head
  * @param {string} [mark] empty for the start
  * @returns {Promise<number | null>} its event's number, or `null` if this log never held it
  */

@@ -1,6 +1,6 @@
 import { randomInt } from "node:crypto";
 import { CODE_DIGITS, DAY, MINUTE } from "@practicum-logbook/domain";
-import { lockAddress } from "../../db/accounts.queries.js";
+import { lockAddress } from "../../db/auth/accounts.queries.js";
 import { writeTransaction } from "../../db/database.js";
 import {
   insertAttempt,
@@ -8,7 +8,7 @@ import {
   listAttemptExpiries,
   listCodes,
   updateCode,
-} from "../../db/signIn.queries.js";
+} from "../../db/auth/signIn.queries.js";
 import { sameHash } from "../../utils/crypto.js";
 import { tooOften } from "../../utils/refusal.js";
 import { queueMail } from "../messaging/outbox.service.js";

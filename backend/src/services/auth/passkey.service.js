@@ -13,7 +13,7 @@ import {
   listPasskeys,
   spendChallenge,
   updatePasskeyCounter,
-} from "../../db/passkeys.queries.js";
+} from "../../db/auth/passkeys.queries.js";
 import { Refusal } from "../../utils/refusal.js";
 import { queueMail } from "../messaging/outbox.service.js";
 import { assertTypedAnswer, assertTypedEnrolment } from "./passkeyContents.js";

@@ -1,9 +1,9 @@
 import { randomBytes } from "node:crypto";
 import { MINUTE, SESSION_LIFE } from "@practicum-logbook/domain";
 import jwt from "jsonwebtoken";
-import { updateOpenedAt } from "../../db/accounts.queries.js";
+import { updateOpenedAt } from "../../db/auth/accounts.queries.js";
 import { writeTransaction } from "../../db/database.js";
-import { dropDevice } from "../../db/devices.queries.js";
+import { dropDevice } from "../../db/messaging/devices.queries.js";
 import {
   deleteSession,
   findRefreshToken,
@@ -12,8 +12,8 @@ import {
   insertSession,
   isSuperseded,
   renewRefreshToken,
-} from "../../db/sessions.queries.js";
-import { spendCode } from "../../db/signIn.queries.js";
+} from "../../db/auth/sessions.queries.js";
+import { spendCode } from "../../db/auth/signIn.queries.js";
 import { newServerId, sha256Hex } from "../../utils/crypto.js";
 import { Refusal } from "../../utils/refusal.js";
 

@@ -1,5 +1,5 @@
 import { UNKNOWN_ACCOUNT_MESSAGE } from "@practicum-logbook/domain";
-import { listLogins, lockAddress } from "../../db/accounts.queries.js";
+import { listLogins, lockAddress } from "../../db/auth/accounts.queries.js";
 import { writeTransaction } from "../../db/database.js";
 import { notFound, Refusal } from "../../utils/refusal.js";
 import { loadReference } from "../sync/reference.service.js";

@@ -1,6 +1,6 @@
 import { writeTransaction } from "../../db/database.js";
-import { listBounces, saveBounce } from "../../db/mailBounces.queries.js";
-import { BULK_MAIL, removeRows } from "../../db/outbox.queries.js";
+import { listBounces, saveBounce } from "../../db/messaging/mailBounces.queries.js";
+import { BULK_MAIL, removeRows } from "../../db/messaging/outbox.queries.js";
 import { utcStamp } from "../../utils/time.js";
 import { markUndeliverable } from "../signOff/byMail/upkeep.service.js";
 

@@ -18,7 +18,7 @@ import {
   listCheckedSignOffs,
   listMailedPrograms,
   listMailedStaff,
-} from "../../db/dailyMail.queries.js";
+} from "../../db/messaging/dailyMail.queries.js";
 import { writeTransaction } from "../../db/database.js";
 import { queueMail } from "./outbox.service.js";
 import { utcStamp } from "../../utils/time.js";

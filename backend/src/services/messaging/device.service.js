@@ -1,5 +1,5 @@
 import { writeTransaction } from "../../db/database.js";
-import { saveDevice } from "../../db/devices.queries.js";
+import { saveDevice } from "../../db/messaging/devices.queries.js";
 
 const MOST_DEVICES = 10;
 

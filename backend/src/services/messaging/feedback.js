@@ -1,5 +1,5 @@
 import { feedbackSubject, groupBy } from "@practicum-logbook/domain";
-import { findNamesFor } from "../../db/review.queries.js";
+import { findNamesFor } from "../../db/records/review.queries.js";
 
 /** @typedef {import("./mailbox.service.js").NewMessage} NewMessage */
 

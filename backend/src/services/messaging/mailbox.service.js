@@ -1,5 +1,5 @@
 import { linkTo } from "@practicum-logbook/domain";
-import { insertMessages } from "../../db/messages.queries.js";
+import { insertMessages } from "../../db/messaging/messages.queries.js";
 import { newServerId, sha256Hex } from "../../utils/crypto.js";
 import { queuePush } from "./outbox.service.js";
 

@@ -1,7 +1,7 @@
 import { subjectOf } from "@practicum-logbook/domain";
-import { findCohortName, listAudience, listBroadcasts } from "../../db/broadcasts.queries.js";
+import { findCohortName, listAudience, listBroadcasts } from "../../db/messaging/broadcasts.queries.js";
 import { writeTransaction } from "../../db/database.js";
-import { findVisibleRecords } from "../../db/records.queries.js";
+import { findVisibleRecords } from "../../db/records/records.queries.js";
 import { todayIn } from "../../utils/time.js";
 import { findStudent } from "../program/people.service.js";
 import { openLog } from "../audit/trail.service.js";

@@ -1,7 +1,7 @@
 import { DAY } from "@practicum-logbook/domain";
 import { insertRows } from "../../db/bulk.js";
-import { findPushTokens } from "../../db/devices.queries.js";
-import { BULK_MAIL, ORDINARY_MAIL, UNSENT_PUSHES, URGENT_MAIL } from "../../db/outbox.queries.js";
+import { findPushTokens } from "../../db/messaging/devices.queries.js";
+import { BULK_MAIL, ORDINARY_MAIL, UNSENT_PUSHES, URGENT_MAIL } from "../../db/messaging/outbox.queries.js";
 
 // Mail and notifications are stored in the transaction that causes them, and sent by delivery/ once it
 // commits. So nothing goes out for work that was rolled back, and a failure to send fails no request.

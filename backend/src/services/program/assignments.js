@@ -1,6 +1,6 @@
 import { assertSubmittable, RuleError } from "@practicum-logbook/domain";
-import { findVersion, listSkillIds } from "../../db/curriculum.queries.js";
-import { listPlacements } from "../../db/reference.queries.js";
+import { findVersion, listSkillIds } from "../../db/program/curriculum.queries.js";
+import { listPlacements } from "../../db/sync/reference.queries.js";
 
 /** @typedef {{ placements: Map<string, object>, skillIds: Set<string>, tags: Set<string> }} Assignments */
 

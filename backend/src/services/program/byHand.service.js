@@ -1,8 +1,8 @@
 import { assertNoProblems, describePlacement, listedPlacements, nameKey } from "@practicum-logbook/domain";
 import { writeTransaction } from "../../db/database.js";
-import { listPeople } from "../../db/people.queries.js";
-import { markMerged, mirrorMerged } from "../../db/mergedPlacements.queries.js";
-import { findPlacement, listPlacementsOf } from "../../db/program.queries.js";
+import { listPeople } from "../../db/program/people.queries.js";
+import { markMerged, mirrorMerged } from "../../db/program/mergedPlacements.queries.js";
+import { findPlacement, listPlacementsOf } from "../../db/program/program.queries.js";
 import { notFound } from "../../utils/refusal.js";
 import { logReferenceChange } from "../audit/trail.service.js";
 import { importRows } from "./import.service.js";

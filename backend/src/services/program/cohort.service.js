@@ -1,7 +1,7 @@
 import { createCounter, groupBy, losesCompleted } from "@practicum-logbook/domain";
-import { findVersion, setCohortVersion } from "../../db/curriculum.queries.js";
+import { findVersion, setCohortVersion } from "../../db/program/curriculum.queries.js";
 import { writeTransaction } from "../../db/database.js";
-import { listCohorts, listPeople } from "../../db/people.queries.js";
+import { listCohorts, listPeople } from "../../db/program/people.queries.js";
 import { notFound } from "../../utils/refusal.js";
 import { logReferenceChange } from "../audit/trail.service.js";
 import { listStudents, readLogbooks } from "../reports/standings.js";

@@ -1,5 +1,5 @@
 import { CURRICULUM_KEYS, IMPORT_SHEETS } from "@practicum-logbook/domain";
-import { findStudentVersions, findVersion, listSkills } from "../../db/curriculum.queries.js";
+import { findStudentVersions, findVersion, listSkills } from "../../db/program/curriculum.queries.js";
 import { notFound } from "../../utils/refusal.js";
 
 /**

@@ -1,7 +1,7 @@
 import { IMPORT_SHEETS, RuleError } from "@practicum-logbook/domain";
 import { readTransaction, writeTransaction } from "../../db/database.js";
-import { findImportChoices, saveImportChoices } from "../../db/importChoices.queries.js";
-import { findProgram } from "../../db/program.queries.js";
+import { findImportChoices, saveImportChoices } from "../../db/program/importChoices.queries.js";
+import { findProgram } from "../../db/program/program.queries.js";
 import { sha256Hex } from "../../utils/crypto.js";
 import { notFound, Refusal } from "../../utils/refusal.js";
 import { planCredits } from "./imports/credits.import.js";

@@ -1,16 +1,16 @@
 import { assertNoProblems, RuleError } from "@practicum-logbook/domain";
 import { writeTransaction } from "../../db/database.js";
-import { deleteBounce } from "../../db/mailBounces.queries.js";
+import { deleteBounce } from "../../db/messaging/mailBounces.queries.js";
 import {
   findPeopleByEmail,
   listPeople,
   listPinHolders,
   revokeAccess,
   updateLogin,
-} from "../../db/people.queries.js";
-import { deletePin } from "../../db/pins.queries.js";
-import { findProgram } from "../../db/program.queries.js";
-import { listStudentsOfPreceptors } from "../../db/reference.queries.js";
+} from "../../db/program/people.queries.js";
+import { deletePin } from "../../db/signOff/pins.queries.js";
+import { findProgram } from "../../db/program/program.queries.js";
+import { listStudentsOfPreceptors } from "../../db/sync/reference.queries.js";
 import { describeChange, inTrailWords } from "./imports/rows.js";
 import { invitationMail, movedLoginMail } from "./invitations.js";
 import { logReferenceChange } from "../audit/trail.service.js";
@@ -24,7 +24,7 @@ import { utcStamp } from "../../utils/time.js";
 
 /**
  * A person as the staff API shows them.
- * @param {import("../../db/people.queries.js").Person} person
+ * @param {import("../../db/program/people.queries.js").Person} person
  * @returns {object}
  */
 export function showPerson({ programId: _programId, formerEmail: _formerEmail, disabledAt, ...person }) {
@@ -36,7 +36,7 @@ export function showPerson({ programId: _programId, formerEmail: _formerEmail, d
  * @param {import("../../db/database.js").Database} db
  * @param {User} user
  * @param {string} id
- * @returns {Promise<import("../../db/people.queries.js").Person>}
+ * @returns {Promise<import("../../db/program/people.queries.js").Person>}
  */
 export async function findStudent(db, { programId }, id) {
   const [student] = await listPeople(db, programId, { id, role: "student" });

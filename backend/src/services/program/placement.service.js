@@ -1,6 +1,6 @@
 import { describePlacement } from "@practicum-logbook/domain";
 import { writeTransaction } from "../../db/database.js";
-import { deletePlacement, findPlacement, findProgram, hasRecords } from "../../db/program.queries.js";
+import { deletePlacement, findPlacement, findProgram, hasRecords } from "../../db/program/program.queries.js";
 import { logReferenceChange } from "../audit/trail.service.js";
 import { notFound, Refusal } from "../../utils/refusal.js";
 

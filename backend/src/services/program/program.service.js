@@ -1,7 +1,7 @@
 import { CURRICULUM_KEYS, listedPlacements, nameKey } from "@practicum-logbook/domain";
-import { listCredits, listVersions } from "../../db/curriculum.queries.js";
-import { listCohorts, listPeople } from "../../db/people.queries.js";
-import { listPlacementsOf } from "../../db/program.queries.js";
+import { listCredits, listVersions } from "../../db/program/curriculum.queries.js";
+import { listCohorts, listPeople } from "../../db/program/people.queries.js";
+import { listPlacementsOf } from "../../db/program/program.queries.js";
 import { inUse, loadCurriculum } from "./curriculum.service.js";
 
 /** @typedef {import("../../context.js").Context} Context */

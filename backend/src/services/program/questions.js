@@ -1,5 +1,5 @@
 import { questionsFor } from "@practicum-logbook/domain";
-import { findStudentVersions } from "../../db/curriculum.queries.js";
+import { findStudentVersions } from "../../db/program/curriculum.queries.js";
 import { loadCurriculum } from "./curriculum.service.js";
 
 /**

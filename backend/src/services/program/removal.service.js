@@ -1,9 +1,9 @@
 import { RuleError } from "@practicum-logbook/domain";
 import { writeTransaction } from "../../db/database.js";
-import { listCohorts, listPeople } from "../../db/people.queries.js";
-import { findProgram } from "../../db/program.queries.js";
-import { listStudentsOfPreceptors } from "../../db/reference.queries.js";
-import { deleteCohort, deletePerson } from "../../db/removal.queries.js";
+import { listCohorts, listPeople } from "../../db/program/people.queries.js";
+import { findProgram } from "../../db/program/program.queries.js";
+import { listStudentsOfPreceptors } from "../../db/sync/reference.queries.js";
+import { deleteCohort, deletePerson } from "../../db/program/removal.queries.js";
 import { notFound, Refusal } from "../../utils/refusal.js";
 import { logReferenceChange } from "../audit/trail.service.js";
 

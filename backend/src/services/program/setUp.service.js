@@ -1,5 +1,5 @@
 import { RuleError } from "@practicum-logbook/domain";
-import { listLogins } from "../../db/accounts.queries.js";
+import { listLogins } from "../../db/auth/accounts.queries.js";
 import { insertRows } from "../../db/bulk.js";
 import { writeTransaction } from "../../db/database.js";
 import { newServerId } from "../../utils/crypto.js";

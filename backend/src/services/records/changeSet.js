@@ -1,7 +1,7 @@
-import { relinkPhotos } from "../../db/files.queries.js";
-import { deleteRecords, saveRecords } from "../../db/records.queries.js";
-import { keepSignedContents } from "../../db/signedContents.queries.js";
-import { deleteSignOffs, insertSignOffs, markDisowned } from "../../db/signOffs.queries.js";
+import { relinkPhotos } from "../../db/records/files.queries.js";
+import { deleteRecords, saveRecords } from "../../db/records/records.queries.js";
+import { keepSignedContents } from "../../db/signOff/signedContents.queries.js";
+import { deleteSignOffs, insertSignOffs, markDisowned } from "../../db/signOff/signOffs.queries.js";
 import { contentHashOf, sha256Hex } from "../../utils/crypto.js";
 import { utcStamp } from "../../utils/time.js";
 import { openLog } from "../audit/trail.service.js";
@@ -11,7 +11,7 @@ import { endingOf, openLedger } from "../signOff/byMail/ledger.js";
 import { withoutRemovedWords } from "./removedWords.js";
 import { cutTraces } from "./traces.js";
 
-/** @typedef {import("../../db/records.queries.js").StoredRecord} StoredRecord */
+/** @typedef {import("../../db/records/records.queries.js").StoredRecord} StoredRecord */
 /** @typedef {Awaited<ReturnType<typeof openChangeSet>>} ChangeSet */
 
 const photosOf = ({ photoIds = [] }) => photoIds;

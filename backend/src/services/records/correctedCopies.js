@@ -1,7 +1,7 @@
 import { copyFamilies } from "@practicum-logbook/domain";
-import { listLinkedEntries } from "../../db/correctedCopies.queries.js";
+import { listLinkedEntries } from "../../db/records/correctedCopies.queries.js";
 
-/** @typedef {import("../../db/records.queries.js").StoredRecord} StoredRecord */
+/** @typedef {import("../../db/records/records.queries.js").StoredRecord} StoredRecord */
 
 /** Why an approval is refused if it would make the same work count twice. */
 export const CORRECTED = {

@@ -1,8 +1,8 @@
 import { groupBy, overlappedShift } from "@practicum-logbook/domain";
-import { listStandingShifts } from "../../db/records.queries.js";
+import { listStandingShifts } from "../../db/records/records.queries.js";
 import { CORRECTED, openCorrectedCopies } from "./correctedCopies.js";
 
-/** @typedef {import("../../db/records.queries.js").StoredRecord} StoredRecord */
+/** @typedef {import("../../db/records/records.queries.js").StoredRecord} StoredRecord */
 
 // Submitting keeps shifts apart, but a restore can bring one back beside another.
 const OVERLAP = {

@@ -9,7 +9,7 @@ import {
   PHOTO,
   SIGNATURE,
   sumFileSizes,
-} from "../../db/files.queries.js";
+} from "../../db/records/files.queries.js";
 import { assertMayChange } from "../sync/changeLimit.js";
 import { sha256Hex } from "../../utils/crypto.js";
 import { locateMark, markOf, openLog } from "../audit/trail.service.js";

@@ -1,7 +1,7 @@
 import { groupByPatient, isContact } from "@practicum-logbook/domain";
-import { findVisibleRecords, listIdsLinkedTo } from "../../db/records.queries.js";
+import { findVisibleRecords, listIdsLinkedTo } from "../../db/records/records.queries.js";
 
-/** @typedef {import("../../db/records.queries.js").StoredRecord} StoredRecord */
+/** @typedef {import("../../db/records/records.queries.js").StoredRecord} StoredRecord */
 
 const MOST_LINKED = 2000;
 

@@ -1,12 +1,12 @@
 import { DAY, RuleError } from "@practicum-logbook/domain";
 import { writeTransaction } from "../../db/database.js";
-import { findOwnFile } from "../../db/files.queries.js";
+import { findOwnFile } from "../../db/records/files.queries.js";
 import {
   findUnfinishedFile,
   putUnfinishedFile,
   removeUnfinishedFile,
   removeUnfinishedFilesBefore,
-} from "../../db/unfinishedFiles.queries.js";
+} from "../../db/records/unfinishedFiles.queries.js";
 import { sha256Hex } from "../../utils/crypto.js";
 import { utcStamp } from "../../utils/time.js";
 import { storeFiles } from "./files.service.js";

@@ -1,7 +1,7 @@
 import { assertNoProblems, cutterFor, removedFrom, RuleError } from "@practicum-logbook/domain";
 import { writeTransaction } from "../../db/database.js";
-import { findRecords, findVisibleRecords } from "../../db/records.queries.js";
-import { findSignedHash, listSignedVersions } from "../../db/redactions.queries.js";
+import { findRecords, findVisibleRecords } from "../../db/records/records.queries.js";
+import { findSignedHash, listSignedVersions } from "../../db/records/redactions.queries.js";
 import { contentHashOf, newServerId } from "../../utils/crypto.js";
 import { notFound, Refusal } from "../../utils/refusal.js";
 import { keptBy } from "../sync/restores/mergeCopies.js";

@@ -1,5 +1,5 @@
 import { groupBy } from "@practicum-logbook/domain";
-import { listEntryLinks, listEntriesWithPhotos } from "../../db/redactions.queries.js";
+import { listEntryLinks, listEntriesWithPhotos } from "../../db/records/redactions.queries.js";
 
 /**
  * The ids of a student's other entries about the same patient as one: its contact and that contact's skills,

@@ -1,15 +1,15 @@
 import { filledIn, groupBy, namesOf, subjectOf } from "@practicum-logbook/domain";
 import { writeTransaction } from "../../db/database.js";
-import { listFeedback } from "../../db/messages.queries.js";
-import { findVisibleRecords } from "../../db/records.queries.js";
-import { findNamesFor, findWaitingChoices, listWaiting } from "../../db/review.queries.js";
+import { listFeedback } from "../../db/messaging/messages.queries.js";
+import { findVisibleRecords } from "../../db/records/records.queries.js";
+import { findNamesFor, findWaitingChoices, listWaiting } from "../../db/records/review.queries.js";
 import { openChangeSet } from "./changeSet.js";
 import { newServerId } from "../../utils/crypto.js";
 import { decide, scoreIn, signerRefusal } from "../signOff/decision.js";
 import { notFound } from "../../utils/refusal.js";
 import { restOfPatients } from "./patients.js";
 import { accepted, conflict, refused } from "./results.js";
-import { findLabels } from "../../db/curriculum.queries.js";
+import { findLabels } from "../../db/program/curriculum.queries.js";
 import { openCorrectedCopies } from "./correctedCopies.js";
 import { openDoubleCounts } from "./doubleCounts.js";
 import { findQuestions } from "../program/questions.js";
@@ -18,7 +18,7 @@ import { unconfirmedByRecord } from "../signOff/unconfirmed.js";
 
 /** @typedef {import("../../context.js").Context} Context */
 /** @typedef {import("../auth/session.service.js").User} User */
-/** @typedef {import("../../db/records.queries.js").StoredRecord} StoredRecord */
+/** @typedef {import("../../db/records/records.queries.js").StoredRecord} StoredRecord */
 
 const COPIES_SHOWN = 5;
 

@@ -1,5 +1,5 @@
 import { assertNoProblems, overlapProblems, shiftInterval } from "@practicum-logbook/domain";
-import { listStandingShifts } from "../../db/records.queries.js";
+import { listStandingShifts } from "../../db/records/records.queries.js";
 
 /**
  * Loads the submitted and verified shifts that a push's shifts could overlap, and follows them through it.

@@ -1,13 +1,13 @@
 import { updateRows } from "../../db/bulk.js";
 import { emptyLog } from "../../db/database.js";
-import { removeUnusedPhotos } from "../../db/files.queries.js";
+import { removeUnusedPhotos } from "../../db/records/files.queries.js";
 import {
   cutVerdicts,
   listKeptReplies,
   listMessagesAbout,
   removeUnfinishedFiles,
-} from "../../db/redactions.queries.js";
-import { cutSignedContents } from "../../db/signedContents.queries.js";
+} from "../../db/records/redactions.queries.js";
+import { cutSignedContents } from "../../db/signOff/signedContents.queries.js";
 
 /**
  * @typedef {object} Cut what a redaction takes from the places beside its entry

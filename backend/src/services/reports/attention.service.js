@@ -1,8 +1,8 @@
 import { attentionReasons, groupBy, LOW_ANSWER_LIFE } from "@practicum-logbook/domain";
-import { findLabels } from "../../db/curriculum.queries.js";
+import { findLabels } from "../../db/program/curriculum.queries.js";
 import { readTransaction } from "../../db/database.js";
-import { listRecentAnswers } from "../../db/evaluations.queries.js";
-import { listActivity } from "../../db/tallies.queries.js";
+import { listRecentAnswers } from "../../db/reports/evaluations.queries.js";
+import { listActivity } from "../../db/reports/tallies.queries.js";
 import { todayIn, utcStamp } from "../../utils/time.js";
 import { showPerson } from "../program/people.service.js";
 import { listStudents, readStandings } from "./standings.js";

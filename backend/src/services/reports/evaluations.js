@@ -1,6 +1,6 @@
 import { questionsFor, unansweredQuestions } from "@practicum-logbook/domain";
-import { findStudentVersions } from "../../db/curriculum.queries.js";
-import { findRequiredSince, listEvaluations } from "../../db/evaluations.queries.js";
+import { findStudentVersions } from "../../db/program/curriculum.queries.js";
+import { findRequiredSince, listEvaluations } from "../../db/reports/evaluations.queries.js";
 import { loadCurriculum } from "../program/curriculum.service.js";
 import { askerOf } from "../program/questions.js";
 import { readSignOffPage } from "../signOff/signOffPages.js";
@@ -19,7 +19,7 @@ function whereRequired({ forms: all, skills }) {
  * approvals that lack required ones. Each has those questions as `unanswered`.
  * @param {import("../../db/database.js").Database} db
  * @param {{ id: string, programId: string }} student
- * @returns {Promise<(page: import("../../db/signOffs.queries.js").Page) => ReturnType<typeof readSignOffPage>>}
+ * @returns {Promise<(page: import("../../db/signOff/signOffs.queries.js").Page) => ReturnType<typeof readSignOffPage>>}
  */
 export async function openEvaluations(db, { id, programId }) {
   const curriculum = await loadCurriculum(db, programId, (await findStudentVersions(db, [id])).get(id));

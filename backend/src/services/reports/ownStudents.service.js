@@ -1,6 +1,6 @@
 import { groupBy } from "@practicum-logbook/domain";
 import { readTransaction } from "../../db/database.js";
-import { listOwnPlacements } from "../../db/ownStudents.queries.js";
+import { listOwnPlacements } from "../../db/reports/ownStudents.queries.js";
 import { notFound } from "../../utils/refusal.js";
 import { listStudents, readStandings } from "./standings.js";
 

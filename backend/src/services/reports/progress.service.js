@@ -1,6 +1,6 @@
 import { groupBy, overallProgress } from "@practicum-logbook/domain";
 import { readTransaction } from "../../db/database.js";
-import { tallyWaiting } from "../../db/tallies.queries.js";
+import { tallyWaiting } from "../../db/reports/tallies.queries.js";
 import { inUse, loadCurriculum } from "../program/curriculum.service.js";
 import { showPerson } from "../program/people.service.js";
 import { listStudents, readStandings } from "./standings.js";

@@ -1,9 +1,9 @@
 import { setImmediate as letOthersRun } from "node:timers/promises";
 import { idsOfPlacement, nameKey, REPORTS } from "@practicum-logbook/domain";
 import Papa from "papaparse";
-import { listPeople } from "../../db/people.queries.js";
-import { findProgram, listPlacementsOf } from "../../db/program.queries.js";
-import { findLabels, listSkills } from "../../db/curriculum.queries.js";
+import { listPeople } from "../../db/program/people.queries.js";
+import { findProgram, listPlacementsOf } from "../../db/program/program.queries.js";
+import { findLabels, listSkills } from "../../db/program/curriculum.queries.js";
 import { wallClockIn } from "../../utils/time.js";
 import { ROWS_OF } from "./rows.js";
 import { openCounters } from "./standings.js";

@@ -11,7 +11,7 @@ import {
   writtenDate,
   writtenTime,
 } from "@practicum-logbook/domain";
-import { pageStudentEvents, pageStudentRecords } from "../../db/studentRecords.queries.js";
+import { pageStudentEvents, pageStudentRecords } from "../../db/records/studentRecords.queries.js";
 import { evaluationRows } from "./evaluationRows.js";
 import { progressRows, requirementRows } from "./standingRows.js";
 import { utcStamp } from "../../utils/time.js";
@@ -20,13 +20,13 @@ import { utcStamp } from "../../utils/time.js";
  * @typedef {object} Source one student's part of a report
  * @property {import("../../db/database.js").Database} db
  * @property {{ timeZone: string }} program
- * @property {import("../../db/people.queries.js").Person} student
+ * @property {import("../../db/program/people.queries.js").Person} student
  * @property {ReturnType<typeof import("./standings.js").openCounters>} count
  * @property {{ lists?: object[], forms?: object[] }} labels
  * @property {(stamp: string) => string} wallClock
  * @property {Map<string, object>} skills by id
  * @property {Map<string, object>} placements by id
- * @property {Omit<import("../../db/studentRecords.queries.js").Selection, "recordType">} selection
+ * @property {Omit<import("../../db/records/studentRecords.queries.js").Selection, "recordType">} selection
  */
 
 // A small page is dropped before the garbage collector would move it to the part of the heap that it seldom frees.

@@ -1,14 +1,14 @@
 import { setImmediate as letOthersRun } from "node:timers/promises";
 import { createCounter, groupBy } from "@practicum-logbook/domain";
-import { findCompletions, listFinished } from "../../db/completions.queries.js";
-import { findStudentVersions, listCredits } from "../../db/curriculum.queries.js";
-import { listPeople } from "../../db/people.queries.js";
-import { listPlacementsOf } from "../../db/program.queries.js";
-import { gatherWork } from "../../db/tallies.queries.js";
+import { findCompletions, listFinished } from "../../db/program/completions.queries.js";
+import { findStudentVersions, listCredits } from "../../db/program/curriculum.queries.js";
+import { listPeople } from "../../db/program/people.queries.js";
+import { listPlacementsOf } from "../../db/program/program.queries.js";
+import { gatherWork } from "../../db/reports/tallies.queries.js";
 import { loadCurriculum } from "../program/curriculum.service.js";
 
 /** @typedef {import("../../db/database.js").Database} Database */
-/** @typedef {import("../../db/people.queries.js").Person} Person */
+/** @typedef {import("../../db/program/people.queries.js").Person} Person */
 
 // Enough to keep the queries few, and few enough that a whole program's work is never in memory at once.
 const STUDENTS_PER_READ = 25;

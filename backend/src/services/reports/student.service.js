@@ -1,5 +1,5 @@
-import { listRejections } from "../../db/signOffs.queries.js";
-import { pageStudentEvents, pageStudentRecords } from "../../db/studentRecords.queries.js";
+import { listRejections } from "../../db/signOff/signOffs.queries.js";
+import { pageStudentEvents, pageStudentRecords } from "../../db/records/studentRecords.queries.js";
 import { findStudent } from "../program/people.service.js";
 import { restOfPatients } from "../records/patients.js";
 import { feedbackByRecord, withNames } from "../records/review.service.js";
@@ -19,7 +19,7 @@ const nextAfter = (rows, cursorOf) => (rows.length > PAGE_SIZE ? cursorOf(rows[P
  * A page of a student's entries or shifts, latest first: server copies, with names and feedback.
  * @param {Context} context
  * @param {User} user
- * @param {import("../../db/studentRecords.queries.js").Selection} selection
+ * @param {import("../../db/records/studentRecords.queries.js").Selection} selection
  * @param {{ startMs: number, id: string }} [after]
  * @returns {Promise<{ records: object[], restOfPatients: object[], next: string | null }>}
  */

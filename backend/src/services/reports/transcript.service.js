@@ -1,7 +1,7 @@
 import { idsOfPlacement, listedPlacements, RuleError } from "@practicum-logbook/domain";
-import { deleteCompletion, insertCompletion } from "../../db/completions.queries.js";
+import { deleteCompletion, insertCompletion } from "../../db/program/completions.queries.js";
 import { readTransaction, writeTransaction } from "../../db/database.js";
-import { tallySigners, tallyWaiting } from "../../db/tallies.queries.js";
+import { tallySigners, tallyWaiting } from "../../db/reports/tallies.queries.js";
 import { Refusal } from "../../utils/refusal.js";
 import { logReferenceChange, openLog } from "../audit/trail.service.js";
 import { findStudent, showPerson } from "../program/people.service.js";

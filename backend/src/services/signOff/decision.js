@@ -8,7 +8,7 @@ import {
 } from "@practicum-logbook/domain";
 import { contentHashOf } from "../../utils/crypto.js";
 
-/** @typedef {import("../../db/records.queries.js").StoredRecord} StoredRecord */
+/** @typedef {import("../../db/records/records.queries.js").StoredRecord} StoredRecord */
 
 /**
  * @typedef {object} Verdict a sign-off, from either channel

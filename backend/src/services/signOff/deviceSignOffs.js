@@ -1,8 +1,8 @@
 import { LATE_SIGN_OFFS, parsePinProof, RuleError } from "@practicum-logbook/domain";
-import { findStoredFileIds, SIGNATURE } from "../../db/files.queries.js";
-import { lockPins, updatePinFailures } from "../../db/pins.queries.js";
-import { listPreceptorAssignments } from "../../db/reference.queries.js";
-import { findSpoiledSittings, findUsedSignOffIds } from "../../db/signOffs.queries.js";
+import { findStoredFileIds, SIGNATURE } from "../../db/records/files.queries.js";
+import { lockPins, updatePinFailures } from "../../db/signOff/pins.queries.js";
+import { listPreceptorAssignments } from "../../db/sync/reference.queries.js";
+import { findSpoiledSittings, findUsedSignOffIds } from "../../db/signOff/signOffs.queries.js";
 import { decide, fileSignOff, signerRefusal } from "./decision.js";
 import { countFailure, lockedUntil, predatesPin } from "./pinLock.js";
 import { accepted, pinFailed, refused } from "../records/results.js";

@@ -8,10 +8,10 @@ import {
   placementsOn,
   writtenDate,
 } from "@practicum-logbook/domain";
-import { listSkillIds } from "../../db/curriculum.queries.js";
+import { listSkillIds } from "../../db/program/curriculum.queries.js";
 import { writeTransaction } from "../../db/database.js";
-import { listPlacementsOf } from "../../db/program.queries.js";
-import { listSkillsOfDay } from "../../db/tallies.queries.js";
+import { listPlacementsOf } from "../../db/program/program.queries.js";
+import { listSkillsOfDay } from "../../db/reports/tallies.queries.js";
 import { newServerId } from "../../utils/crypto.js";
 import { notFound, Refusal } from "../../utils/refusal.js";
 import { blankRecord } from "../sync/recordChanges.js";

@@ -1,7 +1,7 @@
 import { allows, nextStatus, overlappedShift, shiftInterval } from "@practicum-logbook/domain";
 import { writeTransaction } from "../../db/database.js";
-import { findRecords, findVisibleRecords, listStandingShifts } from "../../db/records.queries.js";
-import { findOwnSignOff, listOwnSignOffs, markDisowned } from "../../db/signOffs.queries.js";
+import { findRecords, findVisibleRecords, listStandingShifts } from "../../db/records/records.queries.js";
+import { findOwnSignOff, listOwnSignOffs, markDisowned } from "../../db/signOff/signOffs.queries.js";
 import { openChangeSet } from "../records/changeSet.js";
 import { scoreIn } from "./decision.js";
 import { notFound, Refusal } from "../../utils/refusal.js";

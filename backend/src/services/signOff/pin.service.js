@@ -1,9 +1,9 @@
 import { assertNoProblems, hashPin, newPinProblem } from "@practicum-logbook/domain";
 import { setCurrentPinKey } from "../../config/secretsFile.js";
-import { listAllStudentIds } from "../../db/accounts.queries.js";
+import { listAllStudentIds } from "../../db/auth/accounts.queries.js";
 import { writeTransaction } from "../../db/database.js";
-import { lockPins, savePin } from "../../db/pins.queries.js";
-import { listStudentsOfPreceptors } from "../../db/reference.queries.js";
+import { lockPins, savePin } from "../../db/signOff/pins.queries.js";
+import { listStudentsOfPreceptors } from "../../db/sync/reference.queries.js";
 import { nodeCrypto, sameHash } from "../../utils/crypto.js";
 import { logReferenceChange } from "../audit/trail.service.js";
 

@@ -1,7 +1,7 @@
 import { LIMITS } from "@practicum-logbook/domain";
 import { nextMidnight, utcStamp } from "../../utils/time.js";
 
-/** @typedef {import("../../db/pins.queries.js").Pin} Pin */
+/** @typedef {import("../../db/signOff/pins.queries.js").Pin} Pin */
 
 const LAST_MS_OF_A_SECOND = 999;
 

@@ -5,7 +5,7 @@ import { withNames } from "../records/review.service.js";
  * where the server does not have that.
  * @param {import("../../db/database.js").Database} db
  * @param {(page: object) => Promise<object[]>} list
- * @param {import("../../db/signOffs.queries.js").Page} page
+ * @param {import("../../db/signOff/signOffs.queries.js").Page} page
  * @returns {Promise<{ signOffs: object[], next: string | null }>}
  */
 export async function readSignOffPage(db, list, { after, limit }) {

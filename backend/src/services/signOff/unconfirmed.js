@@ -1,6 +1,6 @@
 import { groupBy, stillUnconfirmed } from "@practicum-logbook/domain";
-import { listSignOffsOn } from "../../db/signOffs.queries.js";
-import { listRejectedInVain, listUnconfirmedOn } from "../../db/unconfirmed.queries.js";
+import { listSignOffsOn } from "../../db/signOff/signOffs.queries.js";
+import { listRejectedInVain, listUnconfirmedOn } from "../../db/records/unconfirmed.queries.js";
 
 /** @typedef {import("../../db/database.js").Database} Database */
 

@@ -1,5 +1,5 @@
 import { DAY } from "@practicum-logbook/domain";
-import { listEvents } from "../../db/log.queries.js";
+import { listEvents } from "../../db/audit/log.queries.js";
 import { tooOften } from "../../utils/refusal.js";
 
 /**
@@ -7,7 +7,7 @@ import { tooOften } from "../../utils/refusal.js";
  * Their log is the count, so a log that is shorter than the limit costs no query.
  * @param {import("../../context.js").Context} context
  * @param {import("../../db/database.js").Database} trx
- * @param {import("../../db/log.queries.js").Head} head
+ * @param {import("../../db/audit/log.queries.js").Head} head
  * @throws {import("../../utils/refusal.js").Refusal} if the log has grown by the limit in the last 24 hours
  */
 export async function assertMayChange({ clock, settings }, trx, { id, logSeq }) {

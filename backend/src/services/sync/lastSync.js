@@ -1,5 +1,5 @@
 import { MINUTE } from "@practicum-logbook/domain";
-import { updateLastSync } from "../../db/accounts.queries.js";
+import { updateLastSync } from "../../db/auth/accounts.queries.js";
 import { utcStamp } from "../../utils/time.js";
 
 const PRECISION = 10 * MINUTE;

@@ -1,6 +1,10 @@
 import { formatOf, LIMITS, RECORD_FORMAT } from "@practicum-logbook/domain";
-import { listMessagesSince } from "../../db/messages.queries.js";
-import { listDeletionsSince, listRecordSizesSince, listRecordsSince } from "../../db/records.queries.js";
+import { listMessagesSince } from "../../db/messaging/messages.queries.js";
+import {
+  listDeletionsSince,
+  listRecordSizesSince,
+  listRecordsSince,
+} from "../../db/records/records.queries.js";
 import { appTooOld } from "../../utils/refusal.js";
 import { sealedJson } from "./restores/seals.js";
 

@@ -1,5 +1,5 @@
 import { readTransaction } from "../../db/database.js";
-import { findEventHash, findHead } from "../../db/log.queries.js";
+import { findEventHash, findHead } from "../../db/audit/log.queries.js";
 import { noteSync } from "./lastSync.js";
 import { locateMark, markOf } from "../audit/trail.service.js";
 import { readPage } from "./pages.js";

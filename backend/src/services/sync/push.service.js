@@ -1,7 +1,7 @@
 import { formatOf, RECORD_FORMAT, RuleError } from "@practicum-logbook/domain";
 import { writeTransaction } from "../../db/database.js";
-import { findEventsByChange, listRequestNews } from "../../db/log.queries.js";
-import { findDeletions, findRecords } from "../../db/records.queries.js";
+import { findEventsByChange, listRequestNews } from "../../db/audit/log.queries.js";
+import { findDeletions, findRecords } from "../../db/records/records.queries.js";
 import { loadAssignments } from "../program/assignments.js";
 import { assertMayChange } from "./changeLimit.js";
 import { openChangeSet } from "../records/changeSet.js";
@@ -33,7 +33,7 @@ import { sealedCopy } from "./restores/seals.js";
  * @property {number} format the caller's
  * @property {import("../records/changeSet.js").ChangeSet} changes
  * @property {Map<string, object>} earlier events by change id
- * @property {Map<string, import("../../db/records.queries.js").StoredRecord>} records by id, anyone's
+ * @property {Map<string, import("../../db/records/records.queries.js").StoredRecord>} records by id, anyone's
  * @property {Map<string, string>} deletedBy the student of each deleted id
  * @property {Map<string, number>} bases the revision that this request has left each record at
  * @property {Set<string>} requestNews each `recordId revision` that only says how a request by mail has fared

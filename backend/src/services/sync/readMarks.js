@@ -1,4 +1,4 @@
-import { findReadMarks, updateReadMarks } from "../../db/messages.queries.js";
+import { findReadMarks, updateReadMarks } from "../../db/messaging/messages.queries.js";
 import { notFound } from "../../utils/refusal.js";
 import { accepted } from "../records/results.js";
 

@@ -12,7 +12,7 @@ const idTaken = () => new RuleError("not_found", "That record is not in your log
  * The stored record that a change is about, if there is one.
  * @param {Push} push
  * @param {object} change
- * @returns {import("../../db/records.queries.js").StoredRecord | undefined}
+ * @returns {import("../../db/records/records.queries.js").StoredRecord | undefined}
  * @throws {RuleError} if the id is not the student's to use
  */
 export function ownRecord({ student, records, deletedBy }, { recordType, record: { id } }) {
@@ -34,7 +34,7 @@ function locked(copy, message) {
  * @param {Push["student"]} student
  * @param {"entry" | "shift"} recordType
  * @param {string} id
- * @returns {import("../../db/records.queries.js").StoredRecord}
+ * @returns {import("../../db/records/records.queries.js").StoredRecord}
  */
 export function blankRecord({ id: studentId, programId }, recordType, id) {
   const copy = { id, studentId, revision: 0, signOffs: [], history: [] };

@@ -1,12 +1,12 @@
-import { findCompletions } from "../../db/completions.queries.js";
-import { listCredits } from "../../db/curriculum.queries.js";
-import { listMailSigners } from "../../db/mailRequests.queries.js";
-import { findPinFailures } from "../../db/pins.queries.js";
-import { findProfile, listPlacements, listPreceptorAssignments } from "../../db/reference.queries.js";
+import { findCompletions } from "../../db/program/completions.queries.js";
+import { listCredits } from "../../db/program/curriculum.queries.js";
+import { listMailSigners } from "../../db/signOff/mailRequests.queries.js";
+import { findPinFailures } from "../../db/signOff/pins.queries.js";
+import { findProfile, listPlacements, listPreceptorAssignments } from "../../db/sync/reference.queries.js";
 import { loadCurriculum } from "../program/curriculum.service.js";
 import { lockedUntil } from "../signOff/pinLock.js";
 import { unconfirmedRejections } from "../signOff/unconfirmed.js";
-import { listEarlierCopies } from "../../db/correctedCopies.queries.js";
+import { listEarlierCopies } from "../../db/records/correctedCopies.queries.js";
 
 /** @typedef {import("../../context.js").Context} Context */
 

@@ -14,7 +14,7 @@ import {
   tap,
   waitFor,
 } from "../../../testing/screens";
-import { removeTokens } from "@/services/tokens";
+import { removeTokens } from "@/services/session/tokens";
 
 let program;
 beforeEach(async () => (program = await newProgram()));

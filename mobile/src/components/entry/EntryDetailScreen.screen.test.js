@@ -1,4 +1,4 @@
-import { openSitting, signSitting } from "@/services/signOff.service";
+import { openSitting, signSitting } from "@/services/signOff/signOff.service";
 import {
   fill,
   launchSignedIn,

@@ -1,8 +1,8 @@
 import { toStamp } from "@practicum-logbook/domain";
 import { act } from "@testing-library/react-native";
-import { getRecord } from "@/services/detail.service";
-import { listEntries } from "@/services/entry.service";
-import { listUnfinishedForms } from "@/services/form.service";
+import { getRecord } from "@/services/logbook/detail.service";
+import { listEntries } from "@/services/logbook/entry.service";
+import { listUnfinishedForms } from "@/services/logbook/form.service";
 import {
   fill,
   fireEvent,

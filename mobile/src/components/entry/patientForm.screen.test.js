@@ -1,4 +1,4 @@
-import { findRecords } from "@/db/records";
+import { findRecords } from "@/db/logbook/records";
 import { logPatient } from "../../../testing/patients";
 import {
   fill,

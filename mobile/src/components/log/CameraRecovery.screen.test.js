@@ -1,9 +1,9 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { launchCameraAsync } from "expo-image-picker";
 import { readMeta } from "@/db/meta";
-import { openEntryForm } from "@/services/entry.service";
-import { autosaveForm } from "@/services/form.service";
-import { noteOpenPick } from "@/services/photo.service";
+import { openEntryForm } from "@/services/logbook/entry.service";
+import { autosaveForm } from "@/services/logbook/form.service";
+import { noteOpenPick } from "@/services/logbook/photo.service";
 import {
   hardware,
   launchApp,

@@ -44,7 +44,7 @@ const forgetOnLeaving = () => () => noteJustSaved(null);
 /**
  * Entries, newest first and grouped by day. One that was just saved stands above the rest, since its own day may
  * be far down. The list scrolls by itself, so put what goes above it in `header`, or under that one in `prompts`.
- * @param {{ filter: import("@/services/entry.service").LogFilter, header?: React.ReactNode,
+ * @param {{ filter: import("@/services/logbook/entry.service").LogFilter, header?: React.ReactNode,
  *   prompts?: React.ReactNode, empty: React.ReactNode, byPatient?: boolean }} props `byPatient` makes a patient one card
  */
 export function EntryList({ filter, header, prompts, empty, byPatient = false }) {

@@ -1,5 +1,5 @@
 import { DAY, toStamp } from "@practicum-logbook/domain";
-import { listEntries } from "@/services/entry.service";
+import { listEntries } from "@/services/logbook/entry.service";
 import {
   fill,
   fireEvent,

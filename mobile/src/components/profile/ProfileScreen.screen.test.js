@@ -1,6 +1,6 @@
 import { Paths } from "expo-file-system";
-import { addPhoto } from "@/services/photo.service";
-import { removeTokens } from "@/services/tokens";
+import { addPhoto } from "@/services/logbook/photo.service";
+import { removeTokens } from "@/services/session/tokens";
 import { version } from "../../../package.json";
 import {
   fill,

@@ -1,8 +1,8 @@
 import { CONTENT_FIELDS, factsOf, fieldFact, patientTitle } from "@practicum-logbook/domain";
 import { factsMissingFrom } from "@practicum-logbook/domain/testing";
-import { getRecord } from "@/services/detail.service";
-import { openEntryForm } from "@/services/entry.service";
-import { saveForm } from "@/services/form.service";
+import { getRecord } from "@/services/logbook/detail.service";
+import { openEntryForm } from "@/services/logbook/entry.service";
+import { saveForm } from "@/services/logbook/form.service";
 import { saveEveryField } from "../../../../e2e/support/everyField.js";
 import {
   launchSignedIn,

@@ -1,7 +1,7 @@
 import { factsOf, factsUnderPatient } from "@practicum-logbook/domain";
 import { factsMissingFrom } from "@practicum-logbook/domain/testing";
-import { getRecord } from "@/services/detail.service";
-import { submitRecord } from "@/services/record.service";
+import { getRecord } from "@/services/logbook/detail.service";
+import { submitRecord } from "@/services/logbook/record.service";
 import { PIN_FIELD, preceptorOf } from "../../../../e2e/support/signing.js";
 import {
   fill,

@@ -1,4 +1,4 @@
-import { replaceSkills } from "@/db/skills";
+import { replaceSkills } from "@/db/program/skills";
 import {
   fill,
   launchSignedIn,

@@ -1,5 +1,5 @@
-import { saveForm } from "@/services/form.service";
-import { openShiftForm } from "@/services/shift.service";
+import { saveForm } from "@/services/logbook/form.service";
+import { openShiftForm } from "@/services/logbook/shift.service";
 import { signOff } from "../../../testing/student.js";
 import {
   launchSignedIn,

@@ -1,6 +1,6 @@
 import { DAY } from "@practicum-logbook/domain";
 import { host } from "@/device/host";
-import { addPhoto, photoFileName } from "@/services/photo.service";
+import { addPhoto, photoFileName } from "@/services/logbook/photo.service";
 import {
   hardware,
   launchSignedIn,

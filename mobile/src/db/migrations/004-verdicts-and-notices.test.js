@@ -1,7 +1,7 @@
 import Database from "better-sqlite3";
 import { expect, test } from "vitest";
-import { allNotices } from "../notices.js";
-import { verdictsOn } from "../verdicts.js";
+import { allNotices } from "../sync/notices.js";
+import { verdictsOn } from "../signOff/verdicts.js";
 import logbook from "./001-logbook.js";
 import verdictsAndNotices from "./004-verdicts-and-notices.js";
 

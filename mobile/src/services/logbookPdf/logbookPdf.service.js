@@ -6,15 +6,15 @@ import {
   toStamp,
   writtenDate,
 } from "@practicum-logbook/domain";
-import { feedbackAbout } from "../../db/messages.js";
+import { feedbackAbout } from "../../db/program/messages.js";
 import { readMeta } from "../../db/meta.js";
-import { printableIds, signaturesAmong } from "../../db/printable.js";
-import { findRecords, RECORD_TYPES } from "../../db/records.js";
-import { conflictIds } from "../../db/serverCopies.js";
-import { withTitles } from "../describe.js";
-import { hoursAt } from "../hours.js";
-import { readReference } from "../reference.service.js";
-import { readStanding, readStandingAt } from "../standing.service.js";
+import { printableIds, signaturesAmong } from "../../db/logbook/printable.js";
+import { findRecords, RECORD_TYPES } from "../../db/logbook/records.js";
+import { conflictIds } from "../../db/sync/serverCopies.js";
+import { withTitles } from "../logbook/describe.js";
+import { hoursAt } from "../logbook/hours.js";
+import { readReference } from "../program/reference.service.js";
+import { readStanding, readStandingAt } from "../program/standing.service.js";
 import { pageSource } from "./pageMarkup.js";
 import { cutIntoParts } from "./parts.js";
 import { drawNothing, recordMarkup } from "./recordMarkup.js";

@@ -5,11 +5,11 @@ import { NETWORKS } from "../../../testing/device.js";
 import { firstPdfPart } from "../../../testing/pdf.js";
 import { addShift, logEntry, signOff, submitEntry } from "../../../testing/student.js";
 import { signedInStudent } from "../../../testing/world.js";
-import { saveForm } from "../form.service.js";
-import { submitRecord } from "../record.service.js";
-import { getReference, storeReference } from "../reference.service.js";
-import { openShiftForm } from "../shift.service.js";
-import { getSkills } from "../skill.service.js";
+import { saveForm } from "../logbook/form.service.js";
+import { submitRecord } from "../logbook/record.service.js";
+import { getReference, storeReference } from "../program/reference.service.js";
+import { openShiftForm } from "../logbook/shift.service.js";
+import { getSkills } from "../program/skill.service.js";
 import { sync } from "../sync/sync.service.js";
 
 const htmlOf = async (phone, placementId = null) => (await firstPdfPart(phone, placementId)).html;

@@ -1,7 +1,7 @@
 import { LIMITS } from "@practicum-logbook/domain";
-import { signaturesAmong } from "../../db/printable.js";
-import { fetchSignatures } from "../file.service.js";
-import { ApiError } from "../http.js";
+import { signaturesAmong } from "../../db/logbook/printable.js";
+import { fetchSignatures } from "../logbook/file.service.js";
+import { ApiError } from "../network/http.js";
 
 /**
  * The signatures that a record is printed with.

@@ -4,7 +4,7 @@ import { upload } from "../../../../backend/testing/work.js";
 import { signIn } from "../../../../backend/testing/client.js";
 import { NETWORKS } from "../../../testing/device.js";
 import { signedInStudent } from "../../../testing/world.js";
-import { signaturesAmong } from "../../db/printable.js";
+import { signaturesAmong } from "../../db/logbook/printable.js";
 import { openSignatureBook } from "./signatureBook.js";
 
 const NEVER_SENT = "0".repeat(64);

@@ -1,9 +1,9 @@
 import { LIMITS } from "@practicum-logbook/domain";
-import { itemsAfter } from "../../db/queue.js";
+import { itemsAfter } from "../../db/sync/queue.js";
 import { awaitedFormatOf } from "./formats.js";
 import { pacedSize } from "./pace.js";
 
-/** @typedef {import("../../db/queue.js").QueueItem} QueueItem */
+/** @typedef {import("../../db/sync/queue.js").QueueItem} QueueItem */
 
 /**
  * @typedef {object} Line how far one run has gone through the queue, and what it has learned of the link

@@ -1,12 +1,12 @@
 import { allows, differingFields, RuleError } from "@practicum-logbook/domain";
-import { findRecord } from "../../db/records.js";
-import { findConflict } from "../../db/serverCopies.js";
-import { keptSignOffs } from "../../db/signOffs.js";
-import { audit } from "../change.js";
-import { withTitles } from "../describe.js";
-import { saveAsNewDraft } from "../form.service.js";
-import { photoFileName } from "../photo.service.js";
-import { findPlacement } from "../reference.service.js";
+import { findRecord } from "../../db/logbook/records.js";
+import { findConflict } from "../../db/sync/serverCopies.js";
+import { keptSignOffs } from "../../db/signOff/signOffs.js";
+import { audit } from "../logbook/change.js";
+import { withTitles } from "../logbook/describe.js";
+import { saveAsNewDraft } from "../logbook/form.service.js";
+import { photoFileName } from "../logbook/photo.service.js";
+import { findPlacement } from "../program/reference.service.js";
 import { resendOnTop, takeServerCopy } from "./reconcile.js";
 
 /** @typedef {import("../phone.js").Phone} Phone */

@@ -10,10 +10,10 @@ import {
   wholeLog,
 } from "../../../testing/student.js";
 import { signedInStudent } from "../../../testing/world.js";
-import { getRecord } from "../detail.service.js";
-import { openEntryForm } from "../entry.service.js";
-import { autosaveForm, saveForm } from "../form.service.js";
-import { deleteRecord, submitRecord } from "../record.service.js";
+import { getRecord } from "../logbook/detail.service.js";
+import { openEntryForm } from "../logbook/entry.service.js";
+import { autosaveForm, saveForm } from "../logbook/form.service.js";
+import { deleteRecord, submitRecord } from "../logbook/record.service.js";
 import { getConflict, keepServerCopy, resubmitMine } from "./conflict.service.js";
 import { sync } from "./sync.service.js";
 

@@ -8,7 +8,7 @@ import { expectGuestsHeard } from "../../../testing/storyGuests.js";
 import { allRecords, isCut, markOf } from "../../../testing/storyRecords.js";
 import { pendingCount } from "../../../testing/student.js";
 import { createWorld } from "../../../testing/world.js";
-import { filesMissingOnServer } from "../file.service.js";
+import { filesMissingOnServer } from "../logbook/file.service.js";
 
 const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);
 const SEEDS = Array.from({ length: Number(process.env.SYNC_SEEDS ?? 40) }, (_, at) => FIRST_SEED + at);

@@ -2,9 +2,9 @@ import { expect, test } from "vitest";
 import { NETWORKS } from "../../../testing/device.js";
 import { logEntry, pendingCount, signOff, submitEntry, wholeLog } from "../../../testing/student.js";
 import { aPhoto, signedInStudent } from "../../../testing/world.js";
-import { getRecord } from "../detail.service.js";
-import { filesMissingOnServer } from "../file.service.js";
-import { addPhoto } from "../photo.service.js";
+import { getRecord } from "../logbook/detail.service.js";
+import { filesMissingOnServer } from "../logbook/file.service.js";
+import { addPhoto } from "../logbook/photo.service.js";
 import { sync } from "./sync.service.js";
 
 // To the phone, a network that drops some requests looks at first like no network at all.

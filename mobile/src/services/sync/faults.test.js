@@ -14,12 +14,12 @@ import {
   wholeLog,
 } from "../../../testing/student.js";
 import { aPhoto, signedInStudent } from "../../../testing/world.js";
-import { getRecord } from "../detail.service.js";
-import { openEntryForm } from "../entry.service.js";
-import { downloadFile } from "../file.service.js";
-import { autosaveForm, listUnfinishedForms, saveForm } from "../form.service.js";
-import { addPhoto, photoFileName, photoUri } from "../photo.service.js";
-import { requestCode } from "../session.service.js";
+import { getRecord } from "../logbook/detail.service.js";
+import { openEntryForm } from "../logbook/entry.service.js";
+import { downloadFile } from "../logbook/file.service.js";
+import { autosaveForm, listUnfinishedForms, saveForm } from "../logbook/form.service.js";
+import { addPhoto, photoFileName, photoUri } from "../logbook/photo.service.js";
+import { requestCode } from "../session/session.service.js";
 import { getSyncStatus, skipFailedPhotos } from "./status.service.js";
 import { sync } from "./sync.service.js";
 

@@ -5,7 +5,7 @@ import { readMeta, writeMeta } from "../../db/meta.js";
 
 /**
  * The format that the server must reach before an item may be sent. An older one would drop its new fields.
- * @param {import("../../db/queue.js").QueueItem} item
+ * @param {import("../../db/sync/queue.js").QueueItem} item
  * @param {number} serverFormat
  * @returns {number | null} `null` if it may go now
  */

@@ -2,9 +2,9 @@ import { expect, test } from "vitest";
 import { NETWORKS } from "../../../testing/device.js";
 import { logEntry, pendingCount, signOff, submitEntry } from "../../../testing/student.js";
 import { aPhoto, signedInStudent } from "../../../testing/world.js";
-import { getRecord } from "../detail.service.js";
-import { listMessages } from "../message.service.js";
-import { addPhoto } from "../photo.service.js";
+import { getRecord } from "../logbook/detail.service.js";
+import { listMessages } from "../program/message.service.js";
+import { addPhoto } from "../logbook/photo.service.js";
 import { sync } from "./sync.service.js";
 
 // A later server is stood in for by changing today's replies. The released one is tested in compat/.

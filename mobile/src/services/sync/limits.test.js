@@ -2,7 +2,7 @@ import { DAY } from "@practicum-logbook/domain";
 import { expect, test } from "vitest";
 import { logEntry, needsSignIn, pendingCount } from "../../../testing/student.js";
 import { aPhoto, signedInStudent } from "../../../testing/world.js";
-import { addPhoto } from "../photo.service.js";
+import { addPhoto } from "../logbook/photo.service.js";
 import { sync } from "./sync.service.js";
 
 test.each([

@@ -1,8 +1,8 @@
 import { hashContent, signableHashes } from "@practicum-logbook/domain";
-import { settleRequests, unqueuedRequests } from "../../db/mailSignOffs.js";
-import { leaveNotice } from "../../db/notices.js";
-import { findRecord } from "../../db/records.js";
-import { queueChange } from "../change.js";
+import { settleRequests, unqueuedRequests } from "../../db/signOff/mailSignOffs.js";
+import { leaveNotice } from "../../db/sync/notices.js";
+import { findRecord } from "../../db/logbook/records.js";
+import { queueChange } from "../logbook/change.js";
 
 // A request to sign by e-mail changes no status, so a conflict or a restore would otherwise lose it unnoticed.
 

@@ -4,8 +4,8 @@ import { signIn } from "../../../../backend/testing/client.js";
 import { signAsGuest } from "../../../testing/guests.js";
 import { editEntry, submitEntry } from "../../../testing/student.js";
 import { signedInStudent } from "../../../testing/world.js";
-import { getRecord } from "../detail.service.js";
-import { takeBackSubmission } from "../record.service.js";
+import { getRecord } from "../logbook/detail.service.js";
+import { takeBackSubmission } from "../logbook/record.service.js";
 import { sync } from "./sync.service.js";
 
 async function signedByAGuest() {

@@ -1,6 +1,6 @@
 import { toStamp } from "@practicum-logbook/domain";
 import { writeMeta } from "../../db/meta.js";
-import { summariseUnsent } from "../../db/unsent.js";
+import { summariseUnsent } from "../../db/sync/unsent.js";
 
 /**
  * Stores how far along the server's log a reply has brought the phone, and how the two clocks compare.

@@ -1,8 +1,8 @@
-import { linkEarlierCopies } from "../../db/correctedCopies.js";
-import { putMessages } from "../../db/messages.js";
+import { linkEarlierCopies } from "../../db/logbook/correctedCopies.js";
+import { putMessages } from "../../db/program/messages.js";
 import { readMeta, writeMeta } from "../../db/meta.js";
-import { guardedRecords, keepServerCopies } from "../../db/serverCopies.js";
-import { storeReference } from "../reference.service.js";
+import { guardedRecords, keepServerCopies } from "../../db/sync/serverCopies.js";
+import { storeReference } from "../program/reference.service.js";
 import { fetchPage, pagesFrom } from "./pages.js";
 import { notePosition } from "./position.js";
 import { reconcile } from "./reconcile.js";

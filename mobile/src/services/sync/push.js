@@ -1,5 +1,5 @@
 import { readMeta, writeMeta } from "../../db/meta.js";
-import { clearRefusals, storeItemFailures } from "../../db/queue.js";
+import { clearRefusals, storeItemFailures } from "../../db/sync/queue.js";
 import { nextBatch, noteDelivery, outgrewLimits, startOfLine } from "./batches.js";
 import { notePosition } from "./position.js";
 import { applyResults } from "./results.js";

@@ -11,10 +11,10 @@ import {
   wholeLog,
 } from "../../../testing/student.js";
 import { aPhoto, signedInStudent } from "../../../testing/world.js";
-import { getRecord } from "../detail.service.js";
-import { listMessages, markMessageRead, unreadCount } from "../message.service.js";
-import { addPhoto } from "../photo.service.js";
-import { deleteRecord, takeBackSubmission } from "../record.service.js";
+import { getRecord } from "../logbook/detail.service.js";
+import { listMessages, markMessageRead, unreadCount } from "../program/message.service.js";
+import { addPhoto } from "../logbook/photo.service.js";
+import { deleteRecord, takeBackSubmission } from "../logbook/record.service.js";
 import { startScheduler } from "./scheduler.js";
 import { getSyncStatus, listWaiting } from "./status.service.js";
 import { sync } from "./sync.service.js";

@@ -1,17 +1,17 @@
 import { hashContent, sameContent } from "@practicum-logbook/domain";
-import { leaveNotice } from "../../db/notices.js";
-import { itemsFor, removeItems } from "../../db/queue.js";
-import { findRecord } from "../../db/records.js";
-import { dropServerCopies, keepServerCopies } from "../../db/serverCopies.js";
-import { forgetSignOffs, keptSignOffs } from "../../db/signOffs.js";
-import { addUploads } from "../../db/uploads.js";
-import { attachSignOff, changeRecord, queueDraft } from "../change.js";
+import { leaveNotice } from "../../db/sync/notices.js";
+import { itemsFor, removeItems } from "../../db/sync/queue.js";
+import { findRecord } from "../../db/logbook/records.js";
+import { dropServerCopies, keepServerCopies } from "../../db/sync/serverCopies.js";
+import { forgetSignOffs, keptSignOffs } from "../../db/signOff/signOffs.js";
+import { addUploads } from "../../db/sync/uploads.js";
+import { attachSignOff, changeRecord, queueDraft } from "../logbook/change.js";
 import { applyCopies } from "./serverCopy.js";
 
 // The conflict rules: what happens when the server's copy is not the one that the phone's work was based on.
 
 /** @typedef {import("../../db/connection.js").Sql} Sql */
-/** @typedef {import("../../db/serverCopies.js").ServerCopy} ServerCopy */
+/** @typedef {import("../../db/sync/serverCopies.js").ServerCopy} ServerCopy */
 /** @typedef {import("../phone.js").Phone} Phone */
 
 const NOTICES = {

@@ -6,11 +6,11 @@ import { serverHolds } from "../../../../backend/testing/search.js";
 import { signAsGuest } from "../../../testing/guests.js";
 import { editEntry, logEntry, signOff, typedIn } from "../../../testing/student.js";
 import { aPhoto, filesUnder, signedInStudent } from "../../../testing/world.js";
-import { getRecord } from "../detail.service.js";
-import { openEntryForm } from "../entry.service.js";
-import { autosaveForm, listUnfinishedForms, saveForm } from "../form.service.js";
-import { addPhoto } from "../photo.service.js";
-import { deleteRecord, takeBackSubmission } from "../record.service.js";
+import { getRecord } from "../logbook/detail.service.js";
+import { openEntryForm } from "../logbook/entry.service.js";
+import { autosaveForm, listUnfinishedForms, saveForm } from "../logbook/form.service.js";
+import { addPhoto } from "../logbook/photo.service.js";
+import { deleteRecord, takeBackSubmission } from "../logbook/record.service.js";
 import { getConflict, resubmitMine } from "./conflict.service.js";
 import { sync } from "./sync.service.js";
 

@@ -1,27 +1,27 @@
 import { newId, sameContent, toStamp } from "@practicum-logbook/domain";
-import { doubtOpenRequests } from "../../db/mailSignOffs.js";
-import { findMessage } from "../../db/messages.js";
+import { doubtOpenRequests } from "../../db/signOff/mailSignOffs.js";
+import { findMessage } from "../../db/program/messages.js";
 import { writeMeta } from "../../db/meta.js";
-import { enqueue } from "../../db/queue.js";
-import { findRecords } from "../../db/records.js";
-import { guardedRecords } from "../../db/serverCopies.js";
-import { findVersions, keepSealsSetAside } from "../../db/serverVersions.js";
-import { doubtAllSignatures } from "../../db/signatures.js";
+import { enqueue } from "../../db/sync/queue.js";
+import { findRecords } from "../../db/logbook/records.js";
+import { guardedRecords } from "../../db/sync/serverCopies.js";
+import { findVersions, keepSealsSetAside } from "../../db/sync/serverVersions.js";
+import { doubtAllSignatures } from "../../db/signOff/signatures.js";
 import {
   confirmRecords,
   doubtAllRecords,
   findDoubts,
   keepWithDoubts,
   takeUnoffered,
-} from "../../db/unconfirmed.js";
-import { doubtAllPhotos } from "../../db/uploads.js";
-import { queueReadMark } from "../message.service.js";
+} from "../../db/sync/unconfirmed.js";
+import { doubtAllPhotos } from "../../db/sync/uploads.js";
+import { queueReadMark } from "../program/message.service.js";
 
 // When the server has been restored from a backup, the phone holds the only copy of what came after it.
 // It pulls everything, hands back its sealed copies, and then sends the rest: see unsealedWork.js.
 
 /** @typedef {import("../../db/connection.js").Sql} Sql */
-/** @typedef {import("../../db/serverCopies.js").ServerCopy} ServerCopy */
+/** @typedef {import("../../db/sync/serverCopies.js").ServerCopy} ServerCopy */
 /** @typedef {import("../phone.js").Phone} Phone */
 
 const RECORDS_PER_STEP = 200;

@@ -3,12 +3,12 @@ import { expect, test } from "vitest";
 import { Killed, NETWORKS } from "../../../testing/device.js";
 import { editEntry, logEntry, pendingCount, signOff, submitEntry } from "../../../testing/student.js";
 import { aPhoto, signedInStudent } from "../../../testing/world.js";
-import { getRecord } from "../detail.service.js";
-import { filesMissingOnServer } from "../file.service.js";
-import { listMessages, markMessageRead, unreadCount } from "../message.service.js";
-import { addPhoto } from "../photo.service.js";
-import { submitRecord } from "../record.service.js";
-import { signOut } from "../session.service.js";
+import { getRecord } from "../logbook/detail.service.js";
+import { filesMissingOnServer } from "../logbook/file.service.js";
+import { listMessages, markMessageRead, unreadCount } from "../program/message.service.js";
+import { addPhoto } from "../logbook/photo.service.js";
+import { submitRecord } from "../logbook/record.service.js";
+import { signOut } from "../session/session.service.js";
 import { getConflict } from "./conflict.service.js";
 import { sync } from "./sync.service.js";
 

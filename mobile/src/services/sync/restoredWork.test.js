@@ -11,10 +11,10 @@ import {
   submitEntry,
 } from "../../../testing/student.js";
 import { signedInStudent } from "../../../testing/world.js";
-import { getRecord } from "../detail.service.js";
-import { filesMissingOnServer } from "../file.service.js";
-import { deleteRecord, takeBackSubmission } from "../record.service.js";
-import { endShift, startShift } from "../shift.service.js";
+import { getRecord } from "../logbook/detail.service.js";
+import { filesMissingOnServer } from "../logbook/file.service.js";
+import { deleteRecord, takeBackSubmission } from "../logbook/record.service.js";
+import { endShift, startShift } from "../logbook/shift.service.js";
 import { getSyncStatus } from "./status.service.js";
 import { sync } from "./sync.service.js";
 

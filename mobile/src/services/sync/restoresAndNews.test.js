@@ -13,8 +13,8 @@ import {
   wholeLog,
 } from "../../../testing/student.js";
 import { filesUnder, signedInStudent } from "../../../testing/world.js";
-import { getRecord } from "../detail.service.js";
-import { deleteRecord, takeBackSubmission } from "../record.service.js";
+import { getRecord } from "../logbook/detail.service.js";
+import { deleteRecord, takeBackSubmission } from "../logbook/record.service.js";
 import { resubmitMine } from "./conflict.service.js";
 import { getSyncStatus } from "./status.service.js";
 import { sync } from "./sync.service.js";

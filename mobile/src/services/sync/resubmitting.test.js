@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import { editEntry, logEntry, pendingCount, signOff } from "../../../testing/student.js";
 import { aPhoto, signedInStudent } from "../../../testing/world.js";
-import { addPhoto } from "../photo.service.js";
+import { addPhoto } from "../logbook/photo.service.js";
 import { lostByResubmitting, resubmitMine } from "./conflict.service.js";
 import { sync } from "./sync.service.js";
 

@@ -1,11 +1,11 @@
-import { leaveNotice } from "../../db/notices.js";
-import { itemsFor, removeItems, storeItemFailures } from "../../db/queue.js";
-import { advanceRevisions, findRecord } from "../../db/records.js";
-import { keepServerCopies } from "../../db/serverCopies.js";
-import { noteAccepted, noteCopies } from "../../db/serverVersions.js";
-import { markSignatures } from "../../db/signatures.js";
-import { forgetSignOffs } from "../../db/signOffs.js";
-import { audit, skipRefusedSubmission, skipRejectedSubmission } from "../change.js";
+import { leaveNotice } from "../../db/sync/notices.js";
+import { itemsFor, removeItems, storeItemFailures } from "../../db/sync/queue.js";
+import { advanceRevisions, findRecord } from "../../db/logbook/records.js";
+import { keepServerCopies } from "../../db/sync/serverCopies.js";
+import { noteAccepted, noteCopies } from "../../db/sync/serverVersions.js";
+import { markSignatures } from "../../db/signOff/signatures.js";
+import { forgetSignOffs } from "../../db/signOff/signOffs.js";
+import { audit, skipRefusedSubmission, skipRejectedSubmission } from "../logbook/change.js";
 import { settleAnswered } from "./mailRequests.js";
 import { reconcile } from "./reconcile.js";
 import { takeRedactions } from "./redactions.js";
@@ -106,7 +106,7 @@ async function holdRefused(tx, refused, now) {
  * Acts on each item's own result.
  * @param {import("../../db/connection.js").Sql} tx
  * @param {import("../phone.js").Phone} phone
- * @param {import("../../db/queue.js").QueueItem[]} batch
+ * @param {import("../../db/sync/queue.js").QueueItem[]} batch
  * @param {object[]} results one for each item, in order
  * @returns {Promise<string[]>} the ids of the records whose later items must wait
  */

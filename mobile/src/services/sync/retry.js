@@ -1,5 +1,5 @@
 import { retryDelay } from "@practicum-logbook/domain";
-import { ApiError } from "../http.js";
+import { ApiError } from "../network/http.js";
 
 /**
  * Tells whether a queue item or upload has waited out its last failure.

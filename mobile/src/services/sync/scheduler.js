@@ -1,6 +1,6 @@
 import { MINUTE } from "@practicum-logbook/domain";
-import { newestSeq } from "../../db/queue.js";
-import { nextRetryAt, summariseUnsent } from "../../db/unsent.js";
+import { newestSeq } from "../../db/sync/queue.js";
+import { nextRetryAt, summariseUnsent } from "../../db/sync/unsent.js";
 import { sync } from "./sync.service.js";
 
 const AFTER_CHANGE_MS = 2000;

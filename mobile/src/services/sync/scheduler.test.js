@@ -2,7 +2,7 @@ import { MINUTE } from "@practicum-logbook/domain";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { logEntry, pendingCount } from "../../../testing/student.js";
 import { aPhoto, signedInStudent } from "../../../testing/world.js";
-import { addPhoto } from "../photo.service.js";
+import { addPhoto } from "../logbook/photo.service.js";
 import { startScheduler } from "./scheduler.js";
 
 test("a retry that falls due while the run is still going follows it at once", async () => {

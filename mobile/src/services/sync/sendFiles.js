@@ -1,7 +1,7 @@
 import { LIMITS, pieceReplySchema, uploadReplySchema } from "@practicum-logbook/domain";
 import { readMeta, writeMeta } from "../../db/meta.js";
-import { ApiError, isUnknownRoute } from "../http.js";
-import { photoFileName } from "../photo.service.js";
+import { ApiError, isUnknownRoute } from "../network/http.js";
+import { photoFileName } from "../logbook/photo.service.js";
 import { pacedSize } from "./pace.js";
 import { unlessReset } from "./restore.js";
 import { mayBeTooLong } from "./retry.js";

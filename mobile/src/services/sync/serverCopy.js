@@ -1,11 +1,11 @@
-import { findRecords, putRecords, RECORD_TYPES, removeRecords } from "../../db/records.js";
-import { takeFreedCopies } from "../../db/serverCopies.js";
-import { noteCopies } from "../../db/serverVersions.js";
-import { forgetSignOffs } from "../../db/signOffs.js";
-import { pruneUploads } from "../../db/uploads.js";
+import { findRecords, putRecords, RECORD_TYPES, removeRecords } from "../../db/logbook/records.js";
+import { takeFreedCopies } from "../../db/sync/serverCopies.js";
+import { noteCopies } from "../../db/sync/serverVersions.js";
+import { forgetSignOffs } from "../../db/signOff/signOffs.js";
+import { pruneUploads } from "../../db/sync/uploads.js";
 
 /** @typedef {import("../../db/connection.js").Sql} Sql */
-/** @typedef {import("../../db/serverCopies.js").ServerCopy} ServerCopy */
+/** @typedef {import("../../db/sync/serverCopies.js").ServerCopy} ServerCopy */
 
 /**
  * Makes the server's copies the phone's. The records must have no queued changes.

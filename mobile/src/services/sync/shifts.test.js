@@ -2,9 +2,9 @@ import { HOUR } from "@practicum-logbook/domain";
 import { expect, test } from "vitest";
 import { addShift, allShifts, lastWeek, pendingCount, signOff } from "../../../testing/student.js";
 import { signedInStudent } from "../../../testing/world.js";
-import { getRecord } from "../detail.service.js";
-import { deleteRecord, takeBackSubmission } from "../record.service.js";
-import { endShift, getAttendance, startShift } from "../shift.service.js";
+import { getRecord } from "../logbook/detail.service.js";
+import { deleteRecord, takeBackSubmission } from "../logbook/record.service.js";
+import { endShift, getAttendance, startShift } from "../logbook/shift.service.js";
 import { sync } from "./sync.service.js";
 
 const statusesOn = async (program) =>

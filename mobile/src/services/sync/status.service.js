@@ -1,11 +1,11 @@
 import { ATTEMPTS_BEFORE_ERROR_BADGE, MINUTE } from "@practicum-logbook/domain";
 import { readMeta } from "../../db/meta.js";
-import { itemsFor } from "../../db/queue.js";
-import { conflictIds, findConflict } from "../../db/serverCopies.js";
-import { summariseUnsent, unsentPage } from "../../db/unsent.js";
-import { removeUploads, uploadsFor } from "../../db/uploads.js";
-import { isReplaceable } from "../change.js";
-import { titledRecordsOf } from "../describe.js";
+import { itemsFor } from "../../db/sync/queue.js";
+import { conflictIds, findConflict } from "../../db/sync/serverCopies.js";
+import { summariseUnsent, unsentPage } from "../../db/sync/unsent.js";
+import { removeUploads, uploadsFor } from "../../db/sync/uploads.js";
+import { isReplaceable } from "../logbook/change.js";
+import { titledRecordsOf } from "../logbook/describe.js";
 import { awaitedFormatOf } from "./formats.js";
 
 /** @typedef {import("../phone.js").Phone} Phone */

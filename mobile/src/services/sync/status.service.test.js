@@ -10,12 +10,12 @@ import {
 } from "../../../testing/student.js";
 import { NETWORKS } from "../../../testing/device.js";
 import { aPhoto, signedInStudent } from "../../../testing/world.js";
-import { dismissNotices, getAttention, getRecord } from "../detail.service.js";
-import { addPhoto } from "../photo.service.js";
-import { submitRecord, deleteRecord, takeBackSubmission } from "../record.service.js";
-import { checkSignOut } from "../signOutCheck.service.js";
-import { openSitting } from "../signOff.service.js";
-import { getSkills } from "../skill.service.js";
+import { dismissNotices, getAttention, getRecord } from "../logbook/detail.service.js";
+import { addPhoto } from "../logbook/photo.service.js";
+import { submitRecord, deleteRecord, takeBackSubmission } from "../logbook/record.service.js";
+import { checkSignOut } from "../session/signOutCheck.service.js";
+import { openSitting } from "../signOff/signOff.service.js";
+import { getSkills } from "../program/skill.service.js";
 import { keepServerCopy } from "./conflict.service.js";
 import { getSyncStatus, listWaiting } from "./status.service.js";
 import { sync } from "./sync.service.js";

@@ -1,7 +1,7 @@
 import { readMeta } from "../../db/meta.js";
-import { hasDoubts } from "../../db/unconfirmed.js";
-import { ApiError } from "../http.js";
-import { sweepPhotos } from "../photo.service.js";
+import { hasDoubts } from "../../db/sync/unconfirmed.js";
+import { ApiError } from "../network/http.js";
+import { sweepPhotos } from "../logbook/photo.service.js";
 import { noteSynced } from "./position.js";
 import { rewindIfUpdated } from "./formats.js";
 import { resendRequests } from "./mailRequests.js";

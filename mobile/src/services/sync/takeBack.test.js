@@ -10,8 +10,8 @@ import {
   submitEntry,
 } from "../../../testing/student.js";
 import { signedInStudent } from "../../../testing/world.js";
-import { getRecord } from "../detail.service.js";
-import { deleteRecord, takeBackSubmission } from "../record.service.js";
+import { getRecord } from "../logbook/detail.service.js";
+import { deleteRecord, takeBackSubmission } from "../logbook/record.service.js";
 import { sync } from "./sync.service.js";
 
 async function takenBack() {

@@ -5,9 +5,9 @@ import { NETWORKS } from "../../../testing/device.js";
 import { logEntry, pendingCount, submitEntry } from "../../../testing/student.js";
 import { useThinLink } from "../../../testing/thinLink.js";
 import { aPhoto, signedInStudent } from "../../../testing/world.js";
-import { getRecord } from "../detail.service.js";
-import { filesMissingOnServer } from "../file.service.js";
-import { addPhoto } from "../photo.service.js";
+import { getRecord } from "../logbook/detail.service.js";
+import { filesMissingOnServer } from "../logbook/file.service.js";
+import { addPhoto } from "../logbook/photo.service.js";
 import { sync } from "./sync.service.js";
 
 const PHOTO_BYTES = 400 * 1024;

@@ -1,14 +1,14 @@
 import { compareReplySchema, hashContent, missedEdits, sameContent } from "@practicum-logbook/domain";
-import { leaveNotice } from "../../db/notices.js";
-import { itemsFor } from "../../db/queue.js";
-import { findRecord } from "../../db/records.js";
-import { markErased } from "../../db/redactions.js";
-import { findConflict } from "../../db/serverCopies.js";
-import { findVersions, noteCopies } from "../../db/serverVersions.js";
-import { confirmRecords, listAnswered } from "../../db/unconfirmed.js";
-import { queueDeletion, queueDraft } from "../change.js";
-import { saveAsNewDraft } from "../form.service.js";
-import { isUnknownRoute } from "../http.js";
+import { leaveNotice } from "../../db/sync/notices.js";
+import { itemsFor } from "../../db/sync/queue.js";
+import { findRecord } from "../../db/logbook/records.js";
+import { markErased } from "../../db/logbook/redactions.js";
+import { findConflict } from "../../db/sync/serverCopies.js";
+import { findVersions, noteCopies } from "../../db/sync/serverVersions.js";
+import { confirmRecords, listAnswered } from "../../db/sync/unconfirmed.js";
+import { queueDeletion, queueDraft } from "../logbook/change.js";
+import { saveAsNewDraft } from "../logbook/form.service.js";
+import { isUnknownRoute } from "../network/http.js";
 import { reconcile, resendOnTop, takeServerCopy } from "./reconcile.js";
 
 // The last stage of a restore. The server has the phone's sealed copies, so what is left to settle is the work

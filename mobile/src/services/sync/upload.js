@@ -1,11 +1,11 @@
 import { utf8ToBytes } from "@noble/hashes/utils.js";
 import { hashHex, LIMITS, signatureSvg } from "@practicum-logbook/domain";
 import { writeMeta } from "../../db/meta.js";
-import { storeItemFailures } from "../../db/queue.js";
-import { findSignaturePath, itemsAwaitingSignature, markSignatures } from "../../db/signatures.js";
-import { markUnsent, readyUploads, removeUploads, storeUploadFailure } from "../../db/uploads.js";
-import { filesMissingOnServer } from "../file.service.js";
-import { photoFileName } from "../photo.service.js";
+import { storeItemFailures } from "../../db/sync/queue.js";
+import { findSignaturePath, itemsAwaitingSignature, markSignatures } from "../../db/signOff/signatures.js";
+import { markUnsent, readyUploads, removeUploads, storeUploadFailure } from "../../db/sync/uploads.js";
+import { filesMissingOnServer } from "../logbook/file.service.js";
+import { photoFileName } from "../logbook/photo.service.js";
 import { afterFailure, countsAsAttempt, othersMayGetThrough } from "./retry.js";
 import { sendFiles, sendPhoto } from "./sendFiles.js";
 

@@ -1,5 +1,10 @@
 import { countOf, MINUTE } from "@practicum-logbook/domain";
-import { AWAITED_RECEIPTS, removeExpired, UNSENT_PUSHES, URGENT_MAIL } from "../../../db/outbox.queries.js";
+import {
+  AWAITED_RECEIPTS,
+  removeExpired,
+  UNSENT_PUSHES,
+  URGENT_MAIL,
+} from "../../../db/messaging/outbox.queries.js";
 import { startLoop } from "./loop.js";
 import { bounceExpiredMail, mailSenders } from "./mail/senders.js";
 import { MAIL_POLL } from "./mail/sendMail.js";

@@ -3,8 +3,13 @@ import { DAY, MINUTE, retryDelay } from "@practicum-logbook/domain";
 import { Expo } from "expo-server-sdk";
 import { updateRows } from "../../../db/bulk.js";
 import { writeTransaction } from "../../../db/database.js";
-import { dropDeadToken, findPushTokens } from "../../../db/devices.queries.js";
-import { AWAITED_RECEIPTS, claimDue, removeRows, UNSENT_PUSHES } from "../../../db/outbox.queries.js";
+import { dropDeadToken, findPushTokens } from "../../../db/messaging/devices.queries.js";
+import {
+  AWAITED_RECEIPTS,
+  claimDue,
+  removeRows,
+  UNSENT_PUSHES,
+} from "../../../db/messaging/outbox.queries.js";
 
 /** @typedef {import("../../../context.js").Context} Context */
 

@@ -1,7 +1,7 @@
 import { nameKey } from "@practicum-logbook/domain";
 import { insertRows } from "../../../db/bulk.js";
-import { clearCredits, listCredits } from "../../../db/curriculum.queries.js";
-import { listPeople } from "../../../db/people.queries.js";
+import { clearCredits, listCredits } from "../../../db/program/curriculum.queries.js";
+import { listPeople } from "../../../db/program/people.queries.js";
 import { logReferenceChanges } from "../../audit/trail.service.js";
 import { inUse, loadCurriculum, pickPerStudent } from "../curriculum.service.js";
 import { emailCell, numberCell, textCell } from "./cells.js";

@@ -1,4 +1,4 @@
-import { listFinished } from "../../../db/completions.queries.js";
+import { listFinished } from "../../../db/program/completions.queries.js";
 
 /**
  * Makes the warning for a row that changes what a finished student's transcript has frozen.

@@ -1,7 +1,7 @@
 import { countOf, groupBy, nameKey, STAFF_ROLES } from "@practicum-logbook/domain";
 import { insertRows } from "../../../db/bulk.js";
-import { findPeopleByEmail, listCohorts, listPeople } from "../../../db/people.queries.js";
-import { listStudentsOfPreceptors } from "../../../db/reference.queries.js";
+import { findPeopleByEmail, listCohorts, listPeople } from "../../../db/program/people.queries.js";
+import { listStudentsOfPreceptors } from "../../../db/sync/reference.queries.js";
 import { stableIds } from "../../../utils/crypto.js";
 import { invitationMail } from "../invitations.js";
 import { logReferenceChange, logReferenceChanges } from "../../audit/trail.service.js";

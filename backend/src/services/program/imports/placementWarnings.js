@@ -1,5 +1,5 @@
 import { countOf, describePlacement, nameKey } from "@practicum-logbook/domain";
-import { countRecordsOutside, hasVerifiedWork } from "../../../db/program.queries.js";
+import { countRecordsOutside, hasVerifiedWork } from "../../../db/program/program.queries.js";
 import { todayIn } from "../../../utils/time.js";
 import { overlap } from "./placementMatching.js";
 
@@ -51,7 +51,7 @@ export function warnOfTwin({ warn }, row, unnamed) {
  * Warns of what a change to a placement does to the people and the work there.
  * @param {import("../import.service.js").ImportJob} job
  * @param {object} row with the `stored` placement, if there is one
- * @param {Map<string, import("../../../db/people.queries.js").Person>} byEmail
+ * @param {Map<string, import("../../../db/program/people.queries.js").Person>} byEmail
  */
 export async function warnOfPlacement(job, row, byEmail) {
   const { context, user, warn } = job;

@@ -7,9 +7,9 @@ import {
   SITE_TYPES,
 } from "@practicum-logbook/domain";
 import { insertRows } from "../../../db/bulk.js";
-import { mirrorMerged } from "../../../db/mergedPlacements.queries.js";
-import { listPeople } from "../../../db/people.queries.js";
-import { clearPreceptors, listPlacementsOf } from "../../../db/program.queries.js";
+import { mirrorMerged } from "../../../db/program/mergedPlacements.queries.js";
+import { listPeople } from "../../../db/program/people.queries.js";
+import { clearPreceptors, listPlacementsOf } from "../../../db/program/program.queries.js";
 import { stableIds } from "../../../utils/crypto.js";
 import { logReferenceChanges } from "../../audit/trail.service.js";
 import { inUse, loadCurriculum, pickPerStudent } from "../curriculum.service.js";

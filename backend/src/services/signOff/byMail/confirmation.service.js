@@ -1,10 +1,10 @@
 import { LIMITS } from "@practicum-logbook/domain";
 import { readTransaction, writeTransaction } from "../../../db/database.js";
-import { findOwnFile } from "../../../db/files.queries.js";
-import { findSigner, listCoordinatorEmails } from "../../../db/guests.queries.js";
-import { findLinkedRequest } from "../../../db/mailRequests.queries.js";
-import { findPinFailures } from "../../../db/pins.queries.js";
-import { findProfile } from "../../../db/reference.queries.js";
+import { findOwnFile } from "../../../db/records/files.queries.js";
+import { findSigner, listCoordinatorEmails } from "../../../db/signOff/guests.queries.js";
+import { findLinkedRequest } from "../../../db/signOff/mailRequests.queries.js";
+import { findPinFailures } from "../../../db/signOff/pins.queries.js";
+import { findProfile } from "../../../db/sync/reference.queries.js";
 import { newServerId, sha256Hex } from "../../../utils/crypto.js";
 import { notFound, Refusal } from "../../../utils/refusal.js";
 import { queueMail } from "../../messaging/outbox.service.js";

@@ -7,10 +7,10 @@ import {
   listGuests,
   tallyUnapproved,
   updateGuests,
-} from "../../../db/guests.queries.js";
-import { listOpenRequests } from "../../../db/mailRequests.queries.js";
-import { findPeopleByEmail, listPeople } from "../../../db/people.queries.js";
-import { findProgram } from "../../../db/program.queries.js";
+} from "../../../db/signOff/guests.queries.js";
+import { listOpenRequests } from "../../../db/signOff/mailRequests.queries.js";
+import { findPeopleByEmail, listPeople } from "../../../db/program/people.queries.js";
+import { findProgram } from "../../../db/program/program.queries.js";
 import { stableIds } from "../../../utils/crypto.js";
 import { notFound } from "../../../utils/refusal.js";
 import { utcStamp } from "../../../utils/time.js";

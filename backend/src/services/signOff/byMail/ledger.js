@@ -1,5 +1,5 @@
 import { signableHashes } from "@practicum-logbook/domain";
-import { saveItems } from "../../../db/mailRequests.queries.js";
+import { saveItems } from "../../../db/signOff/mailRequests.queries.js";
 import { contentHashOf } from "../../../utils/crypto.js";
 
 const ENDING_IN = { draft: "withdrawn", verified: "decided", rejected: "decided" };

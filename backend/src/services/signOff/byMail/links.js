@@ -1,13 +1,13 @@
 import { randomBytes } from "node:crypto";
 import { DAY } from "@practicum-logbook/domain";
-import { insertLinks } from "../../../db/mailRequests.queries.js";
-import { findProgram } from "../../../db/program.queries.js";
-import { findNamesFor } from "../../../db/review.queries.js";
+import { insertLinks } from "../../../db/signOff/mailRequests.queries.js";
+import { findProgram } from "../../../db/program/program.queries.js";
+import { findNamesFor } from "../../../db/records/review.queries.js";
 import { sha256Hex } from "../../../utils/crypto.js";
 import { queueMail } from "../../messaging/outbox.service.js";
 import { linkMail } from "./mails.js";
 
-/** @typedef {import("../../../db/mailRequests.queries.js").MailRequest} MailRequest */
+/** @typedef {import("../../../db/signOff/mailRequests.queries.js").MailRequest} MailRequest */
 
 const REMINDERS = [3 * DAY, 7 * DAY];
 const LINK_LIFE = 14 * DAY;
@@ -36,7 +36,7 @@ export function asMailed(request, now) {
  * @param {import("../../../context.js").Context} context
  * @param {import("../../../db/database.js").Database} trx
  * @param {MailRequest} request
- * @param {import("../../../db/records.queries.js").StoredRecord[]} records those that wait in it
+ * @param {import("../../../db/records/records.queries.js").StoredRecord[]} records those that wait in it
  * @param {{ isReminder?: boolean }} [options]
  */
 export async function mailLink(context, trx, request, records, { isReminder } = {}) {

@@ -1,13 +1,13 @@
 import { answersOf, RuleError, subjectOf } from "@practicum-logbook/domain";
-import { findStoredFileIds, SIGNATURE } from "../../../db/files.queries.js";
-import { addGuest, findLogins, listGuests } from "../../../db/guests.queries.js";
+import { findStoredFileIds, SIGNATURE } from "../../../db/records/files.queries.js";
+import { addGuest, findLogins, listGuests } from "../../../db/signOff/guests.queries.js";
 import {
   findItems,
   listItemsOf,
   listMailSigners,
   listOpenRequests,
   saveRequests,
-} from "../../../db/mailRequests.queries.js";
+} from "../../../db/signOff/mailRequests.queries.js";
 import { newServerId } from "../../../utils/crypto.js";
 import { accepted } from "../../records/results.js";
 import { conflictWith, hasMovedOn, ownRecord, signatureMissing } from "../signedRecord.js";

@@ -1,17 +1,17 @@
 import { countOf, groupBy } from "@practicum-logbook/domain";
-import { admitToPlacements } from "../../../db/guests.queries.js";
-import { findOpenRequests, listItemsOf, saveRequests } from "../../../db/mailRequests.queries.js";
-import { findRecords } from "../../../db/records.queries.js";
+import { admitToPlacements } from "../../../db/signOff/guests.queries.js";
+import { findOpenRequests, listItemsOf, saveRequests } from "../../../db/signOff/mailRequests.queries.js";
+import { findRecords } from "../../../db/records/records.queries.js";
 import { openChangeSet } from "../../records/changeSet.js";
 
-/** @typedef {import("../../../db/mailRequests.queries.js").MailRequest} MailRequest */
+/** @typedef {import("../../../db/signOff/mailRequests.queries.js").MailRequest} MailRequest */
 /** @typedef {import("../../records/changeSet.js").ChangeSet} ChangeSet */
 
 /**
  * @typedef {object} OpenRequest
  * @property {MailRequest} request
  * @property {object[]} items all that it ever had
- * @property {import("../../../db/records.queries.js").StoredRecord[]} records those that still wait in it
+ * @property {import("../../../db/records/records.queries.js").StoredRecord[]} records those that still wait in it
  */
 
 /**

@@ -8,9 +8,13 @@ import {
   listWaitingGuests,
   tallyUnapproved,
   updateGuests,
-} from "../../../db/guests.queries.js";
-import { listDueRequests, listOpenRequests, retireEndedRequests } from "../../../db/mailRequests.queries.js";
-import { findProgram } from "../../../db/program.queries.js";
+} from "../../../db/signOff/guests.queries.js";
+import {
+  listDueRequests,
+  listOpenRequests,
+  retireEndedRequests,
+} from "../../../db/signOff/mailRequests.queries.js";
+import { findProgram } from "../../../db/program/program.queries.js";
 import { queueMail } from "../../messaging/outbox.service.js";
 import { asMailed, expiryOf, mailLink } from "./links.js";
 import { newGuestsMail } from "./mails.js";
@@ -22,7 +26,7 @@ import { changeRequests, endRequest, showState, tellStudent } from "./requests.j
  * Mails the links of requests whose addresses have become staff, by a coordinator's approval or by an import.
  * @param {Context} context
  * @param {import("../../../db/database.js").Database} trx
- * @param {import("../../../db/mailRequests.queries.js").MailRequest[]} requests
+ * @param {import("../../../db/signOff/mailRequests.queries.js").MailRequest[]} requests
  * @param {import("../../audit/trail.service.js").Actor} actor
  */
 export async function mailApproved(context, trx, requests, actor) {

@@ -1,5 +1,5 @@
 import { groupBy } from "@practicum-logbook/domain";
-import { listContentEvents } from "../../../db/log.queries.js";
+import { listContentEvents } from "../../../db/audit/log.queries.js";
 
 /**
  * Tells a phone, after a restore, on which side the content of some records changed.

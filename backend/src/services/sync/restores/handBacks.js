@@ -1,5 +1,5 @@
 import { cutterFor, removedFrom, RuleError, sameContent } from "@practicum-logbook/domain";
-import { findSignerIds, findUsedSignOffIds } from "../../../db/signOffs.queries.js";
+import { findSignerIds, findUsedSignOffIds } from "../../../db/signOff/signOffs.queries.js";
 import { contentHashOf } from "../../../utils/crypto.js";
 import { accepted, conflict } from "../../records/results.js";
 import { fileSignOff } from "../../signOff/decision.js";

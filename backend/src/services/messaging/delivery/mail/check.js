@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { RuleError } from "@practicum-logbook/domain";
-import { MAIL_LINES } from "../../../../db/mailLines.queries.js";
+import { MAIL_LINES } from "../../../../db/messaging/mailLines.queries.js";
 import { lineConnection } from "./connection.js";
 import { faultOf, mayBeUnknownAddress } from "./faults.js";
 import { mailersFor } from "./mailer.js";

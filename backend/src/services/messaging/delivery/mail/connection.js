@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { holdLine, LINE_LEASE, releaseLine, renewLease } from "../../../../db/mailLines.queries.js";
+import { holdLine, LINE_LEASE, releaseLine, renewLease } from "../../../../db/messaging/mailLines.queries.js";
 import { startLoop } from "../loop.js";
 
 /**

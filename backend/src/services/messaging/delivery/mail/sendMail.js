@@ -1,8 +1,13 @@
 import { MINUTE, retryDelay } from "@practicum-logbook/domain";
 import { writeTransaction } from "../../../../db/database.js";
-import { deleteBounce } from "../../../../db/mailBounces.queries.js";
-import { delayPacedLine, noteFailing, noteWorking, PACED_LINE } from "../../../../db/mailLines.queries.js";
-import { claimDue, postponeRow, removeRows } from "../../../../db/outbox.queries.js";
+import { deleteBounce } from "../../../../db/messaging/mailBounces.queries.js";
+import {
+  delayPacedLine,
+  noteFailing,
+  noteWorking,
+  PACED_LINE,
+} from "../../../../db/messaging/mailLines.queries.js";
+import { claimDue, postponeRow, removeRows } from "../../../../db/messaging/outbox.queries.js";
 import { bounceMail } from "../../bounces.js";
 import { openMail } from "../../outbox.service.js";
 import { faultOf } from "./faults.js";
@@ -47,7 +52,7 @@ async function handleFailure(context, line, { queue, row }, error) {
 /**
  * Tries the most pressing mail that is due on a line, which the caller holds.
  * @param {import("../../../../context.js").Context} context
- * @param {import("../../../../db/mailLines.queries.js").Line} line
+ * @param {import("../../../../db/messaging/mailLines.queries.js").Line} line
  * @param {import("./mailer.js").Mailer} mailer
  * @returns {Promise<boolean>} whether there was one
  */

@@ -1,6 +1,6 @@
 import { countOf } from "@practicum-logbook/domain";
-import { isTimeToSend, MAIL_LINES, PACED_LINE } from "../../../../db/mailLines.queries.js";
-import { listExpired } from "../../../../db/outbox.queries.js";
+import { isTimeToSend, MAIL_LINES, PACED_LINE } from "../../../../db/messaging/mailLines.queries.js";
+import { listExpired } from "../../../../db/messaging/outbox.queries.js";
 import { bounceMail } from "../../bounces.js";
 import { lineConnection } from "./connection.js";
 import { mailersFor } from "./mailer.js";

@@ -1,5 +1,5 @@
 import { FORM_OCCASIONS, nameKey, QUESTION_KINDS } from "@practicum-logbook/domain";
-import { isAnswered } from "../../../../db/evaluations.queries.js";
+import { isAnswered } from "../../../../db/reports/evaluations.queries.js";
 import { choiceCell, codeCell, numberCell, severalCell, textCell, yesNoCell } from "../cells.js";
 import { requireShared, spelledAlike } from "./groups.js";
 import { openReferences, reportProblems } from "./references.js";

@@ -1,6 +1,6 @@
 import { CURRICULUM_KEYS, nameKey } from "@practicum-logbook/domain";
-import { insertVersion } from "../../../../db/curriculum.queries.js";
-import { listPeople } from "../../../../db/people.queries.js";
+import { insertVersion } from "../../../../db/program/curriculum.queries.js";
+import { listPeople } from "../../../../db/program/people.queries.js";
 import { utcStamp } from "../../../../utils/time.js";
 import { logReferenceChange } from "../../../audit/trail.service.js";
 import { findLosses, keepCohort } from "../../cohort.service.js";
