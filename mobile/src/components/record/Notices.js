@@ -16,7 +16,8 @@ function titleOf({ contact, records }) {
 }
 
 function namesOf(notices, contacts) {
-  const records = notices.map(({ record, recordId }) => record ?? { id: recordId, title: "A deleted item" });
+  const title = notices[0].kind === "kept_unfinished" ? "Your version of a redacted entry" : "A deleted item";
+  const records = notices.map(({ record, recordId }) => record ?? { id: recordId, title });
   const titles = groupByPatient(records, contacts).map(titleOf);
   const rest = titles.length - NAMED_AT_MOST;
   return titles.slice(0, NAMED_AT_MOST).join(", ") + (rest > 0 ? ` and ${countOf(rest, "other")}` : "");

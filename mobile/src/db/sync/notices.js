@@ -4,7 +4,7 @@
  * @typedef {object} Notice how a record came to be as it is. It holds until it is read or the record moves on.
  * @property {string} recordId
  * @property {string} recordType
- * @property {"pin_failed" | "sign_off_dropped" | "not_deleted" | "not_counted" | "saved_as_copy"} kind
+ * @property {"pin_failed" | "sign_off_dropped" | "not_deleted" | "not_counted" | "saved_as_copy" | "kept_unfinished"} kind
  * @property {string | null} [code] the server's reason, for `pin_failed`
  * @property {string} message
  */

@@ -12,7 +12,7 @@ import {
   skillEntriesOf,
   toStamp,
 } from "@practicum-logbook/domain";
-import { leaveNotice } from "../../db/sync/notices.js";
+import { findNotice, leaveNotice, removeNotice } from "../../db/sync/notices.js";
 import { itemsFor } from "../../db/sync/queue.js";
 import { findRecord, findRecords } from "../../db/logbook/records.js";
 import { allScratch, findScratch, putScratch, removeScratch } from "../../db/logbook/scratch.js";
@@ -102,6 +102,9 @@ export async function discardForm(phone, id) {
     await removeScratch(tx, id);
     return found;
   }, "scratch");
+  // A notice about a form that was never saved has nothing left to speak of.
+  if (scratch && !scratch.base && (await phone.db.read((tx) => findNotice(tx, id))))
+    await phone.db.transaction((tx) => removeNotice(tx, id));
   await releasePhotos(phone, scratch?.values.photoIds ?? []);
 }
 

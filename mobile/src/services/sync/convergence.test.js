@@ -9,6 +9,7 @@ import { allRecords, isCut, markOf } from "../../../testing/storyRecords.js";
 import { pendingCount } from "../../../testing/student.js";
 import { createWorld } from "../../../testing/world.js";
 import { filesMissingOnServer } from "../logbook/file.service.js";
+import { listUnfinishedForms } from "../logbook/form.service.js";
 
 const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);
 const SEEDS = Array.from({ length: Number(process.env.SYNC_SEEDS ?? 40) }, (_, at) => FIRST_SEED + at);
@@ -65,15 +66,14 @@ const comparable = (records) =>
     }))
     .sort((a, b) => a.id.localeCompare(b.id));
 
-// A restore can leave a redaction and another version of its entry that never met. The removed words are by then
-// known to nobody, so the other version gives way whole.
-function gaveWayToRedaction(server, onServer, ledger, mark) {
-  const copy = onServer.find(({ id }) => id === ledger.savedAs.get(mark));
-  return server.restores > 0 && Boolean(copy?.redactions) && markOf(copy) !== mark;
+// A version that a redaction never met waits on a phone, for the student to check and save.
+async function unfinishedMarks(phones) {
+  const forms = (await Promise.all(phones.map(listUnfinishedForms))).flat();
+  return forms.filter(({ correctsId }) => correctsId).map(markOf);
 }
 
 // Only a later word may undo a decision: a disowning, another decision, or the student's answer to a rejection.
-async function expectDecisionsBack(server, onServer, ledger, twoPhones) {
+async function expectDecisionsBack(server, onServer, ledger, twoPhones, unfinished) {
   const filed = new Map((await server.context().db("signOffs")).map((signOff) => [signOff.id, signOff]));
   for (const [signOffId, { record, saves }] of ledger.shown) {
     const isDeleted = ledger.deletedIds.has(record.id);
@@ -92,8 +92,7 @@ async function expectDecisionsBack(server, onServer, ledger, twoPhones) {
     const isAnswered = record.status === "rejected" && ledger.savedIds.includes(record.id, saves);
     if (disownedAt || isOvertaken || isAnswered) continue;
     expect(copy.status, what).toBe(record.status);
-    if (!gaveWayToRedaction(server, onServer, ledger, markOf(record)))
-      expect(markOf(copy), what).toBe(markOf(record));
+    if (!unfinished.includes(markOf(record))) expect(markOf(copy), what).toBe(markOf(record));
   }
 }
 
@@ -116,9 +115,11 @@ async function expectNothingLost({ program, server, clock }, { twoPhones }, { le
     .db("signOffs")
     .where({ failure: "counts_twice" })
     .pluck("recordId");
+  const unfinished = await unfinishedMarks(phones);
+  if (server.restores === 0) expect(unfinished).toEqual([]);
   for (const mark of ledger.kept) {
     const holders = onServer.filter((record) => markOf(record) === mark);
-    if (holders.length === 0 && gaveWayToRedaction(server, onServer, ledger, mark)) continue;
+    if (holders.length === 0 && unfinished.includes(mark)) continue;
     const statuses = holders.map(({ status }) => status);
     expect(statuses, `${mark} is kept`).not.toEqual([]);
     if (!twoPhones) expect(statuses, `${mark} is not doubled`).toHaveLength(1);
@@ -141,7 +142,7 @@ async function expectNothingLost({ program, server, clock }, { twoPhones }, { le
     if (isCut(record)) expect(approved.map((mark) => ledger.savedAs.get(mark))).toContain(record.id);
     else expect(approved).toContain(markOf(record));
   }
-  await expectDecisionsBack(server, onServer, ledger, twoPhones);
+  await expectDecisionsBack(server, onServer, ledger, twoPhones, unfinished);
   expectGuestsHeard(onServer, ledger, twoPhones);
   // A restore can bring a submitted shift back beside another, and only one of them can then be approved.
   const standing = (await standingShifts(program)).filter(

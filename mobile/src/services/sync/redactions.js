@@ -8,6 +8,7 @@ import { forgetUnredactedCopy, noteCopies } from "../../db/sync/serverVersions.j
 import { findDoubts } from "../../db/sync/unconfirmed.js";
 import { pruneUploads } from "../../db/sync/uploads.js";
 import { sweepPhotos } from "../logbook/photo.service.js";
+import { keepUnmetVersion } from "./unmetVersions.js";
 
 // A redacted copy replaces the entry like any other. This cuts the same words and photos out of the student's
 // unsent work on it, and leaves the rest of that work as it is.
@@ -37,10 +38,11 @@ async function versionsBefore(tx, recordId, mine) {
   return [mine, (await findScratch(tx, recordId))?.base].filter(Boolean);
 }
 
-async function cutFromUnsent(tx, phone, theirs) {
+async function cutFromUnsent(tx, phone, theirs, redactions) {
   const { recordId, copy } = theirs;
   const mine = await findRecord(tx, recordId);
   const versions = await versionsBefore(tx, recordId, mine);
+  if (mine) await keepUnmetVersion(tx, phone, { mine, copy, redactions });
   const { cutter, cut: cutContent } = followRedaction(versions, copy);
   const cut = (content) => ("narrative" in content && !content.seal ? cutContent(content) : content);
   // A request that only asks has no comment.
@@ -67,7 +69,8 @@ export async function takeRedactions(tx, phone, copies) {
       tx,
       theirs.copy.redactions.map(({ id }) => id),
     );
-    if (news.size > 0) await cutFromUnsent(tx, phone, theirs);
+    const redactions = (theirs.copy.sealed ?? theirs.copy).redactions.filter(({ id }) => news.has(id));
+    if (redactions.length > 0) await cutFromUnsent(tx, phone, theirs, redactions);
   }
 }
 
