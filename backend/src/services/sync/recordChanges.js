@@ -67,7 +67,9 @@ export function writeRecord(push, change, base) {
   const fields = contentOf(recordType, content);
   fields.status = content.status;
   if (recordType === "entry") fields.score = null;
-  if (stored) fields.editedOn = withEditOn(stored.copy, student.deviceId, changes.log.serverAt);
+  // Two phones that add the same skill to a patient create the same entry, so that is an edit too.
+  if (stored || content.contactId)
+    fields.editedOn = withEditOn(record.copy, student.deviceId, changes.log.serverAt);
   changes.revise(record, fields, {
     action: stored || step === "submit" ? step : "create",
     actorName: student.name,

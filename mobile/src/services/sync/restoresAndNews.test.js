@@ -2,6 +2,7 @@ import { MINUTE } from "@practicum-logbook/domain";
 import { expect, test } from "vitest";
 import { aGuest, confirmLink, openLink, tokensOf } from "../../../../backend/testing/byMail.js";
 import { signAsGuest } from "../../../testing/guests.js";
+import { logPatient, saveChanged, ticksFor } from "../../../testing/patients.js";
 import {
   addShift,
   editEntry,
@@ -14,6 +15,7 @@ import {
 } from "../../../testing/student.js";
 import { filesUnder, signedInStudent } from "../../../testing/world.js";
 import { getRecord } from "../logbook/detail.service.js";
+import { openEntryForm } from "../logbook/entry.service.js";
 import { deleteRecord, takeBackSubmission } from "../logbook/record.service.js";
 import { resubmitMine } from "./conflict.service.js";
 import { getSyncStatus } from "./status.service.js";
@@ -67,6 +69,31 @@ test.each([true, false])(
     expect(await narrativesOn(one)).toContain("On one.");
     expect(await narrativesOn(other)).toContain("On the other.");
     expect((await getSyncStatus(other.phone)).conflictCount).toBe(isSealed ? 0 : 1);
+  },
+);
+
+test.each([true, false])(
+  "a skill that two phones each add to a patient, lost by a restore, keeps both texts (the later is sealed: %s)",
+  async (isSealed) => {
+    const world = await signedInStudent();
+    const { id } = await logPatient(world.phone, []);
+    await sync(world.phone);
+    const [one, other] = [world.device, await world.program.addPhone()];
+    const backup = await world.server.backUp();
+    async function addSkill(device, narrative, hasNews) {
+      const ticks = await ticksFor(device.phone, [{ at: 0, narrative }]);
+      await saveChanged(device.phone, await openEntryForm(device.phone, { id }), () => ({ ticks }));
+      if (hasNews) await world.program.broadcast("News");
+      await syncAgain(world, device);
+      await restore(world, backup);
+    }
+    await addSkill(one, "On one.", true);
+    await addSkill(other, "On the other.", isSealed);
+
+    for (const device of [one, other, one]) await syncAgain(world, device);
+
+    expect(await narrativesOn(one)).toContain("On one.");
+    expect(await narrativesOn(other)).toContain("On the other.");
   },
 );
 
