@@ -42,7 +42,7 @@ test("a long logbook is printed part by part", async ({ phone, program }) => {
   const narrative = "<<<< ".repeat(700);
   for (let batch = 0; batch < 5; batch += 1) await student.saveEntries(Array(50).fill({ narrative }));
   await phone.signIn();
-  await phone.see("Sign off 250 items");
+  await phone.see("Sign off over 200 items");
   await phone.openTab("Profile");
   await keepPrinted(phone);
 

@@ -24,8 +24,10 @@ export function useHasSkills() {
 }
 
 /** The types of entry that the program has a use for. */
-export const useOfferedTypes = () =>
-  offeredTypes({ hasSkills: useHasSkills(), forms: useReference().data?.forms });
+export function useOfferedTypes() {
+  const hasSkills = useSkills().data?.skills.some(({ retired }) => !retired) ?? true;
+  return offeredTypes({ hasSkills, forms: useReference().data?.forms });
+}
 
 /** The records that count towards a requirement, or wait to, a page at a time. */
 export const useCountedRecords = ({ code }) =>
