@@ -1,5 +1,6 @@
 import { HOUR, toStamp } from "@practicum-logbook/domain";
 import { beforeEach, expect, test } from "vitest";
+import { importSheets, verify } from "../../testing/curriculum.js";
 import { aClass, useServer } from "../../testing/fixture.js";
 import { signIn } from "../../testing/server.js";
 import {
@@ -68,6 +69,27 @@ test("the grid counts only verified, performed entries and verified hours", asyn
     waiting: 0,
     lastSyncAt: null,
   });
+});
+
+test("a grid that was just read follows new work, a credit and a changed skill list", async () => {
+  const needing = (count) => ["code,title,category,requiredCount", `A,One,Airway,${count}`];
+  await importSheets(coordinator, { skills: needing(2) });
+  const skillId = (await pull(student)).reference.skills.find(({ code }) => code === "A").id;
+  const cell = async () => {
+    const { students } = await coordinator.ask("GET /staff/progress");
+    return students.find(({ id }) => id === student.user.id).categories[0];
+  };
+  expect(await cell()).toMatchObject({ verified: 0, completed: 0 });
+
+  await verify(student, preceptor, entryOf(student, { skillId }));
+  expect(await cell()).toMatchObject({ verified: 1, completed: 0 });
+
+  const credits = ["studentEmail,code,amount,reason", `${student.email},A,1,Paper log`];
+  await importSheets(coordinator, { credits });
+  expect(await cell()).toMatchObject({ verified: 1, completed: 1 });
+
+  await importSheets(coordinator, { skills: needing(3) });
+  expect(await cell()).toMatchObject({ verified: 1, completed: 0 });
 });
 
 test("the grid can show one cohort", async () => {

@@ -77,23 +77,28 @@ function valuesOf({ skillRules, requirementRules }, sums, credits) {
   });
 }
 
+// In V8, adding keys after a spread is several times slower, and a class has tens of thousands of these.
+const withFigures = (of, figures) => Object.assign({}, of, figures);
+
 function standingOf(rules, credits, sums, hopedSums) {
   const values = valuesOf(rules, sums, credits);
   const hopes = hopedSums === sums ? values : valuesOf(rules, hopedSums, credits);
-  const skills = rules.skillRules.map(({ of, at }) => ({
-    ...of,
-    verifiedCount: values[at],
-    credit: credits[at],
-    attemptCount: sums.attempts[at],
-    awaitingCount: hopes[at] - values[at],
-  }));
-  const requirements = rules.requirementRules.map(({ of, at }) => ({
-    ...of,
-    value: values[at],
-    credit: credits[at],
-    met: values[at] >= of.minimum,
-    awaiting: hopes[at] - values[at],
-  }));
+  const skills = rules.skillRules.map(({ of, at }) =>
+    withFigures(of, {
+      verifiedCount: values[at],
+      credit: credits[at],
+      attemptCount: sums.attempts[at],
+      awaitingCount: hopes[at] - values[at],
+    }),
+  );
+  const requirements = rules.requirementRules.map(({ of, at }) =>
+    withFigures(of, {
+      value: values[at],
+      credit: credits[at],
+      met: values[at] >= of.minimum,
+      awaiting: hopes[at] - values[at],
+    }),
+  );
   return {
     skills,
     requirements,

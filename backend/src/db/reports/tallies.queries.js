@@ -9,23 +9,19 @@ import { among } from "../bulk.js";
  * @param {Database} db
  * @param {string[]} studentIds
  * @param {{ placementIds?: string[], from?: string, to?: string }} [limits] dates as written in the records
- * @returns {Promise<{ studentId: string, placementId: string, groups: string }[]>} `groups` is the items of a
- *   JSON array, each `{ total, work }`: one long text is several times quicker to fetch than a row for each
+ * @returns {Promise<{ studentId: string, placementId: string, works: string }[]>} `works` is the items of a JSON
+ *   array, one for each record: one long text is several times quicker to fetch than a row for each
  */
 export function gatherWork(db, studentIds, { placementIds, from, to } = {}) {
-  const place = ["studentId", "placementId"];
-  const alike = db("records")
+  const query = db("records")
     .where(among(db, "studentId", studentIds))
     .where({ status: "verified" })
-    .groupBy("studentId", "status", "placementId", "work")
-    .select(...place, "work")
-    .count("* as total");
-  if (placementIds) alike.where(among(db, "placementId", placementIds));
-  if (from) alike.where("date", ">=", from);
-  if (to) alike.where("date", "<=", to);
-  return db(alike.as("alike"))
-    .groupBy(place)
-    .select(...place, db.raw(`string_agg('{"total":' || total || ',"work":' || work || '}', ',') as groups`));
+    .groupBy("studentId", "status", "placementId")
+    .select("studentId", "placementId", db.raw("string_agg(work, ',') as works"));
+  if (placementIds) query.where(among(db, "placementId", placementIds));
+  if (from) query.where("date", ">=", from);
+  if (to) query.where("date", "<=", to);
+  return query;
 }
 
 /**

@@ -34,11 +34,10 @@ export function readAttention({ db, clock }, { programId, timeZone }, { cohortId
     const rows = await listActivity(trx, studentIds);
     const activity = new Map(rows.map((row) => [row.id, row]));
     const found = [];
-    for await (const { student, standing, logbook } of readStandings(trx, programId, students)) {
+    for await (const { student, standing, placements } of readStandings(trx, programId, students)) {
       const { entryMs, shiftMs, waitingSince, flaggedAt } = activity.get(student.id);
       const lastLoggedAt = Math.max(entryMs ?? 0, shiftMs ?? 0);
       const { lastSyncAt } = student;
-      const { placements } = logbook;
       const evaluations = rated.get(student.id) ?? [];
       const reasons = attentionReasons(
         { standing, placements, lastSyncAt, lastLoggedAt, waitingSince, flaggedAt, evaluations, questions },

@@ -1,10 +1,12 @@
 import { setImmediate as letOthersRun } from "node:timers/promises";
 import { createCounter, groupBy } from "@practicum-logbook/domain";
+import { LRUCache } from "lru-cache";
 import { findCompletions, listFinished } from "../../db/program/completions.queries.js";
 import { findStudentVersions, listCredits } from "../../db/program/curriculum.queries.js";
 import { listPeople } from "../../db/program/people.queries.js";
 import { listPlacementsOf } from "../../db/program/program.queries.js";
 import { gatherWork } from "../../db/reports/tallies.queries.js";
+import { sha256Hex } from "../../utils/crypto.js";
 import { loadCurriculum } from "../program/curriculum.service.js";
 
 /** @typedef {import("../../db/database.js").Database} Database */
@@ -15,11 +17,29 @@ const STUDENTS_PER_READ = 25;
 
 const byStudent = (rows) => groupBy(rows, ({ studentId }) => studentId);
 
-function groupsOf({ placementId, groups }) {
-  const parsed = JSON.parse(`[${groups}]`);
-  for (const group of parsed) group.placementId = placementId;
-  return parsed;
-}
+// Each is kept under a hash of all that it was counted from, so none can be stale. The limit is in skills and requirements.
+const counted = new LRUCache({
+  maxSize: 200_000,
+  sizeCalculation: ({ skills, requirements }) => 1 + skills.length + requirements.length,
+});
+
+const groupsOf = ({ placementId, works }) =>
+  JSON.parse(`[${works}]`).map((work) => ({ placementId, total: 1, work }));
+
+const logbookOf = ({ placements, credits, work }) => ({
+  placements,
+  credits,
+  verified: work.flatMap(groupsOf),
+});
+
+const hashOf = ({ placements, credits, work }) =>
+  sha256Hex(
+    JSON.stringify([
+      placements,
+      credits,
+      work.map(({ placementId, works }) => [placementId, sha256Hex(works)]),
+    ]),
+  );
 
 /**
  * A program's students in some states, by name. A withdrawn one has their login switched off and has not finished.
@@ -37,15 +57,7 @@ export async function listStudents(db, programId, states, cohortId) {
   return students.filter((student) => states.includes(stateOf(student)));
 }
 
-/**
- * Reads what each of some students has to show, in the order given.
- * @param {Database} db
- * @param {Person[]} students
- * @param {Parameters<typeof gatherWork>[2]} [limits] on which records to take
- * @returns {AsyncIterable<{ student: Person, version: number, logbook: object, completion?: object }>}
- *   `version` is that of the curriculum which applies to them
- */
-export async function* readLogbooks(db, students, limits) {
+async function* gatherEach(db, students, limits) {
   for (let start = 0; start < students.length; start += STUDENTS_PER_READ) {
     const some = students.slice(start, start + STUDENTS_PER_READ);
     const ids = some.map(({ id }) => id);
@@ -55,16 +67,48 @@ export async function* readLogbooks(db, students, limits) {
     const credits = byStudent(await listCredits(db, ids));
     const work = byStudent(await gatherWork(db, ids, limits));
     for (const student of some) {
-      const logbook = {
+      yield {
+        student,
+        version: versions.get(student.id),
+        completion: completions.get(student.id),
         placements: placements.get(student.id) ?? [],
         credits: credits.get(student.id) ?? [],
-        verified: (work.get(student.id) ?? []).flatMap(groupsOf),
+        work: work.get(student.id) ?? [],
       };
-      yield { student, version: versions.get(student.id), logbook, completion: completions.get(student.id) };
     }
     // SQLite answers without leaving the event loop, so other requests would wait for the whole class.
     await letOthersRun();
   }
+}
+
+/**
+ * Reads what each of some students has to show, in the order given.
+ * @param {Database} db
+ * @param {Person[]} students
+ * @param {Parameters<typeof gatherWork>[2]} [limits] on which records to take
+ * @returns {AsyncIterable<{ student: Person, version: number, logbook: object, completion?: object }>}
+ *   `version` is that of the curriculum which applies to them
+ */
+export async function* readLogbooks(db, students, limits) {
+  for await (const gathered of gatherEach(db, students, limits)) {
+    const { student, version, completion } = gathered;
+    yield { student, version, completion, logbook: logbookOf(gathered) };
+  }
+}
+
+function openVersions(db, programId) {
+  const versions = new Map();
+  return async (version) => {
+    if (!versions.has(version)) {
+      const curriculum = await loadCurriculum(db, programId, version);
+      const count = createCounter(curriculum);
+      versions.set(version, {
+        hash: sha256Hex(JSON.stringify([version, curriculum])),
+        count: (logbook) => ({ ...count(logbook), skillListVersion: version }),
+      });
+    }
+    return versions.get(version);
+  };
 }
 
 /**
@@ -74,24 +118,30 @@ export async function* readLogbooks(db, students, limits) {
  * @returns {(version: number, logbook: object) => Promise<object>} gives a standing with its `skillListVersion`
  */
 export function openCounters(db, programId) {
-  const counters = new Map();
-  return async (version, logbook) => {
-    if (!counters.has(version))
-      counters.set(version, createCounter(await loadCurriculum(db, programId, version)));
-    return { ...counters.get(version)(logbook), skillListVersion: version };
-  };
+  const open = openVersions(db, programId);
+  return async (version, logbook) => (await open(version)).count(logbook);
+}
+
+function standingOf(gathered, curriculum) {
+  const key = curriculum.hash + hashOf(gathered);
+  const standing = counted.get(key) ?? curriculum.count(logbookOf(gathered));
+  counted.set(key, standing);
+  return standing;
 }
 
 /**
- * Each of some students' standing: as it was frozen if they have finished, else as it is now.
+ * Each of some students' standing: as it was frozen if they have finished, else as it is now. Requests share a
+ * standing, so it must not be changed.
  * @param {Database} db
  * @param {string} programId
  * @param {Person[]} students
- * @returns {AsyncIterable<{ student: Person, standing: object, logbook: object, completion?: object }>}
+ * @returns {AsyncIterable<{ student: Person, standing: object, placements: object[], completion?: object }>}
  */
 export async function* readStandings(db, programId, students) {
-  const count = openCounters(db, programId);
-  for await (const read of readLogbooks(db, students)) {
-    yield { ...read, standing: read.completion?.transcript ?? (await count(read.version, read.logbook)) };
+  const open = openVersions(db, programId);
+  for await (const gathered of gatherEach(db, students)) {
+    const { student, version, placements, completion } = gathered;
+    const standing = completion?.transcript ?? standingOf(gathered, await open(version));
+    yield { student, standing, placements, completion };
   }
 }
