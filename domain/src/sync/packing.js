@@ -69,7 +69,7 @@ export function packItems(items) {
 export function unpackItems({ changes, records }) {
   if (changes.rows.length !== records.rows.length) throw mismatch();
   const contents = fromTable(records);
-  return fromTable(changes).map((change, at) => ({ ...change, record: contents[at] }));
+  return fromTable(changes).map((change, at) => Object.assign(change, { record: contents[at] }));
 }
 
 /**

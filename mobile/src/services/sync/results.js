@@ -50,7 +50,7 @@ async function settleDone(tx, done) {
   const taken = done.filter(({ updatedAt, item }) => updatedAt && item.itemType !== "message");
   await noteAccepted(
     tx,
-    taken.map(({ item, updatedAt }) => ({ ...item, updatedAt })),
+    taken.map(({ item: { recordId, recordType }, updatedAt }) => ({ recordId, recordType, updatedAt })),
   );
   await noteCopies(tx, done.filter(({ item }) => item.action === "delete").map(copyFrom));
   await keepServerCopies(tx, done.filter(({ record }) => record).map(copyFrom), { inConflict: false });
@@ -111,7 +111,9 @@ async function holdRefused(tx, refused, now) {
  * @returns {Promise<string[]>} the ids of the records whose later items must wait
  */
 export async function applyResults(tx, phone, batch, results) {
-  const answers = batch.map((item, at) => ({ ...results[at], item, outcome: outcomeOf(item, results[at]) }));
+  const answers = batch.map((item, at) =>
+    Object.assign({}, results[at], { item, outcome: outcomeOf(item, results[at]) }),
+  );
   const having = (...outcomes) => answers.filter(({ outcome }) => outcomes.includes(outcome));
 
   await takeRedactions(tx, phone, answers.map(copyFrom));
