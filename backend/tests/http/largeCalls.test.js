@@ -89,8 +89,8 @@ test("an item with as many wrong values as a body may hold fails alone", async (
 });
 
 describe("one account's calls in flight", () => {
-  // Sends the headers of a push and none of its body. The server has seen it once it says to go on.
-  async function stalledPush({ sessionToken }, headers) {
+  // Sends the headers of a push and none of its body.
+  function stalledPush({ sessionToken }, headers) {
     const request = http.request(`${server.url}/sync/push`, {
       method: "POST",
       headers: { ...JSON_TYPE, Authorization: `Bearer ${sessionToken}`, Expect: "100-continue", ...headers },
@@ -99,8 +99,7 @@ describe("one account's calls in flight", () => {
       request.once("error", (error) => expect(error.code).toBe("ECONNRESET")).destroy();
     };
     onTestFinished(hangUp);
-    await once(request, "continue");
-    return hangUp;
+    return { hangUp, answered: once(request, "response") };
   }
 
   test.each([
@@ -109,22 +108,23 @@ describe("one account's calls in flight", () => {
     ["may inflate", { "Content-Length": 100, "Content-Encoding": "gzip" }],
   ])("are limited when they %s, until they end, and hold back no classmate", async (_, headers) => {
     const { student, classmate } = await aClass(server);
-    const hangUps = await Promise.all(Array.from({ length: 6 }, () => stalledPush(student, headers)));
     const photo = aPhoto(LIMITS.photoBytes);
-    const uploadGets = (status) =>
-      vi.waitUntil(async () => {
-        const reply = await student.call("POST /files", formOf(photo));
-        return reply.status === status && reply;
-      }, 20_000);
+    const oneTooMany = Math.floor(LIMITS.bytesInFlight / LIMITS.pushBytes) + 1;
+    const pushes = Array.from({ length: oneTooMany }, () => stalledPush(student, headers));
+    // The others hold their room once one is turned away.
+    const [turnedAway] = await Promise.any(pushes.map(({ answered }) => answered));
+    expect(turnedAway.resume().statusCode).toBe(429);
+    const upload = () => student.call("POST /files", formOf(photo));
 
-    const refused = await uploadGets(429);
+    const refused = await upload();
 
+    expect(refused.status).toBe(429);
     expect(refused.error.code).toBe("too_many_requests");
     expect(refused.headers.get("Retry-After")).toBe("1");
     expect((await classmate.call("POST /files", formOf(photo))).status).toBe(200);
     await submitEntries(student, 1);
-    for (const hangUp of hangUps) hangUp();
-    await uploadGets(200);
+    for (const { hangUp } of pushes) hangUp();
+    await vi.waitUntil(async () => (await upload()).status === 200, 20_000);
   });
 
   test("of twenty 24 MB uploads at once, some are stored and the rest are told to wait", async () => {
