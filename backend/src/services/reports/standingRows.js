@@ -50,13 +50,14 @@ export async function* requirementRows(source) {
     if (student.disabledAt && !completion) continue;
     const finished = completion && todayIn(program.timeZone, Date.parse(completion.attestation.completedAt));
     yield goalsOf(standing).map(({ skill, elective, ...goal }) => ({
-      ...goal,
       kind: skill ? (elective ? "Elective skill" : "Skill") : "Requirement",
       met: yesOrNo(goal.value >= goal.minimum),
       attempts: skill?.attemptCount,
       successRate: skill && successRate(skill),
       finished,
       skillListVersion: standing.skillListVersion,
+      // Last, since keys that follow a spread cost V8 a new shape for each row.
+      ...goal,
     }));
   }
 }
