@@ -1,20 +1,19 @@
-import { generateKeyPairSync, randomBytes, sign } from "node:crypto";
+import { randomBytes, sign } from "node:crypto";
 import { isoCBOR } from "@simplewebauthn/server/helpers";
-import { nodeCrypto } from "../src/utils/crypto.js";
+import { newKeyPair, nodeCrypto } from "../src/utils/crypto.js";
 
 const FLAGS = { present: 0x01, verified: 0x04, hasKey: 0x40 };
 const text = (bytes) => Buffer.from(bytes).toString("base64url");
 const bytesOf = (base64url) => new Uint8Array(Buffer.from(base64url, "base64url"));
 
-function coseKey(publicKey, keyFields) {
-  const { x, y } = publicKey.export({ format: "jwk" });
+function coseKey({ x, y }, keyFields) {
   const es256 = { 1: 2, 3: -7, "-1": 1, "-2": bytesOf(x), "-3": bytesOf(y), ...keyFields };
   return isoCBOR.encode(new Map(Object.entries(es256).map(([label, value]) => [Number(label), value])));
 }
 
 /** A passkey in software, in place of a phone's. `keyFields` replace those of its public key. */
 export function anAuthenticator(origin, keyFields) {
-  const { privateKey, publicKey } = generateKeyPairSync("ec", { namedCurve: "P-256" });
+  const jwk = newKeyPair("ec", { namedCurve: "P-256" });
   const id = randomBytes(16);
   const credential = (response) => ({ id: text(id), rawId: text(id), type: "public-key", response });
   const header = (rpId, flags) => Buffer.concat([nodeCrypto.sha256(rpId), Buffer.from([flags, 0, 0, 0, 0])]);
@@ -27,7 +26,7 @@ export function anAuthenticator(origin, keyFields) {
         Buffer.alloc(16),
         Buffer.from([0, id.length]),
         id,
-        coseKey(publicKey, keyFields),
+        coseKey(jwk, keyFields),
       ];
       const fields = {
         fmt: "none",
@@ -44,7 +43,8 @@ export function anAuthenticator(origin, keyFields) {
     get({ challenge, rpId }, { from = origin, verified = true } = {}) {
       const clientData = JSON.stringify({ type: "webauthn.get", challenge, origin: from });
       const authData = header(rpId, FLAGS.present | (verified ? FLAGS.verified : 0));
-      const signature = sign("sha256", Buffer.concat([authData, nodeCrypto.sha256(clientData)]), privateKey);
+      const signed = Buffer.concat([authData, nodeCrypto.sha256(clientData)]);
+      const signature = sign("sha256", signed, { key: jwk, format: "jwk" });
       return credential({
         clientDataJSON: text(clientData),
         authenticatorData: text(authData),

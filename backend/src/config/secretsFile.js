@@ -1,14 +1,15 @@
-import { generateKeyPairSync, randomBytes } from "node:crypto";
+import { randomBytes } from "node:crypto";
 import fs from "node:fs";
 import path from "node:path";
 import { RuleError } from "@practicum-logbook/domain";
+import { newKeyPair, publicHexOf } from "../utils/crypto.js";
 
 const PIN_KEY_ID_LENGTH = 12;
 
 // A key is named after itself, so a proof made for another server's key is never taken for a wrong PIN.
 function newPinKey() {
-  const jwk = generateKeyPairSync("x25519").privateKey.export({ format: "jwk" });
-  const publicKey = Buffer.from(jwk.x, "base64url").toString("hex");
+  const jwk = newKeyPair("x25519");
+  const publicKey = publicHexOf(jwk);
   return { id: publicKey.slice(0, PIN_KEY_ID_LENGTH), publicKey, jwk };
 }
 

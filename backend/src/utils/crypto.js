@@ -1,4 +1,4 @@
-import { hash, randomBytes, timingSafeEqual } from "node:crypto";
+import { generateKeyPairSync, hash, randomBytes, timingSafeEqual } from "node:crypto";
 import { newId, signedContent } from "@practicum-logbook/domain";
 
 /** The primitives that the shared formulas take. */
@@ -27,6 +27,23 @@ export function stableIds(takenIds) {
     }
   };
 }
+
+/**
+ * Makes a key pair. It is exported as it is made, because Node 20 deadlocks if it collects garbage while
+ * exporting one afterwards.
+ * @param {string} type as Node names it, such as "x25519"
+ * @param {object} [options] Node's, for that type
+ * @returns {import("node:crypto").JsonWebKey} the private key, which includes the public one
+ */
+export const newKeyPair = (type, options) =>
+  generateKeyPairSync(type, { ...options, privateKeyEncoding: { format: "jwk" } }).privateKey;
+
+/**
+ * The public half of an X25519 key pair, in hex.
+ * @param {import("node:crypto").JsonWebKey} jwk
+ * @returns {string}
+ */
+export const publicHexOf = ({ x }) => Buffer.from(x, "base64url").toString("hex");
 
 /**
  * The lower-case hex SHA-256 of text or bytes.
