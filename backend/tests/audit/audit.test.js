@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, test } from "vitest";
+import { sha256Hex } from "../../src/utils/crypto.js";
 import { aClass, useServer } from "../../testing/fixture.js";
 import { createProgram, signIn } from "../../testing/server.js";
 import {
@@ -11,6 +12,7 @@ import {
   signed,
   store,
   submitEntries,
+  withdrawalOf,
 } from "../../testing/work.js";
 
 const server = useServer();
@@ -97,6 +99,48 @@ describe("a record that is edited in the database is found", () => {
     await preceptor.ask(`POST /staff/sign-offs/${JSON.parse(earlier.copy).signOffs[0].id}/disown`);
     await rowOf(verified).update(earlier);
     expect(await broken()).toMatchObject([{ seq: lastSeq + 1, problem: "mismatched" }]);
+  });
+
+  async function rewrite() {
+    const copy = JSON.stringify({ ...JSON.parse((await rowOf(waiting).first()).copy), score: 100 });
+    await rowOf(waiting).update({ copy });
+    return copy;
+  }
+
+  test.each([
+    ["approved", () => decideOnline(preceptor, [waiting])],
+    [
+      "signed with a wrong PIN",
+      async () => push(student, await signed(student, preceptor, waiting, { pin: "909091" })),
+    ],
+    ["taken back and deleted", () => push(student, withdrawalOf(waiting, 1), deletionOf(waiting, 1))],
+  ])("even after it is %s", async (_name, change) => {
+    await rewrite();
+    await change();
+
+    const { seq } = await events()
+      .where({ recordId: waiting.id })
+      .where("seq", ">", lastSeq)
+      .orderBy("seq")
+      .first();
+    expect(await broken()).toMatchObject([{ seq, problem: "mismatched" }]);
+  });
+
+  test("even if its event was made to match until it was approved", async () => {
+    const { seq, copyHash } = await events().where({ recordId: waiting.id }).first();
+    await events()
+      .where({ seq })
+      .update({ copyHash: sha256Hex(await rewrite()) });
+    await decideOnline(preceptor, [waiting]);
+    await events().where({ seq }).update({ copyHash });
+
+    expect(await broken()).toMatchObject([{ problem: "mismatched" }]);
+  });
+
+  test("when it is removed, and then sent afresh", async () => {
+    await rowOf(verified).delete();
+    await store(student, verified);
+    expect(await broken()).toMatchObject([{ problem: "mismatched" }]);
   });
 
   test("when it is removed", async () => {

@@ -23,7 +23,9 @@ async function walk({ db, secrets }, head, latest) {
     for (const event of events) {
       if (event.seq !== last.seq + 1) return { seq: last.seq + 1, problem: "removed" };
       if (event.hash !== hashEvent(secrets, last.hash, event)) return { seq: event.seq, problem: "altered" };
-      const { action, recordId, seq, recordType, copyHash } = event;
+      const { action, recordId, seq, recordType, copyHash, foundHash } = event;
+      const leftHash = latest.get(recordId)?.copyHash ?? "";
+      if (foundHash !== null && foundHash !== leftHash) return { seq, problem: "mismatched" };
       if (action === "delete") latest.delete(recordId);
       else if (copyHash) latest.set(recordId, { seq, recordType, copyHash });
       last = event;

@@ -17,7 +17,8 @@ import { utcStamp } from "../../utils/time.js";
  * @property {string} [changeId]
  * @property {number} [revision]
  * @property {string} [contentHash]
- * @property {string} [copyHash]
+ * @property {string} [copyHash] of the record as the event left it
+ * @property {string} [foundHash] of the record as the event found it, or empty if it is new
  * @property {string} [detail] never a record's text
  * @property {string} [actorId] a preceptor who acted on the student's device
  * @property {string} [at] the device's time, if it isn't now
@@ -36,6 +37,7 @@ export function hashEvent(secrets, previousHash, event) {
   const { studentId, seq, changeId, action, recordType, recordId, revision, contentHash, detail } = event;
   const what = [studentId, seq, changeId, action, recordType, recordId, revision, contentHash, detail];
   const whoAndWhen = [event.actorId, event.deviceId, event.at, event.serverAt];
+  if (event.foundHash !== null) what.push(event.foundHash);
   return secrets.keyedHash("event", previousHash, what, event.copyHash, whoAndWhen);
 }
 
@@ -111,6 +113,7 @@ export async function openLog({ clock, secrets }, trx, studentIds, actor) {
         revision: fields.revision ?? null,
         contentHash: fields.contentHash ?? null,
         copyHash: fields.copyHash ?? null,
+        foundHash: fields.foundHash ?? null,
         detail: fields.detail ?? null,
         actorId: fields.actorId ?? actor?.id ?? null,
         deviceId: actor?.deviceId ?? null,

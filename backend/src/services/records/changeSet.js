@@ -59,8 +59,8 @@ export async function openChangeSet(context, trx, studentIds, actor) {
     return touched.get(id);
   }
 
-  /** Logs an event about a record as it now stands. */
-  function note({ recordType, copy, json }, { action, changeId, at, detail, actorId }) {
+  /** Logs an event about a record as it now stands, and as it was `found`, if the event changed it. */
+  function note({ recordType, copy, json }, { action, changeId, at, detail, actorId }, found = json) {
     const { id: recordId, studentId, revision } = copy;
     const contentHash = contentHashOf(recordType, copy);
     return log.append({
@@ -71,6 +71,7 @@ export async function openChangeSet(context, trx, studentIds, actor) {
       revision,
       contentHash,
       copyHash: sha256Hex(json),
+      foundHash: found && sha256Hex(found),
       changeId,
       at,
       detail,
@@ -81,7 +82,7 @@ export async function openChangeSet(context, trx, studentIds, actor) {
   // A new status or content ends a request by mail.
   function store(record, copy, event) {
     touch(record);
-    const before = record.copy;
+    const { copy: before, json: found = "" } = record;
     if (copy.status === "submitted" && before.status !== "submitted") record.submittedAt = log.serverAt;
     const ending = endingOf(record.recordType, before, copy);
     if (ending) {
@@ -90,7 +91,7 @@ export async function openChangeSet(context, trx, studentIds, actor) {
     }
     record.copy = copy;
     record.json = JSON.stringify(copy);
-    record.seq = note(record, event).seq;
+    record.seq = note(record, event, found).seq;
   }
 
   // A restore orders a record's copies by this, so it rises even if the clock steps back.

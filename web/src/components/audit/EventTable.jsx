@@ -25,6 +25,7 @@ const VERBS = {
   disown: "Disowned a sign-off on",
   overrule: "Overruled the approval of",
   redact: "Redacted",
+  restore: "Brought back",
   upload: "Uploaded",
   send: "Sent",
   read: "Read",
