@@ -51,7 +51,8 @@ function anyValueLike(unset) {
 }
 
 // Parsing drops and reorders fields, and a seal is good only for the copy as it came. That is kept as `sealed`.
-const keepSealed = (copy) => (copy?.seal ? { ...copy, sealed: copy } : copy);
+// Not a spread, whose result V8 reads three times as slowly once a key is added to it.
+const keepSealed = (copy) => (copy?.seal ? Object.assign({}, copy, { sealed: copy }) : copy);
 
 const copySchemaOf = ({ fields }, more) =>
   z.preprocess(

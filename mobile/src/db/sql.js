@@ -17,9 +17,10 @@ export async function upsertRows(tx, table, columns, rows, { derived = {}, onUpd
   const names = [...columns, ...Object.keys(derived)];
   const readers = [...columns.map((column) => (row) => row[column]), ...Object.values(derived)];
   const updates = names.slice(1).map((name) => `"${name}" = ${onUpdate[name] ?? `excluded."${name}"`}`);
-  // Columns are read from a row twice as fast once it is binary JSON.
+  // Columns are read from a row twice as fast once it is binary JSON. OFFSET keeps SQLite from flattening
+  // the subquery, which would convert the row again for each column.
   await tx.run(
-    `WITH given AS MATERIALIZED (SELECT jsonb(value) AS cells FROM json_each(?))
+    `WITH given AS (SELECT jsonb(value) AS cells FROM json_each(?) LIMIT -1 OFFSET 0)
      INSERT INTO ${table} (${names.map((name) => `"${name}"`)})
      SELECT ${names.map((_, at) => `cells ->> ${at}`)} FROM given
      WHERE true ON CONFLICT (${names[0]}) DO UPDATE SET ${updates}`,

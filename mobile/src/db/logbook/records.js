@@ -118,16 +118,17 @@ export async function removeRecords(tx, recordType, ids) {
 /**
  * Moves records, and the changes still queued for them, on to the revisions that the server gave.
  * @param {Sql} tx
- * @param {Record<string, number>} revisions by record id
+ * @param {Map<string, number>} revisions by record id
  */
 export async function advanceRevisions(tx, revisions) {
-  const params = [JSON.stringify(revisions)];
+  const params = [JSON.stringify([...revisions])];
   for (const [table, idColumn] of [
     ...Object.values(TABLES).map(({ name }) => [name, "id"]),
     ["queue", "recordId"],
   ]) {
     await tx.run(
-      `UPDATE ${table} SET revision = moved.value FROM json_each(?) AS moved WHERE ${table}.${idColumn} = moved.key`,
+      `UPDATE ${table} SET revision = moved.value ->> 1 FROM json_each(?) AS moved
+       WHERE ${table}.${idColumn} = moved.value ->> 0`,
       params,
     );
   }

@@ -46,7 +46,7 @@ async function settleDone(tx, done) {
     tx,
     done.map(({ item }) => item),
   );
-  await advanceRevisions(tx, Object.fromEntries(revisions));
+  await advanceRevisions(tx, new Map(revisions));
   const taken = done.filter(({ updatedAt, item }) => updatedAt && item.itemType !== "message");
   await noteAccepted(
     tx,
