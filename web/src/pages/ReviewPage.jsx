@@ -79,7 +79,8 @@ function Waiting({ filters, isFiltered, onShowAll, onUndecided }) {
 
 function PinReminder() {
   const me = useApiQuery("/staff/me").data;
-  if (me?.role !== "preceptor" || me.hasPin) return null;
+  const needsPin = me?.pinPaused || (me?.role === "preceptor" && !me.hasPin);
+  if (!needsPin) return null;
   return (
     <Notice
       action={
@@ -88,7 +89,9 @@ function PinReminder() {
         </Button>
       }
     >
-      You need a PIN to sign on a student's phone. You can sign here without one.
+      {me.pinPaused
+        ? "The server was restored from a backup. What you sign on phones waits until you set your PIN again."
+        : "You need a PIN to sign on a student's phone. You can sign here without one."}
     </Notice>
   );
 }

@@ -93,6 +93,7 @@ export async function describeStaff({ db, clock }, { id, name, email, role, time
     role,
     program,
     hasPin: Boolean(pin),
+    pinPaused: Boolean(pin?.pausedAt),
     lockedUntil: lockedUntil(pin ?? {}, clock.now()),
   };
 }
