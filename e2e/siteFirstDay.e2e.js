@@ -129,7 +129,7 @@ const NURSING = {
   forms:
     "form,title,on,question,label,kind,required\nfinal,Final interview,interview,passed,Passed?,yesno,yes",
   requirements:
-    'code,title,counts,minimum,forms,answer,maxSimulated\nHOURS,Practice hours,hours,"2,300",,,600\nFINALS,Placements passed,evaluations,1,final,passed>=1,',
+    'code,title,counts,minimum,forms,answer,maxSimulated\nHOURS,Practice hours,hours,"2,300",,,600\nFINALS,Placements passed,placements,1,final,passed>=1,',
   staff: FILES.staff,
   students: FILES.students,
   credits: `studentEmail,code,amount,reason\n${student.email},hours,2300,Transfer from another school`,

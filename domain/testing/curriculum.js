@@ -193,7 +193,7 @@ export function naiveStanding({ curriculum, placements, credits, records }) {
       hours: () => record.recordType === "shift",
       journals: () => record.type === "journal",
       evaluations: () => record.type === "evaluation" && Object.keys(given).length > 0,
-    }[rule.counts]();
+    }[rule.counts === "placements" ? "evaluations" : rule.counts]();
     const usualRole =
       { entries: record.role === "performed", patients: record.role !== "observed" }[rule.counts] ?? true;
     return (
@@ -219,7 +219,9 @@ export function naiveStanding({ curriculum, placements, credits, records }) {
     }
     const counted = records.filter((record) => matches(rule, record));
     return [counted.filter(isLive), counted].map((some) =>
-      sum(some, rule.counts === "hours" ? hoursOf : undefined),
+      rule.counts === "placements"
+        ? new Set(some.map(placeOf)).size
+        : sum(some, rule.counts === "hours" ? hoursOf : undefined),
     );
   }
 

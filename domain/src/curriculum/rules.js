@@ -76,7 +76,7 @@ function testsOf(requirement, simulated) {
     ["ageBand", among(ageBands, (work) => work.ageBand)],
     ["siteType", among(siteTypes, (_work, setting) => setting.siteType)],
     ["form", among(forms, (work) => work.formCode)],
-    ["answers", counts === "evaluations" && answered(() => true)],
+    ["answers", COUNTABLES[counts]?.kind === "evaluation" && answered(() => true)],
     ["answers", answer && answered((levels) => levels[answer.question] >= answer.level)],
     // Last, because a skill's attempts are summed over work that misses only this.
     ["unsuccessful", counts === "entries" && ((work) => !work.unsuccessful)],

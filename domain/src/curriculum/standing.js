@@ -8,7 +8,7 @@ import { compileRules, coversSkill, isSimulated, missOf, NO_SETTING } from "./ru
 
 /**
  * @typedef {object} Logbook what one student has to show
- * @property {{ id: string, siteType: string, tags: string[], simulated: boolean }[]} placements
+ * @property {{ id: string, siteType: string, tags: string[], simulated: boolean, mergedInto?: string }[]} placements
  * @property {{ code: string, amount: number }[]} credits
  * @property {Iterable<WorkGroup>} verified
  * @property {Iterable<WorkGroup>} [waiting] work that would count if it were approved
@@ -31,24 +31,30 @@ const blankSums = (size) => ({
   simulated: new Float64Array(size),
   attempts: new Float64Array(size),
   hours: 0,
+  passes: [],
 });
 
-const copyOf = ({ live, simulated, attempts, hours }) => ({
+const copyOf = ({ live, simulated, attempts, hours, passes }) => ({
   live: live.slice(),
   simulated: simulated.slice(),
   attempts: attempts.slice(),
   hours,
+  passes: passes.slice(),
 });
 
 function addWork(sums, { rulesFor }, settings, groups, isWaiting) {
   for (const { placementId, total, work } of groups) {
     const setting = settings.get(placementId) ?? NO_SETTING;
     const amount = total * (work.hours ?? 1);
-    const amounts = isSimulated(work, setting) ? sums.simulated : sums.live;
+    const isLive = !isSimulated(work, setting);
+    const amounts = isLive ? sums.live : sums.simulated;
     if (work.hours) sums.hours += amount;
     for (const rule of rulesFor(work)) {
       const miss = missOf(rule, work, setting, isWaiting);
       if (miss === null) amounts[rule.at] += amount;
+      if (miss === null && rule.counts === "placements") {
+        sums.passes.push({ at: rule.at, placementId: setting.mergedInto ?? placementId, isLive });
+      }
       if (miss === null || miss === "unsuccessful") sums.attempts[rule.at] += total * (work.attempts ?? 1);
     }
   }
@@ -67,13 +73,22 @@ function completeSkills(requirement, skillRules, sums, credits) {
   return complete;
 }
 
+// A placement counts once however often it is passed, and is live if any of its passes is.
+function passedPlacements(passes) {
+  const count = (some) => new Set(some.map(({ placementId }) => placementId)).size;
+  const live = count(passes.filter(({ isLive }) => isLive));
+  return { live, simulated: count(passes) - live };
+}
+
 function valuesOf({ skillRules, requirementRules }, sums, credits) {
-  return [...skillRules, ...requirementRules].map(({ of, at, counts }) => {
-    const { live, simulated } =
-      counts === "skills"
-        ? completeSkills(of, skillRules, sums, credits)
-        : { live: sums.live[at], simulated: sums.simulated[at] };
-    return credits[at] + live + Math.min(simulated, of.maxSimulated ?? Infinity);
+  function amountsOf({ of, at, counts }) {
+    if (counts === "skills") return completeSkills(of, skillRules, sums, credits);
+    if (counts === "placements") return passedPlacements(sums.passes.filter((pass) => pass.at === at));
+    return { live: sums.live[at], simulated: sums.simulated[at] };
+  }
+  return [...skillRules, ...requirementRules].map((rule) => {
+    const { live, simulated } = amountsOf(rule);
+    return credits[rule.at] + live + Math.min(simulated, rule.of.maxSimulated ?? Infinity);
   });
 }
 

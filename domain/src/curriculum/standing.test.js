@@ -125,6 +125,46 @@ test("an evaluation with no answers counts for nothing", () => {
   expect(valuesOf([{ counts: "evaluations" }], work)).toEqual([1]);
 });
 
+describe("a count of placements", () => {
+  const PASSED = { counts: "placements", answer: { question: "passed", level: 1 } };
+  const interview = (placementId, passed = true, fields = {}) =>
+    rated({ passed }, { type: "evaluation", placementId, ...fields });
+
+  test("takes each once, however often it was passed, and none that was only failed", () => {
+    const work = [
+      interview("field", false),
+      interview("field"),
+      interview("field"),
+      interview("capstone", false),
+    ];
+    expect(valuesOf([PASSED, { ...PASSED, counts: "evaluations" }], work)).toEqual([1, 2]);
+  });
+
+  test("takes two that were merged as one", () => {
+    const placements = [place("field"), place("twin", { mergedInto: "field" })];
+    expect(valuesOf([PASSED], [interview("field"), interview("twin")], { placements })).toEqual([1]);
+  });
+
+  test("waits only for a placement that is not yet passed", () => {
+    const waiting = ["field", "capstone", "capstone"].map((placementId) =>
+      entry({ type: "evaluation", status: "submitted", placementId }),
+    );
+    expect(count([PASSED], [interview("field")], { waiting }).requirements).toMatchObject([
+      { value: 1, awaiting: 1 },
+    ]);
+  });
+
+  test("caps only those with no live pass", () => {
+    const work = [interview("field", true, { simulated: true }), interview("field"), interview("lab")];
+    expect(
+      valuesOf(
+        [0, 5].map((maxSimulated) => ({ ...PASSED, maxSimulated })),
+        work,
+      ),
+    ).toEqual([1, 2]);
+  });
+});
+
 test("10 hours and a credit of 100 are 110", () => {
   const credits = [{ code: "R0", amount: 100 }];
   expect(count([{ counts: "hours", minimum: 2300 }], [shift(10)], { credits })).toMatchObject({

@@ -42,4 +42,9 @@ export const COUNTABLES = {
     filters: ["forms", "answer", ...SETTING],
     kind: "evaluation",
   },
+  placements: {
+    nouns: ["placement with an evaluation", "placements with an evaluation each"],
+    filters: ["forms", "answer", ...SETTING],
+    kind: "evaluation",
+  },
 };

@@ -66,7 +66,7 @@ test("radiography: of seven simulated electives, five count", async () => {
   expect(values).toEqual({ ELECT: 2 + 5 });
 });
 
-test("nursing: hours less breaks, with those of the lab, and interviews that were passed", async () => {
+test("nursing: hours less breaks, with those of the lab, and a placement that was passed twice", async () => {
   const sites = [
     { siteName: "Ward", siteType: "hospital" },
     { siteName: "Lab", siteType: "lab", simulated: true },
@@ -76,7 +76,9 @@ test("nursing: hours less breaks, with those of the lab, and interviews that wer
   const values = await valuesIn("Nursing", { sites }, ({ at, entry, shift }) => [
     shift(2, 12, { ...at("Ward"), breakMinutes: 30 }),
     shift(3, 4, at("Lab")),
-    ...[true, false].map((passed) => entry("evaluation", { ...at("Ward"), ...final, answers: { passed } })),
+    ...[true, false, true].map((passed) =>
+      entry("evaluation", { ...at("Ward"), ...final, answers: { passed } }),
+    ),
   ]);
 
   expect(values).toEqual({ HOURS: 15.5, FINALS: 1 });

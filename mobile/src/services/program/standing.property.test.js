@@ -110,10 +110,8 @@ test.for(LOGBOOKS.map((logbook, at) => [at, logbook]))(
     for (const { code, counts, maxSimulated, value, credit } of onPhone.requirements) {
       if (["skills", "hours"].includes(counts) || maxSimulated !== null) continue;
       const pages = [await listCounted(phone, code, 0), await listCounted(phone, code, 1)];
-      expect(
-        pages.flatMap(({ items }) => items),
-        code,
-      ).toHaveLength(value - credit);
+      const unitOf = ({ id, placementId }) => (counts === "placements" ? placementId : id);
+      expect(new Set(pages.flatMap(({ items }) => items.map(unitOf))).size, code).toBe(value - credit);
     }
 
     const pdf = wordsIn((await firstPdfPart(phone, null)).html);

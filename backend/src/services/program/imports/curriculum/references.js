@@ -15,7 +15,7 @@ const NAMED = {
 };
 
 // The occasion of the forms whose answers each kind of record carries.
-const ASKED_WITH = { entries: "skill", evaluations: "interview" };
+const ASKED_WITH = { entries: "skill", evaluations: "interview", placements: "interview" };
 
 const indexes = new WeakMap();
 
