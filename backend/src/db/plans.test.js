@@ -72,7 +72,9 @@ test.skipIf(process.env.TEST_DATABASE_URL)(
     expect(steps.length).toBeGreaterThan(50);
     expect(
       steps.filter(
-        (step) => walk.test(step) && !/sign_offs_not_approvals|records_(waiting|copies)/.test(step),
+        (step) =>
+          walk.test(step) &&
+          !/sign_offs_not_approvals|signed_contents_redacted|records_(waiting|copies)/.test(step),
       ),
     ).toEqual([]);
   },

@@ -10,6 +10,7 @@ import {
   decideOnline,
   deletionOf,
   entryOf,
+  handBackOf,
   outcomes,
   pull,
   push,
@@ -133,6 +134,29 @@ test.each(["a PIN", "a wrong PIN", "an address"])(
     await expectNoTrace();
   },
 );
+
+test("a comment that comes late, to an entry that was decided and then redacted, loses the name", async () => {
+  const late = await signed(student, preceptor, entry, { comment: `Good with ${name}.` });
+  await decideOnline(preceptor, [entry]);
+  await redact();
+
+  await push(student, late);
+
+  expect(await rejections()).toMatchObject([{ failure: "too_late", comment: "Good with [removed]." }]);
+  await expectNoTrace();
+});
+
+test("handing back a deleted entry's remains changes nothing until a restore", async () => {
+  await reject();
+  await push(student, changeOf({ ...entry, status: "draft" }, 2), deletionOf(entry, 2));
+  await redact();
+  const { reference, head } = await pull(student);
+  expect(reference.remains).toMatchObject([{ id: entry.id, deleted: true, narrative: CLEAN }]);
+
+  expect(outcomes(await push(student, handBackOf(reference.remains[0])))).toEqual(["conflict"]);
+
+  expect((await pull(student)).head).toBe(head);
+});
 
 test("the same patient's other entries, their copies and any entry with the photo lose it too", async () => {
   const narrative = `Oxygen for Zelda ${name}.`;

@@ -158,6 +158,8 @@ export const referenceSchema = z.object({
         }),
     )
     .default([]),
+  // Sealed copies of deleted entries that were redacted. They are kept as they came.
+  remains: z.array(z.record(text, z.unknown())).default([]),
   pinKey: z.object({ id: text, publicKey: hashSchema }),
 });
 

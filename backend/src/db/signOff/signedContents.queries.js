@@ -67,7 +67,7 @@ export async function cutSignedContents(trx, recordId, cut) {
     const after = { ...before, ...cut(before) };
     await trx("signedContents")
       .where({ recordId, contentHash })
-      .update({ content: JSON.stringify(after) });
+      .update({ content: JSON.stringify(after), redactedAt: after.redactions?.at(-1).at ?? null });
     await trx("signedPhotos").where({ recordId, contentHash }).whereNotIn("fileId", after.photoIds).delete();
     dropped.push(...before.photoIds.filter((id) => !after.photoIds.includes(id)));
   }

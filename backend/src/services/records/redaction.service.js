@@ -76,13 +76,13 @@ function planCuts({ visible, signed }, source, request) {
 function redactRecord(context, changes, record, redaction, { cutter, cutEntry }) {
   const { copy } = record;
   const told = cutEntry(copy);
-  // A hash confirms a guess at what was hashed, so there is one only where a signature may be on its way.
+  // A plain hash confirms a guess at the text, so there is one only where a signature may still count.
   const hashes = copy.status === "submitted" && {
     before: contentHashOf("entry", copy),
     after: contentHashOf("entry", { ...copy, ...told }),
-    marks: marksOf(context, copy.id, cutter.passages),
   };
-  const redactions = [...(copy.redactions ?? []), { ...redaction, ...hashes }];
+  const marks = marksOf(context, copy.id, cutter.passages);
+  const redactions = [...(copy.redactions ?? []), { ...redaction, ...hashes, marks }];
   const fields = { ...told, redactions, signOffs: copy.signOffs.map(cutter.verdict) };
   changes.revise(record, fields, { action: "redact", detail: redaction.reason, actorName: redaction.byName });
 }

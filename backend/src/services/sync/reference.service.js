@@ -7,6 +7,7 @@ import { loadCurriculum } from "../program/curriculum.service.js";
 import { lockedUntil } from "../signOff/pinLock.js";
 import { unconfirmedRejections } from "../signOff/unconfirmed.js";
 import { listEarlierCopies } from "../../db/records/correctedCopies.queries.js";
+import { listRemains } from "./restores/remains.js";
 
 /** @typedef {import("../../context.js").Context} Context */
 
@@ -73,6 +74,7 @@ export async function loadReference({ clock, secrets }, db, studentId) {
     completion: await completionOf(db, studentId),
     earlierCopies: await listEarlierCopies(db, studentId),
     unconfirmedRejections: await unconfirmedRejections(db, studentId),
+    remains: await listRemains(secrets, db, profile),
     pinKey: { id, publicKey },
   };
 }

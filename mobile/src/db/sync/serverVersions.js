@@ -58,6 +58,21 @@ export function forgetUnredactedCopy(tx, { entryId, redactionId }) {
 }
 
 /**
+ * Keeps the sealed remains of deleted entries, in place of any copy that lacks one of their redactions.
+ * @param {Sql} tx
+ * @param {object[]} remains
+ */
+export async function keepRemains(tx, remains) {
+  const ids = remains.map(({ id }) => id);
+  const versions = await findVersions(tx, ids);
+  const isKnown = (entryId, { id }) =>
+    versions.get(entryId)?.sealed?.redactions?.some((known) => known.id === id);
+  const news = remains.filter(({ id, redactions }) => !redactions.every((one) => isKnown(id, one)));
+  const copies = news.map((sealed) => ({ recordType: "entry", recordId: sealed.id, copy: { sealed } }));
+  await noteCopies(tx, copies);
+}
+
+/**
  * Keeps the sealed copies that were set aside behind unsent changes, which are not built on them.
  * @param {Sql} tx
  */

@@ -1,6 +1,7 @@
 import { placementsOn, toStamp, writtenDate } from "@practicum-logbook/domain";
 import { readMeta, writeMeta } from "../../db/meta.js";
 import { replaceSkills } from "../../db/program/skills.js";
+import { keepRemains } from "../../db/sync/serverVersions.js";
 
 /** @typedef {import("../../db/connection.js").Sql} Sql */
 
@@ -11,8 +12,9 @@ const dateOf = (moment) => writtenDate(toStamp(moment));
  * @param {Sql} tx
  * @param {object} reference
  */
-export async function storeReference(tx, { skills, ...reference }) {
+export async function storeReference(tx, { skills, remains = [], ...reference }) {
   await replaceSkills(tx, skills);
+  await keepRemains(tx, remains);
   await writeMeta(tx, { reference });
 }
 

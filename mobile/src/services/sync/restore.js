@@ -119,7 +119,9 @@ async function offerSome(tx, { crypto, clock }) {
   const at = toStamp(clock.now());
   const items = doubts.flatMap(({ recordType, recordId, copy }) => {
     const snapshot = versions.get(recordId)?.sealed;
-    if (!snapshot || copy === null || snapshot.seal === copy?.sealed?.seal) return [];
+    if (!snapshot || snapshot.seal === copy?.sealed?.seal) return [];
+    // Of a deleted record, the server takes only a redaction of what was signed.
+    if (copy === null && !snapshot.deleted) return [];
     const item = { id: newId(crypto), itemType: recordType, action: "restore", at, revision: 0 };
     return { ...item, recordType, recordId, snapshot };
   });

@@ -6,6 +6,7 @@ import { fileSignOff } from "../../signOff/decision.js";
 import { blankRecord, ownRecord } from "../recordChanges.js";
 import { keepDisplacedText } from "./displacedText.js";
 import { beforeApproval, decisionOf, hasOwnScore, keptBy, mergeCopies, newsIn } from "./mergeCopies.js";
+import { openRemains } from "./remains.js";
 
 // A copy doesn't say which instructor gave its score.
 const UNKNOWN_SCORER = "restored";
@@ -50,6 +51,7 @@ export async function openHandBacks(trx, push, copies) {
   const staffIds = new Set(await findSignerIds(trx, new Set(signOffs.map(({ preceptorId }) => preceptorId))));
   const signOffIds = signOffs.map(({ id }) => id);
   const filedIds = new Set(await findUsedSignOffIds(trx, signOffIds));
+  const redactDeleted = await openRemains(trx, push, copies);
 
   function wouldCountTwice(record, copy) {
     const { recordType } = record;
@@ -100,9 +102,13 @@ export async function openHandBacks(trx, push, copies) {
   return {
     /** Takes one copy, and gives its result. It throws a `RuleError` if the copy must wait. */
     take(change) {
-      const { recordType, record: handed } = change;
+      const { recordType } = change;
+      const { deleted, ...handed } = change.record;
       const stored = ownRecord(push, change);
-      if (push.deletedBy.has(handed.id)) return conflict(null);
+      if (push.deletedBy.has(handed.id)) {
+        if (deleted) redactDeleted(handed);
+        return conflict(null);
+      }
       let merged = mergeCopies(stored?.copy, handed);
       if (!merged) return conflict(stored.copy);
       assertAllKnown(push.assignments, staffIds, handed);
