@@ -22,7 +22,7 @@ import { allShifts, pendingCount } from "./student.js";
  * @property {Map<string, string>} savedAs the record that each mark was saved in
  * @property {Set<string>} deletedIds
  * @property {Map<string, { record: object, saves: number }>} shown by sign-off id: each record that a phone showed as
- *   verified or rejected, and how many saves came before
+ *   verified or rejected, and how many saves came before its words were first decided
  * @property {Map<string, string>} redacted names that must stay out, each with its entry's id
  * @property {Map<string, string>} asked the address that a guest gave for each mark
  * @property {number} conflicts those that the student had to settle, overlapping shifts included
@@ -66,6 +66,12 @@ async function takeBackOverlaps(world, device) {
   }
 }
 
+// An answer to one rejection of some words answers any other of the same words.
+function savesBefore({ shown, savedIds }, decided) {
+  const isSame = ({ record }) => record.id === decided.id && markOf(record) === markOf(decided);
+  return [...shown.values()].find(isSame)?.saves ?? savedIds.length;
+}
+
 // Most events write nothing to one phone or to both, and reading their records again is slow.
 const writesSeen = new WeakMap();
 
@@ -78,7 +84,7 @@ async function noteShown({ devices, ledger }) {
       for (const record of await phone.db.read((tx) => recordsWithStatus(tx, status, 100))) {
         const { signOffId } = record.history.at(-1);
         if (!ledger.shown.has(signOffId))
-          ledger.shown.set(signOffId, { record, saves: ledger.savedIds.length });
+          ledger.shown.set(signOffId, { record, saves: savesBefore(ledger, record) });
       }
     }
   }
