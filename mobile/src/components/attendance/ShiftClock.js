@@ -13,7 +13,15 @@ import { ShiftInTheWay } from "./ShiftInTheWay";
 
 // These are shown from the state that they describe, so that none outlives it.
 const SHOWN_OTHERWISE = ["overlap", "forgotten_shift", "long_shift"];
-const failureOf = ({ error }) => (SHOWN_OTHERWISE.includes(error?.code) ? null : error);
+
+function ClockButton({ action: { error, pending }, ...button }) {
+  return (
+    <>
+      <ErrorBanner error={SHOWN_OTHERWISE.includes(error?.code) ? null : error} />
+      <Button busy={pending} {...button} />
+    </>
+  );
+}
 
 function OffShift({ blocked, attempt }) {
   const start = useStartShift();
@@ -38,11 +46,10 @@ function OffShift({ blocked, attempt }) {
           onChange={setChosenId}
         />
       )}
-      <ErrorBanner error={failureOf(start)} />
-      <Button
+      <ClockButton
+        action={start}
         icon="play"
         title="Start shift"
-        busy={start.pending}
         disabled={blocked}
         onPress={() => attempt(() => start.run(placement?.id))}
       />
@@ -81,11 +88,10 @@ function OnShift({ shift, siteName, blocked, attempt }) {
         title="On shift"
         subtitle={[since, siteName].filter(Boolean).join(" · ")}
       />
-      <ErrorBanner error={failureOf(end)} />
-      <Button
+      <ClockButton
+        action={end}
         icon="stop"
         title="End shift"
-        busy={end.pending}
         disabled={blocked}
         onPress={() => attempt(end.run)}
       />

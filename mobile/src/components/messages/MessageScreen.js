@@ -61,7 +61,9 @@ export function MessageScreen({ id }) {
   return (
     <Screen title={looksOf(message?.kind).name} footer={link}>
       <ErrorBanner error={markError} />
-      <QueryState query={query}>{() => (message ? <Letter message={message} /> : <NotHereYet />)}</QueryState>
+      <QueryState query={query} missing={<NotHereYet />}>
+        {() => <Letter message={message} />}
+      </QueryState>
       {records.map((record) => (
         <ListRow
           key={record.id}

@@ -132,6 +132,13 @@ function Patient({ contact, records }) {
   );
 }
 
+const Missing = () => (
+  <EmptyState
+    icon="people-outline"
+    message="This patient is not in your logbook. They were deleted, or have not synced to this phone yet."
+  />
+);
+
 /** One patient: the contact, each skill with its status, and the next steps, which act on them as one. */
 export function PatientScreen() {
   const query = usePatient(useLocalSearchParams().id);
@@ -141,17 +148,8 @@ export function PatientScreen() {
   );
   return (
     <Screen title={patient ? patientTitle(patient.contact) : "Patient"} footer={actions}>
-      <QueryState query={query}>
-        {() =>
-          patient ? (
-            <Patient {...patient} />
-          ) : (
-            <EmptyState
-              icon="people-outline"
-              message="This patient is not in your logbook. They were deleted, or have not synced to this phone yet."
-            />
-          )
-        }
+      <QueryState query={query} missing={<Missing />}>
+        {() => <Patient {...patient} />}
       </QueryState>
     </Screen>
   );

@@ -87,6 +87,13 @@ function Body({ record, extras, today }) {
   );
 }
 
+const Missing = () => (
+  <EmptyState
+    icon="document-outline"
+    message="This is not in your logbook. It was deleted, or has not synced to this phone yet."
+  />
+);
+
 /**
  * The screen of one entry or shift: what needs attention, its fields, its history and its next step.
  * @param {object} props
@@ -102,17 +109,8 @@ export function RecordScreen({ id, renderExtras }) {
   const actions = record && hasActions(record) && <RecordActions record={record} />;
   return (
     <Screen title={record?.title ?? "Logbook"} footer={actions || extras}>
-      <QueryState query={query}>
-        {() =>
-          record ? (
-            <Body record={record} extras={actions && extras} today={today} />
-          ) : (
-            <EmptyState
-              icon="document-outline"
-              message="This is not in your logbook. It was deleted, or has not synced to this phone yet."
-            />
-          )
-        }
+      <QueryState query={query} missing={<Missing />}>
+        {() => <Body record={record} extras={actions && extras} today={today} />}
       </QueryState>
     </Screen>
   );

@@ -148,6 +148,15 @@ function Choices({ id, conflict }) {
   );
 }
 
+const Settled = () => (
+  <EmptyState
+    icon="checkmark-circle-outline"
+    tone="success"
+    title="Settled"
+    message="There is only one copy of this now."
+  />
+);
+
 /** The phone's copy of an entry or shift beside the server's, and the choice between them. */
 export function ConflictScreen({ id }) {
   const query = useConflict(id);
@@ -157,19 +166,8 @@ export function ConflictScreen({ id }) {
       subtitle={query.data?.mine.title}
       footer={query.data && <Choices id={id} conflict={query.data} />}
     >
-      <QueryState query={query}>
-        {(conflict) =>
-          conflict ? (
-            <Copies conflict={conflict} />
-          ) : (
-            <EmptyState
-              icon="checkmark-circle-outline"
-              tone="success"
-              title="Settled"
-              message="There is only one copy of this now."
-            />
-          )
-        }
+      <QueryState query={query} missing={<Settled />}>
+        {(conflict) => <Copies conflict={conflict} />}
       </QueryState>
     </Screen>
   );

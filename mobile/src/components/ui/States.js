@@ -46,8 +46,12 @@ function ErrorState({ error, onRetry }) {
   );
 }
 
-/** Calls `children` with a query's data once there is some; until then it shows the wait or the failure. */
-export function QueryState({ query, children }) {
+/**
+ * Calls `children` with a query's data once there is some; until then it shows the wait or the failure.
+ * `missing` is shown if the query found nothing.
+ */
+export function QueryState({ query, missing, children }) {
+  if (query.data === null && missing) return missing;
   if (query.data !== undefined) return children(query.data);
   return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <LoadingState />;
 }
