@@ -68,14 +68,14 @@ async function initWith(options, gate = () => {}) {
 }
 
 test.each([{}, { hidePIPELINING: true }])(
-  "the check names the postmaster, and delivers nothing: %o",
+  "the check names another domain, and delivers nothing: %o",
   async (options) => {
     const named = [];
 
     const { smtp, status, stderr } = await initWith(options, (address) => void named.push(address));
 
     await expect.poll(smtp.openConnections, patiently).toBe(0);
-    expect([status, stderr, named, smtp.mails]).toEqual([0, "", ["postmaster@example.org"], []]);
+    expect([status, stderr, named, smtp.mails]).toEqual([0, "", ["postmaster@example.net"], []]);
   },
 );
 
@@ -87,6 +87,18 @@ test.each([
   ["451 4.7.1 Try again later", 0],
 ])("when the check's recipient gets '%s', the exit status is %i", async (reply, status) => {
   expect(await initWith({}, () => reply)).toMatchObject({ status });
+});
+
+test.each([
+  [
+    "554 5.7.1 Relay access denied",
+    expect.stringMatching(/refused mail to another domain.*SMTP_URL has a login/),
+  ],
+  ["556 5.1.10 That domain takes no mail", ""],
+])("when only another domain gets '%s', a refusal to relay is told at the start", async (reply, stderr) => {
+  const gate = (address) => (address.endsWith("@example.org") ? undefined : reply);
+
+  expect(await initWith({}, gate)).toMatchObject({ status: 0, stderr, smtp: { mails: [] } });
 });
 
 test("a daily limit is not taken for a wrong setting", async () => {

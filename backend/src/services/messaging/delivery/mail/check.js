@@ -20,8 +20,20 @@ async function takeAnyLine(connection) {
   throw new Error("Other processes have all three connections.");
 }
 
+// A server that won't relay is right for a program whose people all share its domain, so it stops nothing.
+async function checkRecipients({ settings, logger }, mailer) {
+  const { outside, inside } = await rehearseMail(mailer, settings.mailFrom);
+  const fault = outside && faultOf(outside, settings);
+  if (fault?.kind === "addressBarred") {
+    logger.error(
+      `The mail server refused mail to another domain, so people outside yours may get no sign-in codes. ${fault.words}`,
+    );
+  }
+  if (inside) throw inside;
+}
+
 /**
- * Has the mail server judge the login and the sender, sending nothing. One that is only out of reach is
+ * Has the mail server judge the login, the sender and relaying, sending nothing. One that is only out of reach is
  * logged, since phones can sync without it and mail waits.
  * @param {import("../../../../context.js").Context} context
  * @param {string} outcome the first words of a refusal, such as "The server can't start"
@@ -33,7 +45,7 @@ export async function checkMailSettings(context, outcome) {
   try {
     const mailer = await takeAnyLine(connection);
     // `init` can run before MAIL_FROM is set.
-    await (settings.mailFrom ? rehearseMail(mailer, settings.mailFrom) : mailer.transport.verify());
+    await (settings.mailFrom ? checkRecipients(context, mailer) : mailer.transport.verify());
   } catch (error) {
     const { kind, words } = faultOf(error, settings);
     // The login and the sender were accepted, and only the postmaster's mailbox is missing or full.

@@ -1,6 +1,9 @@
 import { Readable } from "node:stream";
 import addressparser from "nodemailer/lib/addressparser";
 
+// Reserved for examples, so it is no program's own domain.
+const OUTSIDER = "postmaster@example.net";
+
 class CalledOff extends Error {}
 
 // nodemailer reads a mail's body once the server has accepted its envelope. If reading fails it hangs up,
@@ -14,19 +17,29 @@ function failToRead() {
   this.destroy(new CalledOff());
 }
 
+async function refusalOf(mailer, to) {
+  try {
+    await mailer.send({ to, subject: "", text: "" });
+  } catch (error) {
+    if (error.command === "RCPT TO") return error;
+    if (!(error instanceof CalledOff)) throw error;
+  }
+  return null;
+}
+
 /**
  * Goes through the sending of a mail up to its first word, so that the server judges the login and the sender
- * but delivers nothing. It is addressed to the sender's postmaster, whom every domain must have.
+ * but delivers nothing. It is addressed to another domain, and if that is refused, to the sender's postmaster,
+ * whom every domain must have.
  * @param {import("./mailer.js").Mailer} mailer which can send no real mail afterwards
  * @param {string} mailFrom
- * @throws {Error} nodemailer's, for a step that was refused
+ * @returns {Promise<{ outside: Error | null, inside: Error | null }>} the refusal of each recipient
+ * @throws {Error} nodemailer's, for another step that was refused
  */
 export async function rehearseMail(mailer, mailFrom) {
   const [{ address }] = addressparser(mailFrom, { flatten: true });
   mailer.transport.use("stream", withUnreadableBody);
-  try {
-    await mailer.send({ to: `postmaster@${address.split("@").at(-1)}`, subject: "", text: "" });
-  } catch (error) {
-    if (!(error instanceof CalledOff)) throw error;
-  }
+  const outside = await refusalOf(mailer, OUTSIDER);
+  const inside = outside && (await refusalOf(mailer, `postmaster@${address.split("@").at(-1)}`));
+  return { outside, inside };
 }
