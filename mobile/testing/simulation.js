@@ -2,7 +2,7 @@ import { DAY, isOverruled, overlapProblems } from "@practicum-logbook/domain";
 import { recordsWithStatus } from "../src/db/logbook/records.js";
 import { listWaiting, skipFailedPhotos } from "../src/services/sync/status.service.js";
 import { EVENTS, giveIn } from "./storyEvents.js";
-import { allRecords } from "./storyRecords.js";
+import { allRecords, markOf } from "./storyRecords.js";
 import { readmitGuests } from "./storyGuests.js";
 import { allShifts, pendingCount } from "./student.js";
 
