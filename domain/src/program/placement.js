@@ -84,6 +84,18 @@ export function placementsOn(placements, today, lastUsedId = null) {
 }
 
 /**
+ * The placement that a new record of some day belongs to: the usual one, unless just one other runs then.
+ * @param {Placement[]} placements
+ * @param {string} stamp
+ * @param {string | null} usualId
+ * @returns {string | null}
+ */
+export function placementIdAt(placements, stamp, usualId) {
+  const { runningPlacements } = placementsOn(placements, writtenDate(stamp));
+  return runningPlacements.length === 1 ? runningPlacements[0].id : usualId;
+}
+
+/**
  * What stops a time at a placement from being submitted, for entries and shifts alike.
  * @param {string} field the name of the record's time field
  * @param {string | null} stamp

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { placementsOn } from "../index.js";
+import { placementIdAt, placementsOn } from "../index.js";
 
 const PLACEMENTS = [
   { id: "ambulance", startDate: "2027-06-01", endDate: "2027-06-30" },
@@ -31,4 +31,12 @@ test.each([
 
 test("a student with no placements has no likely one", () => {
   expect(placementsOn([], "2027-03-01").likelyPlacement).toBeNull();
+});
+
+test.each([
+  ["the only one that runs on its day", "2027-04-10", "hospital"],
+  ["the usual one, if two others run", "2027-03-20", "ambulance"],
+  ["the usual one, if none runs", "2027-05-10", "ambulance"],
+])("a new record's placement is %s", (_case, date, id) => {
+  expect(placementIdAt(PLACEMENTS, `${date}T23:30:00-05:00`, "ambulance")).toBe(id);
 });

@@ -5,6 +5,7 @@ import { useForm } from "react-hook-form";
 import { saveForm } from "@/services/logbook/form.service";
 import { useAutosave } from "./useAutosave";
 import { useQuietAction } from "./useLogbook";
+import { usePlacementOfDate } from "./usePlacementOfDate";
 
 const NOTHING_TO_SAVE = { message: "There is nothing to save yet. Fill something in, or go back." };
 
@@ -27,6 +28,7 @@ export function useRecordForm(form, { isBlank, tidy, bearsOnOthers, store = save
   const autosave = useAutosave(form, isBlank);
   const saving = useQuietAction(store);
   const [refusedAsBlank, setRefusedAsBlank] = useState(false);
+  usePlacementOfDate(form, fields);
 
   const { subscribe, trigger } = fields;
   const { keep } = autosave;
