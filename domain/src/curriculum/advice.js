@@ -10,7 +10,7 @@ const MISSES = {
   simulated: "It was simulated, and only live work counts for this.",
   live: "It was live, and only simulated work counts for this.",
   unsuccessful: "It was unsuccessful. It adds to your attempts, and not to your count.",
-  answers: "Its sign-off lacks the answers or the rating that your program asks for.",
+  answers: "Its signer did not give the answer or the rating that your program counts.",
   retired: "Your program has retired this skill.",
 };
 const NOT_ASKED_FOR = "Nothing that your program asks for covers it.";
@@ -66,11 +66,13 @@ export function fitsPlacement({ siteTypes = [], tags = [], ...rule }, placement,
  * @param {import("./standing.js").Standing} standing
  * @param {{ code: string, on: string }[]} lists
  * @param {object} placement
- * @returns {(import("./goals.js").Goal & { left: number })[]} at most three
+ * @returns {(import("./goals.js").Goal & { left: number })[]} at most three, and none if they would be the whole list
  */
 export function lookOutFor(standing, lists, placement) {
   const ownCodes = new Set(lists.filter(({ on }) => on !== "placement").map(({ code }) => code));
-  return goalsOf(standing)
+  const goals = goalsOf(standing);
+  if (goals.length <= LOOK_OUT_COUNT) return [];
+  return goals
     .map((goal) => ({ ...goal, left: goal.shortfall - goal.awaiting }))
     .filter(
       ({ left, skill, requirement }) => left > 0 && fitsPlacement(skill ?? requirement, placement, ownCodes),

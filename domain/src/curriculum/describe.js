@@ -98,7 +98,7 @@ export function describeProgress({ completed, total, requirements }) {
  */
 export function describeCompletion({ completedAt, attestedBy }) {
   const date = formatDate(toStamp(Date.parse(completedAt)));
-  return `Finished on ${date}, as attested by ${attestedBy}. Skills and requirements stand as they did then.`;
+  return `Finished on ${date}, as attested by ${attestedBy}. The counts stand as they did then.`;
 }
 
 /**

@@ -75,13 +75,13 @@ const TITLE_LENGTH = 80;
 const END_OF_OPENING = /\n|(?<=[.?!])(?<!\b(?:Dr|Mrs?|Ms|Prof|St|e\.g|i\.e)\.|^\d\d?\.)\s/;
 
 /**
- * What an entry is called in a list: a journal's first line, else its skill, else its type.
- * @param {{ type: string, narrative: string }} entry
+ * What an entry is called in a list: a journal's first line, else its skill or interview, else its type.
+ * @param {{ type: string, narrative: string, formTitle?: string }} entry
  * @param {string | null | undefined} skillTitle
  * @returns {string}
  */
-export function entryTitle({ type, narrative }, skillTitle) {
-  if (type !== "journal") return skillTitle ?? inWords(ENTRY_TYPES, type);
+export function entryTitle({ type, narrative, formTitle }, skillTitle) {
+  if (type !== "journal") return skillTitle ?? formTitle ?? inWords(ENTRY_TYPES, type);
   const characters = [...narrative.trim().split(END_OF_OPENING, 1)[0].trim()];
   const title = characters.slice(0, TITLE_LENGTH).join("");
   return characters.length > TITLE_LENGTH ? `${title}…` : title || ENTRY_TYPES.journal;

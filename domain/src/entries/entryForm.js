@@ -1,3 +1,4 @@
+import { COUNTABLES } from "../curriculum/vocabulary.js";
 import { isSet } from "../records/content.js";
 import { KINDS } from "../kinds/index.js";
 import { tagsOn } from "./tags.js";
@@ -31,11 +32,24 @@ export function interviewsIn(forms = []) {
 /**
  * The types of entry that a program has a use for.
  * @param {{ hasSkills: boolean, forms?: object[] }} program
- * @returns {string[]} the first is the one to begin with
+ * @returns {string[]}
  */
 export function offeredTypes({ hasSkills, forms }) {
   const isOffered = { skill_demonstration: hasSkills, evaluation: interviewsIn(forms).length > 0 };
   return Object.keys(ENTRY_TYPES).filter((type) => isOffered[type] ?? true);
+}
+
+/**
+ * The type of a student's first entry: the first that their program counts, or else a journal.
+ * @param {string[]} types those on offer
+ * @param {{ counts: string, retired?: boolean }[]} requirements
+ * @returns {string}
+ */
+export function firstCountedType(types, requirements) {
+  const counted = requirements
+    .filter(({ retired }) => !retired)
+    .map(({ counts }) => COUNTABLES[counts]?.kind);
+  return types.find((type) => type === "skill_demonstration" || counted.includes(type)) ?? "journal";
 }
 
 function listTargetsOf({ type, contactId }) {

@@ -15,6 +15,15 @@ const choiceOf = (lists, tag) =>
   lists.find(({ code }) => code === tag) ?? lists.find(({ code }) => sameCode(code, tag)) ?? { label: tag };
 
 /**
+ * The title of the interview that an entry asks for.
+ * @param {{ formCode: string | null }} entry
+ * @param {{ form: string, title: string }[]} forms all the program's
+ * @returns {string | null}
+ */
+export const formTitleOf = ({ formCode }, forms) =>
+  formCode && (forms.find(({ form }) => sameCode(form, formCode))?.title ?? formCode);
+
+/**
  * The names that a record's displays need, to be put beside its fields. An unknown code is its own name.
  * @param {object} record with its `recordType`
  * @param {object} known
@@ -39,7 +48,7 @@ export function namesOf(record, { placement, skill, lists = [], forms = [] }) {
     const age = choices.find(({ ageBand }) => ageBand && ageBand === record.patientAgeBand);
     if (age) names.ageLabel = age.label;
   }
-  if (formCode) names.formTitle = forms.find(({ form }) => sameCode(form, formCode))?.title ?? formCode;
+  if (formCode) names.formTitle = formTitleOf(record, forms);
   const answered = signOffs.flatMap(({ answers }) => Object.keys(answers ?? {}));
   if (answered.length > 0) {
     names.questions = forms.filter(({ question }) => answered.some((code) => sameCode(code, question)));

@@ -149,4 +149,10 @@ test("an interview can be asked for only where the program has one", async () =>
   expect(await savedEntries(1)).toMatchObject([
     { type: "evaluation", formCode: "mid", narrative: "Steadier each week.", status: "submitted" },
   ]);
+
+  await saveEntry({ type: "journal", narrative: "A quiet night." });
+  await see("A quiet night.");
+  await fill("Search your log", "midway");
+  await seeNo("A quiet night.");
+  await see("Midway interview");
 });

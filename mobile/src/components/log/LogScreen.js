@@ -20,7 +20,7 @@ function NoMatch({ filter }) {
 }
 
 function EmptyLog() {
-  const first = useHasSkills() ? "record your first skill" : "write your first";
+  const first = useHasSkills() ? "record your first skill" : "write your first. Your hours go in Attendance";
   if (!useSyncStatus().data?.downloaded) return null;
   return <EmptyState icon="book-outline" message={`No entries yet. Tap + to ${first}.`} />;
 }

@@ -9,10 +9,11 @@ import { currentTime } from "@/store/clock";
 
 const SAID_OF_A_PATIENT = ["type", "placementId", "patient", "tags", "simulated"];
 
-// A sitting is at one placement, and a title gives the hours, the usual type and, but for a journal's, the skill.
+// A sitting is at one placement, and a title gives the hours, the interview, the usual type and, but for a journal's, the skill.
 function goesWithoutSaying({ name, words }, { title, type, skillTitle }) {
   if (name === "skillId") return title === skillTitle;
-  if (name === "type") return title === words || type === "skill_demonstration";
+  if (name === "formCode") return title === words;
+  if (name === "type") return title === words || ["skill_demonstration", "evaluation"].includes(type);
   return name === "placementId" || name === "hours";
 }
 

@@ -106,3 +106,24 @@ test("a program with no skills shows its requirements alone, and offers no skill
   await see("All types");
   await seeNo("Skill");
 });
+
+test("a program of hours and interviews begins with an interview, and lists its requirements once", async () => {
+  const { program } = await programWith(() => ({
+    forms: ["form,title,on,question,label,kind", "final,Final interview,interview,passed,Passed?,yesno"],
+    requirements: [
+      "code,title,counts,minimum",
+      "H,Practice hours,hours,40",
+      "P,Placements passed,placements,2",
+    ],
+  }));
+  await launchSignedIn(program, "/student/skills");
+  await see("Requirements");
+  await openLogbook().db.transaction((tx) => replaceSkills(tx, []));
+
+  await see("Placements passed");
+  await seeNo("Look out for");
+  await tap("Log");
+  await see(/Your hours go in Attendance/);
+  await tap("New entry");
+  await see("Final interview");
+});

@@ -28,6 +28,8 @@ export const entryTable = {
   },
 };
 
+const FORM_CODE = "laterFields ->> 'formCode'";
+
 const containing = (word) => `%${word.replace(/[\\%_]/g, "\\$&")}%`;
 
 /**
@@ -43,7 +45,7 @@ function matching({ word, named }) {
     ...named.map(([column]) =>
       column === "tags"
         ? `EXISTS (SELECT 1 FROM json_each(tags) WHERE lower(value) IN ${LIST})`
-        : `${column} IN ${LIST}`,
+        : `${column === "formCode" ? FORM_CODE : column} IN ${LIST}`,
     ),
   ];
   const lists = named.map(([, values]) => JSON.stringify(values));
@@ -68,6 +70,7 @@ function conditionOf({ id, status, type, skillId, terms }) {
 }
 
 const LISTED = `id, type, status, skillId, role, occurredAt, sortKey AS listedAt, score, contactId,
+  ${FORM_CODE} AS formCode,
   substr(narrative, 1, 200) AS narrative, ${CORRECTED_COPY_ID}, ${REJECTED_ON_PHONE} OR ${REDRAFTED} AS sentBack,
   (SELECT title FROM skills WHERE id = skillId) AS skillTitle, ${awaitingColumn("entries")}, ${syncStateOf("entries.id")}`;
 

@@ -1,4 +1,12 @@
-import { contentOf, entryTitle, filledIn, newId, offeredTypes, toStamp } from "@practicum-logbook/domain";
+import {
+  contentOf,
+  entryTitle,
+  filledIn,
+  firstCountedType,
+  newId,
+  offeredTypes,
+  toStamp,
+} from "@practicum-logbook/domain";
 import { entryPage, findTwinEntry } from "../../db/logbook/entries.js";
 import { readMeta } from "../../db/meta.js";
 import { findRecord } from "../../db/logbook/records.js";
@@ -47,10 +55,10 @@ async function idToOpen(tx, { id, samePatient }) {
   return entry?.type === "patient_contact" ? entry.id : entry?.contactId;
 }
 
-async function typeToBeginWith(tx, forms) {
+async function typeToBeginWith(tx, { forms, requirements }) {
   const types = offeredTypes({ hasSkills: await hasSkills(tx), forms });
   const { lastEntryType } = await readMeta(tx);
-  return types.includes(lastEntryType) ? lastEntryType : types[0];
+  return types.includes(lastEntryType) ? lastEntryType : firstCountedType(types, requirements);
 }
 
 /**
@@ -67,12 +75,12 @@ export function openEntryForm({ db, clock, crypto }, source = {}) {
     const savedId = await idToOpen(tx, source);
     const resumed = savedId && ((await openPatient(tx, savedId)) ?? (await resumeForm(tx, savedId)));
     if (resumed) return resumed;
-    const { likelyPlacement, forms } = await readReference(tx, clock.now());
+    const { likelyPlacement, ...reference } = await readReference(tx, clock.now());
     const id = newId(crypto);
     const values = filledIn("entry", {
       id,
       placementId: (await findOpenShift(tx))?.placementId ?? likelyPlacement?.id ?? null,
-      type: source.skillId ? "skill_demonstration" : await typeToBeginWith(tx, forms),
+      type: source.skillId ? "skill_demonstration" : await typeToBeginWith(tx, reference),
       skillId: source.skillId ?? null,
       occurredAt: toStamp(clock.now()),
       ...(await copiedFields(tx, source, id)),

@@ -1,4 +1,4 @@
-import { entryTitle, groupByPatient, isContact, namesOf } from "@practicum-logbook/domain";
+import { entryTitle, formTitleOf, groupByPatient, isContact, namesOf } from "@practicum-logbook/domain";
 import { entriesLinkedTo, entryPage } from "../../db/logbook/entries.js";
 import { readMeta } from "../../db/meta.js";
 import { searchTerms } from "./search.js";
@@ -23,11 +23,12 @@ async function cardPage(tx, { search, ...exact }, page, size) {
   const { items, more } = await entryPage(tx, filter, page, size);
   const contactIds = items.map((entry) => (isContact(entry) ? entry.id : entry.contactId)).filter(Boolean);
   const linked = contactIds.length > 0 ? await entriesLinkedTo(tx, [...new Set(contactIds)], filter) : [];
-  const lists = linked.length > 0 ? (await readMeta(tx)).reference.lists : [];
+  const needsNames = linked.length > 0 || items.some(({ formCode }) => formCode);
+  const { lists, forms } = needsNames ? (await readMeta(tx)).reference : {};
   const named = (entry) => ({
     ...entry,
     ...(isContact(entry) && namesOf({ ...entry, tags: JSON.parse(entry.tags) }, { lists })),
-    title: entryTitle(entry, entry.skillTitle),
+    title: entryTitle(entry, entry.skillTitle ?? formTitleOf(entry, forms)),
   });
 
   const patients = groupByPatient(linked.map(named)).filter(({ contact }) => contact);

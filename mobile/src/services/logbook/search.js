@@ -22,7 +22,7 @@ function valuesNamed(word, labels) {
 }
 
 /**
- * Splits a search of the Log into words, each with the types, roles, statuses, sites, ages, sexes and tags it names.
+ * Splits a search of the Log into words, each with the types, interviews, roles, statuses, sites, ages, sexes and tags it names.
  * @param {import("../../db/connection.js").Sql} tx
  * @param {string} [search]
  * @returns {Promise<SearchTerm[]>}
@@ -30,10 +30,11 @@ function valuesNamed(word, labels) {
 export async function searchTerms(tx, search = "") {
   const words = searchWords(search.slice(0, MAX_LENGTH)).slice(0, MAX_WORDS);
   if (words.length === 0) return [];
-  const { placements, lists } = (await readMeta(tx)).reference;
+  const { placements, lists, forms } = (await readMeta(tx)).reference;
   const sites = Object.fromEntries(placements.map(({ id, siteName }) => [id, siteName]));
   const labelled = {
     type: ENTRY_TYPES,
+    formCode: Object.fromEntries(forms.map(({ form, title }) => [form, title])),
     role: ENTRY_ROLES,
     status: STATUSES,
     placementId: sites,
