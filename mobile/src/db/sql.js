@@ -73,6 +73,7 @@ export const standsRejected = (table) => `rowid IN (
 export function syncStateOf(id) {
   return `CASE
     WHEN EXISTS (SELECT 1 FROM server_copies WHERE recordId = ${id} AND inConflict) THEN 'conflict'
+    WHEN EXISTS (SELECT 1 FROM queue WHERE recordId = ${id} AND refused) THEN 'refused'
     WHEN EXISTS (SELECT 1 FROM queue WHERE recordId = ${id})
       OR EXISTS (SELECT 1 FROM uploads WHERE recordId = ${id} AND NOT mayBeSent) THEN 'queued'
     ELSE 'synced' END AS syncState`;

@@ -20,7 +20,8 @@ function namesOf(notices, contacts) {
   const records = notices.map(({ record, recordId }) => record ?? { id: recordId, title });
   const titles = groupByPatient(records, contacts).map(titleOf);
   const rest = titles.length - NAMED_AT_MOST;
-  return titles.slice(0, NAMED_AT_MOST).join(", ") + (rest > 0 ? ` and ${countOf(rest, "other")}` : "");
+  // A title may have commas of its own, as "Shift, 8 h" does.
+  return titles.slice(0, NAMED_AT_MOST).join("; ") + (rest > 0 ? ` and ${countOf(rest, "other")}` : "");
 }
 
 /**

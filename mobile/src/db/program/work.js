@@ -11,10 +11,14 @@ const TABLES = { entry: ["entries", "sortKey"], shift: ["shifts", "startAt"] };
 const settled = (table) =>
   `rowid NOT IN (SELECT ${table}.rowid FROM server_copies CROSS JOIN ${table} ON id = recordId WHERE inConflict)`;
 
+// Such a shift may be the twin of one from another phone, and its hours would then count twice.
+const REFUSED_SHIFT = "EXISTS (SELECT 1 FROM queue WHERE recordId = shifts.id AND refused AND action = 'submit')";
+
 const STAGES = {
   verified: () => "status = 'verified'",
   waiting: (table) =>
-    `status IN ('submitted', 'signed_pending') AND NOT ${REJECTED_ON_PHONE} AND ${settled(table)}`,
+    `status IN ('submitted', 'signed_pending') AND NOT ${REJECTED_ON_PHONE} AND ${settled(table)}
+     ${table === "shifts" ? `AND NOT ${REFUSED_SHIFT}` : ""}`,
 };
 
 // One long text is several times quicker to fetch than a row for each group.
