@@ -123,6 +123,9 @@ test("a program's first day: from an empty database to an approved entry in the 
       "Pat Example",
     ]),
   );
+  for (const name of ["Requirements", "Evaluations", "Lab sheet"]) {
+    await expect.poll(() => office.control(name).count(), { message: name }).toBe(0);
+  }
 });
 
 const NURSING = {
@@ -140,7 +143,8 @@ test("a program that counts only hours and interviews meets no skills, from its 
 }) => {
   const program = await startProduction();
   const office = await signInToSite(await openPage(), program, coordinator);
-  await office.see("Set up your program");
+  await office.press("Import requirements");
+  await office.see("Requirements: the columns");
   for (const [kind, file] of Object.entries(NURSING)) {
     await office.page.goto(`${program.url}/site/imports?kind=${kind}`);
     await office.chooseFile(file);
@@ -176,4 +180,9 @@ test("a program that counts only hours and interviews meets no skills, from its 
   await office.press("Attest and freeze");
   await office.see("Attested by Cora Example");
   await office.inspect("nursing-transcript");
+
+  await office.goTo("Reports");
+  await office.press("Table for an accreditor");
+  await office.see("Met by");
+  expect(await office.page.getByRole("columnheader", { name: "Success" }).count()).toBe(0);
 });

@@ -28,6 +28,7 @@ test("faculty follow a class by requirement, message who is behind, and print it
   const student = await partWayThrough(server, program);
   const site = await signInToSite(await openPage(), program, program.coordinator);
   await site.see("Patient ages");
+  await site.control("Lab sheet").waitFor();
   await site.inspect("class-overview");
   await site.press("Field");
   await site.see("120.5/360");
@@ -82,4 +83,10 @@ test("a cohort is kept from a change that would cost it, and a finished student'
   await site.page.emulateMedia({ media: "print" });
   expect(await site.page.getByRole("button").count()).toBe(0);
   await screenshot(site.page, "site-transcript-print");
+
+  await site.page.emulateMedia({ media: "screen" });
+  await site.page.goto(`${program.url}/site/class/${user.id}?tab=shift`);
+  await site.page.getByText("Shift, 8 h").click();
+  await site.press("Overrule");
+  await site.see("has finished, so their transcript counts it until a coordinator reopens that.");
 });

@@ -21,7 +21,7 @@ test("a preceptor reads their student's progress, then moves to a program where 
 
   await site.see(student.name);
   await site.inspect("my-students");
-  await site.press(`See skills of ${student.name}`);
+  await site.press(`See progress of ${student.name}`);
   await site.see(/^1\/\d+$/);
   await site.inspect("my-student");
 

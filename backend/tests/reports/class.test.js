@@ -158,3 +158,21 @@ test("a preceptor or student sees none of this, and another program's coordinato
   }
   for (const route of ofStudent) expect((await stranger.call(route)).status).toBe(404);
 });
+
+test("a program has a use for lab sheets while any cohort's curriculum counts simulated skills", async () => {
+  const skills = (simulated) => ["code,title,category,requiredCount,simulated", `IV,IV access,Core,1,${simulated}`];
+  const requirements = ["code,title,counts,minimum,simulated"];
+  async function countsLabWorkWith(sheets) {
+    await importSheets(coordinator, sheets);
+    return (await coordinator.ask("GET /staff/program")).countsLabWork;
+  }
+
+  expect(await countsLabWorkWith({ skills: skills("no") })).toBe(false);
+  expect(await countsLabWorkWith({ requirements: [...requirements, "L,Lab,entries,2,only"] })).toBe(true);
+  expect(await countsLabWorkWith({ requirements })).toBe(false);
+  expect(await countsLabWorkWith({ skills: skills("yes") })).toBe(true);
+
+  const [{ version }] = (await coordinator.ask("GET /staff/program")).skillLists;
+  await coordinator.ask(`PATCH /staff/cohorts/${student.profile.cohortId}`, { skillListVersion: version });
+  expect(await countsLabWorkWith({ skills: skills("no") })).toBe(true);
+});

@@ -2,7 +2,7 @@ export * from "./advice.js";
 export * from "./attention.js";
 export * from "./describe.js";
 export * from "./goals.js";
-export { coversSkill } from "./rules.js";
+export { countsLabWork, coversSkill } from "./rules.js";
 export * from "./standing.js";
 export * from "./vocabulary.js";
 export * from "./work.js";

@@ -46,6 +46,16 @@ export function simulationOf({ simulated, maxSimulated = null, counts }) {
 }
 
 /**
+ * Tells whether a skill that is performed in a lab can count for anything.
+ * @param {{ skills: object[], requirements: object[] }} curriculum
+ * @returns {boolean}
+ */
+export const countsLabWork = ({ skills, requirements }) =>
+  [...skills, ...requirements.filter(({ counts }) => counts === "entries")].some(
+    (rule) => !rule.retired && simulationOf(rule) !== "no",
+  );
+
+/**
  * The roles that a requirement takes; `undefined` among them is no role. Empty means that it doesn't ask.
  * @param {object} requirement
  * @returns {(string | undefined)[]}

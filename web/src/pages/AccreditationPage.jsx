@@ -53,11 +53,7 @@ export function AccreditationPage() {
               title={`${countOf(students, "student")}, on ${day(new Date(query.dataUpdatedAt).toISOString())}`}
               hint={`Verified work and credit, under version ${versions.join(" and ")} of the curriculum. Withdrawn students are left out.`}
             >
-              <Table label="Requirements and skills" headings={HEADINGS}>
-                {rows.map((row) => (
-                  <GoalRow key={`${row.minimum} ${row.code}`} names={names} {...row} />
-                ))}
-              </Table>
+<GoalTable rows={rows} names={names} />
             </Card>
           )
         }
@@ -66,7 +62,19 @@ export function AccreditationPage() {
   );
 }
 
-function GoalRow({ code, title, elective, minimum, met, students, lowest, mean, successRate, short, names }) {
+function GoalTable({ rows, names }) {
+  const hasRates = rows.some(({ successRate }) => successRate !== null);
+  return (
+    <Table label="Requirements and skills" headings={HEADINGS.filter((heading) => hasRates || heading !== "Success")}>
+      {rows.map((row) => (
+        <GoalRow key={`${row.minimum} ${row.code}`} row={row} names={names} hasRates={hasRates} />
+      ))}
+    </Table>
+  );
+}
+
+function GoalRow({ row, names, hasRates }) {
+  const { code, title, elective, minimum, met, students, lowest, mean, successRate, short } = row;
   return (
     <tr className="break-inside-avoid align-baseline tabular-nums">
       <td className="min-w-48">
@@ -79,7 +87,7 @@ function GoalRow({ code, title, elective, minimum, met, students, lowest, mean, 
       </td>
       <td>{formatAmount(lowest)}</td>
       <td>{formatAmount(mean)}</td>
-      <td>{successRate === null ? "" : `${successRate}%`}</td>
+      {hasRates && <td>{successRate === null ? "" : `${successRate}%`}</td>}
       <td className="min-w-48 text-xs">
         {short
           .map(({ id, name, shortfall }) => `${names[id] ?? name} (${formatAmount(shortfall)})`)

@@ -22,9 +22,9 @@ function StudentRow({ student }) {
       <Button
         variant="secondary"
         to={`/my-students/${student.id}`}
-        aria-label={`See skills of ${student.name}`}
+        aria-label={`See progress of ${student.name}`}
       >
-        See skills
+        See progress
       </Button>
     </li>
   );

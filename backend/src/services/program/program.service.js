@@ -1,4 +1,4 @@
-import { CURRICULUM_KEYS, listedPlacements, nameKey } from "@practicum-logbook/domain";
+import { countsLabWork, CURRICULUM_KEYS, listedPlacements, nameKey } from "@practicum-logbook/domain";
 import { listCredits, listVersions } from "../../db/program/curriculum.queries.js";
 import { listCohorts, listPeople } from "../../db/program/people.queries.js";
 import { listPlacementsOf } from "../../db/program/program.queries.js";
@@ -19,6 +19,9 @@ export async function readProgram({ db }, { programId }) {
   const studentIds = students.map(({ id }) => id);
   const placements = listedPlacements(await listPlacementsOf(db, studentIds));
   const curriculum = await loadCurriculum(db, programId);
+  const cohorts = await listCohorts(db, programId);
+  const keptVersions = new Set(cohorts.flatMap(({ skillListVersion }) => skillListVersion ?? []));
+  const kept = await Promise.all([...keptVersions].map((version) => loadCurriculum(db, programId, version)));
   return {
     counts: {
       ...Object.fromEntries(
@@ -31,7 +34,9 @@ export async function readProgram({ db }, { programId }) {
     },
     // Answers outlive the forms that asked for them.
     hasHadForms: curriculum.forms.length > 0,
-    cohorts: await listCohorts(db, programId),
+    hasHadRequirements: curriculum.requirements.length > 0,
+    countsLabWork: [curriculum, ...kept].some(countsLabWork),
+    cohorts,
     students: students.map(({ id, name, email, cohortId }) => ({ id, name, email, cohortId })),
     siteNames: [...new Map(placements.map(({ siteName }) => [nameKey(siteName), siteName])).values()].sort(),
     skillLists: await listVersions(db, programId),

@@ -46,6 +46,7 @@ export function FirstDay({ counts }) {
               <span className="text-sm text-muted">{STEPS[kind]}</span>
             </p>
             {kind === next && <Button to={`/imports?kind=${kind}`}>Import {kind}</Button>}
+            {kind === next && kind === "skills" && (<Button variant="secondary" to="/imports?kind=requirements">Import requirements</Button>)}
           </li>
         ))}
       </ol>

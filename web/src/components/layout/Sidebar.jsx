@@ -18,7 +18,7 @@ function useListedPages() {
   const program = useApiQuery("/staff/program", {}, forPage("/lab")).data;
   const isOfUse = {
     "/guests": signers?.guests.length > 0 || signers?.declined.length > 0,
-    "/lab": program?.counts.skills !== 0,
+    "/lab": program?.countsLabWork === true,
   };
   return pages.filter(({ path }) => isOfUse[path] ?? true);
 }

@@ -1,7 +1,7 @@
 import { REMOVED } from "@practicum-logbook/domain";
 import { useState } from "react";
 import { Checkbox, Field, FormDialog, Notice } from "@/components/ui";
-import { useDialogChange } from "@/hooks/useApi";
+import { useApiQuery, useDialogChange } from "@/hooks/useApi";
 import { call } from "@/services/api";
 import { recordTitle } from "@/utils/records";
 import { Photo } from "./Files";
@@ -15,6 +15,7 @@ export function OverruleDialog({ record, onClose }) {
   const { recordType, id: recordId, revision } = record;
   const data = { recordType, recordId, revision, comment };
   const save = useDialogChange(() => call("post", "/staff/overrulings", { data }), "Overruled.", onClose);
+  const hasFinished = Boolean(useApiQuery(`/staff/students/${record.studentId}`).data?.completion);
   return (
     <FormDialog
       title="Overrule this approval?"
@@ -29,8 +30,10 @@ export function OverruleDialog({ record, onClose }) {
         <RecordPlace record={record} />
       </p>
       <p>
-        It becomes rejected, and stops counting for {record.studentName}. Only an instructor or coordinator
-        can approve it again.
+        {hasFinished
+          ? `It becomes rejected. ${record.studentName} has finished, so their transcript counts it until a coordinator reopens that.`
+          : `It becomes rejected, and stops counting for ${record.studentName}.`}{" "}
+        Only an instructor or coordinator can approve it again.
       </p>
       <Field
         as="textarea"
