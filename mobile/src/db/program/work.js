@@ -1,3 +1,4 @@
+import { DAY } from "@practicum-logbook/domain";
 import { LIST, readPage, REJECTED_ON_PHONE } from "../sql.js";
 
 // These gather and group. What counts towards what is decided in the domain's `createCounter`.
@@ -47,14 +48,21 @@ export async function gatherWork(tx, stage, recordTypes = Object.keys(TABLES)) {
   return groups;
 }
 
+// Only two phones can make an overlap. Of two drafts the older stands. Looking back 2 days keeps to the index.
+const HOURS_TAKEN = `EXISTS (
+  SELECT 1 FROM shifts AS other INDEXED BY shifts_by_start
+  WHERE other.startAt > shifts.startAt - ${2 * DAY} AND other.startAt < shifts.endAt AND other.endAt > shifts.startAt
+    AND other.hours > 0 AND other.status != 'rejected' AND NOT ${REJECTED_ON_PHONE}
+    AND (other.status != 'draft' OR other.rowid < shifts.rowid))`;
+
 /**
- * The draft shifts that have ended. Until then a draft is only a plan.
+ * The draft shifts that have ended, and whose hours no other shift has. Until it ends a draft is only a plan.
  * @param {Sql} tx
  * @param {number} now
  * @returns {Promise<WorkGroup[]>}
  */
 export function gatherEndedDrafts(tx, now) {
-  return groupsWhere(tx, "shifts", `status = 'draft' AND endAt <= ? AND ${settled("shifts")}`, [now]);
+  return groupsWhere(tx, "shifts", `status = 'draft' AND endAt <= ? AND ${settled("shifts")} AND NOT ${HOURS_TAKEN}`, [now]);
 }
 
 /**

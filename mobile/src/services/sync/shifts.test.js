@@ -46,8 +46,11 @@ test("of one shift logged on two phones, the refused one is marked and its hours
     { id: second.id, syncState: "refused" },
     { id: first.id, syncState: "synced" },
   ]);
-  const { totals } = await getAttendance(phone);
-  expect(totals.reduce((sum, { hours }) => sum + hours, 0)).toBe(8);
+  const totalHours = async () => (await getAttendance(phone)).totals.reduce((sum, { hours }) => sum + hours, 0);
+  expect(await totalHours()).toBe(8);
+
+  await takeBackSubmission(phone, second.id);
+  expect(await totalHours()).toBe(8);
 });
 
 test("a refused shift and its approval get through once the shift in its way is rejected", async () => {
