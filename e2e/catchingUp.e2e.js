@@ -54,7 +54,10 @@ test("an entry's placement follows its date, until the student chooses one", asy
   await phone.see(/outside your placement at Old Clinic/);
 });
 
-test("of a shift typed in on two phones, the list says which was not accepted", async ({ phone, program }) => {
+test("of a shift typed in on two phones, the list says which was not accepted", async ({
+  phone,
+  program,
+}) => {
   await phone.signIn();
   await phone.goOffline();
   const [start, end] = ["07:00", "15:00"].map((time) => stampAt(daysAgo(3), time));

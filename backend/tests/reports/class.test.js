@@ -160,7 +160,10 @@ test("a preceptor or student sees none of this, and another program's coordinato
 });
 
 test("a program has a use for lab sheets while any cohort's curriculum counts simulated skills", async () => {
-  const skills = (simulated) => ["code,title,category,requiredCount,simulated", `IV,IV access,Core,1,${simulated}`];
+  const skills = (simulated) => [
+    "code,title,category,requiredCount,simulated",
+    `IV,IV access,Core,1,${simulated}`,
+  ];
   const requirements = ["code,title,counts,minimum,simulated"];
   async function countsLabWorkWith(sheets) {
     await importSheets(coordinator, sheets);

@@ -53,7 +53,7 @@ export function AccreditationPage() {
               title={`${countOf(students, "student")}, on ${day(new Date(query.dataUpdatedAt).toISOString())}`}
               hint={`Verified work and credit, under version ${versions.join(" and ")} of the curriculum. Withdrawn students are left out.`}
             >
-<GoalTable rows={rows} names={names} />
+              <GoalTable rows={rows} names={names} />
             </Card>
           )
         }
@@ -65,7 +65,10 @@ export function AccreditationPage() {
 function GoalTable({ rows, names }) {
   const hasRates = rows.some(({ successRate }) => successRate !== null);
   return (
-    <Table label="Requirements and skills" headings={HEADINGS.filter((heading) => hasRates || heading !== "Success")}>
+    <Table
+      label="Requirements and skills"
+      headings={HEADINGS.filter((heading) => hasRates || heading !== "Success")}
+    >
       {rows.map((row) => (
         <GoalRow key={`${row.minimum} ${row.code}`} row={row} names={names} hasRates={hasRates} />
       ))}

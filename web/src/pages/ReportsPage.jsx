@@ -35,7 +35,11 @@ export function ReportsPage() {
     columns: chosen.join(),
   };
   const hasDates = !filters.includes("from") || isSoundRange(values);
-  const isOfUse = { progress: program.data?.counts.skills !== 0, requirements: program.data?.hasHadRequirements, evaluations: program.data?.hasHadForms };
+  const isOfUse = {
+    progress: program.data?.counts.skills !== 0,
+    requirements: program.data?.hasHadRequirements,
+    evaluations: program.data?.hasHadForms,
+  };
   const offered = Object.entries(REPORTS)
     .filter(([report]) => report === name || isOfUse[report] !== false)
     .map(([report, { title }]) => [report, title]);

@@ -19,7 +19,9 @@ export function RecordBadges({ record, records = [record], isStatusKnown = false
       {request && <Badge label={request.title} tone={request.isStuck ? "danger" : "warning"} />}
       {records.some(({ sentBack }) => sentBack) && <Badge label="Sent back" tone="danger" />}
       {records.some(({ syncState }) => syncState === "conflict") && <Badge label="Conflict" tone="danger" />}
-      {records.some(({ syncState }) => syncState === "refused") && <Badge label="Not accepted" tone="danger" />}
+      {records.some(({ syncState }) => syncState === "refused") && (
+        <Badge label="Not accepted" tone="danger" />
+      )}
       {records.some(({ correctedCopyId }) => correctedCopyId) && <Badge label="Has a corrected copy" />}
     </View>
   );

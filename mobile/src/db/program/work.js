@@ -13,7 +13,8 @@ const settled = (table) =>
   `rowid NOT IN (SELECT ${table}.rowid FROM server_copies CROSS JOIN ${table} ON id = recordId WHERE inConflict)`;
 
 // Such a shift may be the twin of one from another phone, and its hours would then count twice.
-const REFUSED_SHIFT = "EXISTS (SELECT 1 FROM queue WHERE recordId = shifts.id AND refused AND action = 'submit')";
+const REFUSED_SHIFT =
+  "EXISTS (SELECT 1 FROM queue WHERE recordId = shifts.id AND refused AND action = 'submit')";
 
 const STAGES = {
   verified: () => "status = 'verified'",
@@ -62,7 +63,12 @@ const HOURS_TAKEN = `EXISTS (
  * @returns {Promise<WorkGroup[]>}
  */
 export function gatherEndedDrafts(tx, now) {
-  return groupsWhere(tx, "shifts", `status = 'draft' AND endAt <= ? AND ${settled("shifts")} AND NOT ${HOURS_TAKEN}`, [now]);
+  return groupsWhere(
+    tx,
+    "shifts",
+    `status = 'draft' AND endAt <= ? AND ${settled("shifts")} AND NOT ${HOURS_TAKEN}`,
+    [now],
+  );
 }
 
 /**

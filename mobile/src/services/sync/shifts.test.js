@@ -46,7 +46,8 @@ test("of one shift logged on two phones, the refused one is marked and its hours
     { id: second.id, syncState: "refused" },
     { id: first.id, syncState: "synced" },
   ]);
-  const totalHours = async () => (await getAttendance(phone)).totals.reduce((sum, { hours }) => sum + hours, 0);
+  const totalHours = async () =>
+    (await getAttendance(phone)).totals.reduce((sum, { hours }) => sum + hours, 0);
   expect(await totalHours()).toBe(8);
 
   await takeBackSubmission(phone, second.id);

@@ -46,7 +46,11 @@ export function FirstDay({ counts }) {
               <span className="text-sm text-muted">{STEPS[kind]}</span>
             </p>
             {kind === next && <Button to={`/imports?kind=${kind}`}>Import {kind}</Button>}
-            {kind === next && kind === "skills" && (<Button variant="secondary" to="/imports?kind=requirements">Import requirements</Button>)}
+            {kind === next && kind === "skills" && (
+              <Button variant="secondary" to="/imports?kind=requirements">
+                Import requirements
+              </Button>
+            )}
           </li>
         ))}
       </ol>
