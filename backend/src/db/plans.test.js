@@ -52,6 +52,7 @@ test.skipIf(process.env.TEST_DATABASE_URL)(
       await pull(student, "&limit=1");
       for (const route of [
         "/staff/review",
+        "/staff/review/choices",
         `/staff/review?studentId=${student.id}`,
         "/staff/sign-offs",
         `/files/${photoIds[0]}`,
@@ -77,5 +78,6 @@ test.skipIf(process.env.TEST_DATABASE_URL)(
           !/sign_offs_not_approvals|signed_contents_redacted|records_(waiting|copies)/.test(step),
       ),
     ).toEqual([]);
+    expect(steps.filter((step) => /^SEARCH handed [^(]*\((?!recordId=)/.test(step))).toEqual([]);
   },
 );

@@ -10,6 +10,11 @@ const QUEUE_ORDER = ["submittedAt", "seq", "records.id"];
 // A literal, so that the index of waiting records applies.
 const waitingFor = (db, staff) => visibleRecords(db, staff).whereRaw("status = 'submitted'");
 
+function namedBy(db, records, table, field) {
+  const ids = new Set(records.map((record) => record[field]).filter(Boolean));
+  return db(table).where(among(db, "id", ids));
+}
+
 /**
  * A page of the submitted records that a member of staff may decide, longest waiting first.
  * @param {Database} db
@@ -53,7 +58,8 @@ export async function listWaiting(db, staff, page) {
  * @returns {Promise<{ students: object[], siteNames: string[], skills: object[] }>}
  */
 export async function findWaitingChoices(db, staff) {
-  const named = (table, field) => db(table).whereIn("id", waitingFor(db, staff).select(field));
+  const waiting = await waitingFor(db, staff).distinct("studentId", "placementId", "skillId");
+  const named = (table, field) => namedBy(db, waiting, table, field);
   const sites = await named("placements", "placementId").distinct("siteName").orderBy("siteName");
   return {
     students: await named("users", "studentId")
@@ -72,10 +78,7 @@ export async function findWaitingChoices(db, staff) {
  */
 export async function findNamesFor(db, copies) {
   const lookUp = async (table, field, columns) => {
-    const ids = new Set(copies.map((copy) => copy[field]).filter(Boolean));
-    const rows = await db(table)
-      .where(among(db, "id", ids))
-      .select("id", ...columns);
+    const rows = await namedBy(db, copies, table, field).select("id", ...columns);
     return new Map(rows.map((row) => [row.id, row]));
   };
   return {

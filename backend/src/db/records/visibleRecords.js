@@ -20,10 +20,11 @@ export function visibleRecords(db, { id, role, programId }) {
   if (role !== "preceptor") return query;
   const own = (assigned) => assigned.where({ preceptorId: id });
   const listedAt = own(db("placementPreceptors")).select("placementId");
-  const signedSinceSubmitted = db("signOffs as handed")
-    .where({ "handed.recordId": db.ref("records.id"), "handed.preceptorId": id })
+  // With the preceptor in this condition, SQLite would walk all that they have signed, for each record.
+  const signersSinceSubmitted = db("signOffs as handed")
+    .where("handed.recordId", db.ref("records.id"))
     .where("handed.checkedAt", ">=", db.ref("records.submittedAt"))
-    .select("handed.id");
+    .select("handed.preceptorId");
   return query.where((seen) =>
     seen
       .where((listed) => listed.whereIn("records.placementId", listedAt).whereRaw(IS_FOR_PRECEPTORS))
@@ -31,7 +32,7 @@ export function visibleRecords(db, { id, role, programId }) {
       .orWhere((handed) =>
         handed
           .whereIn("records.placementId", pinSigners(db, own, ["placementId"]))
-          .whereExists(signedSinceSubmitted),
+          .whereIn(db.raw("?", [id]), signersSinceSubmitted),
       ),
   );
 }
