@@ -63,6 +63,31 @@ export async function updateRows(trx, table, key, rows) {
 }
 
 /**
+ * Runs a query that gives many rows. better-sqlite3 makes arrays much faster than objects.
+ * @param {import("./database.js").Database} db
+ * @param {import("knex").Knex.QueryBuilder} query which binds only text and numbers
+ * @returns {Promise<object[]>}
+ */
+export async function selectRows(db, query) {
+  if (isPostgres(db)) return query;
+  if (!db.isTransaction) return db.transaction((trx) => selectRows(trx, query));
+  const { sql, bindings } = query.toSQL().toNative();
+  const statement = (await connectionOf(db)).prepare(sql);
+  const columns = statement.columns().map(({ name }) => name);
+  function rowOf(values) {
+    const row = {};
+    for (let at = 0; at < columns.length; at++) row[columns[at]] = values[at];
+    return row;
+  }
+  try {
+    return statement.raw(true).all(bindings).map(rowOf);
+  } finally {
+    // Knex may run the same statement later.
+    statement.raw(false);
+  }
+}
+
+/**
  * A condition for `where` that a text column is one of any number of values.
  * @param {import("./database.js").Database} db
  * @param {string} column

@@ -2,6 +2,7 @@ import path from "node:path";
 import Sqlite from "better-sqlite3";
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { newDataDir, removeData } from "../../testing/server.js";
+import { selectRows } from "./bulk.js";
 import { openDatabase, writeTransaction } from "./database.js";
 import { connectionOf } from "./sqliteDriver.js";
 
@@ -39,4 +40,12 @@ test("a transaction's connection is the one that it commits or rolls back", asyn
 
   await expect(failing).rejects.toThrow("Rolled back.");
   expect(await db("notes")).toEqual([]);
+});
+
+test("rows that are read in bulk are those that Knex gives, before and after", async () => {
+  const notes = [{ text: "one" }, { text: null }];
+  await db("notes").insert(notes);
+  const query = () => db("notes").limit(5);
+
+  expect([await query(), await selectRows(db, query()), await query()]).toEqual([notes, notes, notes]);
 });

@@ -1,4 +1,4 @@
-import { among } from "../bulk.js";
+import { among, selectRows } from "../bulk.js";
 
 /** @typedef {import("../database.js").Database} Database */
 
@@ -55,9 +55,10 @@ export function pageStudentEvents(db, studentId, { after, limit, newestFirst, si
   if (after) query.where("seq", newestFirst ? "<" : ">", after.seq);
   if (since) query.where("serverAt", ">=", since);
   if (before) query.where("serverAt", "<", before);
-  return query
+  query
     .orderBy("seq", newestFirst ? "desc" : "asc")
     .limit(limit)
     .select("seq", "action", "recordType", db.raw(ID_UNLESS_FILE), "revision", "detail", "name as actorName")
     .select("deviceId", "at", "serverAt", db.raw(HASH_IF_SHOWN), "hash");
+  return selectRows(db, query);
 }

@@ -5,7 +5,7 @@ import { listPeople } from "../../db/program/people.queries.js";
 import { findProgram, listPlacementsOf } from "../../db/program/program.queries.js";
 import { findLabels, listSkills } from "../../db/program/curriculum.queries.js";
 import { wallClockIn } from "../../utils/time.js";
-import { ROWS_OF } from "./rows.js";
+import { CELLS_OF, ROWS_OF } from "./rows.js";
 import { openCounters } from "./standings.js";
 
 // Text is always quoted, so that no spreadsheet splits it at a semicolon, tab or line break,
@@ -54,13 +54,14 @@ export async function* writeReport(
 ) {
   // Without the byte-order mark, Excel garbles accents.
   yield `\uFEFF${csvOf([columns.map((column) => REPORTS[name].columns[column])])}`;
+  const cells = columns.map((column) => CELLS_OF[name]?.[column] ?? ((row) => row[column]));
   for await (const source of sourcesOf(db, user.programId, filters)) {
     const { name: student, email, cohortName: cohort } = source.student;
     const whose = { student, email, cohort };
     const shared = columns.map((column) => whose[column]);
     for await (const rows of ROWS_OF[name](source)) {
       if (rows.length > 0)
-        yield csvOf(rows.map((row) => columns.map((column, at) => shared[at] ?? row[column])));
+        yield csvOf(rows.map((row) => cells.map((cellOf, at) => shared[at] ?? cellOf(row))));
       // SQLite answers without leaving the event loop, so other requests would wait for the whole report.
       await letOthersRun();
     }

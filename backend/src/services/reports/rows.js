@@ -30,7 +30,8 @@ import { utcStamp } from "../../utils/time.js";
  */
 
 // A small page is dropped before the garbage collector would move it to the part of the heap that it seldom frees.
-const PAGE_SIZE = 250;
+const RECORDS_PER_PAGE = 250;
+const EVENTS_PER_PAGE = 1000;
 // Stamps are compared as text, which holds only while the year has four digits.
 const LAST_MOMENT = Date.parse("9999-12-31T23:59:59.999Z");
 const CHANNELS = { device: "Student's phone", online: "Online" };
@@ -38,71 +39,81 @@ const CHANNELS = { device: "Student's phone", online: "Online" };
 const asWritten = (stamp) => `${writtenDate(stamp)} ${writtenTime(stamp)}`;
 
 /** Each page is a query of its own, so that a slow download holds no connection or snapshot. */
-async function* pagesOf(readPage) {
+async function* pagesOf(limit, readPage) {
   let rows = [];
   do {
-    rows = await readPage({ after: rows.at(-1), limit: PAGE_SIZE });
+    rows = await readPage({ after: rows.at(-1), limit });
     yield rows;
-  } while (rows.length === PAGE_SIZE);
+  } while (rows.length === limit);
 }
 
-function recordCells(record, { placements, wallClock }) {
-  const placement = placements.get(record.placementId);
-  const signOff = record.signOffs.find(
-    ({ id, disownedAt }) => id === record.history.at(-1).signOffId && !disownedAt,
-  );
-  return {
-    site: placement?.siteName,
-    siteType: SITE_TYPES[placement?.siteType],
-    status: STATUSES[record.status],
-    signedBy: signOff?.preceptorName,
-    signedAt: signOff && asWritten(wallClock(shownSignedAt(signOff, record))),
-    channel: CHANNELS[signOff?.channel],
-    comment: signOff?.comment,
-    recordId: record.id,
-    answers:
-      signOff?.answers &&
-      answerFacts(signOff, record.questions)
-        .map(({ label, words }) => `${label}: ${words}`)
-        .join("; "),
-  };
-}
-
-const entryCells = (entry, { skills }) => ({
-  date: writtenDate(entry.occurredAt),
-  time: writtenTime(entry.occurredAt),
-  type: fieldCell(entry, "type"),
-  skillCode: skills.get(entry.skillId)?.code,
-  skill: skills.get(entry.skillId)?.title,
-  role: fieldCell(entry, "role"),
-  patientAge: fieldCell(entry, "patientAgeBand"),
-  patientSex: fieldCell(entry, "patientSex"),
-  narrative: entry.narrative,
-  photos: entry.photoIds.length,
-  score: entry.score,
-});
-
-const shiftCells = (shift) => ({
-  date: writtenDate(shift.start),
-  start: asWritten(shift.start),
-  end: asWritten(shift.end),
-  hours: shiftHours(shift),
-  absenceReason: shift.absenceReason,
-});
-
-async function* recordRows(source, recordType, ownCells) {
-  const selection = { ...source.selection, recordType };
-  for await (const rows of pagesOf((page) => pageStudentRecords(source.db, selection, page))) {
-    yield rows.map(({ copy }) => {
-      const record = JSON.parse(copy);
-      record.recordType = recordType;
-      Object.assign(record, namesOf(record, source.labels));
-      const cells = Object.assign(ownCells(record, source), recordCells(record, source));
-      for (const name of LATER_FIELDS[recordType]) cells[name] = fieldCell(record, name);
-      return cells;
-    });
+async function* recordRows({ db, selection, labels, placements, skills, wallClock }, recordType) {
+  function rowOf({ copy }) {
+    const record = JSON.parse(copy);
+    record.recordType = recordType;
+    Object.assign(record, namesOf(record, labels));
+    const signOff = record.signOffs.find(
+      ({ id, disownedAt }) => id === record.history.at(-1).signOffId && !disownedAt,
+    );
+    const signedAt = signOff && asWritten(wallClock(shownSignedAt(signOff, record)));
+    return {
+      record,
+      signOff,
+      signedAt,
+      placement: placements.get(record.placementId),
+      skill: skills.get(record.skillId),
+    };
   }
+  const readPage = (page) => pageStudentRecords(db, { ...selection, recordType }, page);
+  for await (const rows of pagesOf(RECORDS_PER_PAGE, readPage)) yield rows.map(rowOf);
 }
+
+const fieldOf = (name) => (row) => fieldCell(row.record, name);
+
+const recordCells = (recordType) => ({
+  site: ({ placement }) => placement?.siteName,
+  siteType: ({ placement }) => SITE_TYPES[placement?.siteType],
+  status: ({ record }) => STATUSES[record.status],
+  signedBy: ({ signOff }) => signOff?.preceptorName,
+  channel: ({ signOff }) => CHANNELS[signOff?.channel],
+  comment: ({ signOff }) => signOff?.comment,
+  recordId: ({ record }) => record.id,
+  answers: ({ signOff, record }) =>
+    signOff?.answers &&
+    answerFacts(signOff, record.questions)
+      .map(({ label, words }) => `${label}: ${words}`)
+      .join("; "),
+  ...Object.fromEntries(LATER_FIELDS[recordType].map((name) => [name, fieldOf(name)])),
+});
+
+/**
+ * For the reports of records, how a column is worked out from a row. Any other column is the row's own field.
+ * @type {Record<string, Record<string, (row: object) => unknown>>}
+ */
+export const CELLS_OF = {
+  entries: {
+    ...recordCells("entry"),
+    date: ({ record }) => writtenDate(record.occurredAt),
+    time: ({ record }) => writtenTime(record.occurredAt),
+    type: fieldOf("type"),
+    skillCode: ({ skill }) => skill?.code,
+    skill: ({ skill }) => skill?.title,
+    role: fieldOf("role"),
+    patientAge: fieldOf("patientAgeBand"),
+    patientSex: fieldOf("patientSex"),
+    narrative: ({ record }) => record.narrative,
+    photos: ({ record }) => record.photoIds.length,
+    score: ({ record }) => record.score,
+  },
+  attendance: {
+    ...recordCells("shift"),
+    date: ({ record }) => writtenDate(record.start),
+    start: ({ record }) => asWritten(record.start),
+    end: ({ record }) => asWritten(record.end),
+    hours: ({ record }) => shiftHours(record),
+    absenceReason: ({ record }) => record.absenceReason,
+  },
+};
 
 /** The moment at which a date, or one some days later, begins in the program's zone. */
 function dayStart(date, timeZone, daysLater = 0) {
@@ -115,7 +126,7 @@ function auditRows({ db, program, selection: { studentId, from, to } }) {
     since: from && dayStart(from, program.timeZone),
     before: to && dayStart(to, program.timeZone, 1),
   };
-  return pagesOf((page) => pageStudentEvents(db, studentId, { ...span, ...page }));
+  return pagesOf(EVENTS_PER_PAGE, (page) => pageStudentEvents(db, studentId, { ...span, ...page }));
 }
 
 /**
@@ -123,8 +134,8 @@ function auditRows({ db, program, selection: { studentId, from, to } }) {
  * @type {Record<string, (source: Source) => AsyncIterable<object[]>>}
  */
 export const ROWS_OF = {
-  entries: (source) => recordRows(source, "entry", entryCells),
-  attendance: (source) => recordRows(source, "shift", shiftCells),
+  entries: (source) => recordRows(source, "entry"),
+  attendance: (source) => recordRows(source, "shift"),
   progress: progressRows,
   requirements: requirementRows,
   evaluations: evaluationRows,
