@@ -1,6 +1,8 @@
+import { keepHeapSmall } from "../src/cli/lifecycle.js";
 import { readSettings } from "../src/config/settings.js";
 import { startDemo } from "../src/demo/index.js";
 
+keepHeapSmall();
 const server = await startDemo(readSettings(JSON.parse(process.argv[2])), { seed: false });
 
 // It also stops when the test that started it has gone.

@@ -7,7 +7,7 @@ import { startLoop } from "../services/messaging/delivery/loop.js";
 import { checkMailSettings } from "../services/messaging/delivery/mail/check.js";
 import { tendMailRequests } from "../services/signOff/byMail/upkeep.service.js";
 import { assertNoDemoData, loadSettings, publicUrlNeeded, withContext } from "./installation.js";
-import { stopRequested } from "./lifecycle.js";
+import { keepHeapSmall, stopRequested } from "./lifecycle.js";
 
 function assertReadyForProduction({ publicUrl, smtpUrl, mailFrom }) {
   const missing = [
@@ -24,6 +24,7 @@ function assertReadyForProduction({ publicUrl, smtpUrl, mailFrom }) {
  * @param {Record<string, string>} overrides settings given as options
  */
 export async function serve(overrides) {
+  keepHeapSmall();
   const stopping = stopRequested();
   const settings = loadSettings(overrides);
   assertReadyForProduction(settings);
