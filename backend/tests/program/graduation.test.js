@@ -2,7 +2,7 @@ import { beforeEach, describe, expect, test } from "vitest";
 import { importLines, importSheets, reportRows, verify } from "../../testing/curriculum.js";
 import { aClass, addStaff, useServer } from "../../testing/fixture.js";
 import { signIn } from "../../testing/server.js";
-import { entryOf, eventsOf, pull, shiftOf } from "../../testing/work.js";
+import { decideOnline, entryOf, eventsOf, pull, shiftOf } from "../../testing/work.js";
 
 const server = useServer();
 let student, classmate, preceptor, coordinator, cohortId;
@@ -136,6 +136,32 @@ describe("finishing", () => {
     await coordinator.ask(`DELETE /staff/students/${student.id}/completion`);
     expect(await standingOf(student)).toMatchObject({ completion: null, percent: 50, hours: 16 });
     expect((await coordinator.ask("GET /staff/audit/check")).broken).toEqual([]);
+  });
+
+  test("says how much of what it counted has been overruled or disowned, until that is approved again", async () => {
+    await complete(student);
+    const {
+      cursor,
+      entries: [entry],
+      shifts: [shift],
+    } = await pull(student);
+    const overruling = {
+      recordType: "entry",
+      recordId: entry.id,
+      revision: entry.revision,
+      comment: "Twice.",
+    };
+
+    await coordinator.ask("POST /staff/overrulings", overruling);
+    await preceptor.ask(`POST /staff/sign-offs/${shift.signOffs[0].id}/disown`);
+    await verify(student, preceptor, shiftOf(student, 30, 22));
+
+    const news = await pull(student, cursor);
+    expect(await standingOf(student)).toMatchObject({ percent: 100, completion: { noLongerVerified: 2 } });
+    expect(news.reference.completion.noLongerVerified).toBe(2);
+
+    await decideOnline(preceptor, [news.shifts.find(({ id }) => id === shift.id)]);
+    expect((await pull(student, news.cursor)).reference.completion.noLongerVerified).toBe(1);
   });
 
   test("needs a reason only if something is unmet, a coordinator, and not to have happened", async () => {

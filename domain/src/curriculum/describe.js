@@ -102,6 +102,17 @@ export function describeCompletion({ completedAt, attestedBy }) {
 }
 
 /**
+ * Warns that a finished student's standing counts work which has since been overruled or disowned.
+ * @param {{ noLongerVerified: number } | null} completion
+ * @returns {string | null} `null` if it counts none
+ */
+export function completionWarning(completion) {
+  if (!completion?.noLongerVerified) return null;
+  const records = countOf(completion.noLongerVerified, "verified record has", "verified records have");
+  return `Since these counts were attested, ${records} been overruled or disowned. The counts may be too high.`;
+}
+
+/**
  * An amount towards a goal, with its unit if it has one: "3", "11.5 h".
  * @param {import("./goals.js").Goal} goal
  * @param {number} amount

@@ -62,7 +62,12 @@ export const curriculumShape = {
   }),
   // Set once the student has finished. Their standing is then this one, whatever the records say.
   completion: orNull(
-    z.object({ completedAt: text, attestedBy: text, standing: z.record(text, z.unknown()) }),
+    z.object({
+      completedAt: text,
+      attestedBy: text,
+      noLongerVerified: z.int().default(0),
+      standing: z.record(text, z.unknown()),
+    }),
   ),
   credits: rowsOf({ code: text, amount: z.number(), reason: text }),
 };

@@ -1,5 +1,6 @@
 import { formatHours } from "@practicum-logbook/domain";
 import { useParams } from "react-router";
+import { NoLongerVerified } from "@/components/class/Completion";
 import { StudentRequirements, StudentSkills } from "@/components/class/GoalTables";
 import { MessageDialog } from "@/components/class/MessageDialog";
 import { StudentPlacements } from "@/components/class/StudentDetails";
@@ -58,6 +59,7 @@ function Student({ student }) {
   const lead = [cohortName, email, completion && "Finished"].filter(Boolean).join(" · ");
   return (
     <Page title={name} lead={lead} action={<Actions student={student} />}>
+      <NoLongerVerified student={student} />
       <Figures figures={figures} />
       <Tabs
         label="Part of the record"

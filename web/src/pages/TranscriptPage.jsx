@@ -6,7 +6,7 @@ import {
   STAFF_ROLES,
 } from "@practicum-logbook/domain";
 import { useParams } from "react-router";
-import { Completion } from "@/components/class/Completion";
+import { Completion, NoLongerVerified } from "@/components/class/Completion";
 import { StudentRequirements, StudentSkills } from "@/components/class/GoalTables";
 import { Page } from "@/components/layout/Page";
 import { Card, Figures, Loaded, PrintButton, Table } from "@/components/ui";
@@ -42,6 +42,7 @@ function Transcript({ student }) {
       action={<PrintButton />}
     >
       <Completion student={student} />
+      <NoLongerVerified student={student} />
       <Figures figures={figures} />
       {completion && <Attestation {...completion} />}
       <StudentRequirements student={student} />

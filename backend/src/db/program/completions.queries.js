@@ -9,7 +9,9 @@ import { among } from "../bulk.js";
  * @returns {Promise<Map<string, { attestation: object, transcript: object }>>} by student
  */
 export async function findCompletions(db, studentIds) {
-  const rows = await db("completions").where(among(db, "studentId", studentIds));
+  const rows = await db("completions")
+    .where(among(db, "studentId", studentIds))
+    .select("studentId", "attestation", "transcript");
   return new Map(
     rows.map(({ studentId, attestation, transcript }) => [
       studentId,
@@ -29,18 +31,34 @@ export function listFinished(db, programId) {
 }
 
 /**
- * Records that a student has finished.
+ * Records that a student has finished, and which of their records are verified.
  * @param {Database} trx
  * @param {string} studentId
  * @param {{ attestation: object, transcript: { skillListVersion: number } }} completion
  */
 export async function insertCompletion(trx, studentId, { attestation, transcript }) {
+  const recordIds = await trx("records").where({ studentId, status: "verified" }).pluck("id");
   await trx("completions").insert({
     studentId,
     skillListVersion: transcript.skillListVersion,
     attestation: JSON.stringify(attestation),
     transcript: JSON.stringify(transcript),
+    recordIds: JSON.stringify(recordIds),
   });
+}
+
+/**
+ * How many of the records that were verified when a student finished are so no longer.
+ * @param {Database} db
+ * @param {string} studentId one who has finished
+ * @returns {Promise<number>}
+ */
+export async function countNoLongerVerified(db, studentId) {
+  const ids = JSON.parse((await db("completions").where({ studentId }).first("recordIds")).recordIds);
+  const statuses = await db("records")
+    .where(among(db, "id", ids))
+    .pluck("status");
+  return ids.length - statuses.filter((status) => status === "verified").length;
 }
 
 /**

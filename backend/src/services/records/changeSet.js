@@ -92,6 +92,9 @@ export async function openChangeSet(context, trx, studentIds, actor) {
     record.copy = copy;
     record.json = JSON.stringify(copy);
     record.seq = note(record, event, found).seq;
+    // A finished student's reference data says how much of their attested work no longer stands.
+    if (copy.history.slice(0, -1).some(({ status }) => status === "verified"))
+      log.resendReference(copy.studentId);
   }
 
   // A restore orders a record's copies by this, so it rises even if the clock steps back.

@@ -1,5 +1,9 @@
 import { idsOfPlacement, listedPlacements, RuleError } from "@practicum-logbook/domain";
-import { deleteCompletion, insertCompletion } from "../../db/program/completions.queries.js";
+import {
+  countNoLongerVerified,
+  deleteCompletion,
+  insertCompletion,
+} from "../../db/program/completions.queries.js";
 import { readTransaction, writeTransaction } from "../../db/database.js";
 import { tallySigners, tallyWaiting } from "../../db/reports/tallies.queries.js";
 import { Refusal } from "../../utils/refusal.js";
@@ -31,7 +35,7 @@ async function readLogbook(trx, student) {
 }
 
 /**
- * One student's standing, with all that a transcript shows. Once they have finished it no longer changes.
+ * One student's standing, with all that a transcript shows. Once they have finished its counts no longer change.
  * @param {Context} context
  * @param {User} user
  * @param {string} studentId
@@ -46,7 +50,9 @@ export function readStudent({ db }, user, studentId) {
       ...showPerson(student),
       ...(read.completion?.transcript ?? (await writeTranscript(trx, read))),
       waiting: waiting?.total ?? 0,
-      completion: read.completion?.attestation ?? null,
+      completion: read.completion
+        ? { ...read.completion.attestation, noLongerVerified: await countNoLongerVerified(trx, studentId) }
+        : null,
     };
   });
 }

@@ -1,4 +1,4 @@
-import { findCompletions } from "../../db/program/completions.queries.js";
+import { countNoLongerVerified, findCompletions } from "../../db/program/completions.queries.js";
 import { listCredits } from "../../db/program/curriculum.queries.js";
 import { listMailSigners } from "../../db/signOff/mailRequests.queries.js";
 import { findPinFailures } from "../../db/signOff/pins.queries.js";
@@ -39,7 +39,7 @@ async function completionOf(db, studentId) {
     signers: _signers,
     ...standing
   } = completion.transcript;
-  return { completedAt, attestedBy, standing };
+  return { completedAt, attestedBy, standing, noLongerVerified: await countNoLongerVerified(db, studentId) };
 }
 
 /**

@@ -1,4 +1,5 @@
 import {
+  completionWarning,
   describeCompletion,
   goalAmount,
   lookOutFor,
@@ -52,6 +53,7 @@ function Goals({ standing }) {
         <>
           {hasBoth && <Segmented label="Show" options={VIEWS} value={chosen} onChange={setChosen} />}
           {finished && <Banner tone="success" icon="school-outline" message={describeCompletion(finished)} />}
+          {finished?.noLongerVerified > 0 && <Banner tone="warning" message={completionWarning(finished)} />}
           {showsSkills && <SearchInput label="Search skills" value={search} onChangeText={setSearch} />}
           {!showsSkills && !finished && <LookOut standing={standing} />}
         </>

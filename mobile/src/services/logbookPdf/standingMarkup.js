@@ -1,5 +1,6 @@
 import {
   creditReason,
+  completionWarning,
   describeCompletion,
   describeProgress,
   goalAmount,
@@ -62,7 +63,7 @@ function creditMarkup(goals, credits) {
  */
 export function progressMarkup(standing) {
   return markup`<p>${describeProgress(standing)} (${standing.percent}%), over all placements.</p>
-    ${standing.finished && markup`<p><b>${describeCompletion(standing.finished)}</b></p>`}`;
+    ${standing.finished && markup`<p><b>${describeCompletion(standing.finished)} ${completionWarning(standing.finished)}</b></p>`}`;
 }
 
 /**

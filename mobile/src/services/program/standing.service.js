@@ -38,7 +38,7 @@ const placementOf = (placements, { placementId }) => placements.find(({ id }) =>
 /**
  * The student's standing: as their program froze it if they have finished, else as it is on this phone.
  * @param {Sql} tx
- * @returns {Promise<object>} the domain's `Standing`, and `finished`: `null` or `{ completedAt, attestedBy }`
+ * @returns {Promise<object>} the domain's `Standing`, and `finished`: `null` or `{ completedAt, attestedBy, noLongerVerified }`
  */
 export async function readStanding(tx) {
   const { completion, standingWith } = await readVerified(tx);

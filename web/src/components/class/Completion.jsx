@@ -1,4 +1,4 @@
-import { countOf } from "@practicum-logbook/domain";
+import { completionWarning, countOf } from "@practicum-logbook/domain";
 import { useState } from "react";
 import { Button, Field, FormDialog, Notice, useOpenDialog } from "@/components/ui";
 import { useDialogChange } from "@/hooks/useApi";
@@ -30,6 +30,16 @@ export function Completion({ student }) {
         </Notice>
       )}
     </div>
+  );
+}
+
+/** Warns, in print too, if a finished student's counts rest on approvals that no longer stand. */
+export function NoLongerVerified({ student }) {
+  const warning = completionWarning(student.completion);
+  return (
+    warning && (
+      <Notice tone="warning">{warning} A coordinator can reopen the transcript to count again.</Notice>
+    )
   );
 }
 
