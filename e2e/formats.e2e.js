@@ -1,3 +1,4 @@
+import { version } from "../mobile/package.json";
 import { expect, test } from "./support/index.js";
 
 test("an app that is too old for the logbook says to update, and goes on logging and sending", async ({
@@ -22,4 +23,10 @@ test("an app that is too old for the logbook says to update, and goes on logging
   await phone.expectAccessible();
   await phone.screenshot("update-the-app");
   expect((await tablet.pull()).entries).toHaveLength(2);
+});
+
+test("Profile names this release", async ({ phone }) => {
+  await phone.signIn();
+  await phone.openTab("Profile");
+  await phone.see(`Practicum Logbook ${version}`);
 });
