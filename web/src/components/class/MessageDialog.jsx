@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { Field, FormDialog } from "@/components/ui";
+import { FieldDialog } from "@/components/ui";
 import { useDialogChange } from "@/hooks/useApi";
 import { call } from "@/services/api";
 import { useUser } from "@/store/session.store";
@@ -10,22 +10,20 @@ export function MessageDialog({ student, onClose }) {
   const data = { title: `Message from ${useUser().name}`, body, studentId: student.id };
   const send = useDialogChange(() => call("post", "/staff/messages", { data }), "Message sent.", onClose);
   return (
-    <FormDialog
+    <FieldDialog
       title={`Message ${student.name}`}
       action="Send"
-      fields={["body"]}
       mutation={send}
       onClose={onClose}
-    >
-      <Field
-        as="textarea"
-        rows={5}
-        label="Your message"
-        hint="It reaches their app at its next sync."
-        value={body}
-        onChange={setBody}
-        error={send.error?.fields?.body}
-      />
-    </FormDialog>
+      field={{
+        name: "body",
+        as: "textarea",
+        rows: 5,
+        label: "Your message",
+        hint: "It reaches their app at its next sync.",
+        value: body,
+        onChange: setBody,
+      }}
+    />
   );
 }

@@ -1,6 +1,15 @@
 import { assertNoProblems, describePlacement, SITE_TYPES } from "@practicum-logbook/domain";
 import { useState } from "react";
-import { Checkbox, DateRange, Field, FormDialog, Notice, Select, TickList } from "@/components/ui";
+import {
+  Checkbox,
+  DateRange,
+  Field,
+  FieldDialog,
+  FormDialog,
+  Notice,
+  Select,
+  TickList,
+} from "@/components/ui";
 import { useApiChange, useApiQuery, useDialogChange } from "@/hooks/useApi";
 import { call } from "@/services/api";
 import { showToast } from "@/store/toast.store";
@@ -116,26 +125,26 @@ export function MergeDialog({ student, placement, onClose }) {
   const url = `/staff/placements/${placement.id}/merge`;
   const merge = useDialogChange(() => call("post", url, { data: { intoId } }), "Placements merged.", onClose);
   return (
-    <FormDialog
+    <FieldDialog
       title={`Merge ${describePlacement(placement)}`}
       action="Merge"
       variant="danger"
-      fields={["intoId"]}
       mutation={merge}
       onClose={onClose}
+      control={Select}
+      field={{
+        name: "intoId",
+        label: "Into",
+        options: Object.fromEntries(others.map((other) => [other.id, describePlacement(other)])),
+        value: intoId,
+        onChange: setIntoId,
+      }}
     >
-      <Select
-        label="Into"
-        options={Object.fromEntries(others.map((other) => [other.id, describePlacement(other)]))}
-        value={intoId}
-        onChange={setIntoId}
-        error={merge.error?.fields?.intoId}
-      />
       <p>
         The one that you choose keeps its name, type and tags, and gains the dates, preceptors and work of
         this one. That work is then counted by its type and tags. Every signature stays good. This can't be
         undone.
       </p>
-    </FormDialog>
+    </FieldDialog>
   );
 }

@@ -1,6 +1,6 @@
 import { STAFF_ROLES } from "@practicum-logbook/domain";
 import { useId, useState } from "react";
-import { Field, FormDialog, Notice, Select } from "@/components/ui";
+import { Field, FieldDialog, FormDialog, Notice, Select } from "@/components/ui";
 import { useApiQuery, useDialogChange } from "@/hooks/useApi";
 import { call } from "@/services/api";
 
@@ -105,22 +105,21 @@ export function SiteDialog({ person, onClose }) {
     onClose,
   );
   return (
-    <FormDialog
+    <FieldDialog
       title={`Add ${person.name} to a site`}
       action="Add to its placements"
-      fields={["siteName"]}
       mutation={add}
       onClose={onClose}
-    >
-      <Select
-        label="Site"
-        blank="Choose one"
-        hint="They can then see and sign the work of every placement that is there now."
-        options={Object.fromEntries(siteNames.map((name) => [name, name]))}
-        value={siteName}
-        onChange={setSiteName}
-        error={add.error?.fields?.siteName}
-      />
-    </FormDialog>
+      control={Select}
+      field={{
+        name: "siteName",
+        label: "Site",
+        blank: "Choose one",
+        hint: "They can then see and sign the work of every placement that is there now.",
+        options: Object.fromEntries(siteNames.map((name) => [name, name])),
+        value: siteName,
+        onChange: setSiteName,
+      }}
+    />
   );
 }

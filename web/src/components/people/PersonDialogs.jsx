@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { Field, FormDialog } from "@/components/ui";
+import { FieldDialog, FormDialog } from "@/components/ui";
 import { useDialogChange } from "@/hooks/useApi";
 import { call } from "@/services/api";
 
@@ -10,22 +10,20 @@ export function AddressDialog({ person, onClose }) {
   const [email, setEmail] = useState(person.email);
   const save = useDialogChange(() => changePerson(person, { email }), "Address saved.", onClose);
   return (
-    <FormDialog
+    <FieldDialog
       title={`Correct the address of ${person.name}`}
       action="Save address"
-      fields={["email"]}
       mutation={save}
       onClose={onClose}
-    >
-      <Field
-        label="E-mail address"
-        type="email"
-        hint="They are signed out, any PIN must be set again, and both addresses are told. Correct it in your spreadsheet too."
-        value={email}
-        onChange={setEmail}
-        error={save.error?.fields?.email}
-      />
-    </FormDialog>
+      field={{
+        name: "email",
+        label: "E-mail address",
+        type: "email",
+        hint: "They are signed out, any PIN must be set again, and both addresses are told. Correct it in your spreadsheet too.",
+        value: email,
+        onChange: setEmail,
+      }}
+    />
   );
 }
 
@@ -43,7 +41,6 @@ export function SwitchDialog({ person, onClose }) {
       action={`Switch ${state}`}
       variant={person.active ? "danger" : "primary"}
       mutation={save}
-
       onClose={onClose}
     >
       <p>

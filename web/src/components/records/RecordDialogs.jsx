@@ -1,6 +1,6 @@
 import { assertNoProblems, feedbackSubject, LIMITS, linkTo, scoreSchema } from "@practicum-logbook/domain";
 import { useState } from "react";
-import { Field, FormDialog } from "@/components/ui";
+import { FieldDialog } from "@/components/ui";
 import { useDialogChange } from "@/hooks/useApi";
 import { call } from "@/services/api";
 import { useUser } from "@/store/session.store";
@@ -16,23 +16,21 @@ export function FeedbackDialog({ record, text = "", onClose }) {
   const data = { title, body, ...linkTo(record.recordType, record.id) };
   const send = useDialogChange(() => call("post", "/staff/messages", { data }), "Feedback sent.", onClose);
   return (
-    <FormDialog
+    <FieldDialog
       title={`Feedback for ${record.studentName}`}
       action="Send feedback"
-      fields={["body"]}
       mutation={send}
       onClose={onClose}
-    >
-      <Field
-        as="textarea"
-        rows={5}
-        label="Your feedback"
-        hint={`About: ${recordTitle(record)}`}
-        value={body}
-        onChange={setBody}
-        error={send.error?.fields?.body}
-      />
-    </FormDialog>
+      field={{
+        name: "body",
+        as: "textarea",
+        rows: 5,
+        label: "Your feedback",
+        hint: `About: ${recordTitle(record)}`,
+        value: body,
+        onChange: setBody,
+      }}
+    />
   );
 }
 
@@ -47,21 +45,19 @@ export function ScoreDialog({ record, onClose }) {
   const [score, setScore] = useState(String(record.score ?? record.suggestedScore ?? ""));
   const save = useDialogChange(() => saveScore(record, score), "Score saved.", onClose);
   return (
-    <FormDialog
+    <FieldDialog
       title={recordTitle(record)}
       action="Save score"
-      fields={["score"]}
       mutation={save}
       onClose={onClose}
-    >
-      <Field
-        label="Score, from 0 to 100"
-        inputMode="numeric"
-        hint="It replaces the automatic score, which rates only how well the entry was kept."
-        value={score}
-        onChange={setScore}
-        error={save.error?.fields?.score}
-      />
-    </FormDialog>
+      field={{
+        name: "score",
+        label: "Score, from 0 to 100",
+        inputMode: "numeric",
+        hint: "It replaces the automatic score, which rates only how well the entry was kept.",
+        value: score,
+        onChange: setScore,
+      }}
+    />
   );
 }

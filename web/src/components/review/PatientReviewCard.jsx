@@ -1,10 +1,9 @@
 import { isContact } from "@practicum-logbook/domain";
-import { RecordContent, RecordPlace } from "@/components/records/RecordContent";
+import { RecordContent } from "@/components/records/RecordContent";
 import { RecordTools } from "@/components/records/RecordTools";
-import { Button, Checkbox, StatusBadge } from "@/components/ui";
+import { Button, StatusBadge } from "@/components/ui";
 import { recordTitle } from "@/utils/records";
-import { cardLook, DecisionButtons, RecordPast } from "./ReviewCard";
-import { StudentName } from "./StudentName";
+import { ChoosableCard, DecisionButtons, RecordPast } from "./ReviewCard";
 
 function Line({ record, contact, isWaiting, onReject }) {
   const title = isContact(record) ? "The patient contact" : recordTitle(record);
@@ -31,18 +30,9 @@ function Line({ record, contact, isWaiting, onReject }) {
  * One patient with all its entries. Those that are `waiting` are decided together, or rejected one by one; the
  * rest only show their status.
  */
-export function PatientReviewCard({ patient: { contact, records }, waiting, isChosen, onChoose, onDecide }) {
+export function PatientReviewCard({ patient: { contact, records }, waiting, onDecide, ...choice }) {
   return (
-    <li className={cardLook(isChosen)}>
-      <Checkbox checked={isChosen} onChange={onChoose}>
-        <span className="min-w-0">
-          <span className="block text-sm font-semibold text-primary-ink">
-            <StudentName record={contact} />
-          </span>
-          <span className="block text-base font-bold">{recordTitle(contact)}</span>
-          <RecordPlace record={contact} />
-        </span>
-      </Checkbox>
+    <ChoosableCard record={contact} {...choice}>
       <ul className="divide-y divide-line border-y border-line">
         {records.map((record) => (
           <Line
@@ -55,6 +45,6 @@ export function PatientReviewCard({ patient: { contact, records }, waiting, isCh
         ))}
       </ul>
       <DecisionButtons count={waiting.length} onDecide={(decision) => onDecide(decision, waiting)} />
-    </li>
+    </ChoosableCard>
   );
 }

@@ -8,9 +8,24 @@ import { OtherCopies } from "./OtherCopies";
 import { StudentName } from "./StudentName";
 import { Unconfirmed } from "./Unconfirmed";
 
-/** The classes of a card in Review. */
-export const cardLook = (isChosen) =>
-  `space-y-3 rounded-card border bg-white p-4 pt-3 sm:px-5 ${isChosen ? "border-primary ring-1 ring-primary" : "border-line"}`;
+/** A card in Review, headed by whose record it is and a box that chooses it. */
+export function ChoosableCard({ record, isChosen, onChoose, children }) {
+  const border = isChosen ? "border-primary ring-1 ring-primary" : "border-line";
+  return (
+    <li className={`space-y-3 rounded-card border bg-white p-4 pt-3 sm:px-5 ${border}`}>
+      <Checkbox checked={isChosen} onChange={onChoose}>
+        <span className="min-w-0">
+          <span className="block text-sm font-semibold text-primary-ink">
+            <StudentName record={record} />
+          </span>
+          <span className="block text-base font-bold">{recordTitle(record)}</span>
+          <RecordPlace record={record} />
+        </span>
+      </Checkbox>
+      {children}
+    </li>
+  );
+}
 
 /** What came before a waiting record: its other copies, verdicts that never counted, and its history. */
 export function RecordPast({ record }) {
@@ -39,24 +54,15 @@ export function DecisionButtons({ count = 1, onDecide }) {
 }
 
 /** One record that waits for a decision. */
-export function ReviewCard({ record, isChosen, onChoose, onDecide }) {
+export function ReviewCard({ record, onDecide, ...choice }) {
   return (
-    <li className={cardLook(isChosen)}>
-      <Checkbox checked={isChosen} onChange={onChoose}>
-        <span className="min-w-0">
-          <span className="block text-sm font-semibold text-primary-ink">
-            <StudentName record={record} />
-          </span>
-          <span className="block text-base font-bold">{recordTitle(record)}</span>
-          <RecordPlace record={record} />
-        </span>
-      </Checkbox>
+    <ChoosableCard record={record} {...choice}>
       <RecordContent record={record} />
       <RecordPast record={record} />
       <div className="flex flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <RecordTools record={record} />
         <DecisionButtons onDecide={onDecide} />
       </div>
-    </li>
+    </ChoosableCard>
   );
 }

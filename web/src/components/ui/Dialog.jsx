@@ -1,7 +1,7 @@
 import { X } from "lucide-react";
 import { useEffect, useId, useRef } from "react";
 import { Button, IconButton } from "./Button";
-import { Form } from "./Field";
+import { Field, Form } from "./Field";
 import { FormError } from "./Notice";
 
 const CENTRED = "m-auto max-h-[calc(100dvh-2rem)] w-[calc(100%-2rem)] rounded-card";
@@ -50,5 +50,15 @@ export function FormDialog({ title, action, variant, mutation, fields, onClose, 
         </div>
       </Form>
     </Dialog>
+  );
+}
+
+/** A `FormDialog` that asks for one value, which the server knows as `field.name`. */
+export function FieldDialog({ field: { name, ...field }, control: Control = Field, children, ...dialog }) {
+  return (
+    <FormDialog {...dialog} fields={[name]}>
+      <Control {...field} error={dialog.mutation.error?.fields?.[name]} />
+      {children}
+    </FormDialog>
   );
 }
