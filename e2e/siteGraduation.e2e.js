@@ -89,4 +89,10 @@ test("a cohort is kept from a change that would cost it, and a finished student'
   await site.page.getByText("Shift, 8 h").click();
   await site.press("Overrule");
   await site.see("has finished, so their transcript counts it until a coordinator reopens that.");
+  await site.fill("Reason", "Absent that day.");
+  await site.press("Overrule");
+  await site.see("Overruled.");
+  await site.page.goto(transcript);
+  await site.page.emulateMedia({ media: "print" });
+  await site.see(/1 verified record has been overruled or disowned/);
 });
