@@ -1,3 +1,4 @@
+import { Readable } from "node:stream";
 import { pipeline } from "node:stream/promises";
 import {
   dateSchema,
@@ -52,8 +53,10 @@ export function reportRoutes(context) {
       const { name } = request.params;
       if (!Object.hasOwn(REPORTS, name)) throw notFound("report");
       const query = queryOf(querySchemaOf(REPORTS[name]), request);
+      // A stream reads ahead, so the next page is written while the last is compressed.
+      const pages = Readable.from(writeReport(context, request.user, name, query));
       try {
-        await pipeline(writeReport(context, request.user, name, query), response.attachment(`${name}.csv`));
+        await pipeline(pages, response.attachment(`${name}.csv`));
       } catch (error) {
         // Cancelling a download is no fault.
         if (error.code !== "ERR_STREAM_PREMATURE_CLOSE") throw error;
