@@ -39,10 +39,13 @@ export const SIGNING = {
     await SIGNING.guestConfirms(world, device, dice);
     if (dice.flag) await syncThrough(world, device);
   },
-  async takeBack({ ledger }, device, dice) {
+  async takeBack({ ledger, server }, device, dice) {
     const record = await pickOnPhone(device, dice, "submitted");
     if (!record) return;
     await takeBackSubmission(device.phone, record.id);
+    const onServer = await server.context().db("records").where({ id: record.id }).first("status");
+    // A decision that the phone has yet to hear of meets this as it would any unsent work.
+    ledger.disturbed ||= ["verified", "rejected"].includes(onServer?.status);
     ledger.submitted.delete(markOf(record));
     ledger.takenBack.add(markOf(record));
     // A sign-off on the other phone may now come too late.

@@ -23,6 +23,19 @@ const NOT_COUNTED =
 const KEPT_AS_COPY =
   "Your program's server was restored from a backup, and your earlier version was then approved. Your later version is this draft. No sign-off came with it.";
 
+// A take-back carries no content, so it is known by its time, and by no other phone having edited the draft since.
+function endsInOwnTakeBack({ deviceId }, { history, sealed }, items, builtOn) {
+  const last = history.at(-1);
+  const isOwnStep = items.some(({ action, at }) => action === "withdraw" && at === last.at);
+  const edits = Object.entries(sealed?.editedOn ?? {});
+  return (
+    Boolean(sealed) &&
+    last.status === "draft" &&
+    isOwnStep &&
+    edits.every(([id, at]) => id === deviceId || at <= builtOn)
+  );
+}
+
 // Both sides of a record that is in doubt, with what is known of how they came to differ.
 async function loadSides(tx, phone, limit) {
   const doubts = await listAnswered(tx, limit);
@@ -40,7 +53,11 @@ async function loadSides(tx, phone, limit) {
     const isOwn = (change) => change.status === copy.status && sameContent(recordType, change, copy);
     // An earlier time is not enough: between two restores, another phone may have edited what this one never saw.
     const hasUnseenEdit = missedEdits(sealed, copy?.sealed).some((deviceId) => deviceId !== phone.deviceId);
-    const isBehind = Boolean(copy) && ((copy.updatedAt <= builtOn && !hasUnseenEdit) || written.some(isOwn));
+    const isBehind =
+      Boolean(copy) &&
+      ((copy.updatedAt <= builtOn && !hasUnseenEdit) ||
+        written.some(isOwn) ||
+        endsInOwnTakeBack(phone, copy, items, builtOn));
     const differs = mine && copy !== undefined && !isBehind && !(copy && sameContent(recordType, mine, copy));
     sides.push({
       theirs: { recordType, recordId, copy: copy ?? null },
