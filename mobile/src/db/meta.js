@@ -20,13 +20,11 @@ import { keptUntilChanged } from "./stamps.js";
  * @property {{ preceptorId: string, at: number }} [lastSigner]
  */
 
-async function readWhere(tx, condition) {
-  const rows = await tx.all(`SELECT key, value FROM meta WHERE ${condition}`);
-  return Object.fromEntries(rows.map(({ key, value }) => [key, JSON.parse(value)]));
-}
-
 // It holds the whole curriculum, and every save reads it.
-const readReferenceOnce = keptUntilChanged("reference", (tx) => readWhere(tx, "key = 'reference'"));
+const readReferenceOnce = keptUntilChanged("reference", async (tx) => {
+  const row = await tx.get("SELECT value FROM meta WHERE key = 'reference'");
+  return row ? { reference: JSON.parse(row.value) } : {};
+});
 
 /**
  * Reads the logbook's single values.
@@ -34,7 +32,12 @@ const readReferenceOnce = keptUntilChanged("reference", (tx) => readWhere(tx, "k
  * @returns {Promise<Meta>}
  */
 export async function readMeta(tx) {
-  return { ...(await readReferenceOnce(tx)), ...(await readWhere(tx, "key != 'reference'")) };
+  // Nearly every screen and save comes through here, so it is one query.
+  const { stamp, rest } = await tx.get(
+    `SELECT (SELECT stamp FROM stamps WHERE subject = 'reference') AS stamp,
+       json_group_object(key, json(value)) AS rest FROM meta WHERE key != 'reference'`,
+  );
+  return { ...(await readReferenceOnce(tx, stamp)), ...JSON.parse(rest) };
 }
 
 /**

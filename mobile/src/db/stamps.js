@@ -4,12 +4,13 @@
  * @template T
  * @param {"reference" | "verified"} subject the reference data; or that, the skills and all verified records
  * @param {(tx: import("./connection.js").Sql) => Promise<T>} read
- * @returns {(tx: import("./connection.js").Sql) => Promise<T>}
+ * @returns {(tx: import("./connection.js").Sql, stamp?: string) => Promise<T>} give it the subject's `stamp` if
+ *   that was just read, to save a query
  */
 export function keptUntilChanged(subject, read) {
   const keptByConnection = new WeakMap();
-  return async (tx) => {
-    const { stamp } = await tx.get("SELECT stamp FROM stamps WHERE subject = ?", [subject]);
+  return async (tx, stamp) => {
+    stamp ??= (await tx.get("SELECT stamp FROM stamps WHERE subject = ?", [subject])).stamp;
     if (keptByConnection.get(tx)?.stamp !== stamp) keptByConnection.set(tx, { stamp, value: await read(tx) });
     return keptByConnection.get(tx).value;
   };

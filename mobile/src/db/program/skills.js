@@ -1,5 +1,5 @@
 import { skillSearchText } from "@practicum-logbook/domain";
-import { upsertRows } from "../sql.js";
+import { LIST, upsertRows } from "../sql.js";
 
 const FIELDS = [
   "id",
@@ -31,14 +31,26 @@ export async function replaceSkills(tx, skills) {
 }
 
 /**
+ * Finds skills. Those that don't exist are left out.
+ * @param {import("../connection.js").Sql} tx
+ * @param {(string | null | undefined)[]} ids
+ * @returns {Promise<Map<string, object>>} by id
+ */
+export async function findSkills(tx, ids) {
+  const wanted = [...new Set(ids.filter(Boolean))];
+  if (wanted.length === 0) return new Map();
+  const rows = await tx.all(`SELECT ${FIELDS} FROM skills WHERE id IN ${LIST}`, [JSON.stringify(wanted)]);
+  return new Map(rows.map((row) => [row.id, fromRow(row)]));
+}
+
+/**
  * Finds a skill.
  * @param {import("../connection.js").Sql} tx
  * @param {string | null} id
  * @returns {Promise<object | null>}
  */
 export async function findSkill(tx, id) {
-  const row = await tx.get(`SELECT ${FIELDS} FROM skills WHERE id = ?`, [id]);
-  return row ? fromRow(row) : null;
+  return (await findSkills(tx, [id])).get(id) ?? null;
 }
 
 /**

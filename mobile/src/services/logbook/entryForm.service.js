@@ -87,10 +87,10 @@ async function storePart(tx, phone, { values, base, stored }, status) {
 
 async function storeMain(tx, phone, { values, base }, status) {
   const main = mainEntryOf(values);
-  const stored = await findRecord(tx, main.id);
-  if (stored && base?.locked) return stored;
   const hasSkills = base?.skillEntries?.length > 0 || values.ticks?.some(({ id }) => id !== main.id);
-  if (stored && hasSkills) return storePart(tx, phone, { values: main, base, stored }, status);
+  const stored = (base?.locked || hasSkills) && (await findRecord(tx, main.id));
+  if (stored && base?.locked) return stored;
+  if (stored) return storePart(tx, phone, { values: main, base, stored }, status);
   return storeForm(tx, phone, { recordType, values: main, base }, status);
 }
 

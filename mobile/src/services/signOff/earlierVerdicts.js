@@ -41,6 +41,7 @@ function unconfirmedOn(record, known = []) {
 }
 
 async function withUnconfirmed(tx, { crypto, studentId }, records) {
+  if (records.length === 0) return [];
   const ids = records.map(({ id }) => id);
   const verdicts = await verdictsKnown(tx, ids);
   const describe = async (record) => {
