@@ -11,16 +11,16 @@ const listOf = (byPatient) => (byPatient ? listCards : listEntries);
 export const useEntries = (filter, byPatient) =>
   useLogbookPages(["entries", filter, byPatient], (phone, page) => listOf(byPatient)(phone, filter, page));
 
-/** The item of `useEntries` that holds one entry; `null` if it is gone. Without an id it reads nothing. */
-export const useListedEntry = (id, byPatient) =>
-  useLogbookQuery(
+/** The item of `useEntries` that holds one entry; `null` if it is gone. It is read only if those `pages` lack it. */
+export function useListedEntry(id, byPatient, pages) {
+  const listed = pages.data?.pages.flatMap(({ items }) => items).find((item) => item.id === id);
+  const query = useLogbookQuery(
     ["listedEntry", id, byPatient],
     async (phone) => (await listOf(byPatient)(phone, { id })).items[0] ?? null,
-    {
-      enabled: Boolean(id),
-      gcTime: 0,
-    },
+    { enabled: Boolean(id) && !listed, gcTime: 0 },
   );
+  return listed ?? query.data;
+}
 
 /** The drafts that match a filter of the Log, and can be submitted together. */
 export const useDraftsToSubmit = (filter) =>

@@ -1,4 +1,5 @@
 import { keepPreviousData, replaceEqualDeep, useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useNavigation, useRoute } from "expo-router/react-navigation";
 import { useRef, useState } from "react";
 import { listsRefreshed } from "@/store/queryClient";
 import { useSessionStore } from "@/store/session.store";
@@ -12,6 +13,19 @@ function keepingUnchangedRows(before, after) {
   const reuse = (item) => replaceEqualDeep(known.get(item.id), item);
   const pages = after.pages.map((page) => ({ ...page, items: page.items.map(reuse) }));
   return { ...after, pages };
+}
+
+// What is selected is also compared with the previous key's result, so a row that a new filter keeps is unchanged.
+const whole = (data) => data;
+
+// It gives a function to ask, so that changing tabs renders nothing.
+function useHiddenTabCheck() {
+  const navigation = useNavigation();
+  const { key } = useRoute();
+  return () => {
+    const { type, routes, index } = navigation.getState();
+    return type === "tab" && routes[index].key !== key;
+  };
 }
 
 /**
@@ -49,13 +63,15 @@ export function useLogbookQuery(queryKey, read, { readOnce = false, enabled = tr
  */
 export function useLogbookPages(queryKey, readPage) {
   const phone = usePhone();
+  const isOnHiddenTab = useHiddenTabCheck();
   return useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => readPage(phone, pageParam),
     enabled: Boolean(phone),
     initialPageParam: 0,
     getNextPageParam: ({ more }, _pages, page) => (more ? page + 1 : null),
-    meta: { isList: true },
+    meta: { isList: true, isOnHiddenTab },
+    select: whole,
     structuralSharing: keepingUnchangedRows,
     placeholderData: keepPreviousData,
     gcTime: 0,

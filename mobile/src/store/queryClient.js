@@ -22,13 +22,16 @@ export const listsRefreshed = () => latestLists;
  */
 export async function refreshQueries(topic) {
   const affected = ({ queryKey, meta }) => (topic === "logbook" ? !meta?.readOnce : queryKey[0] === topic);
-  const refresh = (isList) =>
+  const inSight = queryClient
+    .getQueryCache()
+    .findAll({ type: "active", predicate: ({ meta }) => Boolean(meta?.isList) && !meta.isOnHiddenTab() });
+  const refresh = (first) =>
     queryClient.invalidateQueries({
-      predicate: (query) => affected(query) && Boolean(query.meta?.isList) === isList,
+      predicate: (query) => affected(query) && inSight.includes(query) === first,
     });
   // A first read that is under way began before the commit, and invalidating alone would let it stand.
   const cancelled = queryClient.cancelQueries({ predicate: affected });
-  // Reads take turns, so the lists, which the student is looking at, go before the counts around them.
+  // Reads take turns, so the lists that the student is looking at go before the counts and the other tabs.
   const lists = cancelled.then(() => refresh(true));
   if (topic === "logbook") latestLists = lists;
   await lists.then(() => refresh(false));

@@ -1,6 +1,6 @@
 import { ENTRY_ROLES, formatDay, writtenDate, writtenTime } from "@practicum-logbook/domain";
 import { router, useFocusEffect } from "expo-router";
-import { memo, useCallback, useEffect, useRef } from "react";
+import { memo, useCallback, useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { SHORT_TYPES, TYPE_ICONS } from "@/components/entry/entryLooks";
 import { PatientCard } from "@/components/patient/PatientCard";
@@ -41,6 +41,14 @@ const EntryRow = memo(function EntryRow({ entry, heading }) {
 
 const forgetOnLeaving = () => () => noteJustSaved(null);
 
+// It changes along with the rows, so that old rows are not rearranged while a new filter's are being read.
+function useJustSavedId({ isPlaceholderData }) {
+  const latest = useLogStore((log) => log.justSavedId);
+  const [shown, setShown] = useState(latest);
+  if (shown !== latest && !isPlaceholderData) setShown(latest);
+  return shown;
+}
+
 /**
  * Entries, newest first and grouped by day. One that was just saved stands above the rest, since its own day may
  * be far down. The list scrolls by itself, so put what goes above it in `header`, or under that one in `prompts`.
@@ -51,8 +59,8 @@ export function EntryList({ filter, header, prompts, empty, byPatient = false })
   const pages = useEntries(filter, byPatient);
   const today = useToday();
   const list = useRef(null);
-  const justSavedId = useLogStore((log) => log.justSavedId);
-  const justSaved = useListedEntry(justSavedId, byPatient).data;
+  const justSavedId = useJustSavedId(pages);
+  const justSaved = useListedEntry(justSavedId, byPatient, pages);
   const idOnTop = justSaved?.id ?? justSavedId;
   const isAnother = useCallback(({ id }) => id !== idOnTop, [idOnTop]);
 
@@ -61,10 +69,13 @@ export function EntryList({ filter, header, prompts, empty, byPatient = false })
     if (justSavedId) list.current.scrollToOffset({ offset: 0, animated: false });
   }, [justSavedId]);
 
-  function renderRow(entry, before) {
-    const startsDay = !before || writtenDate(before.listedAt) !== writtenDate(entry.listedAt);
-    return <EntryRow entry={entry} heading={startsDay && formatDay(entry.listedAt, today)} />;
-  }
+  const renderRow = useCallback(
+    (entry, before) => {
+      const startsDay = !before || writtenDate(before.listedAt) !== writtenDate(entry.listedAt);
+      return <EntryRow entry={entry} heading={startsDay && formatDay(entry.listedAt, today)} />;
+    },
+    [today],
+  );
 
   return (
     <List

@@ -1,6 +1,6 @@
 import { countOf, describeAwaiting, listedIdOf } from "@practicum-logbook/domain";
 import { router } from "expo-router";
-import { useState } from "react";
+import { memo, useCallback, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { TYPE_ICONS } from "@/components/entry/entryLooks";
 import { askRoute } from "@/components/record/ByMail";
@@ -13,6 +13,7 @@ import {
   ChipGroup,
   EmptyState,
   grow,
+  LONG_LIST,
   QueryState,
   Screen,
   SectionLabel,
@@ -43,6 +44,18 @@ const captionOf = (item) =>
   ]
     .filter(Boolean)
     .join(" · ");
+
+const ItemRow = memo(function ItemRow({ item, checked, onTick }) {
+  return (
+    <CheckRow
+      icon={TYPE_ICONS[item.type] ?? "time-outline"}
+      title={item.title}
+      subtitle={captionOf(item)}
+      checked={checked}
+      onChange={(ticked) => onTick([item], ticked)}
+    />
+  );
+});
 
 // A sitting is at one placement, since each has its own preceptors.
 function usePlacementChoice(records) {
@@ -87,8 +100,9 @@ export function ItemPicker({ onPicked }) {
   const picked = items.filter(isTicked);
   const pickedIds = picked.map(({ id }) => id);
   const all = picked.length === items.length;
-  const tick = (some, checked) =>
-    setTicks({ ...ticks, ...Object.fromEntries(some.map(({ id }) => [id, checked])) });
+  const tick = useCallback((some, checked) => {
+    setTicks((before) => ({ ...before, ...Object.fromEntries(some.map(({ id }) => [id, checked])) }));
+  }, []);
 
   const header = (
     <View style={styles.header}>
@@ -132,6 +146,7 @@ export function ItemPicker({ onPicked }) {
       <QueryState query={query}>
         {(records) => (
           <FlatList
+            {...LONG_LIST}
             data={items}
             extraData={ticks}
             contentContainerStyle={[bodyStyle, styles.list]}
@@ -139,15 +154,7 @@ export function ItemPicker({ onPicked }) {
             ListEmptyComponent={
               placement.known ? <EmptyState {...(records.length > 0 ? UNLISTED : NOTHING_WAITS)} /> : null
             }
-            renderItem={({ item }) => (
-              <CheckRow
-                icon={TYPE_ICONS[item.type] ?? "time-outline"}
-                title={item.title}
-                subtitle={captionOf(item)}
-                checked={isTicked(item)}
-                onChange={(checked) => tick([item], checked)}
-              />
-            )}
+            renderItem={({ item }) => <ItemRow item={item} checked={isTicked(item)} onTick={tick} />}
           />
         )}
       </QueryState>

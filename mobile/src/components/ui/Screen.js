@@ -52,7 +52,7 @@ function Footer({ onHeight, children }) {
     <KeyboardStickyView offset={{ opened: bottom }}>
       <View
         style={[styles.footer, { paddingBottom: bottom + space.md }]}
-        onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height - bottom)}
+        onLayout={onHeight && (({ nativeEvent }) => onHeight(nativeEvent.layout.height - bottom))}
       >
         {children}
       </View>
@@ -123,7 +123,7 @@ export function Screen(props) {
       ) : (
         <View style={styles.fill}>{props.children}</View>
       )}
-      {footer ? <Footer onHeight={setFooterHeight}>{footer}</Footer> : null}
+      {footer ? <Footer onHeight={scroll ? setFooterHeight : undefined}>{footer}</Footer> : null}
     </View>
   );
 }
