@@ -19,7 +19,7 @@ export async function withTitles(tx, records) {
     const skill = skills.get(record.skillId) ?? null;
     const named = { ...record, ...namesOf(record, { placement, skill, lists, forms }) };
     if (record.recordType === "shift") return { ...named, title: shiftTitle(record) };
-    return { ...named, skill, title: entryTitle(record, skill?.title) };
+    return { ...named, skill, title: entryTitle(named, skill?.title) };
   });
 }
 
