@@ -2,7 +2,7 @@ import path from "node:path";
 import { openSecrets } from "../config/secrets.js";
 import { fingerprintOf, wrongSecrets } from "../context.js";
 import { backUpDatabase, backupMatches, restoreDatabase } from "../db/backup.js";
-import { distrustRestoredAccess } from "../services/auth/afterRestore.service.js";
+import { announceRestore } from "../services/messaging/restoreMail.service.js";
 import { utcStamp } from "../utils/time.js";
 import { loadExistingSettings, loadSettings, withContext } from "./installation.js";
 
@@ -27,11 +27,6 @@ export async function restore(file) {
   const fingerprint = fingerprintOf(openSecrets(settings.secretsFile));
   if (!(await backupMatches(settings, file, fingerprint))) throw wrongSecrets(settings);
   await restoreDatabase(settings, file);
-  await withContext(settings, distrustRestoredAccess);
-  console.log(
-    [
-      "Restored. Everyone must sign in again, and phones will then send back their newer work.",
-      "PINs are paused until they are set again. Their owners and coordinators are mailed once the server starts.",
-    ].join("\n"),
-  );
+  await withContext(settings, announceRestore);
+  console.log("Restored. Phones will send back their newer work, and staff will be mailed what to do again.");
 }

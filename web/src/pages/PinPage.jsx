@@ -54,16 +54,9 @@ export function PinPage() {
         </Notice>
       )}
       <Loaded query={me}>
-        {({ hasPin, pinPaused }) => (
-          <Card title={hasPin && !pinPaused ? "Change your PIN" : "Choose your PIN"}>
-            {pinPaused && (
-              <Notice tone="warning">
-                The server was restored from a backup, so your PIN is paused until you set it again. You can
-                choose the one that you use now. If the backup has another, what you signed meanwhile will
-                wait for you under Review.
-              </Notice>
-            )}
-            {hasPin && !pinPaused && (
+        {({ hasPin }) => (
+          <Card title={hasPin ? "Change your PIN" : "Choose your PIN"}>
+            {hasPin && (
               <p className="text-muted">
                 The old PIN stops working at once. Anything signed with it that has not synced yet will wait
                 for you under Review.

@@ -79,8 +79,7 @@ function Waiting({ filters, isFiltered, onShowAll, onUndecided }) {
 
 function PinReminder() {
   const me = useApiQuery("/staff/me").data;
-  const needsPin = me?.pinPaused || (me?.role === "preceptor" && !me.hasPin);
-  if (!needsPin) return null;
+  if (me?.role !== "preceptor" || me.hasPin) return null;
   return (
     <Notice
       action={
@@ -89,9 +88,7 @@ function PinReminder() {
         </Button>
       }
     >
-      {me.pinPaused
-        ? "The server was restored from a backup. What you sign on phones waits until you set your PIN again."
-        : "You need a PIN to sign on a student's phone. You can sign here without one."}
+      You need a PIN to sign on a student's phone. You can sign here without one.
     </Notice>
   );
 }

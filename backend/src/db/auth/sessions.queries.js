@@ -96,11 +96,3 @@ export async function isSuperseded(db, { sessionId, userId, deviceId }) {
 export async function deleteSession(trx, id) {
   await trx("sessions").where({ id }).delete();
 }
-
-/**
- * Ends everyone's sessions.
- * @param {Database} trx
- */
-export async function deleteAllSessions(trx) {
-  await trx("sessions").delete();
-}

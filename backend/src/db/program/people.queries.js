@@ -80,7 +80,7 @@ export async function listCohorts(db, programId) {
 }
 
 /**
- * The members of a program's staff who have a PIN that is not paused.
+ * The members of a program's staff who have set a PIN.
  * @param {Database} db
  * @param {string} programId
  * @returns {Promise<string[]>}
@@ -90,7 +90,6 @@ export function listPinHolders(db, programId) {
     .join("users", "users.id", "preceptorId")
     .where({ programId })
     .whereNotNull("verifier")
-    .whereNull("pausedAt")
     .pluck("preceptorId");
 }
 

@@ -7,7 +7,6 @@ import { among, updateRows } from "../bulk.js";
  * @property {string} preceptorId
  * @property {string | null} verifier `null` if the PIN was removed
  * @property {number | null} replacedAt
- * @property {number | null} pausedAt when a restore brought it back, until its owner sets it again
  * @property {number} failures
  * @property {number} failuresExpireAt
  */
@@ -26,22 +25,19 @@ export function lockPins(trx, preceptorIds) {
 }
 
 /**
- * Today's failures of a preceptor's PIN, and any pause, if they have one.
+ * Today's failures of a preceptor's PIN, if they have one.
  * @param {Database} db
  * @param {string} preceptorId
- * @returns {Promise<Pick<Pin, "failures" | "failuresExpireAt" | "pausedAt"> | undefined>}
+ * @returns {Promise<Pick<Pin, "failures" | "failuresExpireAt"> | undefined>}
  */
 export function findPinFailures(db, preceptorId) {
-  return db("pins")
-    .where({ preceptorId })
-    .whereNotNull("verifier")
-    .first("failures", "failuresExpireAt", "pausedAt");
+  return db("pins").where({ preceptorId }).whereNotNull("verifier").first("failures", "failuresExpireAt");
 }
 
 /**
  * Stores a PIN's verifier. The failures of an earlier PIN stay.
  * @param {Database} trx
- * @param {Pick<Pin, "preceptorId" | "verifier" | "replacedAt" | "pausedAt">} pin
+ * @param {Pick<Pin, "preceptorId" | "verifier" | "replacedAt">} pin
  */
 export async function savePin(trx, pin) {
   await trx("pins").insert(pin).onConflict("preceptorId").merge();
@@ -54,17 +50,8 @@ export async function savePin(trx, pin) {
  * @returns {Promise<void>}
  */
 export function updatePinFailures(trx, pins) {
-  const counts = pins.map(({ verifier, replacedAt, pausedAt, ...count }) => count);
+  const counts = pins.map(({ verifier, replacedAt, ...count }) => count);
   return updateRows(trx, "pins", ["preceptorId"], counts);
-}
-
-/**
- * Pauses everyone's PIN.
- * @param {Database} trx
- * @param {number} pausedAt
- */
-export async function pauseAllPins(trx, pausedAt) {
-  await trx("pins").update({ pausedAt });
 }
 
 /**

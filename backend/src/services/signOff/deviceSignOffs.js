@@ -47,12 +47,10 @@ function signerOf(signOff, record, isLate, { assignments, pins, signatures }) {
   return { preceptor, pin };
 }
 
-const pinLocked = ({ preceptor: { name }, pin }) =>
+const pinLocked = ({ name }) =>
   new RuleError(
     "pin_locked",
-    pin.pausedAt
-      ? `Your program's server was restored from a backup. This sign-off will be checked once ${name} has set their PIN again.`
-      : `${name}'s PIN is locked for today after five wrong tries. This sign-off will be checked tomorrow.`,
+    `${name}'s PIN is locked for today after five wrong tries. This sign-off will be checked tomorrow.`,
   );
 
 /**
@@ -72,7 +70,7 @@ export async function openDeviceSignOffs({ secrets }, trx, push, signOffs) {
   async function findFailure(signOff, { pin }, sittingPublic, isProvedBy) {
     if (facts.spoiled.has(sittingPublic)) return facts.spoiled.get(sittingPublic);
     if (predatesPin(pin, signOff.signedAt)) return "pin_changed";
-    if (pin.pausedAt || lockedUntil(pin, now)) return "unchecked";
+    if (lockedUntil(pin, now)) return "unchecked";
     if (await isProvedBy(secrets.unseal(pin.verifier), signOff)) return null;
     countFailure(pin, now, student.timeZone);
     failedPins.add(pin);
@@ -107,7 +105,7 @@ export async function openDeviceSignOffs({ secrets }, trx, push, signOffs) {
 
     const { sittingPublic } = proof;
     const failure = await findFailure(signOff, signer, sittingPublic, isProvedBy);
-    if (failure === "unchecked" && !isLate) throw pinLocked(signer);
+    if (failure === "unchecked" && !isLate) throw pinLocked(signer.preceptor);
     const { id, decision, comment, answers, signedAt, signatureId } = signOff;
     const verdict = {
       id,

@@ -15,7 +15,7 @@ async function tellStudents(context, trx, preceptorIds, actor, detail) {
 }
 
 /**
- * Stores a PIN's verifier, which ends any other PIN, and any pause, at once.
+ * Stores a PIN's verifier, which ends any other PIN at once.
  * @param {Context} context
  * @param {Database} trx
  * @param {string} preceptorId
@@ -25,9 +25,12 @@ export async function storePin({ clock, secrets }, trx, preceptorId, pin) {
   const pinHash = await hashPin(nodeCrypto, preceptorId, pin);
   const [earlier] = await lockPins(trx, [preceptorId]);
   // Choosing the same PIN again must not void the sign-offs that are still on phones.
-  const isSame = earlier?.verifier && sameHash(secrets.unseal(earlier.verifier), pinHash);
-  const replacedAt = earlier && !isSame ? clock.now() : (earlier?.replacedAt ?? null);
-  await savePin(trx, { preceptorId, verifier: secrets.seal(pinHash), replacedAt, pausedAt: null });
+  if (earlier?.verifier && sameHash(secrets.unseal(earlier.verifier), pinHash)) return;
+  await savePin(trx, {
+    preceptorId,
+    verifier: secrets.seal(pinHash),
+    replacedAt: earlier ? clock.now() : null,
+  });
 }
 
 /**

@@ -95,7 +95,6 @@ export async function describeStaff({ db, clock }, { id, name, email, role, time
     role,
     program,
     hasPin: Boolean(pin),
-    pinPaused: Boolean(pin?.pausedAt),
     lockedUntil: lockedUntil(pin ?? {}, clock.now()),
   };
 }

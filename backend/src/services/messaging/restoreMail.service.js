@@ -1,20 +1,18 @@
-import { deleteAllSessions } from "../../db/auth/sessions.queries.js";
 import { writeTransaction } from "../../db/database.js";
 import { listProgramIds } from "../../db/installation.queries.js";
 import { listPeople, listPinHolders } from "../../db/program/people.queries.js";
 import { findProgram } from "../../db/program/program.queries.js";
-import { pauseAllPins } from "../../db/signOff/pins.queries.js";
-import { queueMail } from "../messaging/outbox.service.js";
+import { queueMail } from "./outbox.service.js";
 
 const restored = (program) => `The Practicum Logbook server for ${program.name} was restored from a backup.`;
 
 const pinMail = (site, program, { email }) => ({
   to: email,
-  subject: `Set your sign-off PIN again for ${program.name}`,
+  subject: `Check your sign-off PIN for ${program.name}`,
   text: [
-    `${restored(program)} It can't tell whether you had changed your PIN since, so your PIN is paused.`,
-    `Set it again here. You can choose the one that you use now:\n${site}/pin`,
-    "Until then, what you sign on students' phones waits there. You can still sign online.",
+    `${restored(program)} Your PIN is now the one that you had when it was taken.`,
+    `If you have changed your PIN lately, set it again here:\n${site}/pin`,
+    "Otherwise you have nothing to do.",
   ].join("\n\n"),
 });
 
@@ -22,7 +20,7 @@ const coordinatorMail = (site, program, { email }) => ({
   to: email,
   subject: `${program.name} was restored from a backup`,
   text: [
-    `${restored(program)} Students' phones send their newer work back once they sign in again.`,
+    `${restored(program)} Students' phones send their newer work back when they next sync.`,
     "Ask whoever runs the server when the backup was taken. If you did any of these since, do them again:",
     [
       "- switching a login off, or correcting an address",
@@ -30,7 +28,7 @@ const coordinatorMail = (site, program, { email }) => ({
       "- recording that a student has finished",
       "- a redaction or a decision that has not come back once its student has synced",
     ].join("\n"),
-    `Preceptors have been asked to set their PINs again.\n${site}/people`,
+    `Preceptors have been asked to check their PINs.\n${site}/people`,
   ].join("\n\n"),
 });
 
@@ -45,16 +43,13 @@ async function mailsFor(trx, site, programId) {
 }
 
 /**
- * Ends a restored database's sessions and pauses its PINs, since any of them may have been ended after the
- * backup because it had leaked. It mails those who must now act.
+ * Mails coordinators, and those with a PIN, what a restore has undone that no phone can bring back.
  * @param {import("../../context.js").Context} context
  * @returns {Promise<void>}
  */
-export function distrustRestoredAccess(context) {
+export function announceRestore(context) {
   const site = `${context.settings.publicUrl ?? ""}/site`;
   return writeTransaction(context.db, async (trx) => {
     for (const id of await listProgramIds(trx)) await queueMail(context, trx, await mailsFor(trx, site, id));
-    await deleteAllSessions(trx);
-    await pauseAllPins(trx, context.clock.now());
   });
 }
