@@ -138,8 +138,8 @@ export async function simulate(start, { twoPhones, keepMine, events }) {
       await EVENTS.sync(world, device);
       busy ||= device.requests.length > 1 || (await pendingCount(device.phone)) > 0;
       await EVENTS.resolve(world, device, { flag: keepMine });
-      await takeBackOverlaps(world, device);
-      await readmitGuests(world, device.phone);
+      // A rejection that waited for its guest may be about to free the hours.
+      if (!(await readmitGuests(world, device.phone))) await takeBackOverlaps(world, device);
       await withdrawHopeless(world, device);
       if (twoPhones) await giveUpOnLostPhotos(device);
     }

@@ -46,11 +46,13 @@ export async function guestConfirms({ server, program, ledger }, phone, { pick }
  * The coordinator adds again each guest whose login a restore has lost, as the phone asks.
  * @param {object} world
  * @param {import("../src/services/phone.js").Phone} phone
+ * @returns {Promise<boolean>} whether there were any
  */
 export async function readmitGuests({ program }, phone) {
   const { items } = await listWaiting(phone);
   const lost = GUESTS.filter(({ name }) => items.some(({ waiting }) => waiting.reason?.includes(name)));
   for (const guest of lost) await program.addPreceptor(guest);
+  return lost.length > 0;
 }
 
 /**
