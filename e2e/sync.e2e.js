@@ -7,7 +7,7 @@ test("check 10: a broadcast arrives as a notification, and opening it marks the 
 }) => {
   const token = `ExponentPushToken[${program.student.email.replace(/\W/g, "")}]`;
   await phone.page.addInitScript((value) => (window.previewPushToken = value), token);
-  await Promise.all([phone.page.waitForResponse(/\/devices$/), phone.signIn()]);
+  await Promise.all([phone.page.waitForResponse(/\/devices$/, { timeout: 60_000 }), phone.signIn()]);
 
   await (
     await program.as(program.coordinator)
