@@ -30,19 +30,20 @@ export function useRecordForm(form, { isBlank, tidy, bearsOnOthers, store = save
   const [refusedAsBlank, setRefusedAsBlank] = useState(false);
   usePlacementOfDate(form, fields);
 
-  const { subscribe, trigger } = fields;
+  const { subscribe, getValues, trigger } = fields;
   const { keep } = autosave;
   useEffect(
     () =>
       subscribe({
         formState: { values: true },
-        callback({ values, name }) {
-          keep({ ...values });
+        callback({ name }) {
+          // The event's own values lack a placement that has just followed the date.
+          keep({ ...getValues() });
           setRefusedAsBlank(false);
           if (bearsOnOthers.includes(name)) trigger();
         },
       }),
-    [subscribe, trigger, keep, bearsOnOthers],
+    [subscribe, getValues, trigger, keep, bearsOnOthers],
   );
 
   async function save(status) {

@@ -6,7 +6,7 @@ import { Paths } from "expo-file-system";
 import { ExpoRoot, router } from "expo-router";
 import { store as routerStore } from "expo-router/build/global-state/router-store";
 import { getMockContext } from "expo-router/testing-library";
-import { AppState } from "react-native";
+import { AppState, Platform } from "react-native";
 import { host } from "@/device/host";
 import { openEntryForm } from "@/services/logbook/entry.service";
 import { saveForm } from "@/services/logbook/form.service";
@@ -85,6 +85,18 @@ export async function tap(name) {
 export async function fill(label, text) {
   const field = (await screen.findAllByLabelText(label)).at(-1);
   await act(async () => void fireEvent.changeText(field, text));
+}
+
+/** Answers the platform's picker: a dialog on Android, a control in the form on iOS. */
+export async function pick(label, local) {
+  const moment = new Date(local.getTime() - local.getTimezoneOffset() * 60_000);
+  await screen.findByLabelText(label);
+  if (Platform.OS === "android") {
+    hardware.pickedMoment = moment;
+    return tap(label);
+  }
+  if (screen.queryByRole("button", { name: label })) await tap(label);
+  return act(async () => fireEvent(screen.getByLabelText(label), "valueChange", {}, moment));
 }
 
 /** Has the system tell the app something: see the events in fakes/modules.js. */

@@ -1,13 +1,11 @@
 import { HOUR } from "@practicum-logbook/domain";
-import { act } from "@testing-library/react-native";
 import { subDays } from "date-fns/subDays";
-import { Platform } from "react-native";
 import {
   fill,
   fireEvent,
-  hardware,
   launchSignedIn,
   newProgram,
+  pick,
   screen,
   see,
   seeNo,
@@ -15,18 +13,6 @@ import {
 } from "../../../testing/screens/index.js";
 
 const timeOfDay = (hours, minutes) => new Date(2001, 0, 15, hours, minutes);
-
-/** Answers the platform's picker: a dialog on Android, a control in the form on iOS. */
-async function pick(label, local) {
-  const moment = new Date(local.getTime() - local.getTimezoneOffset() * 60_000);
-  await screen.findByLabelText(label);
-  if (Platform.OS === "android") {
-    hardware.pickedMoment = moment;
-    return tap(label);
-  }
-  if (screen.queryByRole("button", { name: label })) await tap(label);
-  return act(async () => fireEvent(screen.getByLabelText(label), "valueChange", {}, moment));
-}
 
 async function typeShift(from, to) {
   await tap(/Add shift or absence/);

@@ -10,6 +10,7 @@ import {
   launchSignedIn,
   newProgram,
   openLogbook,
+  pick,
   screen,
   see,
   seeNo,
@@ -232,4 +233,24 @@ test("a full disk is reported, the text stays, and saving works once there is ro
   await query("PRAGMA max_page_count = 100000");
   await tap("Save draft");
   expect((await onlyEntry()).narrative).toBe(text);
+});
+
+test("an unfinished entry keeps the placement that followed its date", async () => {
+  const program = await newProgram();
+  const coordinator = await program.as(program.coordinator);
+  await coordinator.ask(
+    "POST /staff/imports/placements",
+    `studentEmail,siteName,siteType,startDate,endDate,preceptorEmails\n${program.student.email},Old Clinic,clinic,2020-03-01,2020-03-31,`,
+  );
+  await launchSignedIn(program);
+  await tap("New entry");
+  await tap("Journal");
+  await fill("Your reflection", "Written late.");
+
+  await tap(/^When/);
+  await pick("Date", new Date(2020, 2, 15, 12));
+
+  await see("Old Clinic");
+  await setAppState("background");
+  expect(await listUnfinishedForms(openLogbook())).toMatchObject([{ siteName: "Old Clinic" }]);
 });
