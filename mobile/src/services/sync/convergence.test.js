@@ -92,6 +92,8 @@ async function expectDecisionsBack(server, onServer, ledger, twoPhones, unfinish
     const isAnswered = record.status === "rejected" && ledger.savedIds.includes(record.id, saves);
     if (disownedAt || isOvertaken || isAnswered) continue;
     expect(copy.status, what).toBe(record.status);
+    // A correction gives way to a redaction that staff make of a restored server's earlier text.
+    if (server.restores > 0 && copy.redactions && markOf(record).startsWith("corrected")) continue;
     if (!unfinished.includes(markOf(record))) expect(markOf(copy), what).toBe(markOf(record));
   }
 }
