@@ -53,6 +53,15 @@ async function requeueSignOff(tx, phone, record, signOffs) {
   return Boolean(signOff);
 }
 
+// A record that the server lost keeps two times: when it was first logged, which its score depends on, and when
+// this version was submitted, which tells the server whether another phone's copy went on from it.
+async function logAgain(tx, phone, change, [first, ...later]) {
+  const submission = later.findLast(({ status }) => status === "submitted");
+  if (change.status === "draft" || !submission) return changeRecord(tx, phone, { ...change, at: first.at });
+  const previous = await changeRecord(tx, phone, { ...change, status: "draft", at: first.at });
+  return changeRecord(tx, phone, { ...change, previous, at: submission.at });
+}
+
 /**
  * Puts the phone's copy back in the queue on top of the server's, with a sign-off that still matches.
  * @param {Sql} tx
@@ -66,9 +75,8 @@ export async function resendOnTop(tx, phone, mine, theirs) {
   // A rejection with no seal can't be handed back, and the student has yet to answer it.
   const status = ["draft", "rejected"].includes(mine.status) ? "draft" : "submitted";
   const previous = copy?.status === "submitted" ? await queueDraft(tx, phone, recordType, copy) : copy;
-  // A record that the server lost keeps the time at which it was first logged, which its score depends on.
-  const at = copy ? undefined : mine.history[0].at;
-  const record = await changeRecord(tx, phone, { recordType, previous, content: mine, status, at });
+  const change = { recordType, previous, content: mine, status };
+  const record = await (copy ? changeRecord(tx, phone, change) : logAgain(tx, phone, change, mine.history));
   await requeueSignOff(tx, phone, record, signOffs);
 }
 
