@@ -1,8 +1,8 @@
 import { DAY, isOverruled, overlapProblems } from "@practicum-logbook/domain";
-import { recordsWithStatus } from "../src/db/logbook/records.js";
 import { listWaiting, skipFailedPhotos } from "../src/services/sync/status.service.js";
 import { EVENTS, giveIn } from "./storyEvents.js";
-import { allRecords, markOf } from "./storyRecords.js";
+import { noteShown } from "./storyLedger.js";
+import { allRecords } from "./storyRecords.js";
 import { readmitGuests } from "./storyGuests.js";
 import { allShifts, pendingCount } from "./student.js";
 
@@ -63,30 +63,6 @@ async function takeBackOverlaps(world, device) {
     if (!overlapProblems(shift, await standingShifts(world.program), world.clock.now()).start) continue;
     if (!world.ledger.hasStaleApproval) world.ledger.conflicts += 1;
     await giveIn(world, device, shift);
-  }
-}
-
-// An answer to one rejection of some words answers any other of the same words.
-function savesBefore({ shown, savedIds }, decided) {
-  const isSame = ({ record }) => record.id === decided.id && markOf(record) === markOf(decided);
-  return [...shown.values()].find(isSame)?.saves ?? savedIds.length;
-}
-
-// Most events write nothing to one phone or to both, and reading their records again is slow.
-const writesSeen = new WeakMap();
-
-async function noteShown({ devices, ledger }) {
-  for (const { phone } of devices) {
-    const { writes } = await phone.db.read((tx) => tx.get("SELECT total_changes() AS writes"));
-    if (writesSeen.get(phone) === writes) continue;
-    writesSeen.set(phone, writes);
-    for (const status of ["verified", "rejected"]) {
-      for (const record of await phone.db.read((tx) => recordsWithStatus(tx, status, 100))) {
-        const { signOffId } = record.history.at(-1);
-        if (!ledger.shown.has(signOffId))
-          ledger.shown.set(signOffId, { record, saves: savesBefore(ledger, record) });
-      }
-    }
   }
 }
 

@@ -2,6 +2,7 @@ import { takeBackSubmission, withdrawSignOff } from "../src/services/logbook/rec
 import { getConflict, keepServerCopy, resubmitMine } from "../src/services/sync/conflict.service.js";
 import { sync } from "../src/services/sync/sync.service.js";
 import { Killed, NETWORKS } from "./device.js";
+import { noteShown } from "./storyLedger.js";
 import { LOGGING } from "./storyLogging.js";
 import { allRecords, markOf } from "./storyRecords.js";
 import { ON_SERVER } from "./storyServer.js";
@@ -17,7 +18,7 @@ const failingOnce = (fault, index) => {
 
 // Plays an event while one of a run's requests, or its reply, is on the way.
 function whileSyncing(name, world, device, dice) {
-  const play = () => EVENTS[name](world, device, dice);
+  const play = () => noteShown(world).then(() => EVENTS[name](world, device, dice));
   const during = async (_request, send) => (dice.pick < 30 ? play().then(send) : send().finally(play));
   return syncThrough(world, device, failingOnce(during, dice.pick % 2));
 }

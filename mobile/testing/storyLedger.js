@@ -41,3 +41,31 @@ export async function notingAnswers(ledger, phone, save) {
   ledger.savedIds.push(...before.filter((id) => !after.includes(id)));
   return saved;
 }
+
+// An answer to one rejection of some words answers any other of the same words.
+function savesBefore({ shown, savedIds }, decided) {
+  const isSame = ({ record }) => record.id === decided.id && markOf(record) === markOf(decided);
+  return [...shown.values()].find(isSame)?.saves ?? savedIds.length;
+}
+
+// Most events write nothing to one phone or to both, and reading their records again is slow.
+const writesSeen = new WeakMap();
+
+/**
+ * Notes each decision that a phone shows.
+ * @param {{ devices: { phone: Phone }[], ledger: Ledger }} world
+ */
+export async function noteShown({ devices, ledger }) {
+  for (const { phone } of devices) {
+    const { writes } = await phone.db.read((tx) => tx.get("SELECT total_changes() AS writes"));
+    if (writesSeen.get(phone) === writes) continue;
+    writesSeen.set(phone, writes);
+    for (const status of ["verified", "rejected"]) {
+      for (const record of await phone.db.read((tx) => recordsWithStatus(tx, status, 100))) {
+        const { signOffId } = record.history.at(-1);
+        if (!ledger.shown.has(signOffId))
+          ledger.shown.set(signOffId, { record, saves: savesBefore(ledger, record) });
+      }
+    }
+  }
+}

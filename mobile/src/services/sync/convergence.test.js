@@ -128,12 +128,11 @@ async function expectNothingLost({ program, server, clock }, { twoPhones }, { le
     // If a restored server's earlier version is approved, the later one is kept as a draft.
     const original = onServer.find(({ id }) => id === ledger.savedAs.get(mark));
     const displacedBy = server.restores > 0 && original && markOf(original) !== mark && original.status;
-    const isBeside = displacedBy === "verified";
     // So is one that the other phone's rejected copy replaces when it is handed back.
-    const isDisplaced = twoPhones && displacedBy === "rejected";
+    const isBeside = displacedBy === "verified" || (twoPhones && displacedBy === "rejected");
     // A shift that was rejected on the phone arrives as a draft if its hours have gone to another.
     const isSentBack = ledger.sentBack.has(mark);
-    if (ledger.submitted.has(mark) && !isBeside && !isDisplaced && !isSentBack)
+    if (ledger.submitted.has(mark) && !isBeside && !isSentBack)
       expect(statuses, `${mark} is submitted`).not.toEqual(["draft"]);
     const isExcused =
       isBeside || ledger.overruled.has(mark) || holders.some(({ id }) => doubledIds.includes(id));
