@@ -131,6 +131,7 @@ test("with no placement or skills, the form says what to do, asks for no skill, 
   await phone.signIn();
 
   await phone.tap("New entry");
+  await phone.tap("Patient contact");
 
   await phone.see(/^You have no placement yet/);
   await phone.expectAccessible();
