@@ -61,7 +61,10 @@ async function giveUpOnLostPhotos({ phone }) {
 async function takeBackOverlaps(world, device) {
   for (const shift of (await allShifts(device.phone)).filter(({ waiting }) => waiting?.canTakeBack)) {
     if (!overlapProblems(shift, await standingShifts(world.program), world.clock.now()).start) continue;
-    if (!world.ledger.hasStaleApproval) world.ledger.conflicts += 1;
+    const { hasStaleApproval, sentBack, approvedOnline } = world.ledger;
+    // A rejection on the phone frees hours that an approval online takes back.
+    const wasFreed = [...sentBack].some((mark) => approvedOnline.has(mark));
+    if (!hasStaleApproval && !wasFreed) world.ledger.conflicts += 1;
     await giveIn(world, device, shift);
   }
 }
