@@ -73,9 +73,9 @@ async function tellOfFailedPins(tx, failed) {
   }
 }
 
-// The server has taken all that came before an item that it turned down.
-async function carriesNoContent(tx, { action, recordId }) {
-  return action === "sign" || (action === "withdraw" && (await itemsFor(tx, recordId)).length === 1);
+// The server has taken all that came before an item that it turned down, so only what is still queued is news.
+async function carriesNoContent(tx, { recordId }) {
+  return (await itemsFor(tx, recordId)).every(({ action }) => ["sign", "withdraw"].includes(action));
 }
 
 async function holdRefused(tx, refused, now) {
