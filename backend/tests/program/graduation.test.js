@@ -2,7 +2,7 @@ import { beforeEach, describe, expect, test } from "vitest";
 import { importLines, importSheets, reportRows, verify } from "../../testing/curriculum.js";
 import { aClass, addStaff, useServer } from "../../testing/fixture.js";
 import { signIn } from "../../testing/server.js";
-import { decideOnline, entryOf, eventsOf, pull, shiftOf } from "../../testing/work.js";
+import { changeOf, decideOnline, entryOf, eventsOf, pull, push, shiftOf } from "../../testing/work.js";
 
 const server = useServer();
 let student, classmate, preceptor, coordinator, cohortId;
@@ -162,6 +162,47 @@ describe("finishing", () => {
 
     await decideOnline(preceptor, [news.shifts.find(({ id }) => id === shift.id)]);
     expect((await pull(student, news.cursor)).reference.completion.noLongerVerified).toBe(1);
+  });
+
+  const overrule = (recordType, { id, revision }) =>
+    coordinator.ask("POST /staff/overrulings", { recordType, recordId: id, revision, comment: "Wrong." });
+  const reported = async (name, column) =>
+    (await reportRows(coordinator, `${name}?studentId=${student.id}&columns=${column},noLongerVerified`)).map(
+      Object.values,
+    );
+
+  test("reports, the grid and an accreditor's table leave out what is overruled later, and add nothing", async () => {
+    await complete(student);
+    await overrule("entry", (await pull(student)).entries[0]);
+    await verify(student, preceptor, shiftOf(student, 30, 22));
+    const credits = ["studentEmail,code,amount,reason", `${student.email},H,5,Paper log`];
+    await importSheets(coordinator, { skills: skillsNeeding(4), credits });
+
+    expect(await reported("requirements", "code,minimum,value,met")).toEqual([
+      ["H", "10", "10", "Yes", "1"],
+      ["IV", "1", "0", "No", "1"],
+    ]);
+    expect(await reported("progress", "verified,overallPercent")).toEqual([["0", "50", "1"]]);
+    expect((await coordinator.ask("GET /staff/progress?state=finished")).students).toMatchObject([
+      { percent: 50, hours: 8 },
+    ]);
+    const { rows, recounted } = await coordinator.ask("GET /staff/accreditation");
+    expect(rows.find(({ code, minimum }) => code === "IV" && minimum === 1)).toMatchObject({
+      met: 0,
+      short: [{ id: student.id }],
+    });
+    expect(recounted).toEqual([{ id: student.id, name: student.name, noLongerVerified: 1 }]);
+  });
+
+  test("a shift that is overruled, shortened and approved again is reported at its new length", async () => {
+    await complete(student);
+    await overrule("shift", (await pull(student)).shifts[0]);
+    const [{ id, revision }] = (await pull(student)).shifts;
+    await push(student, changeOf(shiftOf(student, 4, 1, { id }), revision));
+    await decideOnline(coordinator, (await pull(student)).shifts);
+
+    expect((await reported("requirements", "code,value"))[0]).toEqual(["H", "5", "1"]);
+    expect(await standingOf(student)).toMatchObject({ hours: 8, completion: { noLongerVerified: 1 } });
   });
 
   test("needs a reason only if something is unmet, a coordinator, and not to have happened", async () => {

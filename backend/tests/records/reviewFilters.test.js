@@ -1,7 +1,7 @@
 import { DAY, toStamp, writtenDate } from "@practicum-logbook/domain";
 import { expect, test } from "vitest";
 import { aClass, addStaff, useServer } from "../../testing/fixture.js";
-import { entryOf, store, submitEntries } from "../../testing/work.js";
+import { entryOf, shiftOf, store, submitEntries } from "../../testing/work.js";
 
 const server = useServer();
 
@@ -9,17 +9,23 @@ test("the choices cover all that waits for the caller, and no draft", async () =
   const { students, preceptor } = await aClass(server, 3);
   const [first, second, drafter] = students;
   await submitEntries(first, 101);
-  await submitEntries(second, 1);
+  await store(
+    second,
+    shiftOf(second, 9, 1),
+    entryOf(second, { type: "journal", skillId: null, role: null, status: "draft" }),
+  );
   await store(drafter, entryOf(drafter, { status: "draft", skillId: drafter.skills[1].id }));
 
   const choices = await preceptor.ask("GET /staff/review/choices");
 
   expect(choices.students.map(({ id }) => id).sort()).toEqual([first.id, second.id].sort());
+  expect(choices.types).toEqual(["shift", "skill_demonstration"]);
   expect(choices.siteNames).toEqual([first.placements[0].siteName]);
   expect(choices.skills).toMatchObject([{ id: first.skills[0].id }]);
   const outsider = await addStaff(server, first, "preceptor");
   expect(await outsider.ask("GET /staff/review/choices")).toEqual({
     students: [],
+    types: [],
     siteNames: [],
     skills: [],
   });

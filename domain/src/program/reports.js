@@ -10,6 +10,7 @@ const DECISION = {
   channel: "Signed where",
   comment: "Comment",
 };
+const LAPSED = { noLongerVerified: "Student's records undone since finishing" };
 
 // Last, so that a spreadsheet which goes by the earlier columns' places keeps working.
 const laterColumns = (recordType) => ({
@@ -60,6 +61,7 @@ export const REPORTS = {
       overallPercent: "Overall percent",
       skillListVersion: "Skill list version",
       credit: "Of which credit",
+      ...LAPSED,
     },
   },
   requirements: {
@@ -80,6 +82,7 @@ export const REPORTS = {
       successRate: "Success percent",
       finished: "Finished on",
       skillListVersion: "Skill list version",
+      ...LAPSED,
     },
   },
   attendance: {

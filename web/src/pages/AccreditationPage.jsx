@@ -3,7 +3,7 @@ import { Users } from "lucide-react";
 import { CohortSelect } from "@/components/class/CohortSelect";
 import { Page } from "@/components/layout/Page";
 import { DownloadReport } from "@/components/records/DownloadReport";
-import { Card, EmptyState, Loaded, PrintButton, Table } from "@/components/ui";
+import { Card, EmptyState, Loaded, Notice, PrintButton, Table } from "@/components/ui";
 import { useApiQuery } from "@/hooks/useApi";
 import { useFilters } from "@/hooks/useFilters";
 import { day, optionsOf } from "@/utils/format";
@@ -41,6 +41,7 @@ export function AccreditationPage() {
         <PrintButton />
         <DownloadReport name="requirements" params={{ cohortId }} variant="secondary" />
       </div>
+      <Recounted students={query.data?.recounted ?? []} names={names} />
       <Loaded query={query}>
         {({ students, versions, rows }) =>
           students === 0 ? (
@@ -59,6 +60,19 @@ export function AccreditationPage() {
         }
       </Loaded>
     </Page>
+  );
+}
+
+function Recounted({ students, names }) {
+  if (students.length === 0) return null;
+  const listed = students.map(
+    ({ id, name, noLongerVerified }) => `${names[id] ?? name} (${countOf(noLongerVerified, "record")})`,
+  );
+  return (
+    <Notice tone="warning">
+      This table leaves out work that was overruled or disowned after a student finished, so their transcript
+      may show more: {listed.join(", ")}.
+    </Notice>
   );
 }
 

@@ -48,17 +48,46 @@ export async function insertCompletion(trx, studentId, { attestation, transcript
 }
 
 /**
- * How many of the records that were verified when a student finished are so no longer.
+ * The records that were verified when a student finished.
  * @param {Database} db
  * @param {string} studentId one who has finished
+ * @returns {Promise<string[]>} none if they have been reopened meanwhile
+ */
+export async function listAttested(db, studentId) {
+  const row = await db("completions").where({ studentId }).first("recordIds");
+  return row ? JSON.parse(row.recordIds) : [];
+}
+
+async function countRewritten(db, studentId, recordIds, head) {
+  if (recordIds.length === 0) return 0;
+  const decisions = await db("events")
+    .where({ studentId, action: "sign" })
+    .where(among(db, "recordId", recordIds))
+    .orderBy("seq")
+    .select("seq", "recordId", "contentHash");
+  const lastOf = (some) => new Map(some.map(({ recordId, contentHash }) => [recordId, contentHash]));
+  const [then, now] = [lastOf(decisions.filter(({ seq }) => seq <= head.seq)), lastOf(decisions)];
+  return recordIds.filter((id) => then.get(id) !== now.get(id)).length;
+}
+
+/**
+ * How many of the records that were verified when a student finished are so no longer, or only after a rewrite.
+ * @param {Database} db
+ * @param {string} studentId one who has finished
+ * @param {{ head: { seq: number } }} attestation
  * @returns {Promise<number>}
  */
-export async function countNoLongerVerified(db, studentId) {
-  const ids = JSON.parse((await db("completions").where({ studentId }).first("recordIds")).recordIds);
-  const statuses = await db("records")
-    .where(among(db, "id", ids))
-    .pluck("status");
-  return ids.length - statuses.filter((status) => status === "verified").length;
+export async function countNoLongerVerified(db, studentId, { head }) {
+  const since = (table) => db(table).where({ studentId }).where("seq", ">", head.seq);
+  const changed = [
+    ...(await since("deletions").select({ id: "recordId" })),
+    ...(await since("records").select("id", "status")),
+  ];
+  if (changed.length === 0) return 0;
+  const statuses = new Map(changed.map(({ id, status }) => [id, status]));
+  const attested = (await listAttested(db, studentId)).filter((id) => statuses.has(id));
+  const verified = attested.filter((id) => statuses.get(id) === "verified");
+  return attested.length - verified.length + (await countRewritten(db, studentId, verified, head));
 }
 
 /**

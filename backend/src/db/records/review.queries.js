@@ -52,19 +52,26 @@ export async function listWaiting(db, staff, page) {
 }
 
 /**
- * The students, sites and skills of all that waits for a member of staff.
+ * The students, types, sites and skills of all that waits for a member of staff.
  * @param {Database} db
  * @param {{ id: string, role: string, programId: string }} staff
- * @returns {Promise<{ students: object[], siteNames: string[], skills: object[] }>}
+ * @returns {Promise<{ students: object[], types: string[], siteNames: string[], skills: object[] }>}
  */
 export async function findWaitingChoices(db, staff) {
-  const waiting = await waitingFor(db, staff).distinct("studentId", "placementId", "skillId");
+  const waiting = await waitingFor(db, staff).distinct(
+    "studentId",
+    "placementId",
+    "skillId",
+    "recordType",
+    "type",
+  );
   const named = (table, field) => namedBy(db, waiting, table, field);
   const sites = await named("placements", "placementId").distinct("siteName").orderBy("siteName");
   return {
     students: await named("users", "studentId")
       .orderByRaw('coalesce("familyName", name), name')
       .select("id", "name", "email"),
+    types: [...new Set(waiting.map(({ recordType, type }) => type ?? recordType))].sort(),
     siteNames: sites.map(({ siteName }) => siteName),
     skills: await named("skills", "skillId").orderBy("code").select("id", "code", "title"),
   };

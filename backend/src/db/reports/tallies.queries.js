@@ -8,17 +8,18 @@ import { among } from "../bulk.js";
  * Some students' verified work. With no limits it reads only the index `records_work`, never the records' text.
  * @param {Database} db
  * @param {string[]} studentIds
- * @param {{ placementIds?: string[], from?: string, to?: string }} [limits] dates as written in the records
+ * @param {{ placementIds?: string[], from?: string, to?: string, recordIds?: string[] }} [limits] dates as written in the records
  * @returns {Promise<{ studentId: string, placementId: string, works: string }[]>} `works` is the items of a JSON
  *   array, one for each record: one long text is several times quicker to fetch than a row for each
  */
-export function gatherWork(db, studentIds, { placementIds, from, to } = {}) {
+export function gatherWork(db, studentIds, { placementIds, from, to, recordIds } = {}) {
   const query = db("records")
     .where(among(db, "studentId", studentIds))
     .where({ status: "verified" })
     .groupBy("studentId", "status", "placementId")
     .select("studentId", "placementId", db.raw("string_agg(work, ',') as works"));
   if (placementIds) query.where(among(db, "placementId", placementIds));
+  if (recordIds) query.where(among(db, "id", recordIds));
   if (from) query.where("date", ">=", from);
   if (to) query.where("date", "<=", to);
   return query;

@@ -35,15 +35,19 @@ function blankRow({ code, title, group, minimum, elective, skill }) {
  * @param {import("../../context.js").Context} context
  * @param {import("../auth/session.service.js").User} user
  * @param {{ cohortId?: string }} filters
- * @returns {Promise<{ students: number, versions: number[], rows: object[] }>}
+ * @returns {Promise<{ students: number, versions: number[], rows: object[], recounted: object[] }>} `recounted` names the
+ *   finished students whose transcripts count work that these rows leave out
  */
 export function readAccreditation({ db }, { programId }, { cohortId }) {
   return readTransaction(db, async (trx) => {
     const students = await listStudents(trx, programId, ["current", "finished"], cohortId);
     const versions = new Set();
     const rows = new Map();
+    const recounted = [];
     for await (const { student, standing } of readStandings(trx, programId, students)) {
-      versions.add(standing.skillListVersion);
+      const { skillListVersion, noLongerVerified } = standing;
+      versions.add(skillListVersion);
+      if (noLongerVerified) recounted.push({ id: student.id, name: student.name, noLongerVerified });
       for (const goal of goalsOf(standing)) {
         // Students who were held to different minimums are not mixed in one row.
         const key = `${goal.minimum} ${goal.code}`;
@@ -54,6 +58,7 @@ export function readAccreditation({ db }, { programId }, { cohortId }) {
     return {
       students: students.length,
       versions: [...versions].sort((a, b) => a - b),
+      recounted,
       rows: [...rows.values()].map(({ sum, tries, ...row }) => ({
         ...row,
         mean: Math.round((sum / row.students) * 10) / 10,

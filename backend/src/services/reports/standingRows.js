@@ -1,6 +1,6 @@
 import { goalsOf, skillProgress, skillsOnRecord, successRate, yesOrNo } from "@practicum-logbook/domain";
 import { todayIn } from "../../utils/time.js";
-import { readLogbooks } from "./standings.js";
+import { finishedStanding, readLogbooks } from "./standings.js";
 
 /** @typedef {import("./rows.js").Source} Source */
 
@@ -13,7 +13,9 @@ async function* standingIn({ db, count, student, selection: { placementIds, from
     to,
   })) {
     if (isLimited) yield { standing: await count(version, { ...logbook, credits: [] }) };
-    else yield { standing: completion?.transcript ?? (await count(version, logbook)), completion };
+    else if (completion)
+      yield { standing: await finishedStanding(db, count, student.id, completion), completion };
+    else yield { standing: await count(version, logbook) };
   }
 }
 
@@ -35,6 +37,7 @@ export async function* progressRows(source) {
       overallPercent: standing.percent,
       skillListVersion: standing.skillListVersion,
       credit: skill.credit,
+      noLongerVerified: standing.noLongerVerified,
     }));
   }
 }
@@ -56,6 +59,7 @@ export async function* requirementRows(source) {
       successRate: skill && successRate(skill),
       finished,
       skillListVersion: standing.skillListVersion,
+      noLongerVerified: standing.noLongerVerified,
       // Last, since keys that follow a spread cost V8 a new shape for each row.
       ...goal,
     }));

@@ -1,7 +1,12 @@
 import { setImmediate as letOthersRun } from "node:timers/promises";
 import { createCounter, groupBy } from "@practicum-logbook/domain";
 import { LRUCache } from "lru-cache";
-import { findCompletions, listFinished } from "../../db/program/completions.queries.js";
+import {
+  countNoLongerVerified,
+  findCompletions,
+  listAttested,
+  listFinished,
+} from "../../db/program/completions.queries.js";
 import { findStudentVersions, listCredits } from "../../db/program/curriculum.queries.js";
 import { listPeople } from "../../db/program/people.queries.js";
 import { listPlacementsOf } from "../../db/program/program.queries.js";
@@ -122,6 +127,34 @@ export function openCounters(db, programId) {
   return async (version, logbook) => (await open(version)).count(logbook);
 }
 
+// Records may name a placement that was merged away, which a transcript doesn't list.
+function placementsAsAttested(placements, transcript) {
+  const frozen = new Map(transcript.placements.map((placement) => [placement.id, placement]));
+  return placements.map((placement) => {
+    const { id, mergedInto } = placement;
+    return frozen.get(id) ?? { ...placement, ...frozen.get(mergedInto), id, mergedInto };
+  });
+}
+
+/**
+ * A finished student's standing: as it was attested, less any work that has since been overruled or disowned.
+ * @param {Database} db
+ * @param {ReturnType<typeof openCounters>} count
+ * @param {string} studentId
+ * @param {{ attestation: object, transcript: object }} completion
+ * @returns {Promise<object>} with `noLongerVerified`, the number of such records
+ */
+export async function finishedStanding(db, count, studentId, { attestation, transcript }) {
+  const noLongerVerified = await countNoLongerVerified(db, studentId, attestation);
+  if (noLongerVerified === 0) return { ...transcript, noLongerVerified };
+  const logbook = logbookOf({
+    placements: placementsAsAttested(await listPlacementsOf(db, [studentId]), transcript),
+    credits: transcript.credits,
+    work: await gatherWork(db, [studentId], { recordIds: await listAttested(db, studentId) }),
+  });
+  return { ...(await count(transcript.skillListVersion, logbook)), noLongerVerified };
+}
+
 function standingOf(gathered, curriculum) {
   const key = curriculum.hash + hashOf(gathered);
   const standing = counted.get(key) ?? curriculum.count(logbookOf(gathered));
@@ -130,7 +163,7 @@ function standingOf(gathered, curriculum) {
 }
 
 /**
- * Each of some students' standing: as it was frozen if they have finished, else as it is now. Requests share a
+ * Each of some students' standing: `finishedStanding` if they have finished, else as it is now. Requests share a
  * standing, so it must not be changed.
  * @param {Database} db
  * @param {string} programId
@@ -139,9 +172,12 @@ function standingOf(gathered, curriculum) {
  */
 export async function* readStandings(db, programId, students) {
   const open = openVersions(db, programId);
+  const count = openCounters(db, programId);
   for await (const gathered of gatherEach(db, students)) {
     const { student, version, placements, completion } = gathered;
-    const standing = completion?.transcript ?? standingOf(gathered, await open(version));
+    const standing = completion
+      ? await finishedStanding(db, count, student.id, completion)
+      : standingOf(gathered, await open(version));
     yield { student, standing, placements, completion };
   }
 }

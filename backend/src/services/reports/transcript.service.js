@@ -51,7 +51,10 @@ export function readStudent({ db }, user, studentId) {
       ...(read.completion?.transcript ?? (await writeTranscript(trx, read))),
       waiting: waiting?.total ?? 0,
       completion: read.completion
-        ? { ...read.completion.attestation, noLongerVerified: await countNoLongerVerified(trx, studentId) }
+        ? {
+            ...read.completion.attestation,
+            noLongerVerified: await countNoLongerVerified(trx, studentId, read.completion.attestation),
+          }
         : null,
     };
   });

@@ -39,7 +39,12 @@ async function completionOf(db, studentId) {
     signers: _signers,
     ...standing
   } = completion.transcript;
-  return { completedAt, attestedBy, standing, noLongerVerified: await countNoLongerVerified(db, studentId) };
+  return {
+    completedAt,
+    attestedBy,
+    standing,
+    noLongerVerified: await countNoLongerVerified(db, studentId, completion.attestation),
+  };
 }
 
 /**

@@ -4,6 +4,8 @@ import { useApiQuery } from "@/hooks/useApi";
 import { optionsOf } from "@/utils/format";
 
 const TYPES = { ...ENTRY_TYPES, shift: "Attendance" };
+const typeOptions = (types) =>
+  Object.fromEntries(Object.entries(TYPES).filter(([type]) => types.includes(type)));
 
 /** Narrows Review. The choices are those of all that waits, loaded or not. */
 export function ReviewFilters({ filters, isFiltered, onChange }) {
@@ -20,11 +22,11 @@ export function ReviewFilters({ filters, isFiltered, onChange }) {
   };
   return (
     <Loaded query={choices}>
-      {({ students, siteNames, skills }) =>
+      {({ students, types, siteNames, skills }) =>
         (isFiltered || students.length > 0) && (
           <div className="grid grid-cols-2 gap-3 sm:grid-cols-3">
             <Select label="Student" blank="All students" {...bind("studentId", optionsOf(students))} />
-            <Select label="Type" blank="All types" {...bind("type", TYPES)} />
+            <Select label="Type" blank="All types" {...bind("type", typeOptions([...types, filters.type]))} />
             <Select
               label="Placement"
               blank="All sites"
