@@ -26,3 +26,15 @@ export function missedEdits(copy, other) {
     .filter(([deviceId, at]) => at > (known.get(deviceId) ?? ""))
     .map(([deviceId]) => deviceId);
 }
+
+/**
+ * Tells whether a copy went on from a version of its record: its history has the step that the version ends in.
+ * Editing a draft adds no step, so this can't tell which of two drafts is the later.
+ * @param {{ history: { status: string, at: string }[] }} copy
+ * @param {{ history: { status: string, at: string }[] }} version
+ * @returns {boolean}
+ */
+export function wentOnFrom(copy, version) {
+  const last = version.history.at(-1);
+  return copy.history.some(({ status, at }) => status === last.status && at === last.at);
+}

@@ -1,4 +1,11 @@
-import { contentOf, followRedaction, hashContent, newId, toStamp } from "@practicum-logbook/domain";
+import {
+  contentOf,
+  followRedaction,
+  hashContent,
+  newId,
+  toStamp,
+  wentOnFrom,
+} from "@practicum-logbook/domain";
 import { findScratch, putScratch } from "../../db/logbook/scratch.js";
 import { leaveNotice } from "../../db/sync/notices.js";
 import { itemsFor } from "../../db/sync/queue.js";
@@ -14,7 +21,7 @@ const KEPT =
   "Faculty removed a patient's details from this entry after your program's server lost your later version. That version is on this phone only, under Unfinished. Check it for the same details before you save it.";
 
 const isAfter = (time, { at }) => Date.parse(time) > Date.parse(at);
-const lastWritten = ({ history }) => history.findLast(({ signOffId }) => !signOffId);
+const writtenSteps = ({ history }) => history.filter(({ signOffId }) => !signOffId);
 
 // An entry as it was before its unsent changes.
 async function lastAccepted(tx, mine) {
@@ -26,9 +33,8 @@ async function lastAccepted(tx, mine) {
 }
 
 // Editing a draft adds no step to its history, so only its revision tells.
-function wentOnFrom(version, copy) {
-  const last = lastWritten(version);
-  const hasStep = copy.history.some(({ status, at }) => status === last.status && at === last.at);
+function hasWritingOf(copy, version) {
+  const hasStep = wentOnFrom(copy, { history: writtenSteps(version) });
   return hasStep && (version.status !== "draft" || copy.revision > version.revision);
 }
 
@@ -37,9 +43,9 @@ function meetingTest(phone, { copy, redactions, doubt, builtOn }) {
   return async (version) => {
     const hash = await hashContent(phone.crypto, recordType, phone.studentId, version);
     if (redactions.some(({ before }) => before === hash)) return true;
-    const isTooLate = (one) => isAfter(builtOn, one) && isAfter(lastWritten(version).at, one);
+    const isTooLate = (one) => isAfter(builtOn, one) && isAfter(writtenSteps(version).at(-1).at, one);
     if (redactions.some(isTooLate)) return false;
-    return !doubt || wentOnFrom(version, doubt.copy ?? copy);
+    return !doubt || hasWritingOf(doubt.copy ?? copy, version);
   };
 }
 

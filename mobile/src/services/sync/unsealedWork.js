@@ -1,4 +1,10 @@
-import { compareReplySchema, hashContent, missedEdits, sameContent } from "@practicum-logbook/domain";
+import {
+  compareReplySchema,
+  hashContent,
+  missedEdits,
+  sameContent,
+  wentOnFrom,
+} from "@practicum-logbook/domain";
 import { leaveNotice } from "../../db/sync/notices.js";
 import { itemsFor } from "../../db/sync/queue.js";
 import { findRecord } from "../../db/logbook/records.js";
@@ -137,11 +143,8 @@ function settleLater(tx, phone, sides, { held = false, writtenAt = null } = {}) 
   const { recordType, copy } = theirs;
   if (!copy)
     return reconcile(tx, phone, theirs, { hasNoNews: held && !hasWritten && mine.status === "draft" });
-  if (sameContent(recordType, mine, copy)) {
-    const last = mine.history.at(-1);
-    const wentOnFromMine = copy.history.some(({ status, at }) => status === last.status && at === last.at);
-    return wentOnFromMine && !hasQueued ? takeTheirs(tx, sides) : reconcile(tx, phone, theirs);
-  }
+  if (sameContent(recordType, mine, copy))
+    return wentOnFrom(copy, mine) && !hasQueued ? takeTheirs(tx, sides) : reconcile(tx, phone, theirs);
   const wasKnown = sealed && sealed.updatedAt <= builtOn && sameContent(recordType, sealed, copy);
   const isEarlier = writtenAt && writtenAt <= builtOn && !sides.hasUnseenEdit;
   if (wasKnown || isEarlier) return putOnTop(tx, phone, sides);

@@ -1,4 +1,4 @@
-import { contentOf, missedEdits, sameContent } from "@practicum-logbook/domain";
+import { contentOf, missedEdits, sameContent, wentOnFrom } from "@practicum-logbook/domain";
 import { newServerId } from "../../../utils/crypto.js";
 import { blankRecord } from "../recordChanges.js";
 import { newsIn } from "./mergeCopies.js";
@@ -13,8 +13,7 @@ function isDisplaced(student, { recordType, copy: stored }, handed, merged) {
   const last = stored.history.at(-1);
   if (last.signOffId || last.actorName !== student.name) return false;
   if (missedEdits(handed, stored).length > 0) return true;
-  const wentOnFromIt = handed.history.some(({ status, at }) => status === last.status && at === last.at);
-  return !wentOnFromIt || (stored.status === "draft" && stored.updatedAt > handed.updatedAt);
+  return !wentOnFrom(handed, stored) || (stored.status === "draft" && stored.updatedAt > handed.updatedAt);
 }
 
 /**
