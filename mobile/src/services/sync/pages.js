@@ -6,6 +6,8 @@ import { mayBeTooLong } from "./retry.js";
 
 const SMALLEST_PAGE = 25;
 const QUICK_PAGE_MS = 5000;
+// Pages that are asked for at one instant are all ready only when the last is, and the phone idles until then.
+const MS_BETWEEN_PAGES = 100;
 
 /**
  * Fetches the page after a cursor. Pages halve when the link can't carry them, and grow back when it is quick.
@@ -48,15 +50,18 @@ export async function fetchPage(
 }
 
 // Only the last of them is asked for the cursors that follow it.
-function fetchTogether(phone, { cursor, ahead, head, pullLimit }, signals) {
-  return [cursor, ...ahead].map((since, at) => {
-    const options = { signals, ...(at < ahead.length && { ahead: 0 }) };
-    return {
-      since,
-      head,
-      settled: Promise.allSettled([fetchPage(phone, { cursor: since, head, pullLimit }, options)]),
-    };
-  });
+function fetchTogether(phone, { cursor, ahead, head, pullLimit }, signal) {
+  async function fetchInTurn(since, at) {
+    if (at > 0) await new Promise((resolve) => setTimeout(resolve, at * MS_BETWEEN_PAGES));
+    if (signal.aborted) return null;
+    const options = { signals: [signal], ...(at < ahead.length && { ahead: 0 }) };
+    return fetchPage(phone, { cursor: since, head, pullLimit }, options);
+  }
+  return [cursor, ...ahead].map((since, at) => ({
+    since,
+    head,
+    settled: Promise.allSettled([fetchInTurn(since, at)]),
+  }));
 }
 
 /**
@@ -72,7 +77,7 @@ export async function* pagesFrom(phone, page) {
     while (page.more) {
       // Once the log has moved, pages that were asked for earlier may leave out a record that moved with it.
       const fits = coming[0]?.since === page.cursor && coming[0].head === page.head;
-      if (!fits) coming = fetchTogether(phone, page, [leaving.signal]);
+      if (!fits) coming = fetchTogether(phone, page, leaving.signal);
       yield page;
       const [{ status, value, reason }] = await coming.shift().settled;
       if (status === "rejected") throw reason;

@@ -1,4 +1,4 @@
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 import { signIn } from "../../../../backend/testing/client.js";
 import { changeOf, entryOf, push, store } from "../../../../backend/testing/work.js";
 import { NETWORKS } from "../../../testing/device.js";
@@ -26,8 +26,9 @@ async function newPhoneOfLongLogbook(network) {
 
 test("a long download has up to 4 pages on their way at once, and fetches none twice", async () => {
   let [travelling, most] = [0, 0];
-  const { phone, pulls } = await newPhoneOfLongLogbook((_, send) => {
+  const { phone, pulls } = await newPhoneOfLongLogbook(async (number, send) => {
     most = Math.max(most, (travelling += 1));
+    if (number > 1) await vi.waitUntil(() => pulls() >= 5, 10_000);
     return send().finally(() => (travelling -= 1));
   });
 
