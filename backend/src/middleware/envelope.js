@@ -25,13 +25,15 @@ export function reply(produce) {
 }
 
 /**
- * Like `reply`, for data that is JSON text already.
- * @param {(request: import("express").Request) => Promise<string>} produce
+ * Like `reply`, for data that is JSON text already, in pieces.
+ * @param {(request: import("express").Request) => Promise<string[]>} produce
  * @returns {import("express").RequestHandler}
  */
 export function replyWithJson(produce) {
   return async (request, response) => {
-    response.type("json").send(`{"success":true,"data":${await produce(request)}}`);
+    const pieces = ['{"success":true,"data":', ...(await produce(request)), "}"];
+    // Joined first, one character outside Latin-1 would make the whole text three times as slow to encode.
+    response.type("json").send(Buffer.concat(pieces.map((piece) => Buffer.from(piece))));
   };
 }
 

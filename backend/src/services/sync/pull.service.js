@@ -29,7 +29,7 @@ async function pullPage(context, trx, student, { since: cursor, head: knownHead,
  * @param {import("../../context.js").Context} context
  * @param {import("../auth/session.service.js").User} student with the end of their log as it was a moment ago
  * @param {{ since?: string, head?: string, limit: number, ahead: number, format: number }} request
- * @returns {Promise<string>} the reply, as JSON
+ * @returns {Promise<string[]>} the pieces of the reply's JSON
  */
 export async function pullChanges(context, student, request) {
   const now = context.clock.now();
@@ -41,8 +41,13 @@ export async function pullChanges(context, student, request) {
   await noteSync(context.db, student, now);
 
   const lists = { entries: [], shifts: [], messages: [], deleted: [] };
-  for (const { list, json } of changes) lists[list].push(json);
+  for (const { list, json } of changes) lists[list].push(lists[list].length > 0 ? `,${json}` : json);
   const { skillListVersion } = page.reference ?? student;
   const fields = JSON.stringify({ ...page, serverTime: utcStamp(now), skillListVersion }).slice(1, -1);
-  return `{${fields},${Object.entries(lists).map(([name, items]) => `"${name}":[${items.join()}]`)}}`;
+  return [
+    "{",
+    fields,
+    ...Object.entries(lists).flatMap(([name, items]) => [`,"${name}":[`, ...items, "]"]),
+    "}",
+  ];
 }
