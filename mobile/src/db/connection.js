@@ -19,9 +19,11 @@ import { explainFullStorage } from "./storageError.js";
  * @property {() => Promise<void>} close
  */
 
+// Entries pack badly into pages of the usual 4 KB. A database that exists keeps the size that it has.
 // FULL, because the phone tells the student "saved" and its battery may die the next moment.
 // A bulk insert copies each page that it changes to temporary storage, which in a file slows a long download.
 const PRAGMAS = `
+  PRAGMA page_size = 16384;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA busy_timeout = 5000;

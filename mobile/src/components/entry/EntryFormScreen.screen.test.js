@@ -19,6 +19,7 @@ import {
   tap,
   waitFor,
 } from "../../../testing/screens";
+import { fillStorage } from "../../../testing/fullStorage.js";
 
 const aJpeg = (mark) => Uint8Array.from([0xff, 0xd8, 0xff, mark]);
 const query = (sql) => openLogbook().db.read((tx) => tx.all(sql));
@@ -219,9 +220,7 @@ test("a full disk is reported, the text stays, and saving works once there is ro
   const text = "観察".repeat(1900);
   await openNewEntry("Journal");
   await see("Autosaved on this phone");
-  await query("VACUUM");
-  // SQLite takes this as "no more pages than there are now".
-  await query("PRAGMA max_page_count = 1");
+  const makeRoom = await fillStorage(query);
 
   await fill("Your reflection", text);
   await tap("Save draft");
@@ -230,7 +229,7 @@ test("a full disk is reported, the text stays, and saving works once there is ro
   await seeNo("Autosaved on this phone");
   expect(await textIn("Your reflection")).toBe(text);
 
-  await query("PRAGMA max_page_count = 100000");
+  await makeRoom();
   await tap("Save draft");
   expect((await onlyEntry()).narrative).toBe(text);
 });
