@@ -1,8 +1,9 @@
 import path from "node:path";
+import { countOf } from "@practicum-logbook/domain";
 import { openSecrets } from "../config/secrets.js";
 import { fingerprintOf, wrongSecrets } from "../context.js";
 import { backUpDatabase, backupMatches, restoreDatabase } from "../db/backup.js";
-import { announceRestore } from "../services/messaging/restoreMail.service.js";
+import { finishRestore } from "../services/revocations/replay.service.js";
 import { utcStamp } from "../utils/time.js";
 import { loadExistingSettings, loadSettings, withContext } from "./installation.js";
 
@@ -18,15 +19,43 @@ export async function backup(file) {
   console.log(target);
 }
 
+const FAULTS = {
+  missing: "is missing",
+  damaged: "is damaged or can't be opened",
+  partial: "does not cover all the time since the backup",
+};
+
+function describeReplay({ revocationsFile }, { file, updatedAt, made, left }) {
+  const lines = [
+    "Restored. Phones will send back their newer work, and coordinators will be mailed what to do again.",
+  ];
+  if (file === "whole" || made > 0)
+    lines.push(`Made ${countOf(made, "change", "changes")} again from ${revocationsFile}.`);
+  if (left.length > 0)
+    lines.push(`That mail names ${countOf(left.length, "change", "changes")} that could not be made again.`);
+  if (file === "whole") {
+    lines.push(
+      `That file was last written at ${utcStamp(updatedAt)}. If the server ran for over a minute after that, restore again with --old-revocations.`,
+    );
+  } else {
+    lines.push(
+      `${revocationsFile} ${FAULTS[file]}, so PINs, passkeys, sessions and logins that were ended since the backup may work again.`,
+      "Everyone with a PIN will be mailed to check it. If you have a better copy of that file, restore again with it.",
+    );
+  }
+  return lines.join("\n");
+}
+
 /**
  * Restores a backup. The secrets are checked first, since a restored database would block the next try.
  * @param {string} file
+ * @param {{ oldRevocations?: boolean }} options
  */
-export async function restore(file) {
+export async function restore(file, { oldRevocations }) {
   const settings = loadExistingSettings();
   const fingerprint = fingerprintOf(openSecrets(settings.secretsFile));
   if (!(await backupMatches(settings, file, fingerprint))) throw wrongSecrets(settings);
   await restoreDatabase(settings, file);
-  await withContext(settings, announceRestore);
-  console.log("Restored. Phones will send back their newer work, and staff will be mailed what to do again.");
+  const replay = await withContext(settings, (context) => finishRestore(context, { isOld: oldRevocations }));
+  console.log(describeReplay(settings, replay));
 }

@@ -58,7 +58,9 @@ listening(
 command("backup [file]", "copy the database, without the secrets, to a new file; safe while serving").action(
   run("backup", "backup"),
 );
-command("restore <file>", "fill an empty database from a backup").action(run("backup", "restore"));
+command("restore <file>", "fill an empty database from a backup, and revoke again what was revoked since")
+  .option("--old-revocations", "the revocations file is an old copy, so mail staff what to check")
+  .action(run("backup", "restore"));
 
 command("pin-keys", "print the public PIN keys, as APP_PIN_KEYS for a release build").action(
   run("keys", "printKeys"),

@@ -49,6 +49,7 @@ const environmentSchema = z.object({
   PORT: wholeNumber(0, 65535).default(3000),
   DATA_DIR: z.string().default(".data"),
   SECRETS_FILE: text,
+  REVOCATIONS_FILE: text,
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: "must start with postgres://" }).optional(),
   PUBLIC_URL: z.url({ protocol: /^https?$/, error: "must start with https://" }).optional(),
   SMTP_URL: z
@@ -103,6 +104,8 @@ export function readSettings(environment) {
     port: env.PORT,
     dataDir,
     secretsFile: path.resolve(env.SECRETS_FILE ?? path.join(dataDir, "secrets.json")),
+    // Not beside the secrets, which may be mounted read-only.
+    revocationsFile: path.resolve(env.REVOCATIONS_FILE ?? path.join(dataDir, "revocations.db")),
     databaseUrl: env.DATABASE_URL,
     databaseFile: path.join(dataDir, "logbook.sqlite"),
     // Left unset, it becomes the local address once the port is known.

@@ -17,6 +17,8 @@ const ATTEMPTS = 4;
 // A deadlock, or a row that a parallel transaction inserted first: the next attempt sees its outcome.
 const WORTH_RETRYING = new Set(["40P01", "23505"]);
 
+const followUps = new WeakMap();
+
 /** @typedef {import("knex").Knex} Database a connection pool or a transaction */
 
 /**
@@ -74,6 +76,14 @@ function postgresConfig(connectionString) {
   return { client: "pg", connection: { connectionString }, pool: { min: 0, max: 10 } };
 }
 
+function commit(db, work) {
+  if (!isPostgres(db)) return inSharedCommit(db, work);
+  return retrying(
+    ({ code }) => WORTH_RETRYING.has(code),
+    () => db.transaction(work),
+  );
+}
+
 /**
  * Runs work that writes, all or nothing. It may be run again, so it must change nothing but the database.
  * On PostgreSQL, lock students (through the log) before any other row but a request's key.
@@ -83,13 +93,21 @@ function postgresConfig(connectionString) {
  * @param {(trx: Database) => Promise<T>} work
  * @returns {Promise<T>}
  */
-export function writeTransaction(db, work) {
+export async function writeTransaction(db, work) {
   if (db.isTransaction) return work(db);
-  if (!isPostgres(db)) return inSharedCommit(db, work);
-  return retrying(
-    ({ code }) => WORTH_RETRYING.has(code),
-    () => db.transaction(work),
-  );
+  let committed;
+  const outcome = await commit(db, (trx) => work((committed = trx)));
+  for (const step of followUps.get(committed) ?? []) await step(db);
+  return outcome;
+}
+
+/**
+ * Has `writeTransaction` take a step once it has committed, and before it returns.
+ * @param {Database} trx
+ * @param {(db: Database) => Promise<void>} step
+ */
+export function afterCommit(trx, step) {
+  followUps.set(trx, [...(followUps.get(trx) ?? []), step]);
 }
 
 /**

@@ -63,3 +63,16 @@ export function updatePinFailures(trx, pins) {
 export async function deletePin(trx, preceptorId) {
   await trx("pins").where({ preceptorId }).update({ verifier: null });
 }
+
+/**
+ * The sign-offs that a preceptor's PIN has proved from a time on, and that still count.
+ * @param {Database} db
+ * @param {string} preceptorId
+ * @param {string} since
+ * @returns {Promise<object[]>}
+ */
+export function listProvedByPin(db, preceptorId, since) {
+  return db("signOffs")
+    .where({ preceptorId, channel: "device", failure: null, disownedAt: null })
+    .where("checkedAt", ">=", since);
+}

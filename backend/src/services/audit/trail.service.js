@@ -6,7 +6,10 @@ import { utcStamp } from "../../utils/time.js";
 
 /** @typedef {import("../../context.js").Context} Context */
 /** @typedef {import("../../db/database.js").Database} Database */
-/** @typedef {{ id: string, deviceId?: string } | null} Actor `null` for the operator's commands */
+/**
+ * @typedef {{ id?: string, deviceId?: string, remark?: string } | null} Actor `null` for the operator's
+ *   commands. A `remark` is added to the detail of each of their events.
+ */
 
 /**
  * @typedef {object} NewEvent
@@ -114,7 +117,7 @@ export async function openLog({ clock, secrets }, trx, studentIds, actor) {
         contentHash: fields.contentHash ?? null,
         copyHash: fields.copyHash ?? null,
         foundHash: fields.foundHash ?? null,
-        detail: fields.detail ?? null,
+        detail: actor?.remark ? `${fields.detail} (${actor.remark})` : (fields.detail ?? null),
         actorId: fields.actorId ?? actor?.id ?? null,
         deviceId: actor?.deviceId ?? null,
         at: fields.at ?? serverAt,

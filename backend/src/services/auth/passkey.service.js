@@ -16,6 +16,7 @@ import {
 } from "../../db/auth/passkeys.queries.js";
 import { Refusal } from "../../utils/refusal.js";
 import { queueMail } from "../messaging/outbox.service.js";
+import { keepRevocation } from "../revocations/revocations.service.js";
 import { assertTypedAnswer, assertTypedEnrolment } from "./passkeyContents.js";
 
 /** @typedef {import("../../context.js").Context} Context */
@@ -125,7 +126,13 @@ export async function enrolPasskey(context, user, response) {
  * @param {Account} user
  * @returns {Promise<void>}
  */
-export const removePasskeys = ({ db }, user) => deletePasskeys(db, user.id);
+export function removePasskeys(context, user) {
+  return writeTransaction(context.db, async (trx) => {
+    if ((await listPasskeys(trx, user.id)).length === 0) return;
+    await deletePasskeys(trx, user.id);
+    await keepRevocation(context, trx, "passkeys", user, {});
+  });
+}
 
 /**
  * The options for signing in to an address with a passkey of one of its logins.

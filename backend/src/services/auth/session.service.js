@@ -16,6 +16,7 @@ import {
 import { spendCode } from "../../db/auth/signIn.queries.js";
 import { newServerId, sha256Hex } from "../../utils/crypto.js";
 import { Refusal } from "../../utils/refusal.js";
+import { keepRevocation } from "../revocations/revocations.service.js";
 
 /** @typedef {import("../../context.js").Context} Context */
 /** @typedef {{ sessionToken: string, refreshToken: string }} Tokens */
@@ -116,6 +117,18 @@ export function refreshSession(context, refreshToken) {
 }
 
 /**
+ * Stores a sign-out.
+ * @param {Context} _context
+ * @param {import("../../db/database.js").Database} trx
+ * @param {{ id: string }} user
+ * @param {{ sessionId: string, deviceId: string, isBack: boolean }} ended `isBack` if they have signed in there again
+ */
+export async function endSession(_context, trx, { id: userId }, { sessionId, deviceId, isBack }) {
+  await deleteSession(trx, sessionId);
+  if (!isBack) await dropDevice(trx, { userId, deviceId });
+}
+
+/**
  * Ends a session and stops notifications to its device. Its token may have expired, so a device that signs
  * out with no signal can finish later without keeping a token that opens anything.
  * @param {Context} context
@@ -125,9 +138,10 @@ export function refreshSession(context, refreshToken) {
 export async function signOut(context, sessionToken) {
   const sessionId = sessionIdIn(context, sessionToken, true);
   await writeTransaction(context.db, async (trx) => {
-    const { id: userId, deviceId } = await userOf(trx, sessionId, (work) => work(trx));
-    const isBack = await isSuperseded(trx, { sessionId, userId, deviceId });
-    await deleteSession(trx, sessionId);
-    if (!isBack) await dropDevice(trx, { userId, deviceId });
+    const user = await userOf(trx, sessionId, (work) => work(trx));
+    const { id: userId, deviceId } = user;
+    const ended = { sessionId, deviceId, isBack: await isSuperseded(trx, { sessionId, userId, deviceId }) };
+    await endSession(context, trx, user, ended);
+    await keepRevocation(context, trx, "session", user, ended);
   });
 }

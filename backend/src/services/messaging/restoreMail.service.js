@@ -10,46 +10,60 @@ const pinMail = (site, program, { email }) => ({
   to: email,
   subject: `Check your sign-off PIN for ${program.name}`,
   text: [
-    `${restored(program)} Your PIN is now the one that you had when it was taken.`,
+    `${restored(program)} Your PIN may now be the one that you had when it was taken.`,
     `If you have changed your PIN lately, set it again here:\n${site}/pin`,
     "Otherwise you have nothing to do.",
   ].join("\n\n"),
 });
 
-const coordinatorMail = (site, program, { email }) => ({
+const LOST = [
+  "an import, a new person, or a change to names, cohorts or placements",
+  "a redaction or a decision that has not come back once its student has synced",
+];
+const REVOKED = [
+  "switching a login off, correcting an address, changing a role, or deleting a person",
+  "recording that a student has finished",
+];
+
+const listOf = (lines) => lines.map((line) => `- ${line}`).join("\n");
+
+const coordinatorMail = (site, program, { email }, { isWhole, left }) => ({
   to: email,
   subject: `${program.name} was restored from a backup`,
   text: [
     `${restored(program)} Students' phones send their newer work back when they next sync.`,
     "Ask whoever runs the server when the backup was taken. If you did any of these since, do them again:",
-    [
-      "- switching a login off, or correcting an address",
-      "- an import, or a change to people or placements",
-      "- recording that a student has finished",
-      "- a redaction or a decision that has not come back once its student has synced",
-    ].join("\n"),
-    `Preceptors have been asked to check their PINs.\n${site}/people`,
+    listOf(isWhole ? LOST : [...REVOKED, ...LOST]),
+    ...(left.length > 0 ? ["Then make these changes again, which the server could not:", listOf(left)] : []),
+    ...(isWhole ? [] : ["Preceptors have been asked to check their PINs."]),
+    `${site}/people`,
   ].join("\n\n"),
 });
 
-async function mailsFor(trx, site, programId) {
+async function mailsFor(trx, site, programId, replay) {
   const program = await findProgram(trx, programId);
   const people = (await listPeople(trx, programId)).filter(({ disabledAt }) => !disabledAt);
-  const pinHolders = new Set(await listPinHolders(trx, programId));
+  const isWhole = replay.file === "whole";
+  const left = replay.left.filter((one) => one.programId === programId).map(({ words }) => words);
+  const toCheck = new Set(isWhole ? [] : await listPinHolders(trx, programId));
+  const coordinators = people.filter(({ role }) => role === "coordinator");
   return [
-    ...people.filter(({ role }) => role === "coordinator").map((one) => coordinatorMail(site, program, one)),
-    ...people.filter(({ id }) => pinHolders.has(id)).map((one) => pinMail(site, program, one)),
+    ...coordinators.map((one) => coordinatorMail(site, program, one, { isWhole, left })),
+    ...people.filter(({ id }) => toCheck.has(id)).map((one) => pinMail(site, program, one)),
   ];
 }
 
 /**
- * Mails coordinators, and those with a PIN, what a restore has undone that no phone can bring back.
+ * Mails coordinators what a restore has undone that no phone can bring back. Unless the revocations file was
+ * whole, those with a PIN are mailed too.
  * @param {import("../../context.js").Context} context
+ * @param {import("../revocations/replay.service.js").Replay} replay
  * @returns {Promise<void>}
  */
-export function announceRestore(context) {
+export function announceRestore(context, replay) {
   const site = `${context.settings.publicUrl ?? ""}/site`;
   return writeTransaction(context.db, async (trx) => {
-    for (const id of await listProgramIds(trx)) await queueMail(context, trx, await mailsFor(trx, site, id));
+    for (const id of await listProgramIds(trx))
+      await queueMail(context, trx, await mailsFor(trx, site, id, replay));
   });
 }

@@ -16,6 +16,8 @@ import { invitationMail, movedLoginMail } from "./invitations.js";
 import { logReferenceChange } from "../audit/trail.service.js";
 import { readBounces } from "../messaging/bounces.js";
 import { queueMail } from "../messaging/outbox.service.js";
+import { keepProvedSignOffs } from "../revocations/provedSignOffs.js";
+import { keepRevocation } from "../revocations/revocations.service.js";
 import { notFound } from "../../utils/refusal.js";
 import { utcStamp } from "../../utils/time.js";
 
@@ -79,11 +81,33 @@ export function inviteAgain(context, { programId }, id) {
   });
 }
 
-const loginWords = (email, isActive) => ({ Address: email, Switched: isActive ? "on" : "off" });
+const loginWords = ({ email, disabledAt }) => ({ Address: email, Switched: disabledAt ? "off" : "on" });
 
 /**
- * Corrects a person's address, or switches their login off or on. Either way, whoever was signed in is
- * signed out. A mistyped address may have reached a stranger, so a correction also removes the PIN.
+ * Stores a changed login, and signs out whoever had it. A mistyped address may have reached a stranger, so a
+ * correction also removes the PIN.
+ * @param {Context} context
+ * @param {import("../../db/database.js").Database} trx
+ * @param {import("../../db/program/people.queries.js").Person} person
+ * @param {{ email: string, disabledAt: string | null }} login
+ * @param {import("../audit/trail.service.js").Actor} actor
+ */
+export async function saveLogin(context, trx, person, login, actor) {
+  const { id } = person;
+  const isMoved = login.email !== person.email;
+  if (isMoved && (await findPeopleByEmail(trx, [login.email], person)).size > 0) {
+    assertNoProblems("address_taken", { email: "Someone else already has a login with that address." });
+  }
+  const studentIds = person.role === "student" ? [id] : await listStudentsOfPreceptors(trx, [id]);
+  const change = describeChange({ subject: person.name }, loginWords(person), loginWords(login));
+  if (change) await logReferenceChange(context, trx, studentIds, actor, inTrailWords("Login", [change]));
+  await updateLogin(trx, id, login);
+  await revokeAccess(trx, id);
+  if (isMoved) await deletePin(trx, id);
+}
+
+/**
+ * Corrects a person's address, or switches their login off or on.
  * @param {Context} context
  * @param {User} user
  * @param {string} id
@@ -104,30 +128,12 @@ export function changeLogin(context, user, id, change) {
         "A slip would lock you out, so ask another coordinator to change your login.",
       );
     }
-    if (isMoved && (await findPeopleByEmail(trx, [email], person)).size > 0) {
-      assertNoProblems("address_taken", { email: "Someone else already has a login with that address." });
-    }
 
-    const isStudent = person.role === "student";
-    const studentIds = isStudent ? [id] : await listStudentsOfPreceptors(trx, [id]);
-    await logReferenceChange(
-      context,
-      trx,
-      studentIds,
-      user,
-      inTrailWords("Login", [
-        describeChange(
-          { subject: person.name },
-          loginWords(person.email, !person.disabledAt),
-          loginWords(email, active),
-        ),
-      ]),
-    );
     const login = { email, disabledAt: active ? null : (person.disabledAt ?? utcStamp(context.clock.now())) };
-    await updateLogin(trx, id, login);
-    await revokeAccess(trx, id);
+    await saveLogin(context, trx, person, login, user);
+    await keepProvedSignOffs(context, trx, person);
+    await keepRevocation(context, trx, "login", person, login, user);
     if (isMoved) {
-      await deletePin(trx, id);
       const welcome = active ? [invitationMail(context, program, { ...person, email })] : [];
       await queueMail(context, trx, [movedLoginMail(program, person, user), ...welcome]);
     }

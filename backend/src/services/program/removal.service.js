@@ -6,11 +6,29 @@ import { listStudentsOfPreceptors } from "../../db/sync/reference.queries.js";
 import { deleteCohort, deletePerson } from "../../db/program/removal.queries.js";
 import { notFound, Refusal } from "../../utils/refusal.js";
 import { logReferenceChange } from "../audit/trail.service.js";
+import { keepRevocation } from "../revocations/revocations.service.js";
 
 /** @typedef {import("../../context.js").Context} Context */
 /** @typedef {import("../auth/session.service.js").User} User */
 
 const inUse = (message) => new Refusal("conflict", "in_use", message);
+
+/**
+ * Deletes a person, and tells their students' phones.
+ * @param {Context} context
+ * @param {import("../../db/database.js").Database} trx
+ * @param {import("../../db/program/people.queries.js").Person} person
+ * @param {object} _change
+ * @param {import("../audit/trail.service.js").Actor} actor
+ * @throws {Refusal} if they have records
+ */
+export async function saveRemoval(context, trx, { id, name, role }, _change, actor) {
+  // This locks a student, so that no push can slip in while they are being deleted.
+  const studentIds = role === "student" ? [id] : await listStudentsOfPreceptors(trx, [id]);
+  await logReferenceChange(context, trx, studentIds, actor, `Preceptor: ${name} deleted`);
+  if (!(await deletePerson(trx, id)))
+    throw inUse(`${name} has records, so the login stays. Switch it off instead.`);
+}
 
 /**
  * Deletes a person who was added by mistake.
@@ -26,11 +44,8 @@ export async function removePerson(context, user, id) {
     await findProgram(trx, user.programId, { lock: true });
     const [person] = await listPeople(trx, user.programId, { id });
     if (!person) throw notFound("person");
-    // This locks a student, so that no push can slip in while they are being deleted.
-    const studentIds = person.role === "student" ? [id] : await listStudentsOfPreceptors(trx, [id]);
-    await logReferenceChange(context, trx, studentIds, user, `Preceptor: ${person.name} deleted`);
-    if (!(await deletePerson(trx, id)))
-      throw inUse(`${person.name} has records, so the login stays. Switch it off instead.`);
+    await saveRemoval(context, trx, person, {}, user);
+    await keepRevocation(context, trx, "removal", person, {}, user);
   });
 }
 

@@ -6,6 +6,7 @@ import { findSpoiledSittings, findUsedSignOffIds } from "../../db/signOff/signOf
 import { decide, fileSignOff, signerRefusal } from "./decision.js";
 import { countFailure, lockedUntil, predatesPin } from "./pinLock.js";
 import { accepted, pinFailed, refused } from "../records/results.js";
+import { findProvedSigners } from "../revocations/provedSignOffs.js";
 import { proofReader } from "./proofs.js";
 import { conflictWith, hasMovedOn, ownRecord, signatureMissing } from "./signedRecord.js";
 
@@ -34,7 +35,9 @@ async function loadFacts(trx, studentId, signOffs) {
 }
 
 /** Finds a sign-off's preceptor and PIN, or throws the reason to refuse it. */
-function signerOf(signOff, record, isLate, { assignments, pins, signatures }) {
+function signerOf(signOff, record, isLate, { assignments, pins, provedSigners }) {
+  const proved = provedSigners.get(signOff);
+  if (proved) return { preceptor: proved, wasProved: true };
   // A record that has moved on may since have been given another placement.
   const preceptor = assignments.find(
     ({ id, placementId }) =>
@@ -43,7 +46,6 @@ function signerOf(signOff, record, isLate, { assignments, pins, signatures }) {
   if (!preceptor) throw new RuleError("unknown_preceptor", "That preceptor is not listed on this placement.");
   const pin = pins.get(preceptor.id);
   if (!pin?.verifier) throw new RuleError("no_pin", `${preceptor.name} has not set a sign-off PIN yet.`);
-  if (!signatures.has(signOff.signatureId)) throw signatureMissing();
   return { preceptor, pin };
 }
 
@@ -64,11 +66,17 @@ export async function openDeviceSignOffs({ secrets }, trx, push, signOffs) {
   const { student, changes } = push;
   const { now } = changes.log;
   const facts = await loadFacts(trx, student.id, signOffs);
+  const withEndedPin = signOffs.filter(({ preceptorId, signedAt }) => {
+    const pin = facts.pins.get(preceptorId);
+    return !pin?.verifier || predatesPin(pin, signedAt);
+  });
+  facts.provedSigners = await findProvedSigners(secrets, trx, withEndedPin);
   const readProof = proofReader(secrets.pinKeys());
   const failedPins = new Set();
 
-  async function findFailure(signOff, { pin }, sittingPublic, isProvedBy) {
+  async function findFailure(signOff, { pin, wasProved }, sittingPublic, isProvedBy) {
     if (facts.spoiled.has(sittingPublic)) return facts.spoiled.get(sittingPublic);
+    if (wasProved) return null;
     if (predatesPin(pin, signOff.signedAt)) return "pin_changed";
     if (lockedUntil(pin, now)) return "unchecked";
     if (await isProvedBy(secrets.unseal(pin.verifier), signOff)) return null;
@@ -94,6 +102,7 @@ export async function openDeviceSignOffs({ secrets }, trx, push, signOffs) {
   async function check({ id: changeId, at, record: signOff }, record) {
     const isLate = hasMovedOn(record, signOff);
     const signer = signerOf(signOff, record, isLate, facts);
+    if (!facts.signatures.has(signOff.signatureId)) throw signatureMissing();
     const proof = parsePinProof(signOff.pinProof);
     const isProvedBy = await readProof(proof);
     if (facts.usedIds.has(signOff.id)) return conflictWith(record);

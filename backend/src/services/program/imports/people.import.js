@@ -1,11 +1,13 @@
-import { countOf, groupBy, nameKey, STAFF_ROLES } from "@practicum-logbook/domain";
+import { countOf, groupBy, nameKey, RuleError, STAFF_ROLES } from "@practicum-logbook/domain";
 import { insertRows } from "../../../db/bulk.js";
 import { findPeopleByEmail, listCohorts, listPeople } from "../../../db/program/people.queries.js";
+import { findProgram } from "../../../db/program/program.queries.js";
 import { listStudentsOfPreceptors } from "../../../db/sync/reference.queries.js";
 import { stableIds } from "../../../utils/crypto.js";
 import { invitationMail } from "../invitations.js";
 import { logReferenceChange, logReferenceChanges } from "../../audit/trail.service.js";
 import { queueMail } from "../../messaging/outbox.service.js";
+import { keepRevocation } from "../../revocations/revocations.service.js";
 import { choiceCell, emailCell, textCell } from "./cells.js";
 import { describeChange, inTrailWords, readRows } from "./rows.js";
 
@@ -148,6 +150,30 @@ function planFor(job, rows, newCohorts = []) {
   };
 }
 
+// A new coordinator is kept too, since they may be the one who switches the others off.
+async function keepRoles({ context, trx, user, program }, rows) {
+  for (const { id, name, familyName, email, role, stored } of rows) {
+    if (stored ? stored.role === role : role !== "coordinator") continue;
+    const person = { id, programId: program.id, name, familyName, email, role };
+    await keepRevocation(context, trx, "role", person, person, user);
+  }
+}
+
+/**
+ * Gives a member of staff a role, as an import of their row would.
+ * @param {import("../../../context.js").Context} context
+ * @param {import("../../../db/database.js").Database} trx
+ * @param {import("../../../db/program/people.queries.js").Person | undefined} stored
+ * @param {object} person who is added if none is stored
+ * @param {import("../../audit/trail.service.js").Actor} actor
+ */
+export async function saveRole(context, trx, stored, person, actor) {
+  if (!stored && (await findPeopleByEmail(trx, [person.email], person)).size > 0)
+    throw new RuleError("address_taken", `Someone else has the address ${person.email}.`);
+  const job = { context, trx, user: actor, program: await findProgram(trx, person.programId) };
+  await planFor(job, [{ ...(stored ?? person), role: person.role, stored }]).save();
+}
+
 /**
  * Plans the logins of preceptors, instructors and coordinators.
  * @param {ImportJob} job
@@ -155,7 +181,9 @@ function planFor(job, rows, newCohorts = []) {
  */
 export async function planStaff(job) {
   const rows = readRows(job, formatWith({ role: choiceCell(STAFF_ROLES) }));
-  return planFor(job, await matchPeople(job, rows));
+  const staff = await matchPeople(job, rows);
+  const plan = planFor(job, staff);
+  return { ...plan, save: () => plan.save().then(() => keepRoles(job, staff)) };
 }
 
 function warnOfVersion({ program, warn }, { line, name, cohortName, stored }, cohorts) {

@@ -1,0 +1,68 @@
+import fs from "node:fs";
+import path from "node:path";
+import { RuleError } from "@practicum-logbook/domain";
+import knex from "knex";
+
+// The file is a SQLite database of its own, so each write is flushed and whole, and processes can share it.
+
+/** @typedef {import("../database.js").Database} Database */
+
+const SCHEMA = [
+  `create table if not exists revocations
+    (seq integer primary key, id text unique, kind text, userId text, at integer, sealed text)`,
+  "create index if not exists revocations_at on revocations (at)",
+  "create table if not exists updated (id integer primary key, at integer)",
+];
+
+const unusable = (file, { message }) =>
+  new RuleError(
+    "bad_revocations",
+    `${file} can't be used (${message.split(" - ").at(-1)}). ` +
+      "If it is damaged, move it away. Otherwise point REVOCATIONS_FILE at a place that the server can write to.",
+  );
+
+/**
+ * Opens the revocations file, making it if need be. Close it with `destroy()`. Begin no transaction on it:
+ * another request of this process would block while it waited for the lock.
+ * @param {string} file
+ * @param {{ check?: boolean }} [options] `check` reads it all, to find any damage now
+ * @returns {Promise<Database>}
+ * @throws {RuleError} if it is damaged, or can't be made
+ */
+export async function openRevocationsFile(file, { check } = {}) {
+  const copy = knex({
+    client: "better-sqlite3",
+    connection: { filename: file },
+    useNullAsDefault: true,
+    compileSqlOnError: false,
+  });
+  try {
+    fs.mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
+    fs.closeSync(fs.openSync(file, "a", 0o600));
+    for (const statement of SCHEMA) await copy.raw(statement);
+    if (check && (await copy.raw("pragma integrity_check(1)"))[0].integrity_check !== "ok")
+      throw new Error("it fails SQLite's check");
+    return copy;
+  } catch (error) {
+    await copy.destroy();
+    throw unusable(file, error);
+  }
+}
+
+/**
+ * When the file was last brought up to date.
+ * @param {Database} copy
+ * @returns {Promise<number>} 0 if never
+ */
+export async function findUpdatedAt(copy) {
+  return (await copy("updated").first())?.at ?? 0;
+}
+
+/**
+ * Notes that the file has all that the database had at a time.
+ * @param {Database} copy
+ * @param {number} at
+ */
+export async function saveUpdatedAt(copy, at) {
+  await copy("updated").insert({ id: 1, at }).onConflict("id").merge();
+}

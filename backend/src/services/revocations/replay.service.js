@@ -1,0 +1,143 @@
+import fs from "node:fs";
+import { RuleError } from "@practicum-logbook/domain";
+import { deletePasskeys } from "../../db/auth/passkeys.queries.js";
+import { writeTransaction } from "../../db/database.js";
+import { listPeople } from "../../db/program/people.queries.js";
+import { findProgram } from "../../db/program/program.queries.js";
+import {
+  findRevocation,
+  insertRevocation,
+  listRevocations,
+} from "../../db/revocations/revocations.queries.js";
+import { findUpdatedAt, openRevocationsFile } from "../../db/revocations/revocationsFile.js";
+import { endSession } from "../auth/session.service.js";
+import { announceRestore } from "../messaging/restoreMail.service.js";
+import { saveRole } from "../program/imports/people.import.js";
+import { saveLogin } from "../program/people.service.js";
+import { saveRemoval } from "../program/removal.service.js";
+import { saveVerifier } from "../signOff/pin.service.js";
+import { matters } from "./revocations.service.js";
+
+/** @typedef {import("../../context.js").Context} Context */
+
+/**
+ * @typedef {object} Replay
+ * @property {"whole" | "partial" | "missing" | "damaged"} file "whole" if it has all that the database had
+ * @property {number} [updatedAt] when the file was last brought up to date
+ * @property {number} made how many changes were made again
+ * @property {{ programId: string, words: string }[]} left those that could not be, for coordinators to make
+ */
+
+// `save` is what made the change. `words` names it if it must be done by hand. Of those that `set` something,
+// only the latest may stand.
+const KINDS = {
+  session: { save: endSession },
+  passkeys: { save: (_context, trx, { id }) => deletePasskeys(trx, id) },
+  pin: { save: saveVerifier, sets: true },
+  login: {
+    save: saveLogin,
+    sets: true,
+    words: ({ email, disabledAt }) => `switched ${disabledAt ? "off" : "on"}, with the address ${email}`,
+  },
+  role: { save: saveRole, sets: true, adds: true, words: ({ role }) => `given the role of ${role}` },
+  removal: { save: saveRemoval, words: () => "deleted" },
+};
+
+const REMARK = "made again after a restore";
+const subjectOf = ({ kind, userId }) => `${kind} ${userId}`;
+const refusal = (message) => new RuleError("not_replayed", message);
+
+function without(revocations, others) {
+  const ids = new Set(others.map(({ id }) => id));
+  return revocations.filter(({ id }) => !ids.has(id));
+}
+
+function unsealed(secrets, { sealed }) {
+  try {
+    return JSON.parse(secrets.unseal(sealed));
+  } catch {
+    // It was altered, or made with other secrets. The file then counts as partial.
+    return null;
+  }
+}
+
+async function makeAgain(context, trx, { kind, userId }, { programId, actorId, change }) {
+  const { save, adds, words } = KINDS[kind];
+  if (!(await findProgram(trx, programId, { lock: true }))) throw refusal("The backup lacks their program.");
+  const [person] = await listPeople(trx, programId, { id: userId });
+  if (!person && !adds) throw refusal("They were added after the backup.");
+  const [actor] = await listPeople(trx, programId, { id: actorId });
+  await save(context, trx, person, change, { id: actor?.id, remark: REMARK });
+  if (words && (await listPeople(trx, programId, { role: "coordinator" })).every((one) => one.disabledAt))
+    throw refusal("That would have left the program with no coordinator.");
+}
+
+async function replayFrom(context, trx, copy) {
+  const now = context.clock.now();
+  const current = async (store) => (await listRevocations(store)).filter((one) => matters(one, now));
+  // The file is read first, since a running process writes to it last.
+  const [copied, stored] = [await current(copy), await current(trx)];
+  const uncopied = without(stored, copied);
+  const setSince = new Set(uncopied.map(subjectOf));
+  const replay = { file: uncopied.length > 0 ? "partial" : "whole", made: 0, left: [] };
+
+  for (const { id } of without(copied, stored).filter(({ kind }) => kind !== "start")) {
+    const revocation = await findRevocation(copy, id);
+    const facts = unsealed(context.secrets, revocation);
+    if (!facts) replay.file = "partial";
+    if (!facts || !(await insertRevocation(trx, revocation))) continue;
+    const { save, sets, words } = KINDS[revocation.kind] ?? {};
+    if (!save || (sets && setSince.has(subjectOf(revocation)))) continue;
+    try {
+      await trx.transaction((part) => makeAgain(context, part, revocation, facts));
+      replay.made++;
+    } catch (error) {
+      if (!(error instanceof RuleError)) throw error;
+      const { programId, name, change } = facts;
+      if (words) replay.left.push({ programId, words: `${name} was ${words(change)}. ${error.message}` });
+    }
+  }
+  return { ...replay, updatedAt: await findUpdatedAt(copy) };
+}
+
+async function replayFile(context, { isRestore, isOld }) {
+  const copy = await openRevocationsFile(context.settings.revocationsFile, { check: true });
+  try {
+    return await writeTransaction(context.db, async (trx) => {
+      const replay = await replayFrom(context, trx, copy);
+      if (isOld) replay.file = "partial";
+      if (isRestore || replay.made + replay.left.length > 0)
+        await announceRestore({ ...context, db: trx }, replay);
+      return replay;
+    });
+  } finally {
+    await copy.destroy();
+  }
+}
+
+/**
+ * Makes again what was revoked after a backup was taken, and mails staff what is left for them to do.
+ * @param {Context} context on the restored database
+ * @param {{ isOld?: boolean }} options `isOld` if the server ran on after the file was last written
+ * @returns {Promise<Replay>}
+ */
+export async function finishRestore(context, { isOld }) {
+  const withNoFile = async (file) => {
+    const replay = { file, made: 0, left: [] };
+    await announceRestore(context, replay);
+    return replay;
+  };
+  if (!fs.existsSync(context.settings.revocationsFile)) return withNoFile("missing");
+  return replayFile(context, { isRestore: true, isOld }).catch((error) => {
+    if (error.code !== "bad_revocations") throw error;
+    return withNoFile("damaged");
+  });
+}
+
+/**
+ * Finishes a restore that was cut short, or made with the database's own tools or on another machine.
+ * @param {Context} context
+ * @returns {Promise<Replay>} in which nothing was made, if there was no such restore
+ * @throws {RuleError} if the revocations file can't be used
+ */
+export const finishAnyRestore = (context) => replayFile(context, {});
