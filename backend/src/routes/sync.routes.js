@@ -15,7 +15,6 @@ import { allow } from "../middleware/auth.js";
 import { reply, replyWithJson } from "../middleware/envelope.js";
 import { jsonBody } from "../middleware/jsonBody.js";
 import { largeCall } from "../middleware/largeCall.js";
-import { eraseTraces } from "../services/records/traces.js";
 import { pullChanges } from "../services/sync/pull.service.js";
 import { deleteDraft, pushChanges } from "../services/sync/push.service.js";
 import { compareContents } from "../services/sync/restores/compare.service.js";
@@ -90,8 +89,6 @@ export function syncRoutes(context) {
           const answer = request.body?.packed
             ? withReceipt(await send(packedItemsOf(request)))
             : await send(itemsOf(request));
-          // A copy that was handed back after a restore may have brought a redaction.
-          if (answer.results?.some(({ record }) => record?.redactions)) await eraseTraces(context);
           return answer.reset ? answer : { ...answer, takesPacked: true };
         }),
       ),

@@ -18,6 +18,21 @@ const WORD = new RegExp(`${LETTER}+`, "gu");
  */
 export const wordsIn = (text) => text.match(WORD) ?? [];
 
+/**
+ * Each stretch of a text that has some number of words, and no place where text was removed.
+ * @param {string} text
+ * @param {number} length
+ * @returns {string[]}
+ */
+export function passagesIn(text, length) {
+  return text.split(REMOVED).flatMap((part) => {
+    const words = [...part.matchAll(WORD)];
+    return words
+      .slice(length - 1)
+      .map(({ 0: last, index }, at) => part.slice(words[at].index, index + last.length));
+  });
+}
+
 const isNameOrNumber = (word) => /[\p{Lu}\p{Lo}\p{N}]/u.test(word);
 
 // Each stretch of `before` that has no word of `after`.
@@ -60,8 +75,9 @@ export function cutterFor(removals) {
   const patterns = [...passages]
     .sort((one, other) => other.length - one.length)
     .map((passage) => passage.replace(/[\\^$.*+?()[\]{}|/]/g, "\\$&"));
-  const anyPassage = new RegExp(`(?<!${LETTER})(?:${patterns.join("|")})(?!${LETTER})`, "gu");
-  const text = (words) => (patterns.length > 0 ? words.replace(anyPassage, REMOVED) : words);
+  const anyPassage =
+    patterns.length > 0 && new RegExp(`(?<!${LETTER})(?:${patterns.join("|")})(?!${LETTER})`, "gu");
+  const text = (words) => (anyPassage ? words.replace(anyPassage, REMOVED) : words);
   const answers = (given) => given && mapValues(given, (one) => (typeof one === "string" ? text(one) : one));
   return {
     passages,

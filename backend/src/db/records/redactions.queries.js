@@ -1,4 +1,4 @@
-import { among, updateRows } from "../bulk.js";
+import { among, insertRows, updateRows } from "../bulk.js";
 
 // The places, beside an entry and its signed content, where its words may have been repeated.
 
@@ -31,6 +31,25 @@ export async function findSignedHash(db, recordId, id) {
   return (await within("signOffs").unionAll(within("mailSignOffs")))[0]?.contentHash;
 }
 
+const VERDICT_TABLES = ["signOffs", "mailSignOffs"];
+
+async function verdictsIn(db, table, recordId) {
+  const rows = await db(table).where({ recordId }).select("id", "comment", "answers");
+  return rows.map((row) => ({ ...row, answers: JSON.parse(row.answers) }));
+}
+
+/**
+ * The comment and answers of every verdict on a record.
+ * @param {Database} db
+ * @param {string} recordId
+ * @returns {Promise<object[]>}
+ */
+export async function listVerdicts(db, recordId) {
+  const verdicts = [];
+  for (const table of VERDICT_TABLES) verdicts.push(...(await verdictsIn(db, table, recordId)));
+  return verdicts;
+}
+
 /**
  * Rewrites the comment and answers of every verdict on a record.
  * @param {Database} trx
@@ -38,9 +57,8 @@ export async function findSignedHash(db, recordId, id) {
  * @param {(verdict: object) => object} cut
  */
 export async function cutVerdicts(trx, recordId, cut) {
-  for (const table of ["signOffs", "mailSignOffs"]) {
-    const rows = await trx(table).where({ recordId }).select("id", "comment", "answers");
-    const verdicts = rows.map((row) => cut({ ...row, answers: JSON.parse(row.answers) }));
+  for (const table of VERDICT_TABLES) {
+    const verdicts = (await verdictsIn(trx, table, recordId)).map(cut);
     const stored = verdicts.map((row) => ({ ...row, answers: row.answers && JSON.stringify(row.answers) }));
     await updateRows(trx, table, ["id"], stored);
   }
@@ -94,13 +112,13 @@ export async function removeUnfinishedFiles(trx, studentId, ids) {
  * A student's entries that name a patient contact, or an entry that they correct.
  * @param {Database} db
  * @param {string} studentId
- * @returns {Promise<{ id: string, contactId: string | null, originalId: string | null }[]>}
+ * @returns {Promise<{ id: string, contactId: string | null, correctsId: string | null }[]>}
  */
 export function listEntryLinks(db, studentId) {
   return db("records")
     .where({ studentId })
     .whereRaw('coalesce("contactId", "correctsId", "earlierCorrectsId") is not null')
-    .select("id", "contactId", { originalId: db.raw('coalesce("correctsId", "earlierCorrectsId")') });
+    .select("id", "contactId", { correctsId: db.raw('coalesce("correctsId", "earlierCorrectsId")') });
 }
 
 /**
@@ -117,4 +135,37 @@ export async function listEntriesWithPhotos(db, studentId, photoIds) {
       .where(among(db, "fileId", photoIds))
       .select("recordId");
   return (await within("recordPhotos").union(within("signedPhotos"))).map(({ recordId }) => recordId);
+}
+
+/**
+ * @typedef {object} KeptRedaction
+ * @property {string} studentId
+ * @property {string[]} entryIds the entry that was redacted, then the others about its patient
+ * @property {object} redaction
+ */
+
+/**
+ * The redactions that were made in some students' logbooks.
+ * @param {Database} db
+ * @param {Iterable<string>} studentIds
+ * @returns {Promise<KeptRedaction[]>}
+ */
+export async function listRedactions(db, studentIds) {
+  const rows = await db("redactions").where(among(db, "studentId", studentIds));
+  return rows.map(({ studentId, entryIds, redaction }) => ({
+    studentId,
+    entryIds: JSON.parse(entryIds),
+    redaction: JSON.parse(redaction),
+  }));
+}
+
+/**
+ * Stores a redaction, or the entries that it now reaches.
+ * @param {Database} trx
+ * @param {KeptRedaction} kept
+ * @returns {Promise<void>}
+ */
+export function keepRedaction(trx, { studentId, entryIds, redaction }) {
+  const json = { entryIds: JSON.stringify(entryIds), redaction: JSON.stringify(redaction) };
+  return insertRows(trx, "redactions", [{ id: redaction.id, studentId, ...json }], { replaceBy: ["id"] });
 }

@@ -2,9 +2,11 @@ import { subjectOf } from "@practicum-logbook/domain";
 import { findCohortName, listAudience, listBroadcasts } from "../../db/messaging/broadcasts.queries.js";
 import { writeTransaction } from "../../db/database.js";
 import { findVisibleRecords } from "../../db/records/records.queries.js";
+import { listRedactions } from "../../db/records/redactions.queries.js";
 import { todayIn } from "../../utils/time.js";
 import { findStudent } from "../program/people.service.js";
 import { openLog } from "../audit/trail.service.js";
+import { cutterAbout } from "../records/removedWords.js";
 import { deliverMessages } from "./mailbox.service.js";
 import { notFound, Refusal } from "../../utils/refusal.js";
 
@@ -17,6 +19,13 @@ async function addressFeedback(trx, user, about) {
   const [record] = await findVisibleRecords(trx, user, [about.recordId]);
   if (record?.recordType !== about.recordType) throw notFound(about.recordType);
   return { kind: "feedback", about, studentIds: [record.copy.studentId] };
+}
+
+// Its author may have read the entry before it was redacted.
+async function feedbackText(context, trx, { about, studentIds }, { title, body }) {
+  const record = { id: about.recordId, studentId: studentIds[0] };
+  const { text } = cutterAbout(context, await listRedactions(trx, studentIds), record, [title, body]);
+  return { title: text(title), body: text(body) };
 }
 
 async function addressStudents({ clock }, trx, user, { studentId, cohortId, siteType }) {
@@ -46,7 +55,8 @@ export function sendMessage(context, user, { title, body, ...audience }) {
       ? addressFeedback(trx, user, about)
       : addressStudents(context, trx, user, audience));
     const log = await openLog(context, trx, address.studentIds, user);
-    const [{ id }] = await deliverMessages(context, trx, log, [{ ...address, author: user, title, body }]);
+    const text = about ? await feedbackText(context, trx, address, { title, body }) : { title, body };
+    const [{ id }] = await deliverMessages(context, trx, log, [{ ...address, author: user, ...text }]);
     await log.save();
     return { id, recipients: address.studentIds.length };
   });

@@ -1,5 +1,6 @@
 import { relinkPhotos } from "../../db/records/files.queries.js";
 import { deleteRecords, saveRecords } from "../../db/records/records.queries.js";
+import { listRedactions } from "../../db/records/redactions.queries.js";
 import { keepSignedContents } from "../../db/signOff/signedContents.queries.js";
 import { deleteSignOffs, insertSignOffs, markDisowned } from "../../db/signOff/signOffs.queries.js";
 import { contentHashOf, sha256Hex } from "../../utils/crypto.js";
@@ -8,7 +9,7 @@ import { openLog } from "../audit/trail.service.js";
 import { gatherFeedback } from "../messaging/feedback.js";
 import { deliverMessages } from "../messaging/mailbox.service.js";
 import { endingOf, openLedger } from "../signOff/byMail/ledger.js";
-import { withoutRemovedWords } from "./removedWords.js";
+import { cutterAbout, textsOf } from "./removedWords.js";
 import { cutTraces } from "./traces.js";
 
 /** @typedef {import("../../db/records/records.queries.js").StoredRecord} StoredRecord */
@@ -38,8 +39,11 @@ async function savePhotoLinks(trx, touched) {
  * @param {import("../audit/trail.service.js").Actor} actor
  */
 export async function openChangeSet(context, trx, studentIds, actor) {
-  const log = await openLog(context, trx, studentIds, actor);
+  const ids = [...studentIds];
+  const log = await openLog(context, trx, ids, actor);
+  const redactions = await listRedactions(trx, ids);
   const touched = new Map();
+  const remains = [];
   const deletions = [];
   const signOffs = [];
   const unfiledIds = [];
@@ -111,7 +115,16 @@ export async function openChangeSet(context, trx, studentIds, actor) {
     keepSigned: (signed) => signedContents.push(signed),
     /** @param {import("./traces.js").Cut} cut */
     cutTraces: (cut) => cuts.push(cut),
-    withoutRemovedWords: (copy, verdict) => withoutRemovedWords(context, copy, verdict),
+    redactions,
+    withoutRemovedWords: (copy, verdict) =>
+      cutterAbout(context, redactions, copy, textsOf(verdict)).verdict(verdict),
+    /** Notes a deleted entry's remains, whose redactions have been taken. */
+    addRemains: (copy) => remains.push(copy),
+    /** The entries that were changed or deleted, and any remains. */
+    arrivals: () => [
+      ...[...touched.values()].flatMap(({ record }) => (record.recordType === "entry" ? record.copy : [])),
+      ...remains,
+    ],
     addMessage: (message) => messages.push(message),
 
     /**

@@ -1,17 +1,18 @@
 import { assertNoProblems, cutterFor, removedFrom, RuleError } from "@practicum-logbook/domain";
 import { writeTransaction } from "../../db/database.js";
 import { findRecords, findVisibleRecords } from "../../db/records/records.queries.js";
-import { findSignedHash, listSignedVersions } from "../../db/records/redactions.queries.js";
-import { contentHashOf, newServerId } from "../../utils/crypto.js";
+import {
+  findSignedHash,
+  keepRedaction,
+  listEntriesWithPhotos,
+  listSignedVersions,
+} from "../../db/records/redactions.queries.js";
 import { notFound, Refusal } from "../../utils/refusal.js";
 import { keptBy } from "../sync/restores/mergeCopies.js";
 import { openChangeSet } from "./changeSet.js";
-import { listRelatedIds } from "./relatedEntries.js";
-import { marksOf } from "./removedWords.js";
+import { applyCuts, cutRelated, isSame, loadRelated } from "./entryCuts.js";
+import { withRelatedIds } from "./relatedEntries.js";
 
-const isSame = (one, other) =>
-  one.narrative === other.narrative && one.photoIds.join() === other.photoIds.join();
-const saidIn = ({ comment, answers }) => JSON.stringify([comment, answers]);
 const wordsOf = ({ narrative }) => new Set(narrative.split(/\s+/));
 
 // `visible` is the entry's copy, unless it is a draft again or has gone.
@@ -70,65 +71,15 @@ function planCuts({ visible, signed }, source, request) {
     throw new RuleError("unchanged", "Nothing has been removed yet.");
   }
   const cutter = cutterFor(versions.map((content) => removedFrom(content, cutSigned(content))));
-  return { own, cutter, cutEntry, cutSigned };
+  return { patient: own, cutter, cutEntry, cutSigned };
 }
 
-function redactRecord(context, changes, record, redaction, { cutter, cutEntry }) {
-  const { copy } = record;
-  const told = cutEntry(copy);
-  // A plain hash confirms a guess at the text, so there is one only where a signature may still count.
-  const hashes = copy.status === "submitted" && {
-    before: contentHashOf("entry", copy),
-    after: contentHashOf("entry", { ...copy, ...told }),
-  };
-  const marks = marksOf(context, copy.id, cutter.passages);
-  const redactions = [...(copy.redactions ?? []), { ...redaction, ...hashes, marks }];
-  const fields = { ...told, redactions, signOffs: copy.signOffs.map(cutter.verdict) };
-  changes.revise(record, fields, { action: "redact", detail: redaction.reason, actorName: redaction.byName });
-}
-
-// Each entry's redaction has an id of its own, by which a phone knows that it has acted on it.
-function applyCuts({ context, changes, staff, studentId, reason }, { entryId, record }, cuts) {
-  const redaction = { id: newServerId(), at: changes.log.serverAt, byName: staff.name, reason };
-  const about = { recordType: "entry", recordId: entryId };
-  if (record) redactRecord(context, changes, record, redaction, cuts);
-  else changes.log.append({ ...about, studentId, action: "redact", detail: reason });
-  const cutSigned = (content) => {
-    const told = cuts.cutSigned(content);
-    return isSame(content, told) ? {} : { ...told, redactions: [...(content.redactions ?? []), redaction] };
-  };
-  changes.cutTraces({ entryId, studentId, programId: staff.programId, cutter: cuts.cutter, cutSigned });
-  changes.addMessage({
-    kind: "feedback",
-    author: staff,
-    studentIds: [studentId],
-    title: `Redacted by ${staff.name}`,
-    body: reason,
-    about,
-    redactionId: redaction.id,
-  });
-  return redaction;
-}
-
-// One of the same patient's other entries is marked as redacted only if it says something that was removed.
-async function cutRelated(trx, job, entry, cutter) {
-  const { changes, studentId } = job;
-  const { programId } = job.staff;
-  const isCut = ({ signOffs = [], ...content }) =>
-    !isSame(content, cutter.told(content)) ||
-    signOffs.some((signOff) => saidIn(signOff) !== saidIn(cutter.verdict(signOff)));
-  const ids = await listRelatedIds(trx, studentId, entry, cutter.photoIds);
-  const records = new Map((await findRecords(trx, ids)).map((record) => [record.copy.id, record]));
-  for (const entryId of ids) {
-    const record = records.get(entryId);
-    const signed = await listSignedVersions(trx, programId, entryId);
-    const owner = record?.recordType === "entry" ? record.copy : signed[0];
-    if (owner?.studentId !== studentId) continue;
-    const contents = [...signed.map(({ content }) => content), ...(record ? [record.copy] : [])];
-    if (contents.some(isCut))
-      applyCuts(job, { entryId, record }, { cutter, cutEntry: cutter.told, cutSigned: cutter.told });
-    else changes.cutTraces({ entryId, studentId, programId, cutter, cutSigned: () => ({}) });
-  }
+async function cutPatient(trx, job, entry, redaction, cutter) {
+  const { studentId } = job;
+  const pictured = await listEntriesWithPhotos(trx, studentId, cutter.photoIds);
+  const entryIds = await withRelatedIds(trx, studentId, [entry.id, ...pictured], [entry]);
+  for (const target of await loadRelated(trx, job, entryIds.slice(1))) cutRelated(job, target, cutter);
+  await keepRedaction(trx, { studentId, entryIds, redaction });
 }
 
 /**
@@ -150,12 +101,12 @@ export function redactEntry(context, staff, request) {
     const source = await findSource(trx, versions, request);
     assertOnlyRemoves(source, request);
     const cuts = planCuts(versions, source, request);
-    const reason = cuts.cutter.text(request.reason);
-    const job = { context, changes, staff, studentId, reason };
+    const ruling = { byId: staff.id, byName: staff.name, reason: cuts.cutter.text(request.reason) };
+    const job = { context, changes, studentId, author: staff, ruling };
 
     const [record] = await findRecords(trx, [entryId]);
     const redaction = applyCuts(job, { entryId, record }, cuts);
-    await cutRelated(trx, job, { ...source, id: entryId }, cuts.own);
+    await cutPatient(trx, job, { ...source, id: entryId }, redaction, cuts.patient);
     await changes.save();
     return versions.visible ? record.copy : { id: entryId, redactions: [redaction] };
   });

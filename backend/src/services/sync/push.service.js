@@ -5,6 +5,8 @@ import { findDeletions, findRecords } from "../../db/records/records.queries.js"
 import { loadAssignments } from "../program/assignments.js";
 import { assertMayChange } from "./changeLimit.js";
 import { openChangeSet } from "../records/changeSet.js";
+import { redactLateArrivals } from "../records/lateArrivals.js";
+import { eraseTraces } from "../records/traces.js";
 import { newServerId } from "../../utils/crypto.js";
 import { noteSync } from "./lastSync.js";
 import { locateMark, markOf } from "../audit/trail.service.js";
@@ -166,6 +168,9 @@ function isForeseeable({ handBacks, signOffs, requests, records }) {
   return !handBacks && !signOffs && !requests && ![...records.values()].some(({ scoredBy }) => scoredBy);
 }
 
+// A copy that is handed back after a restore may bring a redaction, or give way to one.
+const hasRedaction = (holder) => holder?.record?.redactions;
+
 /**
  * Takes a student's changes in order, in one transaction. A phone that had pulled everything gets a new
  * cursor too, so that it need not download what it has just sent.
@@ -184,7 +189,11 @@ export async function pushChanges(
   const items = rawItems.map((item) =>
     readItem(item, { format, studentId: student.id, secrets: context.secrets }),
   );
-  const { reply, lockedIds = [] } = await writeTransaction(context.db, async (trx) => {
+  const {
+    reply,
+    lockedIds = [],
+    wasCut,
+  } = await writeTransaction(context.db, async (trx) => {
     const changes = await openChangeSet(context, trx, [student.id], student);
     const head = changes.log.headOf(student.id);
     if ((await locateMark(trx, head, knownHead)) === null)
@@ -199,13 +208,17 @@ export async function pushChanges(
     await push.requests?.save();
     await changes.save();
     await push.readMarks.save();
+    const afterCuts = await redactLateArrivals(context, trx, student, changes);
     await noteSync(trx, student, changes.log.now);
     const marks = {
-      head: markOf(head),
-      ...(skipsEcho && { cursor: markOf(head), serverTime: changes.log.serverAt }),
+      head: markOf(afterCuts ?? head),
+      ...(skipsEcho && !afterCuts && { cursor: markOf(head), serverTime: changes.log.serverAt }),
     };
-    return { reply: { results, ...marks }, lockedIds: await push.signOffs?.save() };
+    const wasCut =
+      Boolean(afterCuts) || [...items.map(({ change }) => change), ...results].some(hasRedaction);
+    return { reply: { results, ...marks }, lockedIds: await push.signOffs?.save(), wasCut };
   });
+  if (wasCut) await eraseTraces(context);
   if (lockedIds.length > 0) await announceLocks(context, lockedIds);
   return reply;
 }

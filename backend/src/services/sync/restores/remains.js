@@ -80,6 +80,7 @@ export async function openRemains(trx, { student, changes }, copies) {
     });
     const detail = missed.at(-1).reason;
     changes.log.append({ studentId, action: "redact", recordType: "entry", recordId: remains.id, detail });
+    changes.addRemains(remains);
     changes.cutTraces({ entryId: remains.id, studentId, programId, cutter, cutSigned });
   };
 }

@@ -1,0 +1,71 @@
+import { cutterFor } from "@practicum-logbook/domain";
+import { keepRedaction, listMessagesAbout, listVerdicts } from "../../db/records/redactions.queries.js";
+import { openChangeSet } from "./changeSet.js";
+import { cutRelated, loadRelated } from "./entryCuts.js";
+import { withRelatedIds } from "./relatedEntries.js";
+import { findMarked, textsOf } from "./removedWords.js";
+
+// A redaction and one of its patient's other entries may reach the server in either order: the entry from a phone
+// that had no signal, or the redaction from one that hands it back after a restore.
+
+// The redactions that some copies bring back, each of which has yet to meet its patient's other entries.
+function broughtBy(arrivals, kept) {
+  const brought = new Map();
+  for (const { id, studentId, redactions = [] } of arrivals)
+    for (const redaction of redactions.filter(({ patientMarks }) => patientMarks))
+      brought.set(redaction.id, { studentId, entryIds: [id], redaction });
+  for (const { redaction } of kept) brought.delete(redaction.id);
+  return [...brought.values()];
+}
+
+// Notes which entries a redaction now reaches, and gives those that may hold what it removed.
+async function spread(context, trx, { studentId, entryIds, redaction }, marks, arrivals) {
+  const joins = ({ id, contactId, correctsId, photoIds }) =>
+    [id, contactId, correctsId].some((one) => entryIds.includes(one)) ||
+    findMarked(context, marks, [], photoIds).photoIds.length > 0;
+  const joining = arrivals.filter(joins).map(({ id }) => id);
+  if (joining.length === 0) return [];
+  const reached = await withRelatedIds(trx, studentId, [...entryIds, ...joining], arrivals);
+  await keepRedaction(trx, { studentId, entryIds: reached, redaction });
+  // What the student writes on the redacted entry itself, they write with the redaction before them.
+  return reached.slice(1).filter((id) => joining.includes(id) || !entryIds.includes(id));
+}
+
+async function findRemoved(context, trx, studentId, marks, { entryId, versions }) {
+  const texts = [
+    ...versions.map(({ narrative }) => narrative),
+    ...(await listVerdicts(trx, entryId)).flatMap(textsOf),
+    ...(await listMessagesAbout(trx, studentId, entryId)).flatMap(({ title, body }) => [title, body]),
+  ];
+  const photoIds = versions.flatMap(({ photoIds }) => photoIds);
+  return findMarked(context, marks, texts, photoIds);
+}
+
+/**
+ * Carries a student's redactions to the entries that a push has just stored, within its transaction.
+ * @param {import("../../context.js").Context} context
+ * @param {import("../../db/database.js").Database} trx
+ * @param {import("../auth/session.service.js").User} student
+ * @param {import("./changeSet.js").ChangeSet} pushed saved already
+ * @returns {Promise<import("../../db/audit/log.queries.js").Head | null>} the log's new end, if anything was cut
+ */
+export async function redactLateArrivals(context, trx, student, pushed) {
+  const { id: studentId } = student;
+  const arrivals = pushed.arrivals();
+  let head = null;
+  for (const kept of [...pushed.redactions, ...broughtBy(arrivals, pushed.redactions)]) {
+    const marks = { entryId: kept.entryIds[0], marks: kept.redaction.patientMarks };
+    const ids = await spread(context, trx, kept, marks, arrivals);
+    if (ids.length === 0) continue;
+    const changes = await openChangeSet(context, trx, [studentId], student);
+    const job = { context, changes, studentId, author: student, ruling: kept.redaction };
+    for (const target of await loadRelated(trx, job, ids)) {
+      const removed = await findRemoved(context, trx, studentId, marks, target);
+      if (removed.passages.length + removed.photoIds.length === 0) continue;
+      cutRelated(job, target, cutterFor([removed]));
+      head = changes.log.headOf(studentId);
+    }
+    await changes.save();
+  }
+  return head;
+}
