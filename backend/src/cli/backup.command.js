@@ -22,6 +22,7 @@ export async function backup(file) {
 const FAULTS = {
   missing: "is missing",
   damaged: "is damaged or can't be opened",
+  old: "is a copy, and may lack the latest changes",
   partial: "does not cover all the time since the backup",
 };
 
@@ -35,7 +36,7 @@ function describeReplay({ revocationsFile }, { file, updatedAt, made, left }) {
     lines.push(`That mail names ${countOf(left.length, "change", "changes")} that could not be made again.`);
   if (file === "whole") {
     lines.push(
-      `That file was last written at ${utcStamp(updatedAt)}. If the server ran for over a minute after that, restore again with --old-revocations.`,
+      `That file was last written at ${utcStamp(updatedAt)}. If the server ran for over a minute after that, as when a disk is rolled back, restore again with --old-revocations.`,
     );
   } else {
     lines.push(
@@ -43,6 +44,7 @@ function describeReplay({ revocationsFile }, { file, updatedAt, made, left }) {
       "Everyone with a PIN will be mailed to check it. If you have a better copy of that file, restore again with it.",
     );
   }
+  if (file === "damaged") lines.push("If you have none, move that file away, or the server won't start.");
   return lines.join("\n");
 }
 

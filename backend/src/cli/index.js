@@ -59,7 +59,7 @@ command("backup [file]", "copy the database, without the secrets, to a new file;
   run("backup", "backup"),
 );
 command("restore <file>", "fill an empty database from a backup, and revoke again what was revoked since")
-  .option("--old-revocations", "the revocations file is an old copy, so mail staff what to check")
+  .option("--old-revocations", "the revocations file was rolled back too, so mail staff what to check")
   .action(run("backup", "restore"));
 
 command("pin-keys", "print the public PIN keys, as APP_PIN_KEYS for a release build").action(

@@ -6,11 +6,14 @@ import { expect, onTestFinished, test } from "vitest";
 import { withContext } from "../../src/cli/installation.js";
 import { readSettings } from "../../src/config/settings.js";
 import { restoreDatabase } from "../../src/db/backup.js";
+import { finishAnyRestore } from "../../src/services/revocations/replay.service.js";
 import { setPin } from "../../src/services/signOff/pin.service.js";
 import { anInstallation, runCommand, startCommand } from "../../testing/cli.js";
 import { aRestorableClass } from "../../testing/restore.js";
 import { environmentFor, removeDatabase, signIn } from "../../testing/server.js";
 import { startSmtpServer } from "../../testing/smtp.js";
+
+const INIT = "init --program Nursing --discipline Nursing --name Lee --email lee@example.org".split(" ");
 
 function inFile(file, work) {
   const copy = new Sqlite(file);
@@ -25,17 +28,25 @@ const edit = (sql) => (file) => inFile(file, (copy) => copy.exec(sql));
 const kindsIn = (file) =>
   inFile(file, (copy) => copy.prepare("select kind from revocations order by seq").pluck().all());
 
+function replaceWithCopy(file) {
+  fs.cpSync(file, `${file}.copy`, { preserveTimestamps: true });
+  fs.renameSync(`${file}.copy`, file);
+}
+
 test.each(
   [
     ["lost", "is missing", fs.rmSync],
     ["overwritten", "is damaged", (file) => fs.writeFileSync(file, "Not a database")],
+    ["cut short", "is damaged", (file) => fs.truncateSync(file, fs.statSync(file).size / 2)],
+    ["emptied", "does not cover", (file) => fs.truncateSync(file)],
     ["altered", "does not cover", edit("update revocations set sealed = 'AAAA' || sealed")],
     [
       "begun for another database",
       "does not cover",
       edit("update revocations set id = 'other' where kind = 'start'"),
     ],
-    ["called old", "does not cover", () => {}, ["--old-revocations"]],
+    ["put back from a copy", "is a copy", replaceWithCopy],
+    ["called old", "is a copy", () => {}, ["--old-revocations"]],
   ].map(([how, words, harm, options]) => ({ how, words, harm, options })),
 )("if the file was $how, restore says so and staff are mailed", async ({ words, harm, options }) => {
   const { file, student, coordinator, preceptor, otherPreceptor, ...world } = await aRestorableClass();
@@ -79,6 +90,17 @@ test("a file that can't be written stops no change, and catches up later", async
   expect(kindsIn(file)).toEqual(["start", "session", "session"]);
 });
 
+test("a logbook that is begun afresh beside an old file is not taken for a restored one", async () => {
+  const { server, student, coordinator, run } = await aRestorableClass();
+  await coordinator.ask(`PATCH /staff/people/${student.id}`, { active: false });
+  await server.close();
+  await removeDatabase(server.dataDir);
+  await environmentFor(server);
+  await run(...INIT);
+
+  expect(await withContext(server.context.settings, finishAnyRestore)).toMatchObject({ made: 0, left: [] });
+});
+
 async function aRealServer() {
   const smtp = await startSmtpServer();
   onTestFinished(smtp.close);
@@ -88,8 +110,7 @@ async function aRealServer() {
     MAIL_FROM: "logbook@example.org",
   });
   const settings = readSettings(environment);
-  const words = "init --program Nursing --discipline Nursing --name Lee --email lee@example.org";
-  await runCommand(environment, ...words.split(" "));
+  await runCommand(environment, ...INIT);
   const backup = (await runCommand(environment, "backup")).stdout.trim();
   return {
     environment,

@@ -2,8 +2,20 @@ import { MINUTE } from "@practicum-logbook/domain";
 import { beforeEach, expect, test } from "vitest";
 import { anAuthenticator } from "../../testing/authenticator.js";
 import { ask, call, signIn } from "../../testing/client.js";
+import { importLines } from "../../testing/curriculum.js";
 import { aRestorableClass } from "../../testing/restore.js";
-import { eventsOf, outcomes, pull, push, signed, submitEntries } from "../../testing/work.js";
+import {
+  changeOf,
+  copyOf,
+  decideOnline,
+  eventsOf,
+  handBackOf,
+  outcomes,
+  pull,
+  push,
+  signed,
+  submitEntries,
+} from "../../testing/work.js";
 
 const NEW_PIN = "739182";
 
@@ -20,6 +32,9 @@ const personOf = async ({ id }, by = coordinator) =>
   (await by.ask("GET /staff/people")).people.find((one) => one.id === id);
 const refreshStatus = async ({ refreshToken }) =>
   (await call(server, "POST /auth/refresh", { body: { refreshToken } })).status;
+const finish = ({ id }) =>
+  coordinator.ask(`POST /staff/students/${id}/completion`, { reason: "Transferred" });
+const standingOf = ({ id }) => coordinator.ask(`GET /staff/students/${id}`);
 
 function changePin() {
   server.clock.advance(MINUTE);
@@ -140,4 +155,67 @@ test("a change outlasts a second restore, and is made only where it is lacking",
   expect(await world.restore({ name: "tuesday" })).toContain("Made 0 changes again");
   expect(await world.restore()).toContain("Made 1 change again");
   expect(await personOf(student)).toMatchObject({ active: false });
+});
+
+test("a student stays finished with the counts that were attested, or reopened", async () => {
+  await finish(classmate);
+  const [early] = await submitEntries(student, 1);
+  const resent = await signed(student, preceptor, early);
+  await world.backUp();
+  const [late] = await submitEntries(student, 1);
+  const [, { record }] = await push(student, resent, await signed(student, preceptor, late));
+  await finish(student);
+  await coordinator.ask(`DELETE /staff/students/${classmate.id}/completion`);
+  const { completion, lastSyncAt: _lastSyncAt, ...counts } = await standingOf(student);
+  const attested = { ...counts, completion: { ...completion, head: expect.anything() } };
+
+  await world.restore();
+
+  expect(await standingOf(student)).toMatchObject({ ...attested, waiting: 1 });
+  expect(outcomes(await push(student, handBackOf(record), resent))).toEqual(["accepted", "accepted"]);
+  expect(await standingOf(student)).toMatchObject(attested);
+  expect(await standingOf(classmate)).toMatchObject({ completion: null });
+});
+
+test("after a restore, a transcript warns of work that was rewritten since, and of no other", async () => {
+  async function approveAgain(entry, fields) {
+    const { id: recordId, revision } = await copyOf(student, entry);
+    await coordinator.ask("POST /staff/overrulings", {
+      recordType: "entry",
+      recordId,
+      revision,
+      comment: "No",
+    });
+    await push(student, changeOf({ ...entry, ...fields }, revision + 1));
+    await decideOnline(coordinator, [await copyOf(student, entry)]);
+  }
+  await world.backUp();
+  const [before, since, unchanged] = await submitEntries(student, 3);
+  await decideOnline(preceptor, [before, since, unchanged]);
+  await approveAgain(before, { narrative: "Rewritten before finishing" });
+  await finish(student);
+  await approveAgain(since, { narrative: "Rewritten after finishing" });
+  const { entries } = await pull(student);
+
+  await world.restore();
+  await push(student, ...entries.map(handBackOf));
+  await approveAgain(unchanged);
+
+  expect((await pull(student)).entries.map(({ status }) => status)).toEqual(Array(3).fill("verified"));
+  expect((await standingOf(student)).completion.noLongerVerified).toBe(1);
+});
+
+test("coordinators are told each change that needs something which the backup lacks", async () => {
+  await world.backUp();
+  await change(await add("Sam", "instructor"), { active: false });
+  await importLines(coordinator, "skills", ["code,title,category,requiredCount", "IV,IV access,Core,1"]);
+  await finish(student);
+
+  expect(await world.restore()).toContain("2 changes that could not be made again");
+
+  const [{ text }] = await world.restoreMails();
+  expect(text).toContain(
+    "Sam was switched off, with the address sam@example.org. They were added after the backup.",
+  );
+  expect(text).toContain(`${student.name} was recorded as finished. The backup lacks that version`);
 });

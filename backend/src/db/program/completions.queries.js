@@ -1,4 +1,6 @@
+import { groupBy } from "@practicum-logbook/domain";
 import { among } from "../bulk.js";
+import { findRecords } from "../records/records.queries.js";
 
 /** @typedef {import("../database.js").Database} Database */
 
@@ -31,13 +33,22 @@ export function listFinished(db, programId) {
 }
 
 /**
- * Records that a student has finished, and which of their records are verified.
+ * A student's verified records.
+ * @param {Database} db
+ * @param {string} studentId
+ * @returns {Promise<string[]>}
+ */
+export function listVerifiedIds(db, studentId) {
+  return db("records").where({ studentId, status: "verified" }).pluck("id");
+}
+
+/**
+ * Records that a student has finished, and which of their records were verified.
  * @param {Database} trx
  * @param {string} studentId
- * @param {{ attestation: object, transcript: { skillListVersion: number } }} completion
+ * @param {{ attestation: object, transcript: { skillListVersion: number }, recordIds: string[] }} completion
  */
-export async function insertCompletion(trx, studentId, { attestation, transcript }) {
-  const recordIds = await trx("records").where({ studentId, status: "verified" }).pluck("id");
+export async function insertCompletion(trx, studentId, { attestation, transcript, recordIds }) {
   await trx("completions").insert({
     studentId,
     skillListVersion: transcript.skillListVersion,
@@ -58,26 +69,35 @@ export async function listAttested(db, studentId) {
   return row ? JSON.parse(row.recordIds) : [];
 }
 
-async function countRewritten(db, studentId, recordIds, head) {
+// A restore loses the trail's events, and brings a record's history back. So this goes by the history.
+function approvalAt({ history }, completedAt) {
+  const isLater = (step) => !step || Date.parse(step.at) >= Date.parse(completedAt);
+  return history.find(({ status }, at) => status === "verified" && isLater(history[at + 1])).signOffId;
+}
+
+async function countRewritten(db, recordIds, completedAt) {
   if (recordIds.length === 0) return 0;
-  const decisions = await db("events")
-    .where({ studentId, action: "sign" })
+  const approvals = await db("signOffs")
+    .where({ decision: "approve", failure: null })
     .where(among(db, "recordId", recordIds))
-    .orderBy("seq")
-    .select("seq", "recordId", "contentHash");
-  const lastOf = (some) => new Map(some.map(({ recordId, contentHash }) => [recordId, contentHash]));
-  const [then, now] = [lastOf(decisions.filter(({ seq }) => seq <= head.seq)), lastOf(decisions)];
-  return recordIds.filter((id) => then.get(id) !== now.get(id)).length;
+    .select("id", "recordId", "contentHash");
+  const hashes = new Map(approvals.map(({ id, contentHash }) => [id, contentHash]));
+  const approvedAgain = [...groupBy(approvals, ({ recordId }) => recordId)]
+    .filter(([, ofRecord]) => ofRecord.length > 1)
+    .map(([recordId]) => recordId);
+  return (await findRecords(db, approvedAgain)).filter(
+    ({ copy }) => hashes.get(approvalAt(copy, completedAt)) !== hashes.get(copy.history.at(-1).signOffId),
+  ).length;
 }
 
 /**
  * How many of the records that were verified when a student finished are so no longer, or only after a rewrite.
  * @param {Database} db
  * @param {string} studentId one who has finished
- * @param {{ head: { seq: number } }} attestation
+ * @param {{ head: { seq: number }, completedAt: string }} attestation
  * @returns {Promise<number>}
  */
-export async function countNoLongerVerified(db, studentId, { head }) {
+export async function countNoLongerVerified(db, studentId, { head, completedAt }) {
   const since = (table) => db(table).where({ studentId }).where("seq", ">", head.seq);
   const changed = [
     ...(await since("deletions").select({ id: "recordId" })),
@@ -87,7 +107,7 @@ export async function countNoLongerVerified(db, studentId, { head }) {
   const statuses = new Map(changed.map(({ id, status }) => [id, status]));
   const attested = (await listAttested(db, studentId)).filter((id) => statuses.has(id));
   const verified = attested.filter((id) => statuses.get(id) === "verified");
-  return attested.length - verified.length + (await countRewritten(db, studentId, verified, head));
+  return attested.length - verified.length + (await countRewritten(db, verified, completedAt));
 }
 
 /**

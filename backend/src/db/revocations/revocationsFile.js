@@ -11,7 +11,7 @@ const SCHEMA = [
   `create table if not exists revocations
     (seq integer primary key, id text unique, kind text, userId text, at integer, sealed text)`,
   "create index if not exists revocations_at on revocations (at)",
-  "create table if not exists updated (id integer primary key, at integer)",
+  "create table if not exists updated (id integer primary key, at integer, fileId text)",
 ];
 
 const unusable = (file, { message }) =>
@@ -49,20 +49,33 @@ export async function openRevocationsFile(file, { check } = {}) {
   }
 }
 
+// A copy of a file is another file to the system, whatever its name and dates.
+function idOf(file) {
+  const { ino, birthtimeNs } = fs.statSync(file, { bigint: true });
+  return `${ino} ${birthtimeNs}`;
+}
+
 /**
  * When the file was last brought up to date.
  * @param {Database} copy
- * @returns {Promise<number>} 0 if never
+ * @param {string} file its path
+ * @returns {Promise<{ updatedAt: number, isDuplicate: boolean }>} `updatedAt` is 0 if never. `isDuplicate` if it
+ *   was made from the file that a server wrote to, which may have had more since.
  */
-export async function findUpdatedAt(copy) {
-  return (await copy("updated").first())?.at ?? 0;
+export async function findUpdate(copy, file) {
+  const update = await copy("updated").first();
+  return { updatedAt: update?.at ?? 0, isDuplicate: Boolean(update) && update.fileId !== idOf(file) };
 }
 
 /**
  * Notes that the file has all that the database had at a time.
  * @param {Database} copy
+ * @param {string} file its path
  * @param {number} at
  */
-export async function saveUpdatedAt(copy, at) {
-  await copy("updated").insert({ id: 1, at }).onConflict("id").merge();
+export async function saveUpdate(copy, file, at) {
+  await copy("updated")
+    .insert({ id: 1, at, fileId: idOf(file) })
+    .onConflict("id")
+    .merge();
 }

@@ -3,12 +3,15 @@ import {
   countNoLongerVerified,
   deleteCompletion,
   insertCompletion,
+  listVerifiedIds,
 } from "../../db/program/completions.queries.js";
+import { findVersion } from "../../db/program/curriculum.queries.js";
 import { readTransaction, writeTransaction } from "../../db/database.js";
 import { tallySigners, tallyWaiting } from "../../db/reports/tallies.queries.js";
 import { Refusal } from "../../utils/refusal.js";
 import { logReferenceChange, openLog } from "../audit/trail.service.js";
 import { findStudent, showPerson } from "../program/people.service.js";
+import { keepRevocation } from "../revocations/revocations.service.js";
 import { openCounters, readLogbooks } from "./standings.js";
 
 /** @typedef {import("../../context.js").Context} Context */
@@ -60,6 +63,39 @@ export function readStudent({ db }, user, studentId) {
   });
 }
 
+async function freeze(trx, log, studentId, { attestation, transcript, recordIds }) {
+  const detail = `finished on version ${attestation.skillListVersion}, with ${transcript.completed} of ${transcript.total} met`;
+  const { seq, hash } = log.append({ studentId, action: "edit", recordType: "reference", detail });
+  await log.save();
+  const placed = { ...attestation, head: { seq, hash } };
+  await insertCompletion(trx, studentId, { attestation: placed, transcript, recordIds });
+  return placed;
+}
+
+async function reopen(context, trx, studentId, actor) {
+  const hadFinished = await deleteCompletion(trx, studentId);
+  if (hadFinished) await logReferenceChange(context, trx, [studentId], actor, "reopened after finishing");
+  return hadFinished;
+}
+
+/**
+ * Puts back a student's completion as it was attested, or their reopening.
+ * @param {Context} context
+ * @param {import("../../db/database.js").Database} trx
+ * @param {{ id: string, programId: string }} student
+ * @param {{ completion: object | null }} change
+ * @param {import("../audit/trail.service.js").Actor} actor
+ * @throws {RuleError} if the program lacks the version that they finished on
+ */
+export async function saveCompletion(context, trx, { id, programId }, { completion }, actor) {
+  await reopen(context, trx, id, actor);
+  if (!completion) return;
+  const version = completion.attestation.skillListVersion;
+  if (!(await findVersion(trx, programId, { version, sheets: [] })))
+    throw new RuleError("unknown_version", "The backup lacks that version of the curriculum.");
+  await freeze(trx, await openLog(context, trx, [id], actor), id, completion);
+}
+
 /**
  * Records that a student has finished, and freezes their standing.
  * @param {Context} context
@@ -86,18 +122,15 @@ export function completeStudent(context, user, studentId, reason) {
       const message = `${unmet} of ${transcript.total} skills and requirements are unmet. Say why ${student.name} may finish.`;
       throw new RuleError("reason_needed", message, { reason: message });
     }
-    const detail = `finished on version ${read.version}, with ${transcript.completed} of ${transcript.total} met`;
-    const { seq, hash } = log.append({ studentId, action: "edit", recordType: "reference", detail });
-    await log.save();
     const attestation = {
       completedAt: log.serverAt,
       attestedBy: user.name,
       reason: reason || null,
       skillListVersion: read.version,
-      head: { seq, hash },
     };
-    await insertCompletion(trx, studentId, { attestation, transcript });
-    return attestation;
+    const completion = { attestation, transcript, recordIds: await listVerifiedIds(trx, studentId) };
+    await keepRevocation(context, trx, "completion", student, { completion }, user);
+    return freeze(trx, log, studentId, completion);
   });
 }
 
@@ -109,9 +142,8 @@ export function completeStudent(context, user, studentId, reason) {
  */
 export async function reopenStudent(context, user, studentId) {
   await writeTransaction(context.db, async (trx) => {
-    await findStudent(trx, user, studentId);
-    if (await deleteCompletion(trx, studentId)) {
-      await logReferenceChange(context, trx, [studentId], user, "reopened after finishing");
-    }
+    const student = await findStudent(trx, user, studentId);
+    if (await reopen(context, trx, studentId, user))
+      await keepRevocation(context, trx, "completion", student, { completion: null }, user);
   });
 }

@@ -9,12 +9,13 @@ import {
   insertRevocation,
   listRevocations,
 } from "../../db/revocations/revocations.queries.js";
-import { findUpdatedAt, openRevocationsFile } from "../../db/revocations/revocationsFile.js";
+import { findUpdate, openRevocationsFile } from "../../db/revocations/revocationsFile.js";
 import { endSession } from "../auth/session.service.js";
 import { announceRestore } from "../messaging/restoreMail.service.js";
 import { saveRole } from "../program/imports/people.import.js";
 import { saveLogin } from "../program/people.service.js";
 import { saveRemoval } from "../program/removal.service.js";
+import { saveCompletion } from "../reports/transcript.service.js";
 import { saveVerifier } from "../signOff/pin.service.js";
 import { matters } from "./revocations.service.js";
 
@@ -22,7 +23,7 @@ import { matters } from "./revocations.service.js";
 
 /**
  * @typedef {object} Replay
- * @property {"whole" | "partial" | "missing" | "damaged"} file "whole" if it has all that the database had
+ * @property {"whole" | "old" | "partial" | "missing" | "damaged"} file "whole" if it has all that the database had
  * @property {number} [updatedAt] when the file was last brought up to date
  * @property {number} made how many changes were made again
  * @property {{ programId: string, words: string }[]} left those that could not be, for coordinators to make
@@ -41,6 +42,11 @@ const KINDS = {
   },
   role: { save: saveRole, sets: true, adds: true, words: ({ role }) => `given the role of ${role}` },
   removal: { save: saveRemoval, words: () => "deleted" },
+  completion: {
+    save: saveCompletion,
+    sets: true,
+    words: ({ completion }) => (completion ? "recorded as finished" : "reopened"),
+  },
 };
 
 const REMARK = "made again after a restore";
@@ -63,7 +69,6 @@ function unsealed(secrets, { sealed }) {
 
 async function makeAgain(context, trx, { kind, userId }, { programId, actorId, change }) {
   const { save, adds, words } = KINDS[kind];
-  if (!(await findProgram(trx, programId, { lock: true }))) throw refusal("The backup lacks their program.");
   const [person] = await listPeople(trx, programId, { id: userId });
   if (!person && !adds) throw refusal("They were added after the backup.");
   const [actor] = await listPeople(trx, programId, { id: actorId });
@@ -88,6 +93,7 @@ async function replayFrom(context, trx, copy) {
     if (!facts || !(await insertRevocation(trx, revocation))) continue;
     const { save, sets, words } = KINDS[revocation.kind] ?? {};
     if (!save || (sets && setSince.has(subjectOf(revocation)))) continue;
+    if (!(await findProgram(trx, facts.programId, { lock: true }))) continue;
     try {
       await trx.transaction((part) => makeAgain(context, part, revocation, facts));
       replay.made++;
@@ -97,15 +103,17 @@ async function replayFrom(context, trx, copy) {
       if (words) replay.left.push({ programId, words: `${name} was ${words(change)}. ${error.message}` });
     }
   }
-  return { ...replay, updatedAt: await findUpdatedAt(copy) };
+  return replay;
 }
 
 async function replayFile(context, { isRestore, isOld }) {
-  const copy = await openRevocationsFile(context.settings.revocationsFile, { check: true });
+  const { revocationsFile } = context.settings;
+  const copy = await openRevocationsFile(revocationsFile, { check: true });
   try {
+    const { updatedAt, isDuplicate } = await findUpdate(copy, revocationsFile);
     return await writeTransaction(context.db, async (trx) => {
-      const replay = await replayFrom(context, trx, copy);
-      if (isOld) replay.file = "partial";
+      const replay = { ...(await replayFrom(context, trx, copy)), updatedAt };
+      if (replay.file === "whole" && (isOld || isDuplicate)) replay.file = "old";
       if (isRestore || replay.made + replay.left.length > 0)
         await announceRestore({ ...context, db: trx }, replay);
       return replay;

@@ -6,7 +6,7 @@ import {
   insertRevocation,
   listRevocations,
 } from "../../db/revocations/revocations.queries.js";
-import { findUpdatedAt, openRevocationsFile, saveUpdatedAt } from "../../db/revocations/revocationsFile.js";
+import { findUpdate, openRevocationsFile, saveUpdate } from "../../db/revocations/revocationsFile.js";
 import { newServerId } from "../../utils/crypto.js";
 
 // A revocation is a change that a restore must not undo, and that no phone can bring back. It is stored with
@@ -36,13 +36,14 @@ export async function copyRevocations({ db, clock, settings }, { all } = {}) {
   const now = clock.now();
   const copy = await openRevocationsFile(settings.revocationsFile);
   try {
-    const since = all ? 0 : Math.min(await findUpdatedAt(copy), now) - OVERLAP;
+    const { updatedAt } = await findUpdate(copy, settings.revocationsFile);
+    const since = all ? 0 : Math.min(updatedAt, now) - OVERLAP;
     const copied = new Set((await listRevocations(copy, since)).map(({ id }) => id));
     for (const one of await listRevocations(db, since)) {
       if (!copied.has(one.id) && matters(one, now))
         await insertRevocation(copy, await findRevocation(db, one.id));
     }
-    await saveUpdatedAt(copy, now);
+    await saveUpdate(copy, settings.revocationsFile, now);
     for (const store of [db, copy]) await deleteSignOuts(store, now - SESSION_LIFE - OVERLAP);
   } finally {
     await copy.destroy();
