@@ -2,7 +2,7 @@ import { DAY, isOverruled, overlapProblems } from "@practicum-logbook/domain";
 import { listWaiting, skipFailedPhotos } from "../src/services/sync/status.service.js";
 import { EVENTS, giveIn } from "./storyEvents.js";
 import { noteShown } from "./storyLedger.js";
-import { allRecords } from "./storyRecords.js";
+import { allRecords, markOf } from "./storyRecords.js";
 import { readmitGuests } from "./storyGuests.js";
 import { allShifts, pendingCount } from "./student.js";
 
@@ -25,8 +25,11 @@ import { allShifts, pendingCount } from "./student.js";
  *   verified or rejected, and how many saves came before its words were first decided
  * @property {Map<string, string>} redacted names that must stay out, each with its entry's id
  * @property {Map<string, string>} asked the address that a guest gave for each mark
- * @property {number} conflicts those that the student had to settle, overlapping shifts included
- * @property {boolean} disturbed staff edited an entry or undid a rejection, or decided on what an unsent change replaces
+ * @property {Map<string, string>} corrected for each correction's mark, the student's mark that it was made from
+ * @property {Set<string>} disturbedIds records where staff edited or undid a rejection, or decided on what an unsent
+ *   change replaces
+ * @property {boolean} hasDisturbedHours one of those is a shift, or a wrong PIN took back a rejected shift's hours
+ * @property {string[]} questions the conflicts and overlaps that only a second phone could excuse
  * @property {boolean} hasStaleApproval staff approved what the student had replaced, whose hours may be in other use
  */
 
@@ -39,6 +42,7 @@ const MARK_SETS = [
   "takenBack",
   "sentBack",
   "deletedIds",
+  "disturbedIds",
 ];
 
 /**
@@ -61,10 +65,10 @@ async function giveUpOnLostPhotos({ phone }) {
 async function takeBackOverlaps(world, device) {
   for (const shift of (await allShifts(device.phone)).filter(({ waiting }) => waiting?.canTakeBack)) {
     if (!overlapProblems(shift, await standingShifts(world.program), world.clock.now()).start) continue;
-    const { hasStaleApproval, sentBack, approvedOnline } = world.ledger;
+    const { hasStaleApproval, hasDisturbedHours, questions, sentBack, approvedOnline } = world.ledger;
     // A rejection on the phone frees hours that an approval online takes back.
     const wasFreed = [...sentBack].some((mark) => approvedOnline.has(mark));
-    if (!hasStaleApproval && !wasFreed) world.ledger.conflicts += 1;
+    if (!hasStaleApproval && !hasDisturbedHours && !wasFreed) questions.push(`${markOf(shift)} overlaps`);
     await giveIn(world, device, shift);
   }
 }
@@ -96,8 +100,9 @@ export async function simulate(start, { twoPhones, keepMine, events }) {
     savedAs: new Map(),
     shown: new Map(),
     redacted: new Map(),
-    conflicts: 0,
-    disturbed: false,
+    corrected: new Map(),
+    questions: [],
+    hasDisturbedHours: false,
     hasStaleApproval: false,
   };
   const devices = twoPhones ? [start.device, await start.program.addPhone()] : [start.device];

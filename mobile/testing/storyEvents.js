@@ -2,7 +2,7 @@ import { takeBackSubmission, withdrawSignOff } from "../src/services/logbook/rec
 import { getConflict, keepServerCopy, resubmitMine } from "../src/services/sync/conflict.service.js";
 import { sync } from "../src/services/sync/sync.service.js";
 import { Killed, NETWORKS } from "./device.js";
-import { noteShown } from "./storyLedger.js";
+import { noteConflict, noteShown } from "./storyLedger.js";
 import { LOGGING } from "./storyLogging.js";
 import { allRecords, markOf } from "./storyRecords.js";
 import { ON_SERVER } from "./storyServer.js";
@@ -64,7 +64,7 @@ export const EVENTS = {
   async resolve({ ledger }, { phone }, { flag: keepMine }) {
     for (const { id } of (await allRecords(phone)).filter(({ syncState }) => syncState === "conflict")) {
       const { mine, theirs, becomesNewDraft } = await getConflict(phone, id);
-      ledger.conflicts += 1;
+      await noteConflict(ledger, phone, { mine, theirs });
       if (!keepMine) ledger.kept.delete(markOf(mine));
       else if (!becomesNewDraft) ledger.kept.delete(markOf(theirs));
       else {

@@ -1,6 +1,6 @@
 import { HOUR, MINUTE } from "@practicum-logbook/domain";
 import { handBackOf, push } from "../../backend/testing/work.js";
-import { noteDecision } from "./storyLedger.js";
+import { noteDecision, noteDisturbed } from "./storyLedger.js";
 import { markOf, NAMING } from "./storyRecords.js";
 import { pickOnServer, syncThrough } from "./storySteps.js";
 
@@ -16,16 +16,19 @@ export const ON_SERVER = {
   async correctOnline(world, _device, { pick }) {
     const entry = await pickOnServer(world, { kind: "entry", pick }, "submitted");
     if (!entry) return;
-    await world.program.correct(entry.id, { narrative: `corrected ${(world.saves += 1)}` });
+    const narrative = `corrected ${(world.saves += 1)}`;
+    await world.program.correct(entry.id, { narrative });
+    const { corrected } = world.ledger;
+    corrected.set(narrative, corrected.get(markOf(entry)) ?? markOf(entry));
     world.ledger.kept.delete(markOf(entry));
-    world.ledger.disturbed = true;
+    noteDisturbed(world.ledger, entry);
   },
   async redact(world, device, { pick, flag }) {
     const entry = await pickOnServer(world, { kind: "entry", pick }, "submitted", "verified", "rejected");
     const [mark, name] = entry?.narrative.split(NAMING) ?? [];
     if (!name) return;
     await world.program.redact(entry.id, { narrative: mark, photoIds: [] });
-    world.ledger.disturbed = true;
+    noteDisturbed(world.ledger, entry);
     if (!flag) return;
     // A redaction outlasts a restore only once a phone has it. The first sync may only sign in again.
     for (let syncs = 0; syncs < 2; syncs += 1) await syncThrough(world, device);
@@ -43,7 +46,7 @@ export const ON_SERVER = {
     await world.program.disown(record.signOffs.at(-1).id);
     world.ledger.overruled.add(markOf(record));
     // The student may be answering the rejection already.
-    world.ledger.disturbed ||= record.status === "rejected";
+    if (record.status === "rejected") noteDisturbed(world.ledger, record);
   },
   wait: ({ clock }, _device, { pick }) => clock.advance((pick % 6) * HOUR),
   async backUp(world) {

@@ -1,6 +1,7 @@
 import { RuleError } from "@practicum-logbook/domain";
 import { takeBackSubmission } from "../src/services/logbook/record.service.js";
 import { guestConfirms, guestSigns } from "./storyGuests.js";
+import { noteDisturbed } from "./storyLedger.js";
 import { markOf } from "./storyRecords.js";
 import { pickOnPhone, syncThrough } from "./storySteps.js";
 import { mistyping, signOff } from "./student.js";
@@ -25,7 +26,7 @@ export const SIGNING = {
     if (dice.kind === "shift" && verdict.decision) ledger.sentBack.add(markOf(record));
     if (rightPin) ledger[verdict.decision ? "overruled" : "signedRight"].add(markOf(record));
     // The phone frees a rejected shift's hours at once, and a wrong PIN takes them back.
-    else ledger.disturbed ||= dice.kind === "shift" && Boolean(verdict.decision);
+    else ledger.hasDisturbedHours ||= dice.kind === "shift" && Boolean(verdict.decision);
   },
   async guestSigns(world, device, dice) {
     const record = await pickOnPhone(device, dice, "submitted");
@@ -45,7 +46,7 @@ export const SIGNING = {
     await takeBackSubmission(device.phone, record.id);
     const onServer = await server.context().db("records").where({ id: record.id }).first("status");
     // A decision that the phone has yet to hear of meets this as it would any unsent work.
-    ledger.disturbed ||= ["verified", "rejected"].includes(onServer?.status);
+    if (["verified", "rejected"].includes(onServer?.status)) noteDisturbed(ledger, record);
     ledger.submitted.delete(markOf(record));
     ledger.takenBack.add(markOf(record));
     // A sign-off on the other phone may now come too late.

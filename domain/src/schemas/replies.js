@@ -206,8 +206,16 @@ export const pieceReplySchema = z.object({
 export const signaturesReplySchema = z.object({
   signatures: z.array(z.object({ id: hashSchema, svg: text })),
 });
+const correctionSchema = z.object({ at: text, fields: z.array(text), before: text, writtenAt: text });
 export const compareReplySchema = z.object({
-  records: z.array(z.object({ id: text, held: z.boolean(), writtenAt: optionalText })),
+  records: z.array(
+    z.object({
+      id: text,
+      held: z.boolean(),
+      writtenAt: optionalText,
+      corrections: z.array(correctionSchema).default([]),
+    }),
+  ),
 });
 export const missingFilesReplySchema = z.object({ missing: z.array(hashSchema) });
 

@@ -38,3 +38,10 @@ export function wentOnFrom(copy, version) {
   const last = version.history.at(-1);
   return copy.history.some(({ status, at }) => status === last.status && at === last.at);
 }
+
+/**
+ * A version without the steps that sign-offs added to its history.
+ * @param {{ history: { signOffId?: string }[] }} version
+ * @returns {{ history: object[] }}
+ */
+export const asWritten = ({ history }) => ({ history: history.filter(({ signOffId }) => !signOffId) });

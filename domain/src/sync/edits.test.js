@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { wentOnFrom } from "./edits.js";
+import { asWritten, wentOnFrom } from "./edits.js";
 
 const step = (status, hour) => ({ status, at: `2026-03-02T${hour}:00:00Z` });
 const having = (...history) => ({ history });
@@ -24,4 +24,10 @@ test("a copy that was logged again needs only the version's last step, whoever i
   const resubmitted = step("submitted", 13);
   const copy = having(drafted, { ...resubmitted, actorName: "Sam Student" });
   expect(wentOnFrom(copy, having(drafted, submitted, rejected, resubmitted))).toBe(true);
+});
+
+test("a copy that missed only a decision went on from what was written", () => {
+  const decided = having(drafted, submitted, { ...rejected, signOffId: "one" });
+  expect(wentOnFrom(having(drafted, submitted), asWritten(decided))).toBe(true);
+  expect(wentOnFrom(having(drafted), asWritten(decided))).toBe(false);
 });

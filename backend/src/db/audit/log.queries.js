@@ -82,7 +82,8 @@ export function listEvents(db, studentId, afterSeq, limit) {
  * @param {Database} db
  * @param {string} studentId
  * @param {string[]} recordIds
- * @returns {Promise<{ recordId: string, contentHash: string, serverAt: string }[]>}
+ * @returns {Promise<{ recordId: string, contentHash: string, serverAt: string, action: string,
+ *   detail: string | null }[]>}
  */
 export function listContentEvents(db, studentId, recordIds) {
   return db("events")
@@ -90,7 +91,7 @@ export function listContentEvents(db, studentId, recordIds) {
     .where(among(db, "recordId", recordIds))
     .whereNotNull("copyHash")
     .orderBy("seq")
-    .select("recordId", "contentHash", "serverAt");
+    .select("recordId", "contentHash", "serverAt", "action", "detail");
 }
 
 /**

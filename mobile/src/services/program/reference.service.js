@@ -1,7 +1,7 @@
 import { placementsOn, toStamp, writtenDate } from "@practicum-logbook/domain";
 import { readMeta, writeMeta } from "../../db/meta.js";
 import { replaceSkills } from "../../db/program/skills.js";
-import { keepRemains } from "../../db/sync/serverVersions.js";
+import { takeRemains } from "../sync/remains.js";
 
 /** @typedef {import("../../db/connection.js").Sql} Sql */
 
@@ -14,7 +14,7 @@ const dateOf = (moment) => writtenDate(toStamp(moment));
  */
 export async function storeReference(tx, { skills, remains = [], ...reference }) {
   await replaceSkills(tx, skills);
-  await keepRemains(tx, remains);
+  await takeRemains(tx, remains);
   await writeMeta(tx, { reference });
 }
 

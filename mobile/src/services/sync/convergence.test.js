@@ -155,7 +155,7 @@ async function expectNothingLost({ program, server, clock }, { twoPhones }, { le
   for (const shift of standing) {
     expect(overlapProblems(shift, standing, clock.now()), "no hour counts twice").toEqual({});
   }
-  if (!twoPhones && !ledger.disturbed) expect(ledger.conflicts).toBe(0);
+  if (!twoPhones) expect(ledger.questions, "one phone alone is not asked").toEqual([]);
 }
 
 test.each(SEEDS)(

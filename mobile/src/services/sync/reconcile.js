@@ -21,7 +21,13 @@ const NOTICES = {
     "This was changed, decided or back in draft before the sign-off made on this phone arrived, so that was not used.",
 };
 
-const notify = (tx, { recordType, recordId }, kind) =>
+/**
+ * Tells the student what became of a change that met the server's.
+ * @param {Sql} tx
+ * @param {ServerCopy} theirs
+ * @param {keyof typeof NOTICES} kind
+ */
+export const notify = (tx, { recordType, recordId }, kind) =>
   leaveNotice(tx, { recordType, recordId, kind, message: NOTICES[kind] });
 
 /**

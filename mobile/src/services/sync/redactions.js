@@ -8,6 +8,7 @@ import { forgetUnredactedCopy, noteCopies } from "../../db/sync/serverVersions.j
 import { findDoubts } from "../../db/sync/unconfirmed.js";
 import { pruneUploads } from "../../db/sync/uploads.js";
 import { sweepPhotos } from "../logbook/photo.service.js";
+import { findOwedRemains } from "./remains.js";
 import { keepUnmetVersion } from "./unmetVersions.js";
 
 // A redacted copy replaces the entry like any other. This cuts the same words and photos out of the student's
@@ -83,7 +84,12 @@ export async function takeRedactions(tx, phone, copies) {
 export async function noteWhatToErase(tx, { reset, messages }) {
   if (reset) await markErased(tx, false);
   const redactions = messages.filter(({ redactionId }) => redactionId);
-  for (const redaction of redactions) await forgetUnredactedCopy(tx, redaction);
+  const owed = await findOwedRemains(
+    tx,
+    redactions.map(({ entryId }) => entryId),
+  );
+  for (const redaction of redactions.filter(({ entryId }) => !owed.has(entryId)))
+    await forgetUnredactedCopy(tx, redaction);
   await noteRedactions(
     tx,
     redactions.map(({ id }) => id),

@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 import { aGuest, confirmLink, openLink, tokensOf } from "../../../../backend/testing/byMail.js";
 import { signAsGuest } from "../../../testing/guests.js";
 import { logPatient, saveChanged, ticksFor } from "../../../testing/patients.js";
+import { restore, syncAgain } from "../../../testing/restores.js";
 import {
   addShift,
   editEntry,
@@ -25,17 +26,6 @@ import { sync } from "./sync.service.js";
 
 const NAMED = "Seen with Marguerite today.";
 const REDACTED = { narrative: "Seen with [removed] today.", photoIds: [] };
-
-async function restore({ server, clock }, backup) {
-  await server.restore(backup);
-  clock.advance(16 * MINUTE);
-}
-
-async function syncAgain({ program }, device) {
-  const { problem } = await sync(device.phone, { now: true });
-  if (problem?.kind === "signed_out")
-    await sync(await device.signIn(program.students[0].email), { now: true });
-}
 
 async function editAndSync(world, device, id, narrative, { isSealed }) {
   await editEntry(device.phone, id, { narrative });

@@ -1,4 +1,5 @@
 import {
+  asWritten,
   contentOf,
   followRedaction,
   hashContent,
@@ -21,7 +22,6 @@ const KEPT =
   "Faculty removed a patient's details from this entry after your program's server lost your later version. That version is on this phone only, under Unfinished. Check it for the same details before you save it.";
 
 const isAfter = (time, { at }) => Date.parse(time) > Date.parse(at);
-const writtenSteps = ({ history }) => history.filter(({ signOffId }) => !signOffId);
 
 // An entry as it was before its unsent changes.
 async function lastAccepted(tx, mine) {
@@ -34,7 +34,7 @@ async function lastAccepted(tx, mine) {
 
 // Editing a draft adds no step to its history, so only its revision tells.
 function hasWritingOf(copy, version) {
-  const hasStep = wentOnFrom(copy, { history: writtenSteps(version) });
+  const hasStep = wentOnFrom(copy, asWritten(version));
   return hasStep && (version.status !== "draft" || copy.revision > version.revision);
 }
 
@@ -43,7 +43,7 @@ function meetingTest(phone, { copy, redactions, doubt, builtOn }) {
   return async (version) => {
     const hash = await hashContent(phone.crypto, recordType, phone.studentId, version);
     if (redactions.some(({ before }) => before === hash)) return true;
-    const isTooLate = (one) => isAfter(builtOn, one) && isAfter(writtenSteps(version).at(-1).at, one);
+    const isTooLate = (one) => isAfter(builtOn, one) && isAfter(asWritten(version).history.at(-1).at, one);
     if (redactions.some(isTooLate)) return false;
     return !doubt || hasWritingOf(doubt.copy ?? copy, version);
   };

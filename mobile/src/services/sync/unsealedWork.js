@@ -7,7 +7,7 @@ import {
 } from "@practicum-logbook/domain";
 import { leaveNotice } from "../../db/sync/notices.js";
 import { itemsFor } from "../../db/sync/queue.js";
-import { findRecord } from "../../db/logbook/records.js";
+import { findRecord, putRecords } from "../../db/logbook/records.js";
 import { markErased } from "../../db/logbook/redactions.js";
 import { findConflict } from "../../db/sync/serverCopies.js";
 import { findVersions, noteCopies } from "../../db/sync/serverVersions.js";
@@ -15,7 +15,8 @@ import { confirmRecords, listAnswered } from "../../db/sync/unconfirmed.js";
 import { queueDeletion, queueDraft } from "../logbook/change.js";
 import { saveAsNewDraft } from "../logbook/form.service.js";
 import { isUnknownRoute } from "../network/http.js";
-import { reconcile, resendOnTop, takeServerCopy } from "./reconcile.js";
+import { withCorrections } from "./corrections.js";
+import { notify, reconcile, resendOnTop, takeServerCopy } from "./reconcile.js";
 
 // The last stage of a restore. The server has the phone's sealed copies, so what is left to settle is the work
 // that was accepted after them or never sent, and whatever was done elsewhere. The rules are in docs/sync.md.
@@ -28,6 +29,8 @@ const NOT_COUNTED =
   "Your program's server was restored from a backup, and the same work or hours are verified in another record. This approval is on file for your instructors, and does not count.";
 const KEPT_AS_COPY =
   "Your program's server was restored from a backup, and your earlier version was then approved. Your later version is this draft. No sign-off came with it.";
+const CORRECTED_TWICE =
+  "Your program's server was restored from a backup, and lost a correction by your instructors. This draft has it, and the one that they made since.";
 
 // A take-back carries no content, so it is known by its time, and by no other phone having edited the draft since.
 function endsInOwnTakeBack({ deviceId }, { history, sealed }, items, builtOn) {
@@ -70,6 +73,7 @@ async function loadSides(tx, phone, limit) {
       mine,
       builtOn,
       sealed,
+      ownVersions: sealed?.updatedAt <= builtOn ? [sealed, ...written] : written,
       isBehind,
       hasUnseenEdit,
       isMissing: copy === undefined,
@@ -118,11 +122,11 @@ async function takeTheirs(tx, { mine, theirs }) {
 }
 
 // Nothing goes on top of an approval, and only the student changed the text, so there is nothing to ask.
-async function keepBeside(tx, phone, { mine, theirs }) {
+async function keepBeside(tx, phone, { mine, theirs }, message = KEPT_AS_COPY) {
   const { recordType } = theirs;
   await takeServerCopy(tx, theirs);
   const draft = await saveAsNewDraft(tx, phone, recordType, mine);
-  await leaveNotice(tx, { recordType, recordId: draft.id, kind: "saved_as_copy", message: KEPT_AS_COPY });
+  await leaveNotice(tx, { recordType, recordId: draft.id, kind: "saved_as_copy", message });
 }
 
 function putOnTop(tx, phone, { mine, theirs }) {
@@ -135,10 +139,21 @@ function putOnTop(tx, phone, { mine, theirs }) {
   return isSettled ? reconcile(tx, phone, theirs) : resendOnTop(tx, phone, mine, theirs);
 }
 
+async function keepBothChanges(tx, phone, { mine, theirs }, corrected) {
+  const { recordType, recordId, copy } = theirs;
+  await putRecords(tx, recordType, [corrected]);
+  // An edit would answer the rejection, which is for the student to do.
+  if (mine.status === "rejected" && !sameContent(recordType, corrected, copy))
+    return keepBeside(tx, phone, { mine: corrected, theirs }, CORRECTED_TWICE);
+  await putOnTop(tx, phone, { mine: corrected, theirs });
+  if (mine.status === "signed_pending" && (await findRecord(tx, recordId)).status === "submitted")
+    await notify(tx, theirs, "sign_off_dropped");
+}
+
 const redactionsIn = (copy) => copy?.redactions?.length ?? 0;
 
 // The server's copy is later than any that the phone's is built on.
-function settleLater(tx, phone, sides, { held = false, writtenAt = null } = {}) {
+async function settleLater(tx, phone, sides, { held = false, writtenAt = null, corrections = [] } = {}) {
   const { mine, theirs, builtOn, sealed, hasQueued, hasWritten } = sides;
   const { recordType, copy } = theirs;
   if (!copy)
@@ -148,7 +163,11 @@ function settleLater(tx, phone, sides, { held = false, writtenAt = null } = {}) 
   const wasKnown = sealed && sealed.updatedAt <= builtOn && sameContent(recordType, sealed, copy);
   const isEarlier = writtenAt && writtenAt <= builtOn && !sides.hasUnseenEdit;
   if (wasKnown || isEarlier) return putOnTop(tx, phone, sides);
-  return reconcile(tx, phone, theirs, { hasNoNews: held && !hasWritten });
+  const hasNoNews = held && !hasWritten;
+  const corrected = await withCorrections(phone, sides, corrections);
+  if (corrected && !(hasNoNews && sameContent(recordType, corrected, copy)))
+    return keepBothChanges(tx, phone, sides, corrected);
+  return reconcile(tx, phone, theirs, { hasNoNews });
 }
 
 async function settle(tx, phone, sides, compared) {
