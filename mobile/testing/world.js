@@ -26,12 +26,11 @@ function actingAs(server, clock, { email }) {
 
 /**
  * A server, a program and its first student's phone, signed in and synced.
- * @param {{ students?: number, ownProcess?: boolean, realCommands?: boolean }} [options]
+ * @param {{ students?: number, clock?: object, ownProcess?: boolean, realCommands?: boolean }} [options]
  * @returns {Promise<object>} `program` does what staff do online, and reads what the server holds
  */
-export async function createWorld({ students = 1, ...how } = {}) {
+export async function createWorld({ students = 1, clock = movableClock(), ...how } = {}) {
   const folder = newDataDir();
-  const clock = movableClock();
   const server = await startFaultyServer({ dataDir: join(folder, "server"), clock, ...how });
   const people = await createProgram(server, students);
   const [student] = people.students;

@@ -1,7 +1,9 @@
+import { randomBytes } from "node:crypto";
 import { typeOfSample } from "@practicum-logbook/domain/testing";
 import { contentOf, overlapProblems } from "@practicum-logbook/domain";
 import fc from "fast-check";
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
+import { seededBytes, seededClock } from "../../../testing/seeded.js";
 import { simulate, standingShifts } from "../../../testing/simulation.js";
 import { EVENTS } from "../../../testing/storyEvents.js";
 import { expectGuestsHeard } from "../../../testing/storyGuests.js";
@@ -10,6 +12,11 @@ import { pendingCount } from "../../../testing/student.js";
 import { createWorld } from "../../../testing/world.js";
 import { filesMissingOnServer } from "../logbook/file.service.js";
 import { listUnfinishedForms } from "../logbook/form.service.js";
+
+vi.mock("node:crypto", async (original) => {
+  const crypto = await original();
+  return { ...crypto, randomBytes: vi.fn(crypto.randomBytes) };
+});
 
 const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);
 const SEEDS = Array.from({ length: Number(process.env.SYNC_SEEDS ?? 40) }, (_, at) => FIRST_SEED + at);
@@ -158,15 +165,25 @@ async function expectNothingLost({ program, server, clock }, { twoPhones }, { le
   if (!twoPhones) expect(ledger.questions, "one phone alone is not asked").toEqual([]);
 }
 
-test.each(SEEDS)(
-  "whatever goes wrong, nothing is lost and all sides end up the same (seed %i)",
-  async (seed) => {
-    const [events] = fc.sample(fc.noBias(story), { seed, numRuns: 1 });
-    const world = await createWorld();
-    try {
-      await expectNothingLost(world, events, await simulate(world, events));
-    } finally {
-      await world.close();
-    }
-  },
+async function play(seed, look) {
+  const [events] = fc.sample(fc.noBias(story), { seed, numRuns: 1 });
+  randomBytes.mockReset().mockImplementation(seededBytes(seed));
+  const world = await createWorld({ clock: seededClock(seed) });
+  try {
+    return await look(world, events, await simulate(world, events));
+  } finally {
+    await world.close();
+  }
+}
+
+test.each(SEEDS)("whatever goes wrong, nothing is lost and all sides end up the same (seed %i)", (seed) =>
+  play(seed, expectNothingLost),
 );
+
+test("a seed gives the same log each time, to its ids and times", async () => {
+  const readLog = ({ server }) => server.context().db("events").orderBy(["studentId", "seq"]);
+  const log = await play(FIRST_SEED, readLog);
+
+  expect(log).not.toEqual([]);
+  expect(await play(FIRST_SEED, readLog)).toEqual(log);
+});
