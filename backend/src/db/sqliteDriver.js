@@ -3,6 +3,9 @@
 
 const STATEMENTS_KEPT = 300;
 
+// SQLite compiles a statement again for each value of a bare parameter in LIMIT, which Knex binds. Not so in an expression.
+const withFixedPlan = (sql) => sql.replaceAll(" limit ?", " limit +?");
+
 /**
  * Makes a connection compile each statement once. Knex compiles afresh every time, which for a small sync costs
  * as much as running it.
@@ -13,7 +16,7 @@ export function reuseStatements(connection) {
   const statements = new Map();
   connection.prepare = (sql) => {
     if (statements.size >= STATEMENTS_KEPT) statements.clear();
-    if (!statements.has(sql)) statements.set(sql, compile(sql));
+    if (!statements.has(sql)) statements.set(sql, compile(withFixedPlan(sql)));
     return statements.get(sql);
   };
 }

@@ -30,6 +30,15 @@ test("a statement is compiled once, and keeps nothing of its last run", async ()
   expect(compile).toHaveBeenCalledTimes(1);
 });
 
+test("a limit is compiled as an expression, and holds for each value", async () => {
+  await db("notes").insert([{ text: "one" }, { text: "two" }, { text: "three" }]);
+  compile.mockClear();
+  const firstOf = (count) => db("notes").orderBy("text").limit(count).pluck("text");
+
+  expect([await firstOf(1), await firstOf(2)]).toEqual([["one"], ["one", "three"]]);
+  expect(compile.mock.calls).toEqual([[expect.stringMatching(/limit \+\?$/)]]);
+});
+
 test("a transaction's connection is the one that it commits or rolls back", async () => {
   const failing = writeTransaction(db, async (trx) => {
     const connection = await connectionOf(trx);
