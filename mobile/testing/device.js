@@ -26,7 +26,7 @@ export function createDevice({ folder, serverUrl, clock, codeFor }) {
   const host = createNodeHost({
     folder,
     serverUrl,
-    keepsStatements: true,
+    writesAtOnce: true,
     clock: { now: () => clock.now() + device.clockError },
   });
   const { http, sqlite } = host;

@@ -9,21 +9,20 @@ import Database from "better-sqlite3";
 
 // A phone's hardware under Node: real SQLite, real files and real HTTP, in a folder of its own.
 
-function sqliteIn(folderOf, keepsStatements) {
+function sqliteIn(folderOf, writesAtOnce) {
   return {
     async open(name) {
       const connection = new Database(join(folderOf(), name));
       const kept = new Map();
       const prepare = (sql) => {
-        const statement = kept.get(sql) ?? connection.prepare(sql);
-        if (keepsStatements) kept.set(sql, statement);
-        return statement;
+        if (!kept.has(sql)) kept.set(sql, connection.prepare(sql));
+        return kept.get(sql);
       };
       return {
         exec: async (sql) => connection.exec(sql),
         async run(sql, params) {
           // A phone's network goes on while it writes. Here no request would leave until the commit.
-          if (!keepsStatements) await setImmediate();
+          if (!writesAtOnce) await setImmediate();
           return prepare(sql).run(params);
         },
         all: async (sql, params) => prepare(sql).all(params),
@@ -55,11 +54,11 @@ function filesIn(folder) {
 
 /**
  * Makes what the services are given on a phone.
- * @param {{ folder: string, serverUrl: string, clock?: { now: () => number }, keepsStatements?: boolean }} options
- *   `keepsStatements` is quicker than a phone, which prepares each anew, so benchmarks leave it off
+ * @param {{ folder: string, serverUrl: string, clock?: { now: () => number }, writesAtOnce?: boolean }} options
+ *   `writesAtOnce` is quicker than a phone, whose writes give way to other work, so benchmarks leave it off
  * @returns {import("../src/services/phone.js").Host & { folder: string, keychain: Map<string, string> }}
  */
-export function createNodeHost({ folder, serverUrl, clock = Date, keepsStatements = false }) {
+export function createNodeHost({ folder, serverUrl, clock = Date, writesAtOnce = false }) {
   mkdirSync(folder, { recursive: true });
   const keychain = new Map();
   const host = {
@@ -78,7 +77,7 @@ export function createNodeHost({ folder, serverUrl, clock = Date, keepsStatement
       set: async (key, value) => void keychain.set(key, value),
       remove: async (key) => void keychain.delete(key),
     },
-    sqlite: sqliteIn(() => host.folder, keepsStatements),
+    sqlite: sqliteIn(() => host.folder, writesAtOnce),
     openFiles: (name) => filesIn(join(host.folder, name)),
   };
   return host;

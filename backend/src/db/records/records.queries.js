@@ -1,5 +1,5 @@
 import { workOf, writtenDate } from "@practicum-logbook/domain";
-import { among, insertRows, updateRows } from "../bulk.js";
+import { among, insertRows, selectRows, updateRows } from "../bulk.js";
 import { isVisible } from "./visibleRecords.js";
 
 /** @typedef {import("../database.js").Database} Database */
@@ -111,6 +111,9 @@ export async function listStandingShifts(db, studentId, { start, end }) {
   return copies.map((copy) => JSON.parse(copy));
 }
 
+const changedSince = (db, studentId, afterSeq, limit) =>
+  db("records").where({ studentId }).where("seq", ">", afterSeq).orderBy("seq").limit(limit);
+
 /**
  * A student's records that changed after a point in the log, in that order, with `copy` still as JSON.
  * @param {Database} db
@@ -120,12 +123,7 @@ export async function listStandingShifts(db, studentId, { start, end }) {
  * @returns {Promise<{ seq: number, recordType: string, copy: string }[]>}
  */
 export function listRecordsSince(db, studentId, afterSeq, limit) {
-  return db("records")
-    .where({ studentId })
-    .where("seq", ">", afterSeq)
-    .orderBy("seq")
-    .limit(limit)
-    .select("seq", "recordType", "copy");
+  return selectRows(db, changedSince(db, studentId, afterSeq, limit).select("seq", "recordType", "copy"));
 }
 
 /**
@@ -137,9 +135,8 @@ export function listRecordsSince(db, studentId, afterSeq, limit) {
  * @returns {Promise<{ seq: number, size: number }[]>}
  */
 export function listRecordSizesSince(db, studentId, afterSeq, limit) {
-  return listRecordsSince(db, studentId, afterSeq, limit)
-    .clearSelect()
-    .select("seq", { size: db.raw("octet_length(??)", ["copy"]) });
+  const size = db.raw("octet_length(??)", ["copy"]);
+  return selectRows(db, changedSince(db, studentId, afterSeq, limit).select("seq", { size }));
 }
 
 /**

@@ -94,7 +94,7 @@ export async function putRecords(tx, recordType, records) {
     return set.length > 0 ? Object.fromEntries(set) : null;
   };
   const awaiting = (record) => (record.status === "submitted" ? record.awaiting : null);
-  const work = (record) => JSON.stringify(workOf(recordType, record));
+  const work = (record) => workOf(recordType, record);
   await upsertRows(tx, name, [...SHARED_FIELDS, ...fields], records, {
     derived: { ...derived, laterFields, awaiting, work },
   });
