@@ -13,7 +13,8 @@ async function runForEach(trx, sql, rows, columns) {
   for (const row of rows) statement.run(...columns.map((column) => row[column]));
 }
 
-function conflictClause(key, columns) {
+function conflictClause({ replaceBy: key, unlessStored }, columns) {
+  if (unlessStored) return "on conflict do nothing";
   if (!key) return "";
   const changes = columns.filter((column) => !key.includes(column)).map(quote);
   return `on conflict (${listOf(key)}) do update set ${changes.map((name) => `${name} = excluded.${name}`)}`;
@@ -24,13 +25,14 @@ function conflictClause(key, columns) {
  * @param {import("./database.js").Database} trx
  * @param {string} table
  * @param {object[]} rows
- * @param {{ replaceBy?: string[] }} [options] a unique key; a row that has it already is updated instead
+ * @param {{ replaceBy?: string[], unlessStored?: boolean }} [options] for a row that is stored already: a unique
+ *   key by which it is updated, or that it is left as it is
  */
-export async function insertRows(trx, table, rows, { replaceBy } = {}) {
+export async function insertRows(trx, table, rows, options = {}) {
   if (rows.length === 0) return;
   const columns = Object.keys(rows[0]);
   const insert = (source) =>
-    `insert into ${quote(table)} (${listOf(columns)}) ${source} ${conflictClause(replaceBy, columns)}`;
+    `insert into ${quote(table)} (${listOf(columns)}) ${source} ${conflictClause(options, columns)}`;
   if (isPostgres(trx)) {
     await trx.raw(insert(`select ${listOf(columns)} from ${postgresRows(table)}`), [JSON.stringify(rows)]);
   } else {

@@ -66,6 +66,30 @@ export function removedFrom(before, after) {
 }
 
 /**
+ * The texts in a remark: a message or a verdict.
+ * @param {{ title?: string, body?: string, comment?: string | null, answers?: object | null }} remark
+ * @returns {string[]}
+ */
+export const textsOf = ({ title, body, comment, answers }) =>
+  [title, body, comment, ...Object.values(answers ?? {})].filter((said) => typeof said === "string");
+
+/**
+ * The passages in one version of a remark that a redaction has cut from another.
+ * @param {Parameters<typeof textsOf>[0]} version
+ * @param {Parameters<typeof textsOf>[0]} other
+ * @returns {string[]}
+ */
+export function cutsMissedBy(version, other) {
+  const others = textsOf(other);
+  const told = (narrative) => ({ narrative, photoIds: [] });
+  return textsOf(version).flatMap((text, at) =>
+    others[at]?.includes(REMOVED)
+      ? text.split(REMOVED).flatMap((part) => removedFrom(told(part), told(others[at])).passages)
+      : [],
+  );
+}
+
+/**
  * Makes the functions that cut what was removed out of other things.
  * @param {Removed[]} removals
  */

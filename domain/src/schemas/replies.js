@@ -86,6 +86,7 @@ const messageSchema = z.object({
   authorName: optionalText,
   sentAt: text,
   readAt: optionalText,
+  sealed: z.unknown().optional(),
 });
 
 export const referenceSchema = z.object({
@@ -229,7 +230,7 @@ export const pullReplySchema = z.object({
   skillListVersion: z.int(),
   entries: z.array(entryCopySchema),
   shifts: z.array(shiftCopySchema),
-  messages: z.array(messageSchema),
+  messages: z.array(z.preprocess(keepSealed, messageSchema)),
   deleted: z.array(z.object({ recordType: text, recordId: text })),
   reference: referenceSchema.nullable(),
 });

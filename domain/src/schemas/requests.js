@@ -44,10 +44,13 @@ const deletionSchema = z.object({
 
 const withdrawalSchema = deletionSchema.extend({ action: z.literal("withdraw"), revision: revisionSchema });
 
+/** What a phone hands back after a restore, beside entries and shifts. */
+export const REMARK_TYPES = ["message"];
+
 // The seal vouches for the rest of the copy, which the server checks as it came.
 const handBackSchema = z.object({
   ...change,
-  recordType: recordTypeSchema,
+  recordType: z.enum([...recordTypeSchema.options, ...REMARK_TYPES]),
   action: z.literal("restore"),
   record: z.object({ id: clientIdSchema, seal: z.string() }),
 });

@@ -9,6 +9,7 @@ import signingByMail from "./migrations/007-signing-by-mail.js";
 import work from "./migrations/008-work.js";
 import redactions from "./migrations/009-redactions.js";
 import failureCodesAndRejections from "./migrations/010-failure-codes-and-rejections.js";
+import sealedRemarks from "./migrations/011-sealed-remarks.js";
 
 // A released migration never changes. A new format is a new file at the end of this list.
 const MIGRATIONS = [
@@ -22,6 +23,7 @@ const MIGRATIONS = [
   work,
   redactions,
   failureCodesAndRejections,
+  sealedRemarks,
 ];
 
 /**

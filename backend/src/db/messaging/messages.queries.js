@@ -22,6 +22,51 @@ export async function insertMessages(trx, messages, recipients) {
 }
 
 /**
+ * Stores messages that a student's phone has handed back. Another student's may have brought a broadcast already.
+ * @param {Database} trx
+ * @param {string} programId
+ * @param {object[]} messages as `listMessagesSince` gives them
+ */
+export async function putBackMessages(trx, programId, messages) {
+  const rows = messages.map(({ authorId, audience, recordIds, redactionId = null, ...message }) => ({
+    ...Object.fromEntries(MESSAGE.map((column) => [column, message[column]])),
+    programId,
+    authorId,
+    redactionId,
+    audience: JSON.stringify(audience) ?? null,
+    recordIds: JSON.stringify(recordIds) ?? null,
+  }));
+  // In one order, so that two students' pushes can't wait for each other.
+  rows.sort((one, other) => (one.id < other.id ? -1 : 1));
+  await insertRows(trx, "messages", rows, { unlessStored: true });
+  const recipients = messages.map(({ id, studentId, seq }) => ({ messageId: id, studentId, seq }));
+  await insertRows(trx, "messageRecipients", recipients);
+}
+
+/**
+ * The text of those of some messages that a student has been sent.
+ * @param {Database} db
+ * @param {string} studentId
+ * @param {string[]} ids
+ * @returns {Promise<{ id: string, title: string, body: string }[]>}
+ */
+export function findOwnMessages(db, studentId, ids) {
+  return findReadMarks(db, studentId, ids).join("messages", "id", "messageId").select("id", "title", "body");
+}
+
+/**
+ * Which of some messages are stored.
+ * @param {Database} db
+ * @param {string[]} ids
+ * @returns {Promise<string[]>}
+ */
+export function findMessageIds(db, ids) {
+  return db("messages")
+    .where(among(db, "id", ids))
+    .pluck("id");
+}
+
+/**
  * A student's messages that came or were read after a point in the log, in that order.
  * @param {Database} db
  * @param {string} studentId
@@ -37,9 +82,11 @@ export async function listMessagesSince(db, studentId, afterSeq, limit) {
     .where("seq", ">", afterSeq)
     .orderBy("seq")
     .limit(limit)
-    .select(...withAuthor(db), "readAt", "seq", "recordIds", "redactionId");
-  return rows.map(({ recordIds, redactionId, ...message }) => ({
+    .select(...withAuthor(db), "authorId", "studentId", "readAt", "seq")
+    .select("audience", "recordIds", "redactionId");
+  return rows.map(({ audience, recordIds, redactionId, ...message }) => ({
     ...message,
+    ...(audience && { audience: JSON.parse(audience) }),
     ...(recordIds && { recordIds: JSON.parse(recordIds) }),
     ...(redactionId && { redactionId }),
   }));

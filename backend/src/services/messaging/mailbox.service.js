@@ -1,6 +1,6 @@
 import { linkTo } from "@practicum-logbook/domain";
-import { insertMessages } from "../../db/messaging/messages.queries.js";
-import { newServerId, sha256Hex } from "../../utils/crypto.js";
+import { findMessageIds, insertMessages } from "../../db/messaging/messages.queries.js";
+import { newServerId, sha256Hex, stableIds } from "../../utils/crypto.js";
 import { queuePush } from "./outbox.service.js";
 
 /**
@@ -18,6 +18,28 @@ import { queuePush } from "./outbox.service.js";
  */
 
 /**
+ * The event that puts a message in a student's log.
+ * @param {"send" | "restore"} action
+ * @param {{ id: string, kind: string, title: string, body: string }} message
+ * @returns {object} without its `studentId`
+ */
+export function messageEvent(action, { id, kind, title, body }) {
+  const contentHash = sha256Hex(JSON.stringify([title, body]));
+  return { action, recordType: "message", recordId: id, contentHash, detail: kind };
+}
+
+// A sign-off that is sent again after a restore makes the same message, which a phone may hold or have handed back.
+const idOf = ({ signOffId, studentIds }) =>
+  signOffId ? stableIds([])(`feedback ${studentIds} ${signOffId}`) : newServerId();
+
+async function undelivered(trx, newMessages) {
+  const messages = newMessages.map((message) => ({ ...message, id: idOf(message) }));
+  const ids = messages.filter(({ signOffId }) => signOffId).map(({ id }) => id);
+  const delivered = new Set(ids.length > 0 ? await findMessageIds(trx, ids) : []);
+  return messages.filter(({ id }) => !delivered.has(id));
+}
+
+/**
  * Puts messages in students' mailboxes and logs, and queues their notifications. The caller saves the log.
  * @param {import("../../context.js").Context} context
  * @param {import("../../db/database.js").Database} trx
@@ -29,11 +51,9 @@ export async function deliverMessages(context, trx, log, newMessages) {
   if (newMessages.length === 0) return [];
   const recipients = [];
   const pushes = [];
-  const messages = newMessages.map((message) => {
-    const { kind, author, studentIds, title, body, about, signOffId = null } = message;
-    const id = newServerId();
-    const contentHash = sha256Hex(JSON.stringify([title, body]));
-    const event = { action: "send", recordType: "message", recordId: id, contentHash, detail: kind };
+  const messages = (await undelivered(trx, newMessages)).map((message) => {
+    const { id, kind, author, studentIds, title, body, about, signOffId = null } = message;
+    const event = messageEvent("send", message);
     for (const studentId of studentIds) {
       recipients.push({ messageId: id, studentId, seq: log.append({ ...event, studentId }).seq });
       pushes.push({ userId: studentId, messageId: id, kind, title });

@@ -1,3 +1,4 @@
+import { textsOf } from "@practicum-logbook/domain";
 import { relinkPhotos } from "../../db/records/files.queries.js";
 import { deleteRecords, saveRecords } from "../../db/records/records.queries.js";
 import { listRedactions } from "../../db/records/redactions.queries.js";
@@ -9,7 +10,7 @@ import { openLog } from "../audit/trail.service.js";
 import { gatherFeedback } from "../messaging/feedback.js";
 import { deliverMessages } from "../messaging/mailbox.service.js";
 import { endingOf, openLedger } from "../signOff/byMail/ledger.js";
-import { cutterAbout, textsOf } from "./removedWords.js";
+import { cutterAbout } from "./removedWords.js";
 import { cutTraces } from "./traces.js";
 
 /** @typedef {import("../../db/records/records.queries.js").StoredRecord} StoredRecord */
@@ -115,6 +116,7 @@ export async function openChangeSet(context, trx, studentIds, actor) {
     keepSigned: (signed) => signedContents.push(signed),
     /** @param {import("./traces.js").Cut} cut */
     cutTraces: (cut) => cuts.push(cut),
+    hasCuts: () => cuts.length > 0,
     redactions,
     withoutRemovedWords: (copy, verdict) =>
       cutterAbout(context, redactions, copy, textsOf(verdict)).verdict(verdict),

@@ -1,7 +1,8 @@
+import { textsOf } from "@practicum-logbook/domain";
 import { findDeletions, findRecords } from "../../db/records/records.queries.js";
 import { listSignedVersions } from "../../db/records/redactions.queries.js";
 import { contentHashOf, newServerId } from "../../utils/crypto.js";
-import { marksOf, textsOf } from "./removedWords.js";
+import { marksOf } from "./removedWords.js";
 
 /**
  * @typedef {object} Job one redaction, as it goes through a patient's entries

@@ -1,9 +1,9 @@
-import { cutterFor } from "@practicum-logbook/domain";
+import { cutterFor, textsOf } from "@practicum-logbook/domain";
 import { keepRedaction, listMessagesAbout, listVerdicts } from "../../db/records/redactions.queries.js";
 import { openChangeSet } from "./changeSet.js";
 import { cutRelated, loadRelated } from "./entryCuts.js";
 import { withRelatedIds } from "./relatedEntries.js";
-import { findMarked, textsOf } from "./removedWords.js";
+import { findMarked } from "./removedWords.js";
 
 // A redaction and one of its patient's other entries may reach the server in either order: the entry from a phone
 // that had no signal, or the redaction from one that hands it back after a restore.
@@ -35,7 +35,7 @@ async function findRemoved(context, trx, studentId, marks, { entryId, versions }
   const texts = [
     ...versions.map(({ narrative }) => narrative),
     ...(await listVerdicts(trx, entryId)).flatMap(textsOf),
-    ...(await listMessagesAbout(trx, studentId, entryId)).flatMap(({ title, body }) => [title, body]),
+    ...(await listMessagesAbout(trx, studentId, entryId)).flatMap(textsOf),
   ];
   const photoIds = versions.flatMap(({ photoIds }) => photoIds);
   return findMarked(context, marks, texts, photoIds);

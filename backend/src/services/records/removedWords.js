@@ -42,14 +42,6 @@ export function findMarked({ secrets }, { entryId, marks = [] }, texts, photoIds
 }
 
 /**
- * The texts in a verdict.
- * @param {{ comment: string | null, answers?: object | null }} verdict
- * @returns {string[]}
- */
-export const textsOf = ({ comment, answers }) =>
-  [comment, ...Object.values(answers ?? {})].filter((said) => typeof said === "string");
-
-/**
  * Makes the cutter for some texts that are about to be stored about a record.
  * @param {Context} context
  * @param {KeptRedaction[]} kept

@@ -3,6 +3,7 @@ import {
   formatOf,
   parseOrRefuse,
   pushItemSchemaFor,
+  REMARK_TYPES,
   RuleError,
   subjectOf,
 } from "@practicum-logbook/domain";
@@ -20,9 +21,16 @@ const ID = /^[\w-]{1,64}$/;
 
 const idOrNull = (value) => (typeof value === "string" && ID.test(value) ? value : null);
 
+/**
+ * Tells whether an item hands back a remark, which changes no entry or shift.
+ * @param {{ action?: string, recordType?: string } | undefined} item
+ * @returns {boolean}
+ */
+export const bringsRemark = (item) => item?.action === "restore" && REMARK_TYPES.includes(item.recordType);
+
 function recordIdOf(item) {
   const record = item?.record ?? {};
-  if (item?.recordType === "message") return null;
+  if (item?.recordType === "message" || bringsRemark(item)) return null;
   return idOrNull(
     ["signOff", "mailSignOff"].includes(item?.recordType) ? subjectOf(record)?.recordId : record.id,
   );

@@ -71,7 +71,10 @@ export async function readPage({ secrets }, trx, studentId, since, { limit, ahea
         list: LIST_OF[recordType],
         json: sealedJson(secrets, recordType, copy),
       })),
-      ...others,
+      ...others.map(({ list, json }) => ({
+        list,
+        json: list === "messages" ? sealedJson(secrets, "message", json) : json,
+      })),
     ],
     ends: pages.slice(0, Math.min(ahead + 1, pages.length - 1)).map((page) => page.at(-1).seq),
   };

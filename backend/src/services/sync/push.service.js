@@ -16,12 +16,13 @@ import { accepted, pinFailed, refused } from "../records/results.js";
 import { utcStamp } from "../../utils/time.js";
 import { openDeviceSignOffs } from "../signOff/deviceSignOffs.js";
 import { openPushedRequests } from "../signOff/byMail/pushedRequests.js";
-import { readItem } from "./items.js";
+import { bringsRemark, readItem } from "./items.js";
 import { openReadMarks } from "./readMarks.js";
 import { deleteRecord, withdrawRecord, writeRecord } from "./recordChanges.js";
 import { openShiftCalendar } from "../records/shiftCalendar.js";
 import { openDoubleCounts } from "../records/doubleCounts.js";
 import { openHandBacks } from "./restores/handBacks.js";
+import { openRemarks } from "./restores/remarks.js";
 import { sealedCopy } from "./restores/seals.js";
 
 // A push loads all that its items touch, takes them one by one in memory, and stores the outcome together.
@@ -45,6 +46,7 @@ import { sealedCopy } from "./restores/seals.js";
  * @property {Awaited<ReturnType<typeof openReadMarks>>} readMarks
  * @property {Awaited<ReturnType<typeof openDoubleCounts>>} [doubles]
  * @property {Awaited<ReturnType<typeof openHandBacks>>} [handBacks]
+ * @property {Awaited<ReturnType<typeof openRemarks>>} [remarks]
  * @property {Awaited<ReturnType<typeof openDeviceSignOffs>>} [signOffs]
  * @property {Awaited<ReturnType<typeof openPushedRequests>>} [requests]
  */
@@ -63,7 +65,8 @@ async function loadRequestNews(trx, student, items, records) {
   return new Set(news.map(({ recordId, revision }) => `${recordId} ${revision}`));
 }
 
-async function loadPush(context, trx, student, changes, items, format) {
+async function loadPush(context, trx, student, changes, allItems, format) {
+  const items = allItems.filter(({ change }) => !bringsRemark(change));
   const contentsOf = (recordType) =>
     items.filter(({ change }) => change?.recordType === recordType).map(({ change }) => change.record);
   const changeIds = items.map(({ id }) => id);
@@ -102,6 +105,8 @@ async function loadPush(context, trx, student, changes, items, format) {
   if (handed.length > 0) push.handBacks = await openHandBacks(trx, push, handed);
   const mailSignOffs = contentsOf("mailSignOff");
   if (mailSignOffs.length > 0) push.requests = await openPushedRequests(context, trx, push, mailSignOffs);
+  const remarks = allItems.map(({ change }) => change).filter(bringsRemark);
+  if (remarks.length > 0) push.remarks = await openRemarks(context, trx, push, remarks);
   return push;
 }
 
@@ -128,6 +133,7 @@ function apply(push, { change, fault, recordId }) {
   if (push.blocked.has(recordId)) return refused(WAITING);
   if (fault) return refused(fault);
   if (isNewerThanCaller(push, recordId)) return refused(appTooOld());
+  if (bringsRemark(change)) return push.remarks.take(change);
   if (change.action === "restore") return push.handBacks.take(change);
   if (change.recordType === "message") return push.readMarks.take(change);
   if (change.recordType === "signOff") return push.signOffs.take(change);
@@ -164,8 +170,9 @@ function withSeal({ secrets }, { records }, result) {
 }
 
 // A sign-off can send a message, a restore can make a draft, and an edit clears an instructor's score. The phone learns those by pulling.
-function isForeseeable({ handBacks, signOffs, requests, records }) {
-  return !handBacks && !signOffs && !requests && ![...records.values()].some(({ scoredBy }) => scoredBy);
+function isForeseeable({ handBacks, remarks, signOffs, requests, records }) {
+  if (handBacks || remarks || signOffs || requests) return false;
+  return ![...records.values()].some(({ scoredBy }) => scoredBy);
 }
 
 // A copy that is handed back after a restore may bring a redaction, or give way to one.
@@ -208,6 +215,7 @@ export async function pushChanges(
     await push.requests?.save();
     await changes.save();
     await push.readMarks.save();
+    await push.remarks?.save();
     const afterCuts = await redactLateArrivals(context, trx, student, changes);
     await noteSync(trx, student, changes.log.now);
     const marks = {
@@ -215,7 +223,9 @@ export async function pushChanges(
       ...(skipsEcho && !afterCuts && { cursor: markOf(head), serverTime: changes.log.serverAt }),
     };
     const wasCut =
-      Boolean(afterCuts) || [...items.map(({ change }) => change), ...results].some(hasRedaction);
+      Boolean(afterCuts) ||
+      changes.hasCuts() ||
+      [...items.map(({ change }) => change), ...results].some(hasRedaction);
     return { reply: { results, ...marks }, lockedIds: await push.signOffs?.save(), wasCut };
   });
   if (wasCut) await eraseTraces(context);

@@ -7,7 +7,7 @@ import { LIST } from "../sql.js";
  * @property {number} seq its place in line; a counter, since clocks jump
  * @property {string} id names the change and its audit event
  * @property {"entry" | "shift" | "signOff" | "message"} itemType what the snapshot is
- * @property {"entry" | "shift" | "message"} recordType what it is about: for a sign-off, the signed record
+ * @property {"entry" | "shift" | "message" | "remark"} recordType what it is about: for a sign-off, the signed record
  * @property {string} recordId
  * @property {string} action
  * @property {string} at

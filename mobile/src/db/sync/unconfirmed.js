@@ -46,11 +46,14 @@ export async function findDoubts(tx, recordIds) {
 }
 
 /**
- * Tells whether any record is in doubt.
+ * Tells whether any record or remark is in doubt.
  * @param {Sql} tx
  * @returns {Promise<boolean>}
  */
-export const hasDoubts = async (tx) => Boolean(await tx.get("SELECT 1 FROM unconfirmed LIMIT 1"));
+export const hasDoubts = async (tx) =>
+  Boolean(
+    await tx.get("SELECT 1 FROM unconfirmed UNION ALL SELECT 1 FROM sealed_remarks WHERE owed LIMIT 1"),
+  );
 
 /**
  * Keeps what the server now holds of records that stay in doubt.

@@ -5,9 +5,9 @@ import { readPage } from "../sql.js";
 
 /** @typedef {import("../connection.js").Sql} Sql */
 
-// A read mark is queued too, but it is no work that the student could lose.
+// Read marks and remarks are queued too, but they are no work that the student could lose.
 const UNSENT = `
-  SELECT recordId, recordType, attempts, refused, seq AS place FROM queue WHERE recordType != 'message'
+  SELECT recordId, recordType, attempts, refused, seq AS place FROM queue WHERE recordType IN ('entry', 'shift')
   UNION ALL SELECT recordId, 'entry', attempts, 0, NULL FROM uploads
   UNION ALL SELECT recordId, recordType, 0, 0, NULL FROM unconfirmed
   UNION ALL SELECT recordId, recordType, 0, 0, 0 FROM server_copies WHERE inConflict`;

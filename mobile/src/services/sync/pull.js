@@ -1,5 +1,4 @@
 import { linkEarlierCopies } from "../../db/logbook/correctedCopies.js";
-import { putMessages } from "../../db/program/messages.js";
 import { readMeta, writeMeta } from "../../db/meta.js";
 import { guardedRecords, keepServerCopies } from "../../db/sync/serverCopies.js";
 import { storeReference } from "../program/reference.service.js";
@@ -7,7 +6,8 @@ import { fetchPage, pagesFrom } from "./pages.js";
 import { notePosition } from "./position.js";
 import { reconcile } from "./reconcile.js";
 import { noteWhatToErase, takeRedactions } from "./redactions.js";
-import { beginRestore, offerSealedCopies, resendReadMarks, withoutDoubted } from "./restore.js";
+import { receiveRemarks } from "./remarks.js";
+import { beginRestore, offerSealedCopies, withoutDoubted } from "./restore.js";
 import { applyCopies, forgetSpentSignOffs } from "./serverCopy.js";
 
 /** @typedef {import("../phone.js").Phone} Phone */
@@ -39,9 +39,8 @@ async function storePage(tx, phone, page) {
   const { restoring } = await readMeta(tx);
   if (page.reference) await storeReference(tx, page.reference);
   await receiveCopies(tx, phone, copiesIn(page));
-  if (restoring) await resendReadMarks(tx, phone, page.messages);
   if (page.entries.length > 0) await linkEarlierCopies(tx);
-  await putMessages(tx, page.messages);
+  await receiveRemarks(tx, phone, page, restoring);
   await noteWhatToErase(tx, page);
   await notePosition(tx, phone, page);
   if (page.more) await writeMeta(tx, { pullLimit: page.pullLimit });

@@ -97,6 +97,7 @@ test("a submission that the other phone's rejected copy replaces is kept, and th
   expect(await statusesOn(program)).toEqual({ [id]: "rejected", [draft.id]: "draft" });
   expect((await listMessages(other)).items).toMatchObject([
     { title: expect.stringMatching(/^Kept as a draft: /), entryId: draft.id, authorName: null },
+    { title: expect.stringMatching(/^Rejected by /), entryId: id },
   ]);
 });
 

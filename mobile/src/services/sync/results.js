@@ -9,6 +9,7 @@ import { audit, skipRefusedSubmission, skipRejectedSubmission } from "../logbook
 import { settleAnswered } from "./mailRequests.js";
 import { reconcile } from "./reconcile.js";
 import { takeRedactions } from "./redactions.js";
+import { settleRemarks } from "./remarks.js";
 import { withoutDoubted } from "./restore.js";
 import { afterFailure } from "./retry.js";
 import { applyCopies, applyFreedCopies, forgetSpentSignOffs } from "./serverCopy.js";
@@ -18,7 +19,8 @@ const PIN_FAILED = {
 };
 const REFUSED = { message: "Your program's server did not take this." };
 
-function outcomeOf({ itemType, action }, { result, error, record }) {
+function outcomeOf({ itemType, recordType, action }, { result, error, record }) {
+  if (recordType === "remark" && result !== "refused") return "remarkBack";
   if (action === "restore") return result === "refused" ? result : "handedBack";
   if (result !== "refused") return result;
   if (error?.code === "waiting") return "waiting";
@@ -118,6 +120,11 @@ export async function applyResults(tx, phone, batch, results) {
 
   await takeRedactions(tx, phone, answers.map(copyFrom));
   await settleHandedBack(tx, having("handedBack"));
+  await settleRemarks(
+    tx,
+    phone,
+    having("remarkBack").map(({ item }) => item),
+  );
   await settleDone(tx, having("accepted", "pin_failed", "signer_refused"));
   await forgetSignOffs(
     tx,

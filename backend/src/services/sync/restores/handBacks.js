@@ -13,7 +13,13 @@ const UNKNOWN_SCORER = "restored";
 // Nor what its earlier sign-offs were made on.
 const UNKNOWN_CONTENT = "";
 
-const waitFor = (code, what) =>
+/**
+ * The refusal of a copy that names something which the backup lacks.
+ * @param {string} code
+ * @param {string} what
+ * @returns {RuleError}
+ */
+export const waitFor = (code, what) =>
   new RuleError(
     code,
     `Your program's server was restored from a backup that lacks ${what}. This is safe on your phone, and will go once your coordinator has added that again.`,

@@ -7,7 +7,7 @@ import { timingSafeEqual } from "node:crypto";
 /**
  * A stored copy with its seal, as JSON. Nothing is parsed.
  * @param {Secrets} secrets
- * @param {"entry" | "shift"} recordType
+ * @param {string} recordType as in a push item
  * @param {string} json
  * @returns {string}
  */
@@ -15,9 +15,9 @@ export const sealedJson = (secrets, recordType, json) =>
   `${json.slice(0, -1)},"seal":"${secrets.copySeal(recordType, json)}"}`;
 
 /**
- * A record's copy with its seal.
+ * A copy with its seal.
  * @param {Secrets} secrets
- * @param {"entry" | "shift"} recordType
+ * @param {string} recordType as in a push item
  * @param {object} copy
  * @returns {object}
  */
@@ -29,7 +29,7 @@ export const sealedCopy = (secrets, recordType, copy) => ({
 /**
  * Checks a copy's seal, and takes it off.
  * @param {Secrets} secrets
- * @param {"entry" | "shift"} recordType
+ * @param {string} recordType as in a push item
  * @param {{ seal: string }} sealed
  * @returns {object | null} `null` unless this server gave out exactly that copy
  */

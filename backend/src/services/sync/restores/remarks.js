@@ -1,0 +1,85 @@
+import { cutsMissedBy, cutterFor, groupBy, textsOf } from "@practicum-logbook/domain";
+import { findRecords } from "../../../db/records/records.queries.js";
+import { findSignerIds } from "../../../db/signOff/signOffs.queries.js";
+import { cutterAbout } from "../../records/removedWords.js";
+import { accepted, conflict } from "../../records/results.js";
+import { waitFor } from "./handBacks.js";
+import { REMARKS } from "./remarkKinds.js";
+
+// A remark is something that staff said and no record's copy holds. It changes only when a redaction cuts it. So one
+// that is handed back is stored if it is missing, and otherwise can bring nothing but those cuts. Nobody is told again.
+
+async function loadFacts(trx, studentId, handed) {
+  const each = (pick) => handed.flatMap(({ recordType, record }) => REMARKS[recordType][pick](record));
+  const stored = new Map();
+  for (const [type, some] of groupBy(handed, ({ recordType }) => recordType)) {
+    const ids = some.map(({ record }) => record.id);
+    for (const remark of await REMARKS[type].find(trx, studentId, ids)) stored.set(remark.id, remark);
+  }
+  const records = await findRecords(trx, new Set(each("recordIdsOf")));
+  const own = records.filter(({ copy }) => copy.studentId === studentId);
+  return {
+    stored,
+    authorIds: new Set(await findSignerIds(trx, new Set(each("authorIdsOf")))),
+    copies: new Map(own.map(({ copy }) => [copy.id, copy])),
+  };
+}
+
+/**
+ * Loads what is needed to take the remarks that a phone hands back after a restore.
+ * @param {import("../../../context.js").Context} context
+ * @param {import("../../../db/database.js").Database} trx
+ * @param {import("../push.service.js").Push} push
+ * @param {{ recordType: string, record: object }[]} handed whose seals have been checked
+ */
+export async function openRemarks(context, trx, { student, changes, records }, handed) {
+  const { id: studentId, programId } = student;
+  const { stored, authorIds, copies } = await loadFacts(trx, studentId, handed);
+  const taken = [];
+
+  // This push may have brought the record back too.
+  function copyOf(id) {
+    const { copy } = records.get(id) ?? {};
+    return copy?.studentId === studentId ? copy : (copies.get(id) ?? { id, studentId });
+  }
+
+  function takeCuts(remark, [entryId]) {
+    const passages = cutsMissedBy(stored.get(remark.id), remark);
+    if (passages.length === 0) return;
+    const cutter = cutterFor([{ passages, photoIds: [] }]);
+    changes.log.append({ studentId, action: "redact", recordType: "entry", recordId: entryId });
+    changes.cutTraces({ entryId, studentId, programId, cutter, cutSigned: () => ({}) });
+  }
+
+  return {
+    /** Takes one remark, and gives its result. It throws a `RuleError` if the remark must wait. */
+    take({ recordType: type, at, record: remark }) {
+      const kind = REMARKS[type];
+      const recordIds = kind.recordIdsOf(remark);
+      if (stored.has(remark.id)) {
+        takeCuts(remark, recordIds);
+        return conflict(null);
+      }
+      if (!kind.authorIdsOf(remark).every((id) => authorIds.has(id)))
+        throw waitFor("unknown_preceptor", "its author's login");
+
+      const about = recordIds.map(copyOf);
+      const removals = about.map((copy) => cutterAbout(context, changes.redactions, copy, textsOf(remark)));
+      const said = kind.cut(remark, cutterFor(removals));
+      const { seq } = changes.log.append({ ...kind.eventOf(said), studentId, at });
+      stored.set(said.id, said);
+      taken.push({ type, said: { ...said, seq } });
+      return accepted(null);
+    },
+
+    /** Stores them, after the change set. */
+    async save() {
+      for (const [type, some] of groupBy(taken, (one) => one.type))
+        await REMARKS[type].store(
+          trx,
+          programId,
+          some.map(({ said }) => said),
+        );
+    },
+  };
+}
