@@ -1,7 +1,10 @@
-import { createHash } from "node:crypto";
+import crypto, { createHash } from "node:crypto";
 import { subscribe, unsubscribe } from "node:diagnostics_channel";
+import { syncBuiltinESMExports } from "node:module";
 import { DAY } from "@practicum-logbook/domain";
+import { testCrypto } from "@practicum-logbook/domain/testing";
 import { onTestFinished } from "vitest";
+import { nodeCrypto } from "../../backend/src/utils/crypto.js";
 
 // Time and chance from a seed, so that a story goes the same way on every run. Ids decide the order of records
 // that were logged in the same second, and the clock decides which those are.
@@ -11,12 +14,10 @@ const REQUEST_ARRIVED = "http.server.request.start";
 // The longest that a request takes, in milliseconds: from a whole story in a second or two, to a second for each step.
 const PACES = [10, 100, 2000];
 
-/**
- * Makes a stand-in for Node's `randomBytes`. Each size has a series of its own, so a nonce doesn't move the ids.
- * @param {number | string} seed
- * @returns {(size: number) => Buffer}
- */
-export function seededBytes(seed) {
+const systemBytes = crypto.randomBytes;
+
+// Each size has a series of its own, so drawing a nonce doesn't move the ids.
+function seededBytes(seed) {
   const draws = new Map();
   return (size) => {
     draws.set(size, (draws.get(size) ?? 0) + 1);
@@ -24,6 +25,20 @@ export function seededBytes(seed) {
       .update(`${seed}/${size}/${draws.get(size)}`)
       .digest();
   };
+}
+
+function drawFrom(randomBytes) {
+  for (const source of [crypto, nodeCrypto, testCrypto]) source.randomBytes = randomBytes;
+  syncBuiltinESMExports();
+}
+
+/**
+ * Takes the random bytes of the phones and the server from a seed, until the test ends.
+ * @param {number} seed
+ */
+export function seedRandomBytes(seed) {
+  drawFrom(seededBytes(seed));
+  onTestFinished(() => drawFrom(systemBytes));
 }
 
 /**

@@ -1,9 +1,8 @@
-import { randomBytes } from "node:crypto";
 import { typeOfSample } from "@practicum-logbook/domain/testing";
 import { contentOf, overlapProblems } from "@practicum-logbook/domain";
 import fc from "fast-check";
-import { expect, test, vi } from "vitest";
-import { seededBytes, seededClock } from "../../../testing/seeded.js";
+import { expect, test } from "vitest";
+import { seededClock, seedRandomBytes } from "../../../testing/seeded.js";
 import { simulate, standingShifts } from "../../../testing/simulation.js";
 import { EVENTS } from "../../../testing/storyEvents.js";
 import { expectGuestsHeard } from "../../../testing/storyGuests.js";
@@ -12,11 +11,6 @@ import { pendingCount } from "../../../testing/student.js";
 import { createWorld } from "../../../testing/world.js";
 import { filesMissingOnServer } from "../logbook/file.service.js";
 import { listUnfinishedForms } from "../logbook/form.service.js";
-
-vi.mock("node:crypto", async (original) => {
-  const crypto = await original();
-  return { ...crypto, randomBytes: vi.fn(crypto.randomBytes) };
-});
 
 const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);
 const SEEDS = Array.from({ length: Number(process.env.SYNC_SEEDS ?? 40) }, (_, at) => FIRST_SEED + at);
@@ -167,7 +161,7 @@ async function expectNothingLost({ program, server, clock }, { twoPhones }, { le
 
 async function play(seed, look) {
   const [events] = fc.sample(fc.noBias(story), { seed, numRuns: 1 });
-  randomBytes.mockReset().mockImplementation(seededBytes(seed));
+  seedRandomBytes(seed);
   const world = await createWorld({ clock: seededClock(seed) });
   try {
     return await look(world, events, await simulate(world, events));
