@@ -1,4 +1,5 @@
-import { among, selectRows } from "../bulk.js";
+import { among } from "../bulk.js";
+import { isPostgres } from "../database.js";
 
 /** @typedef {import("../database.js").Database} Database */
 
@@ -39,8 +40,11 @@ export function pageStudentRecords(db, selection, { after, limit, newestFirst })
 // A plain hash confirms a guess at what was hashed, so staff get one only of what they could read. A student's
 // own edit is of a draft, a disowning may be, and a file, whose id is its hash, may be a draft's photo.
 const HASH_IF_SHOWN = `case when action in ('submit', 'sign', 'send') or (action = 'edit' and "actorId" <> "studentId")
-  then "contentHash" end as "contentHash"`;
-const ID_UNLESS_FILE = `case when "recordType" <> 'file' then "recordId" end as "recordId"`;
+  then "contentHash" end`;
+const ID_UNLESS_FILE = `case when "recordType" <> 'file' then "recordId" end`;
+const SHOWN_EVENT = `'seq', seq, 'action', action, 'recordType', "recordType", 'recordId', ${ID_UNLESS_FILE},
+  'revision', revision, 'detail', detail, 'actorName', name, 'deviceId', "deviceId", 'at', at,
+  'serverAt', "serverAt", 'contentHash', ${HASH_IF_SHOWN}, 'hash', hash`;
 
 /**
  * A page of a student's log as staff may see it, with who made each event.
@@ -48,17 +52,18 @@ const ID_UNLESS_FILE = `case when "recordType" <> 'file' then "recordId" end as 
  * @param {string} studentId
  * @param {{ after?: { seq: number }, limit: number, newestFirst?: boolean, since?: string, before?: string }} page
  *   `since` and `before` bound the server's time
- * @returns {Promise<object[]>}
+ * @returns {Promise<{ seq: number, event: string }[]>} `event` is JSON, which is quicker to fetch than its columns
  */
 export function pageStudentEvents(db, studentId, { after, limit, newestFirst, since, before }) {
   const query = db("events").leftJoin("users", "users.id", "actorId").where({ studentId });
   if (after) query.where("seq", newestFirst ? "<" : ">", after.seq);
   if (since) query.where("serverAt", ">=", since);
   if (before) query.where("serverAt", "<", before);
-  query
+  const event = db.raw(
+    `cast(${isPostgres(db) ? "json_build_object" : "json_object"}(${SHOWN_EVENT}) as text)`,
+  );
+  return query
     .orderBy("seq", newestFirst ? "desc" : "asc")
     .limit(limit)
-    .select("seq", "action", "recordType", db.raw(ID_UNLESS_FILE), "revision", "detail", "name as actorName")
-    .select("deviceId", "at", "serverAt", db.raw(HASH_IF_SHOWN), "hash");
-  return selectRows(db, query);
+    .select("seq", { event });
 }

@@ -80,5 +80,6 @@ export async function readStudentEvaluations({ db }, user, studentId, after) {
 export async function readStudentEvents({ db }, user, studentId, after) {
   await findStudent(db, user, studentId);
   const rows = await pageStudentEvents(db, studentId, { ...NEWEST_PAGE, after });
-  return { events: rows.slice(0, PAGE_SIZE), next: nextAfter(rows, ({ seq }) => String(seq)) };
+  const events = rows.slice(0, PAGE_SIZE).map(({ event }) => JSON.parse(event));
+  return { events, next: nextAfter(rows, ({ seq }) => String(seq)) };
 }
