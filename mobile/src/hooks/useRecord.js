@@ -3,7 +3,7 @@ import {
   getPatient,
   getRecord,
   getRejectionToAnswer,
-  listWithStatus,
+  listSignable,
 } from "@/services/logbook/detail.service";
 import { getSignaturePath } from "@/services/logbook/file.service";
 import { photoUri } from "@/services/logbook/photo.service";
@@ -30,9 +30,8 @@ export const usePatient = (id) => useLogbookQuery(["patient", id], (phone) => ge
 export const useRejection = ({ id, correctsId }) =>
   useLogbookQuery(["rejection", id], (phone) => getRejectionToAnswer(phone, { id, correctsId }));
 
-/** The latest entries and shifts in a status, to pick from. */
-export const useRecordsWithStatus = (status) =>
-  useLogbookQuery(["withStatus", status], (phone) => listWithStatus(phone, status));
+/** The latest entries and shifts that can be signed, to pick from. */
+export const useSignableRecords = () => useLogbookQuery(["signable"], listSignable);
 
 /** Where to show a photo from. It is fetched if it was taken on another phone. */
 export const usePhotoUri = (id) =>

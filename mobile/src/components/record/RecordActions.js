@@ -93,7 +93,7 @@ function SubmitFailure({ error }) {
 }
 
 /** Tells whether a record's status leaves the student a step to take. */
-export const hasActions = ({ can }) => can.edit || can.sign;
+export const hasActions = ({ can }) => can.edit || can.takeBack;
 
 /** Just the buttons that the status of a `record` allows. Given a patient's `records` too, they act on those as one. */
 export function RecordActions({ record, records = [record] }) {

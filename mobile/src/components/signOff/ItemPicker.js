@@ -20,7 +20,7 @@ import {
   Text,
 } from "@/components/ui";
 import { useReference } from "@/hooks/useOverview";
-import { useRecordsWithStatus } from "@/hooks/useRecord";
+import { useSignableRecords } from "@/hooks/useRecord";
 import { space } from "@/theme";
 import { summaryOf } from "./wording";
 
@@ -90,7 +90,7 @@ function PlacementChips({ waiting, chosen, choose }) {
 
 /** Where the student chooses what a preceptor will see. `onPicked` gets their ids. */
 export function ItemPicker({ onPicked }) {
-  const query = useRecordsWithStatus("submitted");
+  const query = useSignableRecords();
   const placement = usePlacementChoice(query.data ?? []);
   const [ticks, setTicks] = useState({});
   const items = placement.chosen?.items ?? [];

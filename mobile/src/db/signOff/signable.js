@@ -1,4 +1,8 @@
-import { awaitingOf } from "../sql.js";
+import { awaitingOf, syncStateOf } from "../sql.js";
+
+const waitsIn = (table) =>
+  `${table}.status = 'submitted' AND ${awaitingOf(table)} IS NULL
+   AND (SELECT ${syncStateOf(`${table}.id`)}) NOT IN ('conflict', 'refused')`;
 
 /**
  * Counts what waits to be signed in person. Counting stops past a limit, so a backlog never slows the Log.
@@ -12,8 +16,8 @@ export async function countSignable(tx, limit) {
     `SELECT count(*) AS records, count(DISTINCT patientId) AS patients, count(*) - count(patientId) AS others FROM (
        SELECT iif(entry.type = 'patient_contact', entry.id, contact.id) AS patientId FROM entries AS entry
        LEFT JOIN entries AS contact ON contact.id = entry.contactId AND contact.type = 'patient_contact'
-       WHERE entry.status = 'submitted' AND ${awaitingOf("entry")} IS NULL
-       UNION ALL SELECT NULL FROM shifts WHERE status = 'submitted' AND ${awaitingOf("shifts")} IS NULL
+       WHERE ${waitsIn("entry")}
+       UNION ALL SELECT NULL FROM shifts WHERE ${waitsIn("shifts")}
        LIMIT ?)`,
     [limit + 1],
   );

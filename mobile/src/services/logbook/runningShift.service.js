@@ -1,14 +1,8 @@
-import {
-  allows,
-  idsOfPlacement,
-  isContact,
-  isForgottenShift,
-  listedIdOf,
-  MINUTE,
-} from "@practicum-logbook/domain";
+import { idsOfPlacement, isContact, isForgottenShift, listedIdOf, MINUTE } from "@practicum-logbook/domain";
 import { readMeta } from "../../db/meta.js";
 import { entriesDuring } from "../../db/logbook/patients.js";
 import { findOpenShift } from "../../db/logbook/shifts.js";
+import { offers } from "./detail.service.js";
 import { endOpenShift, findInTheWay } from "./shift.service.js";
 
 /** @typedef {import("../phone.js").Phone} Phone */
@@ -57,7 +51,7 @@ export function endForSignOff(phone, options) {
   return phone.db.transaction(async (tx) => {
     const shift = await endOpenShift(tx, phone, options, "submitted");
     const signable = (await workOf(tx, shift, Date.parse(shift.end))).filter(
-      ({ status, syncState, isAwaited }) => allows(status, "sign") && !isAwaited && syncState !== "conflict",
+      (entry) => offers(entry, "sign") && !entry.isAwaited,
     );
     return [shift, ...signable].map(({ id }) => id);
   });
