@@ -40,6 +40,25 @@ test("one comment on many items is one message for each student, which names the
   ]);
 });
 
+test("feedback on an interview names the interview", async () => {
+  const { student, preceptor, coordinator } = await aClass(server, 1);
+  const forms = [
+    "form,title,on,question,label,kind",
+    "mid,Midway interview,interview,well,Going well?,yesno",
+  ];
+  await coordinator.ask("POST /staff/imports/forms", forms.join("\n"));
+  const asked = await store(
+    student,
+    entryOf(student, { type: "evaluation", skillId: null, role: null, formCode: "mid" }),
+  );
+
+  await decideOnline(preceptor, asked, "reject", "Next week.");
+
+  expect((await pull(student)).messages).toMatchObject([
+    { title: `Rejected by ${preceptor.name}: Midway interview` },
+  ]);
+});
+
 test("in a sitting, another comment or decision is another message", async () => {
   const { student, preceptor } = await aClass(server, 1);
   const [one, two, three, four] = await submitEntries(student, 4);

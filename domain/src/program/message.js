@@ -17,12 +17,12 @@ export const messageTextSchema = z.object({
 });
 
 /**
- * Names a record by its skill or its kind. Never by its narrative, which may describe a patient or be redacted.
- * @param {{ recordType: string, type?: string, skillTitle?: string | null }} record
+ * Names a record by its skill, its interview or its kind. Never by its narrative, which may describe a patient or be redacted.
+ * @param {{ recordType: string, type?: string, skillTitle?: string | null, formTitle?: string | null }} record
  * @returns {string | undefined}
  */
-export function skillOrKind({ recordType, type, skillTitle }) {
-  return recordType === "shift" ? "Shift" : (skillTitle ?? (type && inWords(ENTRY_TYPES, type)));
+export function skillOrKind({ recordType, type, skillTitle, formTitle }) {
+  return recordType === "shift" ? "Shift" : (skillTitle ?? formTitle ?? (type && inWords(ENTRY_TYPES, type)));
 }
 
 function subjectName(record) {
@@ -34,7 +34,7 @@ function subjectName(record) {
 
 /**
  * Names the skills, patients or shifts that feedback is about: "Patient (18 to 64, female), Suction and 3 more".
- * @param {object[]} records each with its `recordType` and `skillTitle`
+ * @param {object[]} records each with its `recordType`, `skillTitle` and `formTitle`
  * @returns {string}
  */
 export function feedbackSubject(records) {

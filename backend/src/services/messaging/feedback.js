@@ -1,4 +1,5 @@
-import { feedbackSubject, groupBy } from "@practicum-logbook/domain";
+import { feedbackSubject, formTitleOf, groupBy } from "@practicum-logbook/domain";
+import { findLabels } from "../../db/program/curriculum.queries.js";
 import { findNamesFor } from "../../db/records/review.queries.js";
 
 /** @typedef {import("./mailbox.service.js").NewMessage} NewMessage */
@@ -18,11 +19,14 @@ export async function gatherFeedback(db, messages, recordOf) {
   const recordsIn = (some) => some.flatMap(({ about }) => recordOf(about?.recordId) ?? []);
   const copies = recordsIn(messages).map(({ copy }) => copy);
   if (copies.length === 0) return messages;
-  const { skills } = await findNamesFor(db, copies);
+  const { students, skills } = await findNamesFor(db, copies);
+  const interview = copies.find(({ formCode }) => formCode);
+  const { forms } = interview ? await findLabels(db, students.get(interview.studentId).programId) : {};
   const named = ({ recordType, copy }) => ({
     ...copy,
     recordType,
     skillTitle: skills.get(copy.skillId)?.title,
+    formTitle: formTitleOf(copy, forms),
   });
   const keys = new Map(messages.map((message, at) => [message, alikeKey(message, at)]));
   return [...groupBy(messages, (message) => keys.get(message)).values()].map((alike) => {

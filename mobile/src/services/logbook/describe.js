@@ -1,7 +1,15 @@
-import { entryTitle, isContact, namesOf, shiftTitle } from "@practicum-logbook/domain";
+import { entryTitle, formTitleOf, isContact, namesOf, shiftTitle } from "@practicum-logbook/domain";
 import { findRecords } from "../../db/logbook/records.js";
 import { findSkills } from "../../db/program/skills.js";
 import { readMeta } from "../../db/meta.js";
+
+/**
+ * The title of an entry as a list reads it.
+ * @param {object} row with its `skillTitle` and `formCode`
+ * @param {object[]} [forms] the program's, if the row names one
+ * @returns {string}
+ */
+export const listedTitle = (row, forms) => entryTitle(row, row.skillTitle ?? formTitleOf(row, forms));
 
 /**
  * Gives entries and shifts their `title` and the names that `factsOf` needs, and entries their `skill`.

@@ -1,6 +1,5 @@
 import {
   contentOf,
-  entryTitle,
   filledIn,
   firstCountedType,
   newId,
@@ -12,6 +11,7 @@ import { readMeta } from "../../db/meta.js";
 import { findRecord } from "../../db/logbook/records.js";
 import { findOpenShift } from "../../db/logbook/shifts.js";
 import { hasSkills } from "../../db/logbook/ticks.js";
+import { listedTitle } from "./describe.js";
 import { openPatient } from "./entryForm.service.js";
 import { listUnfinishedForms, resumeForm } from "./form.service.js";
 import { readReference } from "../program/reference.service.js";
@@ -108,11 +108,12 @@ export async function findDuplicate({ db }, values) {
  * @returns {Promise<{ items: object[], more: boolean }>} each item has `id`, `title`, `type`, `status`, `role`,
  *   `score`, `syncState`, `sentBack`, `correctedCopyId` and `listedAt`, the stamp to group it by
  */
-export async function listEntries({ db }, { search, ...filter } = {}, page = 0) {
-  const { items, more } = await db.read(async (tx) =>
-    entryPage(tx, { ...filter, terms: await searchTerms(tx, search) }, page),
-  );
-  return { items: items.map((entry) => ({ ...entry, title: entryTitle(entry, entry.skillTitle) })), more };
+export function listEntries({ db }, { search, ...filter } = {}, page = 0) {
+  return db.read(async (tx) => {
+    const { items, more } = await entryPage(tx, { ...filter, terms: await searchTerms(tx, search) }, page);
+    const { forms } = items.some(({ formCode }) => formCode) ? (await readMeta(tx)).reference : {};
+    return { items: items.map((entry) => ({ ...entry, title: listedTitle(entry, forms) })), more };
+  });
 }
 
 /**

@@ -1,6 +1,7 @@
-import { entryTitle, formTitleOf, groupByPatient, isContact, namesOf } from "@practicum-logbook/domain";
+import { groupByPatient, isContact, namesOf } from "@practicum-logbook/domain";
 import { entriesLinkedTo, entryPage } from "../../db/logbook/entries.js";
 import { readMeta } from "../../db/meta.js";
+import { listedTitle } from "./describe.js";
 import { searchTerms } from "./search.js";
 
 /** @typedef {import("../phone.js").Phone} Phone */
@@ -28,7 +29,7 @@ async function cardPage(tx, { search, ...exact }, page, size) {
   const named = (entry) => ({
     ...entry,
     ...(isContact(entry) && namesOf({ ...entry, tags: JSON.parse(entry.tags) }, { lists })),
-    title: entryTitle(entry, entry.skillTitle ?? formTitleOf(entry, forms)),
+    title: listedTitle(entry, forms),
   });
 
   const patients = groupByPatient(linked.map(named)).filter(({ contact }) => contact);
