@@ -17,7 +17,7 @@ export function SettledPatient() {
   return (
     <Field
       error={(errors.occurredAt ?? errors.placementId ?? errors.tags)?.message}
-      hint="This patient has been submitted, so only skills can be added or put right here."
+      hint="This patient has been submitted, so their own details can't be changed here."
     >
       <ListRow
         icon={TYPE_ICONS.patient_contact}

@@ -115,7 +115,7 @@ function Patient({ contact, records }) {
             variant="link"
             icon="add"
             title="Add a skill"
-            onPress={() => router.navigate(editRoute(contact))}
+            onPress={() => router.navigate(`${editRoute(contact)}&adding=1`)}
           />
         )}
       </View>

@@ -61,6 +61,21 @@ test("a half-decided patient says so, and a step leaves alone what its status do
   expect(await see("2 drafts, 1 rejected")).toBeOnTheScreen();
 });
 
+test("adding a skill submits only that skill, and not a rejected one", async () => {
+  const { program, student, skills } = await withPatient("submitted");
+  await (await program.as(program.preceptor)).signOff([skills[0]], "reject", "You assisted with this.");
+  await launchSignedIn(program);
+  await tap(new RegExp(`^${TITLE}`));
+
+  await tap("Add a skill");
+  await tap(/^Skill: /);
+  await fill("Search skills", student.skills[2].title);
+  await tap(new RegExp(`^${student.skills[2].title}`));
+  await tap("Submit 1 skill");
+
+  expect(await see("3 submitted, 1 rejected")).toBeOnTheScreen();
+});
+
 test("the running shift ends in a sitting, once its breaks fit", async () => {
   const { program, student } = await withPatient("submitted");
   await student.saveShifts([runningFor(2)]);

@@ -54,20 +54,22 @@ async function skillEntriesFor(tx, contactIds) {
  * edited, and `locked` if the contact itself can't be.
  * @param {Sql} tx
  * @param {string} id
+ * @param {boolean} isAdding it is opened to add a skill, so what was rejected is left as it is
  * @returns {Promise<Form | null>} `null` unless this is a patient contact with no unsaved text
  * @throws {RuleError} if the contact is in conflict
  */
-export async function openPatient(tx, id) {
+export async function openPatient(tx, id, isAdding) {
   if ((await findRecord(tx, id))?.type !== "patient_contact" || (await findScratch(tx, id))) return null;
   const contact = await requireRecord(tx, id);
+  const isLeftAlone = ({ status }) => isAdding && status === "rejected";
   const skillEntries = (await skillEntriesFor(tx, [id]))
-    .filter((entry) => isEditable(entry) && !entry.hasScratch)
+    .filter((entry) => isEditable(entry) && !entry.hasScratch && !isLeftAlone(entry))
     .map(contentIn);
   const content = contentIn(contact);
   return {
     recordType,
     values: { ...content, ticks: skillEntries.map((entry) => tickOf(entry, content)) },
-    base: { ...content, skillEntries, locked: !allows(contact.status, "edit") },
+    base: { ...content, skillEntries, locked: !allows(contact.status, "edit") || isLeftAlone(contact) },
     recovered: false,
   };
 }
