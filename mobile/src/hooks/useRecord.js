@@ -9,6 +9,7 @@ import { getSignaturePath } from "@/services/logbook/file.service";
 import { photoUri } from "@/services/logbook/photo.service";
 import {
   deleteRecord,
+  returnToDraft,
   submitRecord,
   submitRecords,
   takeBackSubmission,
@@ -49,6 +50,9 @@ export const useSubmitRecords = () => useLogbookAction(submitRecords);
 
 /** `run(...ids)` turns submissions back into drafts. */
 export const useTakeBack = () => useLogbookAction(takeBackSubmission);
+
+/** `run(...ids)` turns rejected records into drafts. */
+export const useReturnToDraft = () => useLogbookAction(returnToDraft);
 
 /** `run(...ids)` deletes drafts. */
 export const useDeleteRecord = () => useLogbookAction(deleteRecord);

@@ -9,6 +9,7 @@ import {
   see,
   seeNo,
   setNetwork,
+  syncNow,
   tap,
 } from "../../../testing/screens";
 
@@ -59,6 +60,23 @@ test("a half-decided patient says so, and a step leaves alone what its status do
   await tap("Take back");
 
   expect(await see("2 drafts, 1 rejected")).toBeOnTheScreen();
+});
+
+test("a rejected patient returns to draft as one, and can then be deleted", async () => {
+  const { program, student, contact, skills } = await withPatient("submitted");
+  await (await program.as(program.preceptor)).signOff([contact, ...skills], "reject", "Logged twice.");
+  await launchSignedIn(program);
+  await tap(new RegExp(`^${TITLE}`));
+  await see("Logged twice.");
+
+  await tap("Return to draft");
+  await tap("Delete");
+  await see(/Its rejection stays in your record/);
+  await tap("Delete");
+
+  await see(/^No entries yet/);
+  await syncNow();
+  expect((await student.pull()).entries).toEqual([]);
 });
 
 test("adding a skill submits only that skill, and not a rejected one", async () => {

@@ -2,7 +2,7 @@ import { countOf } from "@practicum-logbook/domain";
 import { router } from "expo-router";
 import { useState } from "react";
 import { Banner, Button, ButtonRow, ConfirmDialog, ErrorBanner, grow } from "@/components/ui";
-import { useDeleteRecord, useSubmitRecord, useTakeBack } from "@/hooks/useRecord";
+import { useDeleteRecord, useReturnToDraft, useSubmitRecord, useTakeBack } from "@/hooks/useRecord";
 import { askRoute } from "./ByMail";
 import { ConfirmAndLeave } from "./ConfirmAndLeave";
 import { editRoute, signOffRoute } from "./routes";
@@ -95,9 +95,14 @@ function SubmitFailure({ error }) {
 /** Tells whether a record's status leaves the student a step to take. */
 export const hasActions = ({ can }) => can.edit || can.takeBack;
 
+// An entry that has a corrected copy stays as a record.
+const standsRejected = ({ can, status, correctedCopyId }) =>
+  can.edit && status === "rejected" && !correctedCopyId;
+
 /** Just the buttons that the status of a `record` allows. Given a patient's `records` too, they act on those as one. */
 export function RecordActions({ record, records = [record] }) {
   const submit = useSubmitRecord();
+  const redraft = useReturnToDraft();
   const allowed = (step) => records.filter(({ can }) => can[step]);
   const [deletable, retractable, editable, signable] = ["delete", "takeBack", "edit", "sign"].map(allowed);
   // A rejected record is edited first, so that its feedback gets an answer.
@@ -107,7 +112,17 @@ export function RecordActions({ record, records = [record] }) {
   return (
     <>
       <SubmitFailure error={submit.error} />
+      <ErrorBanner error={redraft.error} />
       <ButtonRow>
+        {records.every(standsRejected) && (
+          <Button
+            variant="secondary"
+            title="Return to draft"
+            busy={redraft.pending}
+            onPress={() => redraft.run(...idsOf(records))}
+            style={grow}
+          />
+        )}
         {deletable.length > 0 && <DeleteButton records={deletable} all={records} />}
         {retractable.length > 0 && <TakeBackButton records={retractable} all={records} />}
         {editable.length > 0 && (
