@@ -1,5 +1,5 @@
-import { creditReason, goalAmount } from "@practicum-logbook/domain";
-import { Card, Text } from "@/components/ui";
+import { completionWarning, creditReason, goalAmount } from "@practicum-logbook/domain";
+import { Banner, Card, Text } from "@/components/ui";
 import { useReference, useSkills } from "@/hooks/useOverview";
 import { GoalRow } from "./GoalRow";
 
@@ -17,6 +17,7 @@ export function GoalSummary({ goal, rule }) {
         </Text>
       )}
       {finished && <Text variant="caption">You have finished, so this count no longer changes.</Text>}
+      {finished?.noLongerVerified > 0 && <Banner tone="warning" message={completionWarning(finished)} />}
     </Card>
   );
 }

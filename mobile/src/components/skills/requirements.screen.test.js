@@ -91,6 +91,24 @@ test("a finished student is told that their counts are frozen", async () => {
   await see(/^Finished on .+, as attested by Demo Coordinator 1\./);
 });
 
+test("a finished student is warned of overruled work wherever the attested counts are", async () => {
+  const { program, coordinator, student } = await programWith(radiography);
+  const chest = student.skills.find(({ code }) => code === "CH");
+  const [entry] = await student.saveEntries([{ skillId: chest.id }]);
+  await (await program.as(program.preceptor)).signOff([entry]);
+  await coordinator.ask(`POST /staff/students/${student.user.id}/completion`, { reason: "Moved away." });
+  const overruling = { recordType: "entry", recordId: entry.id, revision: 2, comment: "Logged twice." };
+  await coordinator.ask("POST /staff/overrulings", overruling);
+  const warning = /1 verified record has been overruled or disowned/;
+
+  await launchSignedIn(program, "/student/skills");
+  await see(warning);
+  await tap(/Chest/);
+
+  await see("You have finished, so this count no longer changes.");
+  expect(await see(warning)).toBeOnTheScreen();
+});
+
 test("a program with no skills shows its requirements alone, and offers no skills", async () => {
   const { program } = await programWith(radiography);
   await launchSignedIn(program, "/student/skills");
