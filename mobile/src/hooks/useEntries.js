@@ -11,15 +11,19 @@ const listOf = (byPatient) => (byPatient ? listCards : listEntries);
 export const useEntries = (filter, byPatient) =>
   useLogbookPages(["entries", filter, byPatient], (phone, page) => listOf(byPatient)(phone, filter, page));
 
-/** The item of `useEntries` that holds one entry; `null` if it is gone. It is read only if those `pages` lack it. */
-export function useListedEntry(id, byPatient, pages) {
-  const listed = pages.data?.pages.flatMap(({ items }) => items).find((item) => item.id === id);
+/** Tells whether an item of `useEntries` is one of some entries, or the patient of one. */
+export const holdsAny = (item, ids) => (item.records ?? [item]).some(({ id }) => ids.includes(id));
+
+/** The items of `useEntries` that hold some entries. They are read only if those `pages` lack one. */
+export function useListedEntries(ids, byPatient, pages) {
+  const listed = pages.data?.pages.flatMap(({ items }) => items).filter((item) => holdsAny(item, ids)) ?? [];
+  const hasAll = listed.length === ids.length;
   const query = useLogbookQuery(
-    ["listedEntry", id, byPatient],
-    async (phone) => (await listOf(byPatient)(phone, { id })).items[0] ?? null,
-    { enabled: Boolean(id) && !listed, gcTime: 0 },
+    ["listedEntries", ids, byPatient],
+    async (phone) => (await listOf(byPatient)(phone, { ids })).items,
+    { enabled: !hasAll, gcTime: 0 },
   );
-  return listed ?? query.data;
+  return hasAll ? listed : query.data;
 }
 
 /** The drafts that match a filter of the Log, and can be submitted together. */

@@ -1,10 +1,15 @@
 import { create } from "zustand";
 
-/** `justSavedId` names a new entry, from when it is saved until the student leaves the list that shows it. */
-export const useLogStore = create(() => ({ justSavedId: null }));
+const NONE = [];
+
+/** `justSavedIds` name a form's new entries, from when they are saved until the student leaves the list that shows them. */
+export const useLogStore = create(() => ({ justSavedIds: NONE }));
 
 /**
- * Has lists of entries show this one first.
- * @param {string | null} justSavedId `null` lets it go back to its day
+ * Has lists of entries show these first.
+ * @param {string[]} justSavedIds
  */
-export const noteJustSaved = (justSavedId) => useLogStore.setState({ justSavedId });
+export const noteJustSaved = (justSavedIds) => useLogStore.setState({ justSavedIds });
+
+/** Lets the entries that were just saved go back to their day. */
+export const forgetJustSaved = () => noteJustSaved(NONE);

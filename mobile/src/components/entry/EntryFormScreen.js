@@ -65,7 +65,8 @@ function EntryForm({ opened, source, reference, skillList }) {
   async function saveAndLeave(status) {
     const { record } = await save(status);
     if (!record) return;
-    if (!form.base || record.id !== id) noteJustSaved(record.id);
+    const newIds = [...(!form.base || record.id !== id ? [record.id] : []), ...record.alsoSavedIds];
+    if (newIds.length > 0) noteJustSaved(newIds);
     // Going back from a copy would show the entry that it came from, as if nothing had been saved.
     if (source.repeat || source.samePatient || source.correct || record.id !== id)
       router.dismissTo("/student");

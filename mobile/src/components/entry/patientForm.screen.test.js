@@ -156,3 +156,20 @@ test("an interview can be asked for only where the program has one", async () =>
   await seeNo("A quiet night.");
   await see("Midway interview");
 });
+
+test("all the skills of a lab stand under Just saved, above the Log's prompts", async () => {
+  await launchSignedIn(await newProgram());
+  await tapEach("New entry", "Skill");
+  await tickBySearch("Oxygen therapy");
+  await tickBySearch("IV cannulation");
+  await tapEach("Performed", "Submit 2 skills");
+  await see("Sign off 2 items");
+
+  const inOrder = screen.getAllByText(/Today$|^Oxygen therapy$|^IV cannulation$|^Sign off/);
+  expect(inOrder.map(({ props }) => props.children)).toEqual([
+    "Just saved · Today",
+    "IV cannulation",
+    "Oxygen therapy",
+    "Sign off 2 items",
+  ]);
+});

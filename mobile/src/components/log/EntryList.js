@@ -6,9 +6,9 @@ import { SHORT_TYPES, TYPE_ICONS } from "@/components/entry/entryLooks";
 import { PatientCard } from "@/components/patient/PatientCard";
 import { detailRoute, RecordBadges } from "@/components/record";
 import { List, ListRow, SectionLabel } from "@/components/ui";
-import { useEntries, useListedEntry } from "@/hooks/useEntries";
+import { holdsAny, useEntries, useListedEntries } from "@/hooks/useEntries";
 import { useToday } from "@/hooks/useToday";
-import { noteJustSaved, useLogStore } from "@/store/log.store";
+import { forgetJustSaved, useLogStore } from "@/store/log.store";
 import { space } from "@/theme";
 
 function entrySummary({ title, type, role, occurredAt }) {
@@ -39,19 +39,19 @@ const EntryRow = memo(function EntryRow({ entry, heading }) {
   );
 });
 
-const forgetOnLeaving = () => () => noteJustSaved(null);
+const forgetOnLeaving = () => forgetJustSaved;
 
 // It changes along with the rows, so that old rows are not rearranged while a new filter's are being read.
-function useJustSavedId({ isPlaceholderData }) {
-  const latest = useLogStore((log) => log.justSavedId);
+function useJustSavedIds({ isPlaceholderData }) {
+  const latest = useLogStore((log) => log.justSavedIds);
   const [shown, setShown] = useState(latest);
   if (shown !== latest && !isPlaceholderData) setShown(latest);
   return shown;
 }
 
 /**
- * Entries, newest first and grouped by day. One that was just saved stands above the rest, since its own day may
- * be far down. The list scrolls by itself, so put what goes above it in `header`, or under that one in `prompts`.
+ * Entries, newest first and grouped by day. Those just saved stand above the rest, since their own day may
+ * be far down. The list scrolls by itself, so put what goes above it in `header`, or under those in `prompts`.
  * @param {{ filter: import("@/services/logbook/entry.service").LogFilter, header?: React.ReactNode,
  *   prompts?: React.ReactNode, empty: React.ReactNode, byPatient?: boolean }} props `byPatient` makes a patient one card
  */
@@ -59,15 +59,14 @@ export function EntryList({ filter, header, prompts, empty, byPatient = false })
   const pages = useEntries(filter, byPatient);
   const today = useToday();
   const list = useRef(null);
-  const justSavedId = useJustSavedId(pages);
-  const justSaved = useListedEntry(justSavedId, byPatient, pages);
-  const idOnTop = justSaved?.id ?? justSavedId;
-  const isAnother = useCallback(({ id }) => id !== idOnTop, [idOnTop]);
+  const justSavedIds = useJustSavedIds(pages);
+  const justSaved = useListedEntries(justSavedIds, byPatient, pages);
+  const isAnother = useCallback((item) => !holdsAny(item, justSavedIds), [justSavedIds]);
 
   useFocusEffect(forgetOnLeaving);
   useEffect(() => {
-    if (justSavedId) list.current.scrollToOffset({ offset: 0, animated: false });
-  }, [justSavedId]);
+    if (justSavedIds.length > 0) list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [justSavedIds]);
 
   const renderRow = useCallback(
     (entry, before) => {
@@ -86,19 +85,27 @@ export function EntryList({ filter, header, prompts, empty, byPatient = false })
       header={
         <>
           {header}
-          {justSaved && (
-            <View>
-              <EntryRow entry={justSaved} heading={`Just saved · ${formatDay(justSaved.listedAt, today)}`} />
+          {justSaved?.length > 0 && (
+            <View style={styles.justSaved}>
+              {justSaved.map((entry, at) => (
+                <View key={entry.id}>
+                  <EntryRow
+                    entry={entry}
+                    heading={at === 0 && `Just saved · ${formatDay(entry.listedAt, today)}`}
+                  />
+                </View>
+              ))}
             </View>
           )}
           {prompts}
         </>
       }
-      empty={justSavedId && justSaved !== null ? null : empty}
+      empty={(justSaved ?? justSavedIds).length > 0 ? null : empty}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  justSaved: { gap: space.sm },
   day: { paddingTop: space.xs, paddingBottom: space.sm },
 });

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState } from "react";
 import { EmptyState, FloatingButton } from "@/components/ui";
 import { useUnfinishedForms } from "@/hooks/useEntries";
 import { useHasSkills, useSyncStatus } from "@/hooks/useOverview";
-import { noteJustSaved, useLogStore } from "@/store/log.store";
+import { forgetJustSaved, useLogStore } from "@/store/log.store";
 import { Attention } from "./Attention";
 import { CameraRecovery } from "./CameraRecovery";
 import { EntryList } from "./EntryList";
@@ -33,15 +33,15 @@ export function LogScreen() {
 
   const narrow = useCallback((change) => {
     // The entry that was just saved is pinned above the list, where it would look like a match.
-    if (Object.values(change).some(Boolean)) noteJustSaved(null);
+    if (Object.values(change).some(Boolean)) forgetJustSaved();
     setFilter((current) => ({ ...current, ...change }));
   }, []);
 
   // A new entry is shown with the whole Log, not above the results of an earlier search.
   useEffect(() => {
     if (!filtered) return undefined;
-    return useLogStore.subscribe(({ justSavedId }) => {
-      if (!justSavedId) return;
+    return useLogStore.subscribe(({ justSavedIds }) => {
+      if (justSavedIds.length === 0) return;
       setFilter(NO_FILTER);
       setResets((count) => count + 1);
     });

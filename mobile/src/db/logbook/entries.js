@@ -58,11 +58,12 @@ const equalTo = ([column, value]) =>
     ? { sql: standsRejected("entries"), params: [] }
     : { sql: `${column} = ?`, params: [value] };
 
-/** @typedef {{ id?: string, status?: string, type?: string, skillId?: string, terms: SearchTerm[] }} Filter */
+/** @typedef {{ ids?: string[], status?: string, type?: string, skillId?: string, terms: SearchTerm[] }} Filter */
 
-function conditionOf({ id, status, type, skillId, terms }) {
-  const exact = Object.entries({ id, status, type, skillId }).filter(([, value]) => value);
+function conditionOf({ ids, status, type, skillId, terms }) {
+  const exact = Object.entries({ status, type, skillId }).filter(([, value]) => value);
   const conditions = [...exact.map(equalTo), ...terms.map(matching)];
+  if (ids) conditions.push({ sql: `id IN ${LIST}`, params: [JSON.stringify(ids)] });
   return {
     sql: ["true", ...conditions.map(({ sql }) => sql)].join(" AND "),
     params: conditions.flatMap(({ params }) => params),
@@ -79,10 +80,10 @@ const LISTED = `id, type, status, skillId, role, occurredAt, sortKey AS listedAt
  * @param {import("../connection.js").Sql} tx
  * @param {Filter} filter
  * @param {number} page
- * @param {number} [size]
+ * @param {number} [size] by default, entries that are asked for by id all fit
  * @returns {Promise<{ items: object[], more: boolean }>}
  */
-export function entryPage(tx, filter, page, size) {
+export function entryPage(tx, filter, page, size = filter.ids?.length) {
   const { sql, params } = conditionOf(filter);
   const query = `SELECT ${LISTED} FROM entries WHERE ${sql} ORDER BY sortKey DESC, rowid DESC`;
   return readPage(tx, query, params, page, size);

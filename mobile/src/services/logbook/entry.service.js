@@ -21,7 +21,7 @@ import { hasEveryTerm, searchTerms } from "./search.js";
 
 /**
  * @typedef {object} LogFilter
- * @property {string} [id]
+ * @property {string[]} [ids]
  * @property {string} [status]
  * @property {string} [type]
  * @property {string} [skillId]

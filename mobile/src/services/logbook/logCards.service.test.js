@@ -27,6 +27,14 @@ async function aPatient(phone, skills, status = "submitted", values = {}) {
 const cardsUnder = async (phone, filter) =>
   (await listCards(phone, filter)).items.map(({ records }) => idsOf(records));
 
+test("entries that are asked for by id all come at once, even more than a page", async () => {
+  const { phone } = await signedInStudent();
+  const ids = [];
+  while (ids.length < 42) ids.push((await logEntry(phone, {}, "draft")).id);
+
+  expect(await cardsUnder(phone, { ids: ids.slice(1) })).toHaveLength(41);
+});
+
 test("a patient is one card, which a filter finds by any of its entries", async () => {
   const { phone, program } = await signedInStudent();
   const patient = await aPatient(phone, [{}, { narrative: "Second try at the wrist." }]);
