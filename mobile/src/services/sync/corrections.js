@@ -23,14 +23,22 @@ async function findByHash({ crypto, studentId }, contents, hash) {
   return null;
 }
 
+const serverHasWriting = (version, { sealed, theirs: { copy } }) =>
+  wentOnFrom(copy, asWritten(version)) && missedEdits(copy.sealed, sealed).length === 0;
+
+// Staff corrected the version that the phone's sealed copy is a redaction of.
+const correctedWhatIsSealed = (sides) =>
+  Boolean(sides.sealed?.redactions) &&
+  sides.ownVersions.includes(sides.sealed) &&
+  !sides.hasUnseenEdit &&
+  serverHasWriting(sides.sealed, sides);
+
 // All that the server lacks of the phone's version came from an earlier correction.
-const studentWroteNothing = ({ mine, sealed, hasWritten, theirs: { copy } }) =>
-  Boolean(sealed) &&
-  !hasWritten &&
-  mine.status !== "draft" &&
-  sameContent(recordType, mine, sealed) &&
-  wentOnFrom(copy, asWritten(mine)) &&
-  missedEdits(copy.sealed, sealed).length === 0;
+function studentWroteNothing(sides) {
+  const { mine, sealed, hasWritten } = sides;
+  if (!sealed || hasWritten || mine.status === "draft") return false;
+  return sameContent(recordType, mine, sealed) && serverHasWriting(mine, sides);
+}
 
 /**
  * Makes, in the phone's entry, the corrections that it has not seen.
@@ -44,14 +52,17 @@ export async function withCorrections(phone, sides, corrections) {
   const unseen = corrections.filter(({ at }) => at > builtOn);
   if (unseen.length === 0) return null;
   const [{ before, writtenAt }] = unseen;
-  const own = await findByHash(phone, ownVersions, before);
+  if (!before && !correctedWhatIsSealed(sides)) return null;
+  const own = before ? await findByHash(phone, ownVersions, before) : sides.sealed;
   if (!own && (writtenAt > builtOn || hasUnseenEdit)) return null;
 
   const fields = unseen.flatMap((correction) => correction.fields);
   // If the student left those fields alone, putting their values back gives the version that was corrected.
   const base = own ?? (await findByHash(phone, [withFields(theirs.copy, fields, mine)], before));
   const changedHere = base ? differingFields(recordType, mine, base) : fields;
-  const corrected = withFields(mine, fields, theirs.copy);
+  const changedThere = base ? differingFields(recordType, theirs.copy, base) : fields;
+  const inForce = fields.filter((name) => changedThere.includes(name));
+  const corrected = withFields(mine, inForce, theirs.copy);
   const isContested = differingFields(recordType, mine, corrected).some((name) => changedHere.includes(name));
   return isContested && !studentWroteNothing(sides) ? null : corrected;
 }

@@ -14,6 +14,7 @@ import { sync } from "./sync.service.js";
 const REWRITTEN = { narrative: "Rewritten." };
 const CORRECTED = { narrative: "Corrected." };
 const ASSISTED = { role: "assisted" };
+const REDACTED = { narrative: "[removed] attempt.", photoIds: [] };
 
 async function backedUp(before) {
   const world = await signedInStudent();
@@ -108,6 +109,28 @@ test.each([
   await restoreAndCorrect(world, fields);
 
   await expectUnasked(world, { status: "submitted", ...CORRECTED, ...fields });
+});
+
+test("a correction joins a lost redaction", async () => {
+  const world = await backedUp();
+  await world.program.redact(world.id, REDACTED);
+  await sync(world.phone);
+  await restoreAndCorrect(world, ASSISTED);
+
+  await expectUnasked(world, { status: "submitted", ...REDACTED, ...ASSISTED });
+  const records = [{ id: world.id, contentHash: "0".repeat(64) }];
+  const reply = await world.program.asStudent((session) => session.ask("POST /sync/compare", { records }));
+  expect(reply.records[0].corrections).toMatchObject([{ fields: ["role"], before: "" }]);
+});
+
+test("and the student's rewrite of the redacted text", async () => {
+  const world = await backedUp();
+  await world.program.redact(world.id, REDACTED);
+  await sync(world.phone);
+  await resubmit(world, REWRITTEN);
+  await restoreAndCorrect(world, { ...CORRECTED, ...ASSISTED });
+
+  await expectUnasked(world, { status: "submitted", ...REWRITTEN, ...ASSISTED });
 });
 
 test("a rejected entry stays rejected, with its lost correction in a draft", async () => {

@@ -4,6 +4,7 @@ import {
   followRedaction,
   hashContent,
   newId,
+  sameContent,
   toStamp,
   wentOnFrom,
 } from "@practicum-logbook/domain";
@@ -77,7 +78,6 @@ export async function keepUnmetVersion(tx, phone, { mine, copy, redactions }) {
   const { cut } = followRedaction(met, copy);
   const typed = (await findScratch(tx, mine.id))?.values;
   const versions = typed && typed.narrative !== mine.narrative ? [mine, { ...mine, ...typed }] : [mine];
-  const saysMore = ({ narrative, photoIds }) =>
-    narrative !== copy.narrative || photoIds.some((id) => !copy.photoIds.includes(id));
-  for (const content of versions.map(cut).filter(saysMore)) await keepAsForm(tx, phone, mine.id, content);
+  const differs = (content) => !sameContent(recordType, content, copy);
+  for (const content of versions.map(cut).filter(differs)) await keepAsForm(tx, phone, mine.id, content);
 }

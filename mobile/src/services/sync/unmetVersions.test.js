@@ -14,7 +14,7 @@ const NAMED = "Seen with Marguerite today.";
 const REDACTED = { narrative: "Seen with [removed] today.", photoIds: [] };
 const REWRITE = `${NAMED} Used Tegaderm.`;
 
-async function redactedAfterRestore({ narrative = REWRITE, sealed = "neither" } = {}) {
+async function redactedAfterRestore({ sealed = "neither", ...values } = {}) {
   const world = await signedInStudent();
   const { phone, program, server, clock, device } = world;
   // With news to pull, the phone also gets a sealed copy of its own change.
@@ -27,7 +27,7 @@ async function redactedAfterRestore({ narrative = REWRITE, sealed = "neither" } 
   await send("first");
   const backup = await server.backUp();
   await takeBackSubmission(phone, id);
-  await editEntry(phone, id, { narrative }, "submitted");
+  await editEntry(phone, id, { narrative: REWRITE, ...values }, "submitted");
   await send("rewrite");
   await server.restore(backup);
   clock.advance(16 * MINUTE);
@@ -70,5 +70,18 @@ test("the text that was redacted is not kept, though it was submitted again", as
   const { phone, device } = await redactedAfterRestore({ narrative: NAMED });
 
   expect(await listUnfinishedForms(phone)).toEqual([]);
+  expect(filesUnder(device.folder).some((bytes) => bytes.includes("Marguerite"))).toBe(false);
+});
+
+test("a version that changed another field is kept too, with the redacted text", async () => {
+  const { phone, device, id } = await redactedAfterRestore({
+    narrative: NAMED,
+    role: "assisted",
+    sealed: "first",
+  });
+
+  const [form] = await listUnfinishedForms(phone);
+  const { values } = await openEntryForm(phone, { id: form.id });
+  expect(values).toMatchObject({ ...REDACTED, role: "assisted", correctsId: id });
   expect(filesUnder(device.folder).some((bytes) => bytes.includes("Marguerite"))).toBe(false);
 });
