@@ -1,4 +1,6 @@
+import { MINUTE } from "@practicum-logbook/domain";
 import { expect, test } from "vitest";
+import { signIn } from "../backend/testing/client.js";
 import { getSyncStatus } from "../mobile/src/services/sync/status.service.js";
 import { sync } from "../mobile/src/services/sync/sync.service.js";
 import { signedInStudent } from "../mobile/testing/world.js";
@@ -46,4 +48,25 @@ test("a logbook that is updated before it hears of the restore loses none of the
   expect(await sync(phone)).toEqual({ problem: null });
   expect(await statuses()).toEqual(expected);
   expect(await getSyncStatus(phone)).toMatchObject({ pendingCount: 0, conflictCount: 0 });
+});
+
+test("the released app can't bring back an approval that was disowned, and keeps one whose PIN has changed", async () => {
+  const world = await signedInStudent();
+  const { server, program } = world;
+  const { phone: old } = await phoneWith(released.createDevice, world);
+  await released.sync(old);
+  const backup = await server.backUp();
+  const [forged, honest] = [await released.submitEntry(old), await released.submitEntry(old)];
+  for (const { id } of [forged, honest]) await released.signOff(old, [id], program.preceptor);
+  await released.sync(old);
+  await program.disown((await program.serverCopy(forged.id)).signOffs[0].id);
+  world.clock.advance(MINUTE);
+  await (await signIn(server, program.preceptor.email)).ask("PUT /staff/pin", { pin: "739182" });
+  await server.restore(backup);
+
+  expect(await released.sync(old)).toEqual({ problem: null });
+
+  expect(await program.serverCopy(forged.id)).toMatchObject({ status: "submitted" });
+  expect(await program.serverCopy(honest.id)).toMatchObject({ status: "verified" });
+  expect(await released.pendingCount(old)).toBe(0);
 });

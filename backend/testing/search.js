@@ -1,5 +1,6 @@
 import { existsSync, readFileSync } from "node:fs";
 import { isPostgres } from "../src/db/database.js";
+import { openRevocationsFile } from "../src/db/revocations/revocationsFile.js";
 
 async function everyValue(db) {
   const tables = await db("pg_tables").where({ schemaname: "public" }).pluck("tablename");
@@ -19,7 +20,12 @@ const everyFile = ({ databaseFile }) =>
  * @returns {Promise<boolean>}
  */
 export async function serverHolds({ context: { db, secrets, settings } }, needle) {
-  const sealed = [...(await db("keptReplies").pluck("sealed")), ...(await db("mailOutbox").pluck("sealed"))];
+  const file = await openRevocationsFile(settings.revocationsFile);
+  const tables = [db("keptReplies"), db("mailOutbox"), db("revocations"), file("revocations")];
+  const sealed = (
+    await Promise.all(tables.map((table) => table.whereNot({ sealed: "" }).pluck("sealed")))
+  ).flat();
+  await file.destroy();
   const stored = isPostgres(db) ? await everyValue(db) : everyFile(settings);
   return [...stored, ...sealed.map((text) => Buffer.from(secrets.unseal(text)))].some((bytes) =>
     bytes.includes(needle),

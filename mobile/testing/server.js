@@ -1,7 +1,9 @@
 import { join } from "node:path";
 import { setImmediate, setTimeout } from "node:timers/promises";
 import { readSettings } from "../../backend/src/config/settings.js";
+import { openContext } from "../../backend/src/context.js";
 import { backUpDatabase, restoreDatabase } from "../../backend/src/db/backup.js";
+import { finishRestore } from "../../backend/src/services/revocations/replay.service.js";
 import { runCommand } from "../../backend/testing/cli.js";
 import {
   call,
@@ -11,7 +13,13 @@ import {
   startTestServer,
 } from "../../backend/testing/server.js";
 
-const WITHOUT_A_PROCESS = { backup: backUpDatabase, restore: restoreDatabase };
+async function restoreWhole(settings, file, clock) {
+  await restoreDatabase(settings, file);
+  const context = await openContext(settings, { clock });
+  await finishRestore(context, {}).finally(() => context.db.destroy());
+}
+
+const WITHOUT_A_PROCESS = { backup: backUpDatabase, restore: restoreWhole };
 
 /**
  * The real server, with the things that go wrong with one: faults, kills and restores.
@@ -27,7 +35,7 @@ export async function startFaultyServer({ dataDir, clock, ownProcess, realComman
 
   async function operate(command, file) {
     const environment = await environmentFor({ dataDir });
-    if (!realCommands) return WITHOUT_A_PROCESS[command](readSettings(environment), file);
+    if (!realCommands) return WITHOUT_A_PROCESS[command](readSettings(environment), file, clock);
     const { status, stderr } = await runCommand(environment, command, file);
     if (status !== 0) throw new Error(`${command} failed: ${stderr}`);
   }

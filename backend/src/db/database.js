@@ -102,6 +102,17 @@ export async function writeTransaction(db, work) {
 }
 
 /**
+ * Runs a part of a transaction that may fail without the rest.
+ * @param {Database} trx
+ * @param {(part: Database) => Promise<void>} work
+ */
+export async function withSavepoint(trx, work) {
+  let saved;
+  await trx.transaction((part) => work((saved = part)));
+  for (const step of followUps.get(saved) ?? []) afterCommit(trx, step);
+}
+
+/**
  * Has `writeTransaction` take a step once it has committed, and before it returns.
  * @param {Database} trx
  * @param {(db: Database) => Promise<void>} step
@@ -134,10 +145,11 @@ export async function checkpoint(db) {
 
 /**
  * Copies all of SQLite's write-ahead log into its database, and cuts the log to nothing.
- * @param {Database} db not a transaction
+ * @param {Database} db if it is a transaction, this waits for its commit
  */
 export async function emptyLog(db) {
-  if (!isPostgres(db)) await db.raw("pragma wal_checkpoint(truncate)");
+  if (db.isTransaction) afterCommit(db, emptyLog);
+  else if (!isPostgres(db)) await db.raw("pragma wal_checkpoint(truncate)");
 }
 
 /**

@@ -3,13 +3,13 @@ import { among } from "../bulk.js";
 // These work on the database and on the revocations file, which have the same table.
 
 /** @typedef {import("../database.js").Database} Database */
-/** @typedef {{ id: string, kind: string, userId: string, at: number, sealed: string }} Revocation */
+/** @typedef {{ id: string, kind: string, userId: string, recordId?: string, at: number, sealed: string }} Revocation */
 
 /**
  * The revocations from a time on, in the order that they were made.
  * @param {Database} db
  * @param {number} [since]
- * @returns {Promise<Omit<Revocation, "sealed">[]>}
+ * @returns {Promise<Omit<Revocation, "recordId" | "sealed">[]>}
  */
 export function listRevocations(db, since = 0) {
   return db("revocations").where("at", ">=", since).orderBy("seq").select("id", "kind", "userId", "at");
@@ -22,17 +22,26 @@ export function listRevocations(db, since = 0) {
  * @returns {Promise<Revocation | undefined>}
  */
 export function findRevocation(db, id) {
-  return db("revocations").where({ id }).first("id", "kind", "userId", "at", "sealed");
+  return db("revocations").where({ id }).first("id", "kind", "userId", "recordId", "at", "sealed");
+}
+
+// An earlier copy of a record may hold what a redaction has since removed. Its row stays, so that it is not copied in again.
+async function emptyAllButLatest(db, { userId, recordId }) {
+  const ofRecord = () => db("revocations").where({ userId, recordId });
+  const latest = ofRecord().orderBy("at", "desc").orderBy("seq", "desc").limit(1).select("id");
+  await ofRecord().whereNot("id", latest).update({ sealed: "" });
 }
 
 /**
- * Stores a revocation, unless it is there already.
+ * Stores a revocation, unless it is there already. One about a record replaces any earlier one.
  * @param {Database} db
  * @param {Revocation} revocation
  * @returns {Promise<boolean>} whether it was stored
  */
 export async function insertRevocation(db, revocation) {
-  return (await db("revocations").insert(revocation).onConflict("id").ignore().returning("id")).length === 1;
+  const stored = await db("revocations").insert(revocation).onConflict("id").ignore().returning("id");
+  if (revocation.recordId) await emptyAllButLatest(db, revocation);
+  return stored.length === 1;
 }
 
 /**

@@ -7,9 +7,10 @@ import knex from "knex";
 
 /** @typedef {import("../database.js").Database} Database */
 
-const SCHEMA = [
+const SET_UP = [
+  "pragma secure_delete = on",
   `create table if not exists revocations
-    (seq integer primary key, id text unique, kind text, userId text, at integer, sealed text)`,
+    (seq integer primary key, id text unique, kind text, userId text, recordId text, at integer, sealed text)`,
   "create index if not exists revocations_at on revocations (at)",
   "create table if not exists updated (id integer primary key, at integer, fileId text)",
 ];
@@ -39,7 +40,7 @@ export async function openRevocationsFile(file, { check } = {}) {
   try {
     fs.mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
     fs.closeSync(fs.openSync(file, "a", 0o600));
-    for (const statement of SCHEMA) await copy.raw(statement);
+    for (const statement of SET_UP) await copy.raw(statement);
     if (check && (await copy.raw("pragma integrity_check(1)"))[0].integrity_check !== "ok")
       throw new Error("it fails SQLite's check");
     return copy;

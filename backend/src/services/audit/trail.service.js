@@ -117,7 +117,7 @@ export async function openLog({ clock, secrets }, trx, studentIds, actor) {
         contentHash: fields.contentHash ?? null,
         copyHash: fields.copyHash ?? null,
         foundHash: fields.foundHash ?? null,
-        detail: actor?.remark ? `${fields.detail} (${actor.remark})` : (fields.detail ?? null),
+        detail: actor?.remark ? `${fields.detail ?? ""} (${actor.remark})`.trim() : (fields.detail ?? null),
         actorId: fields.actorId ?? actor?.id ?? null,
         deviceId: actor?.deviceId ?? null,
         at: fields.at ?? serverAt,

@@ -12,17 +12,19 @@ const pinMail = (site, program, { email }) => ({
   text: [
     `${restored(program)} Your PIN may now be the one that you had when it was taken.`,
     `If you have changed your PIN lately, set it again here:\n${site}/pin`,
+    "If you have disowned a sign-off lately, check on that site that it still is.",
     "Otherwise you have nothing to do.",
   ].join("\n\n"),
 });
 
 const LOST = [
   "an import, a new person, or a change to names, cohorts or placements",
-  "a redaction or a decision that has not come back once its student has synced",
+  "a decision or a correction that has not come back once its student has synced",
 ];
 const REVOKED = [
   "switching a login off, correcting an address, changing a role, or deleting a person",
   "recording that a student has finished",
+  "a redaction or an overruling that has not come back once its student has synced",
 ];
 
 const listOf = (lines) => lines.map((line) => `- ${line}`).join("\n");

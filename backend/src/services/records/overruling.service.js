@@ -1,6 +1,7 @@
 import { RuleError } from "@practicum-logbook/domain";
 import { newServerId } from "../../utils/crypto.js";
 import { notFound, Refusal } from "../../utils/refusal.js";
+import { keepRuling } from "../revocations/rulings.js";
 import { decide } from "../signOff/decision.js";
 import { changeVisibleRecords } from "./review.service.js";
 
@@ -12,7 +13,7 @@ import { changeVisibleRecords } from "./review.service.js";
  * @returns {Promise<object>} the server copy
  */
 export function overrule(context, staff, { recordType, recordId, revision, comment }) {
-  return changeVisibleRecords(context, staff, [recordId], (records, changes) => {
+  return changeVisibleRecords(context, staff, [recordId], async (records, changes, trx) => {
     const record = records.get(recordId);
     if (record?.recordType !== recordType) throw notFound(recordType);
     const { copy } = record;
@@ -36,6 +37,7 @@ export function overrule(context, staff, { recordType, recordId, revision, comme
       signatureId: null,
       sittingPublic: null,
     });
+    await keepRuling(context, trx, staff, "overruled", record);
     return record.copy;
   });
 }

@@ -8,6 +8,7 @@ import {
   listSignedVersions,
 } from "../../db/records/redactions.queries.js";
 import { notFound, Refusal } from "../../utils/refusal.js";
+import { keepRedacted } from "../revocations/rulings.js";
 import { keptBy } from "../sync/restores/mergeCopies.js";
 import { openChangeSet } from "./changeSet.js";
 import { applyCuts, cutRelated, isSame, loadRelated } from "./entryCuts.js";
@@ -80,6 +81,7 @@ async function cutPatient(trx, job, entry, redaction, cutter) {
   const entryIds = await withRelatedIds(trx, studentId, [entry.id, ...pictured], [entry]);
   for (const target of await loadRelated(trx, job, entryIds.slice(1))) cutRelated(job, target, cutter);
   await keepRedaction(trx, { studentId, entryIds, redaction });
+  return entryIds;
 }
 
 /**
@@ -106,8 +108,9 @@ export function redactEntry(context, staff, request) {
 
     const [record] = await findRecords(trx, [entryId]);
     const redaction = applyCuts(job, { entryId, record }, cuts);
-    await cutPatient(trx, job, { ...source, id: entryId }, redaction, cuts.patient);
+    const entryIds = await cutPatient(trx, job, { ...source, id: entryId }, redaction, cuts.patient);
     await changes.save();
+    await keepRedacted(context, trx, staff, studentId, entryIds);
     return versions.visible ? record.copy : { id: entryId, redactions: [redaction] };
   });
 }

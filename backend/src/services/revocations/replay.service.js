@@ -1,7 +1,7 @@
 import fs from "node:fs";
 import { RuleError } from "@practicum-logbook/domain";
 import { deletePasskeys } from "../../db/auth/passkeys.queries.js";
-import { writeTransaction } from "../../db/database.js";
+import { withSavepoint, writeTransaction } from "../../db/database.js";
 import { listPeople } from "../../db/program/people.queries.js";
 import { findProgram } from "../../db/program/program.queries.js";
 import {
@@ -18,6 +18,7 @@ import { saveRemoval } from "../program/removal.service.js";
 import { saveCompletion } from "../reports/transcript.service.js";
 import { saveVerifier } from "../signOff/pin.service.js";
 import { matters } from "./revocations.service.js";
+import { rulingInWords, saveRuling } from "./rulings.js";
 
 /** @typedef {import("../../context.js").Context} Context */
 
@@ -38,15 +39,22 @@ const KINDS = {
   login: {
     save: saveLogin,
     sets: true,
-    words: ({ email, disabledAt }) => `switched ${disabledAt ? "off" : "on"}, with the address ${email}`,
+    words: ({ email, disabledAt }, name) =>
+      `${name} was switched ${disabledAt ? "off" : "on"}, with the address ${email}`,
   },
-  role: { save: saveRole, sets: true, adds: true, words: ({ role }) => `given the role of ${role}` },
-  removal: { save: saveRemoval, words: () => "deleted" },
+  role: {
+    save: saveRole,
+    sets: true,
+    adds: true,
+    words: ({ role }, name) => `${name} was given the role of ${role}`,
+  },
+  removal: { save: saveRemoval, words: (_change, name) => `${name} was deleted` },
   completion: {
     save: saveCompletion,
     sets: true,
-    words: ({ completion }) => (completion ? "recorded as finished" : "reopened"),
+    words: ({ completion }, name) => `${name} was ${completion ? "recorded as finished" : "reopened"}`,
   },
+  ruling: { save: saveRuling, words: rulingInWords },
 };
 
 const REMARK = "made again after a restore";
@@ -88,6 +96,8 @@ async function replayFrom(context, trx, copy) {
 
   for (const { id } of without(copied, stored).filter(({ kind }) => kind !== "start")) {
     const revocation = await findRevocation(copy, id);
+    // A later ruling on its record has replaced it.
+    if (revocation.sealed === "") continue;
     const facts = unsealed(context.secrets, revocation);
     if (!facts) replay.file = "partial";
     if (!facts || !(await insertRevocation(trx, revocation))) continue;
@@ -95,12 +105,12 @@ async function replayFrom(context, trx, copy) {
     if (!save || (sets && setSince.has(subjectOf(revocation)))) continue;
     if (!(await findProgram(trx, facts.programId, { lock: true }))) continue;
     try {
-      await trx.transaction((part) => makeAgain(context, part, revocation, facts));
+      await withSavepoint(trx, (part) => makeAgain(context, part, revocation, facts));
       replay.made++;
     } catch (error) {
       if (!(error instanceof RuleError)) throw error;
       const { programId, name, change } = facts;
-      if (words) replay.left.push({ programId, words: `${name} was ${words(change)}. ${error.message}` });
+      if (words) replay.left.push({ programId, words: `${words(change, name)}. ${error.message}` });
     }
   }
   return replay;

@@ -9,7 +9,7 @@ import {
 import { findUpdate, openRevocationsFile, saveUpdate } from "../../db/revocations/revocationsFile.js";
 import { newServerId } from "../../utils/crypto.js";
 
-// A revocation is a change that a restore must not undo, and that no phone can bring back. It is stored with
+// A revocation is a change that a restore must not undo, and that no phone is sure to bring back. It is stored with
 // the change, then copied to a file outside the database. What the file has and a backup lacks is made again.
 
 /** @typedef {import("../../context.js").Context} Context */
@@ -56,14 +56,21 @@ export async function copyRevocations({ db, clock, settings }, { all } = {}) {
  * @param {import("../../db/database.js").Database} trx the one that makes the change
  * @param {string} kind one of those in replay.service.js
  * @param {{ id: string, programId: string, name: string }} person whom it is about
- * @param {object} change
+ * @param {{ record?: { id: string } }} change with the `record` that it is about, if any
  * @param {{ id: string }} [actor] by default, that person
  */
 export async function keepRevocation(context, trx, kind, person, change, actor = person) {
   const { clock, secrets, logger } = context;
   const { id: userId, programId, name } = person;
   const sealed = secrets.seal(JSON.stringify({ programId, name, actorId: actor.id, change }));
-  await insertRevocation(trx, { id: newServerId(), kind, userId, at: clock.now(), sealed });
+  await insertRevocation(trx, {
+    id: newServerId(),
+    kind,
+    userId,
+    recordId: change.record?.id,
+    at: clock.now(),
+    sealed,
+  });
   if (copying.has(trx)) return;
   copying.add(trx);
   // The change stands whatever happens to the file, which `serve` tries again each minute.

@@ -3,6 +3,7 @@ import { writeTransaction } from "../../db/database.js";
 import { findRecords, findVisibleRecords, listStandingShifts } from "../../db/records/records.queries.js";
 import { findOwnSignOff, listOwnSignOffs, markDisowned } from "../../db/signOff/signOffs.queries.js";
 import { openChangeSet } from "../records/changeSet.js";
+import { keepRuling } from "../revocations/rulings.js";
 import { scoreIn } from "./decision.js";
 import { notFound, Refusal } from "../../utils/refusal.js";
 import { withNames } from "../records/review.service.js";
@@ -98,6 +99,7 @@ export function disownSignOff(context, staff, signOffId) {
     if (record) {
       changes.revise(record, await withoutSignOff(trx, record, signOffId, changes.log), event);
       changes.addMessage(newsOfDisowning(staff, record));
+      await keepRuling(context, trx, staff, "disowned", record);
     } else changes.log.append({ ...event, studentId, recordType, recordId });
     await markDisowned(trx, signOffId, serverAt);
     await changes.save();
