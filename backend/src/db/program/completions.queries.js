@@ -1,6 +1,4 @@
-import { groupBy } from "@practicum-logbook/domain";
 import { among } from "../bulk.js";
-import { findRecords } from "../records/records.queries.js";
 
 /** @typedef {import("../database.js").Database} Database */
 
@@ -69,45 +67,32 @@ export async function listAttested(db, studentId) {
   return row ? JSON.parse(row.recordIds) : [];
 }
 
-// A restore loses the trail's events, and brings a record's history back. So this goes by the history.
-function approvalAt({ history }, completedAt) {
-  const isLater = (step) => !step || Date.parse(step.at) >= Date.parse(completedAt);
-  return history.find(({ status }, at) => status === "verified" && isLater(history[at + 1])).signOffId;
-}
-
-async function countRewritten(db, recordIds, completedAt) {
-  if (recordIds.length === 0) return 0;
-  const approvals = await db("signOffs")
+/**
+ * The approvals that have counted for some records, whatever became of them since.
+ * @param {Database} db
+ * @param {string[]} recordIds
+ * @returns {Promise<{ id: string, recordId: string, contentHash: string }[]>}
+ */
+export function listApprovals(db, recordIds) {
+  return db("signOffs")
     .where({ decision: "approve", failure: null })
     .where(among(db, "recordId", recordIds))
     .select("id", "recordId", "contentHash");
-  const hashes = new Map(approvals.map(({ id, contentHash }) => [id, contentHash]));
-  const approvedAgain = [...groupBy(approvals, ({ recordId }) => recordId)]
-    .filter(([, ofRecord]) => ofRecord.length > 1)
-    .map(([recordId]) => recordId);
-  return (await findRecords(db, approvedAgain)).filter(
-    ({ copy }) => hashes.get(approvalAt(copy, completedAt)) !== hashes.get(copy.history.at(-1).signOffId),
-  ).length;
 }
 
 /**
- * How many of the records that were verified when a student finished are so no longer, or only after a rewrite.
+ * A student's records that changed after a point in the log. A deleted one has no `status`.
  * @param {Database} db
- * @param {string} studentId one who has finished
- * @param {{ head: { seq: number }, completedAt: string }} attestation
- * @returns {Promise<number>}
+ * @param {string} studentId
+ * @param {number} afterSeq
+ * @returns {Promise<{ id: string, status?: string }[]>}
  */
-export async function countNoLongerVerified(db, studentId, { head, completedAt }) {
-  const since = (table) => db(table).where({ studentId }).where("seq", ">", head.seq);
-  const changed = [
+export async function listStatusesSince(db, studentId, afterSeq) {
+  const since = (table) => db(table).where({ studentId }).where("seq", ">", afterSeq);
+  return [
     ...(await since("deletions").select({ id: "recordId" })),
     ...(await since("records").select("id", "status")),
   ];
-  if (changed.length === 0) return 0;
-  const statuses = new Map(changed.map(({ id, status }) => [id, status]));
-  const attested = (await listAttested(db, studentId)).filter((id) => statuses.has(id));
-  const verified = attested.filter((id) => statuses.get(id) === "verified");
-  return attested.length - verified.length + (await countRewritten(db, verified, completedAt));
 }
 
 /**

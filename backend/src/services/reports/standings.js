@@ -1,18 +1,14 @@
 import { setImmediate as letOthersRun } from "node:timers/promises";
 import { createCounter, groupBy } from "@practicum-logbook/domain";
 import { LRUCache } from "lru-cache";
-import {
-  countNoLongerVerified,
-  findCompletions,
-  listAttested,
-  listFinished,
-} from "../../db/program/completions.queries.js";
+import { findCompletions, listAttested, listFinished } from "../../db/program/completions.queries.js";
 import { findStudentVersions, listCredits } from "../../db/program/curriculum.queries.js";
 import { listPeople } from "../../db/program/people.queries.js";
 import { listPlacementsOf } from "../../db/program/program.queries.js";
 import { gatherWork } from "../../db/reports/tallies.queries.js";
 import { sha256Hex } from "../../utils/crypto.js";
 import { loadCurriculum } from "../program/curriculum.service.js";
+import { countNoLongerVerified } from "./attested.js";
 
 /** @typedef {import("../../db/database.js").Database} Database */
 /** @typedef {import("../../db/program/people.queries.js").Person} Person */

@@ -1,10 +1,5 @@
 import { idsOfPlacement, listedPlacements, RuleError } from "@practicum-logbook/domain";
-import {
-  countNoLongerVerified,
-  deleteCompletion,
-  insertCompletion,
-  listVerifiedIds,
-} from "../../db/program/completions.queries.js";
+import { deleteCompletion, insertCompletion, listVerifiedIds } from "../../db/program/completions.queries.js";
 import { findVersion } from "../../db/program/curriculum.queries.js";
 import { readTransaction, writeTransaction } from "../../db/database.js";
 import { tallySigners, tallyWaiting } from "../../db/reports/tallies.queries.js";
@@ -12,6 +7,7 @@ import { Refusal } from "../../utils/refusal.js";
 import { logReferenceChange, openLog } from "../audit/trail.service.js";
 import { findStudent, showPerson } from "../program/people.service.js";
 import { keepRevocation } from "../revocations/revocations.service.js";
+import { countNoLongerVerified } from "./attested.js";
 import { openCounters, readLogbooks } from "./standings.js";
 
 /** @typedef {import("../../context.js").Context} Context */

@@ -1,4 +1,4 @@
-import { countNoLongerVerified, findCompletions } from "../../db/program/completions.queries.js";
+import { findCompletions } from "../../db/program/completions.queries.js";
 import { listCredits } from "../../db/program/curriculum.queries.js";
 import { listMailSigners } from "../../db/signOff/mailRequests.queries.js";
 import { findPinFailures } from "../../db/signOff/pins.queries.js";
@@ -7,6 +7,7 @@ import { loadCurriculum } from "../program/curriculum.service.js";
 import { lockedUntil } from "../signOff/pinLock.js";
 import { unconfirmedRejections } from "../signOff/unconfirmed.js";
 import { listEarlierCopies } from "../../db/records/correctedCopies.queries.js";
+import { countNoLongerVerified } from "../reports/attested.js";
 import { listRemains } from "./restores/remains.js";
 
 /** @typedef {import("../../context.js").Context} Context */
