@@ -3,7 +3,7 @@
 
 const STATEMENTS_KEPT = 300;
 
-// SQLite compiles a statement again for each value of a bare parameter in LIMIT, which Knex binds. Not so in an expression.
+// Knex binds each limit, and SQLite compiles `limit ?` again whenever a value is bound. It compiles `limit +?` once.
 const withFixedPlan = (sql) => sql.replaceAll(" limit ?", " limit +?");
 
 /**

@@ -32,7 +32,8 @@ export function reply(produce) {
 export function replyWithJson(produce) {
   return async (request, response) => {
     const pieces = ['{"success":true,"data":', ...(await produce(request)), "}"];
-    // Joined first, one character outside Latin-1 would make the whole text three times as slow to encode.
+    // Each piece is encoded alone. In one joined string, a single character outside Latin-1 would make all of it
+    // three times as slow to encode.
     response.type("json").send(Buffer.concat(pieces.map((piece) => Buffer.from(piece))));
   };
 }

@@ -41,7 +41,8 @@ function redactRecord(changes, record, redaction, { cutter, cutEntry }, event) {
  */
 export function applyCuts({ context, changes, studentId, author, ruling }, { entryId, record }, cuts) {
   const { byId, byName, reason } = ruling;
-  // A phone tells by this that the redaction met its version, whose time may be a little ahead of the clock.
+  // A phone takes a version that is dated after a redaction to have been missed by it. A record's time can be a
+  // little ahead of the clock, so the redaction is dated no earlier than the version that it cuts.
   const at = [changes.log.serverAt, record?.copy.updatedAt ?? ""].sort().at(-1);
   const redaction = { id: newServerId(), at, byId, byName, reason };
   redaction.marks = marksOf(context, entryId, cuts.cutter);

@@ -8,7 +8,7 @@ import { findMarked } from "./removedWords.js";
 // A redaction and one of its patient's other entries may reach the server in either order: the entry from a phone
 // that had no signal, or the redaction from one that hands it back after a restore.
 
-// The redactions that some copies bring back, each of which has yet to meet its patient's other entries.
+// The redactions that handed-back copies bring, which have yet to be applied to their patients' other entries.
 function broughtBy(arrivals, kept) {
   const brought = new Map();
   for (const { id, studentId, redactions = [] } of arrivals)
@@ -27,7 +27,7 @@ async function spread(context, trx, { studentId, entryIds, redaction }, marks, a
   if (joining.length === 0) return [];
   const reached = await withRelatedIds(trx, studentId, [...entryIds, ...joining], arrivals);
   await keepRedaction(trx, { studentId, entryIds: reached, redaction });
-  // What the student writes on the redacted entry itself, they write with the redaction before them.
+  // The first is the redacted entry itself. It is left alone, since the student edits it knowing of the redaction.
   return reached.slice(1).filter((id) => joining.includes(id) || !entryIds.includes(id));
 }
 

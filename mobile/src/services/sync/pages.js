@@ -6,7 +6,8 @@ import { mayBeTooLong } from "./retry.js";
 
 const SMALLEST_PAGE = 25;
 const QUICK_PAGE_MS = 5000;
-// Pages that are asked for at one instant are all ready only when the last is, and the phone idles until then.
+// The server works on simultaneous pages side by side, so they would all arrive late. Asked for a moment apart,
+// the first arrives early, and the phone stores it while the rest travel.
 const MS_BETWEEN_PAGES = 100;
 
 /**
