@@ -5,9 +5,10 @@ import { writeTransaction } from "../db/database.js";
 import { rewriteInstallation } from "../db/installation.queries.js";
 import { isStuck, MAIL_LINES } from "../db/messaging/mailLines.queries.js";
 import { Refusal } from "../utils/refusal.js";
+import { copyRevocations } from "./revocations/revocations.service.js";
 
 /** @typedef {import("../context.js").Context} Context */
-/** @typedef {Record<"database" | "disk" | "mail", "ok" | "failing" | "unknown">} Checks */
+/** @typedef {Record<"database" | "disk" | "mail" | "revocations", "ok" | "failing" | "unknown">} Checks */
 
 const PATIENCE = 5000;
 const MAIL_PATIENCE = 5 * MINUTE;
@@ -54,6 +55,7 @@ async function runChecks(context) {
     // PostgreSQL's disk can't be seen from here.
     disk: context.settings.databaseUrl ? "unknown" : await outcomeOf("disk", checkDisk),
     mail: database === "ok" ? await outcomeOf("mail", checkMail) : "unknown",
+    revocations: database === "ok" ? await outcomeOf("revocations", copyRevocations) : "unknown",
   };
 }
 

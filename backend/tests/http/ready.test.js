@@ -1,3 +1,4 @@
+import { writeFileSync } from "node:fs";
 import { MINUTE } from "@practicum-logbook/domain";
 import { expect, onTestFinished, test } from "vitest";
 import { aMail, manyMails, useMail } from "../../testing/mail.js";
@@ -22,7 +23,7 @@ async function checksAfter(milliseconds) {
 test("a server that is working through a long queue is ready", async () => {
   await mail.queue(manyMails(200));
 
-  expect(await checksAfter(30 * MINUTE)).toEqual({ database: "ok", disk, mail: "ok" });
+  expect(await checksAfter(30 * MINUTE)).toEqual({ database: "ok", disk, mail: "ok", revocations: "ok" });
 });
 
 test.each([
@@ -39,7 +40,7 @@ test.each([
   expect(error).toEqual({
     code: "not_ready",
     message: "Failing: mail.",
-    checks: { database: "ok", disk, mail: "failing" },
+    checks: { database: "ok", disk, mail: "failing", revocations: "ok" },
   });
   mail.smtp.gate = () => {};
   expect(await checksAfter(4 * MINUTE)).toMatchObject({ mail: "ok" });
@@ -59,6 +60,17 @@ test.skipIf(TEST_DATABASE_URL)("a disk that is nearly full fails the check", asy
     database: "ok",
     disk: "failing",
     mail: "ok",
+    revocations: "ok",
+  });
+});
+
+test("a revocations file that can't be written fails the check", async () => {
+  const server = await aServer();
+  writeFileSync(server.context.settings.revocationsFile, "This is no database. ".repeat(50));
+
+  expect(await call(server, "GET /ready")).toMatchObject({
+    status: 503,
+    error: { message: "Failing: revocations." },
   });
 });
 
