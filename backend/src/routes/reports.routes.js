@@ -19,6 +19,8 @@ import { queryOf } from "./input.js";
 
 // A report has no limit of its own. It is written a page at a time, and counts as this much while it is.
 const REPORT_BYTES = 8 * MB;
+// The next pages are written while the last are compressed.
+const READ_AHEAD = { objectMode: false, highWaterMark: 2 * MB };
 
 const FILTERS = {
   cohortId: serverIdSchema,
@@ -53,10 +55,10 @@ export function reportRoutes(context) {
       const { name } = request.params;
       if (!Object.hasOwn(REPORTS, name)) throw notFound("report");
       const query = queryOf(querySchemaOf(REPORTS[name]), request);
-      // A stream reads ahead, so the next page is written while the last is compressed.
-      const pages = Readable.from(writeReport(context, request.user, name, query));
+      const pages = Readable.from(writeReport(context, request.user, name, query), READ_AHEAD);
       try {
-        await pipeline(pages, response.attachment(`${name}.csv`));
+        // Iterating takes all the pages that wait as one piece, so that compression seldom waits for its turn.
+        await pipeline(pages[Symbol.asyncIterator](), response.attachment(`${name}.csv`));
       } catch (error) {
         // Cancelling a download is no fault.
         if (error.code !== "ERR_STREAM_PREMATURE_CLOSE") throw error;

@@ -37,11 +37,17 @@ export const todayIn = (timeZone, moment) => lightFormat(new TZDate(moment, time
 export function wallClockIn(timeZone) {
   // Looking up an offset is slow, and offsets change only on the quarter hour.
   const offsets = new Map();
-  return (stamp) => {
-    if (!stamp.endsWith("Z")) return stamp;
+  function moved(stamp) {
     const moment = Date.parse(stamp);
     const quarter = Math.floor(moment / (15 * MINUTE));
     if (!offsets.has(quarter)) offsets.set(quarter, tzOffset(timeZone, new Date(moment)) * MINUTE);
     return utcStamp(moment + offsets.get(quarter));
+  }
+  // Neighbouring records were often signed together.
+  let last = {};
+  return (stamp) => {
+    if (!stamp.endsWith("Z")) return stamp;
+    if (stamp !== last.stamp) last = { stamp, shown: moved(stamp) };
+    return last.shown;
   };
 }
