@@ -92,6 +92,17 @@ test("a grid that was just read follows new work, a credit and a changed skill l
   expect(await cell()).toMatchObject({ verified: 1, completed: 0 });
 });
 
+test("a grid that was just read drops disowned work, and keeps a classmate's", async () => {
+  const [{ record }] = await decideOnline(preceptor, await store(student, shiftOf(student, 9, 1)));
+  await decideOnline(preceptor, await store(classmate, shiftOf(classmate, 5, 1)));
+  const hours = async () => (await coordinator.ask("GET /staff/progress")).students.map((row) => row.hours);
+  expect(await hours()).toEqual([8, 4]);
+
+  await preceptor.ask(`POST /staff/sign-offs/${record.signOffs[0].id}/disown`);
+
+  expect(await hours()).toEqual([0, 4]);
+});
+
 test("the grid can show one cohort", async () => {
   await coordinator.ask("POST /staff/imports/students", `name,email,cohort\nMoved,${student.email},Spring`);
   const { cohortId } = (await signIn(server, student.email)).profile;

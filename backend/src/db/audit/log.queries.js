@@ -30,6 +30,19 @@ export function findHead(db, studentId) {
 }
 
 /**
+ * The hash at which each of some students' logs ends.
+ * @param {Database} db
+ * @param {string[]} studentIds
+ * @returns {Promise<Map<string, string>>} by student
+ */
+export async function findLogHashes(db, studentIds) {
+  const heads = await db("users")
+    .where(among(db, "id", studentIds))
+    .select("id", "logHash");
+  return new Map(heads.map(({ id, logHash }) => [id, logHash]));
+}
+
+/**
  * Stores events, and the new ends of their logs.
  * @param {Database} trx
  * @param {object[]} events

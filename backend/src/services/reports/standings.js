@@ -1,6 +1,7 @@
 import { setImmediate as letOthersRun } from "node:timers/promises";
 import { createCounter, groupBy } from "@practicum-logbook/domain";
 import { LRUCache } from "lru-cache";
+import { findLogHashes } from "../../db/audit/log.queries.js";
 import { findCompletions, listAttested, listFinished } from "../../db/program/completions.queries.js";
 import { findStudentVersions, listCredits } from "../../db/program/curriculum.queries.js";
 import { listPeople } from "../../db/program/people.queries.js";
@@ -18,7 +19,7 @@ const STUDENTS_PER_READ = 25;
 
 const byStudent = (rows) => groupBy(rows, ({ studentId }) => studentId);
 
-// Each is kept under a hash of all that it was counted from, so none can be stale. The limit is in skills and requirements.
+// The limit is in skills and requirements.
 const counted = new LRUCache({
   maxSize: 200_000,
   sizeCalculation: ({ skills, requirements }) => 1 + skills.length + requirements.length,
@@ -33,14 +34,9 @@ const logbookOf = ({ placements, credits, work }) => ({
   verified: work.flatMap(groupsOf),
 });
 
-const hashOf = ({ placements, credits, work }) =>
-  sha256Hex(
-    JSON.stringify([
-      placements,
-      credits,
-      work.map(({ placementId, works }) => [placementId, sha256Hex(works)]),
-    ]),
-  );
+// It covers all that a standing is counted from, so none can be stale: every change to a record is in its student's log.
+const keyOf = ({ student, placements, credits }, curriculum, logHash) =>
+  sha256Hex(JSON.stringify([curriculum.hash, student.id, logHash, placements, credits]));
 
 /**
  * A program's students in some states, by name. A withdrawn one has their login switched off and has not finished.
@@ -58,7 +54,10 @@ export async function listStudents(db, programId, states, cohortId) {
   return students.filter((student) => states.includes(stateOf(student)));
 }
 
-async function* gatherEach(db, students, limits) {
+const idsOf = (gathered) => gathered.map(({ student }) => student.id);
+
+/** Gathers all but their work, for a few students at a time. */
+async function* gatherInTurn(db, students) {
   for (let start = 0; start < students.length; start += STUDENTS_PER_READ) {
     const some = students.slice(start, start + STUDENTS_PER_READ);
     const ids = some.map(({ id }) => id);
@@ -66,20 +65,22 @@ async function* gatherEach(db, students, limits) {
     const completions = await findCompletions(db, ids);
     const placements = byStudent(await listPlacementsOf(db, ids));
     const credits = byStudent(await listCredits(db, ids));
-    const work = byStudent(await gatherWork(db, ids, limits));
-    for (const student of some) {
-      yield {
-        student,
-        version: versions.get(student.id),
-        completion: completions.get(student.id),
-        placements: placements.get(student.id) ?? [],
-        credits: credits.get(student.id) ?? [],
-        work: work.get(student.id) ?? [],
-      };
-    }
+    yield some.map((student) => ({
+      student,
+      version: versions.get(student.id),
+      completion: completions.get(student.id),
+      placements: placements.get(student.id) ?? [],
+      credits: credits.get(student.id) ?? [],
+    }));
     // SQLite answers without leaving the event loop, so other requests would wait for the whole class.
     await letOthersRun();
   }
+}
+
+async function openLogbooks(db, gathered, limits) {
+  const work = byStudent(await gatherWork(db, idsOf(gathered), limits));
+  return ({ student, placements, credits }) =>
+    logbookOf({ placements, credits, work: work.get(student.id) ?? [] });
 }
 
 /**
@@ -91,9 +92,12 @@ async function* gatherEach(db, students, limits) {
  *   `version` is that of the curriculum which applies to them
  */
 export async function* readLogbooks(db, students, limits) {
-  for await (const gathered of gatherEach(db, students, limits)) {
-    const { student, version, completion } = gathered;
-    yield { student, version, completion, logbook: logbookOf(gathered) };
+  for await (const some of gatherInTurn(db, students)) {
+    const logbookFor = await openLogbooks(db, some, limits);
+    for (const gathered of some) {
+      const { student, version, completion } = gathered;
+      yield { student, version, completion, logbook: logbookFor(gathered) };
+    }
   }
 }
 
@@ -151,11 +155,24 @@ export async function finishedStanding(db, count, studentId, { attestation, tran
   return { ...(await count(transcript.skillListVersion, logbook)), noLongerVerified };
 }
 
-function standingOf(gathered, curriculum) {
-  const key = curriculum.hash + hashOf(gathered);
-  const standing = counted.get(key) ?? curriculum.count(logbookOf(gathered));
-  counted.set(key, standing);
-  return standing;
+/** Some students' standings as they are now, by id. It reads the work only of those who need a recount. */
+async function currentStandings(db, open, some) {
+  const logHashes = await findLogHashes(db, idsOf(some));
+  const standings = new Map();
+  const changed = [];
+  for (const gathered of some) {
+    const curriculum = await open(gathered.version);
+    const key = keyOf(gathered, curriculum, logHashes.get(gathered.student.id));
+    if (counted.has(key)) standings.set(gathered.student.id, counted.get(key));
+    else changed.push({ key, curriculum, ...gathered });
+  }
+  const logbookFor = await openLogbooks(db, changed);
+  for (const { key, curriculum, ...gathered } of changed) {
+    const standing = curriculum.count(logbookFor(gathered));
+    counted.set(key, standing);
+    standings.set(gathered.student.id, standing);
+  }
+  return standings;
 }
 
 /**
@@ -169,11 +186,14 @@ function standingOf(gathered, curriculum) {
 export async function* readStandings(db, programId, students) {
   const open = openVersions(db, programId);
   const count = openCounters(db, programId);
-  for await (const gathered of gatherEach(db, students)) {
-    const { student, version, placements, completion } = gathered;
-    const standing = completion
-      ? await finishedStanding(db, count, student.id, completion)
-      : standingOf(gathered, await open(version));
-    yield { student, standing, placements, completion };
+  for await (const some of gatherInTurn(db, students)) {
+    const unfinished = some.filter(({ completion }) => !completion);
+    const current = await currentStandings(db, open, unfinished);
+    for (const { student, placements, completion } of some) {
+      const standing = completion
+        ? await finishedStanding(db, count, student.id, completion)
+        : current.get(student.id);
+      yield { student, standing, placements, completion };
+    }
   }
 }
