@@ -1,5 +1,5 @@
 import { STATUSES } from "@practicum-logbook/domain";
-import { useEffect, useRef, useState } from "react";
+import { memo, useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { SHORT_TYPES } from "@/components/entry/entryLooks";
 import { Chip, ChipGroup, half, Icon, OptionSheet, optionsOf, PickerBox, SearchInput } from "@/components/ui";
@@ -15,14 +15,14 @@ const STATUS_OPTIONS = [
 const TYPING_PAUSE = 150;
 
 // The text is held here, so that a keystroke renders the box and not the list.
-function Search({ onSearch }) {
+const Search = memo(function Search({ onSearch }) {
   const [text, setText] = useState("");
   useEffect(() => {
     const timer = setTimeout(() => onSearch({ search: text.trim() }), TYPING_PAUSE);
     return () => clearTimeout(timer);
   }, [text, onSearch]);
   return <SearchInput label="Search your log" value={text} onChangeText={setText} />;
-}
+});
 
 function TypeSheet(props) {
   const types = useOfferedTypes();
@@ -30,9 +30,34 @@ function TypeSheet(props) {
   return <OptionSheet title="Type" options={[{ value: null, label: "All types" }, ...offered]} {...props} />;
 }
 
+const TypeFilter = memo(function TypeFilter({ type, onChange }) {
+  const [choosing, setChoosing] = useState(false);
+  return (
+    <View>
+      <PickerBox
+        label="Type"
+        text={SHORT_TYPES[type]}
+        placeholder="Type"
+        after={<Icon name="chevron-down" size={16} />}
+        onPress={() => setChoosing(true)}
+      />
+      {choosing && (
+        <TypeSheet
+          value={type}
+          onChange={(chosen) => onChange({ type: chosen })}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </View>
+  );
+});
+
+const StatusFilter = memo(function StatusFilter({ value, onChange, ...chip }) {
+  return <Chip {...chip} onPress={() => onChange({ status: value })} />;
+});
+
 /** The Log's search box and its type and status filters. `onChange` gets the part that changed. */
 export function LogFilters({ filter, onChange }) {
-  const [choosingType, setChoosingType] = useState(false);
   const chips = useRef(null);
   useEffect(() => {
     // The last chip can be chosen from a banner while it is off the screen.
@@ -44,33 +69,18 @@ export function LogFilters({ filter, onChange }) {
         <View style={half}>
           <Search onSearch={onChange} />
         </View>
-        <View>
-          <PickerBox
-            label="Type"
-            text={SHORT_TYPES[filter.type]}
-            placeholder="Type"
-            after={<Icon name="chevron-down" size={16} />}
-            onPress={() => setChoosingType(true)}
-          />
-        </View>
+        <TypeFilter type={filter.type} onChange={onChange} />
       </View>
       <ChipGroup scroll scrollRef={chips} label="Status">
-        {STATUS_OPTIONS.map(({ value, label }) => (
-          <Chip
-            key={label}
-            label={label}
-            selected={value === filter.status}
-            onPress={() => onChange({ status: value })}
+        {STATUS_OPTIONS.map((option) => (
+          <StatusFilter
+            key={option.label}
+            {...option}
+            selected={option.value === filter.status}
+            onChange={onChange}
           />
         ))}
       </ChipGroup>
-      {choosingType && (
-        <TypeSheet
-          value={filter.type}
-          onChange={(type) => onChange({ type })}
-          onClose={() => setChoosingType(false)}
-        />
-      )}
     </View>
   );
 }
