@@ -3,10 +3,22 @@ import { useId, useState } from "react";
 import { openEntryForm } from "@/services/logbook/entry.service";
 import { getTickingAids, saveEntryForm } from "@/services/logbook/entryForm.service";
 import { getRunningShift } from "@/services/logbook/runningShift.service";
+import { noteJustSaved } from "@/store/log.store";
+import { listsRefreshed } from "@/store/queryClient";
 import { useLogbookQuery } from "./useLogbook";
 import { useRecordForm } from "./useRecordForm";
 
-const RULES = { isBlank: isBlankEntry, store: saveEntryForm, bearsOnOthers: ["type", "placementId"] };
+async function saveAndPin(phone, form, status) {
+  const record = await saveEntryForm(phone, form, status);
+  const isNew = !form.base || record.id !== form.values.id;
+  const newIds = isNew ? [record.id, ...record.alsoSavedIds] : record.alsoSavedIds;
+  // Any later, the list would first draw them under their day.
+  await listsRefreshed();
+  if (newIds.length > 0) noteJustSaved(newIds);
+  return record;
+}
+
+const RULES = { isBlank: isBlankEntry, store: saveAndPin, bearsOnOthers: ["type", "placementId"] };
 
 async function openWithTicks(phone, source) {
   const form = await openEntryForm(phone, source);

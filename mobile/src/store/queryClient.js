@@ -1,18 +1,19 @@
 import { notifyManager, QueryClient } from "@tanstack/react-query";
 
-// The default, a timer, shows each result a frame late.
-notifyManager.setScheduler(queueMicrotask);
-
 /** Caches what screens read from SQLite. A query is fresh until a commit says otherwise, signal or not. */
 export const queryClient = new QueryClient({
   defaultOptions: { queries: { networkMode: "always", staleTime: Infinity, gcTime: 60_000, retry: false } },
 });
 
-let latestLists = null;
+let latestLists = Promise.resolve();
+
+// The default, a timer, shows each result a frame late. Waiting for the lists lets whatever else
+// waits for them change the screen in the same render.
+notifyManager.setScheduler((notify) => latestLists.then(notify));
 
 /**
  * Waits until the lists on screen hold the latest commit.
- * @returns {Promise<void> | null}
+ * @returns {Promise<void>}
  */
 export const listsRefreshed = () => latestLists;
 

@@ -9,7 +9,6 @@ import { useReference, useSkills } from "@/hooks/useOverview";
 import { usePhotoPicker } from "@/hooks/usePhotoPicker";
 import { useRejection } from "@/hooks/useRecord";
 import { useTicks } from "@/hooks/useTicks";
-import { noteJustSaved } from "@/store/log.store";
 import { EntryFields } from "./EntryFields";
 import { PhotosField } from "./PhotosField";
 import { SkillSearch } from "./ticks/SkillSearch";
@@ -65,8 +64,6 @@ function EntryForm({ opened, source, reference, skillList }) {
   async function saveAndLeave(status) {
     const { record } = await save(status);
     if (!record) return;
-    const newIds = [...(!form.base || record.id !== id ? [record.id] : []), ...record.alsoSavedIds];
-    if (newIds.length > 0) noteJustSaved(newIds);
     // Going back from a copy would show the entry that it came from, as if nothing had been saved.
     if (source.repeat || source.samePatient || source.correct || record.id !== id)
       router.dismissTo("/student");
