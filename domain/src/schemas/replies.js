@@ -233,4 +233,6 @@ export const pullReplySchema = z.object({
   messages: z.array(z.preprocess(keepSealed, messageSchema)),
   deleted: z.array(z.object({ recordType: text, recordId: text })),
   reference: referenceSchema.nullable(),
+  // With `reference`: sealed copies of the sign-offs that will never count. They are kept as they came.
+  uncounted: z.array(z.object({ recordType: text, record: z.record(text, z.unknown()) })).optional(),
 });

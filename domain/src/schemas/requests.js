@@ -44,8 +44,8 @@ const deletionSchema = z.object({
 
 const withdrawalSchema = deletionSchema.extend({ action: z.literal("withdraw"), revision: revisionSchema });
 
-/** What a phone hands back after a restore, beside entries and shifts. */
-export const REMARK_TYPES = ["message"];
+/** What a phone hands back after a restore, beside entries and shifts: messages, and sign-offs that never counted. */
+export const REMARK_TYPES = ["message", "signOff", "mailSignOff"];
 
 // The seal vouches for the rest of the copy, which the server checks as it came.
 const handBackSchema = z.object({

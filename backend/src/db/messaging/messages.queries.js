@@ -24,18 +24,19 @@ export async function insertMessages(trx, messages, recipients) {
 /**
  * Stores messages that a student's phone has handed back. Another student's may have brought a broadcast already.
  * @param {Database} trx
- * @param {string} programId
- * @param {object[]} messages as `listMessagesSince` gives them
+ * @param {object[]} messages as `listMessagesSince` gives them, each with its `programId`
  */
-export async function putBackMessages(trx, programId, messages) {
-  const rows = messages.map(({ authorId, audience, recordIds, redactionId = null, ...message }) => ({
-    ...Object.fromEntries(MESSAGE.map((column) => [column, message[column]])),
-    programId,
-    authorId,
-    redactionId,
-    audience: JSON.stringify(audience) ?? null,
-    recordIds: JSON.stringify(recordIds) ?? null,
-  }));
+export async function putBackMessages(trx, messages) {
+  const rows = messages.map(
+    ({ programId, authorId, audience, recordIds, redactionId = null, ...message }) => ({
+      ...Object.fromEntries(MESSAGE.map((column) => [column, message[column]])),
+      programId,
+      authorId,
+      redactionId,
+      audience: JSON.stringify(audience) ?? null,
+      recordIds: JSON.stringify(recordIds) ?? null,
+    }),
+  );
   // In one order, so that two students' pushes can't wait for each other.
   rows.sort((one, other) => (one.id < other.id ? -1 : 1));
   await insertRows(trx, "messages", rows, { unlessStored: true });
@@ -48,10 +49,12 @@ export async function putBackMessages(trx, programId, messages) {
  * @param {Database} db
  * @param {string} studentId
  * @param {string[]} ids
- * @returns {Promise<{ id: string, title: string, body: string }[]>}
+ * @returns {Promise<{ id: string, title: string, body: string, sentAt: string }[]>}
  */
 export function findOwnMessages(db, studentId, ids) {
-  return findReadMarks(db, studentId, ids).join("messages", "id", "messageId").select("id", "title", "body");
+  return findReadMarks(db, studentId, ids)
+    .join("messages", "id", "messageId")
+    .select("id", "title", "body", "sentAt");
 }
 
 /**

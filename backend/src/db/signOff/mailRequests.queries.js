@@ -122,16 +122,22 @@ export function findItems(db, ids) {
  * Ends the stored items that are open on some records, then stores new items.
  * @param {Database} trx
  * @param {{ endings: Map<string, string>, added: object[] }} changes `endings` by record id
+ * @returns {Promise<string[]>} the student of each verdict that has ended unconfirmed
  */
 export async function saveItems(trx, { endings, added }) {
+  const saved = [...added];
   if (endings.size > 0) {
     const open = await openItems(trx)
       .where(among(trx, "recordId", endings.keys()))
-      .select("id", "recordId");
+      .select("id", "recordId", "studentId", "decision");
     const ended = open.map(({ id, recordId }) => ({ id, ending: endings.get(recordId) }));
     await updateRows(trx, "mailSignOffs", ["id"], ended);
+    saved.push(...open.map((item, at) => ({ ...item, ...ended[at] })));
   }
   await insertRows(trx, "mailSignOffs", added);
+  return saved
+    .filter(({ decision, ending }) => decision && ending && ending !== "confirmed")
+    .map(({ studentId }) => studentId);
 }
 
 /**

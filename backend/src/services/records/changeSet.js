@@ -173,7 +173,7 @@ export async function openChangeSet(context, trx, studentIds, actor) {
       await deleteSignOffs(trx, unfiledIds);
       await insertSignOffs(trx, signOffs);
       for (const [id, disownedAt] of disownings) await markDisowned(trx, id, disownedAt);
-      await byMail.save(trx);
+      for (const studentId of await byMail.save(trx)) log.resendReference(studentId);
       for (const cut of cuts) await cutTraces(context, trx, log, cut);
       const gathered = await gatherFeedback(trx, messages, (id) => touched.get(id)?.record);
       await deliverMessages(context, trx, log, gathered);

@@ -85,17 +85,15 @@ export async function openDeviceSignOffs({ secrets }, trx, push, signOffs) {
     return "wrong_pin";
   }
 
-  // Reference data is what takes a rejection that didn't count to the student's other phones.
-  function passOn({ decision }) {
-    if (decision === "reject") changes.log.resendReference(student.id);
-  }
+  // A sign-off that didn't count reaches the student's phones with their reference data.
+  const passOn = () => changes.log.resendReference(student.id);
 
   // The answer is the same whatever the PIN was. The event has no change id, so a repeat is not taken for a replay.
   function fileLate(record, verdict, failure, { at, signedHash }) {
     const subject = { studentId: student.id, recordType: record.recordType, recordId: record.copy.id };
     fileSignOff(changes, record, verdict, failure, signedHash);
     changes.log.append({ ...subject, action: "sign_late", detail: failure, at });
-    passOn(verdict);
+    passOn();
     return conflictWith(record);
   }
 
@@ -134,7 +132,7 @@ export async function openDeviceSignOffs({ secrets }, trx, push, signOffs) {
     if (failure) {
       fileSignOff(changes, record, verdict, failure);
       changes.note(record, { action: "pin_failed", detail: failure, changeId, at });
-      passOn(verdict);
+      passOn();
       return pinFailed(failure, record.copy.revision, record.copy);
     }
     decide(changes, record, verdict, changeId);

@@ -31,5 +31,7 @@ export async function unconfirmedByRecord(db, copies) {
  */
 export async function unconfirmedRejections(db, studentId) {
   const byRecord = await unconfirmedByRecord(db, await listRejectedInVain(db, studentId));
-  return [...byRecord.values()].flat().filter(({ decision }) => decision === "reject");
+  const rejections = [...byRecord.values()].flat().filter(({ decision }) => decision === "reject");
+  // It would tell the student whether a late sign-off's PIN was right.
+  return rejections.map(({ failure: _failure, ...rejection }) => rejection);
 }

@@ -4,6 +4,7 @@ import { noteSync } from "./lastSync.js";
 import { locateMark, markOf } from "../audit/trail.service.js";
 import { readPage } from "./pages.js";
 import { loadReference } from "./reference.service.js";
+import { listUncounted } from "./restores/uncounted.js";
 import { utcStamp } from "../../utils/time.js";
 
 async function pullPage(context, trx, student, { since: cursor, head: knownHead, ...paging }) {
@@ -21,6 +22,7 @@ async function pullPage(context, trx, student, { since: cursor, head: knownHead,
   const needsReference = reset || !cursor || (since < head.referenceSeq && head.referenceSeq <= logSeq);
   const reference = needsReference ? await loadReference(context, trx, student.id) : null;
   const page = { changes, cursor: next, head: markOf(head), more: ends.length > 0, reset, reference };
+  if (reference) page.uncounted = await listUncounted(context.secrets, trx, student.id);
   return ahead.length > 0 ? { ...page, ahead } : page;
 }
 

@@ -169,10 +169,11 @@ function withSeal({ secrets }, { records }, result) {
   return result;
 }
 
-// A sign-off can send a message, a restore can make a draft, and an edit clears an instructor's score. The phone learns those by pulling.
+// A sign-off can send a message, a restore can make a draft, an edit clears an instructor's score, and a take-back
+// ends a request by mail. The phone learns those by pulling.
 function isForeseeable({ handBacks, remarks, signOffs, requests, records }) {
   if (handBacks || remarks || signOffs || requests) return false;
-  return ![...records.values()].some(({ scoredBy }) => scoredBy);
+  return ![...records.values()].some(({ scoredBy, copy }) => scoredBy || copy.awaiting);
 }
 
 // A copy that is handed back after a restore may bring a redaction, or give way to one.

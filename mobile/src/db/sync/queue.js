@@ -40,8 +40,8 @@ export function enqueue(
 }
 
 /** Follows `FROM`: the signatures that the queue's row names, and that the server may lack. */
-export const UNSENT_SIGNATURES = `json_each(CASE
-    WHEN action = 'restore' THEN snapshot -> 'signOffs' WHEN action = 'sign' THEN '[' || snapshot || ']' END) AS named
+export const UNSENT_SIGNATURES = `json_each(CASE WHEN action IN ('sign', 'restore')
+    THEN coalesce(snapshot -> 'signOffs', '[' || snapshot || ']') END) AS named
   CROSS JOIN signatures ON signatures.id = named.value ->> 'signatureId' AND NOT uploaded`;
 
 const READY = `action != 'restore' AND recordId NOT IN (SELECT recordId FROM server_copies WHERE inConflict)

@@ -16,6 +16,13 @@ export const keepRemarks = (tx, remarks) =>
   upsertRows(tx, "sealed_remarks", ["id", "itemType", "sealed"], remarks, { derived: { owed: () => 0 } });
 
 /**
+ * Lets go of the sign-offs that are not owed, before the server's whole list of them is kept.
+ * @param {Sql} tx
+ */
+export const forgetUncounted = (tx) =>
+  tx.run("DELETE FROM sealed_remarks WHERE itemType != 'message' AND NOT owed");
+
+/**
  * Stops assuming that the server has any remark.
  * @param {Sql} tx
  */

@@ -26,6 +26,7 @@ const VERBS = {
   overrule: "Overruled the approval of",
   redact: "Redacted",
   restore: "Brought back",
+  restore_uncounted: "Brought back an uncounted sign-off on",
   upload: "Uploaded",
   send: "Sent",
   read: "Read",

@@ -81,6 +81,7 @@ export async function openHandBacks(trx, push, copies) {
     file(changes, recordType, copy, approval, "counts_twice");
     const subject = { studentId: copy.studentId, recordType, recordId: copy.id };
     changes.log.append({ ...subject, action: "sign_late", detail: "counts_twice", at });
+    changes.log.resendReference(copy.studentId);
   }
 
   function fileNews({ recordType, copy: stored }, handed, merged) {

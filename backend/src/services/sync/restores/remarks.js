@@ -1,4 +1,4 @@
-import { cutsMissedBy, cutterFor, groupBy, textsOf } from "@practicum-logbook/domain";
+import { cutsMissedBy, cutterFor, groupBy, mapValues, textsOf } from "@practicum-logbook/domain";
 import { findRecords } from "../../../db/records/records.queries.js";
 import { findSignerIds } from "../../../db/signOff/signOffs.queries.js";
 import { cutterAbout } from "../../records/removedWords.js";
@@ -6,7 +6,7 @@ import { accepted, conflict } from "../../records/results.js";
 import { waitFor } from "./handBacks.js";
 import { REMARKS } from "./remarkKinds.js";
 
-// A remark is something that staff said and no record's copy holds. It changes only when a redaction cuts it. So one
+// A remark is a message, or a sign-off that will never count. It changes only when a redaction cuts it. So one
 // that is handed back is stored if it is missing, and otherwise can bring nothing but those cuts. Nobody is told again.
 
 async function loadFacts(trx, studentId, handed) {
@@ -21,7 +21,7 @@ async function loadFacts(trx, studentId, handed) {
   return {
     stored,
     authorIds: new Set(await findSignerIds(trx, new Set(each("authorIdsOf")))),
-    copies: new Map(own.map(({ copy }) => [copy.id, copy])),
+    subjects: new Map(own.map((record) => [record.copy.id, record])),
   };
 }
 
@@ -34,13 +34,13 @@ async function loadFacts(trx, studentId, handed) {
  */
 export async function openRemarks(context, trx, { student, changes, records }, handed) {
   const { id: studentId, programId } = student;
-  const { stored, authorIds, copies } = await loadFacts(trx, studentId, handed);
-  const taken = [];
+  const { stored, authorIds, subjects } = await loadFacts(trx, studentId, handed);
+  const taken = mapValues(REMARKS, () => []);
 
   // This push may have brought the record back too.
-  function copyOf(id) {
-    const { copy } = records.get(id) ?? {};
-    return copy?.studentId === studentId ? copy : (copies.get(id) ?? { id, studentId });
+  function recordOf(id) {
+    const pushed = records.get(id);
+    return pushed?.copy.studentId === studentId ? pushed : (subjects.get(id) ?? { copy: { id, studentId } });
   }
 
   function takeCuts(remark, [entryId]) {
@@ -53,33 +53,32 @@ export async function openRemarks(context, trx, { student, changes, records }, h
 
   return {
     /** Takes one remark, and gives its result. It throws a `RuleError` if the remark must wait. */
-    take({ recordType: type, at, record: remark }) {
+    take({ recordType: type, record: remark }) {
       const kind = REMARKS[type];
       const recordIds = kind.recordIdsOf(remark);
       if (stored.has(remark.id)) {
-        takeCuts(remark, recordIds);
+        // A phone chooses a sign-off's id, and could give it to another after the restore.
+        if (stored.get(remark.id)[kind.time] === remark[kind.time]) takeCuts(remark, recordIds);
         return conflict(null);
       }
       if (!kind.authorIdsOf(remark).every((id) => authorIds.has(id)))
         throw waitFor("unknown_preceptor", "its author's login");
 
-      const about = recordIds.map(copyOf);
-      const removals = about.map((copy) => cutterAbout(context, changes.redactions, copy, textsOf(remark)));
+      const about = recordIds.map(recordOf);
+      const removals = about.map(({ copy }) =>
+        cutterAbout(context, changes.redactions, copy, textsOf(remark)),
+      );
       const said = kind.cut(remark, cutterFor(removals));
-      const { seq } = changes.log.append({ ...kind.eventOf(said), studentId, at });
+      const { seq } = kind.note(changes, said, about);
       stored.set(said.id, said);
-      taken.push({ type, said: { ...said, seq } });
+      taken[type].push({ ...said, programId, seq });
       return accepted(null);
     },
 
     /** Stores them, after the change set. */
     async save() {
-      for (const [type, some] of groupBy(taken, (one) => one.type))
-        await REMARKS[type].store(
-          trx,
-          programId,
-          some.map(({ said }) => said),
-        );
+      for (const [type, remarks] of Object.entries(taken))
+        await REMARKS[type].store(trx, remarks, context.secrets);
     },
   };
 }
