@@ -1,9 +1,11 @@
 import path from "node:path";
 import { expect, onTestFinished } from "vitest";
+import { readSettings } from "../src/config/settings.js";
+import { backUpDatabase, restoreDatabase } from "../src/db/backup.js";
 import { openMail } from "../src/services/messaging/outbox.service.js";
 import { anInstallation, runCommand } from "./cli.js";
 import { aClass } from "./client.js";
-import { environmentFor, movableClock, removeDatabase, startTestServer } from "./server.js";
+import { environmentFor, movableClock, removeData, removeDatabase, startTestServer } from "./server.js";
 
 /**
  * A class on a server that the real commands back up and restore. Its people's sessions follow the server.
@@ -46,4 +48,23 @@ export async function aRestorableClass({ logger } = {}) {
       return rows.map((row) => openMail(server.context, row)).filter(({ text }) => text.includes("restored"));
     },
   };
+}
+
+/** The same, but quicker, with no command and so only the database. `backUp` gives the function that restores. */
+export async function aRewindableClass() {
+  const clock = movableClock();
+  const server = await startTestServer({ clock });
+  const { dataDir } = server;
+  const { settings } = server.context;
+  onTestFinished(() => server.close().then(() => removeData(dataDir)));
+  async function backUp() {
+    await backUpDatabase(settings, `${dataDir}/backup`);
+    return async () => {
+      await server.close();
+      await removeDatabase(dataDir);
+      await restoreDatabase(readSettings(await environmentFor({ dataDir })), `${dataDir}/backup`);
+      Object.assign(server, await startTestServer({ clock, dataDir }));
+    };
+  }
+  return { ...(await aClass(server)), server, clock, backUp };
 }

@@ -1,19 +1,11 @@
 import { DAY, HOUR } from "@practicum-logbook/domain";
-import { expect, onTestFinished, test } from "vitest";
-import { readSettings } from "../../src/config/settings.js";
-import { backUpDatabase, restoreDatabase } from "../../src/db/backup.js";
+import { expect, test } from "vitest";
 import { queueDailyMail } from "../../src/services/messaging/dailyMail.service.js";
 import { sealedCopy } from "../../src/services/sync/restores/seals.js";
 import { contentHashOf } from "../../src/utils/crypto.js";
-import { aClass, mailsTo, signIn } from "../../testing/client.js";
+import { mailsTo, signIn } from "../../testing/client.js";
 import { importSheets } from "../../testing/curriculum.js";
-import {
-  environmentFor,
-  movableClock,
-  removeData,
-  removeDatabase,
-  startTestServer,
-} from "../../testing/server.js";
+import { aRewindableClass } from "../../testing/restore.js";
 import {
   aPhoto,
   changeOf,
@@ -31,27 +23,8 @@ import {
   withdrawalOf,
 } from "../../testing/work.js";
 
-// `backUp` gives the function that restores.
-async function aProgram() {
-  const clock = movableClock();
-  const server = await startTestServer({ clock });
-  const { dataDir } = server;
-  const { settings } = server.context;
-  onTestFinished(() => server.close().then(() => removeData(dataDir)));
-  async function backUp() {
-    await backUpDatabase(settings, `${dataDir}/backup`);
-    return async () => {
-      await server.close();
-      await removeDatabase(dataDir);
-      await restoreDatabase(readSettings(await environmentFor({ dataDir })), `${dataDir}/backup`);
-      Object.assign(server, await startTestServer({ clock, dataDir }));
-    };
-  }
-  return { ...(await aClass(server)), server, clock, backUp };
-}
-
 async function anApprovalLost() {
-  const program = await aProgram();
+  const program = await aRewindableClass();
   const { student, preceptor, backUp } = program;
   const [entry] = await submitEntries(student, 1);
   const restore = await backUp();
@@ -64,7 +37,7 @@ async function anApprovalLost() {
 const handBack = (student, ...copies) => push(student, ...copies.map(handBackOf));
 
 test("an entry from a lab sheet, at no placement, comes back from the phone", async () => {
-  const { student, coordinator, clock, backUp } = await aProgram();
+  const { student, coordinator, clock, backUp } = await aRewindableClass();
   const restore = await backUp();
   const students = [{ id: student.id, skillIds: [student.skills[0].id] }];
   await coordinator.ask("POST /staff/lab-sheets", {
@@ -79,7 +52,7 @@ test("an entry from a lab sheet, at no placement, comes back from the phone", as
 });
 
 test("a forged, foreign or out-of-date copy changes nothing", async () => {
-  const { student, classmate, preceptor } = await aProgram();
+  const { student, classmate, preceptor } = await aRewindableClass();
   const [entry] = await submitEntries(student, 1);
   const submitted = await copyOf(student, entry);
   await decideOnline(preceptor, [entry]);
@@ -97,7 +70,7 @@ test("a forged, foreign or out-of-date copy changes nothing", async () => {
 });
 
 test("updatedAt rises though the clock steps back, and each accepted result has it, a repeat too", async () => {
-  const { student, clock } = await aProgram();
+  const { student, clock } = await aRewindableClass();
   const draft = entryOf(student, { status: "draft" });
   const [first] = await push(student, changeOf(draft));
   clock.advance(-HOUR);
@@ -110,7 +83,7 @@ test("updatedAt rises though the clock steps back, and each accepted result has 
 });
 
 test("a restored sign-off is in the next daily mail and can be disowned, and the audit trail holds", async () => {
-  const { student, preceptor, coordinator, server, clock, backUp } = await aProgram();
+  const { student, preceptor, coordinator, server, clock, backUp } = await aRewindableClass();
   const restore = await backUp();
   const [entry] = await submitEntries(student, 1);
   await decideOnline(preceptor, [entry]);
@@ -169,7 +142,7 @@ test("text that another phone wrote since, and that a restored approval replaces
 });
 
 test("a copy waits for its signer to be added again, who gets the id that they had", async () => {
-  const { student, coordinator, server, backUp } = await aProgram();
+  const { student, coordinator, server, backUp } = await aRewindableClass();
   const sheets = { staff: ["name,email,role", "New Tutor,new.tutor@example.org,instructor"] };
   const restore = await backUp();
   await importSheets(coordinator, sheets);
@@ -186,7 +159,7 @@ test("a copy waits for its signer to be added again, who gets the id that they h
 });
 
 test("a copy waits for its placement to be imported again", async () => {
-  const { student, preceptor, coordinator, backUp } = await aProgram();
+  const { student, preceptor, coordinator, backUp } = await aRewindableClass();
   const row = `${student.email},New Wing,hospital,2020-01-01,2020-02-01,${preceptor.email}`;
   const sheets = { placements: ["studentEmail,siteName,siteType,startDate,endDate,preceptorEmails", row] };
   const restore = await backUp();
@@ -202,7 +175,7 @@ test("a copy waits for its placement to be imported again", async () => {
 });
 
 test("a redaction comes back, and a copy that missed it never undoes it", async () => {
-  const { student, preceptor, server, backUp } = await aProgram();
+  const { student, preceptor, server, backUp } = await aRewindableClass();
   const photoIds = await upload(student, aPhoto());
   const [entry] = await store(student, entryOf(student, { narrative: "Saw Jo Doe today.", photoIds }));
   await decideOnline(preceptor, [entry], "reject", "Names.");

@@ -1,7 +1,7 @@
 import { MINUTE } from "@practicum-logbook/domain";
 import { expect, test } from "vitest";
 import { call } from "../../testing/client.js";
-import { aRestorableClass } from "../../testing/restore.js";
+import { aRewindableClass } from "../../testing/restore.js";
 import {
   changeOf,
   eventsOf,
@@ -18,10 +18,10 @@ const handBack = async (student, ...messages) => outcomes(await push(student, ..
 const messagesOf = async (student) => (await pull(student)).messages;
 
 test("a broadcast comes back as one, to each student who hands it back, and rings no phone", async () => {
-  const { students, student, coordinator, server, backUp, restore } = await aRestorableClass();
+  const { students, student, coordinator, server, clock, backUp } = await aRewindableClass();
   const pushToken = "ExponentPushToken[restored]";
   await student.ask("POST /devices", { pushToken, platform: "ios" });
-  await backUp();
+  const restore = await backUp();
   const { cohortId } = student.profile;
   await coordinator.ask("POST /staff/messages", { title: "Lab moved", body: "To B12.", cohortId });
   const held = await Promise.all(students.map(messagesOf));
@@ -34,7 +34,7 @@ test("a broadcast comes back as one, to each student who hands it back, and ring
   expect(await Promise.all(students.map(messagesOf))).toEqual(held);
   expect(await coordinator.ask("GET /staff/messages")).toEqual(listed);
   await coordinator.ask("POST /staff/messages", { title: "New", body: "After the restore." });
-  server.clock.advance(MINUTE);
+  clock.advance(MINUTE);
   expect((await call(server, `GET /demo/pushes?to=${pushToken}`)).data.pushes).toMatchObject([
     { body: "New" },
   ]);
@@ -42,7 +42,7 @@ test("a broadcast comes back as one, to each student who hands it back, and ring
 });
 
 test("a forged, foreign or out-of-date message changes nothing", async () => {
-  const { student, classmate, coordinator, backUp, restore } = await aRestorableClass();
+  const { student, classmate, coordinator, backUp } = await aRewindableClass();
   const [entry] = await submitEntries(student, 1);
   const entryId = entry.id;
   const send = (fields) => coordinator.ask("POST /staff/messages", { title: "Note", ...fields });
@@ -50,7 +50,7 @@ test("a forged, foreign or out-of-date message changes nothing", async () => {
   const [unredacted] = await messagesOf(student);
   const cut = { entryId, revision: 1, narrative: "Gone.", photoIds: [], reason: "Private." };
   await coordinator.ask("POST /staff/redactions", cut);
-  await backUp();
+  const restore = await backUp();
   for (const { id } of [student, classmate]) await send({ studentId: id, body: "See me." });
   const [lost, foreign] = [(await messagesOf(student)).at(-1), (await messagesOf(classmate)).at(-1)];
   await restore();
@@ -72,10 +72,10 @@ test("a forged, foreign or out-of-date message changes nothing", async () => {
 });
 
 test("a sign-off that is sent again after its comment has come back makes no second message", async () => {
-  const { student, preceptor, backUp, restore } = await aRestorableClass();
+  const { student, preceptor, backUp } = await aRewindableClass();
   const [entry] = await submitEntries(student, 1);
   const approval = await signed(student, preceptor, entry, { comment: "Good." });
-  await backUp();
+  const restore = await backUp();
   await push(student, approval);
   const held = await messagesOf(student);
   await restore();

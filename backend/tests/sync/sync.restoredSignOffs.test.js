@@ -4,7 +4,7 @@ import { queueDailyMail } from "../../src/services/messaging/dailyMail.service.j
 import { tendMailRequests } from "../../src/services/signOff/byMail/upkeep.service.js";
 import { signByMail } from "../../testing/byMail.js";
 import { mailsTo } from "../../testing/client.js";
-import { aRestorableClass } from "../../testing/restore.js";
+import { aRewindableClass } from "../../testing/restore.js";
 import {
   eventsOf,
   failuresOf,
@@ -22,30 +22,30 @@ const handBack = async (student, ...copies) => outcomes(await push(student, ...c
 
 // One by mail that a take-back ended, and two that came after it: with the right PIN, and with a wrong one.
 async function threeLost() {
-  const program = await aRestorableClass();
+  const program = await aRewindableClass();
   const { student, preceptor } = program;
   const [entry] = await submitEntries(student, 1);
-  await program.backUp();
+  const restore = await program.backUp();
   const rejection = { decision: "reject", comment: "Not yet." };
   await signByMail(student, preceptor, [entry], rejection);
   await push(student, withdrawalOf(entry, 2));
   for (const pin of [undefined, "000000"])
     await push(student, await signed(student, preceptor, entry, { ...rejection, pin }));
   const page = await pull(student);
-  await program.restore();
+  await restore();
   return { ...program, page, held: page.uncounted };
 }
 
 test("they come back with no mail and no count against the PIN, and never say whether it was right", async () => {
-  const { student, preceptor, coordinator, server, page, held } = await threeLost();
-  server.clock.advance(2 * DAY);
+  const { student, preceptor, coordinator, server, clock, page, held } = await threeLost();
+  clock.advance(2 * DAY);
   await queueDailyMail(server.context);
   const mails = await mailsTo(server, preceptor.email);
 
   expect(await handBack(student, ...held)).toEqual(["accepted", "accepted", "accepted"]);
   expect(await failuresOf(preceptor)).toBe(0);
   await push(student, withdrawalOf(page.entries[0], 1));
-  server.clock.advance(5 * DAY);
+  clock.advance(5 * DAY);
   await queueDailyMail(server.context);
   await tendMailRequests(server.context);
 

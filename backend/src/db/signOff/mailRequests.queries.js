@@ -119,6 +119,18 @@ export function findItems(db, ids) {
 }
 
 /**
+ * The items that are open on some records.
+ * @param {Database} db
+ * @param {Iterable<string>} recordIds
+ * @returns {Promise<object[]>}
+ */
+export function findOpenItems(db, recordIds) {
+  return openItems(db)
+    .where(among(db, "recordId", recordIds))
+    .select("id", "recordId", "studentId", "decision", "signatureId");
+}
+
+/**
  * Ends the stored items that are open on some records, then stores new items.
  * @param {Database} trx
  * @param {{ endings: Map<string, string>, added: object[] }} changes `endings` by record id
@@ -127,9 +139,7 @@ export function findItems(db, ids) {
 export async function saveItems(trx, { endings, added }) {
   const saved = [...added];
   if (endings.size > 0) {
-    const open = await openItems(trx)
-      .where(among(trx, "recordId", endings.keys()))
-      .select("id", "recordId", "studentId", "decision");
+    const open = await findOpenItems(trx, endings.keys());
     const ended = open.map(({ id, recordId }) => ({ id, ending: endings.get(recordId) }));
     await updateRows(trx, "mailSignOffs", ["id"], ended);
     saved.push(...open.map((item, at) => ({ ...item, ...ended[at] })));

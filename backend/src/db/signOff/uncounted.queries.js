@@ -59,9 +59,7 @@ export async function listEndedByMail(db, studentId) {
  * @returns {Promise<object[]>}
  */
 export async function findOwnVerdicts(db, table, studentId, ids) {
-  const rows = await db(table)
-    .where(among(db, "id", ids))
-    .select(VERDICT);
+  const rows = await db(table).where(among(db, "id", ids));
   return rows.filter((row) => row.studentId === studentId).map(fromRow);
 }
 

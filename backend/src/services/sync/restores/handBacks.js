@@ -1,4 +1,5 @@
 import { cutterFor, removedFrom, RuleError, sameContent } from "@practicum-logbook/domain";
+import { findOpenItems } from "../../../db/signOff/mailRequests.queries.js";
 import { findSignerIds, findUsedSignOffIds } from "../../../db/signOff/signOffs.queries.js";
 import { contentHashOf } from "../../../utils/crypto.js";
 import { accepted, conflict } from "../../records/results.js";
@@ -58,6 +59,17 @@ export async function openHandBacks(trx, push, copies) {
   const signOffIds = signOffs.map(({ id }) => id);
   const filedIds = new Set(await findUsedSignOffIds(trx, signOffIds));
   const redactDeleted = await openRemains(trx, push, copies);
+  const openByMail = await findOpenItems(trx, records.keys());
+
+  // A request by mail is not in a copy, so only one that the server still holds can be waited for. Its signature on
+  // a sign-off that was made online shows that it has been confirmed.
+  function stillAwaited({ id, awaiting }, newSignOffs) {
+    const { signatureId } = openByMail.find(({ recordId }) => recordId === id) ?? {};
+    const confirms = (signOff) => signOff.channel === "online" && signOff.signatureId === signatureId;
+    if (!signatureId || !newSignOffs.some(confirms)) return awaiting;
+    changes.byMail.end(id, "confirmed");
+    return null;
+  }
 
   function wouldCountTwice(record, copy) {
     const { recordType } = record;
@@ -133,8 +145,7 @@ export async function openHandBacks(trx, push, copies) {
       fileNews(record, counted, merged);
       redactSigned(record, counted, merged);
       record.scoredBy = hasOwnScore(merged) ? (record.scoredBy ?? UNKNOWN_SCORER) : null;
-      // A request by mail is not in a copy, so only one that the server still holds can be waited for.
-      const awaiting = record.copy.awaiting;
+      const awaiting = stillAwaited(record.copy, newsIn(handed, record.copy, "signOffs"));
       const revision = Math.max(record.copy.revision, handed.revision) + 1;
       const event = { action: "restore", changeId: change.id, at: change.at };
       changes.replace(record, { ...merged, awaiting, revision }, event);

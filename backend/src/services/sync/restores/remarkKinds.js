@@ -19,6 +19,8 @@ import { withFailureShown } from "./uncounted.js";
  * @property {(remark: object, cutter: object) => object} cut
  * @property {(changes: import("../../records/changeSet.js").ChangeSet, remark: object, about: object[]) => object} note
  *   logs that it is back, given its records, and gives the event
+ * @property {(changes: object, held: object, remark: object, about: object[]) => void} [takeNews] takes what has
+ *   become of one that the backup has too
  * @property {(trx: Database, remarks: object[], secrets: object) => Promise<void>} store each has its `programId`,
  *   and its event's `seq`
  */
@@ -35,6 +37,14 @@ const SIGN_OFF = {
     return event;
   },
 };
+
+// The backup has it as still open. The record keeps its `updatedAt`, so that another phone's later copy is still later.
+function endAgain(changes, held, { recordId, ending, email }, [record]) {
+  if (held.ending || !record.copy.awaiting) return;
+  const copy = { ...record.copy, awaiting: null, revision: record.copy.revision + 1 };
+  changes.byMail.end(recordId, ending);
+  changes.replace(record, copy, { action: "request_ended", detail: `${ending} ${email}` });
+}
 
 /** @type {Record<string, RemarkKind>} by the type of its push item */
 export const REMARKS = {
@@ -62,6 +72,7 @@ export const REMARKS = {
     ...SIGN_OFF,
     find: (db, studentId, ids) => findOwnVerdicts(db, "mailSignOffs", studentId, ids),
     authorIdsOf: () => [],
+    takeNews: endAgain,
     store: putBackEndedByMail,
   },
 };

@@ -6,8 +6,8 @@ import { accepted, conflict } from "../../records/results.js";
 import { waitFor } from "./handBacks.js";
 import { REMARKS } from "./remarkKinds.js";
 
-// A remark is a message, or a sign-off that will never count. It changes only when a redaction cuts it. So one
-// that is handed back is stored if it is missing, and otherwise can bring nothing but those cuts. Nobody is told again.
+// A remark is a message, or a sign-off that will never count. One that is handed back is stored if it is missing,
+// and nobody is told of it again. Otherwise its text can only lose the words that a redaction has cut.
 
 async function loadFacts(trx, studentId, handed) {
   const each = (pick) => handed.flatMap(({ recordType, record }) => REMARKS[recordType][pick](record));
@@ -43,8 +43,8 @@ export async function openRemarks(context, trx, { student, changes, records }, h
     return pushed?.copy.studentId === studentId ? pushed : (subjects.get(id) ?? { copy: { id, studentId } });
   }
 
-  function takeCuts(remark, [entryId]) {
-    const passages = cutsMissedBy(stored.get(remark.id), remark);
+  function takeCuts(held, remark, [entryId]) {
+    const passages = cutsMissedBy(held, remark);
     if (passages.length === 0) return;
     const cutter = cutterFor([{ passages, photoIds: [] }]);
     changes.log.append({ studentId, action: "redact", recordType: "entry", recordId: entryId });
@@ -56,15 +56,19 @@ export async function openRemarks(context, trx, { student, changes, records }, h
     take({ recordType: type, record: remark }) {
       const kind = REMARKS[type];
       const recordIds = kind.recordIdsOf(remark);
-      if (stored.has(remark.id)) {
+      const about = recordIds.map(recordOf);
+      const held = stored.get(remark.id);
+      if (held) {
         // A phone chooses a sign-off's id, and could give it to another after the restore.
-        if (stored.get(remark.id)[kind.time] === remark[kind.time]) takeCuts(remark, recordIds);
+        if (held[kind.time] === remark[kind.time]) {
+          takeCuts(held, remark, recordIds);
+          kind.takeNews?.(changes, held, remark, about);
+        }
         return conflict(null);
       }
       if (!kind.authorIdsOf(remark).every((id) => authorIds.has(id)))
         throw waitFor("unknown_preceptor", "its author's login");
 
-      const about = recordIds.map(recordOf);
       const removals = about.map(({ copy }) =>
         cutterAbout(context, changes.redactions, copy, textsOf(remark)),
       );
