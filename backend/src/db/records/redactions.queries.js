@@ -141,7 +141,7 @@ export async function listEntriesWithPhotos(db, studentId, photoIds) {
  * @typedef {object} KeptRedaction
  * @property {string} studentId
  * @property {string[]} entryIds the entry that was redacted, then the others about its patient
- * @property {object} redaction
+ * @property {object} redaction as on the entry's copy, and `wasLost` if it was handed back after a restore
  */
 
 /**

@@ -106,3 +106,17 @@ export function cutRelated(job, target, cutter) {
   if (versions.some(isCut)) applyCuts(job, target, { cutter, cutEntry: cutter.told, cutSigned: cutter.told });
   else changes.cutTraces({ entryId, studentId, programId: author.programId, cutter, cutSigned: () => ({}) });
 }
+
+/**
+ * Cuts a version of a related entry that is older than one which a restore lost. It gains no redaction, revision or
+ * time, since any of those would make it win over that later version.
+ * @param {Job} job
+ * @param {Required<Target>} target
+ * @param {ReturnType<typeof import("@practicum-logbook/domain").cutterFor>} cutter
+ */
+export function cutSuperseded({ changes, studentId, author, ruling }, { entryId, record }, cutter) {
+  const { copy } = record;
+  const cut = { ...copy, ...cutter.told(copy), signOffs: copy.signOffs.map(cutter.verdict) };
+  changes.replace(record, cut, { action: "redact", detail: ruling.reason, actorId: ruling.byId });
+  changes.cutTraces({ entryId, studentId, programId: author.programId, cutter, cutSigned: cutter.told });
+}

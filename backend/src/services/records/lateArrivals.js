@@ -1,7 +1,7 @@
 import { cutterFor, textsOf } from "@practicum-logbook/domain";
 import { keepRedaction, listMessagesAbout, listVerdicts } from "../../db/records/redactions.queries.js";
 import { openChangeSet } from "./changeSet.js";
-import { cutRelated, loadRelated } from "./entryCuts.js";
+import { cutRelated, cutSuperseded, loadRelated } from "./entryCuts.js";
 import { withRelatedIds } from "./relatedEntries.js";
 import { findMarked } from "./removedWords.js";
 
@@ -13,7 +13,7 @@ function broughtBy(arrivals, kept) {
   const brought = new Map();
   for (const { id, studentId, redactions = [] } of arrivals)
     for (const redaction of redactions.filter(({ patientMarks }) => patientMarks))
-      brought.set(redaction.id, { studentId, entryIds: [id], redaction });
+      brought.set(redaction.id, { studentId, entryIds: [id], redaction: { ...redaction, wasLost: true } });
   for (const { redaction } of kept) brought.delete(redaction.id);
   return [...brought.values()];
 }
@@ -41,6 +41,9 @@ async function findRemoved(context, trx, studentId, marks, { entryId, versions }
   return findMarked(context, marks, texts, photoIds);
 }
 
+// When it was made, the redaction met a later version of this entry, which may yet come back.
+const isSuperseded = ({ record }, { wasLost, at }) => wasLost && record && record.copy.updatedAt <= at;
+
 /**
  * Carries a student's redactions to the entries that a push has just stored, within its transaction.
  * @param {import("../../context.js").Context} context
@@ -62,7 +65,8 @@ export async function redactLateArrivals(context, trx, student, pushed) {
     for (const target of await loadRelated(trx, job, ids)) {
       const removed = await findRemoved(context, trx, studentId, marks, target);
       if (removed.passages.length + removed.photoIds.length === 0) continue;
-      cutRelated(job, target, cutterFor([removed]));
+      const cut = isSuperseded(target, kept.redaction) ? cutSuperseded : cutRelated;
+      cut(job, target, cutterFor([removed]));
       head = changes.log.headOf(studentId);
     }
     await changes.save();
