@@ -1,6 +1,6 @@
 import { cutsMissedBy, newId, toStamp } from "@practicum-logbook/domain";
 import { findMessage, putMessages } from "../../db/program/messages.js";
-import { enqueue, removeItems } from "../../db/sync/queue.js";
+import { enqueue, itemsFor, removeItems } from "../../db/sync/queue.js";
 import { forgetUncounted, keepRemarks, markRemarksBack, owedRemarks } from "../../db/sync/sealedRemarks.js";
 import { queueReadMark } from "../program/message.service.js";
 
@@ -27,6 +27,15 @@ async function withoutUnredacted(tx, pulled) {
   return [...theirs.values()];
 }
 
+// Another phone may hand back a remark that still waits in this one's queue.
+async function settleBroughtBack(tx, phone, pulled) {
+  const ids = pulled.map(({ id }) => id);
+  for (const { id } of await owedRemarks(tx, ids)) {
+    const items = (await itemsFor(tx, id)).filter(({ recordType }) => recordType === "remark");
+    await settleRemarks(tx, phone, items);
+  }
+}
+
 /**
  * Stores a page's remarks.
  * @param {Sql} tx
@@ -41,11 +50,12 @@ export async function receiveRemarks(tx, phone, { messages, uncounted }, restori
     for (const { recordType: itemType, record: sealed } of uncounted)
       remarks.push({ id: sealed.id, itemType, sealed });
   }
+  if (remarks.length === 0) return;
+  remarks = await withoutUnredacted(tx, remarks);
   if (restoring) {
     const unread = messages.filter(({ readAt }) => !readAt).map(({ id }) => id);
     await resendReadMarks(tx, phone, unread);
-    remarks = await withoutUnredacted(tx, remarks);
-  }
+  } else await settleBroughtBack(tx, phone, remarks);
   await putMessages(
     tx,
     remarks.filter(({ itemType }) => itemType === "message"),
