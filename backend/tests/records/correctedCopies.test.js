@@ -1,12 +1,22 @@
-import { beforeEach, expect, test } from "vitest";
+import { beforeEach, describe, expect, test } from "vitest";
 import { aClass, useServer } from "../../testing/fixture.js";
-import { changeOf, decideOnline, entryOf, outcomes, push, signed, store } from "../../testing/work.js";
+import {
+  changeOf,
+  copyOf,
+  decideOnline,
+  entryOf,
+  outcomes,
+  pull,
+  push,
+  signed,
+  store,
+} from "../../testing/work.js";
 
 const server = useServer();
 
-let student, classmate, preceptor, original, copy;
+let student, classmate, preceptor, coordinator, original, copy;
 beforeEach(async () => {
-  ({ student, classmate, preceptor } = await aClass(server));
+  ({ student, classmate, preceptor, coordinator } = await aClass(server));
   original = entryOf(student);
   copy = entryOf(student, { correctsId: original.id });
 });
@@ -81,4 +91,51 @@ test("copies that name each other are one group", async () => {
   await store(student, { ...original, correctsId: copy.id }, copy);
 
   expect(outcomes(await decideOnline(preceptor, [copy, original]))).toEqual(["accepted", "corrected"]);
+});
+
+describe("a copy that app 1.0.0 linked by its id", () => {
+  beforeEach(() => {
+    copy = entryOf(student, { id: original.id.slice(-10) + copy.id.slice(10) });
+  });
+
+  test.each([
+    ["in its original's push", () => store(student, original, copy)],
+    ["later", () => store(student, original).then(() => store(student, copy))],
+  ])("can't be approved beside its original, if it came %s", async (_when, send) => {
+    await send();
+
+    expect(outcomes(await decideOnline(preceptor, [copy, original]))).toEqual(["accepted", "corrected"]);
+    const { reference } = await pull(student);
+    expect(reference.earlierCopies).toEqual([{ id: copy.id, originalId: original.id }]);
+  });
+
+  test("can't be approved in the push that brings it, if its original is verified", async () => {
+    await store(student, original);
+    await decideOnline(preceptor, [original]);
+
+    const results = await push(student, changeOf(copy), await signed(student, preceptor, copy));
+    expect(outcomes(results)).toEqual(["accepted", "corrected"]);
+  });
+
+  test("loses what was redacted from its original", async () => {
+    const narrative = "Cannulated Zelda at home.";
+    await store(student, { ...original, narrative });
+    const kept = { narrative: "Cannulated at home.", photoIds: [] };
+    await coordinator.ask("POST /staff/redactions", {
+      entryId: original.id,
+      revision: 1,
+      reason: "A name.",
+      ...kept,
+    });
+    await store(student, { ...copy, narrative });
+
+    expect((await copyOf(student, copy)).narrative).toBe("Cannulated [removed] at home.");
+  });
+
+  test("is no copy of a classmate's entry", async () => {
+    await store(classmate, entryOf(classmate, { id: original.id }));
+    await store(student, copy);
+
+    expect((await pull(student)).reference.earlierCopies).toEqual([]);
+  });
 });

@@ -1,5 +1,6 @@
 import { workOf, writtenDate } from "@practicum-logbook/domain";
 import { among, insertRows, selectRows, updateRows } from "../bulk.js";
+import { findLinksInIds } from "./linksInIds.queries.js";
 import { isVisible } from "./visibleRecords.js";
 
 /** @typedef {import("../database.js").Database} Database */
@@ -171,6 +172,12 @@ export function agreesWithCopy(row) {
 export async function saveRecords(trx, { added, changed }) {
   await insertRows(trx, "records", added.map(toRow));
   await updateRows(trx, "records", ["id"], changed.map(toRow));
+  const links = await findLinksInIds(
+    trx,
+    added.map(({ copy }) => copy),
+  );
+  const linked = Array.from(links, ([id, earlierCorrectsId]) => ({ id, earlierCorrectsId }));
+  await updateRows(trx, "records", ["id"], linked);
 }
 
 /**

@@ -1,5 +1,6 @@
 import { copyFamilies } from "@practicum-logbook/domain";
 import { listLinkedEntries } from "../../db/records/correctedCopies.queries.js";
+import { findLinksInIds } from "../../db/records/linksInIds.queries.js";
 
 /** @typedef {import("../../db/records/records.queries.js").StoredRecord} StoredRecord */
 
@@ -15,9 +16,11 @@ export const CORRECTED = {
  * @param {import("../../db/database.js").Database} db
  * @param {Iterable<string>} studentIds
  * @param {Map<string, StoredRecord>} [inHand] records that the caller is changing, which are newer than those stored
- * @param {string[]} [alsoNamed] the originals that those changes will name
+ * @param {object[]} [coming] what some records will say, each with its `studentId`
  */
-export async function openCorrectedCopies(db, studentIds, inHand = new Map(), alsoNamed = []) {
+export async function openCorrectedCopies(db, studentIds, inHand = new Map(), coming = []) {
+  const linksInIds = await findLinksInIds(db, coming);
+  const alsoNamed = coming.flatMap(({ id, correctsId }) => correctsId ?? linksInIds.get(id) ?? []);
   const stored = await listLinkedEntries(db, studentIds, alsoNamed);
 
   function families() {
@@ -25,8 +28,8 @@ export async function openCorrectedCopies(db, studentIds, inHand = new Map(), al
     const entries = new Map(stored.map((entry) => [entry.id, entry]));
     for (const { recordType, copy, earlierCorrectsId } of inHand.values()) {
       const { id, studentId, status, correctsId } = copy;
-      if (recordType === "entry")
-        entries.set(id, { id, studentId, status, originalId: correctsId ?? earlierCorrectsId });
+      const originalId = correctsId ?? earlierCorrectsId ?? linksInIds.get(id);
+      if (recordType === "entry") entries.set(id, { id, studentId, status, originalId });
     }
     return copyFamilies(entries);
   }

@@ -30,8 +30,7 @@ async function listShiftsNear(trx, shifts) {
 export async function openDoubleCounts(trx, inHand, coming = []) {
   const all = [...Array.from(inHand.values(), ({ copy }) => copy), ...coming];
   const studentIds = new Set(all.map(({ studentId }) => studentId));
-  const originalIds = coming.flatMap(({ correctsId }) => correctsId ?? []);
-  const copies = await openCorrectedCopies(trx, studentIds, inHand, originalIds);
+  const copies = await openCorrectedCopies(trx, studentIds, inHand, coming);
   const shifts = all.filter(({ start, end }) => start && end);
   const stored = await listShiftsNear(trx, shifts);
 

@@ -1,4 +1,5 @@
 import { cutterFor, textsOf } from "@practicum-logbook/domain";
+import { findLinksInIds } from "../../db/records/linksInIds.queries.js";
 import { keepRedaction, listMessagesAbout, listVerdicts } from "../../db/records/redactions.queries.js";
 import { openChangeSet } from "./changeSet.js";
 import { cutRelated, cutSuperseded, loadRelated } from "./entryCuts.js";
@@ -54,9 +55,16 @@ const isSuperseded = ({ record }, { wasLost, at }) => wasLost && record && recor
  */
 export async function redactLateArrivals(context, trx, student, pushed) {
   const { id: studentId } = student;
-  const arrivals = pushed.arrivals();
+  const copies = pushed.arrivals();
+  const redactions = [...pushed.redactions, ...broughtBy(copies, pushed.redactions)];
+  if (redactions.length === 0) return null;
+  const linksInIds = await findLinksInIds(trx, copies);
+  const arrivals = copies.map((copy) => ({
+    ...copy,
+    correctsId: copy.correctsId ?? linksInIds.get(copy.id),
+  }));
   let head = null;
-  for (const kept of [...pushed.redactions, ...broughtBy(arrivals, pushed.redactions)]) {
+  for (const kept of redactions) {
     const marks = { entryId: kept.entryIds[0], marks: kept.redaction.patientMarks };
     const ids = await spread(context, trx, kept, marks, arrivals);
     if (ids.length === 0) continue;
