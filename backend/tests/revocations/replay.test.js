@@ -62,6 +62,20 @@ test("a changed PIN stays changed, in the trail too, and no preceptor is mailed"
   expect(await world.run("check-audit")).toContain("0 broken trails");
 });
 
+test("only the last PIN is kept, even if the clock has stepped back", async () => {
+  const [entry] = await submitEntries(student, 1);
+  await world.backUp();
+  await changePin();
+  server.clock.advance(-MINUTE);
+  await preceptor.ask("PUT /staff/pin", { pin: "582047" });
+
+  expect(await world.restore()).toContain("Made 1 change again");
+
+  expect(outcomes(await push(student, await signed(student, preceptor, entry, { pin: "582047" })))).toEqual([
+    "accepted",
+  ]);
+});
+
 test.each([
   ["a new PIN", changePin],
   ["a login switched off", () => change(preceptor, { active: false })],

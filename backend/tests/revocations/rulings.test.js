@@ -60,8 +60,8 @@ test("a disowning and an overruling that no phone pulled outlast a restore, and 
   expect(await world.restore()).toContain("Made 2 changes again");
 
   expect((await eventsOf(student)).filter(({ action }) => action === "restore")).toMatchObject([
-    { recordId: forged.id, detail: "(made again after a restore)" },
-    { recordId: mistaken.id },
+    { actorId: preceptor.id, detail: "(made again after a restore)" },
+    { actorId: coordinator.id },
   ]);
   expect(outcomes(await push(student, ...verified.map(handBackOf)))).toEqual(["conflict", "conflict"]);
   expect((await pull(student)).entries).toMatchObject([{ status: "submitted" }, { status: "rejected" }]);

@@ -25,22 +25,33 @@ export function findRevocation(db, id) {
   return db("revocations").where({ id }).first("id", "kind", "userId", "recordId", "at", "sealed");
 }
 
-// An earlier copy of a record may hold what a redaction has since removed. Its row stays, so that it is not copied in again.
-async function emptyAllButLatest(db, { userId, recordId }) {
-  const ofRecord = () => db("revocations").where({ userId, recordId });
-  const latest = ofRecord().orderBy("at", "desc").orderBy("seq", "desc").limit(1).select("id");
-  await ofRecord().whereNot("id", latest).update({ sealed: "" });
+const alike = (db, { userId, kind, recordId = null }) => db("revocations").where({ userId, kind, recordId });
+
+/**
+ * The latest revocation of a kind about a person, or about one of their records.
+ * @param {Database} db
+ * @param {Pick<Revocation, "userId" | "kind" | "recordId">} subject
+ * @returns {Promise<{ id: string, at: number } | undefined>}
+ */
+export function findLatest(db, subject) {
+  return alike(db, subject).orderBy("at", "desc").orderBy("seq", "desc").first("id", "at");
+}
+
+// An earlier one holds an old PIN, or what a redaction has since removed. Its row stays, so that it is not copied in again.
+async function emptyAllButLatest(db, subject) {
+  const { id } = await findLatest(db, subject);
+  await alike(db, subject).whereNot({ id }).update({ sealed: "" });
 }
 
 /**
- * Stores a revocation, unless it is there already. One about a record replaces any earlier one.
+ * Stores a revocation, unless it is there already. One about a record or a PIN replaces any earlier one.
  * @param {Database} db
  * @param {Revocation} revocation
  * @returns {Promise<boolean>} whether it was stored
  */
 export async function insertRevocation(db, revocation) {
   const stored = await db("revocations").insert(revocation).onConflict("id").ignore().returning("id");
-  if (revocation.recordId) await emptyAllButLatest(db, revocation);
+  if (revocation.recordId || revocation.kind === "pin") await emptyAllButLatest(db, revocation);
   return stored.length === 1;
 }
 

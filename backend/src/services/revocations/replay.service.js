@@ -96,7 +96,7 @@ async function replayFrom(context, trx, copy) {
 
   for (const { id } of without(copied, stored).filter(({ kind }) => kind !== "start")) {
     const revocation = await findRevocation(copy, id);
-    // A later ruling on its record has replaced it.
+    // A later one has replaced it.
     if (revocation.sealed === "") continue;
     const facts = unsealed(context.secrets, revocation);
     if (!facts) replay.file = "partial";

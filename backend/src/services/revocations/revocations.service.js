@@ -2,6 +2,7 @@ import { MINUTE, SESSION_LIFE } from "@practicum-logbook/domain";
 import { afterCommit } from "../../db/database.js";
 import {
   deleteSignOuts,
+  findLatest,
   findRevocation,
   insertRevocation,
   listRevocations,
@@ -63,14 +64,10 @@ export async function keepRevocation(context, trx, kind, person, change, actor =
   const { clock, secrets, logger } = context;
   const { id: userId, programId, name } = person;
   const sealed = secrets.seal(JSON.stringify({ programId, name, actorId: actor.id, change }));
-  await insertRevocation(trx, {
-    id: newServerId(),
-    kind,
-    userId,
-    recordId: change.record?.id,
-    at: clock.now(),
-    sealed,
-  });
+  const subject = { kind, userId, recordId: change.record?.id };
+  // It must count as the latest even if the clock has stepped back.
+  const at = Math.max(clock.now(), (await findLatest(trx, subject))?.at ?? 0);
+  await insertRevocation(trx, { ...subject, id: newServerId(), at, sealed });
   if (copying.has(trx)) return;
   copying.add(trx);
   // The change stands whatever happens to the file, which `serve` tries again each minute.

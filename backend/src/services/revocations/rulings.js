@@ -64,10 +64,8 @@ export async function keepRedacted(context, trx, staff, studentId, entryIds) {
  */
 export async function saveRuling(context, trx, student, { recordType, record }, actor) {
   const at = utcStamp(context.clock.now());
-  // No phone is pushing, so the student's time of last sync must not move.
-  const pusher = { ...student, remark: actor.remark, lastSyncAt: at };
   const item = { id: newServerId(), at, action: "restore", recordType, record };
-  const { results } = await pushChanges({ ...context, db: trx }, pusher, [item]);
+  const { results } = await pushChanges({ ...context, db: trx }, student, [item], { actor });
   if (results[0].result === "refused")
     throw new RuleError("not_replayed", "The backup lacks its skill, placement or signer.");
 }

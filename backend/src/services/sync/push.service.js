@@ -185,14 +185,15 @@ const hasRedaction = (holder) => holder?.record?.redactions;
  * @param {Context} context
  * @param {User} student
  * @param {unknown[]} rawItems
- * @param {{ head?: string, since?: string, format?: number }} [caller] its latest `head`, cursor and format
+ * @param {{ head?: string, since?: string, format?: number, actor?: object }} [caller] its latest `head`, cursor
+ *   and format; or the `actor` for the trail, if no phone is pushing
  * @returns {Promise<{ results: object[], head: string, cursor?: string } | { reset: true, head: string }>}
  */
 export async function pushChanges(
   context,
   student,
   rawItems,
-  { head: knownHead, since, format = RECORD_FORMAT } = {},
+  { head: knownHead, since, format = RECORD_FORMAT, actor } = {},
 ) {
   const items = rawItems.map((item) =>
     readItem(item, { format, studentId: student.id, secrets: context.secrets }),
@@ -202,7 +203,7 @@ export async function pushChanges(
     lockedIds = [],
     wasCut,
   } = await writeTransaction(context.db, async (trx) => {
-    const changes = await openChangeSet(context, trx, [student.id], student);
+    const changes = await openChangeSet(context, trx, [student.id], actor ?? student);
     const head = changes.log.headOf(student.id);
     if ((await locateMark(trx, head, knownHead)) === null)
       return { reply: { reset: true, head: markOf(head) } };
@@ -218,7 +219,7 @@ export async function pushChanges(
     await push.readMarks.save();
     await push.remarks?.save();
     const afterCuts = await redactLateArrivals(context, trx, student, changes);
-    await noteSync(trx, student, changes.log.now);
+    if (!actor) await noteSync(trx, student, changes.log.now);
     const marks = {
       head: markOf(afterCuts ?? head),
       ...(skipsEcho && !afterCuts && { cursor: markOf(head), serverTime: changes.log.serverAt }),
