@@ -2,8 +2,8 @@ import { MINUTE } from "@practicum-logbook/domain";
 import { sync } from "../src/services/sync/sync.service.js";
 
 /** Restores a world's server from a backup, and waits until anyone may ask for a new sign-in code. */
-export async function restore({ server, clock }, backup) {
-  await server.restore(backup);
+export async function restore({ server, clock }, backup, options) {
+  await server.restore(backup, options);
   clock.advance(16 * MINUTE);
 }
 

@@ -1,3 +1,4 @@
+import { rmSync } from "node:fs";
 import { join } from "node:path";
 import { setImmediate, setTimeout } from "node:timers/promises";
 import { readSettings } from "../../backend/src/config/settings.js";
@@ -59,12 +60,15 @@ export async function startFaultyServer({ dataDir, clock, ownProcess, realComman
       await operate("backup", file);
       return file;
     },
-    async restore(backup) {
+    /** With `losesRulings` the revocations file goes too, so that only phones can bring them back. */
+    async restore(backup, { losesRulings = false } = {}) {
       server.restores += 1;
       await server.stop();
       // Lets clients see that their kept-alive connections have closed.
       await setTimeout(5).then(setImmediate).then(setImmediate);
       await removeDatabase(dataDir);
+      if (losesRulings)
+        rmSync(readSettings(await environmentFor({ dataDir })).revocationsFile, { force: true });
       await operate("restore", backup);
       await server.start();
     },

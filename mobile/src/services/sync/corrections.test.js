@@ -34,7 +34,7 @@ async function resubmit({ phone, program, id }, values, { isSealed = false } = {
 }
 
 async function restoreAndCorrect(world, ...corrections) {
-  await restore(world, world.backup);
+  await restore(world, world.backup, { losesRulings: true });
   for (const fields of corrections) await world.program.correct(world.id, fields);
 }
 
@@ -129,6 +129,17 @@ test("and the student's rewrite of the redacted text", async () => {
   await sync(world.phone);
   await resubmit(world, REWRITTEN);
   await restoreAndCorrect(world, { ...CORRECTED, ...ASSISTED });
+
+  await expectUnasked(world, { status: "submitted", ...REWRITTEN, ...ASSISTED });
+});
+
+test("a correction joins the rewrite of a redaction that the server brought back itself", async () => {
+  const world = await backedUp();
+  await world.program.redact(world.id, REDACTED);
+  await sync(world.phone);
+  await resubmit(world, REWRITTEN);
+  await restore(world, world.backup);
+  await world.program.correct(world.id, ASSISTED);
 
   await expectUnasked(world, { status: "submitted", ...REWRITTEN, ...ASSISTED });
 });

@@ -129,7 +129,7 @@ test.each(["before", "after"])(
     const late = await submitEntry(other.phone, { contactId: id, narrative: RELATED });
     await redact();
     await sync(device.phone);
-    await server.restore(backup);
+    await server.restore(backup, { losesRulings: true });
 
     const order = when === "before" ? [device, other] : [other, device];
     for (const { phone } of [...order, ...order]) await sync(phone);

@@ -41,7 +41,7 @@ test.each(["submitted", "rejected", "deleted", "redacted"])(
     if (state === "redacted") second.narrative = second.narrative.replace("Marguerite", "[removed]");
 
     for (const time of ["first", "second"]) {
-      await restore(world, backups[state]);
+      await restore(world, backups[state], { losesRulings: true });
       if (time === "first") await program.redact(id, second);
       await syncAgain(world, device);
 
@@ -62,7 +62,7 @@ test.each(["submitted", "rejected", "deleted", "redacted"])(
 test("the later redaction is erased from the phone, even if the earlier one goes back in a later sync", async () => {
   const world = await deletedAndRedacted();
   const { program, device, id, backups } = world;
-  await restore(world, backups.deleted);
+  await restore(world, backups.deleted, { losesRulings: true });
   await program.redact(id, without("Barnaby"));
   device.network = (request, send) => (request.data?.items ? NETWORKS.answering(500, "")() : send());
   await syncAgain(world, device);

@@ -112,7 +112,7 @@ test.each([
     const stale = await program.addPhone();
     await program.redact(id, { narrative: "Saw a patient today.", photoIds: [] });
     await sync(device.phone);
-    await server.restore(backup);
+    await server.restore(backup, { losesRulings: true });
     await stale.signIn(program.students[0].email);
 
     const order = when === "first" ? [stale, device] : [device, stale];
