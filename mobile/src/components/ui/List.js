@@ -7,9 +7,8 @@ import { QueryState } from "./States";
 
 const everyRow = () => true;
 
-// A little more than a row is tall, since bars and filters take some of the window.
-const WINDOW_PER_ROW = 100;
-const screenful = () => Math.floor(Dimensions.get("window").height / WINDOW_PER_ROW);
+const SHORT_ROW_HEIGHT = 80;
+const screenful = () => Math.floor(Dimensions.get("window").height / SHORT_ROW_HEIGHT);
 
 /**
  * FlatList's props for many rows: a screenful is drawn at once, and two more on either side soon after.
