@@ -1,4 +1,4 @@
-import { packItems, parseOrRefuse, PUSH_ITEM_SCHEMAS } from "@practicum-logbook/domain";
+import { packItems, parseOrRefuse, pushItemSchemaFor } from "@practicum-logbook/domain";
 import { beforeAll, expect, test, vi } from "vitest";
 import { mailItems } from "../../testing/byMail.js";
 import { aClass, useServer } from "../../testing/fixture.js";
@@ -122,10 +122,11 @@ test("a push's item with a field of the wrong type is refused alone", async () =
     { ...deletionOf(entry, 1), action: "restore", record: { id: entry.id, seal: "a" } },
   ];
 
-  for (const [at, schema] of PUSH_ITEM_SCHEMAS.entries()) {
+  const schemas = items.map(pushItemSchemaFor).flatMap((schema) => schema.options ?? schema);
+  for (const schema of new Set(schemas)) {
     const item =
       items.find((example) => schema.safeParse(example).success) ??
-      expect.fail(`Add an example of PUSH_ITEM_SCHEMAS[${at}].`);
+      expect.fail(`Add an example of a ${schema.shape.recordType.value}.`);
     for (const field of fieldsOf(schema)) {
       const wrong = wrongValuesFor(field).map((value) => withValue(item, field.path, value));
       const results = [];

@@ -61,9 +61,6 @@ const BY_ACTION = new Map([
   ["restore", handBackSchema],
 ]);
 
-/** A schema for each kind of item that a push takes. */
-export const PUSH_ITEM_SCHEMAS = [...writeSchema.options, ...BY_ACTION.values()];
-
 /**
  * The schema for one item of a push. Items are parsed one by one, so that a bad one fails alone.
  * @param {unknown} item
