@@ -1,8 +1,9 @@
-import { DAY } from "@practicum-logbook/domain";
+import { DAY, formatDate } from "@practicum-logbook/domain";
 import { expect, test } from "vitest";
+import { up as findCountedTwice } from "../../src/db/migrations/027-counted-twice.js";
 import { importSheets, verify } from "../../testing/curriculum.js";
 import { aClass, useServer } from "../../testing/fixture.js";
-import { entryOf, pull, shiftOf, store } from "../../testing/work.js";
+import { copyOf, entryOf, pull, shiftOf, store } from "../../testing/work.js";
 
 const server = useServer();
 
@@ -68,4 +69,45 @@ test("faculty can message one student, and a preceptor can't", async () => {
   await coordinator.ask("POST /staff/messages", message);
   expect((await pull(student)).messages).toMatchObject([{ kind: "feedback", title: "Are you well?" }]);
   expect((await pull(classmate)).messages).toEqual([]);
+});
+
+test("what release 1.0.0 counted twice is named until one of each pair is overruled", async () => {
+  const { student, preceptor, coordinator } = await aClass(server);
+  const [original, corrected] = [entryOf(student), entryOf(student)];
+  const [shift, overlapping] = [shiftOf(student, 9, 5), shiftOf(student, 4, 1)];
+  const touching = { ...shiftOf(student, 40, 36), start: shiftOf(student, 12, 9).start, end: shift.start };
+  await verify(student, preceptor, original, corrected, touching, shift, overlapping);
+  // Today's server refuses both, so they are put in as that release left them.
+  const { db } = server.context;
+  await db("records").where({ id: corrected.id }).update({ earlierCorrectsId: original.id });
+  const copy = JSON.stringify({
+    ...(await copyOf(student, overlapping)),
+    seal: undefined,
+    start: shift.start,
+  });
+  await db("records")
+    .where({ id: overlapping.id })
+    .update({ copy, startMs: Date.parse(shift.start) });
+  await db.schema.dropTable("countedTwice");
+  await findCountedTwice(db);
+  async function named() {
+    const { students } = await coordinator.ask("GET /staff/attention");
+    const { reasons = [] } = students.find(({ id }) => id === student.id) ?? {};
+    return reasons
+      .filter(({ code }) => code === "counted_twice")
+      .map(({ message }) => message)
+      .sort();
+  }
+
+  expect(await db("countedTwice").where({ studentId: student.id })).toHaveLength(2);
+  expect(await named()).toEqual([
+    `An entry and its corrected copy, of ${formatDate(original.occurredAt)}, are both verified, so the work counts twice. Overrule one.`,
+    `Two verified shifts of ${formatDate(shift.start)} overlap, so some hours count twice. Overrule one.`,
+  ]);
+
+  for (const [recordType, record] of Object.entries({ entry: original, shift })) {
+    const { id: recordId, revision } = await copyOf(student, record);
+    await coordinator.ask("POST /staff/overrulings", { recordType, recordId, revision, comment: "Twice." });
+  }
+  expect(await named()).toEqual([]);
 });

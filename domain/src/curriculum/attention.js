@@ -1,5 +1,6 @@
 import { answerFacts } from "../signOff/answers.js";
 import { placementsOn } from "../program/placement.js";
+import { overlappedShift } from "../shifts/shift.js";
 import { answerTo, isAlarming } from "../signOff/questions.js";
 import { formatCount } from "../utils/text.js";
 import { DAY, formatDate } from "../utils/time.js";
@@ -19,6 +20,7 @@ export const LOW_ANSWER_LIFE = 30 * DAY;
  * @property {number} lastLoggedAt when their latest submitted record happened; 0 if there is none
  * @property {string | null} waitingSince
  * @property {string | null} flaggedAt when a restored approval of work that still waits was found to count twice
+ * @property {object[][]} doubles pairs of verified records that release 1.0.0 counted twice
  * @property {{ answers: object, isConfirmed: boolean }[]} evaluations those within `LOW_ANSWER_LIFE`
  * @property {object[]} questions the program's
  */
@@ -65,6 +67,21 @@ function countsTwice({ flaggedAt }) {
   const message =
     "Has an approval that came back after a restore, for work or hours that are verified in another record. It does not count: reject the one that is waiting.";
   return [flaggedAt && { code: "counts_twice", message }];
+}
+
+function doubleInWords([one, other], now) {
+  const days = [one, other].map(({ occurredAt, start }) => occurredAt ?? start).sort();
+  const when = [...new Set(days.map(formatDate))].join(" and ");
+  if (!one.start)
+    return `An entry and its corrected copy, of ${when}, are both verified, so the work counts twice. Overrule one.`;
+  // One may have been overruled, given other times and approved again.
+  if (!overlappedShift(one, [other], now)) return [];
+  return `Two verified shifts of ${when} overlap, so some hours count twice. Overrule one.`;
+}
+
+function countedTwice({ doubles }, { now }) {
+  const messages = doubles.flatMap((pair) => doubleInWords(pair, now));
+  return Array.from(new Set(messages), (message) => ({ code: "counted_twice", message }));
 }
 
 function lowAnswers({ evaluations, questions }) {
@@ -133,7 +150,7 @@ function pace(activity, moment) {
  * @returns {{ code: string, message: string }[]}
  */
 export function attentionReasons(activity, moment) {
-  return [lowAnswers, countsTwice, silence, waiting, pace]
+  return [lowAnswers, countsTwice, countedTwice, silence, waiting, pace]
     .flatMap((reasonsFor) => reasonsFor(activity, moment))
     .filter(Boolean);
 }

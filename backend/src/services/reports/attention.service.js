@@ -1,6 +1,7 @@
 import { attentionReasons, groupBy, LOW_ANSWER_LIFE } from "@practicum-logbook/domain";
 import { findLabels } from "../../db/program/curriculum.queries.js";
 import { readTransaction } from "../../db/database.js";
+import { listCountedTwice } from "../../db/reports/countedTwice.queries.js";
 import { listRecentAnswers } from "../../db/reports/evaluations.queries.js";
 import { listActivity } from "../../db/reports/tallies.queries.js";
 import { todayIn, utcStamp } from "../../utils/time.js";
@@ -33,14 +34,26 @@ export function readAttention({ db, clock }, { programId, timeZone }, { cohortId
     const rated = await recentEvaluations(trx, studentIds, now);
     const rows = await listActivity(trx, studentIds);
     const activity = new Map(rows.map((row) => [row.id, row]));
+    const twice = groupBy(await listCountedTwice(trx, studentIds), ([{ studentId }]) => studentId);
     const found = [];
     for await (const { student, standing, placements } of readStandings(trx, programId, students)) {
       const { entryMs, shiftMs, waitingSince, flaggedAt } = activity.get(student.id);
       const lastLoggedAt = Math.max(entryMs ?? 0, shiftMs ?? 0);
       const { lastSyncAt } = student;
       const evaluations = rated.get(student.id) ?? [];
+      const doubles = twice.get(student.id) ?? [];
       const reasons = attentionReasons(
-        { standing, placements, lastSyncAt, lastLoggedAt, waitingSince, flaggedAt, evaluations, questions },
+        {
+          standing,
+          placements,
+          lastSyncAt,
+          lastLoggedAt,
+          waitingSince,
+          flaggedAt,
+          doubles,
+          evaluations,
+          questions,
+        },
         moment,
       );
       if (reasons.length > 0) found.push({ ...showPerson(student), reasons });
