@@ -1,7 +1,7 @@
 import { aGuest, signByMail, tokensOf } from "../backend/testing/byMail.js";
 import { aClass } from "../backend/testing/client.js";
 import { importSheets, PARAMEDIC_SHEETS } from "../backend/testing/curriculum.js";
-import { copyOf, entryOf, shiftOf, store, upload } from "../backend/testing/work.js";
+import { copyOf, decideOnline, entryOf, shiftOf, store, upload } from "../backend/testing/work.js";
 import { expect, screenshot, test } from "./support/index.js";
 import { PHONE_SIZE } from "./support/phone.js";
 import { signInToSite, siteIn } from "./support/site.js";
@@ -141,4 +141,31 @@ test("Review asks a shift's questions, and keeps what was given while one is mis
     safe: true,
     "work-on": "Handovers.",
   });
+});
+
+test("a corrected copy shows its original's rejection, and is approved only by choice", async ({
+  server,
+  program,
+  openPage,
+}) => {
+  const { student, preceptor } = await aClass(server, 1);
+  const original = entryOf(student);
+  const [, copy] = await store(
+    student,
+    original,
+    entryOf(student, { correctsId: original.id }),
+    entryOf(student),
+  );
+  await decideOnline(preceptor, [original], "reject", "Not safe yet.");
+  const { token } = await signByMail(student, preceptor, [copy], { decision: null });
+
+  const site = await openOnPhone(openPage, server, token);
+  await site.see("Not safe yet.");
+  expect(await site.page.getByRole("radio", { checked: true }).count()).toBe(0);
+
+  const desk = await signInToSite(await openPage(), program, preceptor, "/site/review");
+  await desk.see("Not safe yet.");
+  await desk.page.getByRole("checkbox", { name: /^All/ }).check();
+  await desk.control("Approve 1").waitFor();
+  await desk.inspect("review-corrected-copy");
 });

@@ -53,8 +53,8 @@ function DeadLink() {
   return (
     <Page title="Confirm a student's work">
       <EmptyState icon={Link2Off} title="This link does not work any more">
-        It has been used, has run out, or was not copied whole. If work still waits for you, ask the student
-        to send it again.
+        It has been used, has run out or was not copied whole, or its work no longer waits for you. Look for a
+        newer mail, or ask the student to send it again.
       </EmptyState>
     </Page>
   );

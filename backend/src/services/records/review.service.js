@@ -14,6 +14,7 @@ import { openCorrectedCopies } from "./correctedCopies.js";
 import { openDoubleCounts } from "./doubleCounts.js";
 import { findQuestions } from "../program/questions.js";
 import { admitSigner } from "../signOff/byMail/requests.js";
+import { rejectionsOfOriginals } from "../signOff/originals.js";
 import { unconfirmedByRecord } from "../signOff/unconfirmed.js";
 
 /** @typedef {import("../../context.js").Context} Context */
@@ -89,6 +90,7 @@ export async function listForReview({ db }, staff, page) {
   const feedback = await feedbackByRecord(db, copies);
   const unconfirmed = await unconfirmedByRecord(db, copies);
   const others = await otherCopies(db, staff, records);
+  const originals = await rejectionsOfOriginals(db, records);
   const asked = await findQuestions(db, staff.programId, records);
 
   const lists = { entry: [], shift: [], rest: [] };
@@ -103,6 +105,7 @@ export async function listForReview({ db }, staff, page) {
       asked: asked.get(item.id),
       feedback: feedback.get(item.id) ?? [],
       unconfirmed: unconfirmed.get(item.id) ?? [],
+      original: originals.get(item.id),
     });
   });
   const last = found.length > page.limit && listed.at(-1);

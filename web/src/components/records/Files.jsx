@@ -57,7 +57,7 @@ export function Photo({ id, label }) {
         className="size-24 overflow-hidden rounded-input border border-line bg-page text-xs text-muted active:opacity-80"
         onClick={() => (data ? setOpen(true) : refetch())}
       >
-        {data ? <Picture blob={data} alt={label} className="size-full object-cover" /> : standIn}
+        {data ? <Picture blob={data} alt={label} className="size-full object-contain" /> : standIn}
       </button>
       {isOpen && (
         <Dialog title={label} shape="wide" onClose={() => setOpen(false)}>

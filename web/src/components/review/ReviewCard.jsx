@@ -4,9 +4,9 @@ import { RecordContent, RecordPlace } from "@/components/records/RecordContent";
 import { RecordTools } from "@/components/records/RecordTools";
 import { Button, Checkbox } from "@/components/ui";
 import { recordTitle } from "@/utils/records";
+import { EarlierVerdicts } from "./EarlierVerdicts";
 import { OtherCopies } from "./OtherCopies";
 import { StudentName } from "./StudentName";
-import { Unconfirmed } from "./Unconfirmed";
 
 /** A card in Review, headed by whose record it is and a box that chooses it. */
 export function ChoosableCard({ record, isChosen, onChoose, children }) {
@@ -32,7 +32,7 @@ export function RecordPast({ record }) {
   return (
     <>
       <OtherCopies record={record} />
-      <Unconfirmed record={record} />
+      <EarlierVerdicts record={record} />
       {(record.signOffs.length > 0 || record.feedback.length > 0) && <History record={record} />}
     </>
   );

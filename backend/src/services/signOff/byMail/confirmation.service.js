@@ -13,6 +13,7 @@ import { openDoubleCounts } from "../../records/doubleCounts.js";
 import { accepted, refused } from "../../records/results.js";
 import { withNames } from "../../records/review.service.js";
 import { decide, signerRefusal } from "../decision.js";
+import { rejectionsOfOriginals } from "../originals.js";
 import { hasMovedOn } from "../signedRecord.js";
 import { unconfirmedByRecord } from "../unconfirmed.js";
 import { expiryOf } from "./links.js";
@@ -64,6 +65,7 @@ export function readConfirmation(context, token) {
     const named = await withNames(trx, records);
     const asked = await findQuestions(trx, request.programId, records);
     const unconfirmed = await unconfirmedByRecord(trx, named);
+    const originals = await rejectionsOfOriginals(trx, records);
     const { name: studentName, programName } = await findProfile(trx, request.studentId);
     return {
       studentName,
@@ -75,7 +77,12 @@ export function readConfirmation(context, token) {
       },
       items: items.map(({ id, recordId, decision, comment, answers, signatureId }, at) => {
         const others = (unconfirmed.get(recordId) ?? []).filter((verdict) => verdict.id !== id);
-        const record = { ...named[at], asked: asked.get(recordId), unconfirmed: others };
+        const record = {
+          ...named[at],
+          asked: asked.get(recordId),
+          unconfirmed: others,
+          original: originals.get(recordId),
+        };
         return { id, record, decision, comment, answers: JSON.parse(answers) ?? {}, signatureId };
       }),
       changed: open.items.filter(({ ending }) => ending && ending !== "confirmed").map(({ id }) => ({ id })),
