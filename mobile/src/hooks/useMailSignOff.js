@@ -15,6 +15,6 @@ export const useCorrectAddress = () => useLogbookAction(correctAddress);
 /** `run(ids)` has sittings whose PIN did not count confirmed by e-mail. */
 export const useConfirmByMail = () => useLogbookAction(confirmByMail);
 
-/** The name and address that a record's request went to. */
+/** Whom a record's request went to, and what would go to a corrected address. */
 export const useAddressee = (id) =>
   useLogbookQuery(["addressee", id], (phone) => getAddressee(phone, id), { readOnce: true });

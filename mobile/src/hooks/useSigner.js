@@ -32,7 +32,8 @@ function usePins() {
  */
 export function useSigner(sitting, { settle, add }) {
   const { preceptors, guests } = usePeople(sitting);
-  const [id, setId] = useState(sitting.preselectedId);
+  const isAnyoneListed = preceptors.length + guests.length > 0;
+  const [id, setId] = useState(isAnyoneListed ? sitting.preselectedId : SOMEONE_ELSE);
   const [typed, setTyped] = useState(NOBODY);
   const [forgotPin, setForgotPin] = useState(false);
   const [strokes, setStrokes] = useState([]);

@@ -85,7 +85,7 @@ test("a journal says who can read it, and takes in neither its prompt nor a skil
   await chooseOxygenTherapy();
   await tap("Performed");
   await tap("Journal");
-  await see(/^A draft is private to you/);
+  await see(/^A draft is private to you.* A preceptor sees it only if you ask them/);
   await tap("How it felt");
   await see(/^What were you thinking and feeling/);
 

@@ -38,7 +38,7 @@ export function JournalFields() {
       <Banner
         tone="neutral"
         icon="lock-closed-outline"
-        message="A draft is private to you. Once you submit it, this placement's preceptors and your program's instructors and coordinators can read it."
+        message="A draft is private to you. Once you submit it, your program's instructors and coordinators can read it. A preceptor sees it only if you ask them to sign it."
       />
     </>
   );

@@ -42,7 +42,7 @@ function Thumbnail({ id, name }) {
     return (
       <>
         <Touchable aria-label={`View ${name}`} onPress={() => setOpen(true)} style={styles.tile}>
-          <Photo uri={uri} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+          <Photo uri={uri} accessibilityLabel="" contentFit="contain" style={StyleSheet.absoluteFill} />
         </Touchable>
         {open && <FullScreenPhoto uri={uri} name={name} onClose={() => setOpen(false)} />}
       </>

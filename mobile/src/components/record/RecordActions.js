@@ -20,11 +20,27 @@ function withTheRest(message, some, all) {
   return `${message} ${countOf(rest, "other entry", "other entries")} of this patient will not change.`;
 }
 
+// A record that waits for an answer by e-mail is still submitted, so it can be taken back.
+function lostByTakingBack(records) {
+  const losses = records
+    .flatMap(({ awaiting }) => awaiting ?? [])
+    .map(({ name, signed }) =>
+      signed
+        ? `The signature by ${name} won't count, so you will need another.`
+        : `The request to ${name} ends.`,
+    );
+  return [...new Set(losses)];
+}
+
 function TakeBackButton({ records, all }) {
   const outcome =
     records.length > 1
       ? "They become drafts that you can change or delete. If a preceptor decides on them"
       : "It becomes a draft that you can change or delete. If a preceptor decides on it";
+  const message = [
+    ...lostByTakingBack(records),
+    `${outcome} before this phone syncs, their decision stands.`,
+  ].join(" ");
   const takeBack = useTakeBack();
   const [asking, setAsking] = useState(false);
 
@@ -39,7 +55,7 @@ function TakeBackButton({ records, all }) {
       {asking && (
         <ConfirmDialog
           title={all.length > 1 ? `Take back ${countEntries(records.length)}?` : "Take this back?"}
-          message={withTheRest(`${outcome} before this phone syncs, their decision stands.`, records, all)}
+          message={withTheRest(message, records, all)}
           confirmTitle="Take back"
           busy={takeBack.pending}
           error={takeBack.error}

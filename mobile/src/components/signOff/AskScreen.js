@@ -19,6 +19,12 @@ import { SignerFields } from "./SignerFields";
 const ASK = "Ask by e-mail";
 const CORRECT = "Correct the address";
 const NOBODY = { name: "", email: "" };
+const WHAT_GOES = {
+  signed: "All that was signed together goes to this address, with its decisions and signature.",
+  asked: "The whole request goes to this address instead, which may be someone else's.",
+  elsewhere:
+    "This was sent from another phone, so only this item goes, with no decision or signature. If it was signed there, correct the address there to keep them.",
+};
 
 function AddressForm({ title, subtitle, note, people = [], initial, button, action, subject }) {
   const [signer, setSigner] = useState(initial);
@@ -98,11 +104,13 @@ export function CorrectAddressScreen({ id }) {
   const query = useAddressee(id);
   const correct = useCorrectAddress();
   if (!query.data) return <Opening title={CORRECT} query={query} />;
+  const { signer, count, kind } = query.data;
   return (
     <AddressForm
       title={CORRECT}
-      note="All that was sent with this item from this phone goes to the new address, with its decisions and signature."
-      initial={query.data}
+      subtitle={countOf(count, "item")}
+      note={WHAT_GOES[kind]}
+      initial={signer}
       button="Send to this address"
       action={correct}
       subject={id}

@@ -12,6 +12,7 @@ const NO_PIN_YET = "You had no PIN when this phone last synced.";
 
 function WhoField({ signer, onChoose, error }) {
   const people = [...signer.preceptors, ...signer.guests, { id: SOMEONE_ELSE, name: "Someone else" }];
+  if (people.length === 1 && signer.id === SOMEONE_ELSE) return null;
   return (
     <Field label={WHO} error={error}>
       <ChipGroup label={WHO}>

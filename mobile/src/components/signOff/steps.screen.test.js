@@ -126,6 +126,28 @@ test("a guest's address that is refused is told beside it, and only that is type
   await see(/^The coordinator has yet to approve/);
 });
 
+test("where nobody is listed a signer is asked for no PIN, and taking it back warns of their signature", async () => {
+  const program = await newProgram();
+  const student = await program.as(program.student);
+  const [{ id, placementId }] = await student.saveEntries([{}]);
+  const coordinator = await program.as(program.coordinator);
+  await coordinator.ask(`PATCH /staff/placements/${placementId}`, { preceptorIds: [] });
+  await launchSignedIn(program, `/student/entry/${id}`);
+  await tap("Sign off now");
+
+  await fill("Your name", GUEST.name);
+  expect(screen.queryByText(PIN_FIELD)).toBeNull();
+  expect(screen.queryByText("Someone else")).toBeNull();
+  await fill("Your work e-mail", GUEST.email);
+  await drawSignature();
+  await tap(/Approve 1 as/);
+  await tap("Done");
+
+  await see(`Waiting for ${GUEST.name}`);
+  await tap("Take back");
+  await see(/^The signature by Gwen Guest won't count/);
+});
+
 test("a student asks by e-mail with no signal, and corrects the address", async () => {
   const program = await newProgram();
   const student = await program.as(program.student);
@@ -139,7 +161,7 @@ test("a student asks by e-mail with no signal, and corrects the address", async 
 
   await tap("Correct the address");
   await fill("Their work e-mail", GUEST.email);
-  await see("Send to this address");
+  await see(/^The whole request goes to this address/);
   await tap("Send to this address");
   await see(/^gwen.steps@example.org/);
   await setNetwork("online");

@@ -39,11 +39,14 @@ const ACTION_NAMES = {
   restore: "copy for the restored server",
 };
 
+const onlyAsks = ({ itemType, snapshot }) => itemType === "mailSignOff" && !JSON.parse(snapshot).decision;
+
 function describeUnsent(items, uploads) {
   const latest = items.filter(({ action }) => action !== "sign").at(-1);
   const parts = [
     latest && ACTION_NAMES[latest.action],
-    items.some(({ action }) => action === "sign") && "sign-off",
+    items.some((item) => item.action === "sign" && !onlyAsks(item)) && "sign-off",
+    items.some(onlyAsks) && "request by e-mail",
     uploads.length > 0 && (uploads.length === 1 ? "photo" : `${uploads.length} photos`),
   ].filter(Boolean);
   const text = [parts.slice(0, -1).join(", "), parts.at(-1)].filter(Boolean).join(" and ") || "your copy";
