@@ -35,6 +35,18 @@ test("a broadcast can go to one cohort, but not to another program's", async () 
   ).toBe(404);
 });
 
+test("a student who has finished gets only broadcasts to their cohort, until they are reopened", async () => {
+  const { student, classmate, coordinator } = await aClass(server);
+  await coordinator.ask(`POST /staff/students/${student.id}/completion`, { reason: "Transferred." });
+
+  expect((await send(coordinator)).data.recipients).toBe(1);
+  await send(coordinator, { cohortId: student.profile.cohortId });
+  expect(await countsOf(student, classmate)).toEqual([1, 2]);
+
+  await coordinator.ask(`DELETE /staff/students/${student.id}/completion`);
+  expect((await send(coordinator)).data.recipients).toBe(2);
+});
+
 test.each([
   ["is over", { endDate: "2020-01-01" }],
   ["has yet to start", { startDate: "2098-09-01", endDate: "2098-12-01" }],

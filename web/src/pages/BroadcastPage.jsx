@@ -54,7 +54,13 @@ function BroadcastForm({ cohorts }) {
     <Card>
       <Form onSubmit={check.mutate}>
         <div className="grid gap-3 sm:grid-cols-2">
-          <Select label="Cohort" blank="All cohorts" options={optionsOf(cohorts)} {...bind("cohortId")} />
+          <Select
+            label="Cohort"
+            blank="All cohorts"
+            hint="Finished students get it only if you choose theirs."
+            options={optionsOf(cohorts)}
+            {...bind("cohortId")}
+          />
           <Select
             label="Placed at"
             blank="Any kind of site"

@@ -13,6 +13,7 @@ export async function findCohortName(db, programId, cohortId) {
 
 /**
  * The students whom a broadcast reaches. A site type means a placement of that type that runs today.
+ * Those who have finished are reached only through their cohort.
  * @param {Database} db
  * @param {{ programId: string, cohortId: string | null, siteType: string | null }} audience
  * @param {string} today
@@ -21,6 +22,7 @@ export async function findCohortName(db, programId, cohortId) {
 export function listAudience(db, { programId, cohortId, siteType }, today) {
   const students = db("users").where({ programId, role: "student", disabledAt: null });
   if (cohortId) students.where({ cohortId });
+  else students.whereNotExists(db("completions").where({ studentId: db.ref("users.id") }));
   if (siteType) {
     students.whereExists(
       db("placements")

@@ -24,7 +24,8 @@ export function TickList({ label, options, value, onChange }) {
           onChange={setSearch}
         />
       )}
-      <div className="max-h-56 overflow-y-auto px-1">
+      {/* The height cuts a row in half, which shows that the list scrolls. */}
+      <div className="max-h-61 overflow-y-auto px-1">
         {shown.map(([option, words]) => (
           <Checkbox key={option} checked={value.includes(option)} onChange={(isOn) => tick(option, isOn)}>
             {words}
