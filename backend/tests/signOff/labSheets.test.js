@@ -51,6 +51,7 @@ test("a lab that has been logged already is signed a second time only on purpose
   await instructor.ask("POST /staff/lab-sheets", sheet);
   const { error } = await coordinator.call("POST /staff/lab-sheets", sheet);
   expect(error).toMatchObject({ code: "already_logged", message: expect.stringMatching(/^2 students/) });
+  for (const { name } of [student, classmate]) expect(error.message).toContain(name);
   expect((await pull(classmate)).entries).toHaveLength(1);
 
   await coordinator.ask("POST /staff/lab-sheets", { ...sheet, again: true });

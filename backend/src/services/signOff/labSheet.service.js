@@ -26,17 +26,18 @@ function labPlacementId(placements = [], date) {
 }
 
 // A second instructor, or the student, may have logged the same lab.
-async function assertNotLogged(trx, done, date) {
+async function assertNotLogged(trx, done, date, students) {
   const repeated = (await listSkillsOfDay(trx, [...done.keys()], date)).filter(
     ({ studentId, skillId, work }) =>
       JSON.parse(work).simulated && done.get(studentId).some(({ skillIds }) => skillIds.includes(skillId)),
   );
-  const students = new Set(repeated.map(({ studentId }) => studentId)).size;
-  if (students === 0) return;
+  const ids = new Set(repeated.map(({ studentId }) => studentId));
+  if (ids.size === 0) return;
+  const names = [...students.values()].filter(({ id }) => ids.has(id)).map(({ name }) => name);
   throw new Refusal(
     "conflict",
     "already_logged",
-    `${countOf(students, "student has", "students have")} a simulated entry for a ticked skill on that day already. Sign only if they did it again.`,
+    `${countOf(ids.size, "student has", "students have")} a simulated entry for a ticked skill on that day already: ${names.join("; ")}. Untick them, unless they did it again.`,
   );
 }
 
@@ -81,7 +82,7 @@ export function signLabSheet(context, user, { occurredAt, narrative, again, stud
     if (marks.some((mark) => mark.skillIds.some((id) => !skillIds.has(id)))) throw notFound("skill");
 
     const changes = await openChangeSet(context, trx, done.keys(), user);
-    if (!again) await assertNotLogged(trx, done, writtenDate(occurredAt));
+    if (!again) await assertNotLogged(trx, done, writtenDate(occurredAt), current);
     const placements = groupBy(await listPlacementsOf(trx, done.keys()), ({ studentId }) => studentId);
     let entries = 0;
     for (const [studentId, own] of done) {
