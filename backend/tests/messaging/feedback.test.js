@@ -77,3 +77,14 @@ test("in a sitting, another comment or decision is another message", async () =>
     { entryId: four.id },
   ]);
 });
+
+test("the audit trail names the signer as the sender of a comment that was made on a phone", async () => {
+  const { student, preceptor, coordinator } = await aClass(server, 1);
+  const entries = await submitEntries(student, 2);
+  const sign = await sitWith(student, preceptor);
+
+  await push(student, ...(await signEach(sign, entries, { comment: "Calm and tidy." })));
+
+  const { events } = await coordinator.ask(`GET /staff/students/${student.id}/events`);
+  expect(events.filter(({ action }) => action === "send")).toMatchObject([{ actorName: preceptor.name }]);
+});

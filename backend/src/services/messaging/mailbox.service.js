@@ -53,7 +53,8 @@ export async function deliverMessages(context, trx, log, newMessages) {
   const pushes = [];
   const messages = (await undelivered(trx, newMessages)).map((message) => {
     const { id, kind, author, studentIds, title, body, about, signOffId = null } = message;
-    const event = messageEvent("send", message);
+    // A comment that was made on a phone comes in the student's push, but is the signer's.
+    const event = { ...messageEvent("send", message), actorId: signOffId && author.id };
     for (const studentId of studentIds) {
       recipients.push({ messageId: id, studentId, seq: log.append({ ...event, studentId }).seq });
       pushes.push({ userId: studentId, messageId: id, kind, title });

@@ -84,7 +84,12 @@ export function showState(changes, { request, records }) {
  * @param {MailRequest} request
  */
 export function noteSigners(changes, { studentId, email }) {
-  changes.log.append({ studentId, action: "edit", recordType: "reference", detail: `Signer ${email}` });
+  changes.log.append({
+    studentId,
+    action: "edit",
+    recordType: "reference",
+    detail: `List of signers updated for ${email}`,
+  });
 }
 
 /**
