@@ -70,6 +70,8 @@ test("a coordinator approves a guest, who confirms at phone size", async ({ serv
   await desk.press("Evaluations");
   await desk.see("Needed little prompting (4 of 5)");
   await desk.inspect("evaluations");
+  await desk.page.goto(`${server.url}/site/audit?studentId=${student.id}`);
+  await desk.see(`To ${guest.email}. Approved on the phone`);
 });
 
 test("a link shows a patient as one card, whose skills are decided one by one", async ({

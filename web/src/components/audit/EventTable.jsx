@@ -32,11 +32,16 @@ const VERBS = {
   read: "Read",
 };
 
-// The detail of a decision or a disowning holds the sign-off's id, which is left to the report.
+// The detail of a decision, a request or a disowning holds the sign-off's id, which is left to the report.
 function wordsFor({ action, recordType, detail }) {
   if (recordType === "reference") return { what: detail[0].toUpperCase() + detail.slice(1) };
   const thing = THINGS[recordType];
   if (action === "sign") return { what: `${DECISIONS[detail?.split(" ")[0]] ?? "Signed"} ${thing}` };
+  if (action === "request" && detail) {
+    const [decision, , email] = detail.split(" ");
+    const signed = decision in DECISIONS ? `. ${DECISIONS[decision]} on the phone` : "";
+    return { what: `${VERBS.request} ${thing}`, note: `To ${email}${signed}` };
+  }
   return {
     what: `${VERBS[action] ?? action} ${thing}`,
     note: !["disown", "overrule"].includes(action) && detail?.replaceAll("_", " "),
