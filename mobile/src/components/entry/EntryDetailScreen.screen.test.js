@@ -128,6 +128,7 @@ test("a rejection made offline shows its comment at once, and offers a corrected
   await tap("Make a corrected copy");
 
   expect((await screen.findByLabelText("Narrative")).props.value).toBe("Gave oxygen.");
+  await see("Corrected copy");
   await see("Which mask?");
   await tap("Submit for sign-off");
   expect(await see("Sign off 1 item")).toBeOnTheScreen();

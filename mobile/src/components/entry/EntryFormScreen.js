@@ -19,8 +19,9 @@ import { Ticking } from "./ticks/Ticking";
 const takesTicks = (type) => KINDS.entry.fields.skillId.types.includes(type);
 const renderRow = ({ item }) => <CategoryRow {...item} />;
 
-function titleOf({ form: { base }, patientNumber }, type) {
+function titleOf({ form: { base, values }, patientNumber }, type) {
   if (base?.locked) return "Add skills";
+  if (!base && values.correctsId) return "Corrected copy";
   if (patientNumber && type === "patient_contact") return `Patient ${patientNumber}`;
   return `${base ? "Edit" : "New"} ${type === "patient_contact" ? "patient" : "entry"}`;
 }

@@ -46,11 +46,10 @@ function CopyBanner({ record: { correctedCopyId, verifiedCopyId, status } }) {
     );
   }
   if (!correctedCopyId) return null;
-  // It is submitted again if the PIN behind its rejection turned out wrong.
-  const message =
-    status === "submitted"
-      ? "Only one of the two can be approved."
-      : "Tap to open it. This one stays as a record.";
+  // It is undecided if the PIN behind its rejection turned out wrong, or the copy came from a conflict.
+  const message = ["draft", "submitted"].includes(status)
+    ? "Only one of the two can be approved."
+    : "Tap to open it. This one stays as a record.";
   return (
     <Banner
       icon="copy-outline"
