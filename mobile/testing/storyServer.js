@@ -52,8 +52,8 @@ export const ON_SERVER = {
   async backUp(world) {
     world.backup = await world.server.backUp();
   },
-  async restore(world) {
-    await world.server.restore(world.backup);
+  async restore(world, _device, { flag }) {
+    await world.server.restore(world.backup, { losesRulings: flag });
     world.clock.advance(16 * MINUTE);
   },
   // A student with a changed app verifies their own work.
