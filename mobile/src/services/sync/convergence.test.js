@@ -9,6 +9,7 @@ import { expectGuestsHeard } from "../../../testing/storyGuests.js";
 import { allRecords, isCut, markOf } from "../../../testing/storyRecords.js";
 import { pendingCount } from "../../../testing/student.js";
 import { createWorld } from "../../../testing/world.js";
+import { feedbackAbout } from "../../db/program/messages.js";
 import { filesMissingOnServer } from "../logbook/file.service.js";
 import { listUnfinishedForms } from "../logbook/form.service.js";
 
@@ -73,6 +74,12 @@ async function unfinishedMarks(phones) {
   return forms.filter(({ correctsId }) => correctsId).map(markOf);
 }
 
+// Text that the other phone's copy replaces, when that is handed back, may be a draft if every phone says so.
+async function toldOfDraft(phones, { id }) {
+  const inboxes = await Promise.all(phones.map(({ db }) => db.read((tx) => feedbackAbout(tx, [id]))));
+  return inboxes.every((messages) => messages.some(({ title }) => title.startsWith("Kept as a draft")));
+}
+
 // Only a later word may undo a decision: a disowning, another decision, or the student's answer to a rejection.
 async function expectDecisionsBack(server, onServer, ledger, twoPhones, unfinished) {
   const filed = new Map((await server.context().db("signOffs")).map((signOff) => [signOff.id, signOff]));
@@ -133,7 +140,8 @@ async function expectNothingLost({ program, server, clock }, { twoPhones }, { le
     const isBeside = displacedBy === "verified" || (twoPhones && displacedBy === "rejected");
     // A shift that was rejected on the phone arrives as a draft if its hours have gone to another.
     const isSentBack = ledger.sentBack.has(mark);
-    if (ledger.submitted.has(mark) && !isBeside && !isSentBack)
+    const isDisplaced = twoPhones && displacedBy && (await toldOfDraft(phones, holders[0]));
+    if (ledger.submitted.has(mark) && !isBeside && !isSentBack && !isDisplaced)
       expect(statuses, `${mark} is submitted`).not.toEqual(["draft"]);
     const isExcused =
       isBeside || ledger.overruled.has(mark) || holders.some(({ id }) => doubledIds.includes(id));
