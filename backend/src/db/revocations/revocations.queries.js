@@ -11,8 +11,10 @@ import { among } from "../bulk.js";
  * @param {number} [since]
  * @returns {Promise<Omit<Revocation, "recordId" | "sealed">[]>}
  */
-export function listRevocations(db, since = 0) {
-  return db("revocations").where("at", ">=", since).orderBy("seq").select("id", "kind", "userId", "at");
+export async function listRevocations(db, since = 0) {
+  const rows = await db("revocations").where("at", ">=", since).select("seq", "id", "kind", "userId", "at");
+  // Asked for this order, SQLite would walk the whole table.
+  return rows.sort((one, other) => one.seq - other.seq);
 }
 
 /**
