@@ -1,4 +1,5 @@
 import { beforeEach, expect, test } from "vitest";
+import { openRevocationsFile } from "../../src/db/revocations/revocationsFile.js";
 import { importLines } from "../../testing/curriculum.js";
 import { aRestorableClass } from "../../testing/restore.js";
 import { serverHolds } from "../../testing/search.js";
@@ -106,16 +107,88 @@ test("so does the redaction of an entry that was deleted", async () => {
   expect(await copyOf(student, entry)).toBeUndefined();
 });
 
-test("coordinators are told of a ruling on work whose skill the backup lacks", async () => {
+test("a ruling on work whose skill the backup lacks waits for it, and then comes before the phone's earlier copy", async () => {
+  const importSkill = () =>
+    importLines(coordinator, "skills", ["code,title,category,requiredCount", "NEW,New skill,Core,1"]);
   await world.backUp();
-  await importLines(coordinator, "skills", ["code,title,category,requiredCount", "NEW,New skill,Core,1"]);
+  await importSkill();
   const { id: skillId } = (await pull(student)).reference.skills.find(({ code }) => code === "NEW");
-  const [entry] = await store(student, entryOf(student, { skillId, narrative: NAMED }));
-  await redact(entry);
+  const [named, forged] = await store(
+    student,
+    entryOf(student, { skillId, narrative: NAMED }),
+    entryOf(student, { skillId }),
+  );
+  const forgery = await signed(student, preceptor, forged);
+  await push(student, forgery);
+  const { entries: earlier } = await pull(student);
+  const handBack = async () => outcomes(await push(student, ...earlier.map(handBackOf)));
+  await redact(named);
+  await preceptor.ask(`POST /staff/sign-offs/${forgery.id}/disown`);
 
   await world.restore();
 
-  expect((await world.restoreMails())[0].text).toContain(
-    `${student.name}'s entry of ${entry.occurredAt.slice(0, 10)} was redacted by ${coordinator.name}. The backup lacks`,
+  const [{ text }] = await world.restoreMails();
+  expect(text).toContain(
+    `next sends work:\n\n- ${student.name}'s entry of ${named.occurredAt.slice(0, 10)} was redacted by ${coordinator.name}. The backup lacks`,
   );
+  expect(text).not.toContain("make these changes again");
+  expect(await handBack()).toEqual(["unknown_skill", "unknown_skill"]);
+  await importSkill();
+  expect(await handBack()).toEqual(["conflict", "conflict"]);
+  expect((await pull(student)).entries).toMatchObject([{ narrative: CLEAN }, { status: "submitted" }]);
+  expect(await serverHolds(server, NAME)).toBe(false);
+  expect(await server.context.db("waitingRulings")).toEqual([]);
+  expect((await coordinator.ask("GET /staff/audit/check")).broken).toEqual([]);
 });
+
+async function keptRevocations() {
+  const { db, secrets } = server.context;
+  const file = await openRevocationsFile(world.file);
+  const kept = await Promise.all(
+    [db, file].map((one) => one("revocations").whereNot({ sealed: "" }).pluck("sealed")),
+  );
+  await file.destroy();
+  return kept
+    .flat()
+    .map((sealed) => secrets.unseal(sealed))
+    .join();
+}
+
+test.each([
+  [
+    "was signed",
+    async (entry, narrative) => {
+      await store(student, entry);
+      await decideOnline(preceptor, [entry], "reject", "No names.");
+      await push(student, changeOf({ ...entry, narrative, status: "draft" }, 2));
+      await redact(entry);
+    },
+  ],
+  [
+    "was never signed",
+    async (entry, narrative) => {
+      const photoIds = await upload(student, aPhoto());
+      const samePatient = entryOf(student, { narrative: NAMED, photoIds });
+      await store(student, samePatient, { ...entry, narrative, photoIds, status: "draft" });
+      await redact(samePatient);
+    },
+  ],
+])(
+  "deleting a redacted draft that %s removes its text from the revocations, but not its redaction",
+  async (_kind, redactDraft) => {
+    const entry = entryOf(student, { narrative: NAMED });
+    await world.backUp();
+    await redactDraft(entry, `${NAMED} Privatewords`);
+    expect(await keptRevocations()).toContain("Privatewords");
+
+    await push(student, deletionOf(entry, (await copyOf(student, entry)).revision));
+
+    expect(await keptRevocations()).not.toContain("Privatewords");
+    await world.restore();
+    expect(await copyOf(student, entry)).toMatchObject({
+      status: "draft",
+      redactions: [{ reason: "A name." }],
+    });
+    expect(await serverHolds(server, "Privatewords")).toBe(false);
+  },
+);

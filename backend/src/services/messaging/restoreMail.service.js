@@ -29,14 +29,23 @@ const REVOKED = [
 
 const listOf = (lines) => lines.map((line) => `- ${line}`).join("\n");
 
-const coordinatorMail = (site, program, { email }, { isWhole, left }) => ({
+const BY_HAND = "Then make these changes again, which the server could not:";
+const WAITING =
+  "These changes are not in force yet. Once you have added what the backup lacks, the server makes each one again when its student's phone next sends work:";
+
+function sectionOf(heading, changes) {
+  return changes.length > 0 ? [heading, listOf(changes.map(({ words }) => words))] : [];
+}
+
+const coordinatorMail = (site, program, { email }, { isWhole, byHand, waiting }) => ({
   to: email,
   subject: `${program.name} was restored from a backup`,
   text: [
     `${restored(program)} Students' phones send their newer work back when they next sync.`,
     "Ask whoever runs the server when the backup was taken. If you did any of these since, do them again:",
     listOf(isWhole ? LOST : [...REVOKED, ...LOST]),
-    ...(left.length > 0 ? ["Then make these changes again, which the server could not:", listOf(left)] : []),
+    ...sectionOf(BY_HAND, byHand),
+    ...sectionOf(WAITING, waiting),
     ...(isWhole ? [] : ["Preceptors have been asked to check their PINs."]),
     `${site}/people`,
   ].join("\n\n"),
@@ -46,11 +55,13 @@ async function mailsFor(trx, site, programId, replay) {
   const program = await findProgram(trx, programId);
   const people = (await listPeople(trx, programId)).filter(({ disabledAt }) => !disabledAt);
   const isWhole = replay.file === "whole";
-  const left = replay.left.filter((one) => one.programId === programId).map(({ words }) => words);
+  const left = replay.left.filter((one) => one.programId === programId);
+  const byHand = left.filter(({ waits }) => !waits);
+  const waiting = left.filter(({ waits }) => waits);
   const toCheck = new Set(isWhole ? [] : await listPinHolders(trx, programId));
   const coordinators = people.filter(({ role }) => role === "coordinator");
   return [
-    ...coordinators.map((one) => coordinatorMail(site, program, one, { isWhole, left })),
+    ...coordinators.map((one) => coordinatorMail(site, program, one, { isWhole, byHand, waiting })),
     ...people.filter(({ id }) => toCheck.has(id)).map((one) => pinMail(site, program, one)),
   ];
 }

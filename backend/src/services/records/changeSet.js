@@ -127,6 +127,11 @@ export async function openChangeSet(context, trx, studentIds, actor) {
       ...[...touched.values()].flatMap(({ record }) => (record.recordType === "entry" ? record.copy : [])),
       ...remains,
     ],
+    /** The last copies of the entries that were deleted. */
+    deletedEntries: () =>
+      deletions.flatMap(({ recordId, recordType }) =>
+        recordType === "entry" ? touched.get(recordId).record.copy : [],
+      ),
     addMessage: (message) => messages.push(message),
 
     /**

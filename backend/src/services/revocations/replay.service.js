@@ -10,6 +10,7 @@ import {
   listRevocations,
 } from "../../db/revocations/revocations.queries.js";
 import { findUpdate, openRevocationsFile } from "../../db/revocations/revocationsFile.js";
+import { insertWaitingRuling } from "../../db/revocations/waitingRulings.queries.js";
 import { endSession } from "../auth/session.service.js";
 import { announceRestore } from "../messaging/restoreMail.service.js";
 import { saveRole } from "../program/imports/people.import.js";
@@ -17,7 +18,7 @@ import { saveLogin } from "../program/people.service.js";
 import { saveRemoval } from "../program/removal.service.js";
 import { saveCompletion } from "../reports/transcript.service.js";
 import { saveVerifier } from "../signOff/pin.service.js";
-import { matters } from "./revocations.service.js";
+import { actorOfReplay, matters } from "./revocations.service.js";
 import { rulingInWords, saveRuling } from "./rulings.js";
 
 /** @typedef {import("../../context.js").Context} Context */
@@ -27,11 +28,11 @@ import { rulingInWords, saveRuling } from "./rulings.js";
  * @property {"whole" | "old" | "partial" | "missing" | "damaged"} file "whole" if it has all that the database had
  * @property {number} [updatedAt] when the file was last brought up to date
  * @property {number} made how many changes were made again
- * @property {{ programId: string, words: string }[]} left those that could not be, for coordinators to make
+ * @property {{ programId: string, words: string, waits?: boolean }[]} left those that could not be, for coordinators
  */
 
 // `save` is what made the change. `words` names it if it must be done by hand. Of those that `set` something,
-// only the latest may stand.
+// only the latest may stand. One that `waits` is tried again at its student's pushes.
 const KINDS = {
   session: { save: endSession },
   passkeys: { save: (_context, trx, { id }) => deletePasskeys(trx, id) },
@@ -54,10 +55,9 @@ const KINDS = {
     sets: true,
     words: ({ completion }, name) => `${name} was ${completion ? "recorded as finished" : "reopened"}`,
   },
-  ruling: { save: saveRuling, words: rulingInWords },
+  ruling: { save: saveRuling, waits: true, words: rulingInWords },
 };
 
-const REMARK = "made again after a restore";
 const subjectOf = ({ kind, userId }) => `${kind} ${userId}`;
 const refusal = (message) => new RuleError("not_replayed", message);
 
@@ -79,8 +79,7 @@ async function makeAgain(context, trx, { kind, userId }, { programId, actorId, c
   const { save, adds, words } = KINDS[kind];
   const [person] = await listPeople(trx, programId, { id: userId });
   if (!person && !adds) throw refusal("They were added after the backup.");
-  const [actor] = await listPeople(trx, programId, { id: actorId });
-  await save(context, trx, person, change, { id: actor?.id, remark: REMARK });
+  await save(context, trx, person, change, await actorOfReplay(trx, { programId, actorId }));
   if (words && (await listPeople(trx, programId, { role: "coordinator" })).every((one) => one.disabledAt))
     throw refusal("That would have left the program with no coordinator.");
 }
@@ -101,7 +100,7 @@ async function replayFrom(context, trx, copy) {
     const facts = unsealed(context.secrets, revocation);
     if (!facts) replay.file = "partial";
     if (!facts || !(await insertRevocation(trx, revocation))) continue;
-    const { save, sets, words } = KINDS[revocation.kind] ?? {};
+    const { save, sets, waits, words } = KINDS[revocation.kind] ?? {};
     if (!save || (sets && setSince.has(subjectOf(revocation)))) continue;
     if (!(await findProgram(trx, facts.programId, { lock: true }))) continue;
     try {
@@ -110,7 +109,8 @@ async function replayFrom(context, trx, copy) {
     } catch (error) {
       if (!(error instanceof RuleError)) throw error;
       const { programId, name, change } = facts;
-      if (words) replay.left.push({ programId, words: `${words(change, name)}. ${error.message}` });
+      if (waits) await insertWaitingRuling(trx, revocation);
+      if (words) replay.left.push({ programId, waits, words: `${words(change, name)}. ${error.message}` });
     }
   }
   return replay;

@@ -1,5 +1,6 @@
 import { MINUTE, SESSION_LIFE } from "@practicum-logbook/domain";
 import { afterCommit } from "../../db/database.js";
+import { listPeople } from "../../db/program/people.queries.js";
 import {
   deleteSignOuts,
   findLatest,
@@ -76,4 +77,15 @@ export async function keepRevocation(context, trx, kind, person, change, actor =
       logger.error("The revocations file could not be written", error),
     ),
   );
+}
+
+/**
+ * Whom the trail names when a change is made again: whoever made it, if the backup has them.
+ * @param {import("../../db/database.js").Database} db
+ * @param {{ programId: string, actorId: string }} facts as `keepRevocation` sealed them
+ * @returns {Promise<import("../audit/trail.service.js").Actor>}
+ */
+export async function actorOfReplay(db, { programId, actorId }) {
+  const [actor] = await listPeople(db, programId, { id: actorId });
+  return { id: actor?.id, remark: "made again after a restore" };
 }

@@ -1,12 +1,15 @@
-import { RuleError, writtenDate } from "@practicum-logbook/domain";
+import { RECORD_FORMAT, REMOVED, RuleError, writtenDate } from "@practicum-logbook/domain";
 import { listPeople } from "../../db/program/people.queries.js";
 import { findRecords } from "../../db/records/records.queries.js";
+import { findLatest, findRevocation } from "../../db/revocations/revocations.queries.js";
+import { deleteWaitingRuling, listWaitingRulings } from "../../db/revocations/waitingRulings.queries.js";
 import { newServerId } from "../../utils/crypto.js";
 import { utcStamp } from "../../utils/time.js";
-import { pushChanges } from "../sync/push.service.js";
+import { readItem } from "../sync/items.js";
 import { listRemains } from "../sync/restores/remains.js";
 import { sealedCopy } from "../sync/restores/seals.js";
-import { keepRevocation } from "./revocations.service.js";
+import { takePush } from "../sync/takePush.js";
+import { actorOfReplay, keepRevocation } from "./revocations.service.js";
 
 // A ruling is a disowning, an overruling or a redaction. The student's phone may never pull it, or may keep it
 // back. So the server keeps the record's sealed copy too, and after a restore hands it back as a phone would.
@@ -53,6 +56,45 @@ export async function keepRedacted(context, trx, staff, studentId, entryIds) {
   for (const copy of copies) await keepSealed(context, trx, staff, "redacted", "entry", copy);
 }
 
+// Only these rulings can be made on words that nobody signed.
+const mayBeKept = ({ redactions, signOffs }) => redactions || signOffs.some(({ disownedAt }) => disownedAt);
+
+/**
+ * Has their remains replace the kept copies of entries that were deleted, so that no draft's text outlasts it.
+ * @param {Context} context
+ * @param {Database} trx in which the deletions have been saved
+ * @param {User} student
+ * @param {object[]} deleted each entry's last copy
+ */
+export async function keepRemains(context, trx, student, deleted) {
+  const { secrets } = context;
+  const ruledOn = deleted.filter(mayBeKept);
+  if (ruledOn.length === 0) return;
+  const remains = await listRemains(secrets, trx, student);
+  for (const copy of ruledOn) {
+    const latest = await findLatest(trx, { kind: "ruling", userId: student.id, recordId: copy.id });
+    if (!latest) continue;
+    const { actorId, change } = JSON.parse(secrets.unseal((await findRevocation(trx, latest.id)).sealed));
+    // With no remains, a copy without its words and photos carries the ruling.
+    const record =
+      remains.find(({ id }) => id === copy.id) ??
+      sealedCopy(secrets, "entry", { ...copy, deleted: true, narrative: REMOVED, photoIds: [] });
+    await keepRevocation(context, trx, "ruling", student, { ...change, record }, { id: actorId });
+  }
+}
+
+// Tells whether the ruling now stands.
+async function handBack(context, trx, student, { recordType, record }, actor) {
+  const { clock, secrets } = context;
+  const format = RECORD_FORMAT;
+  const item = readItem(
+    { id: newServerId(), at: utcStamp(clock.now()), action: "restore", recordType, record },
+    { format, studentId: student.id, secrets },
+  );
+  const { reply } = await takePush(context, trx, student, [item], { format, actor });
+  return reply.results[0].result !== "refused";
+}
+
 /**
  * Hands back the copy that a ruling made.
  * @param {Context} context
@@ -62,12 +104,23 @@ export async function keepRedacted(context, trx, staff, studentId, entryIds) {
  * @param {import("../audit/trail.service.js").Actor} actor
  * @throws {RuleError} if the copy must wait
  */
-export async function saveRuling(context, trx, student, { recordType, record }, actor) {
-  const at = utcStamp(context.clock.now());
-  const item = { id: newServerId(), at, action: "restore", recordType, record };
-  const { results } = await pushChanges({ ...context, db: trx }, student, [item], { actor });
-  if (results[0].result === "refused")
+export async function saveRuling(context, trx, student, ruling, actor) {
+  if (!(await handBack(context, trx, student, ruling, actor)))
     throw new RuleError("not_replayed", "The backup lacks its skill, placement or signer.");
+}
+
+/**
+ * Tries again the rulings that a restore left waiting, before a phone can bring back a copy from before them.
+ * @param {Context} context
+ * @param {Database} trx the one that takes the student's push
+ * @param {User} student
+ */
+export async function saveWaitingRulings(context, trx, student) {
+  for (const { seq, sealed } of await listWaitingRulings(trx, student.id)) {
+    const facts = JSON.parse(context.secrets.unseal(sealed));
+    if (await handBack(context, trx, student, facts.change, await actorOfReplay(trx, facts)))
+      await deleteWaitingRuling(trx, seq);
+  }
 }
 
 /**

@@ -59,7 +59,7 @@ const pinLocked = ({ name }) =>
  * Loads what is needed to check a push's sign-offs, by the steps in docs/sign-off.md.
  * @param {import("../../context.js").Context} context
  * @param {import("../../db/database.js").Database} trx
- * @param {import("../sync/push.service.js").Push} push
+ * @param {import("../sync/loadPush.js").Push} push
  * @param {object[]} signOffs
  */
 export async function openDeviceSignOffs({ secrets }, trx, push, signOffs) {

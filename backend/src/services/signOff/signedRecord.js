@@ -7,7 +7,7 @@ import { conflict } from "../records/results.js";
 
 /**
  * The record that a sign-off names. A deleted one's `copy` has only `id` and `studentId`.
- * @param {import("../sync/push.service.js").Push} push
+ * @param {import("../sync/loadPush.js").Push} push
  * @param {object} signOff
  * @returns {{ recordType: string, copy: object, isDeleted?: boolean }}
  * @throws {RuleError} if it is not the student's

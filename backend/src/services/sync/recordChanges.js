@@ -3,7 +3,7 @@ import { assertAcceptable } from "../program/assignments.js";
 import { accepted, conflict, refused } from "../records/results.js";
 import { scoreIn } from "../signOff/decision.js";
 
-/** @typedef {import("./push.service.js").Push} Push */
+/** @typedef {import("./loadPush.js").Push} Push */
 
 // The same words whether the id is another student's or another kind of record's.
 const idTaken = () => new RuleError("not_found", "That record is not in your logbook.");

@@ -83,7 +83,7 @@ function toRow(studentId, sent) {
  * Loads what is needed to take a push's sign-offs by mail.
  * @param {import("../../../context.js").Context} context
  * @param {import("../../../db/database.js").Database} trx
- * @param {import("../../sync/push.service.js").Push} push
+ * @param {import("../../sync/loadPush.js").Push} push
  * @param {object[]} mailSignOffs
  */
 export async function openPushedRequests(context, trx, push, mailSignOffs) {

@@ -19,7 +19,7 @@ function isDisplaced(student, { recordType, copy: stored }, handed, merged) {
 /**
  * Saves as a new draft any unsigned text that a restored copy is about to replace, and that would then be on no phone,
  * and tells the student.
- * @param {import("../push.service.js").Push} push
+ * @param {import("../loadPush.js").Push} push
  * @param {import("../../../db/records/records.queries.js").StoredRecord} record as the server has it
  * @param {object} handed
  * @param {object} merged

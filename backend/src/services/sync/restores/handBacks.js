@@ -49,7 +49,7 @@ function file(changes, recordType, copy, signOff, failure) {
 /**
  * Loads what is needed to take the sealed copies that a phone hands back after a restore.
  * @param {import("../../../db/database.js").Database} trx
- * @param {import("../push.service.js").Push} push
+ * @param {import("../loadPush.js").Push} push
  * @param {object[]} copies whose seals have been checked
  */
 export async function openHandBacks(trx, push, copies) {

@@ -60,7 +60,7 @@ export async function listRemains(secrets, db, student) {
 /**
  * Loads what is needed to take the remains of entries that the backup has as deleted too.
  * @param {Database} trx
- * @param {import("../push.service.js").Push} push
+ * @param {import("../loadPush.js").Push} push
  * @param {object[]} copies all that are handed back
  * @returns {Promise<(remains: object) => void>} makes the redactions that what was signed lacks
  */

@@ -29,7 +29,7 @@ async function loadFacts(trx, studentId, handed) {
  * Loads what is needed to take the remarks that a phone hands back after a restore.
  * @param {import("../../../context.js").Context} context
  * @param {import("../../../db/database.js").Database} trx
- * @param {import("../push.service.js").Push} push
+ * @param {import("../loadPush.js").Push} push
  * @param {{ recordType: string, record: object }[]} handed whose seals have been checked
  */
 export async function openRemarks(context, trx, { student, changes, records }, handed) {
