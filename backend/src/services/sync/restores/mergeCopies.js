@@ -1,4 +1,4 @@
-import { automaticScore, REMOVED, signableHashes } from "@practicum-logbook/domain";
+import { asWritten, automaticScore, REMOVED, signableHashes, wentOnFrom } from "@practicum-logbook/domain";
 import { contentHashOf } from "../../../utils/crypto.js";
 
 // What becomes of a sealed copy that a phone hands back. The table is in docs/sync.md.
@@ -69,7 +69,11 @@ export function keptBy(content, redacted) {
 // A copy that missed a redaction may hold what was removed. If each missed one, only what both kept is safe.
 // An approval never passes to the words of another version.
 function safeContent(leader, other) {
-  if (newsIn(other, leader, "redactions").length === 0) return {};
+  const missed = newsIn(other, leader, "redactions");
+  if (missed.length === 0) return {};
+  // Faculty read only another of the patient's entries. This version loses what they removed, like any late arrival.
+  const isCarried = missed.every(({ patientMarks }) => !patientMarks);
+  if (isCarried && leader.status === "verified" && !wentOnFrom(other, asWritten(leader))) return {};
   const kept = keptBy(leader, other);
   const isSameVersion = signableHashes(other, contentHashOf("entry", other)).includes(
     contentHashOf("entry", leader),
