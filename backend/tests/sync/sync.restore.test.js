@@ -69,6 +69,20 @@ test("a forged, foreign or out-of-date copy changes nothing", async () => {
   expect(await eventsOf(student)).toEqual(events);
 });
 
+test("an out-of-date copy brings back no higher score, even once the same words are submitted again", async () => {
+  const { student, coordinator } = await aRewindableClass();
+  const [entry] = await submitEntries(student, 1);
+  await coordinator.ask(`PATCH /staff/entries/${entry.id}`, { revision: 1, score: 90 });
+  const generous = await copyOf(student, entry);
+  await coordinator.ask(`PATCH /staff/entries/${entry.id}`, { revision: 2, score: 40 });
+
+  expect(await handBack(student, generous)).toMatchObject([{ result: "conflict", record: { score: 40 } }]);
+  await push(student, withdrawalOf(entry, 3), changeOf(entry, 4));
+  expect(await handBack(student, generous)).toMatchObject([
+    { result: "conflict", record: { status: "submitted", score: null } },
+  ]);
+});
+
 test("updatedAt rises though the clock steps back, and each accepted result has it, a repeat too", async () => {
   const { student, clock } = await aRewindableClass();
   const draft = entryOf(student, { status: "draft" });

@@ -109,6 +109,7 @@ export async function openChangeSet(context, trx, studentIds, actor) {
   return {
     log,
     note,
+    nextUpdate,
     byMail,
     addSignOff: (signOff) => signOffs.push(signOff),
     unfileSignOff: (id) => unfiledIds.push(id),

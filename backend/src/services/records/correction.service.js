@@ -57,6 +57,7 @@ export function correctEntry(context, staff, entryId, { revision, score, ...fiel
     if (score !== undefined) {
       record.scoredBy = score === null ? null : staff.id;
       corrected.score = scoreIn({ ...record, copy: { ...corrected, score } }, copy.status).score;
+      corrected.scoredAt = changes.nextUpdate(copy);
       changed.push(`score ${corrected.score ?? "none"}`);
     }
     if (changed.length > 0) {

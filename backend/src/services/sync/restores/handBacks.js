@@ -6,7 +6,8 @@ import { accepted, conflict } from "../../records/results.js";
 import { fileSignOff } from "../../signOff/decision.js";
 import { blankRecord, ownRecord } from "../recordChanges.js";
 import { keepDisplacedText } from "./displacedText.js";
-import { beforeApproval, decisionOf, hasOwnScore, keptBy, mergeCopies, newsIn } from "./mergeCopies.js";
+import { beforeApproval, decisionOf, keptBy, mergeCopies, newsIn } from "./mergeCopies.js";
+import { hasOwnScore } from "./mergeScores.js";
 import { openRemains } from "./remains.js";
 
 // A copy doesn't say which instructor gave its score.

@@ -1,5 +1,6 @@
-import { asWritten, automaticScore, REMOVED, signableHashes, wentOnFrom } from "@practicum-logbook/domain";
+import { asWritten, REMOVED, signableHashes, wentOnFrom } from "@practicum-logbook/domain";
 import { contentHashOf } from "../../../utils/crypto.js";
+import { hasLaterScore, hasOwnScore, laterScore } from "./mergeScores.js";
 
 // What becomes of a sealed copy that a phone hands back. The table is in docs/sync.md.
 
@@ -21,6 +22,7 @@ export function newsIn(copy, other, list) {
 const disownedIn = ({ signOffs }, id) => signOffs.find((signOff) => signOff.id === id)?.disownedAt ?? null;
 
 const hasNews = (copy, other) =>
+  hasLaterScore(copy, other) ||
   NEWS.some((list) => newsIn(copy, other, list).length > 0) ||
   copy.signOffs.some(({ id, disownedAt }) => disownedAt && !disownedIn(other, id));
 
@@ -83,14 +85,6 @@ function safeContent(leader, other) {
   return keepsOwnWords ? kept : { ...kept, narrative: other.narrative };
 }
 
-/**
- * Tells whether a copy's score is an instructor's own, and not the rubric's.
- * @param {object} copy
- * @returns {boolean}
- */
-export const hasOwnScore = (copy) =>
-  (copy.score ?? null) !== null && (copy.status !== "verified" || copy.score !== automaticScore(copy));
-
 // A decision that no longer counts leaves its record waiting for another.
 function reopened(copy, history) {
   const score = "score" in copy && !hasOwnScore(copy) ? { score: null } : {};
@@ -110,7 +104,12 @@ export function beforeApproval(copy) {
 
 function merge(leader, other) {
   const updatedAt = new Date(Math.max(...[leader, other].map((copy) => Date.parse(copy.updatedAt))) + 1);
-  const merged = { ...leader, ...safeContent(leader, other), updatedAt: updatedAt.toISOString() };
+  const merged = {
+    ...leader,
+    ...safeContent(leader, other),
+    ...laterScore(leader, other),
+    updatedAt: updatedAt.toISOString(),
+  };
   for (const list of NEWS.filter((name) => other[name]))
     merged[list] = [...newsIn(other, leader, list), ...(leader[list] ?? [])];
   merged.signOffs = merged.signOffs
