@@ -13,7 +13,8 @@ import { explainFullStorage } from "./storageError.js";
  * @property {<T>(work: (tx: Sql) => Promise<T>) => Promise<T>} read runs queries with no write between them
  * @property {<T>(work: (tx: Sql) => Promise<T>, topic?: string | null) => Promise<T>} transaction
  *   tells subscribers the topic once it has committed, unless that is `null`
- * @property {<T>(work: () => Promise<T>) => Promise<T>} inBulk for a series of large transactions
+ * @property {() => Promise<void>} lengthenLog before a series of large transactions
+ * @property {() => Promise<void>} shortenLog copies a lengthened log to the database. What it holds is on disk already.
  * @property {() => Promise<void>} rebuild writes the files afresh, with no trace of what was changed or deleted
  * @property {(listener: (topic: string) => void) => () => void} subscribe
  * @property {() => Promise<void>} close
@@ -32,8 +33,8 @@ const PRAGMAS = `
 `;
 
 // Each large commit rewrites most of the index of ids. A longer log copies that to the database less often.
-const BULK_BEGINS = "PRAGMA wal_autocheckpoint = 16000";
-const BULK_ENDS = "PRAGMA wal_autocheckpoint = 1000; PRAGMA wal_checkpoint(TRUNCATE)";
+const LONG_LOG = "PRAGMA wal_autocheckpoint = 16000";
+const USUAL_LOG = "PRAGMA wal_autocheckpoint = 1000; PRAGMA wal_checkpoint(TRUNCATE)";
 
 async function rollBack(driver) {
   try {
@@ -87,6 +88,7 @@ export async function openDatabase(sqlite, name) {
     throw error;
   }
 
+  let isLogLong = false;
   return {
     read: (work) => takeTurn(() => work(sql)),
     async transaction(work, topic = "logbook") {
@@ -94,13 +96,14 @@ export async function openDatabase(sqlite, name) {
       if (topic) listeners.forEach((listener) => listener(topic));
       return result;
     },
-    async inBulk(work) {
-      await takeTurn(() => driver.exec(BULK_BEGINS));
-      try {
-        return await work();
-      } finally {
-        await takeTurn(() => driver.exec(BULK_ENDS));
-      }
+    async lengthenLog() {
+      isLogLong = true;
+      await takeTurn(() => driver.exec(LONG_LOG));
+    },
+    async shortenLog() {
+      if (!isLogLong) return;
+      isLogLong = false;
+      await takeTurn(() => driver.exec(USUAL_LOG));
     },
     rebuild: () => takeTurn(() => driver.exec("VACUUM; PRAGMA wal_checkpoint(TRUNCATE)")),
     subscribe(listener) {

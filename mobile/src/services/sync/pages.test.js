@@ -1,9 +1,12 @@
-import { expect, test, vi } from "vitest";
+import { statSync } from "node:fs";
+import { join } from "node:path";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { signIn } from "../../../../backend/testing/client.js";
 import { changeOf, entryOf, push, store } from "../../../../backend/testing/work.js";
 import { NETWORKS } from "../../../testing/device.js";
 import { wholeLog } from "../../../testing/student.js";
 import { signedInStudent } from "../../../testing/world.js";
+import { startScheduler } from "./scheduler.js";
 import { getSyncStatus } from "./status.service.js";
 import { sync } from "./sync.service.js";
 
@@ -36,6 +39,19 @@ test("a long download has up to 4 pages on their way at once, and fetches none t
 
   expect(await wholeLog(phone)).toHaveLength(19);
   expect({ most, pulls: pulls() }).toEqual({ most: 4, pulls: 10 });
+});
+
+test("SQLite's log gives back its space after a long download", async () => {
+  const { phone } = await newPhoneOfLongLogbook((_number, send) => send());
+  const logSize = () => statSync(join(phone.host.folder, `logbook-${phone.studentId}.db-wal`)).size;
+  const errors = [];
+  expect(logSize()).toBeGreaterThan(0);
+
+  onTestFinished(startScheduler(phone, (error) => errors.push(error)).stop);
+
+  await vi.waitUntil(() => logSize() === 0, 20_000);
+  expect(await wholeLog(phone)).toHaveLength(19);
+  expect(errors).toEqual([]);
 });
 
 test("a record that changes while pages travel together is not left out", async () => {

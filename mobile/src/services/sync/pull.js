@@ -71,5 +71,6 @@ async function storePages(phone, first) {
  */
 export async function pull(phone) {
   const first = await fetchPage(phone, await phone.db.read(readMeta));
-  return first.more ? phone.db.inBulk(() => storePages(phone, first)) : storePages(phone, first);
+  if (first.more) await phone.db.lengthenLog();
+  return storePages(phone, first);
 }

@@ -42,6 +42,8 @@ export function startScheduler(phone, onError) {
       const startedAt = phone.host.clock.now();
       const outcome = await sync(phone, options);
       if (!stopped) delay = await delayAfter(phone, outcome, startedAt);
+      // Only now, so that a long download's last rows and its badge don't wait for it.
+      if (!stopped) await phone.db.shortenLog();
     } catch (error) {
       onError(error);
     }
