@@ -6,7 +6,7 @@ import { among } from "../bulk.js";
  * The signed versions of a student's deleted entries that have been redacted, the latest redaction last.
  * @param {Database} db
  * @param {string} studentId
- * @returns {Promise<{ recordId: string, deletedAt: string, redactedAt: string, content: object }[]>}
+ * @returns {Promise<{ recordId: string, deletedAt: string, redactedAt: string, content: object, contentHash: string }[]>}
  */
 export async function listRedactedOfDeleted(db, studentId) {
   const rows = await db("signedContents")
@@ -15,7 +15,8 @@ export async function listRedactedOfDeleted(db, studentId) {
     .where("signedContents.studentId", studentId)
     .whereNotNull("redactedAt")
     .orderBy(["redactedAt", "signedContents.contentHash"])
-    .select("deletions.recordId", "serverAt as deletedAt", "redactedAt", "content");
+    .select("deletions.recordId", "serverAt as deletedAt", "redactedAt", "content")
+    .select("signedContents.contentHash");
   return rows.map((row) => ({ ...row, content: JSON.parse(row.content) }));
 }
 
@@ -32,6 +33,6 @@ export async function listCountedSignOffs(db, recordIds) {
     .whereNull("failure")
     .orderBy(["checkedAt", "signOffs.id"])
     .select("signOffs.id", "recordId", "preceptorId", "name as preceptorName", "channel", "decision")
-    .select("comment", "answers", "signedAt", "signatureId", "checkedAt", "disownedAt");
+    .select("comment", "answers", "signedAt", "signatureId", "checkedAt", "disownedAt", "contentHash");
   return rows.map((row) => ({ ...row, answers: JSON.parse(row.answers) ?? undefined }));
 }

@@ -1,4 +1,4 @@
-import { RECORD_FORMAT, REMOVED, RuleError, writtenDate } from "@practicum-logbook/domain";
+import { RECORD_FORMAT, RuleError, writtenDate } from "@practicum-logbook/domain";
 import { listPeople } from "../../db/program/people.queries.js";
 import { findRecords } from "../../db/records/records.queries.js";
 import { findLatest, findRevocation } from "../../db/revocations/revocations.queries.js";
@@ -6,7 +6,7 @@ import { deleteWaitingRuling, listWaitingRulings } from "../../db/revocations/wa
 import { newServerId } from "../../utils/crypto.js";
 import { utcStamp } from "../../utils/time.js";
 import { readItem } from "../sync/items.js";
-import { listRemains } from "../sync/restores/remains.js";
+import { listRemains, remainsOfCopy } from "../sync/restores/remains.js";
 import { sealedCopy } from "../sync/restores/seals.js";
 import { takePush } from "../sync/takePush.js";
 import { actorOfReplay, keepRevocation } from "./revocations.service.js";
@@ -68,17 +68,11 @@ const mayBeKept = ({ redactions, signOffs }) => redactions || signOffs.some(({ d
  */
 export async function keepRemains(context, trx, student, deleted) {
   const { secrets } = context;
-  const ruledOn = deleted.filter(mayBeKept);
-  if (ruledOn.length === 0) return;
-  const remains = await listRemains(secrets, trx, student);
-  for (const copy of ruledOn) {
+  for (const copy of deleted.filter(mayBeKept)) {
     const latest = await findLatest(trx, { kind: "ruling", userId: student.id, recordId: copy.id });
     if (!latest) continue;
     const { actorId, change } = JSON.parse(secrets.unseal((await findRevocation(trx, latest.id)).sealed));
-    // With no remains, a copy without its words and photos carries the ruling.
-    const record =
-      remains.find(({ id }) => id === copy.id) ??
-      sealedCopy(secrets, "entry", { ...copy, deleted: true, narrative: REMOVED, photoIds: [] });
+    const record = await remainsOfCopy(secrets, trx, student.programId, copy);
     await keepRevocation(context, trx, "ruling", student, { ...change, record }, { id: actorId });
   }
 }

@@ -34,10 +34,10 @@ function assertAllKnown({ placements, skillIds }, staffIds, { placementId, skill
   if (stranger) throw waitFor("unknown_preceptor", `${stranger.preceptorName}'s login`);
 }
 
-function file(changes, recordType, copy, signOff, failure) {
+function file(changes, recordType, copy, signOff, failure, signedIn = decisionOf(copy)?.id) {
   const { id, preceptorId, channel, decision, comment, answers, signedAt, signatureId } = signOff;
   const verdict = { id, channel, decision, comment, answers, signedAt, signatureId, sittingPublic: null };
-  const signedHash = signOff === decisionOf(copy) ? contentHashOf(recordType, copy) : UNKNOWN_CONTENT;
+  const signedHash = id === signedIn ? contentHashOf(recordType, copy) : UNKNOWN_CONTENT;
   fileSignOff(
     changes,
     { recordType, copy },
@@ -97,12 +97,12 @@ export async function openHandBacks(trx, push, copies) {
     changes.log.resendReference(copy.studentId);
   }
 
-  function fileNews({ recordType, copy: stored }, handed, merged) {
+  function fileNews({ recordType, copy: stored }, handed, merged, signedIn) {
     for (const signOff of newsIn(handed, stored, "signOffs")) {
       // It may be on file as one that did not count, having come again to a record that had moved on.
       if (filedIds.has(signOff.id)) changes.unfileSignOff(signOff.id);
       filedIds.add(signOff.id);
-      file(changes, recordType, handed, signOff, null);
+      file(changes, recordType, handed, signOff, null, signedIn);
     }
     for (const { id, disownedAt } of merged.signOffs) if (disownedAt) changes.disown(id, disownedAt);
   }
@@ -123,7 +123,7 @@ export async function openHandBacks(trx, push, copies) {
     /** Takes one copy, and gives its result. It throws a `RuleError` if the copy must wait. */
     take(change) {
       const { recordType } = change;
-      const { deleted, ...handed } = change.record;
+      const { deleted, signedIn, ...handed } = change.record;
       const stored = ownRecord(push, change);
       if (push.deletedBy.has(handed.id)) {
         if (deleted) redactDeleted(handed);
@@ -143,7 +143,7 @@ export async function openHandBacks(trx, push, copies) {
         if (!merged) return conflict(stored.copy);
       }
       if (stored) keepDisplacedText(push, stored, handed, merged);
-      fileNews(record, counted, merged);
+      fileNews(record, counted, merged, signedIn);
       redactSigned(record, counted, merged);
       record.scoredBy = hasOwnScore(merged) ? (record.scoredBy ?? UNKNOWN_SCORER) : null;
       const awaiting = stillAwaited(record.copy, newsIn(handed, record.copy, "signOffs"));

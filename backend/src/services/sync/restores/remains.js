@@ -1,11 +1,11 @@
-import { cutterFor, groupBy, nextStatus, removedFrom } from "@practicum-logbook/domain";
+import { contentOf, cutterFor, groupBy, nextStatus, REMOVED, removedFrom } from "@practicum-logbook/domain";
 import { listSignedVersions } from "../../../db/records/redactions.queries.js";
 import { listCountedSignOffs, listRedactedOfDeleted } from "../../../db/records/remains.queries.js";
 import { keptBy, newsIn } from "./mergeCopies.js";
 import { sealedCopy } from "./seals.js";
 
 // A deleted entry has no copy to carry its redaction through a restore. So phones are given its remains:
-// a sealed draft, made of what was signed of it, and marked `deleted`.
+// a sealed draft, made of what was signed of it, and marked `deleted`. `signedIn` names the sign-off on those words.
 
 /** @typedef {import("../../../db/database.js").Database} Database */
 
@@ -24,19 +24,23 @@ const stepOf = ({ id, decision, signedAt, preceptorName }) => ({
 });
 
 function remainsOf(student, versions, signOffs) {
-  const { recordId, deletedAt, redactedAt, content: latest } = versions.at(-1);
+  const { recordId, deletedAt, redactedAt, content: latest, contentHash } = versions.at(-1);
   const contents = versions.map(({ content }) => content);
   return {
     ...latest,
     id: recordId,
     studentId: student.id,
     deleted: true,
+    signedIn: signOffs.findLast((signOff) => signOff.contentHash === contentHash)?.id,
     status: "draft",
     score: null,
     revision: 1,
     updatedAt: [deletedAt, redactedAt].sort().at(-1),
     redactions: redactionsIn(contents),
-    signOffs: signOffs.map(({ recordId: _recordId, ...signOff }) => ({ ...signOff, verified: true })),
+    signOffs: signOffs.map(({ recordId: _recordId, contentHash: _contentHash, ...signOff }) => ({
+      ...signOff,
+      verified: true,
+    })),
     history: [...signOffs.map(stepOf), { status: "draft", at: deletedAt, actorName: student.name }],
   };
 }
@@ -55,6 +59,23 @@ export async function listRemains(secrets, db, student) {
   return Array.from(redacted, ([id, versions]) =>
     sealedCopy(secrets, "entry", remainsOf(student, versions, signOffs.get(id) ?? [])),
   );
+}
+
+/**
+ * The sealed remains of an entry that has just been deleted. If nothing of it was signed, they have no words or photos.
+ * @param {import("../../../config/secrets.js").Secrets} secrets
+ * @param {Database} db
+ * @param {string} programId
+ * @param {object} copy its last
+ * @returns {Promise<object>}
+ */
+export async function remainsOfCopy(secrets, db, programId, copy) {
+  const versions = await listSignedVersions(db, programId, copy.id);
+  const versionIn = (signOff) => versions.find(({ contentHash }) => contentHash === signOff?.contentHash);
+  const signOff = (await listCountedSignOffs(db, [copy.id])).findLast(versionIn);
+  const signed = versionIn(signOff) ?? versions.at(-1);
+  const content = signed ? contentOf("entry", signed.content) : { narrative: REMOVED, photoIds: [] };
+  return sealedCopy(secrets, "entry", { ...copy, ...content, deleted: true, signedIn: signOff?.id });
 }
 
 /**
