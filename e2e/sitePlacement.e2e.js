@@ -71,7 +71,8 @@ test("the phone says why work at a removed placement can't be signed", async ({ 
   await (await program.as(program.coordinator)).ask(`DELETE /staff/placements/${id}`);
   await phone.sync();
 
-  await phone.tap(/^Sign off 1 item/);
+  await phone.control(/^Sign off 1 item/).waitFor({ state: "detached" });
+  await phone.tap(/A quiet day/);
 
-  await phone.see("Nobody is listed to sign these");
+  await phone.see(/does not list that placement/);
 });
