@@ -1,4 +1,4 @@
-import { HOUR, MINUTE } from "@practicum-logbook/domain";
+import { HOUR, MINUTE, REMOVED } from "@practicum-logbook/domain";
 import { handBackOf, push } from "../../backend/testing/work.js";
 import { noteDecision, noteDisturbed } from "./storyLedger.js";
 import { markOf, NAMING } from "./storyRecords.js";
@@ -26,7 +26,7 @@ export const ON_SERVER = {
   async redact(world, device, { pick, flag }) {
     const entry = await pickOnServer(world, { kind: "entry", pick }, "submitted", "verified", "rejected");
     const [mark, name] = entry?.narrative.split(NAMING) ?? [];
-    if (!name) return;
+    if (!name || name === REMOVED) return;
     await world.program.redact(entry.id, { narrative: mark, photoIds: [] });
     noteDisturbed(world.ledger, entry);
     if (!flag) return;

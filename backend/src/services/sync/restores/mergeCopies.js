@@ -54,6 +54,9 @@ function leaderFirst(one, other) {
   return decidedAt(earlier, later) > decidedAt(later, earlier) ? [earlier, later] : [later, earlier];
 }
 
+// Faculty often take a comma or a full stop with a name, and the word beside it is still the same word.
+const withoutPunctuation = (word) => /[^\p{P}](.*[^\p{P}])?/u.exec(word)?.[0] ?? word;
+
 /**
  * Cuts an entry's content down to the words and photos that a redacted copy still has.
  * @param {{ narrative: string, photoIds: string[] }} content
@@ -61,9 +64,11 @@ function leaderFirst(one, other) {
  * @returns {{ narrative: string, photoIds: string[] }}
  */
 export function keptBy(content, redacted) {
-  const words = new Set(redacted.narrative.split(/\s+/));
+  const words = new Set(redacted.narrative.split(/\s+/).map(withoutPunctuation));
   return {
-    narrative: content.narrative.replace(/\S+/g, (word) => (words.has(word) ? word : REMOVED)),
+    narrative: content.narrative.replace(/\S+/g, (word) =>
+      words.has(withoutPunctuation(word)) ? word : REMOVED,
+    ),
     photoIds: content.photoIds.filter((id) => redacted.photoIds.includes(id)),
   };
 }
